@@ -1,0 +1,24 @@
+export type RuleErrorCode =
+  | 'medicationLimit'
+  | 'subscriptionRequired'
+  | 'profileLimit'
+  | 'readOnlyProfile'
+  | 'recordMissing'
+  | 'recordChanged'
+  | 'codeAlreadySaved'
+  | 'scriptAlreadyDispensed'
+  | 'stockBelowZero'
+  | 'stockAboveLimit'
+  | 'onlyRecount';
+
+/** A change that a domain rule rejects. `code` selects the message that the user sees. */
+export class RuleError extends Error {
+  override name = 'RuleError';
+
+  constructor(
+    readonly code: RuleErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}

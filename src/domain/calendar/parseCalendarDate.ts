@@ -1,0 +1,34 @@
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+
+import { type CalendarDate, getLocalDate } from './calendarDate';
+
+const DAY_FIRST_FORMATS = ['d M yy', 'd M yyyy', 'd MMMM yy', 'd MMMM yyyy'];
+const YEAR_FIRST_FORMATS = ['yyyy M d'];
+const DAY_FIRST_PATTERN = /^\d{1,2} (\d{1,2}|[a-z]{3,9}) (\d\d|(19|20)\d\d)$/;
+const YEAR_FIRST_PATTERN = /^(19|20)\d\d \d{1,2} \d{1,2}$/;
+
+// date-fns resolves a two-digit year to within 50 years of this date, so `27` is 2027.
+const REFERENCE_DATE = new Date(2050, 0, 1);
+
+function listCandidateFormats(text: string): string[] {
+  if (DAY_FIRST_PATTERN.test(text)) {
+    return DAY_FIRST_FORMATS;
+  }
+  return YEAR_FIRST_PATTERN.test(text) ? YEAR_FIRST_FORMATS : [];
+}
+
+/** Parses a day-first or ISO date. Returns null for any other text, or a date that does not exist. */
+export function parseCalendarDate(text: string): CalendarDate | null {
+  const normalizedText = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/(\d)(st|nd|rd|th)\b/, '$1')
+    .replace(/\bsept\b/, 'sep')
+    .replace(/[\s/.,\u2010-\u2015-]+/g, ' ')
+    .trim();
+  const date = listCandidateFormats(normalizedText)
+    .map(format => parse(normalizedText, format, REFERENCE_DATE))
+    .find(isValid);
+  return date ? getLocalDate(date) : null;
+}

@@ -1,0 +1,96 @@
+import { sumBy } from '../collections';
+import { MAX_FREE_MEDICATIONS, MAX_PROFILES } from '../limits';
+import { isActiveMedication, type Medication } from '../medications/medication';
+import type { AppliedChange } from '../records/recordChange';
+import { listAllRecords, type RecordIndex } from '../records/recordIndex';
+import { isSyncedTable } from '../records/tables';
+import { RuleError } from '../RuleError';
+import { type Entitlement, isProfileReadOnly } from './entitlement';
+
+function countActive(medication: Medication | null): number {
+  return medication && isActiveMedication(medication) ? 1 : 0;
+}
+
+function assertWithinFreeLimit(index: RecordIndex, changes: readonly AppliedChange[]): void {
+  const addedCount = sumBy(changes, change =>
+    change.table === 'medications'
+      ? countActive(change.value) - countActive(change.previousValue)
+      : 0,
+  );
+  if (addedCount <= 0) {
+    return;
+  }
+  const activeCount = sumBy(listAllRecords(index, 'medications'), countActive) + addedCount;
+  if (activeCount > MAX_FREE_MEDICATIONS) {
+    throw new RuleError(
+      'medicationLimit',
+      `activeCount must be at most ${MAX_FREE_MEDICATIONS} on the free tier, received ${activeCount}`,
+    );
+  }
+}
+
+function assertProfileCanBeAdded(index: RecordIndex, entitlement: Entitlement): void {
+  const profileCount = listAllRecords(index, 'profiles').length + 1;
+  if (profileCount > MAX_PROFILES) {
+    throw new RuleError(
+      'profileLimit',
+      `profileCount must be at most ${MAX_PROFILES}, received ${profileCount}`,
+    );
+  }
+  if (entitlement === 'free') {
+    throw new RuleError(
+      'subscriptionRequired',
+      'a profile cannot be added with entitlement "free"',
+    );
+  }
+}
+
+/** Returns the id of the profile whose data `change` edits, if any. */
+function findEditedProfileId(index: RecordIndex, change: AppliedChange): string | undefined {
+  const record = change.value ?? change.previousValue;
+  // The appointment date is an input to the GP summary, which a read-only profile can still export.
+  if (!record || !isSyncedTable(change.table) || change.table === 'appointments') {
+    return undefined;
+  }
+  if ('profileId' in record) {
+    return record.profileId;
+  }
+  if ('medicationId' in record) {
+    return listAllRecords(index, 'medications').find(({ id }) => id === record.medicationId)
+      ?.profileId;
+  }
+  return change.table === 'profiles' ? change.id : undefined;
+}
+
+function assertProfilesWritable(index: RecordIndex, changes: readonly AppliedChange[]): void {
+  const isProfileDeletion = changes.some(change => change.table === 'profiles' && !change.value);
+  if (isProfileDeletion) {
+    return;
+  }
+  for (const change of changes) {
+    const profileId = findEditedProfileId(index, change);
+    if (profileId && isProfileReadOnly(profileId, 'free')) {
+      throw new RuleError('readOnlyProfile', `profile ${profileId} is read-only on the free tier`);
+    }
+  }
+}
+
+/**
+ * The only enforcement of the free limit, the profile limit and the lapse rules. Every user edit
+ * passes through it; sync and backup restore do not.
+ */
+export function assertChangesAllowed(
+  index: RecordIndex,
+  changes: readonly AppliedChange[],
+  entitlement: Entitlement,
+): void {
+  if (
+    changes.some(change => change.table === 'profiles' && change.value && !change.previousValue)
+  ) {
+    assertProfileCanBeAdded(index, entitlement);
+  }
+  if (entitlement === 'free') {
+    assertProfilesWritable(index, changes);
+    assertWithinFreeLimit(index, changes);
+  }
+}

@@ -1,0 +1,26 @@
+import type { CalendarDate } from '../calendar/calendarDate';
+import type { Medication } from '../medications/medication';
+import type { MedicationSummary } from '../medications/summarizeMedication';
+
+export type NextRunOut = { medication: Medication; date: CalendarDate; daysLeft: number };
+
+/** Always displayed together: `latestDate` alone would hide a medication that ends sooner. */
+export type Coverage = { earliestDate: CalendarDate; latestDate: CalendarDate };
+
+export function findNextRunOut(summaries: readonly MedicationSummary[]): NextRunOut | null {
+  let nextRunOut: NextRunOut | null = null;
+  for (const { medication, forecast } of summaries) {
+    if (forecast.kind === 'runsOut' && (!nextRunOut || forecast.runOutDate < nextRunOut.date)) {
+      nextRunOut = { medication, date: forecast.runOutDate, daysLeft: forecast.daysLeft };
+    }
+  }
+  return nextRunOut;
+}
+
+/** Returns the range of run-out dates counting repeats, or null if no medication has one. */
+export function summarizeCoverage(summaries: readonly MedicationSummary[]): Coverage | null {
+  const dates = summaries.flatMap(summary => summary.coveredUntilDate ?? []).sort();
+  const earliestDate = dates[0];
+  const latestDate = dates.at(-1);
+  return earliestDate && latestDate ? { earliestDate, latestDate } : null;
+}

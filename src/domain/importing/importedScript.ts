@@ -1,0 +1,29 @@
+import type { CalendarDate } from '../calendar/calendarDate';
+import type { MedicationForm } from '../medications/medication';
+import type { Quantity } from '../quantity/quantity';
+
+/** The fields that an importer recognised. An uncertain field is absent. */
+export type ImportedFields = {
+  name?: string;
+  strength?: string;
+  form?: MedicationForm;
+  /** Dose units per supply. Absent when the source counts packs or devices. */
+  quantity?: Quantity;
+  repeatsTotal?: number;
+  repeatsLeft?: number;
+  isFirstSupplyPending?: boolean;
+  prescriber?: string;
+  scriptDate?: CalendarDate;
+  expiryDate?: CalendarDate;
+  code?: string;
+  link?: string;
+  isPaperRepeat?: boolean;
+};
+
+/** What an importer passes to Review. */
+export type ImportedScript = {
+  source: 'link' | 'scan';
+  fields: ImportedFields;
+  /** The page could not be read, so `fields` holds only what the link itself gives. */
+  hasParseFailed: boolean;
+};

@@ -1,0 +1,15 @@
+export const MAX_NAME_LENGTH = 120;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_CODE_LENGTH = 120;
+export const MAX_LINK_LENGTH = 2000;
+export const MAX_UNITS = 100_000;
+export const MAX_REPEATS = 99;
+export const MAX_INTERVAL_DAYS = 366;
+export const MAX_DISCARD_DAYS = 730;
+export const MIN_LEAD_DAYS = 1;
+export const MAX_LEAD_DAYS = 30;
+export const MAX_SHARED_TEXT_LENGTH = 20_000;
+export const MAX_PAGE_BYTES = 2 * 1024 * 1024;
+export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
+export const MAX_PROFILES = 5;
+export const MAX_FREE_MEDICATIONS = 3;

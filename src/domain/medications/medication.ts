@@ -1,0 +1,110 @@
+import { z } from 'zod';
+
+import { calendarDateSchema } from '../calendar/calendarDate';
+import { MAX_DISCARD_DAYS, MAX_NOTE_LENGTH } from '../limits';
+import { positiveQuantitySchema, quantitySchema } from '../quantity/quantity';
+import {
+  hueSchema,
+  idSchema,
+  leadDaysSchema,
+  nameSchema,
+  optionalNameSchema,
+  timestampSchema,
+} from '../records/fieldSchemas';
+
+export const MEDICATION_FORMS = [
+  'tablet',
+  'liquid',
+  'pen',
+  'inhaler',
+  'drops',
+  'cream',
+  'patch',
+  'other',
+] as const;
+export type MedicationForm = (typeof MEDICATION_FORMS)[number];
+
+export const DOSE_UNITS = [
+  'tablet',
+  'capsule',
+  'mL',
+  'puff',
+  'drop',
+  'unit',
+  'dose',
+  'application',
+  'patch',
+] as const;
+export type DoseUnit = (typeof DOSE_UNITS)[number];
+
+/** The units that each form can be counted in. The first is the default. */
+export const UNITS_BY_FORM: Record<MedicationForm, readonly [DoseUnit, ...DoseUnit[]]> = {
+  tablet: ['tablet', 'capsule'],
+  liquid: ['mL'],
+  pen: ['unit', 'dose'],
+  inhaler: ['puff'],
+  drops: ['drop'],
+  cream: ['application'],
+  patch: ['patch'],
+  other: ['dose'],
+};
+
+export const AVATAR_SHAPES = [
+  'diamond',
+  'flower',
+  'hexagon',
+  'squircle',
+  'pentagon',
+  'clover',
+] as const;
+export type AvatarShape = (typeof AVATAR_SHAPES)[number];
+
+const medicationDetailsSchema = z.object({
+  name: nameSchema,
+  strength: optionalNameSchema,
+  form: z.enum(MEDICATION_FORMS),
+  unit: z.enum(DOSE_UNITS),
+  /** Dose units in one container: an inhaler, pen, bottle or tube. */
+  usesPerUnit: positiveQuantitySchema.nullable(),
+  /** Null means the current script's quantity per supply. */
+  unitsPerPack: positiveQuantitySchema.nullable(),
+  prescriber: optionalNameSchema,
+  isPrescription: z.boolean(),
+  /** Overrides the lead days in the settings. */
+  leadDays: leadDaysSchema.nullable(),
+  /** An as-needed medication is due for reorder at or below this stock. */
+  lowStockLevel: quantitySchema.nullable(),
+  /** Days that a container is usable once opened. It applies only with `usesPerUnit`. */
+  discardAfterDays: z.int().min(1).max(MAX_DISCARD_DAYS).nullable(),
+  note: z.string().max(MAX_NOTE_LENGTH),
+});
+
+export const medicationSchema = medicationDetailsSchema.extend({
+  id: idSchema,
+  profileId: idSchema,
+  /** Other names, such as brands, under which a script matches this medication. */
+  aliases: z.array(nameSchema),
+  avatar: z.object({ shape: z.enum(AVATAR_SHAPES), hue: hueSchema }),
+  isExcludedFromBox: z.boolean(),
+  /** Null while the medication is active. No doses are counted from this date on. */
+  archivedDate: calendarDateSchema.nullable(),
+  createdAt: timestampSchema,
+});
+
+/** The fields that the user edits in Review. */
+export type MedicationDetails = z.infer<typeof medicationDetailsSchema>;
+export type Medication = z.infer<typeof medicationSchema>;
+
+export function isActiveMedication(medication: Medication): boolean {
+  return medication.archivedDate === null;
+}
+
+/** A drop or an application has no exact size, so these forecasts are estimates. */
+export function isApproximateForm(form: MedicationForm): boolean {
+  return form === 'drops' || form === 'cream';
+}
+
+/** These forms are counted as unopened containers plus what is left in the open one. */
+export function isContainerForm(form: MedicationForm): boolean {
+  return form === 'pen' || form === 'inhaler' || isApproximateForm(form);
+}

@@ -1,0 +1,115 @@
+import { chooseAvatar } from './chooseAvatar';
+import { findSavedCode } from './findSavedCode';
+import { RuleError } from '../RuleError';
+import { hasName } from './matchMedication';
+import type { Medication, MedicationDetails } from './medication';
+import type { MedicationSummary } from './summarizeMedication';
+import { getLaterDate } from '../calendar/calendarDate';
+import { getScheduleId } from '../records/derivedIds';
+import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
+import { isSameRegimen } from '../schedules/regimen';
+import type { Regimen } from '../schedules/schedule';
+import { normalizeCode } from '../scripts/script';
+import { planScriptSave, type ScriptDraft } from '../scripts/scriptChanges';
+import { planRecount, type StockCount } from '../stock/stockChanges';
+
+/** What Review saves: a new card, an edit, or a repeat for an existing card. */
+export type MedicationDraft = {
+  /** The existing card's id, or for a new card one that the form creates once. */
+  medicationId: string;
+  profileId: string;
+  details: MedicationDetails;
+  /** The name on the script, when it is added to a card that has another name. */
+  alias: string | null;
+  regimen: Regimen;
+  /** Null leaves the stock as it is. */
+  count: StockCount | null;
+  script: ScriptDraft | null;
+};
+
+function createMedication(
+  draft: MedicationDraft,
+  summaries: readonly MedicationSummary[],
+  context: ChangeContext,
+): Medication {
+  const existingAvatars = summaries
+    .filter(summary => summary.medication.profileId === draft.profileId)
+    .map(summary => summary.medication.avatar);
+  return {
+    ...draft.details,
+    id: draft.medicationId,
+    profileId: draft.profileId,
+    aliases: [],
+    avatar: chooseAvatar(existingAvatars),
+    isExcludedFromBox: false,
+    archivedDate: null,
+    createdAt: context.timestamp,
+  };
+}
+
+function addAlias(medication: Medication, alias: string | null): Medication {
+  return alias && !hasName(medication, alias)
+    ? { ...medication, aliases: [...medication.aliases, alias] }
+    : medication;
+}
+
+function planRegimenChange(
+  { medicationId, regimen }: MedicationDraft,
+  existing: MedicationSummary | undefined,
+  context: ChangeContext,
+): RecordChange[] {
+  if (existing && isSameRegimen(existing.regimen, regimen)) {
+    return [];
+  }
+  // A schedule saved in a later time zone starts after today, and would override this one.
+  const startDate = (existing?.records.schedules ?? [])
+    .map(schedule => schedule.startDate)
+    .reduce(getLaterDate, context.today);
+  const id = getScheduleId(medicationId, startDate);
+  return [putRecord('schedules', { ...regimen, id, medicationId, startDate })];
+}
+
+/** Returns `draft` with its code normalized. Throws if another script already has that code. */
+function validateScriptCode(
+  draft: ScriptDraft,
+  summaries: readonly MedicationSummary[],
+): ScriptDraft {
+  if (draft.details.code === null) {
+    return draft;
+  }
+  const code = normalizeCode(draft.details.code);
+  const savedCode = findSavedCode(summaries, code);
+  if (savedCode && !(draft.mode === 'edit' && draft.scriptId === savedCode.scriptId)) {
+    throw new RuleError(
+      'codeAlreadySaved',
+      `code is already saved on medication ${savedCode.medication.id}`,
+    );
+  }
+  return { ...draft, details: { ...draft.details, code } };
+}
+
+/** `summaries` holds every medication of every profile, because a code is unique across them. */
+export function planMedicationSave(
+  draft: MedicationDraft,
+  summaries: readonly MedicationSummary[],
+  context: ChangeContext,
+): RecordChange[] {
+  const { medicationId, count, script } = draft;
+  const existing = summaries.find(summary => summary.medication.id === medicationId);
+  const medication = existing
+    ? { ...existing.medication, ...draft.details }
+    : createMedication(draft, summaries, context);
+
+  const changes = [
+    putRecord('medications', addAlias(medication, draft.alias)),
+    ...planRegimenChange(draft, existing, context),
+  ];
+  if (count) {
+    changes.push(planRecount(medicationId, count, existing?.boxedQuantity ?? 0, context));
+  }
+  if (script) {
+    const validScript = validateScriptCode(script, summaries);
+    changes.push(...planScriptSave(medicationId, existing?.scripts ?? [], validScript, context));
+  }
+  return changes;
+}

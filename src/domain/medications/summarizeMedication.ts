@@ -1,0 +1,122 @@
+import { type AttentionReason, listAttentionReasons } from './attention';
+import type { Medication } from './medication';
+import type { Box, Fill } from '../box/box';
+import { type BoxStock, type CollectBy, summarizeBoxStock } from '../box/summarizeBoxStock';
+import { type CalendarDate, getEarlierDate } from '../calendar/calendarDate';
+import {
+  type Forecast,
+  forecastMedication,
+  type ForecastResult,
+  getRunOutDate,
+} from '../forecast/forecastMedication';
+import { type ProjectedPickup, projectPickups } from '../forecast/projectPickups';
+import type { Quantity } from '../quantity/quantity';
+import { isPausedOn, type Pause } from '../schedules/pause';
+import { getCurrentRegimen } from '../schedules/regimen';
+import type { Regimen, Schedule } from '../schedules/schedule';
+import { resolveScripts } from '../scripts/resolveScripts';
+import type { ResolvedScript, Script } from '../scripts/script';
+import { findCurrentScript, listCollectableScripts } from '../scripts/scriptQueries';
+import { listOpenOwings, type Owing } from '../stock/owing';
+import { normalizeStockEvents, type StockEvent } from '../stock/stockEvent';
+
+/** A medication's stored records, with the pauses, box and fills of its profile, in any order. */
+export type MedicationRecords = {
+  medication: Medication;
+  schedules: readonly Schedule[];
+  scripts: readonly Script[];
+  owings: readonly Owing[];
+  stockEvents: readonly StockEvent[];
+  pauses: readonly Pause[];
+  box: Box | null;
+  fills: readonly Fill[];
+};
+
+/** Everything derived for one medication on one date. Every screen, reminder and export reads it. */
+export type MedicationSummary = ForecastResult &
+  BoxStock & {
+    medication: Medication;
+    /** The input, so that the medication can be summarized on another date. */
+    records: MedicationRecords;
+    regimen: Regimen;
+    /** The pauses that apply to this medication, and the one in effect today. */
+    pauses: Pause[];
+    currentPause: Pause | null;
+    /** In the order that they apply. */
+    stockEvents: StockEvent[];
+    /** The packs plus the box. */
+    totalQuantity: Quantity;
+    scripts: ResolvedScript[];
+    currentScript: ResolvedScript | null;
+    /** The script whose expiry or last repeat calls for a new one. Null if none will be needed. */
+    renewalScript: ResolvedScript | null;
+    openOwings: Owing[];
+    projectedPickups: ProjectedPickup[];
+    /** The run-out date counting repeats. */
+    coveredUntilDate: CalendarDate | null;
+    /** The earlier of the reorder and collect-by dates; today for an as-needed item that is low. */
+    dueDate: CalendarDate | null;
+    attentionReasons: AttentionReason[];
+  };
+
+function getDueDate(
+  forecast: Forecast,
+  collectBy: CollectBy | null,
+  today: CalendarDate,
+): CalendarDate | null {
+  if (forecast.kind === 'runsOut') {
+    return getEarlierDate(forecast.reorderDate, collectBy?.date ?? forecast.reorderDate);
+  }
+  return forecast.kind === 'asNeeded' && forecast.isLow ? today : null;
+}
+
+export function summarizeMedication(
+  records: MedicationRecords,
+  today: CalendarDate,
+  defaultLeadDays: number,
+): MedicationSummary {
+  const { medication, schedules } = records;
+  const pauses = records.pauses.filter(
+    pause => pause.medicationId === null || pause.medicationId === medication.id,
+  );
+  const stockEvents = normalizeStockEvents(records.stockEvents);
+  const result = forecastMedication(
+    { medication, schedules, pauses, stockEvents },
+    today,
+    defaultLeadDays,
+  );
+  const { forecast } = result;
+  const boxStock = summarizeBoxStock(records, result, today);
+
+  const scripts = resolveScripts(records.scripts, records.stockEvents, today);
+  const currentScript = findCurrentScript(scripts);
+  const isRenewable = medication.isPrescription && forecast.kind !== 'coversCourse';
+  const renewalScript = isRenewable
+    ? (listCollectableScripts(scripts).at(-1) ?? currentScript)
+    : null;
+  const projectedPickups = medication.isPrescription ? projectPickups(result, scripts) : [];
+  const lastPickup = projectedPickups.at(-1);
+
+  const openOwings = listOpenOwings(records.owings, stockEvents);
+  const dueDate = getDueDate(forecast, boxStock.collectBy, today);
+
+  return {
+    ...result,
+    ...boxStock,
+    medication,
+    records,
+    regimen: getCurrentRegimen(schedules, today),
+    pauses,
+    currentPause: pauses.find(pause => isPausedOn(pause, today)) ?? null,
+    stockEvents,
+    totalQuantity: result.balance.level.quantity,
+    scripts,
+    currentScript,
+    renewalScript,
+    openOwings,
+    projectedPickups,
+    coveredUntilDate: lastPickup ? lastPickup.runOutDate : getRunOutDate(forecast),
+    dueDate,
+    attentionReasons: listAttentionReasons({ dueDate, openOwings, renewalScript }, today),
+  };
+}

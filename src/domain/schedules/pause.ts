@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { type CalendarDate, calendarDateSchema } from '../calendar/calendarDate';
+import { idSchema } from '../records/fieldSchemas';
+
+export const pauseSchema = z.object({
+  id: idSchema,
+  profileId: idSchema,
+  /** Null pauses every medication of the profile. */
+  medicationId: idSchema.nullable(),
+  startDate: calendarDateSchema,
+  /** The last paused date, inclusive. Null pauses until the user resumes. */
+  endDate: calendarDateSchema.nullable(),
+});
+
+export type Pause = z.infer<typeof pauseSchema>;
+export type PauseRange = Pick<Pause, 'startDate' | 'endDate'>;
+
+export function isPausedOn(pause: PauseRange, date: CalendarDate): boolean {
+  return pause.startDate <= date && (pause.endDate === null || date <= pause.endDate);
+}

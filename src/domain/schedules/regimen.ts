@@ -1,0 +1,51 @@
+import type { CalendarDate } from '../calendar/calendarDate';
+import { compareStrings, groupBy } from '../collections';
+import { type Dose, type Recurrence, type Regimen, regimenSchema, type Schedule } from './schedule';
+
+export const AS_NEEDED_REGIMEN: Regimen = {
+  doses: [],
+  laterSteps: [],
+  endDate: null,
+  primingAmount: 0,
+};
+
+export function sortByStartDate<Item extends { startDate: CalendarDate }>(
+  items: readonly Item[],
+): readonly Item[] {
+  return items.length < 2
+    ? items
+    : [...items].sort((left, right) => compareStrings(left.startDate, right.startDate));
+}
+
+/** Returns the latest schedule from `today` on: today's doses and the steps still to come. */
+export function getCurrentRegimen(schedules: readonly Schedule[], today: CalendarDate): Regimen {
+  const schedule = sortByStartDate(schedules).at(-1);
+  if (!schedule) {
+    return AS_NEEDED_REGIMEN;
+  }
+  const steps = sortByStartDate(schedule.laterSteps);
+  const currentStep = steps.filter(step => step.startDate <= today).at(-1) ?? schedule;
+  return {
+    doses: currentStep.doses,
+    laterSteps: steps.filter(step => step.startDate > today),
+    endDate: schedule.endDate,
+    primingAmount: schedule.primingAmount,
+  };
+}
+
+export function isAsNeeded(regimen: Regimen): boolean {
+  return regimen.doses.length === 0 && regimen.laterSteps.length === 0;
+}
+
+export function isSameRegimen(left: Regimen, right: Regimen): boolean {
+  // Parsing puts the keys of both values in schema order.
+  return JSON.stringify(regimenSchema.parse(left)) === JSON.stringify(regimenSchema.parse(right));
+}
+
+export type DoseGroup = { recurrence: Recurrence; doses: Dose[] };
+
+/** Groups the doses that fall on the same days, as the user enters and reads them. */
+export function groupDosesByRecurrence(doses: readonly Dose[]): DoseGroup[] {
+  const groups = groupBy(doses, dose => JSON.stringify(dose.recurrence));
+  return [...groups.values()].map(group => ({ recurrence: group[0].recurrence, doses: group }));
+}

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { calendarDateSchema, WEEKDAYS } from '../calendar/calendarDate';
+import { MAX_INTERVAL_DAYS } from '../limits';
+import { positiveQuantitySchema, quantitySchema } from '../quantity/quantity';
+import { idSchema } from '../records/fieldSchemas';
+
+export const SLOTS = ['morning', 'midday', 'evening', 'bedtime'] as const;
+export const slotSchema = z.enum(SLOTS);
+
+const recurrenceSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('daily') }),
+  z.object({ kind: z.literal('weekdays'), weekdays: z.array(z.literal(WEEKDAYS)).min(1) }),
+  z.object({
+    kind: z.literal('interval'),
+    everyNDays: z.int().min(1).max(MAX_INTERVAL_DAYS),
+    firstDate: calendarDateSchema,
+  }),
+]);
+
+const doseSchema = z.object({
+  slot: slotSchema,
+  amount: positiveQuantitySchema,
+  recurrence: recurrenceSchema,
+});
+
+const doseStepSchema = z.object({ startDate: calendarDateSchema, doses: z.array(doseSchema) });
+
+export const regimenSchema = z.object({
+  /** Empty for an as-needed medication. */
+  doses: z.array(doseSchema),
+  /** Dated dose changes, as in a taper. Each replaces the doses before it. */
+  laterSteps: z.array(doseStepSchema),
+  /** The last date of a course, inclusive. */
+  endDate: calendarDateSchema.nullable(),
+  /** Stock that each use consumes on top of its dose. */
+  primingAmount: quantitySchema,
+});
+
+/** A regimen in effect from `startDate` until the medication's next schedule starts. */
+export const scheduleSchema = regimenSchema.extend({
+  id: idSchema,
+  medicationId: idSchema,
+  startDate: calendarDateSchema,
+});
+
+export type Slot = z.infer<typeof slotSchema>;
+export type Recurrence = z.infer<typeof recurrenceSchema>;
+export type Dose = z.infer<typeof doseSchema>;
+export type DoseStep = z.infer<typeof doseStepSchema>;
+export type Regimen = z.infer<typeof regimenSchema>;
+export type Schedule = z.infer<typeof scheduleSchema>;

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { addMonths, type CalendarDate, calendarDateSchema } from '../calendar/calendarDate';
+import { MAX_CODE_LENGTH, MAX_LINK_LENGTH, MAX_REPEATS } from '../limits';
+import { positiveQuantitySchema } from '../quantity/quantity';
+import { idSchema, optionalNameSchema, timestampSchema } from '../records/fieldSchemas';
+
+const DEFAULT_VALIDITY_MONTHS = 12;
+
+export const codeSchema = z.string().min(1).max(MAX_CODE_LENGTH);
+export const linkSchema = z.string().min(1).max(MAX_LINK_LENGTH);
+const repeatCountSchema = z.int().min(0).max(MAX_REPEATS);
+
+const scriptDetailsSchema = z.object({
+  source: z.enum(['link', 'scan', 'manual']),
+  code: codeSchema.nullable(),
+  link: linkSchema.nullable(),
+  /** The code is a paper repeat's barcode: the pharmacy also needs the paper. */
+  isPaperRepeat: z.boolean(),
+  prescriber: optionalNameSchema,
+  scriptDate: calendarDateSchema,
+  /** The last date on which the script is usable. */
+  expiryDate: calendarDateSchema,
+  repeatsTotal: repeatCountSchema,
+  repeatsLeft: repeatCountSchema,
+  /** An original that was never dispensed has one supply on top of its repeats. */
+  isFirstSupplyPending: z.boolean(),
+  /** Dose units per supply. */
+  quantity: positiveQuantitySchema.nullable(),
+});
+
+export const scriptSchema = scriptDetailsSchema.extend({
+  id: idSchema,
+  medicationId: idSchema,
+  /** The state as last saved. `resolveScripts` applies pickups and expiry to it. */
+  savedState: z.enum(['active', 'queued', 'superseded']),
+  savedDate: calendarDateSchema,
+  /** When two devices each saved an active script, the later one is the active one. */
+  activatedAt: timestampSchema,
+  /** The script that this one replaced, whose pickup may still be unrecorded. */
+  supersededScriptId: idSchema.nullable(),
+});
+
+/** The fields that the user edits in Review. */
+export type ScriptDetails = z.infer<typeof scriptDetailsSchema>;
+export type Script = z.infer<typeof scriptSchema>;
+
+export type ScriptState = Script['savedState'] | 'dispensed' | 'exhausted' | 'expired';
+export type ResolvedScript = Script & { state: ScriptState };
+
+type SupplyCounts = Pick<ScriptDetails, 'repeatsLeft' | 'isFirstSupplyPending'>;
+
+export function getDefaultExpiryDate(scriptDate: CalendarDate): CalendarDate {
+  return addMonths(scriptDate, DEFAULT_VALIDITY_MONTHS);
+}
+
+export function normalizeCode(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[\s\u200b-\u200f]/g, '')
+    .toUpperCase();
+}
+
+/** Returns how many more times an undispensed script can be collected. A code allows at least one. */
+export function countSupplies(script: SupplyCounts & Pick<ScriptDetails, 'code'>): number {
+  const supplyCount = script.repeatsLeft + (script.isFirstSupplyPending ? 1 : 0);
+  return script.code === null ? supplyCount : Math.max(1, supplyCount);
+}
+
+/** The first supply of an original uses no repeat. */
+export function countRepeatsAfterPickup(script: SupplyCounts, supplyCount: number): number {
+  return Math.max(0, script.repeatsLeft + (script.isFirstSupplyPending ? 1 : 0) - supplyCount);
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { ENTITLEMENTS } from '../entitlement/entitlement';
+import { PRIMARY_PROFILE_ID } from '../profiles/profile';
+import { idSchema, leadDaysSchema } from '../records/fieldSchemas';
+
+export const REMINDER_TYPES = ['reorder', 'expiry', 'repeatsOut', 'owing', 'fill'] as const;
+export type ReminderType = (typeof REMINDER_TYPES)[number];
+
+/** The preferences that sync and backups carry. */
+export const settingsSchema = z.object({
+  id: z.literal('settings'),
+  /** `HH:mm`, local time. */
+  reminderTime: z.iso.time({ precision: -1 }),
+  reminderTypes: z.array(z.enum(REMINDER_TYPES)),
+  leadDays: leadDaysSchema,
+});
+
+/** The state that stays on one device. */
+export const deviceSettingsSchema = z.object({
+  id: z.literal('device'),
+  activeProfileId: idSchema,
+  /** The last entitlement that the store reported. */
+  entitlement: z.enum(ENTITLEMENTS),
+  isLockEnabled: z.boolean(),
+  hasAnsweredReminderPrompt: z.boolean(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  id: 'settings',
+  reminderTime: '08:00',
+  reminderTypes: [...REMINDER_TYPES],
+  leadDays: 7,
+};
+
+export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
+  id: 'device',
+  activeProfileId: PRIMARY_PROFILE_ID,
+  entitlement: 'free',
+  isLockEnabled: false,
+  hasAnsweredReminderPrompt: false,
+};

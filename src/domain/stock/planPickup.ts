@@ -1,0 +1,47 @@
+import { assertStockWithinLimit } from './stockChanges';
+import type { CalendarDate } from '../calendar/calendarDate';
+import type { MedicationSummary } from '../medications/summarizeMedication';
+import type { Quantity } from '../quantity/quantity';
+import { getPickupId, getPickupOwingId } from '../records/derivedIds';
+import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
+import { getUndispensedScript } from '../scripts/scriptQueries';
+
+export type PickupDraft = {
+  medicationId: string;
+  /** Null for a pickup without a script, which only adds stock. */
+  scriptId: string | null;
+  date: CalendarDate;
+  receivedQuantity: Quantity;
+  owedQuantity: Quantity;
+  supplyCount: number;
+  isAlreadyCounted: boolean;
+};
+
+/** Writes no script: `resolveScripts` derives the dispensed state and the successor from the pickup. */
+export function planPickup(
+  summary: MedicationSummary,
+  draft: PickupDraft,
+  context: ChangeContext,
+): RecordChange[] {
+  const { medicationId, scriptId, date, owedQuantity } = draft;
+  const script = scriptId === null ? null : getUndispensedScript(summary.scripts, scriptId);
+  assertStockWithinLimit(summary.totalQuantity + draft.receivedQuantity);
+
+  const pickup = putRecord('stockEvents', {
+    id: getPickupId(scriptId ?? context.createId()),
+    medicationId,
+    kind: 'pickup',
+    date,
+    recordedAt: context.timestamp,
+    quantity: draft.receivedQuantity,
+    scriptId,
+    code: script?.code ?? null,
+    supplyCount: draft.supplyCount,
+    isAlreadyCounted: draft.isAlreadyCounted,
+  });
+  if (owedQuantity === 0) {
+    return [pickup];
+  }
+  const owing = { id: getPickupOwingId(pickup.id), medicationId, quantity: owedQuantity, date };
+  return [pickup, putRecord('owings', owing)];
+}

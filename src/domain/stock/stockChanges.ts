@@ -1,0 +1,73 @@
+import type { CalendarDate } from '../calendar/calendarDate';
+import type { MedicationSummary } from '../medications/summarizeMedication';
+import { MAX_QUANTITY, type Quantity } from '../quantity/quantity';
+import { getCollectionId } from '../records/derivedIds';
+import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
+import { RuleError } from '../RuleError';
+import type { Owing } from './owing';
+
+/** What the user counted: the packs only, without the box. */
+export type StockCount = { packQuantity: Quantity; openedDate: CalendarDate | null };
+
+export function assertStockWithinLimit(quantity: Quantity): void {
+  if (quantity > MAX_QUANTITY) {
+    throw new RuleError(
+      'stockAboveLimit',
+      `quantity must be at most ${MAX_QUANTITY}, received ${quantity}`,
+    );
+  }
+}
+
+function createEventFields(medicationId: string, context: ChangeContext) {
+  return {
+    id: context.createId(),
+    medicationId,
+    date: context.today,
+    recordedAt: context.timestamp,
+  };
+}
+
+export function planRecount(
+  medicationId: string,
+  count: StockCount,
+  boxedQuantity: Quantity,
+  context: ChangeContext,
+): RecordChange {
+  const quantity = count.packQuantity + boxedQuantity;
+  assertStockWithinLimit(quantity);
+  return putRecord('stockEvents', {
+    ...createEventFields(medicationId, context),
+    kind: 'recount',
+    quantity,
+    openedDate: count.openedDate,
+  });
+}
+
+export function planAdjustment(
+  summary: MedicationSummary,
+  delta: Quantity,
+  context: ChangeContext,
+): RecordChange {
+  if (summary.packQuantity + delta < 0) {
+    throw new RuleError(
+      'stockBelowZero',
+      `delta ${delta} exceeds packQuantity ${summary.packQuantity}`,
+    );
+  }
+  assertStockWithinLimit(summary.totalQuantity + delta);
+  return putRecord('stockEvents', {
+    ...createEventFields(summary.medication.id, context),
+    kind: 'adjust',
+    quantity: delta,
+  });
+}
+
+export function planOwingCollection(owing: Owing, context: ChangeContext): RecordChange {
+  return putRecord('stockEvents', {
+    ...createEventFields(owing.medicationId, context),
+    id: getCollectionId(owing.id),
+    kind: 'collection',
+    quantity: owing.quantity,
+    owingId: owing.id,
+  });
+}

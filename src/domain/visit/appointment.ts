@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+import { calendarDateSchema } from '../calendar/calendarDate';
+import { idSchema } from '../records/fieldSchemas';
+
+export const appointmentSchema = z.object({
+  id: idSchema,
+  profileId: idSchema,
+  date: calendarDateSchema,
+});
+
+export type Appointment = z.infer<typeof appointmentSchema>;
