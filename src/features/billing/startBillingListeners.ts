@@ -1,0 +1,3 @@
+import type { StartListening } from '../../store/types';
+
+export function startBillingListeners(_startListening: StartListening): void {}

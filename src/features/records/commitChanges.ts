@@ -1,0 +1,76 @@
+import { assertChangesAllowed } from '../../domain/entitlement/assertChangesAllowed';
+import type { AppliedChange, ChangeContext, RecordChange } from '../../domain/records/recordChange';
+import { getRecordKey, type StoredRecord } from '../../domain/records/storedRecord';
+import { createId } from '../../services/createId';
+import type { Database } from '../../storage/Database';
+import { transactionCommitted } from '../../store/recordsSlice';
+import type { AppThunk, RootState } from '../../store/types';
+import { selectToday } from '../session/sessionSelectors';
+import { refreshToday } from '../session/watchLifecycle';
+import { selectEntitlement } from '../settings/settingsSelectors';
+
+/** Resolves with what the transaction changed, which `undoChanges` can revert. */
+export type CommitThunk = AppThunk<Promise<AppliedChange[]>>;
+
+const IMPORT_TIMEOUT_MS = 120_000;
+
+function addPreviousValue(database: Database, { table, id, value }: RecordChange): AppliedChange {
+  const previousValue = database.findRecord({ table, id })?.value ?? null;
+  return { table, id, value, previousValue } as AppliedChange;
+}
+
+/** Keeps the last change to each record, and only if it differs from the stored value. */
+function listEffectiveChanges(database: Database, changes: RecordChange[]): AppliedChange[] {
+  const changesByKey = new Map(changes.map(change => [getRecordKey(change), change]));
+  return [...changesByKey.values()]
+    .map(change => addPreviousValue(database, change))
+    .filter(change => JSON.stringify(change.value) !== JSON.stringify(change.previousValue));
+}
+
+function writeTransaction(name: string, records: StoredRecord[]): CommitThunk {
+  return async (dispatch, _getState, { database }) => {
+    const changes = records.map(record => addPreviousValue(database, record));
+    if (changes.length > 0) {
+      await database.writeRecords(records);
+      dispatch(transactionCommitted({ name, changes }));
+    }
+    return changes;
+  };
+}
+
+/**
+ * The write path of every user edit. `planChanges` sees the state that all earlier writes left.
+ * SQLite commits before the store changes, so a rejection leaves both as they were.
+ */
+export function commitChanges(
+  name: string,
+  planChanges: (state: RootState, context: ChangeContext) => RecordChange[],
+): CommitThunk {
+  return (dispatch, getState, { database, random }) =>
+    database.runExclusively(async () => {
+      dispatch(refreshToday());
+      const state = getState();
+      const timestamp = database.createTimestamp();
+      const context = { today: selectToday(state), timestamp, createId: () => createId(random) };
+      const changes = listEffectiveChanges(database, planChanges(state, context));
+      assertChangesAllowed(state.records, changes, selectEntitlement(state));
+
+      const version = { updatedAt: timestamp, deviceId: database.getDeviceId() };
+      const records = changes.map(
+        ({ table, id, value }) => ({ table, id, value, ...version }) as StoredRecord,
+      );
+      return dispatch(writeTransaction(name, records));
+    });
+}
+
+/** The write path of sync and backup restore, whose records bring their own versions and are never gated. */
+export function importRecords(
+  name: string,
+  planRecords: (database: Database) => StoredRecord[],
+): CommitThunk {
+  return (dispatch, _getState, { database }) =>
+    database.runExclusively(
+      async () => dispatch(writeTransaction(name, planRecords(database))),
+      IMPORT_TIMEOUT_MS,
+    );
+}

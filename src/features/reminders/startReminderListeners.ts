@@ -1,0 +1,3 @@
+import type { StartListening } from '../../store/types';
+
+export function startReminderListeners(_startListening: StartListening): void {}

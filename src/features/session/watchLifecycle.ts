@@ -1,0 +1,41 @@
+import { selectToday } from './sessionSelectors';
+import { addDays, getLocalDate, toLocalInstant } from '../../domain/calendar/calendarDate';
+import type { Unsubscribe } from '../../services/Unsubscribe';
+import { dateChanged, lifecycleStateChanged } from '../../store/sessionSlice';
+import type { AppThunk } from '../../store/types';
+
+export function refreshToday(): AppThunk<void> {
+  return (dispatch, getState, { clock }) => {
+    const today = getLocalDate(clock.getNow());
+    if (today !== selectToday(getState())) {
+      dispatch(dateChanged(today));
+    }
+  };
+}
+
+/** Mirrors the app's life cycle into the store, and advances `today` at midnight and on foreground. */
+export function watchLifecycle(): AppThunk<Unsubscribe> {
+  return (dispatch, getState, { clock, lifecycle }) => {
+    let midnightTimer: ReturnType<typeof setTimeout>;
+
+    function refreshUntilMidnight() {
+      dispatch(refreshToday());
+      const midnight = toLocalInstant(addDays(selectToday(getState()), 1));
+      clearTimeout(midnightTimer);
+      midnightTimer = setTimeout(
+        refreshUntilMidnight,
+        midnight.getTime() - clock.getNow().getTime(),
+      );
+    }
+
+    refreshUntilMidnight();
+    const unsubscribe = lifecycle.subscribeToState(state => {
+      refreshUntilMidnight();
+      dispatch(lifecycleStateChanged(state));
+    });
+    return () => {
+      clearTimeout(midnightTimer);
+      unsubscribe();
+    };
+  };
+}

@@ -1,0 +1,46 @@
+import type { Quantity } from '../../domain/quantity/quantity';
+import { deleteRecord, putRecord } from '../../domain/records/recordChange';
+import type { Owing } from '../../domain/stock/owing';
+import { type PickupDraft, planPickup } from '../../domain/stock/planPickup';
+import {
+  planAdjustment,
+  planOwingCollection,
+  planRecount,
+  type StockCount,
+} from '../../domain/stock/stockChanges';
+import { requireSummary } from '../medications/medicationSelectors';
+import { commitChanges, type CommitThunk } from '../records/commitChanges';
+
+export function recordPickup(draft: PickupDraft): CommitThunk {
+  return commitChanges('pickupRecorded', (state, context) =>
+    planPickup(requireSummary(state, draft.medicationId), draft, context),
+  );
+}
+
+export function adjustStock(medicationId: string, delta: Quantity): CommitThunk {
+  return commitChanges('stockAdjusted', (state, context) => [
+    planAdjustment(requireSummary(state, medicationId), delta, context),
+  ]);
+}
+
+export function recountStock(medicationId: string, count: StockCount): CommitThunk {
+  return commitChanges('stockRecounted', (state, context) => [
+    planRecount(medicationId, count, requireSummary(state, medicationId).boxedQuantity, context),
+  ]);
+}
+
+export function addOwing(medicationId: string, quantity: Quantity): CommitThunk {
+  return commitChanges('owingAdded', (_state, { createId, today }) => [
+    putRecord('owings', { id: createId(), medicationId, quantity, date: today }),
+  ]);
+}
+
+export function collectOwing(owing: Owing): CommitThunk {
+  return commitChanges('owingCollected', (_state, context) => [
+    planOwingCollection(owing, context),
+  ]);
+}
+
+export function removeOwing(owingId: string): CommitThunk {
+  return commitChanges('owingRemoved', () => [deleteRecord('owings', owingId)]);
+}

@@ -1,0 +1,5 @@
+export interface BrightnessService {
+  maximizeBrightness(): Promise<void>;
+  /** Does nothing unless the brightness is maximized. */
+  restoreBrightness(): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export interface ClipboardService {
+  readText(): Promise<string>;
+}

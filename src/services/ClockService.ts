@@ -1,0 +1,3 @@
+export interface ClockService {
+  getNow(): Date;
+}

@@ -1,0 +1,12 @@
+export type PickedFile = { path: string; name: string; sizeBytes: number };
+
+export interface FileService {
+  /** Writes UTF-8 text to the export directory and resolves with the file's path. */
+  writeExportFile(fileName: string, text: string): Promise<string>;
+  /** Deletes every exported file, PDFs included. */
+  deleteExportFiles(): Promise<void>;
+  /** Resolves with a temporary copy, which the caller deletes, or null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  readTextFile(path: string): Promise<string>;
+  deleteFile(path: string): Promise<void>;
+}

@@ -1,0 +1,4 @@
+export interface RandomService {
+  /** Cryptographically secure. */
+  getRandomBytes(byteCount: number): Uint8Array;
+}

@@ -1,0 +1,46 @@
+import type { BillingService } from './BillingService';
+import type { BiometricsService } from './BiometricsService';
+import type { BrightnessService } from './BrightnessService';
+import type { CameraService } from './CameraService';
+import type { ClipboardService } from './ClipboardService';
+import type { ClockService } from './ClockService';
+import type { ConnectivityService } from './ConnectivityService';
+import type { FileService } from './FileService';
+import type { IncomingShareService } from './IncomingShareService';
+import type { KeyStoreService } from './KeyStoreService';
+import type { LifecycleService } from './LifecycleService';
+import type { LinkingService } from './LinkingService';
+import type { PdfService } from './PdfService';
+import type { RandomService } from './RandomService';
+import type { RecognitionService } from './RecognitionService';
+import type { ReminderService } from './ReminderService';
+import type { ScriptPageService } from './ScriptPageService';
+import type { ShareSheetService } from './ShareSheetService';
+import type { SqlDriver } from './SqlDriver';
+import type { SyncService } from './SyncService';
+import type { SystemWidgetService } from './SystemWidgetService';
+
+/** Every device capability that the app uses. The entry point passes them to `App`. */
+export type Services = {
+  billing: BillingService;
+  biometrics: BiometricsService;
+  brightness: BrightnessService;
+  camera: CameraService;
+  clipboard: ClipboardService;
+  clock: ClockService;
+  connectivity: ConnectivityService;
+  files: FileService;
+  incomingShares: IncomingShareService;
+  keyStore: KeyStoreService;
+  lifecycle: LifecycleService;
+  linking: LinkingService;
+  pdf: PdfService;
+  random: RandomService;
+  recognition: RecognitionService;
+  reminders: ReminderService;
+  scriptPages: ScriptPageService;
+  shareSheet: ShareSheetService;
+  sql: SqlDriver;
+  sync: SyncService;
+  systemWidgets: SystemWidgetService;
+};

@@ -1,0 +1,5 @@
+/** Both methods resolve when the sheet closes, whether the user shared or cancelled. */
+export interface ShareSheetService {
+  shareText(title: string, text: string): Promise<void>;
+  shareFiles(title: string, paths: string[]): Promise<void>;
+}

@@ -1,0 +1,9 @@
+import { bytesToHex } from '@noble/ciphers/utils.js';
+
+import type { RandomService } from './RandomService';
+
+const ID_BYTE_COUNT = 10;
+
+export function createId(random: RandomService): string {
+  return bytesToHex(random.getRandomBytes(ID_BYTE_COUNT));
+}

@@ -1,0 +1,19 @@
+export type DatabaseOpenFailure =
+  /** The database exists but the keychain has no key for it. */
+  | 'keyMissing'
+  /** A row does not decrypt with the key. */
+  | 'undecryptable'
+  | 'keychainUnavailable'
+  | 'storageUnavailable'
+  | 'newerVersion';
+
+export class DatabaseOpenError extends Error {
+  override name = 'DatabaseOpenError';
+
+  constructor(
+    readonly failure: DatabaseOpenFailure,
+    options?: ErrorOptions,
+  ) {
+    super(`database could not be opened: ${failure}`, options);
+  }
+}

@@ -1,0 +1,37 @@
+import type { Cipher } from './cipher';
+import { getRecordKey, type StoredRecord } from '../domain/records/storedRecord';
+import type { TableName } from '../domain/records/tables';
+import type { SqlDriver } from '../services/SqlDriver';
+
+type RecordRow = { id: string; updated_at: number; device_id: string; payload: Uint8Array | null };
+
+export async function selectTableRows(driver: SqlDriver, table: TableName): Promise<RecordRow[]> {
+  const rows = await driver.selectRows(`SELECT id, updated_at, device_id, payload FROM ${table}`);
+  return rows as RecordRow[];
+}
+
+/** Needs no schema validation: the value was validated when written, and decryption authenticates it. */
+export function decryptRow(cipher: Cipher, table: TableName, row: RecordRow): StoredRecord {
+  const { id, payload } = row;
+  const value = payload && JSON.parse(cipher.decryptText(payload, getRecordKey({ table, id })));
+  return { table, id, value, updatedAt: row.updated_at, deviceId: row.device_id };
+}
+
+export function upsertRecords(
+  driver: SqlDriver,
+  cipher: Cipher,
+  records: readonly StoredRecord[],
+): Promise<void> {
+  return driver.executeTransaction(
+    records.map(record => ({
+      sql: `INSERT OR REPLACE INTO ${record.table} (id, updated_at, device_id, is_deleted, payload) VALUES (?, ?, ?, ?, ?)`,
+      parameters: [
+        record.id,
+        record.updatedAt,
+        record.deviceId,
+        record.value ? 0 : 1,
+        record.value && cipher.encryptText(JSON.stringify(record.value), getRecordKey(record)),
+      ],
+    })),
+  );
+}

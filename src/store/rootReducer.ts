@@ -1,0 +1,17 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { lockSlice } from './lockSlice';
+import { recordsSlice } from './recordsSlice';
+import { remindersSlice } from './remindersSlice';
+import { sessionSlice } from './sessionSlice';
+import { syncSlice } from './syncSlice';
+import { toastSlice } from './toastSlice';
+
+export const rootReducer = combineSlices(
+  lockSlice,
+  recordsSlice,
+  remindersSlice,
+  sessionSlice,
+  syncSlice,
+  toastSlice,
+);

@@ -1,0 +1,48 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { databaseLoaded } from './recordsSlice';
+import { type CalendarDate, fromEpochDay } from '../domain/calendar/calendarDate';
+import type { LifecycleState } from '../services/LifecycleService';
+import type { DatabaseOpenFailure } from '../storage/DatabaseOpenError';
+
+export type DatabaseStatus = 'loading' | 'ready' | DatabaseOpenFailure;
+
+type SessionState = {
+  databaseStatus: DatabaseStatus;
+  today: CalendarDate;
+  lifecycleState: LifecycleState;
+};
+
+const initialState: SessionState = {
+  databaseStatus: 'loading',
+  // Start-up sets the date before any record is loaded.
+  today: fromEpochDay(0),
+  lifecycleState: 'active',
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    databaseLoadStarted(state) {
+      state.databaseStatus = 'loading';
+    },
+    databaseLoadFailed(state, action: PayloadAction<DatabaseOpenFailure>) {
+      state.databaseStatus = action.payload;
+    },
+    dateChanged(state, action: PayloadAction<CalendarDate>) {
+      state.today = action.payload;
+    },
+    lifecycleStateChanged(state, action: PayloadAction<LifecycleState>) {
+      state.lifecycleState = action.payload;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(databaseLoaded, state => {
+      state.databaseStatus = 'ready';
+    });
+  },
+});
+
+export const { databaseLoadStarted, databaseLoadFailed, dateChanged, lifecycleStateChanged } =
+  sessionSlice.actions;

@@ -1,0 +1,23 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { rootReducer } from './rootReducer';
+import type { Services } from '../services/Services';
+import type { Database } from '../storage/Database';
+
+/** The extra argument of every thunk and listener. */
+export type Dependencies = Services & { database: Database };
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Dependencies, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  Dependencies,
+  UnknownAction
+>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, Dependencies>;
