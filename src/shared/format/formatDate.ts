@@ -1,0 +1,53 @@
+import { format } from 'date-fns/format';
+
+import {
+  type CalendarDate,
+  countDaysBetween,
+  toLocalInstant,
+} from '../../domain/calendar/calendarDate';
+import { i18n } from '../i18n/i18n';
+
+/** `pattern` is a date-fns format string. */
+export function formatDatePattern(date: CalendarDate, pattern: string): string {
+  return format(toLocalInstant(date), pattern);
+}
+
+function formatWithOptionalYear(date: CalendarDate, today: CalendarDate, pattern: string): string {
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  return formatDatePattern(date, isThisYear ? pattern : `${pattern} yyyy`);
+}
+
+/** "Thu 28 Jan", with the year when it is not this one. */
+export function formatDate(date: CalendarDate, today: CalendarDate): string {
+  return formatWithOptionalYear(date, today, 'EEE d MMM');
+}
+
+/** "28 Jan", with the year when it is not this one. */
+export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
+  return formatWithOptionalYear(date, today, 'd MMM');
+}
+
+/** "28 Jan 2027" */
+export function formatDateWithYear(date: CalendarDate): string {
+  return formatDatePattern(date, 'd MMM yyyy');
+}
+
+/** The text of a date field: "28/01/2027". */
+export function formatDateInput(date: CalendarDate | null | undefined): string {
+  return date ? formatDatePattern(date, 'dd/MM/yyyy') : '';
+}
+
+/** "Today", "Tomorrow", "In 5 days" or "3 days ago". */
+export function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
+  const dayCount = countDaysBetween(today, date);
+  switch (dayCount) {
+    case -1:
+      return i18n.t('dates.yesterday');
+    case 0:
+      return i18n.t('dates.today');
+    case 1:
+      return i18n.t('dates.tomorrow');
+    default:
+      return i18n.t(dayCount > 0 ? 'dates.inDays' : 'dates.daysAgo', { count: Math.abs(dayCount) });
+  }
+}

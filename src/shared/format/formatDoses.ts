@@ -1,0 +1,53 @@
+import { formatDate } from './formatDate';
+import { formatNumber, formatQuantity } from './formatQuantity';
+import { formatList } from './formatText';
+import { type CalendarDate, WEEKDAYS } from '../../domain/calendar/calendarDate';
+import type { DoseUnit } from '../../domain/medications/medication';
+import { type DoseGroup, groupDosesByRecurrence } from '../../domain/schedules/regimen';
+import type { Dose, Regimen } from '../../domain/schedules/schedule';
+import { i18n } from '../i18n/i18n';
+
+function formatDose({ slot, amount }: Dose, unit: DoseUnit): string {
+  const isUnitImplied = unit === 'tablet' || unit === 'capsule';
+  return i18n.t(`doses.${slot}`, {
+    amount: isUnitImplied ? formatNumber(amount) : formatQuantity(amount, unit),
+  });
+}
+
+function formatDoseGroup(group: DoseGroup, unit: DoseUnit, today: CalendarDate): string {
+  const { recurrence } = group;
+  const doses = group.doses.map(dose => formatDose(dose, unit)).join(', ');
+  switch (recurrence.kind) {
+    case 'daily':
+      return doses;
+    case 'weekdays': {
+      const weekdays = WEEKDAYS.filter(weekday => recurrence.weekdays.includes(weekday));
+      return i18n.t('doses.onWeekdays', {
+        doses,
+        weekdays: formatList(weekdays.map(weekday => i18n.t(`weekdays.${weekday}`))),
+      });
+    }
+    case 'interval':
+      return i18n.t('doses.fromDate', {
+        doses: i18n.t('doses.interval', { doses, count: recurrence.everyNDays }),
+        date: formatDate(recurrence.firstDate, today),
+      });
+  }
+}
+
+/** "½ morning, 1 evening" or "2 morning on Tue". */
+export function formatDoses(doses: readonly Dose[], unit: DoseUnit, today: CalendarDate): string {
+  const groups = groupDosesByRecurrence(doses).map(group => formatDoseGroup(group, unit, today));
+  return groups.join('; ') || i18n.t('doses.none');
+}
+
+/** Today's doses, "As needed", or the start date of a course that has not begun. */
+export function formatCurrentDoses(regimen: Regimen, unit: DoseUnit, today: CalendarDate): string {
+  if (regimen.doses.length > 0) {
+    return formatDoses(regimen.doses, unit, today);
+  }
+  const [firstStep] = regimen.laterSteps;
+  return firstStep
+    ? i18n.t('doses.startsOn', { date: formatDate(firstStep.startDate, today) })
+    : i18n.t('doses.asNeeded');
+}

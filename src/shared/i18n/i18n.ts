@@ -1,0 +1,64 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import billing from './en/billing.json';
+import box from './en/box.json';
+import cardDetail from './en/cardDetail.json';
+import common from './en/common.json';
+import data from './en/data.json';
+import home from './en/home.json';
+import importing from './en/importing.json';
+import lock from './en/lock.json';
+import pauses from './en/pauses.json';
+import pharmacyRun from './en/pharmacyRun.json';
+import pickup from './en/pickup.json';
+import profiles from './en/profiles.json';
+import reminders from './en/reminders.json';
+import review from './en/review.json';
+import settings from './en/settings.json';
+import showCode from './en/showCode.json';
+import sync from './en/sync.json';
+import systemWidgets from './en/systemWidgets.json';
+import trip from './en/trip.json';
+import visit from './en/visit.json';
+
+const en = {
+  billing,
+  box,
+  cardDetail,
+  common,
+  data,
+  home,
+  importing,
+  lock,
+  pauses,
+  pharmacyRun,
+  pickup,
+  profiles,
+  reminders,
+  review,
+  settings,
+  showCode,
+  sync,
+  systemWidgets,
+  trip,
+  visit,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { en },
+  lng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  // React renders these strings as text. The one HTML output escapes its own values.
+  interpolation: { escapeValue: false },
+});

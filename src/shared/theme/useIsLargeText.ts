@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_SIDE_BY_SIDE_WIDTH = 300;
+
+/** True when the text is so large for the window that side-by-side content must stack. */
+export function useIsLargeText(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+}

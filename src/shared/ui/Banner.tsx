@@ -1,0 +1,83 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
+import { useAnnouncement } from './useAnnouncement';
+import { minHeight, radius, spacing } from '../theme/scales';
+import type { Tone } from '../theme/themes';
+import { useTheme } from '../theme/useTheme';
+
+const DEFAULT_ICONS: Record<Tone, LucideIcon> = {
+  accent: Info,
+  neutral: Info,
+  danger: CircleAlert,
+  warning: TriangleAlert,
+  success: CircleCheck,
+  owing: Hourglass,
+};
+
+type BannerProps = {
+  tone: Tone;
+  title?: string;
+  message?: string;
+  icon?: LucideIcon;
+  onPress?: () => void;
+};
+
+/** A tinted notice. A `danger` banner is an error, which screen readers announce when it appears. */
+export function Banner({ tone, title, message, icon = DEFAULT_ICONS[tone], onPress }: BannerProps) {
+  const { tints } = useTheme();
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : undefined);
+
+  const style = [styles.banner, { backgroundColor: tints[tone] }];
+  const content = (
+    <>
+      <Icon icon={icon} color={tone} size={title ? 24 : 20} />
+      <View style={styles.text}>
+        {title ? (
+          <AppText variant="bodyStrong" color={tone}>
+            {title}
+          </AppText>
+        ) : null}
+        {message ? (
+          <AppText variant="secondary" color={tone}>
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {onPress && <Icon icon={ChevronRight} color={tone} size={20} />}
+    </>
+  );
+
+  return onPress ? (
+    <PressableScale onPress={() => onPress()} style={style}>
+      {content}
+    </PressableScale>
+  ) : (
+    <View accessible role={isError ? 'alert' : undefined} style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: minHeight.input,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.sheet,
+  },
+  text: { flex: 1 },
+});

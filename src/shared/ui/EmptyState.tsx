@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { ShapeIcon } from './ShapeIcon';
+import type { Hue } from '../../domain/records/fieldSchemas';
+import { spacing } from '../theme/scales';
+
+type EmptyStateProps = {
+  icon: LucideIcon;
+  hue?: Hue;
+  title: string;
+  message: string;
+  /** The button for what to do next. */
+  children?: ReactNode;
+};
+
+export function EmptyState({ icon, hue = 'blue', title, message, children }: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      <ShapeIcon icon={icon} shape="flower" hue={hue} size={96} />
+      <View style={styles.text}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xxl,
+  },
+  text: { alignSelf: 'stretch', gap: spacing.sm },
+});

@@ -1,0 +1,114 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconCircle } from './IconCircle';
+import { PressableScale } from './PressableScale';
+import { minHeight, spacing } from '../theme/scales';
+import type { Tone } from '../theme/themes';
+import { useIsLargeText } from '../theme/useIsLargeText';
+
+export type ListRowProps = Pick<
+  AccessibilityProps,
+  'role' | 'aria-checked' | 'aria-expanded' | 'aria-label'
+> & {
+  title: string;
+  /** Small text above the title, for a label-and-value row. */
+  label?: string;
+  subtitle?: string;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** Replaces `icon`, for example with an avatar. */
+  leading?: ReactNode;
+  /** Replaces the chevron. It is part of the row's touch target, so it must not be a control. */
+  trailing?: ReactNode;
+  /** Controls beside the row, with touch targets of their own. */
+  actions?: ReactNode;
+  onPress?: () => void;
+  isDisabled?: boolean;
+};
+
+export function ListRow({
+  title,
+  label,
+  subtitle,
+  value,
+  icon,
+  tone,
+  leading,
+  trailing,
+  actions,
+  onPress,
+  isDisabled,
+  ...accessibilityProps
+}: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const valueText = value ? <AppText color="textSecondary">{value}</AppText> : null;
+  const content = (
+    <>
+      {leading ?? (icon && !isLargeText && <IconCircle icon={icon} tone={tone} />)}
+      <View style={styles.text}>
+        {label ? (
+          <AppText variant="secondary" color="textSecondary">
+            {label}
+          </AppText>
+        ) : null}
+        <AppText variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="secondary" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+        {isLargeText && valueText}
+      </View>
+      {!isLargeText && valueText}
+      {trailing ??
+        (onPress && !actions && <Icon icon={ChevronRight} color="textSecondary" size={20} />)}
+    </>
+  );
+  const rowStyle = [styles.row, !isLargeText && styles.growingRow];
+
+  return (
+    <View style={!isLargeText && styles.container}>
+      {onPress ? (
+        <PressableScale
+          onPress={() => onPress()}
+          disabled={isDisabled}
+          style={rowStyle}
+          {...accessibilityProps}
+        >
+          {content}
+        </PressableScale>
+      ) : (
+        <View accessible style={rowStyle} {...accessibilityProps}>
+          {content}
+        </View>
+      )}
+      {actions ? (
+        <View style={[styles.actions, isLargeText && styles.stackedActions]}>{actions}</View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: minHeight.row,
+    paddingVertical: spacing.md,
+  },
+  growingRow: { flex: 1 },
+  text: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedActions: { flexWrap: 'wrap', paddingBottom: spacing.md },
+});

@@ -1,0 +1,94 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
+import {
+  createContext,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useState,
+} from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+
+const OpenOverlayIdsContext = createContext<readonly string[]>([]);
+const SetOpenOverlayIdsContext = createContext<Dispatch<SetStateAction<string[]>> | null>(null);
+
+type OverlayProviderProps = { children: ReactNode };
+
+/**
+ * Hosts sheets and dialogs above `children`, which it hides from screen readers meanwhile. They are
+ * not native modals, because a native modal would also appear above the lock screen.
+ */
+export function OverlayProvider({ children }: OverlayProviderProps) {
+  const [openOverlayIds, setOpenOverlayIds] = useState<string[]>([]);
+  return (
+    <SetOpenOverlayIdsContext value={setOpenOverlayIds}>
+      <OpenOverlayIdsContext value={openOverlayIds}>
+        <PortalProvider>
+          <View aria-hidden={openOverlayIds.length > 0} collapsable={false} style={styles.content}>
+            {children}
+          </View>
+        </PortalProvider>
+      </OpenOverlayIdsContext>
+    </SetOpenOverlayIdsContext>
+  );
+}
+
+type OverlayProps = {
+  role: 'dialog' | 'alertdialog';
+  label: string;
+  /** False while it animates out, when it no longer takes touches or the back button. */
+  isOpen: boolean;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** The modal layer of a sheet or dialog. Android's back button and the escape gesture close it. */
+export function Overlay({ role, label, isOpen, onClose, children }: OverlayProps) {
+  const overlayId = useId();
+  const setOpenOverlayIds = useContext(SetOpenOverlayIdsContext);
+  const isTopmost = useContext(OpenOverlayIdsContext).at(-1) === overlayId;
+  const closeOverlay = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (!isOpen) {
+      return;
+    }
+    Keyboard.dismiss();
+    setOpenOverlayIds?.(ids => [...ids, overlayId]);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeOverlay();
+      return true;
+    });
+    return () => {
+      Keyboard.dismiss();
+      subscription.remove();
+      setOpenOverlayIds?.(ids => ids.filter(id => id !== overlayId));
+    };
+  }, [isOpen, overlayId, setOpenOverlayIds]);
+
+  return (
+    <Portal>
+      <View
+        key={overlayId}
+        role={role}
+        aria-label={label}
+        aria-modal={isTopmost}
+        aria-hidden={!isTopmost}
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        pointerEvents={isOpen ? 'auto' : 'none'}
+        style={styles.overlay}
+      >
+        {children}
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
+});

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { WrapRow } from './WrapRow';
+import { spacing } from '../theme/scales';
+import type { ColorName } from '../theme/themes';
+
+export type StatProps = {
+  label: string;
+  value: string;
+  color?: ColorName;
+  align?: 'center' | 'right';
+};
+
+/** A small label above its value. */
+export function Stat({ label, value, color, align }: StatProps) {
+  return (
+    <View accessible>
+      <AppText variant="caption" color="textSecondary" align={align}>
+        {label}
+      </AppText>
+      <AppText variant="secondaryStrong" color={color} align={align}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+type StatRowProps = { stats: StatProps[] };
+
+export function StatRow({ stats }: StatRowProps) {
+  return (
+    <WrapRow style={styles.row}>
+      {stats.map(stat => (
+        <Stat key={stat.label} {...stat} />
+      ))}
+    </WrapRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'space-between', columnGap: spacing.md },
+});
