@@ -1,0 +1,21 @@
+import 'intl-pluralrules';
+import 'react-native-get-random-values';
+
+import { AppRegistry } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { name as appName } from './app.json';
+import { App } from './src/app/App';
+import { createNativeServices } from './src/services/native/createNativeServices';
+
+const services = createNativeServices();
+
+function PhoneApp() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,0 +1,21 @@
+import { Component, type ReactNode } from 'react';
+
+import { CrashScreen } from '../screens/startup/CrashScreen';
+
+type ErrorBoundaryProps = { children: ReactNode };
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  override render() {
+    return this.state.hasError ? (
+      <CrashScreen onRetry={() => this.setState({ hasError: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}

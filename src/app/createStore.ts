@@ -1,0 +1,50 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+
+import { startBillingListeners } from '../features/billing/startBillingListeners';
+import { startDataListeners } from '../features/data/startDataListeners';
+import { startLockListeners } from '../features/lock/startLockListeners';
+import { startReminderListeners } from '../features/reminders/startReminderListeners';
+import { openDatabase } from '../features/session/openDatabase';
+import { watchLifecycle } from '../features/session/watchLifecycle';
+import { startSyncListeners } from '../features/sync/startSyncListeners';
+import { startSystemWidgetListeners } from '../features/systemWidgets/startSystemWidgetListeners';
+import type { Services } from '../services/Services';
+import type { Unsubscribe } from '../services/Unsubscribe';
+import { Database } from '../storage/Database';
+import { rootReducer } from '../store/rootReducer';
+import type { AppDispatch, Dependencies, RootState } from '../store/types';
+
+export function createStore(services: Services) {
+  const extra: Dependencies = { ...services, database: new Database(services) };
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Dependencies>({ extra });
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      // Both development checks walk every record on every action.
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+  });
+
+  /** Starts the background work and opens the database. The result stops the background work. */
+  function startApp(): Unsubscribe {
+    startBillingListeners(listeners.startListening);
+    startDataListeners(listeners.startListening);
+    startLockListeners(listeners.startListening);
+    startReminderListeners(listeners.startListening);
+    startSyncListeners(listeners.startListening);
+    startSystemWidgetListeners(listeners.startListening);
+    const stopWatchingLifecycle = store.dispatch(watchLifecycle());
+    void store.dispatch(openDatabase());
+    return () => {
+      stopWatchingLifecycle();
+      listeners.clearListeners();
+    };
+  }
+
+  return { store, startApp };
+}
+
+export type AppStore = ReturnType<typeof createStore>['store'];

@@ -1,0 +1,5 @@
+import { Screen } from '../../shared/ui/Screen';
+
+export function PaywallScreen() {
+  return <Screen title="Paywall">{null}</Screen>;
+}

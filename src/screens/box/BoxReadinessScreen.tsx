@@ -1,0 +1,5 @@
+import { Screen } from '../../shared/ui/Screen';
+
+export function BoxReadinessScreen() {
+  return <Screen title="BoxReadiness">{null}</Screen>;
+}

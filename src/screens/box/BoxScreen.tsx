@@ -1,0 +1,5 @@
+import { Screen } from '../../shared/ui/Screen';
+
+export function BoxScreen() {
+  return <Screen title="Box">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../shared/ui/Screen';
+
+export function CardDetailScreen() {
+  return <Screen>{null}</Screen>;
+}

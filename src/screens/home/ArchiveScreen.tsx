@@ -1,0 +1,49 @@
+import Archive from 'lucide-react-native/icons/archive';
+import { useTranslation } from 'react-i18next';
+
+import { selectArchivedSummaries } from '../../features/medications/medicationSelectors';
+import { selectActiveProfileId } from '../../features/profiles/profileSelectors';
+import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
+import { selectToday } from '../../features/session/sessionSelectors';
+import { formatDate } from '../../shared/format/formatDate';
+import { formatMedicationName } from '../../shared/format/formatText';
+import type { StackScreenProps } from '../../shared/navigation/routes';
+import { Banner } from '../../shared/ui/Banner';
+import { EmptyState } from '../../shared/ui/EmptyState';
+import { ListRow } from '../../shared/ui/ListRow';
+import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+import { RowGroup } from '../../shared/ui/RowGroup';
+import { Screen } from '../../shared/ui/Screen';
+import { useAppSelector } from '../../store/hooks';
+
+export function ArchiveScreen({ navigation }: StackScreenProps<'Archive'>) {
+  const { t } = useTranslation('home', { keyPrefix: 'archive' });
+  const today = useAppSelector(selectToday);
+  const summaries = useAppSelector(selectArchivedSummaries);
+  const ownerLabel = useOwnerLabel(useAppSelector(selectActiveProfileId));
+
+  return (
+    <Screen title={t('title')} subtitle={ownerLabel}>
+      {summaries.length === 0 ? (
+        <EmptyState icon={Archive} title={t('emptyTitle')} message={t('emptyMessage')} />
+      ) : (
+        <>
+          <RowGroup>
+            {summaries.map(({ medication }) => (
+              <ListRow
+                key={medication.id}
+                leading={<MedicationAvatar medication={medication} />}
+                title={formatMedicationName(medication)}
+                subtitle={t('archivedOn', {
+                  date: formatDate(medication.archivedDate ?? today, today),
+                })}
+                onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}
+              />
+            ))}
+          </RowGroup>
+          <Banner tone="neutral" message={t('explanation')} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { selectProfileSummaries } from '../../features/medications/medicationSelectors';
+import {
+  selectActiveProfileId,
+  selectIsActiveProfileReadOnly,
+} from '../../features/profiles/profileSelectors';
+import { spacing } from '../../shared/theme/scales';
+import { AppText } from '../../shared/ui/AppText';
+import { BrandHeader } from '../../shared/ui/BrandHeader';
+import { useAppSelector } from '../../store/hooks';
+import { FillDueBanner } from '../../widgets/box/FillDueBanner';
+import { ADD_BUTTON_SIZE, AddMedicationButton } from '../../widgets/home/AddMedicationButton';
+import { CoverageTiles } from '../../widgets/home/CoverageTiles';
+import { HomeScrollView } from '../../widgets/home/HomeScrollView';
+import { HomeTitleBar } from '../../widgets/home/HomeTitleBar';
+import { HomeToolRows } from '../../widgets/home/HomeToolRows';
+import { MedicationList } from '../../widgets/home/MedicationList';
+import { WelcomeArtwork } from '../../widgets/home/WelcomeArtwork';
+import { AddOptions } from '../../widgets/importing/AddOptions';
+import { LinkDraftBanner } from '../../widgets/importing/LinkDraftBanner';
+import { PharmacyRunTile } from '../../widgets/pharmacyRun/PharmacyRunTile';
+import { ProfileSwitcher } from '../../widgets/profiles/ProfileSwitcher';
+import { ReadOnlyBanner } from '../../widgets/profiles/ReadOnlyBanner';
+import { ReminderPromptCard } from '../../widgets/reminders/ReminderPromptCard';
+import { SyncProblemBanner } from '../../widgets/sync/SyncProblemBanner';
+
+export function HomeScreen() {
+  const { t } = useTranslation('home');
+  const profileId = useAppSelector(selectActiveProfileId);
+  const isReadOnly = useAppSelector(selectIsActiveProfileReadOnly);
+  const hasMedications = useAppSelector(state => selectProfileSummaries(state).length > 0);
+
+  return (
+    <View style={styles.screen}>
+      <HomeScrollView>
+        <BrandHeader>
+          <HomeTitleBar>
+            <ProfileSwitcher variant="onBrand" />
+          </HomeTitleBar>
+          {hasMedications ? <CoverageTiles /> : <WelcomeArtwork />}
+          <PharmacyRunTile />
+        </BrandHeader>
+        <View style={[styles.content, hasMedications && styles.aboveAddButton]}>
+          <ReadOnlyBanner />
+          <SyncProblemBanner />
+          <LinkDraftBanner />
+          {hasMedications ? (
+            <>
+              <FillDueBanner />
+              <MedicationList key={profileId} />
+              <ReminderPromptCard />
+            </>
+          ) : (
+            <>
+              <View style={styles.welcome}>
+                <AppText role="heading" variant="title" align="center">
+                  {t('empty.title')}
+                </AppText>
+                <AppText color="textSecondary" align="center">
+                  {t('empty.message')}
+                </AppText>
+              </View>
+              <AddOptions />
+            </>
+          )}
+          <HomeToolRows hasMedications={hasMedications} />
+        </View>
+      </HomeScrollView>
+      {hasMedications && !isReadOnly && <AddMedicationButton />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.sm },
+  aboveAddButton: { paddingBottom: ADD_BUTTON_SIZE + 2 * spacing.lg },
+  welcome: { gap: spacing.sm, padding: spacing.sm },
+});

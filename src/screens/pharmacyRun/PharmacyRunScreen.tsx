@@ -1,0 +1,5 @@
+import { Screen } from '../../shared/ui/Screen';
+
+export function PharmacyRunScreen() {
+  return <Screen title="PharmacyRun">{null}</Screen>;
+}

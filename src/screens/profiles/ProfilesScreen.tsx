@@ -1,0 +1,5 @@
+import { Screen } from '../../shared/ui/Screen';
+
+export function ProfilesScreen() {
+  return <Screen title="Profiles">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../shared/ui/Screen';
+
+export function ReviewScreen() {
+  return <Screen title="Review">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../shared/ui/Screen';
+
+export function VisitPrepScreen() {
+  return <Screen title="VisitPrep">{null}</Screen>;
+}

@@ -1,0 +1,3 @@
+export function FillDueBanner() {
+  return null;
+}

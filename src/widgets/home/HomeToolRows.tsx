@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import Luggage from 'lucide-react-native/icons/luggage';
+import { useTranslation } from 'react-i18next';
+
+import { selectArchivedSummaries } from '../../features/medications/medicationSelectors';
+import { ListRow } from '../../shared/ui/ListRow';
+import { RowGroup } from '../../shared/ui/RowGroup';
+import { useAppSelector } from '../../store/hooks';
+
+type HomeToolRowsProps = { hasMedications: boolean };
+
+/** The rows after the last card. */
+export function HomeToolRows({ hasMedications }: HomeToolRowsProps) {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const archivedCount = useAppSelector(state => selectArchivedSummaries(state).length);
+  if (!hasMedications && archivedCount === 0) {
+    return null;
+  }
+
+  return (
+    <RowGroup>
+      {hasMedications && (
+        <ListRow
+          icon={Luggage}
+          title={t('trip.title')}
+          subtitle={t('trip.subtitle')}
+          onPress={() => navigation.navigate('Trip')}
+        />
+      )}
+      {archivedCount > 0 && (
+        <ListRow
+          icon={Archive}
+          title={t('archive.title')}
+          subtitle={t('archive.count', { count: archivedCount })}
+          onPress={() => navigation.navigate('Archive')}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,89 @@
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { type DoseUnit, isApproximateForm } from '../../domain/medications/medication';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import type { Quantity } from '../../domain/quantity/quantity';
+import { getRepeatsLeft } from '../../domain/scripts/scriptQueries';
+import { formatShortDate } from '../../shared/format/formatDate';
+import { formatNumber, formatUnit } from '../../shared/format/formatQuantity';
+import { i18n } from '../../shared/i18n/i18n';
+import type { StatProps } from '../../shared/ui/Stat';
+
+const t = i18n.getFixedT(null, 'home', 'forecast');
+
+/** "about", "18", "days left" */
+export type Headline = { qualifier?: string; figure: string; caption: string };
+
+/** The days left, or the stock itself when there is no run-out date. */
+export function getHeadline({ medication, forecast, totalQuantity }: MedicationSummary): Headline {
+  const qualifier = isApproximateForm(medication.form) ? t('about') : undefined;
+  if (forecast.kind === 'runsOut') {
+    return {
+      qualifier,
+      figure: String(forecast.daysLeft),
+      caption: t('daysLeft', { count: forecast.daysLeft }),
+    };
+  }
+  if (forecast.kind === 'beyondHorizon') {
+    return { figure: t('beyondHorizon'), caption: t('years') };
+  }
+  return {
+    qualifier,
+    figure: formatNumber(totalQuantity, medication.unit),
+    caption: t('quantityLeft', { unit: formatUnit(medication.unit, totalQuantity) }),
+  };
+}
+
+export function formatHeadline({ qualifier = '', figure, caption }: Headline): string {
+  return `${qualifier} ${figure} ${caption}`.trim();
+}
+
+export function listDateStats({ forecast }: MedicationSummary, today: CalendarDate): StatProps[] {
+  if (forecast.kind === 'runsOut') {
+    return [
+      { label: t('runsOut'), value: formatShortDate(forecast.runOutDate, today) },
+      { label: t('reorder'), value: formatShortDate(forecast.reorderDate, today) },
+    ];
+  }
+  if (forecast.kind === 'coversCourse') {
+    return [
+      {
+        label: t(forecast.endDate < today ? 'finished' : 'finishes'),
+        value: formatShortDate(forecast.endDate, today),
+      },
+    ];
+  }
+  return [];
+}
+
+export function listScriptStats(
+  { medication, currentScript }: MedicationSummary,
+  today: CalendarDate,
+): StatProps[] {
+  if (!medication.isPrescription) {
+    return [{ label: t('script'), value: t('scriptNotNeeded') }];
+  }
+  if (!currentScript) {
+    return [{ label: t('script'), value: t('scriptNotAdded') }];
+  }
+  return [
+    { label: t('repeats'), value: String(getRepeatsLeft(currentScript)) },
+    {
+      label: t(currentScript.expiryDate < today ? 'expired' : 'expires'),
+      value: formatShortDate(currentScript.expiryDate, today),
+    },
+  ];
+}
+
+/** "23 in packs + 7 in the box", or null when none of the stock is boxed. */
+export function formatBoxSplit({ packQuantity, boxedQuantity }: MedicationSummary): string | null {
+  return boxedQuantity === 0
+    ? null
+    : t('boxSplit', { packs: formatNumber(packQuantity), box: formatNumber(boxedQuantity) });
+}
+
+/** "Enough to finish, 10 spare" */
+export function formatCourseSurplus(spareQuantity: Quantity, unit: DoseUnit): string {
+  return spareQuantity === 0
+    ? t('justEnoughToFinish')
+    : t('enoughToFinish', { quantity: formatNumber(spareQuantity, unit) });
+}

@@ -1,0 +1,124 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+
+import { formatCourseSurplus } from './describeForecast';
+import { type CalendarDate, countDaysBetween } from '../../domain/calendar/calendarDate';
+import { sumBy } from '../../domain/collections';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { formatShortDate } from '../../shared/format/formatDate';
+import { formatNumber } from '../../shared/format/formatQuantity';
+import { i18n } from '../../shared/i18n/i18n';
+import type { BadgeProps } from '../../shared/ui/Badge';
+
+const t = i18n.getFixedT(null, 'home', 'badges');
+
+type BadgeRule = (summary: MedicationSummary, today: CalendarDate) => BadgeProps | null;
+
+const getStockBadge: BadgeRule = ({ forecast, totalQuantity }, today) => {
+  const isLow = forecast.kind === 'asNeeded' && forecast.isLow;
+  const isShortToday = forecast.kind === 'runsOut' && forecast.daysLeft === 0;
+  if (totalQuantity === 0 && (forecast.kind === 'runsOut' || isLow)) {
+    return { label: t('outOfStock'), icon: CircleAlert, tone: 'danger' };
+  }
+  if (isShortToday) {
+    return { label: t('notEnoughToday'), icon: CircleAlert, tone: 'danger' };
+  }
+  if (forecast.kind === 'runsOut' && forecast.reorderDate <= today) {
+    return { label: t('reorderNow'), icon: Bell, tone: 'danger' };
+  }
+  return isLow ? { label: t('low'), icon: Bell, tone: 'danger' } : null;
+};
+
+/** Shown only when the fill needs the stock sooner than the reorder date would bring it. */
+const getCollectBadge: BadgeRule = ({ forecast, collectBy }, today) => {
+  if (
+    !collectBy ||
+    forecast.kind !== 'runsOut' ||
+    collectBy.date >= forecast.reorderDate ||
+    forecast.reorderDate <= today
+  ) {
+    return null;
+  }
+  const dates = {
+    date: formatShortDate(collectBy.date, today),
+    fillDate: formatShortDate(collectBy.fillDate, today),
+  };
+  return collectBy.date <= today
+    ? { label: t('collectNow', dates), icon: LayoutGrid, tone: 'danger' }
+    : { label: t('collectBy', dates), icon: LayoutGrid, tone: 'neutral' };
+};
+
+const getOwingBadge: BadgeRule = ({ medication, openOwings }) => {
+  const quantity = formatNumber(
+    sumBy(openOwings, owing => owing.quantity),
+    medication.unit,
+  );
+  return openOwings.length > 0
+    ? { label: t('owing', { quantity }), icon: Hourglass, tone: 'owing' }
+    : null;
+};
+
+const getExpiryBadge: BadgeRule = ({ attentionReasons, renewalScript }, today) => {
+  if (!renewalScript || !attentionReasons.includes('expiry')) {
+    return null;
+  }
+  const count = countDaysBetween(today, renewalScript.expiryDate);
+  if (count < 0) {
+    return { label: t('expired'), icon: CalendarClock, tone: 'danger' };
+  }
+  return {
+    label: count === 0 ? t('expiresToday') : t('expiring', { count }),
+    icon: CalendarClock,
+    tone: 'warning',
+  };
+};
+
+const getRepeatsBadge: BadgeRule = ({ attentionReasons }) =>
+  attentionReasons.includes('repeatsOut')
+    ? { label: t('noRepeats'), icon: Stethoscope, tone: 'warning' }
+    : null;
+
+const getPauseBadge: BadgeRule = ({ currentPause }, today) => {
+  if (!currentPause) {
+    return null;
+  }
+  const label = currentPause.endDate
+    ? t('pausedUntil', { date: formatShortDate(currentPause.endDate, today) })
+    : t('paused');
+  return { label, icon: CirclePause, tone: 'neutral' };
+};
+
+const getCourseBadge: BadgeRule = ({ medication, forecast }, today) => {
+  if (forecast.kind !== 'coversCourse') {
+    return null;
+  }
+  if (forecast.endDate < today) {
+    return { label: t('courseFinished'), icon: CircleCheck, tone: 'neutral' };
+  }
+  return {
+    label: formatCourseSurplus(forecast.spareQuantity, medication.unit),
+    icon: CircleCheck,
+    tone: 'success',
+  };
+};
+
+const BADGE_RULES = [
+  getStockBadge,
+  getCollectBadge,
+  getOwingBadge,
+  getExpiryBadge,
+  getRepeatsBadge,
+  getPauseBadge,
+  getCourseBadge,
+];
+
+/** A medication's statuses, most urgent first. */
+export function listBadges(summary: MedicationSummary, today: CalendarDate): BadgeProps[] {
+  return BADGE_RULES.flatMap(getBadge => getBadge(summary, today) ?? []);
+}

@@ -1,0 +1,3 @@
+export function PharmacyRunTile() {
+  return null;
+}

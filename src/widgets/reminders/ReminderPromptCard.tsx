@@ -1,0 +1,3 @@
+export function ReminderPromptCard() {
+  return null;
+}

@@ -1,0 +1,105 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAction } from '../../features/actions/useAction';
+import { selectIsLocked } from '../../features/lock/lockSelectors';
+import { undoChanges } from '../../features/records/undoChanges';
+import { minHeight, radius, spacing } from '../../shared/theme/scales';
+import { createThemedStyles } from '../../shared/theme/useTheme';
+import { AppText } from '../../shared/ui/AppText';
+import { Icon } from '../../shared/ui/Icon';
+import { PressableScale } from '../../shared/ui/PressableScale';
+import { useAnnouncement } from '../../shared/ui/useAnnouncement';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { type Toast, toastDismissed } from '../../store/toastSlice';
+
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 9000;
+
+export function ToastHost() {
+  const toast = useAppSelector(state => state.toast);
+  const isLocked = useAppSelector(selectIsLocked);
+  return toast && !isLocked ? <ToastView key={toast.id} toast={toast} /> : null;
+}
+
+type ToastViewProps = { toast: Toast };
+
+function ToastView({ toast: { message, isError, undoableChanges } }: ToastViewProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const dispatch = useAppDispatch();
+  const { runAction } = useAction();
+  const dismissToast = () => dispatch(toastDismissed());
+  const durationMs = isError || undoableChanges ? LONG_DURATION_MS : SHORT_DURATION_MS;
+
+  useAnnouncement(message);
+  useEffect(() => {
+    const timer = setTimeout(() => dispatch(toastDismissed()), durationMs);
+    return () => clearTimeout(timer);
+  }, [dispatch, durationMs]);
+
+  // An error can arrive with the keyboard open, so it goes at the top. The rest clear the tab bar and pinned buttons.
+  const position = isError
+    ? { top: insets.top + spacing.sm }
+    : { bottom: insets.bottom + minHeight.button + spacing.xxl };
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      role={isError ? 'alert' : 'status'}
+      style={[styles.toast, isError && styles.errorToast, position]}
+    >
+      <Icon icon={isError ? CircleAlert : CircleCheck} color="textInverse" size={20} />
+      <AppText variant="secondary" color="textInverse" style={styles.message}>
+        {message}
+      </AppText>
+      {undoableChanges && (
+        <PressableScale
+          onPress={() => runAction(undoChanges(undoableChanges), { onSuccess: dismissToast })}
+          style={styles.action}
+        >
+          <AppText variant="secondaryStrong" color="toastAction">
+            {t('actions.undo')}
+          </AppText>
+        </PressableScale>
+      )}
+      <PressableScale
+        aria-label={t('actions.dismiss')}
+        onPress={dismissToast}
+        style={styles.action}
+      >
+        <Icon icon={X} color="textInverse" size={18} />
+      </PressableScale>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  toast: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: minHeight.button,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.text,
+    boxShadow: shadows.floating,
+  },
+  errorToast: { backgroundColor: colors.danger },
+  message: { flex: 1, padding: spacing.sm },
+  action: {
+    minWidth: minHeight.touchTarget,
+    minHeight: minHeight.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));
