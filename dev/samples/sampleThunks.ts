@@ -1,0 +1,95 @@
+import type { Entitlement } from '../../src/domain/entitlement/entitlement';
+import type { Hue } from '../../src/domain/records/fieldSchemas';
+import type { ScriptDetails } from '../../src/domain/scripts/script';
+import { findActiveScript } from '../../src/domain/scripts/scriptQueries';
+import type { PickupDraft } from '../../src/domain/stock/planPickup';
+import { requireSummary } from '../../src/features/medications/medicationSelectors';
+import { saveMedication } from '../../src/features/medications/medicationThunks';
+import { selectActiveProfileId } from '../../src/features/profiles/profileSelectors';
+import { addProfile } from '../../src/features/profiles/profileThunks';
+import type { CommitThunk } from '../../src/features/records/commitChanges';
+import { selectToday } from '../../src/features/session/sessionSelectors';
+import { updateDeviceSettings } from '../../src/features/settings/settingsThunks';
+import { recordPickup } from '../../src/features/stock/stockThunks';
+import { createId } from '../../src/services/createId';
+import type { AppThunk } from '../../src/store/types';
+import type { FakeServices } from '../createFakeServices';
+import { createMedicationDraft, createPickupDraft, type MedicationOptions } from './drafts';
+import { createScriptDetails } from './drafts';
+import type { CalendarDate } from '../../src/domain/calendar/calendarDate';
+import { refreshToday } from '../../src/features/session/watchLifecycle';
+
+// Shorthands over the app's own thunks, shared by the scenarios, the tests and the benchmarks.
+
+/** Adds a medication to the active profile and resolves with its id. */
+export function addSampleMedication(options: MedicationOptions = {}): AppThunk<Promise<string>> {
+  return async (dispatch, getState, { random }) => {
+    const medicationId = createId(random);
+    const profileId = selectActiveProfileId(getState());
+    await dispatch(
+      saveMedication(
+        createMedicationDraft(medicationId, selectToday(getState()), { profileId, ...options }),
+      ),
+    );
+    return medicationId;
+  };
+}
+
+/** Adds a script to an existing card and changes nothing else. */
+export function addSampleScript(
+  medicationId: string,
+  overrides: Partial<ScriptDetails>,
+  mode: 'replace' | 'keepBoth' = 'replace',
+): CommitThunk {
+  return (dispatch, getState) => {
+    const { medication, regimen } = requireSummary(getState(), medicationId);
+    const { profileId, prescriber } = medication;
+    const details = createScriptDetails(selectToday(getState()), { prescriber, ...overrides });
+    return dispatch(
+      saveMedication({
+        medicationId,
+        profileId,
+        details: medication,
+        alias: null,
+        regimen,
+        count: null,
+        script: { mode, details },
+      }),
+    );
+  };
+}
+
+/** Records a pickup today, on the active script if there is one. */
+export function recordSamplePickup(
+  medicationId: string,
+  overrides: Partial<PickupDraft> = {},
+): CommitThunk {
+  return (dispatch, getState) => {
+    const scriptId = findActiveScript(requireSummary(getState(), medicationId).scripts)?.id ?? null;
+    return dispatch(
+      recordPickup(
+        createPickupDraft(medicationId, selectToday(getState()), { scriptId, ...overrides }),
+      ),
+    );
+  };
+}
+
+/** Adds a profile, makes it the active one and resolves with its id. It needs a subscription. */
+export function addSampleProfile(name: string, hue: Hue = 'teal'): AppThunk<Promise<string>> {
+  return async (dispatch, getState) => {
+    await dispatch(addProfile({ name, hue }));
+    return selectActiveProfileId(getState());
+  };
+}
+
+/** Sets the entitlement both in the fake app store and as the app's last known one. */
+export function setEntitlement(services: FakeServices, entitlement: Entitlement): CommitThunk {
+  services.billing.setEntitlement(entitlement);
+  return updateDeviceSettings({ entitlement });
+}
+
+/** Moves the fake clock, and the store's `today` with it. */
+export function setToday(services: FakeServices, date: CalendarDate): AppThunk<void> {
+  services.clock.setDate(date);
+  return refreshToday();
+}

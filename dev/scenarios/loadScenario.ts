@@ -1,0 +1,40 @@
+import { seedLapsedSubscription, seedSubscribedCarer } from './carerScenarios';
+import type { Scenario } from './Scenario';
+import { createStore } from '../../src/app/createStore';
+import { getLocalDate } from '../../src/domain/calendar/calendarDate';
+import { openDatabase } from '../../src/features/session/openDatabase';
+import { updateDeviceSettings } from '../../src/features/settings/settingsThunks';
+import type { FakeServices } from '../createFakeServices';
+import { seedBoxShortfall } from './boxScenarios';
+import { seedFreeLimit } from './seedFreeLimit';
+
+const SCENARIOS = {
+  empty: null,
+  freeLimit: seedFreeLimit,
+  subscribedCarer: seedSubscribedCarer,
+  boxShortfall: seedBoxShortfall,
+  lapsedSubscription: seedLapsedSubscription,
+} satisfies Record<string, Scenario | null>;
+
+export type ScenarioName = keyof typeof SCENARIOS;
+
+export const SCENARIO_NAMES = Object.keys(SCENARIOS) as ScenarioName[];
+
+export function isScenarioName(name: string | null): name is ScenarioName {
+  return SCENARIO_NAMES.some(scenarioName => scenarioName === name);
+}
+
+/** Writes a scenario to the empty database of `services`. */
+export async function loadScenario(name: ScenarioName, services: FakeServices): Promise<void> {
+  const seedDatabase = SCENARIOS[name];
+  if (!seedDatabase) {
+    return;
+  }
+  const now = services.clock.getNow();
+  const { dispatch } = createStore(services).store;
+  await dispatch(openDatabase());
+  await seedDatabase({ dispatch, services, today: getLocalDate(now) });
+  await dispatch(updateDeviceSettings({ hasAnsweredReminderPrompt: true }));
+  await services.reminders.requestPermission();
+  services.clock.setNow(now);
+}

@@ -1,0 +1,60 @@
+import type { Database, SqlJsStatic } from 'sql.js';
+
+import { type FakeStorage, readBytes, writeBytes } from './fakeStorage';
+import type { SqlDriver, SqlRow, SqlStatement } from '../src/services/SqlDriver';
+
+const STORAGE_KEY = 'database';
+
+/** Real SQLite, compiled to WebAssembly. Without `storage` the file lives only in this object. */
+export class FakeSqlDriver implements SqlDriver {
+  /** Called before each statement of a transaction, `COMMIT` included. Throw to fail it. */
+  onStatement: (sql: string) => void = () => {};
+  private database: Database | null = null;
+
+  constructor(
+    private readonly sqlJs: SqlJsStatic,
+    private readonly storage?: FakeStorage,
+  ) {}
+
+  async selectRows(sql: string): Promise<SqlRow[]> {
+    const statement = this.getDatabase().prepare(sql);
+    const rows: SqlRow[] = [];
+    while (statement.step()) {
+      rows.push(statement.getAsObject());
+    }
+    statement.free();
+    return rows;
+  }
+
+  async executeTransaction(statements: SqlStatement[]): Promise<void> {
+    const database = this.getDatabase();
+    database.run('BEGIN');
+    try {
+      for (const { sql, parameters } of [...statements, { sql: 'COMMIT' }]) {
+        this.onStatement(sql);
+        database.run(sql, parameters);
+      }
+    } catch (error) {
+      database.run('ROLLBACK');
+      throw error;
+    }
+    if (this.storage) {
+      writeBytes(this.storage, STORAGE_KEY, this.exportFile());
+    }
+  }
+
+  async deleteDatabase(): Promise<void> {
+    this.database?.close();
+    this.database = null;
+    this.storage?.removeItem(STORAGE_KEY);
+  }
+
+  exportFile(): Uint8Array {
+    return this.getDatabase().export();
+  }
+
+  private getDatabase(): Database {
+    this.database ??= new this.sqlJs.Database(this.storage && readBytes(this.storage, STORAGE_KEY));
+    return this.database;
+  }
+}

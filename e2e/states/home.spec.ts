@@ -1,0 +1,29 @@
+import { defineState } from '../defineState';
+import { expectText, fillField, openPreview, pressButton } from '../preview';
+
+defineState('home-loading', async page => {
+  await openPreview(page, { scenario: 'empty', 'sql.selectRows': 'hang' });
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+});
+
+defineState('home-empty', async page => {
+  await openPreview(page, { scenario: 'empty' });
+  await expectText(page, 'Add your first medicine');
+});
+
+defineState('home-filled', async page => {
+  await openPreview(page, { scenario: 'freeLimit' });
+  await expectText(page, 'Needs attention');
+});
+
+defineState('home-search-no-match', async page => {
+  await openPreview(page, { scenario: 'subscribedCarer' });
+  await fillField(page, 'Search medicines', 'Aspirin');
+  await expectText(page, 'No match');
+});
+
+defineState('home-archive', async page => {
+  await openPreview(page, { scenario: 'subscribedCarer' });
+  await pressButton(page, /^Archived/);
+  await expectText(page, 'Pantoprazole');
+});

@@ -1,0 +1,157 @@
+import { TODAY } from './dates';
+import {
+  createDoses,
+  createMedicationDraft,
+  createScriptDetails,
+  type MedicationOptions,
+  SAMPLE_DETAILS,
+} from '../dev/samples/drafts';
+import type { CalendarDate } from '../src/domain/calendar/calendarDate';
+import type { Medication } from '../src/domain/medications/medication';
+import {
+  type MedicationRecords,
+  type MedicationSummary,
+  summarizeMedication,
+} from '../src/domain/medications/summarizeMedication';
+import { PRIMARY_PROFILE_ID } from '../src/domain/profiles/profile';
+import { toQuantity } from '../src/domain/quantity/quantity';
+import type { Pause } from '../src/domain/schedules/pause';
+import { AS_NEEDED_REGIMEN } from '../src/domain/schedules/regimen';
+import type { Schedule } from '../src/domain/schedules/schedule';
+import type { Script } from '../src/domain/scripts/script';
+import { DEFAULT_SETTINGS } from '../src/domain/settings/settings';
+import type { Owing } from '../src/domain/stock/owing';
+import type { Pickup, Recount } from '../src/domain/stock/stockEvent';
+
+// Records for tests of pure functions. Each is dated `TODAY` unless overridden.
+
+const MEDICATION_ID = 'medication-1';
+
+export function createMedication(overrides: Partial<Medication> = {}): Medication {
+  return {
+    ...SAMPLE_DETAILS,
+    id: MEDICATION_ID,
+    profileId: PRIMARY_PROFILE_ID,
+    aliases: [],
+    avatar: { shape: 'diamond', hue: 'blue' },
+    isExcludedFromBox: false,
+    archivedDate: null,
+    createdAt: 0,
+    ...overrides,
+  };
+}
+
+export function createSchedule(overrides: Partial<Schedule> = {}): Schedule {
+  return {
+    ...AS_NEEDED_REGIMEN,
+    id: 'schedule-1',
+    medicationId: MEDICATION_ID,
+    startDate: TODAY,
+    doses: createDoses({ morning: 1 }),
+    ...overrides,
+  };
+}
+
+export function createScript(overrides: Partial<Script> = {}): Script {
+  return {
+    ...createScriptDetails(TODAY),
+    id: 'script-1',
+    medicationId: MEDICATION_ID,
+    savedState: 'active',
+    savedDate: TODAY,
+    activatedAt: 0,
+    supersededScriptId: null,
+    ...overrides,
+  };
+}
+
+export function createRecount(overrides: Partial<Recount> = {}): Recount {
+  return {
+    id: 'recount-1',
+    medicationId: MEDICATION_ID,
+    kind: 'recount',
+    date: TODAY,
+    recordedAt: 0,
+    quantity: toQuantity(30),
+    openedDate: null,
+    ...overrides,
+  };
+}
+
+export function createPickup(overrides: Partial<Pickup> = {}): Pickup {
+  return {
+    id: 'pickup-1',
+    medicationId: MEDICATION_ID,
+    kind: 'pickup',
+    date: TODAY,
+    recordedAt: 1,
+    quantity: toQuantity(30),
+    scriptId: null,
+    code: null,
+    supplyCount: 1,
+    isAlreadyCounted: false,
+    ...overrides,
+  };
+}
+
+export function createOwing(overrides: Partial<Owing> = {}): Owing {
+  return {
+    id: 'owing-1',
+    medicationId: MEDICATION_ID,
+    quantity: toQuantity(10),
+    date: TODAY,
+    ...overrides,
+  };
+}
+
+export function createPause(overrides: Partial<Pause> = {}): Pause {
+  return {
+    id: 'pause-1',
+    profileId: PRIMARY_PROFILE_ID,
+    medicationId: null,
+    startDate: TODAY,
+    endDate: null,
+    ...overrides,
+  };
+}
+
+export type SummaryOptions = MedicationOptions & {
+  id?: string;
+  /** Added to the schedule, recount and script that the other options describe. */
+  extraRecords?: Partial<Omit<MedicationRecords, 'medication'>>;
+  /** The date of the summary. */
+  date?: CalendarDate;
+};
+
+/** Summarizes a card entered on `TODAY`: by default 30 tablets at 1 each morning, with no script. */
+export function createSummary({
+  id = MEDICATION_ID,
+  extraRecords = {},
+  date = TODAY,
+  ...options
+}: SummaryOptions = {}): MedicationSummary {
+  const { profileId, details, regimen, count, script } = createMedicationDraft(id, TODAY, options);
+  const {
+    schedules = [],
+    scripts = [],
+    stockEvents = [],
+    owings = [],
+    pauses = [],
+    fills = [],
+    box = null,
+  } = extraRecords;
+  const records: MedicationRecords = {
+    medication: createMedication({ ...details, id, profileId }),
+    schedules: [createSchedule({ ...regimen, medicationId: id }), ...schedules],
+    scripts: script ? [createScript({ ...script.details, medicationId: id }), ...scripts] : scripts,
+    stockEvents: [
+      createRecount({ quantity: count?.packQuantity ?? 0, medicationId: id }),
+      ...stockEvents,
+    ],
+    owings,
+    pauses,
+    fills,
+    box,
+  };
+  return summarizeMedication(records, date, DEFAULT_SETTINGS.leadDays);
+}

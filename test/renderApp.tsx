@@ -1,0 +1,38 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import type { FakeServices } from '../dev/createFakeServices';
+import { App } from '../src/app/App';
+
+const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+
+/** Lets the promises that are already resolved, and the renders that they cause, run. */
+export async function flushPromises(): Promise<void> {
+  await act(async () => {});
+}
+
+/** Launches the real app on the phone that `services` simulate. */
+export async function renderApp(services: FakeServices): Promise<void> {
+  render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <App services={services} />
+    </SafeAreaInsetsContext>,
+  );
+  await flushPromises();
+}
+
+type ControlRole = 'button' | 'tab' | 'radio' | 'checkbox' | 'switch';
+
+export async function pressControl(role: ControlRole, name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await flushPromises();
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushPromises();
+}
