@@ -1,3 +1,40 @@
-export function AddOptions() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import Link from 'lucide-react-native/icons/link';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../shared/ui/ListRow';
+import { RowGroup } from '../../shared/ui/RowGroup';
+
+type AddOptionsProps = {
+  /** The card that the script is added to. */
+  medicationId?: string;
+};
+
+export function AddOptions({ medicationId }: AddOptionsProps) {
+  const { t } = useTranslation('importing', { keyPrefix: 'options' });
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <ListRow
+        icon={Link}
+        title={t('link.title')}
+        subtitle={t('link.subtitle')}
+        onPress={() => navigation.navigate('Link', { medicationId })}
+      />
+      <ListRow
+        icon={ScanLine}
+        title={t('scan.title')}
+        subtitle={t('scan.subtitle')}
+        onPress={() => navigation.navigate('Scan', { medicationId })}
+      />
+      <ListRow
+        icon={SquarePen}
+        title={t('manual.title')}
+        subtitle={t(medicationId ? 'manual.scriptSubtitle' : 'manual.subtitle')}
+        onPress={() => navigation.navigate('Review', { mode: 'add', medicationId })}
+      />
+    </RowGroup>
+  );
 }
