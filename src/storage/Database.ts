@@ -1,6 +1,12 @@
 import { loadDatabase, type LoadedDatabase, type StorageServices } from './loadDatabase';
 import { upsertRecords } from './recordRepository';
-import { getRecordKey, type StoredRecord } from '../domain/records/storedRecord';
+import type { RecordChange } from '../domain/records/recordChange';
+import {
+  createStoredRecord,
+  getRecordKey,
+  type RecordVersion,
+  type StoredRecord,
+} from '../domain/records/storedRecord';
 import type { TableName } from '../domain/records/tables';
 import { createTaskQueue } from '../services/createTaskQueue';
 import { withTimeout } from '../services/withTimeout';
@@ -55,9 +61,19 @@ export class Database {
     }
   }
 
-  /** Writes `records` in one transaction. Call it inside `runExclusively`. */
-  async writeRecords(records: readonly StoredRecord[]): Promise<void> {
+  /**
+   * Writes `changes` in one transaction. Call it inside `runExclusively`. A change without
+   * `causalLengths` is stored as the next version of the local record.
+   */
+  async writeRecords(
+    changes: readonly (StoredRecord | (RecordChange & RecordVersion))[],
+  ): Promise<void> {
     const { cipher, recordsByKey } = this.getLoaded();
+    const records = changes.map(change =>
+      'causalLengths' in change
+        ? change
+        : createStoredRecord(change, change, this.findRecord(change)),
+    );
     await upsertRecords(this.services.sql, cipher, records);
     for (const record of records) {
       recordsByKey.set(getRecordKey(record), record);

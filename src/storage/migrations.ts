@@ -30,6 +30,7 @@ const createTables: Migration = async ({ createId }) => [
       id TEXT PRIMARY KEY NOT NULL,
       updated_at INTEGER NOT NULL,
       device_id TEXT NOT NULL,
+      causal_lengths TEXT NOT NULL,
       is_deleted INTEGER NOT NULL,
       payload BLOB,
       CHECK (is_deleted = (payload IS NULL))

@@ -3,10 +3,18 @@ import { getRecordKey, type StoredRecord } from '../domain/records/storedRecord'
 import type { TableName } from '../domain/records/tables';
 import type { SqlDriver } from '../services/SqlDriver';
 
-type RecordRow = { id: string; updated_at: number; device_id: string; payload: Uint8Array | null };
+type RecordRow = {
+  id: string;
+  updated_at: number;
+  device_id: string;
+  causal_lengths: string;
+  payload: Uint8Array | null;
+};
 
 export async function selectTableRows(driver: SqlDriver, table: TableName): Promise<RecordRow[]> {
-  const rows = await driver.selectRows(`SELECT id, updated_at, device_id, payload FROM ${table}`);
+  const rows = await driver.selectRows(
+    `SELECT id, updated_at, device_id, causal_lengths, payload FROM ${table}`,
+  );
   return rows as RecordRow[];
 }
 
@@ -14,7 +22,14 @@ export async function selectTableRows(driver: SqlDriver, table: TableName): Prom
 export function decryptRow(cipher: Cipher, table: TableName, row: RecordRow): StoredRecord {
   const { id, payload } = row;
   const value = payload && JSON.parse(cipher.decryptText(payload, getRecordKey({ table, id })));
-  return { table, id, value, updatedAt: row.updated_at, deviceId: row.device_id };
+  return {
+    table,
+    id,
+    value,
+    updatedAt: row.updated_at,
+    deviceId: row.device_id,
+    causalLengths: JSON.parse(row.causal_lengths),
+  };
 }
 
 export function upsertRecords(
@@ -24,11 +39,12 @@ export function upsertRecords(
 ): Promise<void> {
   return driver.executeTransaction(
     records.map(record => ({
-      sql: `INSERT OR REPLACE INTO ${record.table} (id, updated_at, device_id, is_deleted, payload) VALUES (?, ?, ?, ?, ?)`,
+      sql: `INSERT OR REPLACE INTO ${record.table} (id, updated_at, device_id, causal_lengths, is_deleted, payload) VALUES (?, ?, ?, ?, ?, ?)`,
       parameters: [
         record.id,
         record.updatedAt,
         record.deviceId,
+        JSON.stringify(record.causalLengths),
         record.value ? 0 : 1,
         record.value && cipher.encryptText(JSON.stringify(record.value), getRecordKey(record)),
       ],

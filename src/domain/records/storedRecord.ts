@@ -1,14 +1,35 @@
 import { z } from 'zod';
 
+import {
+  type CausalLengths,
+  causalLengthsSchema,
+  hasLiveCreation,
+  markCreated,
+  markDeleted,
+} from './causalLengths';
 import { idSchema, timestampSchema } from './fieldSchemas';
 import type { RecordChange } from './recordChange';
 import { SYNCED_TABLE_NAMES, type SyncedTableName, TABLE_SCHEMAS, type TableName } from './tables';
 
+/** When a record was last written, and by which device. */
+export type RecordVersion = { updatedAt: number; deviceId: string };
+
 /** One version of a record, as the database, backups and sync hold it. A null value is a tombstone. */
-export type StoredRecord = RecordChange & { updatedAt: number; deviceId: string };
+export type StoredRecord = RecordChange & RecordVersion & { causalLengths: CausalLengths };
 
 export function getRecordKey({ table, id }: { table: TableName; id: string }): string {
   return `${table}/${id}`;
+}
+
+/** Returns the record that stores `change` on top of `current`, which may be a tombstone. */
+export function createStoredRecord(
+  { table, id, value }: RecordChange,
+  { updatedAt, deviceId }: RecordVersion,
+  current?: StoredRecord,
+): StoredRecord {
+  const currentLengths = current?.causalLengths ?? {};
+  const causalLengths = value ? markCreated(currentLengths, deviceId) : markDeleted(currentLengths);
+  return { table, id, value, updatedAt, deviceId, causalLengths } as StoredRecord;
 }
 
 function createRecordSchema(table: SyncedTableName) {
@@ -17,6 +38,7 @@ function createRecordSchema(table: SyncedTableName) {
     id: idSchema,
     updatedAt: timestampSchema,
     deviceId: idSchema,
+    causalLengths: causalLengthsSchema,
     value: TABLE_SCHEMAS[table].nullable(),
   });
 }
@@ -32,4 +54,8 @@ export const syncedRecordSchema = z
   .refine(
     record => record.value === null || record.value.id === record.id,
     'value.id must equal id',
+  )
+  .refine(
+    record => hasLiveCreation(record.causalLengths) === (record.value !== null),
+    'causalLengths must have an odd counter exactly when value is not null',
   ) as z.ZodType<StoredRecord>;

@@ -1,6 +1,10 @@
 import { assertChangesAllowed } from '../../domain/entitlement/assertChangesAllowed';
 import type { AppliedChange, ChangeContext, RecordChange } from '../../domain/records/recordChange';
-import { getRecordKey, type StoredRecord } from '../../domain/records/storedRecord';
+import {
+  createStoredRecord,
+  getRecordKey,
+  type StoredRecord,
+} from '../../domain/records/storedRecord';
 import { createId } from '../../services/createId';
 import type { Database } from '../../storage/Database';
 import { transactionCommitted } from '../../store/recordsSlice';
@@ -56,8 +60,8 @@ export function commitChanges(
       assertChangesAllowed(state.records, changes, selectEntitlement(state));
 
       const version = { updatedAt: timestamp, deviceId: database.getDeviceId() };
-      const records = changes.map(
-        ({ table, id, value }) => ({ table, id, value, ...version }) as StoredRecord,
+      const records = changes.map(change =>
+        createStoredRecord(change, version, database.findRecord(change)),
       );
       return dispatch(writeTransaction(name, records));
     });
