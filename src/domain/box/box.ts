@@ -2,33 +2,64 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar/calendarDate';
 import { quantitySchema } from '../quantity/quantity';
-import { idSchema } from '../records/fieldSchemas';
+import { idSchema, nameSchema, optionalNameSchema, timestampSchema } from '../records/fieldSchemas';
 import { slotSchema } from '../schedules/schedule';
 
 export const BOX_LENGTHS = [7, 14, 28] as const;
 
-export const boxSchema = z.object({
+const cycleSchema = z.object({
+  startDate: calendarDateSchema,
+  lengthDays: z.literal(BOX_LENGTHS),
+});
+
+/** The box repeats a cycle of `lengthDays` from `startDate`. */
+export const boxSchema = cycleSchema.extend({
   id: idSchema,
   profileId: idSchema,
-  lengthDays: z.literal(BOX_LENGTHS),
   slots: z.array(slotSchema).min(1),
-  startDate: calendarDateSchema,
+  /** Days are the grid's columns instead of its rows. */
+  isTransposed: z.boolean(),
+  /** The first date that is neither filled nor skipped. It stays in the past while a fill is late. */
   nextFillDate: calendarDateSchema,
 });
 
-const filledCellSchema = z.object({
-  date: calendarDateSchema,
-  slot: slotSchema,
-  amount: quantitySchema,
+/** Per slot, the amounts indexed by days since the fill's `startDate`. An empty slot is omitted. */
+const cellAmountsSchema = z.partialRecord(
+  slotSchema,
+  z.array(quantitySchema).max(Math.max(...BOX_LENGTHS)),
+);
+
+/** The name is copied because the tablets stay in the box when their medication is deleted. */
+const fillItemSchema = z.object({
+  name: nameSchema,
+  strength: optionalNameSchema,
+  amounts: cellAmountsSchema,
 });
 
-/** The cells that were actually filled, per medication. */
-export const fillSchema = z.object({
+/** One run of Guided Fill. An `update` corrects or tops up a cycle that is already filled. */
+const fillSessionSchema = z.object({
+  kind: z.enum(['fill', 'update']),
+  sequenceNumber: z.int().min(1),
+  /** The doses that were taken before the session started. No instruction names their cells. */
+  takenDoses: z.object({ date: calendarDateSchema, slots: z.array(slotSchema) }),
+  confirmedSteps: z.array(z.object({ medicationId: idSchema, previousAmounts: cellAmountsSchema })),
+  isComplete: z.boolean(),
+});
+
+/** The cells of one cycle that were actually filled, and the latest session that changed them. */
+export const fillSchema = cycleSchema.extend({
   id: idSchema,
   profileId: idSchema,
-  startDate: calendarDateSchema,
-  items: z.array(z.object({ medicationId: idSchema, cells: z.array(filledCellSchema) })),
+  recordedAt: timestampSchema,
+  /** Keyed by medication id. */
+  items: z.record(idSchema, fillItemSchema),
+  session: fillSessionSchema,
 });
 
+export type Cycle = z.infer<typeof cycleSchema>;
 export type Box = z.infer<typeof boxSchema>;
+/** The fields that the user sets in the setup wizard. */
+export type BoxLayout = Pick<Box, 'startDate' | 'lengthDays' | 'slots' | 'isTransposed'>;
+export type CellAmounts = z.infer<typeof cellAmountsSchema>;
+export type FillSession = z.infer<typeof fillSessionSchema>;
 export type Fill = z.infer<typeof fillSchema>;

@@ -1,9 +1,12 @@
-import { addDays, type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
-import { sumBy } from '../collections';
 import type { Box, Fill } from './box';
+import { buildBoxContents, sumBoxedQuantity } from './boxContents';
+import { getFillForDate, getNextFill, listRemainingDays } from './boxCycle';
+import { listBoxedSlots } from './listBoxedSlots';
+import { addDays, type CalendarDate, getLaterDate } from '../calendar/calendarDate';
 import { type ForecastResult, getRunOutDate } from '../forecast/forecastMedication';
 import type { Medication } from '../medications/medication';
 import type { Quantity } from '../quantity/quantity';
+import { getDoseAmount } from '../schedules/doseTimeline';
 
 /** `date` is the lead days before `fillDate`, the first fill that the stock cannot complete. */
 export type CollectBy = { date: CalendarDate; fillDate: CalendarDate };
@@ -20,15 +23,21 @@ type BoxStockInput = { medication: Medication; box: Box | null; fills: readonly 
 
 function findCollectBy(
   { medication, box }: BoxStockInput,
-  result: ForecastResult,
+  { forecast, usageModel, leadDays }: ForecastResult,
+  today: CalendarDate,
 ): CollectBy | null {
-  const runOutDate = getRunOutDate(result.forecast);
-  if (!box || !runOutDate || medication.form !== 'tablet' || medication.isExcludedFromBox) {
+  const runOutDate = getRunOutDate(forecast);
+  if (!box || !runOutDate) {
     return null;
   }
-  const coveredDays = Math.max(0, countDaysBetween(box.nextFillDate, runOutDate));
-  const fillDate = addDays(box.nextFillDate, coveredDays - (coveredDays % box.lengthDays));
-  return { date: addDays(fillDate, -result.leadDays), fillDate };
+  const fill = getFillForDate(box, getLaterDate(runOutDate, getNextFill(box, today).dueDate));
+  const slots = listBoxedSlots(box, medication);
+  const hasUnsuppliedCell = listRemainingDays(fill, runOutDate).some(day =>
+    slots.some(slot => getDoseAmount(usageModel.timeline, day, slot) > 0),
+  );
+  return hasUnsuppliedCell
+    ? { date: addDays(fill.dueDate, -leadDays), fillDate: fill.dueDate }
+    : null;
 }
 
 /** Splits a medication's total stock between the packs and the box. */
@@ -37,15 +46,10 @@ export function summarizeBoxStock(
   result: ForecastResult,
   today: CalendarDate,
 ): BoxStock {
-  const cells = input.fills
-    .flatMap(fill => fill.items)
-    .filter(item => item.medicationId === input.medication.id)
-    .flatMap(item => item.cells);
-  const totalQuantity = result.balance.level.quantity;
-  const boxedQuantity = sumBy(cells, cell => (cell.date >= today ? cell.amount : 0));
+  const boxedQuantity = sumBoxedQuantity(buildBoxContents(input.fills, today), input.medication.id);
   return {
     boxedQuantity,
-    packQuantity: Math.max(0, totalQuantity - boxedQuantity),
-    collectBy: findCollectBy(input, result),
+    packQuantity: Math.max(0, result.balance.level.quantity - boxedQuantity),
+    collectBy: findCollectBy(input, result, today),
   };
 }

@@ -1,0 +1,78 @@
+import type { Box, BoxLayout, Fill } from './box';
+import { buildBoxContents } from './boxContents';
+import { getCurrentStartDate, getNextFill } from './boxCycle';
+import { isFillInProgress } from './fillSession';
+import {
+  addDays,
+  type CalendarDate,
+  fromEpochDay,
+  getLaterDate,
+  toEpochDay,
+} from '../calendar/calendarDate';
+import { getBoxId } from '../records/derivedIds';
+import { deleteRecord, putRecord, type RecordChange } from '../records/recordChange';
+import { SLOTS } from '../schedules/schedule';
+
+function findFirstUnfilledDate(
+  layout: BoxLayout,
+  fills: readonly Fill[],
+  today: CalendarDate,
+): CalendarDate {
+  const contents = buildBoxContents(fills, today);
+  let day = toEpochDay(getLaterDate(layout.startDate, today));
+  while (contents.has(day)) {
+    day++;
+  }
+  return fromEpochDay(day);
+}
+
+function hasSameCycles(left: BoxLayout, right: BoxLayout, today: CalendarDate): boolean {
+  return (
+    left.lengthDays === right.lengthDays &&
+    getCurrentStartDate(left, today) === getCurrentStartDate(right, today)
+  );
+}
+
+type BoxRecords = { profileId: string; box: Box | null; fills: readonly Fill[] };
+
+/** Filled cells keep their dates. A new length or start date ends a session that is in progress. */
+export function planBoxSave(
+  { profileId, box, fills }: BoxRecords,
+  layout: BoxLayout,
+  today: CalendarDate,
+): RecordChange[] {
+  const slots = SLOTS.filter(slot => layout.slots.includes(slot));
+  const fields = { ...layout, slots, id: getBoxId(profileId), profileId };
+  if (box && hasSameCycles(box, layout, today)) {
+    return [putRecord('boxes', { ...fields, nextFillDate: box.nextFillDate })];
+  }
+  return [
+    putRecord('boxes', { ...fields, nextFillDate: findFirstUnfilledDate(layout, fills, today) }),
+    ...fills
+      .filter(isFillInProgress)
+      .map(fill => putRecord('fills', { ...fill, session: { ...fill.session, isComplete: true } })),
+  ];
+}
+
+export function planFillSkip(box: Box, today: CalendarDate): RecordChange {
+  const { startDate, lengthDays } = getNextFill(box, today);
+  return putRecord('boxes', { ...box, nextFillDate: addDays(startDate, lengthDays) });
+}
+
+function deleteFills(fills: readonly Fill[]): RecordChange[] {
+  return fills.map(fill => deleteRecord('fills', fill.id));
+}
+
+/** The boxed tablets count as pack stock again, and the rest of the cycle is due to be filled. */
+export function planBoxEmptying(
+  box: Box,
+  fills: readonly Fill[],
+  today: CalendarDate,
+): RecordChange[] {
+  const nextFillDate = getLaterDate(box.startDate, today);
+  return [putRecord('boxes', { ...box, nextFillDate }), ...deleteFills(fills)];
+}
+
+export function planBoxRemoval(box: Box, fills: readonly Fill[]): RecordChange[] {
+  return [deleteRecord('boxes', box.id), ...deleteFills(fills)];
+}

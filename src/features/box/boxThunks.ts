@@ -1,0 +1,45 @@
+import { requireBoxModel, selectBox, selectFills } from './boxSelectors';
+import type { BoxLayout } from '../../domain/box/box';
+import {
+  planBoxEmptying,
+  planBoxRemoval,
+  planBoxSave,
+  planFillSkip,
+} from '../../domain/box/boxChanges';
+import { putRecord } from '../../domain/records/recordChange';
+import { requireSummary } from '../medications/medicationSelectors';
+import { commitChanges, type CommitThunk } from '../records/commitChanges';
+
+export function saveBox(profileId: string, layout: BoxLayout): CommitThunk {
+  return commitChanges('boxSaved', (state, { today }) => {
+    const box = selectBox(state, profileId);
+    return planBoxSave({ profileId, box, fills: selectFills(state, profileId) }, layout, today);
+  });
+}
+
+export function skipFill(profileId: string): CommitThunk {
+  return commitChanges('fillSkipped', (state, { today }) => [
+    planFillSkip(requireBoxModel(state, profileId).box, today),
+  ]);
+}
+
+export function emptyBox(profileId: string): CommitThunk {
+  return commitChanges('boxEmptied', (state, { today }) =>
+    planBoxEmptying(requireBoxModel(state, profileId).box, selectFills(state, profileId), today),
+  );
+}
+
+export function removeBox(profileId: string): CommitThunk {
+  return commitChanges('boxRemoved', state =>
+    planBoxRemoval(requireBoxModel(state, profileId).box, selectFills(state, profileId)),
+  );
+}
+
+export function setExcludedFromBox(medicationId: string, isExcludedFromBox: boolean): CommitThunk {
+  return commitChanges('boxExclusionChanged', state => [
+    putRecord('medications', {
+      ...requireSummary(state, medicationId).medication,
+      isExcludedFromBox,
+    }),
+  ]);
+}
