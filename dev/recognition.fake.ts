@@ -1,10 +1,13 @@
+import { SAMPLE_SCANS, type SampleScanName } from './samples/sampleScans';
 import type { Scan } from '../src/domain/importing/scan';
 import type { RecognitionService } from '../src/services/RecognitionService';
 
 export class FakeRecognitionService implements RecognitionService {
-  scan: Scan = { lines: [], barcodes: [] };
+  sampleName: SampleScanName = 'paperRepeat';
+  /** Overrides `sampleName`. */
+  scan: Scan | null = null;
 
   async recognizePhoto() {
-    return this.scan;
+    return this.scan ?? SAMPLE_SCANS[this.sampleName];
   }
 }

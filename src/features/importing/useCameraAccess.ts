@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CameraPermission } from '../../services/CameraService';
+import { useServices } from '../../services/useServices';
+import { withTimeout } from '../../services/withTimeout';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { toastShown } from '../../store/toastSlice';
+import { selectIsAppActive } from '../session/sessionSelectors';
+
+export type CameraAccess = CameraPermission | 'checking' | 'unavailable';
+
+/** Tracks the camera permission, which the user may change in the system settings at any time. */
+export function useCameraAccess() {
+  const { t } = useTranslation('importing');
+  const { camera, linking } = useServices();
+  const dispatch = useAppDispatch();
+  const isAppActive = useAppSelector(selectIsAppActive);
+  const [access, setAccess] = useState<CameraAccess>('checking');
+
+  useEffect(() => {
+    if (isAppActive) {
+      withTimeout(camera.getPermission()).then(setAccess, () => setAccess('unavailable'));
+    }
+  }, [camera, isAppActive]);
+
+  function markUnavailable() {
+    setAccess('unavailable');
+  }
+
+  function requestAccess() {
+    if (access === 'denied') {
+      withTimeout(linking.openAppSettings()).catch(() =>
+        dispatch(toastShown({ message: t('camera.settingsFailed'), isError: true })),
+      );
+    } else {
+      camera.requestPermission().then(setAccess, markUnavailable);
+    }
+  }
+
+  return { access, requestAccess, markUnavailable };
+}
