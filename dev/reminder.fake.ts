@@ -1,3 +1,4 @@
+import { Emitter } from './Emitter';
 import type { FakeStorage } from './fakeStorage';
 import type {
   ReminderNotification,
@@ -5,11 +6,26 @@ import type {
   ReminderService,
 } from '../src/services/ReminderService';
 
+const STORAGE_KEY = 'reminderPermission';
+
 export class FakeReminderService implements ReminderService {
   scheduledItems: ReminderNotification[] = [];
-  permissionState: ReminderPermission = 'undetermined';
+  /** The user's answer to the system prompt. */
+  promptAnswer: Exclude<ReminderPermission, 'undetermined'> = 'granted';
+  isExactAlarmAllowed = true;
+  permissionRequestCount = 0;
+  openedSettingsPages: ('notifications' | 'exactAlarms')[] = [];
+  private readonly taps = new Emitter<string>();
 
-  constructor(readonly storage: FakeStorage) {}
+  constructor(private readonly storage: FakeStorage) {}
+
+  get permissionState(): ReminderPermission {
+    return (this.storage.getItem(STORAGE_KEY) ?? 'undetermined') as ReminderPermission;
+  }
+
+  set permissionState(permission: ReminderPermission) {
+    this.storage.setItem(STORAGE_KEY, permission);
+  }
 
   async schedule(items: ReminderNotification[]) {
     this.scheduledItems = items;
@@ -23,20 +39,32 @@ export class FakeReminderService implements ReminderService {
     return this.permissionState;
   }
 
-  async requestPermission() {
-    this.permissionState = 'granted';
+  /** As on iOS, only the first request shows the prompt. */
+  async requestPermission(): Promise<ReminderPermission> {
+    this.permissionRequestCount++;
+    if (this.permissionState === 'undetermined') {
+      this.permissionState = this.promptAnswer;
+    }
     return this.permissionState;
   }
 
-  async openNotificationSettings() {}
-
-  async canScheduleExactAlarms() {
-    return true;
+  async openNotificationSettings() {
+    this.openedSettingsPages.push('notifications');
   }
 
-  async openExactAlarmSettings() {}
+  async canScheduleExactAlarms() {
+    return this.isExactAlarmAllowed;
+  }
 
-  subscribeToTaps() {
-    return () => {};
+  async openExactAlarmSettings() {
+    this.openedSettingsPages.push('exactAlarms');
+  }
+
+  subscribeToTaps(listener: (url: string) => void) {
+    return this.taps.addListener(listener);
+  }
+
+  tapNotification({ url }: Pick<ReminderNotification, 'url'>) {
+    this.taps.emitEvent(url);
   }
 }

@@ -1,0 +1,56 @@
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { formatDeepLink } from '../../domain/deepLinks/deepLink';
+import {
+  MAX_REMINDER_COUNT,
+  type PlannedReminder,
+  type ReminderItem,
+} from '../../domain/reminders/reminderItem';
+import type { ReminderType } from '../../domain/settings/settings';
+import type { ReminderNotification } from '../../services/ReminderService';
+import { i18n } from '../../shared/i18n/i18n';
+
+const t = i18n.getFixedT(null, 'reminders', 'notification');
+
+const TYPE_RANKS: Record<ReminderType, number> = {
+  reorder: 0,
+  owing: 1,
+  fill: 2,
+  expiry: 3,
+  repeatsOut: 4,
+};
+
+function sortByUrgency(items: readonly ReminderItem[]): ReminderItem[] {
+  return [...items].sort((left, right) => TYPE_RANKS[left.type] - TYPE_RANKS[right.type]);
+}
+
+function getReason({ type, fillDate }: ReminderItem, date: CalendarDate) {
+  return fillDate && fillDate > date ? 'fillTomorrow' : type;
+}
+
+function buildNotification(
+  { date, fireAt, dueItems, openItems }: PlannedReminder,
+  isAtCap: boolean,
+): ReminderNotification {
+  const items = [...sortByUrgency(dueItems), ...sortByUrgency(openItems)];
+  const [firstItem] = items;
+  const medicationCount = new Set(items.flatMap(item => item.medicationId ?? [])).size;
+  const reasons = new Set(items.map(item => getReason(item, date)));
+  const sentences = [...reasons].map(reason => t(`reasons.${reason}`));
+  return {
+    id: `reminder-${date}`,
+    fireAt,
+    title: medicationCount > 0 ? t('title', { count: medicationCount }) : t('boxTitle'),
+    body: (isAtCap ? [...sentences, t('lastScheduled')] : sentences).join(' '),
+    url: formatDeepLink({
+      target: firstItem?.type === 'fill' ? 'box' : 'home',
+      id: firstItem?.profileId,
+    }),
+  };
+}
+
+/** A planned reminder holds no name, so no field of a notification can. */
+export function buildNotifications(reminders: readonly PlannedReminder[]): ReminderNotification[] {
+  return reminders.map((reminder, index) =>
+    buildNotification(reminder, index === MAX_REMINDER_COUNT - 1),
+  );
+}

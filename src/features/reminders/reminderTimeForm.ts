@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import { createIntegerInput } from '../../shared/forms/inputSchemas';
+import { i18n } from '../../shared/i18n/i18n';
+
+export const DAY_PERIODS = ['am', 'pm'] as const;
+
+const HOURS_PER_PERIOD = 12;
+const MINUTES_PER_HOUR = 60;
+const MINUTE_STEP = 5;
+
+const hourInput = createIntegerInput(0, 2 * HOURS_PER_PERIOD - 1);
+const minuteInput = createIntegerInput(0, MINUTES_PER_HOUR - 1);
+
+function formatTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+function formatHour(hour: number): string {
+  return String((hour + HOURS_PER_PERIOD) % HOURS_PER_PERIOD || HOURS_PER_PERIOD);
+}
+
+/** Gives `HH:mm`. An hour that exists only on the 24-hour clock ignores `period`. */
+export const reminderTimeFormSchema = z
+  .object({ hour: hourInput, minute: minuteInput, period: z.enum(DAY_PERIODS) })
+  .transform(({ hour, minute, period }) => {
+    const isAmbiguous = hour >= 1 && hour <= HOURS_PER_PERIOD;
+    const periodOffset = period === 'pm' ? HOURS_PER_PERIOD : 0;
+    const hourOfDay = isAmbiguous ? (hour % HOURS_PER_PERIOD) + periodOffset : hour;
+    return { reminderTime: `${formatTwoDigits(hourOfDay)}:${formatTwoDigits(minute)}` };
+  });
+
+export type ReminderTimeFields = z.input<typeof reminderTimeFormSchema>;
+
+export function toReminderTimeFields(reminderTime: string): ReminderTimeFields {
+  const [hour = 0, minute = 0] = reminderTime.split(':').map(Number);
+  return {
+    hour: formatHour(hour),
+    minute: formatTwoDigits(minute),
+    period: hour < HOURS_PER_PERIOD ? 'am' : 'pm',
+  };
+}
+
+/** "8:00 am" */
+export function formatReminderTime(reminderTime: string): string {
+  const { hour, minute, period } = toReminderTimeFields(reminderTime);
+  return `${hour}:${minute} ${i18n.t(`reminders:time.${period}`)}`;
+}
+
+export function stepHour(text: string, direction: 1 | -1): string {
+  return formatHour((hourInput.safeParse(text).data ?? 0) + direction);
+}
+
+/** Moves to the next multiple of five in `direction`, and wraps around the hour. */
+export function stepMinute(text: string, direction: 1 | -1): string {
+  const stepCount = (minuteInput.safeParse(text).data ?? 0) / MINUTE_STEP;
+  const nextStepCount = direction === 1 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
+  return formatTwoDigits((nextStepCount * MINUTE_STEP + MINUTES_PER_HOUR) % MINUTES_PER_HOUR);
+}

@@ -1,0 +1,52 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import type { AppliedChange } from '../../domain/records/recordChange';
+import { isSyncedTable } from '../../domain/records/tables';
+import { createTaskQueue } from '../../services/createTaskQueue';
+import { databaseLoaded, transactionCommitted } from '../../store/recordsSlice';
+import { dateChanged } from '../../store/sessionSlice';
+import type { AppThunk, StartListening } from '../../store/types';
+import { isAppForegrounded } from '../session/isAppForegrounded';
+import { selectDatabaseStatus, selectIsAppActive } from '../session/sessionSelectors';
+
+/** Longer than a screen transition, so that a rebuild never competes with one. */
+export const REBUILD_DEBOUNCE_MS = 500;
+
+/** Excludes `scheduledReminders`, which a rebuild writes itself. */
+function isInputChange({ table }: AppliedChange): boolean {
+  return isSyncedTable(table) || table === 'deviceSettings';
+}
+
+function isRebuildTrigger(action: UnknownAction): boolean {
+  return transactionCommitted.match(action)
+    ? action.payload.changes.some(isInputChange)
+    : databaseLoaded.match(action) || dateChanged.match(action) || isAppForegrounded(action);
+}
+
+/**
+ * Keeps the operating system's copy of something in step with the records. `rebuildThunk` must not
+ * reject. Its runs are debounced and never overlap, and a pending one starts as soon as the app
+ * leaves the foreground, where timers may stop.
+ */
+export function startRebuildListener(
+  startListening: StartListening,
+  rebuildThunk: AppThunk,
+  isExtraTrigger: (action: UnknownAction) => boolean = () => false,
+): void {
+  const enqueueTask = createTaskQueue();
+  startListening({
+    predicate: action => isRebuildTrigger(action) || isExtraTrigger(action),
+    effect: async (_action, { cancelActiveListeners, condition, dispatch, getState }) => {
+      cancelActiveListeners();
+      if (selectIsAppActive(getState())) {
+        await condition((_nextAction, state) => !selectIsAppActive(state), REBUILD_DEBOUNCE_MS);
+      }
+      await enqueueTask(async () => {
+        // A database that failed to open has no records in the store, which must not clear anything.
+        if (selectDatabaseStatus(getState()) === 'ready') {
+          await dispatch(rebuildThunk);
+        }
+      });
+    },
+  });
+}
