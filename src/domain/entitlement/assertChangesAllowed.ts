@@ -2,10 +2,17 @@ import { sumBy } from '../collections';
 import { MAX_FREE_MEDICATIONS, MAX_PROFILES } from '../limits';
 import { isActiveMedication, type Medication } from '../medications/medication';
 import type { AppliedChange } from '../records/recordChange';
-import { listAllRecords, type RecordIndex } from '../records/recordIndex';
+import { listAllRecords, listOwnedRecords, type RecordIndex } from '../records/recordIndex';
 import { isSyncedTable } from '../records/tables';
 import { RuleError } from '../RuleError';
 import { type Entitlement, isProfileReadOnly } from './entitlement';
+
+/** Omits a medication that sync delivered after its profile was deleted, since no screen shows it. */
+function listVisibleMedications(index: RecordIndex): Medication[] {
+  return listAllRecords(index, 'profiles').flatMap(profile =>
+    listOwnedRecords(index, 'medications', profile.id),
+  );
+}
 
 function countActive(medication: Medication | null): number {
   return medication && isActiveMedication(medication) ? 1 : 0;
@@ -20,7 +27,7 @@ function assertWithinFreeLimit(index: RecordIndex, changes: readonly AppliedChan
   if (addedCount <= 0) {
     return;
   }
-  const activeCount = sumBy(listAllRecords(index, 'medications'), countActive) + addedCount;
+  const activeCount = sumBy(listVisibleMedications(index), countActive) + addedCount;
   if (activeCount > MAX_FREE_MEDICATIONS) {
     throw new RuleError(
       'medicationLimit',
@@ -29,7 +36,7 @@ function assertWithinFreeLimit(index: RecordIndex, changes: readonly AppliedChan
   }
 }
 
-function assertProfileCanBeAdded(index: RecordIndex, entitlement: Entitlement): void {
+export function assertProfileCanBeAdded(index: RecordIndex, entitlement: Entitlement): void {
   const profileCount = listAllRecords(index, 'profiles').length + 1;
   if (profileCount > MAX_PROFILES) {
     throw new RuleError(
@@ -46,7 +53,10 @@ function assertProfileCanBeAdded(index: RecordIndex, entitlement: Entitlement): 
 }
 
 /** Returns the id of the profile whose data `change` edits, if any. */
-function findEditedProfileId(index: RecordIndex, change: AppliedChange): string | undefined {
+function findEditedProfileId(
+  change: AppliedChange,
+  profileIdsByMedicationId: ReadonlyMap<string, string>,
+): string | undefined {
   const record = change.value ?? change.previousValue;
   // The appointment date is an input to the GP summary, which a read-only profile can still export.
   if (!record || !isSyncedTable(change.table) || change.table === 'appointments') {
@@ -56,20 +66,25 @@ function findEditedProfileId(index: RecordIndex, change: AppliedChange): string 
     return record.profileId;
   }
   if ('medicationId' in record) {
-    return listAllRecords(index, 'medications').find(({ id }) => id === record.medicationId)
-      ?.profileId;
+    return profileIdsByMedicationId.get(record.medicationId);
   }
   return change.table === 'profiles' ? change.id : undefined;
 }
 
 function assertProfilesWritable(index: RecordIndex, changes: readonly AppliedChange[]): void {
-  const isProfileDeletion = changes.some(change => change.table === 'profiles' && !change.value);
-  if (isProfileDeletion) {
-    return;
-  }
+  const deletedProfileIds = changes
+    .filter(change => change.table === 'profiles' && !change.value)
+    .map(change => change.id);
+  const profileIdsByMedicationId = new Map(
+    listVisibleMedications(index).map(medication => [medication.id, medication.profileId]),
+  );
   for (const change of changes) {
-    const profileId = findEditedProfileId(index, change);
-    if (profileId && isProfileReadOnly(profileId, 'free')) {
+    const profileId = findEditedProfileId(change, profileIdsByMedicationId);
+    if (
+      profileId &&
+      isProfileReadOnly(profileId, 'free') &&
+      !deletedProfileIds.includes(profileId)
+    ) {
       throw new RuleError('readOnlyProfile', `profile ${profileId} is read-only on the free tier`);
     }
   }

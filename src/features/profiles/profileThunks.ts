@@ -1,17 +1,49 @@
-import type { Profile } from '../../domain/profiles/profile';
+import { selectProfile } from './profileSelectors';
+import { assertProfileCanBeAdded } from '../../domain/entitlement/assertChangesAllowed';
+import { PRIMARY_PROFILE_ID, type Profile } from '../../domain/profiles/profile';
+import { planProfileDeletion } from '../../domain/records/planDeletion';
 import { putRecord } from '../../domain/records/recordChange';
+import { RuleError } from '../../domain/RuleError';
+import type { AppThunk } from '../../store/types';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
-import { selectDeviceSettings } from '../settings/settingsSelectors';
+import { selectDeviceSettings, selectEntitlement } from '../settings/settingsSelectors';
 import { updateDeviceSettings } from '../settings/settingsThunks';
 
+type ProfileFields = Pick<Profile, 'name' | 'hue'>;
+
+/** Rejects as `addProfile` would, so that the Paywall or the limit appears before the user types. */
+export function checkProfileCanBeAdded(): AppThunk {
+  return async (_dispatch, getState) =>
+    assertProfileCanBeAdded(getState().records, selectEntitlement(getState()));
+}
+
 /** The new profile becomes the active one. */
-export function addProfile(fields: Pick<Profile, 'name' | 'hue'>): CommitThunk {
+export function addProfile(fields: ProfileFields): CommitThunk {
   return commitChanges('profileAdded', (state, context) => {
     const id = context.createId();
     return [
       putRecord('profiles', { ...fields, id, createdAt: context.timestamp }),
       putRecord('deviceSettings', { ...selectDeviceSettings(state), activeProfileId: id }),
     ];
+  });
+}
+
+export function updateProfile(profileId: string, fields: ProfileFields): CommitThunk {
+  return commitChanges('profileUpdated', state => {
+    const profile = selectProfile(state, profileId);
+    if (!profile) {
+      throw new RuleError('recordMissing', `no profile has id ${profileId}`);
+    }
+    return [putRecord('profiles', { ...profile, ...fields })];
+  });
+}
+
+export function deleteProfile(profileId: string): CommitThunk {
+  return commitChanges('profileDeleted', state => {
+    if (profileId === PRIMARY_PROFILE_ID) {
+      throw new RangeError(`profileId must not be "${PRIMARY_PROFILE_ID}"`);
+    }
+    return planProfileDeletion(state.records, profileId);
   });
 }
 

@@ -7,6 +7,7 @@ import { BrandMark } from './BrandMark';
 import { GradientFill } from './GradientFill';
 import { LightStatusBar } from './LightStatusBar';
 import { minHeight, radius, spacing } from '../theme/scales';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
 
 type HeroScreenProps = {
@@ -14,7 +15,7 @@ type HeroScreenProps = {
   message?: string;
   /** A back or close `IconButton` of the `onBrand` variant. */
   headerAction?: ReactNode;
-  /** Pinned to the bottom of the panel. */
+  /** Pinned to the bottom of the panel. With large text it scrolls, or it would fill the screen. */
   footer?: ReactNode;
   children: ReactNode;
 };
@@ -24,13 +25,17 @@ export function HeroScreen({ title, message, headerAction, footer, children }: H
   const styles = useStyles();
   const { gradients } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFooterPinned = !useIsLargeText();
+  const footerView = (
+    <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
+  );
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <LightStatusBar />
       <GradientFill colors={gradients.brand} direction="diagonal" />
       <View style={styles.header}>{headerAction}</View>
-      <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.scrollContent}>
+      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         <View style={styles.hero}>
           <BrandMark size={72} />
           <AppText role="heading" variant="title" color="onBrand" align="center">
@@ -43,8 +48,9 @@ export function HeroScreen({ title, message, headerAction, footer, children }: H
           ) : null}
         </View>
         <View style={styles.panel}>{children}</View>
+        {!isFooterPinned && footerView}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
+      {isFooterPinned && footerView}
     </View>
   );
 }

@@ -1,5 +1,94 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ProfileSwitcherSheet } from './ProfileSwitcherSheet';
+import {
+  selectActiveProfile,
+  selectHasSeveralProfiles,
+} from '../../features/profiles/profileSelectors';
+import { selectProfileOverviews } from '../../features/profiles/selectProfileOverviews';
+import { minHeight, radius, spacing } from '../../shared/theme/scales';
+import { createThemedStyles } from '../../shared/theme/useTheme';
+import { AppText } from '../../shared/ui/AppText';
+import { Icon } from '../../shared/ui/Icon';
+import { PressableScale } from '../../shared/ui/PressableScale';
+import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
+import { useAppSelector } from '../../store/hooks';
+
+// Both limits leave room for the title that shares the header.
+const MAX_WIDTH_RATIO = 0.45;
+const MAX_FONT_SCALE = 1.3;
+
 type ProfileSwitcherProps = { variant: 'onBrand' | 'surface' };
 
-export function ProfileSwitcher(_props: ProfileSwitcherProps) {
-  return null;
+/** The `surface` variant renders nothing while there is only one profile. */
+export function ProfileSwitcher({ variant }: ProfileSwitcherProps) {
+  const { t } = useTranslation('profiles', { keyPrefix: 'switcher' });
+  const styles = useStyles();
+  const maxWidth = useWindowDimensions().width * MAX_WIDTH_RATIO;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const activeProfile = useAppSelector(selectActiveProfile);
+  const hasSeveralProfiles = useAppSelector(selectHasSeveralProfiles);
+  const hasAttentionElsewhere = useAppSelector(state =>
+    selectProfileOverviews(state).some(
+      ({ profile, attentionCount }) => profile.id !== activeProfile.id && attentionCount > 0,
+    ),
+  );
+  if (variant === 'surface' && !hasSeveralProfiles) {
+    return null;
+  }
+
+  const { name } = activeProfile;
+  const color = variant === 'onBrand' ? 'onBrand' : 'text';
+  return (
+    <>
+      <PressableScale
+        aria-label={t(hasAttentionElsewhere ? 'labelWithAttention' : 'label', { name })}
+        onPress={() => setIsSheetOpen(true)}
+        style={[styles.pill, styles[variant], { maxWidth }]}
+      >
+        <ProfileAvatar profile={activeProfile} size={32} />
+        <AppText
+          variant="bodyStrong"
+          color={color}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+        <Icon icon={ChevronDown} color={color} size={18} />
+        {hasAttentionElsewhere && <View style={styles.attentionDot} />}
+      </PressableScale>
+      <ProfileSwitcherSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: minHeight.touchTarget,
+    paddingLeft: 6,
+    paddingRight: spacing.md,
+    borderRadius: radius.pill,
+  },
+  onBrand: { backgroundColor: colors.brandTile },
+  surface: { backgroundColor: colors.surface },
+  name: { flexShrink: 1 },
+  attentionDot: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: 14,
+    height: 14,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radius.pill,
+    backgroundColor: colors.danger,
+  },
+}));

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { HuePicker } from './HuePicker';
+import { chooseProfileHue } from '../../domain/profiles/chooseProfileHue';
+import { PRIMARY_PROFILE_ID, type Profile } from '../../domain/profiles/profile';
+import { useAction } from '../../features/actions/useAction';
+import { createProfileFormSchema } from '../../features/profiles/createProfileFormSchema';
+import { selectProfiles } from '../../features/profiles/profileSelectors';
+import { addProfile, updateProfile } from '../../features/profiles/profileThunks';
+import { FormTextField } from '../../shared/forms/FormField';
+import { Button } from '../../shared/ui/Button';
+import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
+import { useAppSelector } from '../../store/hooks';
+
+type ProfileFormProps = {
+  /** The profile to edit. Without it, the form adds one. */
+  profile?: Profile;
+  onSaved: (name: string) => void;
+};
+
+export function ProfileForm({ profile, onSaved }: ProfileFormProps) {
+  const { t } = useTranslation(['profiles', 'common']);
+  const { runAction, isPending } = useAction();
+  const otherProfiles = useAppSelector(selectProfiles).filter(({ id }) => id !== profile?.id);
+  const { control, handleSubmit, setValue, watch } = useForm({
+    resolver: zodResolver(createProfileFormSchema(otherProfiles)),
+    defaultValues: {
+      name: profile?.name ?? '',
+      hue: profile?.hue ?? chooseProfileHue(otherProfiles),
+    },
+  });
+  const { name, hue } = watch();
+
+  const saveProfile = handleSubmit(fields =>
+    runAction(profile ? updateProfile(profile.id, fields) : addProfile(fields), {
+      onSuccess: () => onSaved(fields.name),
+    }),
+  );
+
+  return (
+    <>
+      <View style={styles.preview}>
+        <ProfileAvatar profile={{ name: name.trim() || '?', hue }} size={72} />
+      </View>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+        hint={profile?.id === PRIMARY_PROFILE_ID ? t('form.primaryHint') : undefined}
+        autoCapitalize="words"
+      />
+      <HuePicker value={hue} onChange={nextHue => setValue('hue', nextHue)} />
+      <Button label={t('common:actions.save')} isLoading={isPending} onPress={saveProfile} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { alignItems: 'center' } });
