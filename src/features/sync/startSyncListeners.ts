@@ -1,3 +1,36 @@
-import type { StartListening } from '../../store/types';
+import type { UnknownAction } from '@reduxjs/toolkit';
 
-export function startSyncListeners(_startListening: StartListening): void {}
+import { MERGE_TRANSACTION_NAME, runSync } from './runSync';
+import { selectSyncConfiguration } from './syncSelectors';
+import { isSyncedTable } from '../../domain/records/tables';
+import { databaseLoaded, transactionCommitted } from '../../store/recordsSlice';
+import { lifecycleStateChanged } from '../../store/sessionSlice';
+import type { StartListening } from '../../store/types';
+import { isAppForegrounded } from '../session/isAppForegrounded';
+
+export const EDIT_DEBOUNCE_MS = 3_000;
+
+function isLocalEdit(action: UnknownAction): boolean {
+  return (
+    transactionCommitted.match(action) &&
+    action.payload.name !== MERGE_TRANSACTION_NAME &&
+    action.payload.changes.some(change => isSyncedTable(change.table))
+  );
+}
+
+export function startSyncListeners(startListening: StartListening): void {
+  startListening({
+    predicate: action => databaseLoaded.match(action) || isAppForegrounded(action),
+    effect: (_action, { dispatch }) => dispatch(runSync()),
+  });
+
+  startListening({
+    predicate: (action, state) => isLocalEdit(action) && selectSyncConfiguration(state) !== null,
+    effect: async (_action, { cancelActiveListeners, condition, dispatch }) => {
+      cancelActiveListeners();
+      // Leaving the app ends the debounce, because timers do not run in the background.
+      await condition(lifecycleStateChanged.match, EDIT_DEBOUNCE_MS);
+      await dispatch(runSync());
+    },
+  });
+}

@@ -1,0 +1,47 @@
+import type { SyncDirectoryClient } from './SyncDirectoryClient';
+import type { SyncFileCodec } from './SyncFileCodec';
+import { assertSessionActive, type SyncSession } from './syncSession';
+import type { StoredRecord } from '../../domain/records/storedRecord';
+import { getSyncProblem } from '../../domain/sync/SyncError';
+import { mapWithYield } from '../../storage/mapWithYield';
+import type { SyncFailure } from '../../store/syncSlice';
+
+type Download = {
+  /** The records of the chunks that the session has not merged yet. */
+  records: StoredRecord[];
+  /** The ids of every chunk of the readable files. */
+  chunkIds: string[];
+  /** One for each file that could not be read in full. Such a file contributes no record. */
+  failures: SyncFailure[];
+  fileCount: number;
+};
+
+/** Reads the other devices' files. */
+export async function downloadRecords(
+  client: SyncDirectoryClient,
+  codec: SyncFileCodec,
+  session: SyncSession,
+): Promise<Download> {
+  assertSessionActive(session);
+  const fileNames = await client.listOtherDeviceFileNames();
+  const download: Download = {
+    records: [],
+    chunkIds: [],
+    failures: [],
+    fileCount: fileNames.length,
+  };
+
+  for (const fileName of fileNames) {
+    assertSessionActive(session);
+    try {
+      const chunks = codec.decodeFile(fileName, await client.readFile(fileName));
+      const newChunks = chunks.filter(chunk => !session.mergedChunkIds.has(chunk.id));
+      const batches = await mapWithYield(newChunks, chunk => codec.decodeChunk(chunk));
+      download.records = download.records.concat(batches.flat());
+      download.chunkIds.push(...chunks.map(chunk => chunk.id));
+    } catch (error) {
+      download.failures.push({ problem: getSyncProblem(error), fileName });
+    }
+  }
+  return download;
+}

@@ -1,0 +1,85 @@
+import { downloadRecords } from './downloadRecords';
+import { updateSyncConfiguration } from './syncConfigurationThunks';
+import { SyncDirectoryClient } from './SyncDirectoryClient';
+import { SyncFileCodec } from './SyncFileCodec';
+import { selectSyncConfiguration } from './syncSelectors';
+import {
+  assertSessionActive,
+  getSyncSession,
+  startSyncSession,
+  type SyncSession,
+} from './syncSession';
+import { uploadRecords } from './uploadRecords';
+import { mergeRecords } from '../../domain/sync/mergeRecords';
+import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
+import { getSyncProblem } from '../../domain/sync/SyncError';
+import { type SyncFailure, syncFinished, syncStarted } from '../../store/syncSlice';
+import type { AppThunk } from '../../store/types';
+import { importRecords } from '../records/commitChanges';
+
+export const MERGE_TRANSACTION_NAME = 'recordsMerged';
+
+/** Resolves with the failure of the first unreadable file, if any. The other files are still merged. */
+function exchangeRecords(
+  { directory, syncKey, lastSyncedAt }: SyncConfiguration,
+  session: SyncSession,
+): AppThunk<Promise<SyncFailure | null>> {
+  return async (dispatch, _getState, dependencies) => {
+    const { clock, database, random } = dependencies;
+    const client = new SyncDirectoryClient(dependencies, directory);
+    const codec = new SyncFileCodec(syncKey, random);
+    await client.assertOwnFileExists();
+
+    const download = await downloadRecords(client, codec, session);
+    if (download.records.length > 0) {
+      await dispatch(
+        importRecords(MERGE_TRANSACTION_NAME, () => {
+          assertSessionActive(session);
+          return mergeRecords(database.listRecords(), download.records);
+        }),
+      );
+    }
+    session.mergedChunkIds = new Set(download.chunkIds);
+
+    assertSessionActive(session);
+    await uploadRecords(client, codec, session, database);
+
+    assertSessionActive(session);
+    const [failure = null] = download.failures;
+    await dispatch(
+      updateSyncConfiguration({
+        lastSyncedAt: failure ? lastSyncedAt : clock.getNow().getTime(),
+        otherDeviceCount: download.fileCount,
+      }),
+    );
+    return failure;
+  };
+}
+
+/** Syncs once, after any sync in progress. It does nothing while sync is off, and never rejects. */
+export function runSync(): AppThunk {
+  return (dispatch, getState, { database }) => {
+    const session = getSyncSession(database);
+    return session.enqueueSync(async () => {
+      const configuration = selectSyncConfiguration(getState());
+      if (!configuration || session.isStopped) {
+        return;
+      }
+      dispatch(syncStarted());
+      const failure = await dispatch(exchangeRecords(configuration, session)).catch(error => ({
+        problem: getSyncProblem(error),
+      }));
+      if (!session.isStopped) {
+        dispatch(syncFinished(failure));
+      }
+    });
+  };
+}
+
+/** Like `runSync`, but resumes a stopped sync and verifies every file from its first byte to its last. */
+export function runFullSync(): AppThunk {
+  return (dispatch, _getState, { database }) => {
+    startSyncSession(database);
+    return dispatch(runSync());
+  };
+}

@@ -1,0 +1,143 @@
+import { runFullSync } from './runSync';
+import { releaseUnusedDirectory, updateSyncConfiguration } from './syncConfigurationThunks';
+import { SyncDirectoryClient } from './SyncDirectoryClient';
+import { SyncFileCodec } from './SyncFileCodec';
+import { putRecord } from '../../domain/records/recordChange';
+import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
+import { SyncError } from '../../domain/sync/SyncError';
+import { isSyncFileOrCopy } from '../../domain/sync/syncFileNames';
+import { createSyncKey, SYNC_KEY_RANDOM_LENGTH } from '../../domain/sync/syncKey';
+import type { SyncDirectory } from '../../services/SyncService';
+import type { AppThunk, Dependencies } from '../../store/types';
+import { commitChanges } from '../records/commitChanges';
+
+export type SyncSetupResult =
+  | { status: 'cancelled' | 'enabled' | 'directoryEmpty' }
+  | { status: 'keyRequired'; directory: SyncDirectory };
+
+/** It has no timeout, because it waits for the user. */
+function pickDirectory({ sync }: Dependencies): Promise<SyncDirectory | null> {
+  return sync.pickDirectory().catch(cause => {
+    throw new SyncError('unavailable', 'directory picker failed', { cause });
+  });
+}
+
+function createOwnFile(
+  dependencies: Dependencies,
+  directory: SyncDirectory,
+  syncKey: string,
+): Promise<void> {
+  const client = new SyncDirectoryClient(dependencies, directory);
+  const codec = new SyncFileCodec(syncKey, dependencies.random);
+  return client.writeOwnFile(codec.encodeFile(client.ownFileName, []));
+}
+
+/** Resolves once sync is on. The first sync continues in the background. */
+function enableSync(directory: SyncDirectory, syncKey: string): AppThunk {
+  return async (dispatch, _getState, dependencies) => {
+    await createOwnFile(dependencies, directory, syncKey);
+    await dispatch(
+      commitChanges('syncEnabled', () => [
+        putRecord('syncConfigurations', {
+          id: 'sync',
+          directory,
+          syncKey,
+          lastSyncedAt: null,
+          otherDeviceCount: 0,
+        }),
+      ]),
+    );
+    void dispatch(runFullSync());
+  };
+}
+
+function enableSyncWithNewKey(directory: SyncDirectory): AppThunk {
+  return (dispatch, _getState, { random }) =>
+    dispatch(enableSync(directory, createSyncKey(random.getRandomBytes(SYNC_KEY_RANDOM_LENGTH))));
+}
+
+/**
+ * Asks for a directory, and turns sync on if this is the first device in it. With `intent` "join" it
+ * never creates a key: the drive may not have delivered the first device's file yet.
+ */
+export function beginSyncSetup(intent: 'create' | 'join'): AppThunk<Promise<SyncSetupResult>> {
+  return async (dispatch, _getState, dependencies) => {
+    const directory = await pickDirectory(dependencies);
+    if (!directory) {
+      return { status: 'cancelled' };
+    }
+    try {
+      const client = new SyncDirectoryClient(dependencies, directory);
+      if ((await client.listOtherDeviceFileNames()).length > 0) {
+        return { status: 'keyRequired', directory };
+      }
+      if (intent === 'create') {
+        await dispatch(enableSyncWithNewKey(directory));
+        return { status: 'enabled' };
+      }
+    } catch (error) {
+      dispatch(releaseUnusedDirectory(directory));
+      throw error;
+    }
+    dispatch(releaseUnusedDirectory(directory));
+    return { status: 'directoryEmpty' };
+  };
+}
+
+/** Turns sync on if `syncKey` opens any other device's file. Otherwise it rejects and writes nothing. */
+export function joinSync(directory: SyncDirectory, syncKey: string): AppThunk {
+  return async (dispatch, _getState, dependencies) => {
+    const client = new SyncDirectoryClient(dependencies, directory);
+    const codec = new SyncFileCodec(syncKey, dependencies.random);
+    let lastError: unknown = new SyncError(
+      'unavailable',
+      'directory has no file of another device',
+    );
+    for (const fileName of await client.listOtherDeviceFileNames()) {
+      try {
+        codec.decodeFile(fileName, await client.readFile(fileName));
+      } catch (error) {
+        lastError = error;
+        continue;
+      }
+      return dispatch(enableSync(directory, syncKey));
+    }
+    throw lastError;
+  };
+}
+
+/** For a directory whose key is lost: deletes its sync files and turns sync on with a new key. */
+export function resetSyncDirectory(directory: SyncDirectory): AppThunk {
+  return async (dispatch, _getState, dependencies) => {
+    const client = new SyncDirectoryClient(dependencies, directory);
+    await client.deleteFiles((await client.listFileNames()).filter(isSyncFileOrCopy));
+    await dispatch(enableSyncWithNewKey(directory));
+  };
+}
+
+/** Asks for the directory again after access to it was revoked, and keeps the key. */
+export function reauthorizeDirectory(configuration: SyncConfiguration): AppThunk {
+  return async (dispatch, _getState, dependencies) => {
+    const directory = await pickDirectory(dependencies);
+    if (directory) {
+      await dispatch(updateSyncConfiguration({ directory }));
+      dispatch(releaseUnusedDirectory(configuration.directory));
+      await dispatch(runFullSync());
+    }
+  };
+}
+
+/** Uploads again after the cloud copy was removed. Only the user's decision may call it. */
+export function recreateCloudCopy({ directory, syncKey }: SyncConfiguration): AppThunk {
+  return async (dispatch, _getState, dependencies) => {
+    await createOwnFile(dependencies, directory, syncKey);
+    await dispatch(runFullSync());
+  };
+}
+
+export function deleteUnreadableFile({ directory }: SyncConfiguration, fileName: string): AppThunk {
+  return async (dispatch, _getState, dependencies) => {
+    await new SyncDirectoryClient(dependencies, directory).deleteFiles([fileName]);
+    await dispatch(runFullSync());
+  };
+}

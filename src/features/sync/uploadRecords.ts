@@ -1,0 +1,70 @@
+import type { SyncDirectoryClient } from './SyncDirectoryClient';
+import type { SyncFileCodec } from './SyncFileCodec';
+import { assertSessionActive, type SyncSession, type UploadedChunk } from './syncSession';
+import type { StoredRecord } from '../../domain/records/storedRecord';
+import { isSyncedTable } from '../../domain/records/tables';
+import { isSameVersion } from '../../domain/sync/mergeRecords';
+import type { Database } from '../../storage/Database';
+import { mapWithYield } from '../../storage/mapWithYield';
+import { BATCH_RECORD_COUNT, splitIntoBatches } from '../../storage/splitIntoBatches';
+
+/** Returns the database's own object for an unchanged record, so that identity shows any change. */
+function internRecord(database: Database, record: StoredRecord): StoredRecord {
+  const storedRecord = database.findRecord(record);
+  return storedRecord && isSameVersion(storedRecord, record) ? storedRecord : record;
+}
+
+async function readOwnChunks(
+  client: SyncDirectoryClient,
+  codec: SyncFileCodec,
+  database: Database,
+): Promise<UploadedChunk[]> {
+  try {
+    const chunks = codec.decodeFile(client.ownFileName, await client.readFile(client.ownFileName));
+    return await mapWithYield(chunks, chunk => ({
+      ...chunk,
+      records: codec.decodeChunk(chunk).map(record => internRecord(database, record)),
+    }));
+  } catch {
+    // The database holds all that the file held, so an unreadable file is written anew.
+    return [];
+  }
+}
+
+/**
+ * Brings this device's file up to date with the database, if it differs. A full chunk whose records
+ * are unchanged keeps its id and ciphertext, so neither side processes it again.
+ */
+export async function uploadRecords(
+  client: SyncDirectoryClient,
+  codec: SyncFileCodec,
+  session: SyncSession,
+  database: Database,
+): Promise<void> {
+  const previousChunks = session.uploadedChunks ?? (await readOwnChunks(client, codec, database));
+  const records = new Set(database.listRecords().filter(record => isSyncedTable(record.table)));
+  const unchangedChunks = previousChunks.filter(chunk =>
+    chunk.records.every(record => records.has(record)),
+  );
+  if (unchangedChunks.flatMap(chunk => chunk.records).length === records.size) {
+    session.uploadedChunks = unchangedChunks;
+    return;
+  }
+
+  const reusedChunks = unchangedChunks.filter(chunk => chunk.records.length === BATCH_RECORD_COUNT);
+  const reusedRecords = new Set(reusedChunks.flatMap(chunk => chunk.records));
+  const newChunks = await mapWithYield(
+    splitIntoBatches([...records].filter(record => !reusedRecords.has(record))),
+    batch => ({ ...codec.encodeChunk(batch), records: batch }),
+  );
+  const chunks = [...reusedChunks, ...newChunks];
+
+  assertSessionActive(session);
+  // Another device may have removed the cloud copy since this sync began.
+  await client.assertOwnFileExists();
+  assertSessionActive(session);
+  // A failed write can leave the file with any contents.
+  session.uploadedChunks = null;
+  await client.writeOwnFile(codec.encodeFile(client.ownFileName, chunks));
+  session.uploadedChunks = chunks;
+}
