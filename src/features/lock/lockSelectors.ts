@@ -1,5 +1,17 @@
 import type { RootState } from '../../store/types';
 import { selectDeviceSettings } from '../settings/settingsSelectors';
 
+export const selectIsLockEnabled = (state: RootState) => selectDeviceSettings(state).isLockEnabled;
+
+/** Also true in the background, because the OS shows the last frame before the app can resume. */
 export const selectIsLocked = (state: RootState) =>
-  selectDeviceSettings(state).isLockEnabled && !state.lock.isAuthenticated;
+  selectIsLockEnabled(state) && (!state.lock.isAuthenticated || state.lock.backgroundedAt !== null);
+
+export const selectUnlockStatus = (state: RootState) => state.lock.unlockStatus;
+export const selectAuthenticationMethod = (state: RootState) => state.lock.authenticationMethod;
+
+/** The system prompt opens by itself once per launch or return; after that the user asks for it. */
+export const selectShouldPromptUnlock = (state: RootState) =>
+  selectIsLocked(state) &&
+  state.lock.backgroundedAt === null &&
+  selectUnlockStatus(state) === 'idle';

@@ -1,0 +1,76 @@
+import { selectIsLockEnabled } from './lockSelectors';
+import type { AuthenticationResult } from '../../services/BiometricsService';
+import { withTimeout } from '../../services/withTimeout';
+import { i18n } from '../../shared/i18n/i18n';
+import {
+  authenticationMethodDetected,
+  unlockFailed,
+  unlockStarted,
+  userAuthenticated,
+} from '../../store/lockSlice';
+import { toastShown } from '../../store/toastSlice';
+import type { AppThunk } from '../../store/types';
+import { updateDeviceSettings } from '../settings/settingsThunks';
+
+const t = i18n.getFixedT(null, 'lock');
+
+/** Shows the system prompt, unless the device has no passcode to check. It never rejects. */
+function requestAuthentication(
+  promptMessage: string,
+): AppThunk<Promise<AuthenticationResult | 'noPasscode'>> {
+  return async (dispatch, _getState, { biometrics }) => {
+    // If the method is unknown the prompt decides, so a fault neither opens nor blocks the app.
+    const method = await withTimeout(biometrics.getAuthenticationMethod()).catch(() => null);
+    dispatch(authenticationMethodDetected(method));
+    if (method === 'none') {
+      return 'noPasscode';
+    }
+    return biometrics.authenticateUser(promptMessage).catch(() => 'failed');
+  };
+}
+
+/** A device without a passcode unlocks: removing the passcode required it, and nothing else could. */
+export function unlockApp(): AppThunk {
+  return async dispatch => {
+    dispatch(unlockStarted());
+    const result = await dispatch(requestAuthentication(t('prompts.unlock')));
+    if (result === 'cancelled' || result === 'failed') {
+      dispatch(unlockFailed(result));
+      return;
+    }
+    dispatch(userAuthenticated());
+    if (result === 'noPasscode') {
+      dispatch(toastShown({ message: t('errors.passcodeRemoved'), isError: true }));
+    }
+  };
+}
+
+export function setLockEnabled(isLockEnabled: boolean): AppThunk {
+  return async dispatch => {
+    const result = await dispatch(
+      requestAuthentication(t(isLockEnabled ? 'prompts.enable' : 'prompts.disable')),
+    );
+    if (result === 'failed') {
+      dispatch(toastShown({ message: t('errors.settingUnchanged'), isError: true }));
+    } else if (result === 'noPasscode' && isLockEnabled) {
+      dispatch(toastShown({ message: t('errors.passcodeRequired'), isError: true }));
+    } else if (result !== 'cancelled') {
+      dispatch(userAuthenticated());
+      await dispatch(updateDeviceSettings({ isLockEnabled }));
+    }
+  };
+}
+
+export function updateAppSwitcherPrivacy(): AppThunk {
+  return async (dispatch, getState, { biometrics }) => {
+    const isLockEnabled = selectIsLockEnabled(getState());
+    try {
+      await withTimeout(biometrics.setAppSwitcherPrivacy(isLockEnabled));
+    } catch {
+      // A failure to turn it off exposes nothing.
+      if (isLockEnabled) {
+        dispatch(toastShown({ message: t('errors.appSwitcherPrivacy'), isError: true }));
+      }
+    }
+  };
+}
