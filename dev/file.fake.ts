@@ -1,23 +1,62 @@
-import type { FileService } from '../src/services/FileService';
+import type { FileService, PickedFile } from '../src/services/FileService';
+
+/** False in Jest, where there is no file chooser and nothing to download to. */
+export const IS_BROWSER = typeof document !== 'undefined';
+
+type TextFile = { name: string; text: string };
+
+function openFileChooser(): Promise<TextFile | null> {
+  return new Promise(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.oncancel = () => resolve(null);
+    input.onchange = async () => {
+      const file = input.files?.[0];
+      resolve(file ? { name: file.name, text: await file.text() } : null);
+    };
+    input.click();
+  });
+}
 
 export class FakeFileService implements FileService {
   deletedPaths: string[] = [];
+  /** The text of each exported file, by path. */
+  readonly exportedFiles = new Map<string, string>();
+  /** What the user picks outside a browser. Null cancels the picker. */
+  fileToPick: TextFile | null = null;
+  private readonly pickedFiles = new Map<string, string>();
 
-  async writeExportFile(fileName: string) {
-    return fileName;
+  /** In a browser the path is an object URL, which the fake share sheet downloads. */
+  async writeExportFile(fileName: string, text: string) {
+    const path = IS_BROWSER ? `${URL.createObjectURL(new Blob([text]))}#${fileName}` : fileName;
+    this.exportedFiles.set(path, text);
+    return path;
   }
 
-  async deleteExportFiles() {}
-
-  async pickFile() {
-    return null;
+  async deleteExportFiles() {
+    this.exportedFiles.clear();
   }
 
-  async readTextFile() {
-    return '';
+  async pickFile(): Promise<PickedFile | null> {
+    const file = IS_BROWSER ? await openFileChooser() : this.fileToPick;
+    if (!file) {
+      return null;
+    }
+    const path = `picked/${file.name}`;
+    this.pickedFiles.set(path, file.text);
+    return { path, name: file.name, sizeBytes: new Blob([file.text]).size };
+  }
+
+  async readTextFile(path: string) {
+    const text = this.pickedFiles.get(path);
+    if (text === undefined) {
+      throw new Error(`no file exists at path ${path}`);
+    }
+    return text;
   }
 
   async deleteFile(path: string) {
+    this.pickedFiles.delete(path);
     this.deletedPaths.push(path);
   }
 }

@@ -1,3 +1,17 @@
+import { databaseLoadStarted } from '../../store/sessionSlice';
 import type { StartListening } from '../../store/types';
 
-export function startDataListeners(_startListening: StartListening): void {}
+/**
+ * Deletes the previous run's exported files at launch. They cannot be deleted when the share sheet
+ * closes, because the receiving app may not have read them yet.
+ */
+export function startDataListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: databaseLoadStarted,
+    effect: (_action, { extra: { files }, unsubscribe }) => {
+      unsubscribe();
+      // After a failure the next launch tries again.
+      files.deleteExportFiles().catch(() => {});
+    },
+  });
+}

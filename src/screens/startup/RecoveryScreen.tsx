@@ -1,5 +1,55 @@
-import { Screen } from '../../shared/ui/Screen';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { useAction } from '../../features/actions/useAction';
+import { openDatabase } from '../../features/session/openDatabase';
+import { selectDatabaseStatus } from '../../features/session/sessionSelectors';
+import { AppText } from '../../shared/ui/AppText';
+import { Banner } from '../../shared/ui/Banner';
+import { Button } from '../../shared/ui/Button';
+import { Disclosure } from '../../shared/ui/Disclosure';
+import { HeroScreen } from '../../shared/ui/HeroScreen';
+import { useAppSelector } from '../../store/hooks';
+import { DatabaseResetButtons } from '../../widgets/data/DatabaseResetButtons';
 
 export function RecoveryScreen() {
-  return <Screen title="Recovery">{null}</Screen>;
+  const { t } = useTranslation(['data', 'common']);
+  const { runAction } = useAction();
+  const status = useAppSelector(selectDatabaseStatus);
+  if (status === 'loading' || status === 'ready') {
+    return null;
+  }
+  const isPermanent = status === 'keyMissing' || status === 'undecryptable';
+
+  return (
+    <HeroScreen
+      title={t(`recovery.${status}.title`)}
+      message={t(`recovery.${status}.message`)}
+      footer={
+        isPermanent ? (
+          <DatabaseResetButtons restoreVariant="primary" />
+        ) : (
+          <Button
+            label={t('common:actions.retry')}
+            icon={RotateCw}
+            onPress={() => runAction(openDatabase())}
+          />
+        )
+      }
+    >
+      {!isPermanent && (
+        <Banner tone="success" icon={ShieldCheck} message={t('recovery.nothingDeleted')} />
+      )}
+      <AppText color="textSecondary" align="center">
+        {t(isPermanent ? 'recovery.resetAdvice' : `recovery.${status}.advice`)}
+      </AppText>
+      {/* A corrupt file or keychain entry fails on every retry. An update always opens a newer database. */}
+      {!isPermanent && status !== 'newerVersion' && (
+        <Disclosure label={t('recovery.moreOptions')}>
+          <DatabaseResetButtons restoreVariant="secondary" />
+        </Disclosure>
+      )}
+    </HeroScreen>
+  );
 }

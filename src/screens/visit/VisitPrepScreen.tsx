@@ -1,5 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { useTranslation } from 'react-i18next';
+
+import {
+  selectActiveProfile,
+  selectIsActiveProfileReadOnly,
+} from '../../features/profiles/profileSelectors';
+import { selectVisit } from '../../features/visit/visitSelectors';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
+import { Button } from '../../shared/ui/Button';
+import { EmptyState } from '../../shared/ui/EmptyState';
 import { Screen } from '../../shared/ui/Screen';
+import { useAppSelector } from '../../store/hooks';
+import { ProfileSwitcher } from '../../widgets/profiles/ProfileSwitcher';
+import { AppointmentCard } from '../../widgets/visit/AppointmentCard';
+import { OtherMedicationList } from '../../widgets/visit/OtherMedicationList';
+import { RenewalList } from '../../widgets/visit/RenewalList';
+import { SummaryExportButtons } from '../../widgets/visit/SummaryExportButtons';
 
 export function VisitPrepScreen() {
-  return <Screen title="VisitPrep">{null}</Screen>;
+  const { t } = useTranslation(['visit', 'common']);
+  const navigation = useNavigation();
+  const profile = useAppSelector(selectActiveProfile);
+  const isReadOnly = useAppSelector(selectIsActiveProfileReadOnly);
+  const visit = useAppSelector(state => selectVisit(state, profile.id));
+  const hasMedications = visit.currentSummaries.length > 0;
+  // Large text stacks the buttons, and pinned they would then cover most of a small screen.
+  const shouldPinButtons = !useIsLargeText();
+  const exportButtons = <SummaryExportButtons profile={profile} />;
+
+  return (
+    <Screen
+      title={t('common:tabs.VisitPrep')}
+      headerAction={<ProfileSwitcher variant="surface" />}
+      contentKey={profile.id}
+      footer={hasMedications && shouldPinButtons && exportButtons}
+    >
+      {hasMedications ? (
+        <>
+          <AppointmentCard profileId={profile.id} visit={visit} />
+          <RenewalList visit={visit} />
+          {!shouldPinButtons && exportButtons}
+          <OtherMedicationList visit={visit} />
+        </>
+      ) : (
+        <EmptyState icon={Stethoscope} title={t('empty.title')} message={t('empty.message')}>
+          {!isReadOnly && (
+            <Button
+              label={t('empty.action')}
+              icon={Plus}
+              onPress={() => navigation.navigate('Add')}
+            />
+          )}
+        </EmptyState>
+      )}
+    </Screen>
+  );
 }

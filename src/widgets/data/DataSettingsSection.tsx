@@ -1,3 +1,49 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeleteAllDialog } from './DeleteAllDialog';
+import { ExportSheet } from './ExportSheet';
+import { RestoreSheet } from './RestoreSheet';
+import { ListRow } from '../../shared/ui/ListRow';
+import { RowGroup } from '../../shared/ui/RowGroup';
+import { SectionTitle } from '../../shared/ui/SectionTitle';
+
 export function DataSettingsSection() {
-  return null;
+  const { t } = useTranslation('data');
+  const [openOverlay, setOpenOverlay] = useState<'export' | 'restore' | 'delete' | null>(null);
+  const closeOverlay = () => setOpenOverlay(null);
+
+  return (
+    <>
+      <SectionTitle title={t('title')} />
+      <RowGroup>
+        <ListRow
+          icon={Share}
+          title={t('export.title')}
+          subtitle={t('export.subtitle')}
+          onPress={() => setOpenOverlay('export')}
+        />
+        <ListRow
+          icon={ArchiveRestore}
+          tone="success"
+          title={t('restore.title')}
+          subtitle={t('restore.subtitle')}
+          onPress={() => setOpenOverlay('restore')}
+        />
+        <ListRow
+          icon={Trash}
+          tone="danger"
+          title={t('delete.title')}
+          subtitle={t('delete.subtitle')}
+          onPress={() => setOpenOverlay('delete')}
+        />
+      </RowGroup>
+      <ExportSheet isOpen={openOverlay === 'export'} onClose={closeOverlay} />
+      <RestoreSheet isOpen={openOverlay === 'restore'} onClose={closeOverlay} />
+      {openOverlay === 'delete' && <DeleteAllDialog onClose={closeOverlay} />}
+    </>
+  );
 }

@@ -1,0 +1,107 @@
+import { addDays, type CalendarDate, getEarlierDate } from '../calendar/calendarDate';
+import { getRunOutDate } from '../forecast/forecastMedication';
+import { EXPIRY_WARNING_DAYS } from '../medications/attention';
+import type { Medication } from '../medications/medication';
+import type { MedicationSummary } from '../medications/summarizeMedication';
+import { countRepeatsAfterPickup, type ResolvedScript } from '../scripts/script';
+import { findActiveScript, getRepeatsLeft } from '../scripts/scriptQueries';
+
+export type RenewalReason =
+  /** `lastRepeat`: repeats remain today, but the last one is collected by the visit. */
+  | { kind: 'noScript' | 'noRepeats' | 'lastRepeat' }
+  | { kind: 'expired' | 'expiring'; expiryDate: CalendarDate };
+
+export type Renewal = {
+  medication: Medication;
+  prescriber: string;
+  reason: RenewalReason;
+  /** It may have passed. Null when there is neither a run-out nor an expiry to count back from. */
+  bookByDate: CalendarDate | null;
+};
+
+/** Whether the stock and the remaining supplies last until the end of a course. */
+function isCourseCovered({ regimen, forecast, coveredUntilDate }: MedicationSummary): boolean {
+  return (
+    forecast.kind === 'coversCourse' ||
+    (regimen.endDate !== null && forecast.kind === 'runsOut' && coveredUntilDate === null)
+  );
+}
+
+/** Returns the run-out date once the pickups projected up to `visitDate` are collected. */
+function projectRunOutDate(
+  summary: MedicationSummary,
+  visitDate: CalendarDate,
+): CalendarDate | null {
+  const lastPickup = summary.projectedPickups.filter(pickup => pickup.date <= visitDate).at(-1);
+  return lastPickup ? lastPickup.runOutDate : getRunOutDate(summary.forecast);
+}
+
+function hasRepeatsAtVisit(
+  { projectedPickups }: MedicationSummary,
+  script: ResolvedScript,
+  visitDate: CalendarDate,
+): boolean {
+  const isStillQueued = projectedPickups.some(
+    pickup => pickup.scriptId !== script.id && pickup.date > visitDate,
+  );
+  const pickupCount = projectedPickups.filter(
+    pickup => pickup.scriptId === script.id && pickup.date <= visitDate,
+  ).length;
+  const repeatsLeft =
+    pickupCount === 0 ? getRepeatsLeft(script) : countRepeatsAfterPickup(script, pickupCount);
+  return isStillQueued || repeatsLeft > 0;
+}
+
+function findRenewalReason(
+  summary: MedicationSummary,
+  visitDate: CalendarDate,
+  runOutDate: CalendarDate | null,
+): RenewalReason | null {
+  const script = summary.renewalScript;
+  if (!script) {
+    return { kind: 'noScript' };
+  }
+  const { expiryDate } = script;
+  if (script.state === 'expired') {
+    return { kind: 'expired', expiryDate };
+  }
+  if (!hasRepeatsAtVisit(summary, script, visitDate)) {
+    return { kind: getRepeatsLeft(script) === 0 ? 'noRepeats' : 'lastRepeat' };
+  }
+  const isExpiring = runOutDate
+    ? expiryDate < runOutDate || expiryDate < visitDate
+    : expiryDate <= addDays(visitDate, EXPIRY_WARNING_DAYS);
+  return isExpiring ? { kind: 'expiring', expiryDate } : null;
+}
+
+function getBookByDate(
+  summary: MedicationSummary,
+  runOutDate: CalendarDate | null,
+): CalendarDate | null {
+  const { forecast, renewalScript, scripts, dueDate, leadDays } = summary;
+  if (forecast.kind === 'asNeeded' && forecast.isLow && !findActiveScript(scripts)) {
+    return dueDate;
+  }
+  const expiryDate = renewalScript?.expiryDate ?? null;
+  const deadline =
+    runOutDate && expiryDate ? getEarlierDate(runOutDate, expiryDate) : (runOutDate ?? expiryDate);
+  return deadline && addDays(deadline, -leadDays);
+}
+
+/** Returns why and by when a medication needs a new script as of `visitDate`, or null if it needs none. */
+export function assessRenewal(summary: MedicationSummary, visitDate: CalendarDate): Renewal | null {
+  const { medication, renewalScript } = summary;
+  if (!medication.isPrescription || isCourseCovered(summary)) {
+    return null;
+  }
+  const runOutDate = projectRunOutDate(summary, visitDate);
+  const reason = findRenewalReason(summary, visitDate, runOutDate);
+  return (
+    reason && {
+      medication,
+      prescriber: renewalScript?.prescriber || medication.prescriber,
+      reason,
+      bookByDate: getBookByDate(summary, runOutDate),
+    }
+  );
+}

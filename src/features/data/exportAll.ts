@@ -1,0 +1,47 @@
+import { waitForShareSheet } from './waitForShareSheet';
+import { serializeBackup } from '../../domain/backup/serializeBackup';
+import { MAX_BACKUP_BYTES } from '../../domain/limits';
+import { withTimeout } from '../../services/withTimeout';
+import { i18n } from '../../shared/i18n/i18n';
+import type { AppThunk } from '../../store/types';
+import { selectProfiles } from '../profiles/profileSelectors';
+import { selectToday } from '../session/sessionSelectors';
+import { selectVisit } from '../visit/visitSelectors';
+import { createSummaryPdf } from '../visit/visitThunks';
+
+/** The backup was shared in every case. */
+type ExportOutcome = 'complete' | 'pdfFailed' | 'tooLargeToRestore';
+
+/** Resolves with the path of one PDF for each profile that has a current medication. */
+function createSummaryPdfs(): AppThunk<Promise<string[]>> {
+  return async (dispatch, getState) => {
+    const paths: string[] = [];
+    // The platform's PDF renderer takes one document at a time.
+    for (const profile of selectProfiles(getState())) {
+      if (selectVisit(getState(), profile.id).currentSummaries.length > 0) {
+        paths.push(await dispatch(createSummaryPdf(profile)));
+      }
+    }
+    return paths;
+  };
+}
+
+/** Shares the backup and the GP summaries. It rejects only if the backup cannot be written. */
+export function exportAll(): AppThunk<Promise<ExportOutcome>> {
+  return async (dispatch, getState, { clock, database, files, shareSheet }) => {
+    const json = serializeBackup(database.listRecords(), clock.getNow());
+    const fileName = `Daysworth-backup-${selectToday(getState())}.json`;
+    const backupPath = await withTimeout(files.writeExportFile(fileName, json));
+    const pdfPaths = await dispatch(createSummaryPdfs()).catch(() => null);
+
+    const paths = [backupPath, ...(pdfPaths ?? [])];
+    await dispatch(
+      waitForShareSheet(shareSheet.shareFiles(i18n.t('data:export.shareTitle'), paths)),
+    );
+
+    if (json.length > MAX_BACKUP_BYTES) {
+      return 'tooLargeToRestore';
+    }
+    return pdfPaths ? 'complete' : 'pdfFailed';
+  };
+}

@@ -1,0 +1,121 @@
+import { formatBookBy, formatPrescriber, formatRenewalReason } from './formatRenewal';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import type { Pause } from '../../domain/schedules/pause';
+import type { ResolvedScript } from '../../domain/scripts/script';
+import { getRepeatsLeft, listCollectableScripts } from '../../domain/scripts/scriptQueries';
+import type { Renewal } from '../../domain/visit/assessRenewal';
+import type { Visit } from '../../domain/visit/prepareVisit';
+import { formatDateWithYear, formatShortDate } from '../../shared/format/formatDate';
+import { formatCurrentDoses, formatDoses } from '../../shared/format/formatDoses';
+import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
+import { i18n } from '../../shared/i18n/i18n';
+
+const t = i18n.getFixedT(null, 'visit', 'summary');
+
+export type RenewalEntry = { name: string; reason: string; bookBy: string };
+
+export type MedicationEntry = {
+  name: string;
+  dose: string;
+  /** Pauses, later steps and the end of a course. */
+  doseNotes: string[];
+  /** One line per script: its repeats and expiry. */
+  scriptLines: string[];
+};
+
+/** The wording of the GP summary, which its text and PDF forms share. It holds no code or link. */
+export type GpSummary = {
+  title: string;
+  /** False while the profile has its default name, which would tell a doctor nothing. */
+  hasPersonName: boolean;
+  dateLine: string;
+  renewalsHeading: string;
+  prescriberGroups: { prescriber: string; renewals: RenewalEntry[] }[];
+  medicationsHeading: string;
+  medications: MedicationEntry[];
+  disclaimer: string;
+};
+
+function formatPause({ startDate, endDate }: Pause, today: CalendarDate): string {
+  const start = formatShortDate(startDate, today);
+  return endDate
+    ? t('pausedBetween', { start, end: formatShortDate(endDate, today) })
+    : t('pausedSince', { start });
+}
+
+function listDoseNotes(summary: MedicationSummary, today: CalendarDate): string[] {
+  const { medication, regimen, currentPause } = summary;
+  const stepNotes = regimen.laterSteps.map(step =>
+    t('laterStep', {
+      date: formatShortDate(step.startDate, today),
+      doses: formatDoses(step.doses, medication.unit, today),
+    }),
+  );
+  return [
+    ...(currentPause ? [formatPause(currentPause, today)] : []),
+    ...stepNotes,
+    ...(regimen.endDate ? [t('courseEnd', { date: formatShortDate(regimen.endDate, today) })] : []),
+  ];
+}
+
+function formatScript(script: ResolvedScript, today: CalendarDate): string {
+  const isUnused = script.isFirstSupplyPending && script.state !== 'exhausted';
+  return t(script.expiryDate < today ? 'expiredScript' : 'validScript', {
+    repeats: t(isUnused ? 'firstSupplyAndRepeats' : 'repeatsLeft', {
+      count: getRepeatsLeft(script),
+    }),
+    date: formatDateWithYear(script.expiryDate),
+  });
+}
+
+function listScriptLines(summary: MedicationSummary, today: CalendarDate): string[] {
+  if (!summary.medication.isPrescription) {
+    return [t('nonPrescription')];
+  }
+  if (!summary.currentScript) {
+    return [formatRenewalReason({ kind: 'noScript' }, today)];
+  }
+  const queuedLines = listCollectableScripts(summary.scripts)
+    .filter(script => script.state === 'queued')
+    .map(script => t('queuedScript', { script: formatScript(script, today) }));
+  return [formatScript(summary.currentScript, today), ...queuedLines];
+}
+
+function describeMedication(summary: MedicationSummary, today: CalendarDate): MedicationEntry {
+  return {
+    name: formatMedicationName(summary.medication),
+    dose: formatCurrentDoses(summary.regimen, summary.medication.unit, today),
+    doseNotes: listDoseNotes(summary, today),
+    scriptLines: listScriptLines(summary, today),
+  };
+}
+
+function describeRenewal(renewal: Renewal, visit: Visit): RenewalEntry {
+  return {
+    name: formatMedicationName(renewal.medication),
+    reason: formatRenewalReason(renewal.reason, visit.today),
+    bookBy: formatBookBy(renewal, visit),
+  };
+}
+
+export function describeGpSummary(profileName: string, visit: Visit): GpSummary {
+  const { today, appointmentDate, currentSummaries } = visit;
+  const hasPersonName = profileName !== i18n.t('primaryProfileName');
+  return {
+    title: hasPersonName ? t('titleWithName', { name: profileName }) : t('title'),
+    hasPersonName,
+    dateLine: joinDetails(
+      appointmentDate && t('appointment', { date: formatDateWithYear(appointmentDate) }),
+      t('prepared', { date: formatDateWithYear(today) }),
+    ),
+    renewalsHeading: t('renewals', { count: visit.renewalCount }),
+    prescriberGroups: visit.prescriberGroups.map(group => ({
+      prescriber: formatPrescriber(group.prescriber),
+      renewals: group.renewals.map(renewal => describeRenewal(renewal, visit)),
+    })),
+    medicationsHeading: t('medications', { count: currentSummaries.length }),
+    medications: currentSummaries.map(summary => describeMedication(summary, today)),
+    disclaimer: `${t('source')} ${i18n.t('notMedicalAdvice')}`,
+  };
+}

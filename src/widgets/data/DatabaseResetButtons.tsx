@@ -1,0 +1,63 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RestoreSheet } from './RestoreSheet';
+import { useAction } from '../../features/actions/useAction';
+import { eraseDevice } from '../../features/data/deleteThunks';
+import { spacing } from '../../shared/theme/scales';
+import { Button } from '../../shared/ui/Button';
+import { Dialog } from '../../shared/ui/Dialog';
+import { useAppDispatch } from '../../store/hooks';
+import { toastShown } from '../../store/toastSlice';
+
+type DatabaseResetButtonsProps = { restoreVariant: 'primary' | 'secondary' };
+
+/** The two ways to replace a database that cannot be opened. Each asks before it erases anything. */
+export function DatabaseResetButtons({ restoreVariant }: DatabaseResetButtonsProps) {
+  const { t } = useTranslation('data');
+  const dispatch = useAppDispatch();
+  const { runAction, isPending } = useAction();
+  const [openOverlay, setOpenOverlay] = useState<'restore' | 'erase' | null>(null);
+  const closeOverlay = () => setOpenOverlay(null);
+
+  function confirmErasure() {
+    runAction(eraseDevice(), {
+      onSuccess: isErased => {
+        if (!isErased) {
+          dispatch(toastShown({ message: t('delete.deviceDataRemains'), isError: true }));
+        }
+      },
+    });
+  }
+
+  return (
+    <View style={styles.buttons}>
+      <Button
+        label={t('restore.title')}
+        icon={ArchiveRestore}
+        variant={restoreVariant}
+        onPress={() => setOpenOverlay('restore')}
+      />
+      <Button
+        label={t('recovery.startAgain.action')}
+        variant="neutral"
+        onPress={() => setOpenOverlay('erase')}
+      />
+      <RestoreSheet isOpen={openOverlay === 'restore'} isRecovery onClose={closeOverlay} />
+      <Dialog
+        isOpen={openOverlay === 'erase'}
+        title={t('recovery.startAgain.question')}
+        message={t('recovery.startAgain.message')}
+        confirmLabel={t('recovery.startAgain.confirm')}
+        isDestructive
+        isPending={isPending}
+        onConfirm={confirmErasure}
+        onClose={closeOverlay}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { gap: spacing.sm } });

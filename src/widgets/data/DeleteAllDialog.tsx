@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useAction } from '../../features/actions/useAction';
+import { deleteAll } from '../../features/data/deleteThunks';
+import { selectEntitlement } from '../../features/settings/settingsSelectors';
+import { FormTextField } from '../../shared/forms/FormField';
+import { i18n } from '../../shared/i18n/i18n';
+import { Banner } from '../../shared/ui/Banner';
+import { Dialog } from '../../shared/ui/Dialog';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { toastShown } from '../../store/toastSlice';
+
+const confirmationSchema = z.object({
+  keyword: z
+    .string()
+    .trim()
+    .refine(text => text === i18n.t('data:delete.keyword'), i18n.t('data:delete.keywordMismatch')),
+});
+
+type DeleteAllDialogProps = { onClose: () => void };
+
+/** Mount it only while it is open, so that the keyword must be typed each time. */
+export function DeleteAllDialog({ onClose }: DeleteAllDialogProps) {
+  const { t } = useTranslation('data', { keyPrefix: 'delete' });
+  const dispatch = useAppDispatch();
+  const hasSubscription = useAppSelector(selectEntitlement) !== 'free';
+  const { runAction, isPending } = useAction();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(confirmationSchema),
+    defaultValues: { keyword: '' },
+  });
+
+  const confirmDeletion = handleSubmit(() =>
+    runAction(deleteAll(), {
+      onSuccess: failures => {
+        const isError = failures.length > 0;
+        const message = isError ? failures.map(failure => t(failure)).join(' ') : t('deleted');
+        dispatch(toastShown({ message, isError }));
+      },
+    }),
+  );
+
+  return (
+    <Dialog
+      isOpen
+      title={t('question')}
+      message={t('message')}
+      confirmLabel={t('confirm')}
+      isDestructive
+      isPending={isPending}
+      onConfirm={confirmDeletion}
+      onClose={onClose}
+    >
+      {hasSubscription && <Banner tone="neutral" message={t('subscriptionNote')} />}
+      <FormTextField
+        control={control}
+        name="keyword"
+        label={t('fieldLabel')}
+        autoCapitalize="characters"
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Visit } from '../../domain/visit/prepareVisit';
+import { formatCurrentDoses } from '../../shared/format/formatDoses';
+import { formatMedicationName } from '../../shared/format/formatText';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
+import { ListRow } from '../../shared/ui/ListRow';
+import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+import { RowGroup } from '../../shared/ui/RowGroup';
+import { SectionTitle } from '../../shared/ui/SectionTitle';
+
+type OtherMedicationListProps = { visit: Visit };
+
+/** The current medications that need no renewal, so the user sees everything that an export shares. */
+export function OtherMedicationList({ visit }: OtherMedicationListProps) {
+  const { t } = useTranslation('visit');
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const renewalIds = new Set(
+    visit.prescriberGroups.flatMap(group => group.renewals).map(renewal => renewal.medication.id),
+  );
+  const summaries = visit.currentSummaries.filter(
+    ({ medication }) => !renewalIds.has(medication.id),
+  );
+  if (summaries.length === 0) {
+    return null;
+  }
+
+  return (
+    <>
+      <SectionTitle title={t('otherMedications')} />
+      <RowGroup>
+        {summaries.map(({ medication, regimen }) => (
+          <ListRow
+            key={medication.id}
+            leading={!isLargeText && <MedicationAvatar medication={medication} size={44} />}
+            title={formatMedicationName(medication)}
+            subtitle={formatCurrentDoses(regimen, medication.unit, visit.today)}
+            onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
