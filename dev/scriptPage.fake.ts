@@ -1,10 +1,33 @@
+import { createSamplePage, JAVASCRIPT_SHELL_PAGE } from './samples/createSamplePage';
+import { SAMPLE_SCRIPTS } from './samples/sampleLinks';
+import { getLocalDate } from '../src/domain/calendar/calendarDate';
+import type { UnusableStatus } from '../src/domain/importing/page/findUnusableStatus';
 import type { ClockService } from '../src/services/ClockService';
-import type { ScriptPageService } from '../src/services/ScriptPageService';
+import {
+  ScriptPageError,
+  type ScriptPageErrorCode,
+  type ScriptPageService,
+} from '../src/services/ScriptPageService';
 
+/** Serves the page of each sample script, and the atorvastatin repeat's for any other link. */
 export class FakeScriptPageService implements ScriptPageService {
-  constructor(readonly clock: ClockService) {}
+  page: 'active' | UnusableStatus | 'unreadable' = 'active';
+  failure: 'none' | ScriptPageErrorCode = 'none';
+  readonly requestedLinks: string[] = [];
 
-  async fetchPage() {
-    return '';
+  constructor(private readonly clock: ClockService) {}
+
+  async fetchPage(link: string) {
+    this.requestedLinks.push(link);
+    if (this.failure !== 'none') {
+      throw new ScriptPageError(this.failure, `failure is set to "${this.failure}"`);
+    }
+    if (this.page === 'unreadable') {
+      return JAVASCRIPT_SHELL_PAGE;
+    }
+    const script =
+      Object.values(SAMPLE_SCRIPTS).find(({ code }) => link.includes(code)) ??
+      SAMPLE_SCRIPTS.atorvastatinRepeat;
+    return createSamplePage(script, getLocalDate(this.clock.getNow()), this.page);
   }
 }

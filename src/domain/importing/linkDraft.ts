@@ -7,9 +7,22 @@ import { codeSchema, linkSchema } from '../scripts/script';
 export const linkDraftSchema = z.object({
   id: idSchema,
   profileId: idSchema,
+  /** The card from which the link was added. */
+  medicationId: idSchema.optional(),
   link: linkSchema.nullable(),
   code: codeSchema.nullable(),
   createdAt: timestampSchema,
 });
 
 export type LinkDraft = z.infer<typeof linkDraftSchema>;
+
+/** `link` is null for a bare token, and `code` for an eRx link that holds no token. */
+export type ScriptLink = Pick<LinkDraft, 'link' | 'code'>;
+export type DraftTarget = Pick<LinkDraft, 'profileId' | 'medicationId'>;
+
+export function isSameScript(left: ScriptLink, right: ScriptLink): boolean {
+  return (
+    (left.code !== null && left.code === right.code) ||
+    (left.link !== null && left.link === right.link)
+  );
+}

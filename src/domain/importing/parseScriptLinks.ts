@@ -1,13 +1,10 @@
 import { isAllowedLink } from './isAllowedLink';
-import type { LinkDraft } from './linkDraft';
+import type { ScriptLink } from './linkDraft';
+import { normalizeText } from './normalizeText';
 import { hasValidCheckCharacter, parseScriptToken } from './scriptToken';
 import { groupBy } from '../collections';
 import { MAX_LINK_LENGTH } from '../limits';
 
-/** `link` is null for a bare token, and `code` for an eRx link that holds no token. */
-export type ScriptLink = Pick<LinkDraft, 'link' | 'code'>;
-
-const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const WORD_SEPARATOR_PATTERN = /[^\w.:/?#@&=%+~\\-]+|(?=https?:\/\/)/i;
 const LINK_PARTS_PATTERN = /^(?:https?:\/\/)?([^/]+)(\/.+)$/i;
 const LINK_TOKEN_PATTERN = /[/=](\d[0-9A-Z]{17}(?:-\d{1,3})?)(?![0-9A-Z])/i;
@@ -50,12 +47,12 @@ function parseWord(word: string, nextWord = ''): ScriptLink | null {
 
 /** Returns each script in a link, a bare token, or one or more whole messages, once and in order. */
 export function parseScriptLinks(text: string): ScriptLink[] {
-  const visibleText = text.normalize('NFKC').replace(INVISIBLE_CHARACTER_PATTERN, '');
-  const words = visibleText.split(WORD_SEPARATOR_PATTERN).map(trimPunctuation).filter(Boolean);
+  const lines = text.split(/[\r\n]+/).map(normalizeText);
+  const words = lines.join(' ').split(WORD_SEPARATOR_PATTERN).map(trimPunctuation).filter(Boolean);
   const candidates = [
     ...words.map((word, index) => parseWord(word, words[index + 1])),
     // A token typed in groups spans several words of one line.
-    ...visibleText.split(/[\r\n]+/).map(parseBareToken),
+    ...lines.map(parseBareToken),
   ].filter(candidate => candidate !== null);
 
   // Next to a token, an eRx link without one is the message's help or privacy link.

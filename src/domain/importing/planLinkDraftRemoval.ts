@@ -1,15 +1,10 @@
+import { isSameScript, type ScriptLink } from './linkDraft';
 import { deleteRecord, type RecordChange } from '../records/recordChange';
 import { listAllRecords, type RecordIndex } from '../records/recordIndex';
-import type { ScriptDetails } from '../scripts/script';
 
-/** Deletes the drafts that saving `script` completes. */
-export function planLinkDraftRemoval(
-  index: RecordIndex,
-  { code, link }: ScriptDetails,
-): RecordChange[] {
+/** Deletes the drafts that have the code or the link of `script`. */
+export function planLinkDraftRemoval(index: RecordIndex, script: ScriptLink): RecordChange[] {
   return listAllRecords(index, 'linkDrafts')
-    .filter(
-      draft => (code !== null && draft.code === code) || (link !== null && draft.link === link),
-    )
+    .filter(draft => isSameScript(draft, script))
     .map(draft => deleteRecord('linkDrafts', draft.id));
 }

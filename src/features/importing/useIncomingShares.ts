@@ -1,1 +1,61 @@
-export function useIncomingShares(): void {}
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { queueScriptLinks } from './linkDraftThunks';
+import { scriptLinksInput } from './scriptLinksInput';
+import { useServices } from '../../services/useServices';
+import { withTimeout } from '../../services/withTimeout';
+import { i18n } from '../../shared/i18n/i18n';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { toastShown } from '../../store/toastSlice';
+import type { AppThunk } from '../../store/types';
+import { selectIsLocked } from '../lock/lockSelectors';
+import { selectActiveProfileId } from '../profiles/profileSelectors';
+
+/** Moves the share inbox into drafts without fetching anything. Resolves with the draft count. */
+function queueSharedTexts(): AppThunk<Promise<number>> {
+  return async (dispatch, getState, { incomingShares }) => {
+    let draftCount = 0;
+    for (const text of await incomingShares.takeSharedTexts()) {
+      const { data: scriptLinks = [], error } = scriptLinksInput.safeParse(text);
+      error?.issues.forEach(({ message }) => dispatch(toastShown({ message, isError: true })));
+      draftCount += await dispatch(
+        queueScriptLinks(scriptLinks, selectActiveProfileId(getState())),
+      );
+    }
+    return draftCount;
+  };
+}
+
+/** Opens the Link screen for text that another app shared, once the app is unlocked. */
+export function useIncomingShares(): void {
+  const { incomingShares } = useServices();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const isLocked = useAppSelector(selectIsLocked);
+
+  useEffect(() => {
+    if (isLocked) {
+      return;
+    }
+
+    function showDrafts(draftCount: number) {
+      if (draftCount > 0) {
+        // An open Link screen may be showing an earlier result, so a new one replaces it.
+        const isLinkOpen = navigation.getState()?.routes.at(-1)?.name === 'Link';
+        const action = isLinkOpen ? StackActions.replace('Link') : StackActions.push('Link');
+        navigation.dispatch(action);
+      }
+    }
+
+    function collectShares() {
+      // The chain outlives the timeout, so texts that arrive late are still saved.
+      withTimeout(dispatch(queueSharedTexts()).then(showDrafts)).catch(() =>
+        dispatch(toastShown({ message: i18n.t('importing:drafts.shareFailed'), isError: true })),
+      );
+    }
+
+    collectShares();
+    return incomingShares.subscribeToShares(collectShares);
+  }, [dispatch, incomingShares, isLocked, navigation]);
+}

@@ -1,5 +1,90 @@
-import { Screen } from '../../shared/ui/Screen';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-export function LinkScreen() {
-  return <Screen title="Link">{null}</Screen>;
+import type { ScriptLink } from '../../domain/importing/linkDraft';
+import { useAction } from '../../features/actions/useAction';
+import { selectLinkDrafts } from '../../features/importing/linkDraftSelectors';
+import { queueScriptLinks } from '../../features/importing/linkDraftThunks';
+import { useImportTarget } from '../../features/importing/useImportTarget';
+import { useLinkForm } from '../../features/importing/useLinkForm';
+import { useLinkImport } from '../../features/importing/useLinkImport';
+import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
+import type { StackScreenProps } from '../../shared/navigation/routes';
+import { Button } from '../../shared/ui/Button';
+import { Screen } from '../../shared/ui/Screen';
+import { SectionTitle } from '../../shared/ui/SectionTitle';
+import { useAppSelector } from '../../store/hooks';
+import { DraftProfileCard } from '../../widgets/importing/DraftProfileCard';
+import { LinkDraftList } from '../../widgets/importing/LinkDraftList';
+import { LinkFieldCard } from '../../widgets/importing/LinkFieldCard';
+import { LinkInstructions } from '../../widgets/importing/LinkInstructions';
+import { LinkProblemNotice } from '../../widgets/importing/LinkProblemNotice';
+import { ReadingSkeleton } from '../../widgets/importing/ReadingSkeleton';
+
+export function LinkScreen({ route }: StackScreenProps<'Link'>) {
+  const { t } = useTranslation('importing', { keyPrefix: 'link' });
+  const isFocused = useIsFocused();
+  const { medication, profileId, ownerLabel } = useImportTarget(route.params?.medicationId);
+  const drafts = useAppSelector(state => selectLinkDrafts(state, profileId));
+  const { importLink, openReview, isImporting, failure, clearFailure } = useLinkImport();
+  const { runAction } = useAction();
+  const form = useLinkForm(submitLinks);
+  const header = { title: t('title'), subtitle: ownerLabel };
+
+  function submitLinks(scriptLinks: ScriptLink[], clearField: () => void) {
+    const [firstLink, ...otherLinks] = scriptLinks;
+    Keyboard.dismiss();
+    if (firstLink && otherLinks.length === 0) {
+      importLink({ ...firstLink, profileId, medicationId: medication?.id }, clearField);
+    } else {
+      // Several scripts cannot all be for `medication`, so Review matches each to its own card.
+      runAction(queueScriptLinks(scriptLinks, profileId), { onSuccess: () => clearField() });
+    }
+  }
+
+  if (isImporting) {
+    return (
+      <Screen {...header} contentKey="reading">
+        <ReadingSkeleton />
+      </Screen>
+    );
+  }
+  if (failure) {
+    return (
+      <Screen {...header} contentKey="failure" onBack={clearFailure}>
+        <LinkProblemNotice
+          {...failure}
+          onRetry={importLink}
+          onOpenReview={openReview}
+          onDismiss={clearFailure}
+        />
+      </Screen>
+    );
+  }
+
+  const nextDraft = form.hasText ? undefined : drafts[0];
+  return (
+    <Screen
+      {...header}
+      contentKey="form"
+      footer={
+        <Button
+          label={t(nextDraft && drafts.length > 1 ? 'readNext' : 'read')}
+          onPress={nextDraft ? () => importLink(nextDraft) : form.submitField}
+        />
+      }
+    >
+      {drafts.length > 0 && (
+        <>
+          {!medication && <DraftProfileCard drafts={drafts} />}
+          <LinkDraftList drafts={drafts} onSelect={importLink} />
+          <SectionTitle title={t('addAnother')} />
+        </>
+      )}
+      <LinkFieldCard form={form} medication={medication} />
+      {drafts.length === 0 && <LinkInstructions />}
+      <DiscardEditsGuard hasUnsavedEdits={form.hasText && isFocused} />
+    </Screen>
+  );
 }

@@ -1,3 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import Link from 'lucide-react-native/icons/link';
+import { useTranslation } from 'react-i18next';
+
+import { selectLinkDrafts } from '../../features/importing/linkDraftSelectors';
+import { selectActiveProfileId } from '../../features/profiles/profileSelectors';
+import { Banner } from '../../shared/ui/Banner';
+import { useAppSelector } from '../../store/hooks';
+
 export function LinkDraftBanner() {
-  return null;
+  const { t } = useTranslation('importing', { keyPrefix: 'drafts' });
+  const navigation = useNavigation();
+  const count = useAppSelector(
+    state => selectLinkDrafts(state, selectActiveProfileId(state)).length,
+  );
+  if (count === 0) {
+    return null;
+  }
+
+  return (
+    <Banner
+      tone="accent"
+      icon={Link}
+      title={t('waiting', { count })}
+      message={t('bannerMessage', { count })}
+      onPress={() => navigation.navigate('Link')}
+    />
+  );
 }

@@ -1,8 +1,13 @@
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { CameraAccessCard } from './CameraAccessCard';
 import { LiveCamera, type LiveCameraProps } from './LiveCamera';
+import { NoticeCard } from './NoticeCard';
 import { useCameraAccess } from '../../features/importing/useCameraAccess';
+import { useTheme } from '../../shared/theme/useTheme';
 import { Button } from '../../shared/ui/Button';
 
 type PhotoScannerProps = Omit<LiveCameraProps, 'onUnavailable'> & {
@@ -19,24 +24,42 @@ export function PhotoScanner({
   onTypeInstead,
   ...cameraProps
 }: PhotoScannerProps) {
+  const { t } = useTranslation('importing', { keyPrefix: 'camera' });
+  const { colors } = useTheme();
   const { access, requestAccess, markUnavailable } = useCameraAccess();
+  const typeInsteadButton = (
+    <Button variant="secondary" icon={Keyboard} label={typeInsteadLabel} onPress={onTypeInstead} />
+  );
+
+  if (access === 'granted' || access === 'checking') {
+    return (
+      <>
+        {access === 'granted' ? (
+          <LiveCamera {...cameraProps} onUnavailable={markUnavailable} />
+        ) : (
+          <ActivityIndicator
+            aria-label={t('checking')}
+            color={colors.accent}
+            style={styles.spinner}
+          />
+        )}
+        {typeInsteadButton}
+      </>
+    );
+  }
+
+  const isPrompt = access === 'undetermined';
   return (
-    <>
-      {access === 'granted' ? (
-        <LiveCamera {...cameraProps} onUnavailable={markUnavailable} />
-      ) : (
-        <CameraAccessCard
-          access={access}
-          permissionMessage={permissionMessage}
-          onRequestAccess={requestAccess}
-        />
-      )}
-      <Button
-        variant="secondary"
-        icon={Keyboard}
-        label={typeInsteadLabel}
-        onPress={onTypeInstead}
-      />
-    </>
+    <NoticeCard
+      icon={isPrompt ? Camera : CameraOff}
+      hue={isPrompt ? 'violet' : 'orange'}
+      title={t(`${access}.title`)}
+      message={isPrompt ? permissionMessage : t(`${access}.message`)}
+    >
+      <Button label={t(`${access}.action`)} onPress={requestAccess} />
+      {typeInsteadButton}
+    </NoticeCard>
   );
 }
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1 } });

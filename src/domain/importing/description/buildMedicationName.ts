@@ -1,0 +1,69 @@
+import { findForm } from './formKeywords';
+import { MAX_NAME_LENGTH } from '../../limits';
+
+const RELEASE_ABBREVIATIONS: Record<string, string> = {
+  modified: 'MR',
+  prolonged: 'MR',
+  extended: 'XR',
+  sustained: 'SR',
+  slow: 'SR',
+  controlled: 'CR',
+};
+const RELEASE_PHRASE_PATTERN = /\b([a-z]+)[ -]release\b/gi;
+const RELEASE_FORM_PATTERN = /\b(XR|SR|MR|CR|ER|XL|LA|CD)\b/i;
+const FORM_QUALIFIER_PATTERN =
+  /^(oral|eye|ear|nasal|topical|transdermal|chewable|film|enteric|coated|(film|enteric)-coated|[-,:(]*)$/i;
+const INGREDIENT_PATTERN = /\((?!as |blister|bottle|pack|r?pbs)[a-z][a-z /+&,-]{3,}\)/i;
+const NAME_PATTERN = /^[a-zà-ÿ][a-zà-ÿ\d ()+&/'.,-]+$/i;
+const ACRONYM_PATTERN = /^(CFC|HCT|ODT)$/;
+
+function isFormWord(word: string): boolean {
+  return findForm(word) !== undefined;
+}
+
+function trimFormWords(head: string): string {
+  const words = head.split(' ');
+  const isNameWord = (word: string) =>
+    !isFormWord(word) &&
+    !FORM_QUALIFIER_PATTERN.test(word) &&
+    word.replace(RELEASE_FORM_PATTERN, '') !== '';
+  return words.slice(0, words.map(isNameWord).lastIndexOf(true) + 1).join(' ');
+}
+
+/** A name that is printed in capitals becomes "Lipitor (atorvastatin)". */
+function normalizeCase(name: string): string {
+  if (name !== name.toUpperCase()) {
+    return name.charAt(0).toUpperCase() + name.slice(1);
+  }
+  return name
+    .replace(/[A-Z]{3,}/g, word =>
+      ACRONYM_PATTERN.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
+    )
+    .replace(/\([^()]+\)/g, ingredient => ingredient.toLowerCase());
+}
+
+export function abbreviateReleaseForm(description: string): string {
+  return description.replace(
+    RELEASE_PHRASE_PATTERN,
+    (phrase, kind: string) => RELEASE_ABBREVIATIONS[kind.toLowerCase()] ?? phrase,
+  );
+}
+
+/**
+ * Builds the name from the text on each side of the strength. It keeps the release form, because
+ * a modified-release product must never match the card of the plain one.
+ */
+export function buildMedicationName(head: string, tail: string): string | undefined {
+  const baseName = trimFormWords(head)
+    .replace(/[,:-]$/, '')
+    .replace(/\([^()]+$/, '$&)');
+  if (!NAME_PATTERN.test(baseName)) {
+    return undefined;
+  }
+  const releaseForm = RELEASE_FORM_PATTERN.test(baseName)
+    ? undefined
+    : RELEASE_FORM_PATTERN.exec(`${head} ${tail}`)?.[0].toUpperCase();
+  const ingredient = INGREDIENT_PATTERN.exec(tail)?.[0];
+  const name = [baseName, releaseForm, ingredient].filter(Boolean).join(' ');
+  return name.length <= MAX_NAME_LENGTH ? normalizeCase(name) : undefined;
+}

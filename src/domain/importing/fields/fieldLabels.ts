@@ -1,0 +1,36 @@
+import { SUPPLY_PATTERN } from '../description/resolveQuantity';
+import { composePattern } from '../patterns';
+
+/** No field is longer. Skipping longer lines bounds the cost of every pattern. */
+export const MAX_LINE_LENGTH = 300;
+
+export const LABELS = {
+  description: /(?:medicine|medication|drug|item|product)(?: name| description| prescribed)?/,
+  strength: /strength/,
+  form: /(?:dose |dosage )?form/,
+  quantity: /quantity(?: prescribed| per supply)?|qty\.?/,
+  repeatsTotal: /(?:repeats?|rpts?)(?: authori[sz]ed| prescribed)?/,
+  repeatsLeft: /(?:repeats?|rpts?) (?:left|remaining)|remaining repeats/,
+  suppliesLeft: /suppl(?:y|ies) (?:left|remaining)|remaining supplies/,
+  prescriber: /prescriber(?:(?:'s)? name)?|prescribed by|(?:prescribing )?doctor/,
+  scriptDate:
+    /date (?:prescribed|written|of prescription)|(?:script|prescription|original) date|(?:prescribed|written)(?: on| date)?|original prescription details|^date/,
+  expiryDate: /valid (?:to|until)|expir(?:y|es|ed|ation)(?: date| on)?/,
+  status: /(?:script |prescription |token )?status/,
+  patientName:
+    /(?:patient|pt)(?:'?s)?(?: full)?(?: name| details)?|(?:full |given |family |sur)?name(?: of patient)?|(?:prescription |script )?for/,
+};
+
+const ANY_LABEL = new RegExp(
+  Object.values(LABELS)
+    .map(label => label.source)
+    .join('|'),
+);
+
+/** Captures the value of "Qty 30" or "Quantity: 200 mL". */
+export const QUANTITY_FIELD_PATTERN = composePattern`\b${LABELS.quantity} ?:? ?(${SUPPLY_PATTERN})`;
+
+/** Returns a pattern for a text that is `label` alone, whose value is therefore in another text. */
+export function createBareLabelPattern(label = ANY_LABEL): RegExp {
+  return composePattern`^(?:(?:no\.?|number) of |total )?${label} ?:?$`;
+}

@@ -1,0 +1,75 @@
+import { LABELS, QUANTITY_FIELD_PATTERN } from './fieldLabels';
+import { normalizeForMatching } from '../../medications/matchMedication';
+import { findUniqueValue } from '../findUniqueValue';
+import {
+  type MedicationDescription,
+  parseMedicationDescription,
+} from '../parseMedicationDescription';
+import { composePattern, listCaptures } from '../patterns';
+
+const DESCRIPTION_LABEL_PATTERN = composePattern`^(?:${LABELS.description}|rx|\d[.)])(?: ?: ?| )`;
+const STRENGTH_FIELD_PATTERN = composePattern`^${LABELS.strength} ?: ?(.+)`;
+const FORM_FIELD_PATTERN = composePattern`^${LABELS.form} ?: ?(.+)`;
+const DIRECTIONS_PATTERN =
+  /^(directions?|dose|dosage|instructions?|notes?|sig|each|contains)\b|\b(take|give|apply|use|inhale|inject|instil|insert|swallow|chew|dissolve|max|maximum|daily|weekly|twice|morning|night|every)\b/i;
+const MASS_STRENGTH_PATTERN = /mg|mcg|microgram|IU/;
+
+/** A name or an address can hold a word such as "Patch", so a form alone identifies no medication. */
+function isMedication({ strength, form }: MedicationDescription, line: string): boolean {
+  if (DESCRIPTION_LABEL_PATTERN.test(line) || QUANTITY_FIELD_PATTERN.test(line)) {
+    return strength !== undefined || form !== undefined;
+  }
+  if (strength === undefined) {
+    return false;
+  }
+  const hasUnit = /[a-z%]/.test(strength);
+  return hasUnit
+    ? form !== undefined || MASS_STRENGTH_PATTERN.test(strength)
+    : form === 'tablet' || form === 'inhaler';
+}
+
+/** Appends a strength and a form that have labels of their own to the labelled description. */
+function mergeSeparateFields(lines: readonly string[]): string[] {
+  const separateValues = [STRENGTH_FIELD_PATTERN, FORM_FIELD_PATTERN].flatMap(
+    pattern => findUniqueValue(listCaptures(lines, pattern)) ?? [],
+  );
+  return lines.map(line =>
+    DESCRIPTION_LABEL_PATTERN.test(line) && line.includes(':')
+      ? [line, ...separateValues].join(' ')
+      : line,
+  );
+}
+
+function parseLine(line: string): MedicationDescription {
+  return parseMedicationDescription(line.replace(DESCRIPTION_LABEL_PATTERN, ''));
+}
+
+export type MedicationReading = { description: MedicationDescription; hasSeveralItems: boolean };
+
+/** Reads the script's item. With several different items, `description` is empty. */
+export function readMedication(lines: readonly string[]): MedicationReading {
+  const items = mergeSeparateFields(lines)
+    .filter(line => !DIRECTIONS_PATTERN.test(line))
+    .map(line => ({ line, ...parseLine(line) }))
+    .filter(item => item.name && isMedication(item, item.line));
+  const names = new Set(items.map(({ name = '' }) => normalizeForMatching(name)));
+  if (names.size !== 1) {
+    return { description: {}, hasSeveralItems: names.size > 1 };
+  }
+
+  const quantityTexts = listCaptures(lines, QUANTITY_FIELD_PATTERN);
+  const quantityText = findUniqueValue(quantityTexts);
+  const hasQuantityConflict = quantityTexts.length > 0 && quantityText === undefined;
+  const quantities = items.map(({ line, quantity }) =>
+    quantityText ? parseLine(`${line} ; Qty ${quantityText}`).quantity : quantity,
+  );
+  return {
+    description: {
+      name: items[0]?.name,
+      strength: findUniqueValue(items.map(item => item.strength)),
+      form: findUniqueValue(items.map(item => item.form)),
+      quantity: hasQuantityConflict ? undefined : findUniqueValue(quantities),
+    },
+    hasSeveralItems: false,
+  };
+}

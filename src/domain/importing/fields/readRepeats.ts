@@ -1,0 +1,61 @@
+import { LABELS, QUANTITY_FIELD_PATTERN } from './fieldLabels';
+import { findUniqueValue } from '../findUniqueValue';
+import type { ImportedFields } from '../importedScript';
+import { composePattern } from '../patterns';
+
+type RepeatFields = Pick<ImportedFields, 'repeatsTotal' | 'repeatsLeft' | 'isFirstSupplyPending'>;
+
+/** One or two digits that are not part of a date, a longer number or "2 of 5". */
+const COUNT = /(?<![\w./$-]|\bof )\d{1,2}(?!\w|[./-]\d| of \d)/;
+const OTHER_REPEAT_WORDS = /left|remaining|no|number|interval|authori[sz]ation|used|dispensed/;
+
+function createCountPattern(label: RegExp): RegExp {
+  return composePattern`(?:(${COUNT}) )?\b${label}\b( ?:)? ?(${COUNT})?`;
+}
+
+const REPEATS_LEFT_PATTERN = createCountPattern(LABELS.repeatsLeft);
+const SUPPLIES_LEFT_PATTERN = createCountPattern(LABELS.suppliesLeft);
+const REPEATS_TOTAL_PATTERN = createCountPattern(
+  composePattern`(?<!remaining )${LABELS.repeatsTotal}(?! ${OTHER_REPEAT_WORDS}\b)`,
+);
+
+/** Rewrites the other ways of stating a count as a label beside its digits. */
+function normalizeCounts(line: string): string {
+  return line
+    .replace(QUANTITY_FIELD_PATTERN, ';')
+    .replace(/\(s\)/gi, 's')
+    .replace(/\b(nil|none|zero|no(?= repeats))\b/gi, '0')
+    .replace(/\brepeats ?: ?(\d+(?: of \d+)?) (?:left|remaining)/i, 'repeats left: $1')
+    .replace(/\b(\d+ of \d+) repeats (?:left|remaining)/i, 'repeats left: $1')
+    .replace(/\b(repeats (?:left|remaining) ?:? ?\d+) of (\d+)/i, '$1; repeats: $2');
+}
+
+/** A count precedes or follows its label. With one on each side, only a colon says which it is. */
+function findCount(lines: readonly string[], pattern: RegExp): number | undefined {
+  const countTexts = lines.flatMap(line => {
+    const [, precedingCount, colon, followingCount] = pattern.exec(line) ?? [];
+    return colon ? [followingCount] : [precedingCount, followingCount];
+  });
+  return findUniqueValue(countTexts.filter(Boolean).map(Number));
+}
+
+/** `isFirstSupplyPending` is undefined when the source does not say. */
+export function readRepeats(
+  lines: readonly string[],
+  isFirstSupplyPending: boolean | undefined,
+): RepeatFields {
+  const countLines = lines.filter(line => /repeat|rpt|suppl/i.test(line)).map(normalizeCounts);
+  const repeatsTotal = findCount(countLines, REPEATS_TOTAL_PATTERN);
+
+  // Only "supplies left" is sure to include the supply that the current code allows.
+  const suppliesLeft = findCount(countLines, SUPPLIES_LEFT_PATTERN);
+  if (suppliesLeft) {
+    return isFirstSupplyPending
+      ? { repeatsTotal, repeatsLeft: suppliesLeft - 1, isFirstSupplyPending }
+      : { repeatsTotal, repeatsLeft: suppliesLeft, isFirstSupplyPending: false };
+  }
+  const repeatsLeft =
+    findCount(countLines, REPEATS_LEFT_PATTERN) ??
+    (isFirstSupplyPending ? repeatsTotal : undefined);
+  return { repeatsTotal, repeatsLeft, isFirstSupplyPending };
+}

@@ -1,0 +1,43 @@
+import { LABELS } from '../fields/fieldLabels';
+import { DATE_PATTERN } from '../fields/readDates';
+import { composePattern, listCaptures } from '../patterns';
+
+const UNUSABLE_STATUSES = ['ceased', 'cancelled', 'dispensed', 'expired'] as const;
+export type UnusableStatus = (typeof UNUSABLE_STATUSES)[number];
+
+const STATUS_WORD = /ceased|cancell?ed|dispensed|expired/;
+const SUBJECT = /(?:electronic |e-?)?(?:prescription|script|token|code|repeat|item|medicine)/;
+const AUXILIARIES = /(?:(?:has|was|is|been|already|now|fully) ){0,4}/;
+
+const STATUS_FIELD_PATTERN = composePattern`^${LABELS.status}\b(.+)`;
+const STATUS_VALUE_PATTERN = composePattern`(?<!\b(?:not|never|yet|be|until) (?:been )?)\b(${STATUS_WORD})`;
+const HEADING_PATTERN = composePattern`^\W{0,4}${AUXILIARIES}(${STATUS_WORD})(?: ${SUBJECT})?\W{0,4}$`;
+const DATED_STATUS_PATTERN = composePattern`^(${STATUS_WORD})(?: on)?:? ${DATE_PATTERN}`;
+const STATEMENT_PATTERN = composePattern`\b${SUBJECT} (?:for .{1,120}? (?=has|was|is))?${AUXILIARIES}(${STATUS_WORD})\b(?!:)`;
+const CONDITION_PATTERN = /\b(if|once|when|after|until|unless|before|whether)\b.*/i;
+const COUNT_OR_NEGATION_PATTERN = /^(\d\d?( of \d\d?| times?)?|no|never|not yet)$/i;
+const USABLE_STATUS_PATTERN = /^\W*(active|available|ready|valid)\b/i;
+
+/** Help text such as "Once this script is dispensed" states no fact, so conditions are removed. */
+function listStatements(lines: readonly string[]): string[] {
+  return lines
+    .flatMap(line => line.split(/[.!?] /))
+    .map(sentence => sentence.replace(CONDITION_PATTERN, ''));
+}
+
+/** Returns why the page says that its code cannot be used, or null if it does not say so. */
+export function findUnusableStatus(lines: readonly string[]): UnusableStatus | null {
+  const statusValues = listCaptures(lines, STATUS_FIELD_PATTERN);
+  // Above a count, "Dispensed" is a label. Beside an active status, its date is an earlier supply's.
+  const headings = lines.filter(
+    (_, index) => !COUNT_OR_NEGATION_PATTERN.test(lines[index + 1] ?? ''),
+  );
+  const datedLines = statusValues.some(value => USABLE_STATUS_PATTERN.test(value)) ? [] : lines;
+  const statusWords = [
+    ...listCaptures(statusValues, STATUS_VALUE_PATTERN),
+    ...listCaptures(headings, HEADING_PATTERN),
+    ...listCaptures(datedLines, DATED_STATUS_PATTERN),
+    ...listCaptures(listStatements(lines), STATEMENT_PATTERN),
+  ].map(word => word.toLowerCase().replace('canceled', 'cancelled'));
+  return UNUSABLE_STATUSES.find(status => statusWords.includes(status)) ?? null;
+}

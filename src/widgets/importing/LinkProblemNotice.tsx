@@ -1,0 +1,72 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import TicketX from 'lucide-react-native/icons/ticket-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+
+import { NoticeCard } from './NoticeCard';
+import { SavedCodeNotice } from './SavedCodeNotice';
+import type { ImportedScript } from '../../domain/importing/importedScript';
+import { MAX_PAGE_BYTES } from '../../domain/limits';
+import type { LinkProblem, LinkRequest } from '../../features/importing/importScriptLink';
+import { Button } from '../../shared/ui/Button';
+
+const MAX_PAGE_MEGABYTES = MAX_PAGE_BYTES / 1024 ** 2;
+
+type LinkProblemNoticeProps = {
+  request: LinkRequest;
+  problem: LinkProblem;
+  onRetry: (request: LinkRequest) => void;
+  onOpenReview: (request: LinkRequest, imported: ImportedScript) => void;
+  onDismiss: () => void;
+};
+
+/** Says why a link did not open Review, and offers the ways on. */
+export function LinkProblemNotice({
+  request,
+  problem,
+  onRetry,
+  onOpenReview,
+  onDismiss,
+}: LinkProblemNoticeProps) {
+  const { t } = useTranslation(['importing', 'common']);
+  const dismissButton = <Button label={t('link.useAnother')} onPress={onDismiss} />;
+
+  switch (problem.kind) {
+    case 'alreadySaved':
+      return <SavedCodeNotice savedCode={problem.savedCode}>{dismissButton}</SavedCodeNotice>;
+    case 'unusable':
+      return (
+        <NoticeCard
+          icon={TicketX}
+          hue="orange"
+          title={t(`unusable.${problem.status}.title`)}
+          message={t(`unusable.${problem.status}.message`)}
+        >
+          {dismissButton}
+          {request.medicationId === undefined && (
+            <Button
+              variant="secondary"
+              label={t('unusable.addWithoutCode')}
+              onPress={() => onOpenReview(request, problem.imported)}
+            />
+          )}
+        </NoticeCard>
+      );
+    case 'fetchFailed':
+      return (
+        <NoticeCard
+          icon={problem.errorCode === 'network' ? WifiOff : CloudAlert}
+          hue="amber"
+          title={t(`fetchFailed.titles.${problem.errorCode}`, { max: MAX_PAGE_MEGABYTES })}
+          message={t(request.code ? 'fetchFailed.messageWithCode' : 'fetchFailed.message')}
+        >
+          <Button label={t('common:actions.retry')} onPress={() => onRetry(request)} />
+          <Button
+            variant="secondary"
+            label={t('fetchFailed.typeDetails')}
+            onPress={() => onOpenReview(request, problem.imported)}
+          />
+        </NoticeCard>
+      );
+  }
+}

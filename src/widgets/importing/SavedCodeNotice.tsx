@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TicketX from 'lucide-react-native/icons/ticket-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NoticeCard } from './NoticeCard';
+import type { SavedCode } from '../../domain/medications/findSavedCode';
+import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
+import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
+import { Divider } from '../../shared/ui/Divider';
+import { ListRow } from '../../shared/ui/ListRow';
+import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+
+type SavedCodeNoticeProps = { savedCode: SavedCode; children: ReactNode };
+
+/** Says where a code is already saved and in what state. */
+export function SavedCodeNotice({
+  savedCode: { medication, state },
+  children,
+}: SavedCodeNoticeProps) {
+  const { t } = useTranslation(['importing', 'common']);
+  const navigation = useNavigation();
+  const ownerLabel = useOwnerLabel(medication.profileId);
+  const isUsable = state === 'active' || state === 'queued';
+
+  return (
+    <NoticeCard
+      icon={isUsable ? CircleCheck : TicketX}
+      hue={isUsable ? 'teal' : 'orange'}
+      title={t(`saved.${state}.title`)}
+      message={t(`saved.${state}.message`)}
+    >
+      <Divider />
+      <ListRow
+        leading={<MedicationAvatar medication={medication} />}
+        title={formatMedicationName(medication)}
+        subtitle={joinDetails(t(`common:scriptStates.${state}`), ownerLabel)}
+        onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}
+      />
+      {children}
+    </NoticeCard>
+  );
+}
