@@ -61,5 +61,6 @@ export type Box = z.infer<typeof boxSchema>;
 /** The fields that the user sets in the setup wizard. */
 export type BoxLayout = Pick<Box, 'startDate' | 'lengthDays' | 'slots' | 'isTransposed'>;
 export type CellAmounts = z.infer<typeof cellAmountsSchema>;
+export type FillItem = z.infer<typeof fillItemSchema>;
 export type FillSession = z.infer<typeof fillSessionSchema>;
 export type Fill = z.infer<typeof fillSchema>;

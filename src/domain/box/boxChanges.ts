@@ -1,30 +1,11 @@
 import type { Box, BoxLayout, Fill } from './box';
-import { buildBoxContents } from './boxContents';
+import { buildBoxContents, findFirstUnfilledDate } from './boxContents';
 import { getCurrentStartDate, getNextFill } from './boxCycle';
 import { isFillInProgress } from './fillSession';
-import {
-  addDays,
-  type CalendarDate,
-  fromEpochDay,
-  getLaterDate,
-  toEpochDay,
-} from '../calendar/calendarDate';
+import { addDays, type CalendarDate, getLaterDate } from '../calendar/calendarDate';
 import { getBoxId } from '../records/derivedIds';
 import { deleteRecord, putRecord, type RecordChange } from '../records/recordChange';
 import { SLOTS } from '../schedules/schedule';
-
-function findFirstUnfilledDate(
-  layout: BoxLayout,
-  fills: readonly Fill[],
-  today: CalendarDate,
-): CalendarDate {
-  const contents = buildBoxContents(fills, today);
-  let day = toEpochDay(getLaterDate(layout.startDate, today));
-  while (contents.has(day)) {
-    day++;
-  }
-  return fromEpochDay(day);
-}
 
 function hasSameCycles(left: BoxLayout, right: BoxLayout, today: CalendarDate): boolean {
   return (
@@ -46,8 +27,10 @@ export function planBoxSave(
   if (box && hasSameCycles(box, layout, today)) {
     return [putRecord('boxes', { ...fields, nextFillDate: box.nextFillDate })];
   }
+  const firstDate = getLaterDate(layout.startDate, today);
+  const nextFillDate = findFirstUnfilledDate(buildBoxContents(fills, today), firstDate);
   return [
-    putRecord('boxes', { ...fields, nextFillDate: findFirstUnfilledDate(layout, fills, today) }),
+    putRecord('boxes', { ...fields, nextFillDate }),
     ...fills
       .filter(isFillInProgress)
       .map(fill => putRecord('fills', { ...fill, session: { ...fill.session, isComplete: true } })),

@@ -1,6 +1,11 @@
 import type { CellAmounts, Fill } from './box';
 import { listRemainingDays } from './boxCycle';
-import { type CalendarDate, type EpochDay, toEpochDay } from '../calendar/calendarDate';
+import {
+  type CalendarDate,
+  type EpochDay,
+  fromEpochDay,
+  toEpochDay,
+} from '../calendar/calendarDate';
 import type { Quantity } from '../quantity/quantity';
 import { type Slot, SLOTS } from '../schedules/schedule';
 
@@ -27,6 +32,17 @@ export function getFilledAmount(
 ): Quantity {
   const filledDay = contents.get(day);
   return filledDay?.fill.items[medicationId]?.amounts[slot]?.[filledDay.dayIndex] ?? 0;
+}
+
+export function findFirstUnfilledDate(
+  contents: BoxContents,
+  firstDate: CalendarDate,
+): CalendarDate {
+  let day = toEpochDay(firstDate);
+  while (contents.has(day)) {
+    day++;
+  }
+  return fromEpochDay(day);
 }
 
 /** Converts `cells` to the form that a fill stores. */

@@ -3,6 +3,7 @@ import {
   addDays,
   type CalendarDate,
   countDaysBetween,
+  DAYS_PER_WEEK,
   type EpochDay,
   getLaterDate,
   toEpochDay,
@@ -10,13 +11,10 @@ import {
 
 export type NextFill = Cycle & { dueDate: CalendarDate };
 
-type Period = { startDate: CalendarDate; lengthDays: number };
+export type Period = { startDate: CalendarDate; lengthDays: number };
 
 /** Returns the first date of the repetition of a period that contains `date`. */
-export function getCycleStartDate(
-  { startDate, lengthDays }: Period,
-  date: CalendarDate,
-): CalendarDate {
+function getCycleStartDate({ startDate, lengthDays }: Period, date: CalendarDate): CalendarDate {
   const cycleIndex = Math.floor(countDaysBetween(startDate, date) / lengthDays);
   return addDays(startDate, cycleIndex * lengthDays);
 }
@@ -24,6 +22,20 @@ export function getCycleStartDate(
 /** Returns the start of today's cycle, or of the first cycle if that is still to come. */
 export function getCurrentStartDate(box: Cycle, today: CalendarDate): CalendarDate {
   return getCycleStartDate(box, getLaterDate(box.startDate, today));
+}
+
+/** Returns the first date of the box's own week that contains `date`. */
+export function getWeekStartDate({ startDate }: Cycle, date: CalendarDate): CalendarDate {
+  return getCycleStartDate({ startDate, lengthDays: DAYS_PER_WEEK }, date);
+}
+
+/** Returns the week of its cycle that `date` is in, counted from 1. */
+export function getWeekNumber(cycle: Cycle, date: CalendarDate): number {
+  return Math.floor(countDaysBetween(getCycleStartDate(cycle, date), date) / DAYS_PER_WEEK) + 1;
+}
+
+export function listWeekDates(startDate: CalendarDate): CalendarDate[] {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDays(startDate, index));
 }
 
 export function getLastDate({ startDate, lengthDays }: Period): CalendarDate {

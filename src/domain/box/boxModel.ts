@@ -1,4 +1,4 @@
-import type { Box, Fill } from './box';
+import type { Box, Fill, FillItem } from './box';
 import { type BoxContents, buildBoxContents } from './boxContents';
 import { getLastDate } from './boxCycle';
 import { listBoxedSlots } from './listBoxedSlots';
@@ -11,14 +11,9 @@ import { type DoseTimeline, getDoseAmount } from '../schedules/doseTimeline';
 import { sortByStartDate } from '../schedules/regimen';
 import type { Slot } from '../schedules/schedule';
 
-export type BoxMedication = Pick<
-  Medication,
-  'id' | 'name' | 'strength' | 'form' | 'unit' | 'avatar' | 'note'
->;
-
 /** A medication that belongs in the box or has tablets in it. It may be archived or deleted. */
 export type BoxEntry = {
-  medication: BoxMedication;
+  medication: Medication;
   isDeleted: boolean;
   timeline: DoseTimeline;
   boxedSlots: readonly Slot[];
@@ -49,10 +44,30 @@ function toEntry(box: Box, summary: MedicationSummary): BoxEntry {
   };
 }
 
-function createDeletedEntry(id: string, name: string, strength: string): BoxEntry {
-  const avatar = { shape: 'squircle', hue: 'red' } as const;
+/** Only the name and strength of a deleted medication survive, so its other fields are defaults. */
+function createDeletedEntry(box: Box, id: string, { name, strength }: FillItem): BoxEntry {
   return {
-    medication: { id, name, strength, form: 'tablet', unit: 'tablet', avatar, note: '' },
+    medication: {
+      id,
+      profileId: box.profileId,
+      name,
+      strength,
+      form: 'tablet',
+      unit: 'tablet',
+      avatar: { shape: 'squircle', hue: 'red' },
+      aliases: [],
+      note: '',
+      prescriber: '',
+      isPrescription: false,
+      isExcludedFromBox: true,
+      usesPerUnit: null,
+      unitsPerPack: null,
+      leadDays: null,
+      lowStockLevel: null,
+      discardAfterDays: null,
+      archivedDate: null,
+      createdAt: 0,
+    },
     isDeleted: true,
     timeline: [],
     boxedSlots: [],
@@ -62,8 +77,8 @@ function createDeletedEntry(id: string, name: string, strength: string): BoxEntr
 }
 
 export function compareByName(
-  { medication: left }: { medication: BoxMedication },
-  { medication: right }: { medication: BoxMedication },
+  { medication: left }: { medication: Medication },
+  { medication: right }: { medication: Medication },
 ): number {
   return (
     compareStrings(left.name.toLowerCase(), right.name.toLowerCase()) ||
@@ -84,7 +99,7 @@ export function buildBoxModel(
   const filledItems = new Map(fills.flatMap(fill => Object.entries(fill.items)));
   const deletedEntries = [...filledItems]
     .filter(([id]) => !existingIds.has(id))
-    .map(([id, item]) => createDeletedEntry(id, item.name, item.strength));
+    .map(([id, item]) => createDeletedEntry(box, id, item));
   const existingEntries = summaries
     .filter(({ medication }) => medication.form === 'tablet' || filledItems.has(medication.id))
     .map(summary => toEntry(box, summary));

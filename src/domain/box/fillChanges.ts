@@ -1,12 +1,16 @@
 import { listCurrentCells } from './allocateCells';
 import type { Fill } from './box';
-import { toCellAmounts } from './boxContents';
+import { findFirstUnfilledDate, toCellAmounts } from './boxContents';
 import { getLastDate } from './boxCycle';
 import type { BoxModel } from './boxModel';
 import { resolveFill } from './fillSession';
 import { type FillStep, listPendingSteps } from './listFillSteps';
 import { addDays, type CalendarDate, getLaterDate } from '../calendar/calendarDate';
 import { deleteRecord, putRecord, type RecordChange } from '../records/recordChange';
+
+function isConfirmed({ session }: Fill, medicationId: string): boolean {
+  return session.confirmedSteps.some(step => step.medicationId === medicationId);
+}
 
 /** Includes what other fills put on the same days, because this fill replaces them on those days. */
 function buildItems(model: BoxModel, fill: Fill, step: FillStep | null): Fill['items'] {
@@ -22,10 +26,6 @@ function buildItems(model: BoxModel, fill: Fill, step: FillStep | null): Fill['i
   return items;
 }
 
-function isConfirmed({ session }: Fill, medicationId: string): boolean {
-  return session.confirmedSteps.some(step => step.medicationId === medicationId);
-}
-
 /** Stores `fill`. With no step pending, it completes the session and advances `nextFillDate`. */
 function planFillSave(
   model: BoxModel,
@@ -33,7 +33,7 @@ function planFillSave(
   step: FillStep | null,
   recordedAt: number,
 ): RecordChange[] {
-  const { box } = model;
+  const { box, contents } = model;
   const isComplete = listPendingSteps(model, fill).length === 0;
   const fillChange = putRecord('fills', {
     ...fill,
@@ -41,7 +41,8 @@ function planFillSave(
     items: buildItems(model, fill, step),
     session: { ...fill.session, isComplete },
   });
-  const nextFillDate = getLaterDate(box.nextFillDate, addDays(fill.startDate, fill.lengthDays));
+  const unfilledDate = findFirstUnfilledDate(contents, addDays(fill.startDate, fill.lengthDays));
+  const nextFillDate = getLaterDate(box.nextFillDate, unfilledDate);
   return isComplete ? [fillChange, putRecord('boxes', { ...box, nextFillDate })] : [fillChange];
 }
 

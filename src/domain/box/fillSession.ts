@@ -48,6 +48,23 @@ export function chooseFill(model: BoxModel): Fill {
   );
 }
 
+export type FillAction = 'continue' | 'start' | 'update' | 'startEarly';
+
+/** Returns what opening Guided Fill would do, or null if it would have no step. */
+export function getFillAction(model: BoxModel): FillAction | null {
+  const fill = chooseFill(model);
+  if (isFillInProgress(fill)) {
+    return 'continue';
+  }
+  if (fill.session.kind === 'update') {
+    return 'update';
+  }
+  if (listPendingSteps(model, fill).length === 0) {
+    return null;
+  }
+  return isFillDue(model.box, model.today) ? 'start' : 'startEarly';
+}
+
 /** Returns the stored version of the session of `draft`, or `draft` if there is none yet. */
 export function resolveFill(model: BoxModel, draft: Fill): Fill {
   const isSameSession = ({ id, session }: Fill) =>

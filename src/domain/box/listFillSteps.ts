@@ -33,7 +33,9 @@ function buildStep(fill: Fill, entry: BoxEntry, cells: StepCell[], isConfirmed: 
     changedCells,
     shortCells: cells.filter(cell => cell.amount < cell.scheduledAmount && !isTaken(cell)),
     movedQuantity: sumBy(changedCells, cell => cell.amount - cell.previousAmount),
-    takenQuantity: sumBy(cells.filter(isTaken), cell => cell.scheduledAmount - cell.previousAmount),
+    takenQuantity: sumBy(cells.filter(isTaken), cell =>
+      Math.max(0, cell.scheduledAmount - cell.previousAmount),
+    ),
   };
 }
 

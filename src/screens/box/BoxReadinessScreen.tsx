@@ -1,5 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useTranslation } from 'react-i18next';
+
+import { assessReadiness, isShort } from '../../domain/box/assessReadiness';
+import { getNextFill } from '../../domain/box/boxCycle';
+import type { BoxModel } from '../../domain/box/boxModel';
+import { getFillAction } from '../../domain/box/fillSession';
+import { useAction } from '../../features/actions/useAction';
+import { selectActiveBoxModel } from '../../features/box/boxSelectors';
+import { skipFill } from '../../features/box/boxThunks';
+import { selectIsActiveProfileReadOnly } from '../../features/profiles/profileSelectors';
+import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
+import { Banner } from '../../shared/ui/Banner';
+import { Button } from '../../shared/ui/Button';
+import { ListRow } from '../../shared/ui/ListRow';
+import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
+import { SectionTitle } from '../../shared/ui/SectionTitle';
+import { useAppSelector } from '../../store/hooks';
+import {
+  formatFillDueDate,
+  formatRemainingDates,
+  formatRequiredStock,
+} from '../../widgets/box/formatBoxText';
+import { GuidedFillButton } from '../../widgets/box/GuidedFillButton';
+import { MedicationRow } from '../../widgets/box/MedicationRow';
+import { NoBoxState } from '../../widgets/box/NoBoxState';
+import { NothingToBoxState } from '../../widgets/box/NothingToBoxState';
+import { ShortfallCard } from '../../widgets/box/ShortfallCard';
+import { UnboxedSection } from '../../widgets/box/UnboxedSection';
+
+type ReadinessProps = { model: BoxModel };
+
+function Readiness({ model }: ReadinessProps) {
+  const { t } = useTranslation('box');
+  const navigation = useNavigation();
+  const { runUndoableAction } = useAction();
+  const { box, today } = model;
+  const ownerLabel = useOwnerLabel(box.profileId);
+  const isReadOnly = useAppSelector(selectIsActiveProfileReadOnly);
+  const nextFill = getNextFill(box, today);
+  const items = assessReadiness(model);
+  const shortItems = items.filter(isShort);
+  const action = isReadOnly ? null : getFillAction(model);
+
+  return (
+    <Screen
+      title={t('readiness.title')}
+      subtitle={ownerLabel}
+      footer={action && <GuidedFillButton action={action} />}
+    >
+      <RowGroup>
+        <ListRow
+          icon={CalendarClock}
+          title={formatFillDueDate(nextFill.dueDate, today)}
+          subtitle={t('readiness.covers', { dates: formatRemainingDates(nextFill, today) })}
+        />
+      </RowGroup>
+      {items.length === 0 ? (
+        <NothingToBoxState model={model} isReadOnly={isReadOnly} />
+      ) : (
+        <>
+          {shortItems.length === 0 ? (
+            <Banner tone="success" title={t('nextFill.ready')} />
+          ) : (
+            <SectionTitle title={t('readiness.short')} />
+          )}
+          {shortItems.map(item => (
+            <ShortfallCard key={item.entry.medication.id} item={item} />
+          ))}
+          <SectionTitle title={t('readiness.gather')} />
+          <RowGroup>
+            {items.map(item => (
+              <MedicationRow
+                key={item.entry.medication.id}
+                medication={item.entry.medication}
+                subtitle={formatRequiredStock(item)}
+                value={
+                  item.packCount ? t('readiness.packCount', { count: item.packCount }) : undefined
+                }
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      <UnboxedSection box={box} />
+      {action === 'start' && (
+        <Button
+          label={t('readiness.skip')}
+          variant="plain"
+          onPress={() =>
+            runUndoableAction(skipFill(box.profileId), t('readiness.skipped'), navigation.goBack)
+          }
+        />
+      )}
+    </Screen>
+  );
+}
 
 export function BoxReadinessScreen() {
-  return <Screen title="BoxReadiness">{null}</Screen>;
+  const model = useAppSelector(selectActiveBoxModel);
+  return model ? (
+    <Readiness model={model} />
+  ) : (
+    <Screen>
+      <NoBoxState />
+    </Screen>
+  );
 }

@@ -1,5 +1,93 @@
-import { Screen } from '../../shared/ui/Screen';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-export function BoxSetupScreen() {
-  return <Screen title="BoxSetup">{null}</Screen>;
+import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
+import { useAction } from '../../features/actions/useAction';
+import { createBoxLayoutSchema, getBoxLayoutDefaults } from '../../features/box/boxLayoutForm';
+import { selectBoxModel } from '../../features/box/boxSelectors';
+import { saveBox } from '../../features/box/boxThunks';
+import { selectActiveProfileId } from '../../features/profiles/profileSelectors';
+import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
+import { selectToday } from '../../features/session/sessionSelectors';
+import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
+import type { StackScreenProps } from '../../shared/navigation/routes';
+import { Banner } from '../../shared/ui/Banner';
+import { Screen } from '../../shared/ui/Screen';
+import { StepProgress } from '../../shared/ui/StepProgress';
+import { useAppSelector } from '../../store/hooks';
+import { BoxPicture } from '../../widgets/box/BoxPicture';
+import { LengthFields, SlotFields, StartDateFields } from '../../widgets/box/BoxSetupFields';
+import { PageHeading } from '../../widgets/box/PageHeading';
+import { WizardButtons } from '../../widgets/box/WizardButtons';
+
+/** Each step is named after the field that it validates. */
+const STEPS = ['lengthDays', 'slots', 'startDate'] as const;
+
+export function BoxSetupScreen({ navigation }: StackScreenProps<'BoxSetup'>) {
+  const { t } = useTranslation('box', { keyPrefix: 'setup' });
+  const today = useAppSelector(selectToday);
+  // The form keeps the profile that it opened with, even if a deep link switches the active one.
+  const [profileId] = useState(useAppSelector(selectActiveProfileId));
+  const model = useAppSelector(state => selectBoxModel(state, profileId));
+  const ownerLabel = useOwnerLabel(profileId);
+  const { runAction, isPending } = useAction();
+  const [step, setStep] = useState<(typeof STEPS)[number]>('lengthDays');
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, formState, handleSubmit, trigger, watch } = useForm({
+    resolver: zodResolver(createBoxLayoutSchema(today)),
+    defaultValues: getBoxLayoutDefaults(model?.box ?? null, today),
+    mode: 'onChange',
+  });
+
+  // The screen closes after the render that turns the discard guard off.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  const values = watch();
+  const stepIndex = STEPS.indexOf(step);
+  const previousStep = STEPS[stepIndex - 1];
+  const nextStep = STEPS[stepIndex + 1];
+  const saveLayout = handleSubmit(layout =>
+    runAction(saveBox(profileId, layout), { onSuccess: () => setIsSaved(true) }),
+  );
+
+  async function submitStep() {
+    if (!nextStep) {
+      await saveLayout();
+    } else if (await trigger(step)) {
+      setStep(nextStep);
+    }
+  }
+
+  return (
+    <Screen
+      title={t(model ? 'editTitle' : 'title')}
+      subtitle={ownerLabel}
+      contentKey={step}
+      footer={
+        <WizardButtons
+          nextLabel={nextStep ? undefined : t('save')}
+          isPending={isPending}
+          onBack={previousStep && (() => setStep(previousStep))}
+          onNext={submitStep}
+        />
+      }
+    >
+      <StepProgress stepIndex={stepIndex} stepCount={STEPS.length} />
+      <BoxPicture layout={{ ...values, startDate: parseCalendarDate(values.startDate) ?? today }} />
+      <PageHeading title={t(`${step}.question`)} />
+      {step === 'lengthDays' && <LengthFields control={control} />}
+      {step === 'slots' && <SlotFields control={control} />}
+      {step === 'startDate' && <StartDateFields control={control} today={today} />}
+      {!nextStep && model && model.fills.length > 0 && (
+        <Banner tone="accent" message={t('keepsContents')} />
+      )}
+      <DiscardEditsGuard hasUnsavedEdits={formState.isDirty && !isSaved} />
+    </Screen>
+  );
 }

@@ -1,5 +1,37 @@
+import { useState } from 'react';
+
+import type { BoxModel } from '../../domain/box/boxModel';
+import { chooseFill, isFillInProgress } from '../../domain/box/fillSession';
+import { selectActiveBoxModel } from '../../features/box/boxSelectors';
 import { Screen } from '../../shared/ui/Screen';
+import { useAppSelector } from '../../store/hooks';
+import { FillPreparation } from '../../widgets/box/fill/FillPreparation';
+import { FillWizard } from '../../widgets/box/fill/FillWizard';
+import { NoBoxState } from '../../widgets/box/NoBoxState';
+
+type GuidedFillProps = { model: BoxModel };
+
+function GuidedFill({ model }: GuidedFillProps) {
+  const [startedFill, setStartedFill] = useState(model.fills.find(isFillInProgress));
+  const fill = startedFill ?? chooseFill(model);
+  // A sync can bring in a session that another device started while the preparation page is open.
+  if (!startedFill && isFillInProgress(fill)) {
+    setStartedFill(fill);
+  }
+  return startedFill ? (
+    <FillWizard model={model} initialFill={fill} />
+  ) : (
+    <FillPreparation model={model} draft={fill} onStart={setStartedFill} />
+  );
+}
 
 export function GuidedFillScreen() {
-  return <Screen title="GuidedFill">{null}</Screen>;
+  const model = useAppSelector(selectActiveBoxModel);
+  return model ? (
+    <GuidedFill key={model.box.id} model={model} />
+  ) : (
+    <Screen>
+      <NoBoxState />
+    </Screen>
+  );
 }

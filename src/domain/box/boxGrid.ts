@@ -1,0 +1,100 @@
+import { getFilledAmount } from './boxContents';
+import { getLastDate, getNextFill, getWeekStartDate } from './boxCycle';
+import { type BoxModel, getScheduledAmount } from './boxModel';
+import { isFillInProgress } from './fillSession';
+import {
+  addDays,
+  type CalendarDate,
+  DAYS_PER_WEEK,
+  getEarlierDate,
+  getLaterDate,
+  toEpochDay,
+} from '../calendar/calendarDate';
+import { sumBy } from '../collections';
+import type { Medication } from '../medications/medication';
+import type { Quantity } from '../quantity/quantity';
+import { type Slot, SLOTS } from '../schedules/schedule';
+
+/** A `planned` day belongs to the next fill. An `unused` day was skipped or precedes the box. */
+export type DayStatus = 'past' | 'unused' | 'planned' | 'filling' | 'filled';
+
+export type CellItem = { medication: Medication; amount: Quantity; scheduledAmount: Quantity };
+
+export type BoxCell = {
+  date: CalendarDate;
+  slot: Slot;
+  status: DayStatus;
+  /** What is in the cell, or on a planned day what will be. */
+  items: CellItem[];
+  quantity: Quantity;
+  isDifferent: boolean;
+};
+
+export function getDayStatus({ box, today, contents }: BoxModel, date: CalendarDate): DayStatus {
+  if (date < today) {
+    return 'past';
+  }
+  const session = contents.get(toEpochDay(date))?.fill.session;
+  if (!session) {
+    return date < getNextFill(box, today).dueDate ? 'unused' : 'planned';
+  }
+  return session.kind === 'fill' && !session.isComplete ? 'filling' : 'filled';
+}
+
+function listCellItems(model: BoxModel, date: CalendarDate, slot: Slot): CellItem[] {
+  const day = toEpochDay(date);
+  return model.entries
+    .map(entry => {
+      const { medication } = entry;
+      const scheduledAmount = getScheduledAmount(entry, day, slot);
+      const amount = model.contents.has(day)
+        ? getFilledAmount(model.contents, medication.id, day, slot)
+        : scheduledAmount;
+      return { medication, amount, scheduledAmount };
+    })
+    .filter(item => item.amount > 0 || item.scheduledAmount > 0);
+}
+
+export function getBoxCell(model: BoxModel, date: CalendarDate, slot: Slot): BoxCell {
+  const status = getDayStatus(model, date);
+  const items = status === 'past' || status === 'unused' ? [] : listCellItems(model, date, slot);
+  return {
+    date,
+    slot,
+    status,
+    items,
+    quantity: sumBy(items, item => item.amount),
+    isDifferent: status === 'filled' && items.some(item => item.amount !== item.scheduledAmount),
+  };
+}
+
+/** Returns the box's slots, plus any that was removed while a fill still has tablets in it. */
+export function listGridSlots({ box, fills }: BoxModel): Slot[] {
+  const amounts = fills.flatMap(({ items, session }) => [
+    ...Object.values(items).map(item => item.amounts),
+    ...session.confirmedSteps.map(step => step.previousAmounts),
+  ]);
+  return SLOTS.filter(
+    slot => box.slots.includes(slot) || amounts.some(cellAmounts => slot in cellAmounts),
+  );
+}
+
+/** Returns the start of each week from the first one still in use to the end of the next fill. */
+export function listGridWeeks({ box, today, fills }: BoxModel): CalendarDate[] {
+  const cycles = [...fills, getNextFill(box, today)];
+  const firstDate = cycles.map(cycle => cycle.startDate).reduce(getEarlierDate);
+  const lastDate = cycles.map(getLastDate).reduce(getLaterDate);
+  const startDates: CalendarDate[] = [];
+  let startDate = getWeekStartDate(box, getLaterDate(firstDate, today));
+  while (startDate <= lastDate) {
+    startDates.push(startDate);
+    startDate = addDays(startDate, DAYS_PER_WEEK);
+  }
+  return startDates;
+}
+
+/** Returns the start of the week that the grid opens on. */
+export function getInitialGridWeek({ box, today, fills }: BoxModel): CalendarDate {
+  const cycle = fills.find(isFillInProgress) ?? fills[0] ?? getNextFill(box, today);
+  return getWeekStartDate(box, getLaterDate(cycle.startDate, today));
+}

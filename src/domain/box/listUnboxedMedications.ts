@@ -1,0 +1,38 @@
+import type { Box } from './box';
+import { compareByName } from './boxModel';
+import type { Medication } from '../medications/medication';
+import type { MedicationSummary } from '../medications/summarizeMedication';
+import { isAsNeeded } from '../schedules/regimen';
+import { type Slot, SLOTS } from '../schedules/schedule';
+
+export type UnboxedMedication = { medication: Medication } & (
+  { reason: 'form' | 'asNeeded' | 'excluded' } | { reason: 'missingSlots'; slots: Slot[] }
+);
+
+function findUnboxedDoses(
+  box: Pick<Box, 'slots'>,
+  { medication, regimen }: MedicationSummary,
+): UnboxedMedication | null {
+  if (medication.form !== 'tablet') {
+    return { medication, reason: 'form' };
+  }
+  if (isAsNeeded(regimen)) {
+    return { medication, reason: 'asNeeded' };
+  }
+  if (medication.isExcludedFromBox) {
+    return { medication, reason: 'excluded' };
+  }
+  const doses = [regimen, ...regimen.laterSteps].flatMap(step => step.doses);
+  const slots = SLOTS.filter(
+    slot => !box.slots.includes(slot) && doses.some(dose => dose.slot === slot),
+  );
+  return slots.length > 0 ? { medication, reason: 'missingSlots', slots } : null;
+}
+
+/** Returns the medications with doses that are not taken from the box, in name order. */
+export function listUnboxedMedications(
+  box: Pick<Box, 'slots'>,
+  summaries: readonly MedicationSummary[],
+): UnboxedMedication[] {
+  return summaries.flatMap(summary => findUnboxedDoses(box, summary) ?? []).sort(compareByName);
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { type Box, boxSchema } from '../../domain/box/box';
+import { getCurrentStartDate } from '../../domain/box/boxCycle';
+import { type CalendarDate, countDaysBetween } from '../../domain/calendar/calendarDate';
+import { SLOTS, slotSchema } from '../../domain/schedules/schedule';
+import { formatDateInput } from '../../shared/format/formatDate';
+import { dateInput } from '../../shared/forms/inputSchemas';
+import { i18n } from '../../shared/i18n/i18n';
+
+/** Rejects a mistyped month or year, which would shift the box's first weekday. */
+export const MAX_START_OFFSET_DAYS = 60;
+
+export function createBoxLayoutSchema(today: CalendarDate) {
+  const nearbyDate = z
+    .custom<CalendarDate>()
+    .refine(
+      date => Math.abs(countDaysBetween(today, date)) <= MAX_START_OFFSET_DAYS,
+      i18n.t('setup.startDate.outOfRange', { ns: 'box', max: MAX_START_OFFSET_DAYS }),
+    );
+  return boxSchema.pick({ lengthDays: true, isTransposed: true }).extend({
+    slots: z.array(slotSchema).min(1, i18n.t('setup.slots.required', { ns: 'box' })),
+    startDate: dateInput.pipe(nearbyDate),
+  });
+}
+
+export type BoxLayoutValues = z.input<ReturnType<typeof createBoxLayoutSchema>>;
+
+export function getBoxLayoutDefaults(box: Box | null, today: CalendarDate): BoxLayoutValues {
+  return {
+    lengthDays: box?.lengthDays ?? 7,
+    slots: box?.slots ?? [...SLOTS],
+    isTransposed: box?.isTransposed ?? false,
+    startDate: formatDateInput(box ? getCurrentStartDate(box, today) : today),
+  };
+}

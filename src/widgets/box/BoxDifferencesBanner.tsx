@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { isFillDue } from '../../domain/box/boxCycle';
+import type { BoxModel } from '../../domain/box/boxModel';
+import { chooseFill } from '../../domain/box/fillSession';
+import { listBoxDifferences } from '../../domain/box/listBoxDifferences';
+import { formatDate } from '../../shared/format/formatDate';
+import { Banner } from '../../shared/ui/Banner';
+
+type BoxDifferencesBannerProps = { model: BoxModel };
+
+/** Names the medications whose cells differ from their schedule. */
+export function BoxDifferencesBanner({ model }: BoxDifferencesBannerProps) {
+  const { t } = useTranslation('box', { keyPrefix: 'differences' });
+  const differences = listBoxDifferences(model);
+  if (differences.length === 0) {
+    return null;
+  }
+
+  const { box, today } = model;
+  const isUpdateOffered = chooseFill(model).session.kind === 'update';
+  const sentences: string[] = differences.map(({ medication, firstDate, hasSurplus }) =>
+    t(hasSurplus ? 'surplus' : 'missing', {
+      name: medication.name,
+      date: formatDate(firstDate, today),
+    }),
+  );
+  if (!isUpdateOffered && !isFillDue(box, today)) {
+    sentences.push(t('topUp'));
+  }
+  return (
+    <Banner
+      tone="warning"
+      title={t(isUpdateOffered ? 'updateTitle' : 'title')}
+      message={sentences.join(' ')}
+    />
+  );
+}

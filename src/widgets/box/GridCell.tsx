@@ -1,0 +1,88 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { minHeight, radius, spacing } from '../../shared/theme/scales';
+import type { Tone } from '../../shared/theme/themes';
+import { createThemedStyles, useTheme } from '../../shared/theme/useTheme';
+import { AppText } from '../../shared/ui/AppText';
+import { Icon } from '../../shared/ui/Icon';
+import { PressableScale } from '../../shared/ui/PressableScale';
+
+const MAX_FONT_SCALE = 1.2;
+/** The alpha channel, in hexadecimal, of the shadow along a compartment's lower edge. */
+const EDGE_ALPHA = '24';
+
+type GridCellProps = {
+  accessibleName: string;
+  text?: string;
+  /** Omitted for an empty compartment. */
+  tone?: Tone;
+  isFlagged?: boolean;
+  onPress?: () => void;
+  /** A picture before `text`. */
+  children?: ReactNode;
+};
+
+/** One compartment of the box. */
+export function GridCell({
+  accessibleName,
+  text,
+  tone,
+  isFlagged,
+  onPress,
+  children,
+}: GridCellProps) {
+  const styles = useStyles();
+  const { colors, tints } = useTheme();
+  const style = [
+    styles.cell,
+    tone && {
+      backgroundColor: tints[tone],
+      boxShadow: `inset 0 -3px 0 ${colors[tone]}${EDGE_ALPHA}`,
+    },
+    isFlagged && styles.flagged,
+  ];
+  const content = (
+    <>
+      {isFlagged && <Icon icon={TriangleAlert} color="danger" size={14} />}
+      {children}
+      {text ? (
+        <AppText
+          variant={tone ? 'heading' : 'body'}
+          color={tone ?? 'textSecondary'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {text}
+        </AppText>
+      ) : null}
+    </>
+  );
+
+  return onPress ? (
+    <PressableScale aria-label={accessibleName} onPress={() => onPress()} style={style}>
+      {content}
+    </PressableScale>
+  ) : (
+    <View accessible role="img" aria-label={accessibleName} style={style}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  cell: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+    minHeight: minHeight.touchTarget,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.cell,
+    backgroundColor: colors.background,
+  },
+  flagged: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.danger, boxShadow: [] },
+}));

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BoxPicture } from './BoxPicture';
+import { SLOTS } from '../../domain/schedules/schedule';
+import { selectIsActiveProfileReadOnly } from '../../features/profiles/profileSelectors';
+import { selectToday } from '../../features/session/sessionSelectors';
+import { spacing } from '../../shared/theme/scales';
+import { AppText } from '../../shared/ui/AppText';
+import { Button } from '../../shared/ui/Button';
+import { useAppSelector } from '../../store/hooks';
+
+export function NoBoxState() {
+  const { t } = useTranslation('box', { keyPrefix: 'noBox' });
+  const navigation = useNavigation();
+  const today = useAppSelector(selectToday);
+  const isReadOnly = useAppSelector(selectIsActiveProfileReadOnly);
+  return (
+    <View style={styles.container}>
+      <BoxPicture
+        layout={{ startDate: today, lengthDays: 7, slots: [...SLOTS], isTransposed: true }}
+      />
+      <View style={styles.text}>
+        <AppText role="heading" variant="title" align="center">
+          {t('title')}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {t('message')}
+        </AppText>
+      </View>
+      {!isReadOnly && (
+        <Button label={t('action')} onPress={() => navigation.navigate('BoxSetup')} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.md,
+  },
+  text: { gap: spacing.sm },
+});
