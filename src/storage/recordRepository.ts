@@ -1,7 +1,9 @@
 import type { Cipher } from './cipher';
+import { mapWithYield } from './mapWithYield';
+import { splitIntoBatches } from './splitIntoBatches';
 import { getRecordKey, type StoredRecord } from '../domain/records/storedRecord';
 import type { TableName } from '../domain/records/tables';
-import type { SqlDriver } from '../services/SqlDriver';
+import type { SqlDriver, SqlStatement } from '../services/SqlDriver';
 
 type RecordRow = {
   id: string;
@@ -32,22 +34,27 @@ export function decryptRow(cipher: Cipher, table: TableName, row: RecordRow): St
   };
 }
 
-export function upsertRecords(
+function createUpsertStatement(cipher: Cipher, record: StoredRecord): SqlStatement {
+  return {
+    sql: `INSERT OR REPLACE INTO ${record.table} (id, updated_at, device_id, causal_lengths, is_deleted, payload) VALUES (?, ?, ?, ?, ?, ?)`,
+    parameters: [
+      record.id,
+      record.updatedAt,
+      record.deviceId,
+      JSON.stringify(record.causalLengths),
+      record.value ? 0 : 1,
+      record.value && cipher.encryptText(JSON.stringify(record.value), getRecordKey(record)),
+    ],
+  };
+}
+
+export async function upsertRecords(
   driver: SqlDriver,
   cipher: Cipher,
   records: readonly StoredRecord[],
 ): Promise<void> {
-  return driver.executeTransaction(
-    records.map(record => ({
-      sql: `INSERT OR REPLACE INTO ${record.table} (id, updated_at, device_id, causal_lengths, is_deleted, payload) VALUES (?, ?, ?, ?, ?, ?)`,
-      parameters: [
-        record.id,
-        record.updatedAt,
-        record.deviceId,
-        JSON.stringify(record.causalLengths),
-        record.value ? 0 : 1,
-        record.value && cipher.encryptText(JSON.stringify(record.value), getRecordKey(record)),
-      ],
-    })),
+  const statementBatches = await mapWithYield(splitIntoBatches(records), batch =>
+    batch.map(record => createUpsertStatement(cipher, record)),
   );
+  await driver.executeTransaction(statementBatches.flat());
 }

@@ -34,9 +34,10 @@ export function createSyncKey(randomBytes: Uint8Array): string {
   );
 }
 
-/** Groups of four characters, separated by spaces. */
+/** Two lines, each with four groups of four characters. */
 export function formatSyncKey(syncKey: string): string {
-  return syncKey.replace(/.{4}(?=.)/g, '$& ');
+  const lines = [syncKey.slice(0, SYNC_KEY_LENGTH / 2), syncKey.slice(SYNC_KEY_LENGTH / 2)];
+  return lines.map(line => line.replace(/.{4}(?=.)/g, '$& ')).join('\n');
 }
 
 /** Ignores case, spaces and punctuation, and reads I and L as 1, O as 0 and U as V. */

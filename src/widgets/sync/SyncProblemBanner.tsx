@@ -1,3 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import { useTranslation } from 'react-i18next';
+
+import { describeProblem } from './describeSync';
+import { isTransientProblem } from '../../domain/sync/SyncError';
+import { selectSyncFailure } from '../../features/sync/syncSelectors';
+import { Banner } from '../../shared/ui/Banner';
+import { useAppSelector } from '../../store/hooks';
+
 export function SyncProblemBanner() {
-  return null;
+  const { t } = useTranslation('sync');
+  const navigation = useNavigation();
+  const problem = useAppSelector(state => selectSyncFailure(state)?.problem);
+  if (!problem || isTransientProblem(problem)) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon={CloudAlert}
+      title={t('banner.title')}
+      message={describeProblem(problem).title}
+      onPress={() => navigation.navigate('Sync')}
+    />
+  );
 }

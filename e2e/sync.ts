@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+
+import { expectText, fillField, openPreview, openTab, pressButton } from './preview';
+import { SAMPLE_SYNC_KEY } from '../dev/samples/sampleSyncKey';
+
+export async function openSyncScreen(
+  page: Page,
+  parameters: Record<string, string> = {},
+): Promise<void> {
+  await openPreview(page, { scenario: 'freeLimit', ...parameters });
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Cloud sync/);
+}
+
+export async function openJoinStep(
+  page: Page,
+  parameters: Record<string, string> = {},
+): Promise<void> {
+  await openSyncScreen(page, { 'sync.otherDeviceFile': 'valid', ...parameters });
+  await pressButton(page, 'Join my other device');
+  await expectText(page, 'Enter the sync key');
+}
+
+export async function joinSampleDevice(page: Page): Promise<void> {
+  await openJoinStep(page);
+  await fillField(page, 'Sync key', SAMPLE_SYNC_KEY);
+  await pressButton(page, 'Join');
+  await expectText(page, /^1 other device$/);
+}
+
+/** Does what another device's "Remove the cloud copy" does, then syncs. */
+export async function simulateCloudCopyRemoval(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const { drive } = window.preview.services.sync;
+    drive.listFileNames().forEach(fileName => drive.deleteFile(fileName));
+  });
+  await pressButton(page, 'Sync now');
+  await expectText(page, 'Upload again');
+}

@@ -1,0 +1,103 @@
+import Cloud from 'lucide-react-native/icons/cloud';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { describeSetupError } from './describeSync';
+import { SyncArtwork } from './SyncArtwork';
+import { useAction } from '../../features/actions/useAction';
+import { beginSyncSetup, type SyncSetupResult } from '../../features/sync/syncSetupThunks';
+import type { SyncDirectory } from '../../services/SyncService';
+import { spacing } from '../../shared/theme/scales';
+import { AppText } from '../../shared/ui/AppText';
+import { Banner } from '../../shared/ui/Banner';
+import { Button } from '../../shared/ui/Button';
+import { ListRow } from '../../shared/ui/ListRow';
+import { RowGroup } from '../../shared/ui/RowGroup';
+import { Screen } from '../../shared/ui/Screen';
+
+const TOPICS = [
+  { name: 'drive', icon: Cloud, tone: 'accent' },
+  { name: 'encryption', icon: ShieldCheck, tone: 'success' },
+  { name: 'devices', icon: QrCode, tone: 'owing' },
+] as const;
+
+type SyncIntroStepProps = {
+  onEnabled: () => void;
+  onKeyRequired: (directory: SyncDirectory) => void;
+};
+
+export function SyncIntroStep({ onEnabled, onKeyRequired }: SyncIntroStepProps) {
+  const { t } = useTranslation('sync');
+  const { runAction, isPending } = useAction();
+  const [intent, setIntent] = useState<'create' | 'join'>('create');
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  function showResult(result: SyncSetupResult) {
+    if (result.status === 'enabled') {
+      onEnabled();
+    } else if (result.status === 'keyRequired') {
+      onKeyRequired(result.directory);
+    } else if (result.status === 'directoryEmpty') {
+      setErrorMessage(t('intro.directoryEmpty'));
+    }
+  }
+
+  function beginSetup(chosenIntent: typeof intent) {
+    setIntent(chosenIntent);
+    setErrorMessage(undefined);
+    runAction(beginSyncSetup(chosenIntent), {
+      onSuccess: showResult,
+      onError: error => setErrorMessage(describeSetupError(error)),
+    });
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      contentKey={errorMessage}
+      footer={
+        <>
+          <Button
+            icon={FolderOpen}
+            label={t('intro.create')}
+            isLoading={isPending && intent === 'create'}
+            onPress={() => beginSetup('create')}
+          />
+          <Button
+            variant="secondary"
+            label={t('intro.join')}
+            isLoading={isPending && intent === 'join'}
+            onPress={() => beginSetup('join')}
+          />
+        </>
+      }
+    >
+      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : <SyncArtwork />}
+      <View style={styles.text}>
+        <AppText role="heading" variant="heading" align="center">
+          {t('intro.title')}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {t('intro.message')}
+        </AppText>
+      </View>
+      <RowGroup>
+        {TOPICS.map(({ name, icon, tone }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            tone={tone}
+            title={t(`intro.${name}.title`)}
+            subtitle={t(`intro.${name}.message`)}
+          />
+        ))}
+      </RowGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ text: { gap: spacing.xs, padding: spacing.sm } });
