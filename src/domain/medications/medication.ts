@@ -108,3 +108,7 @@ export function isApproximateForm(form: MedicationForm): boolean {
 export function isContainerForm(form: MedicationForm): boolean {
   return form === 'pen' || form === 'inhaler' || isApproximateForm(form);
 }
+
+export function canBePrimed(form: MedicationForm): boolean {
+  return form === 'pen' || form === 'inhaler' || form === 'other';
+}

@@ -96,8 +96,11 @@ export function planMedicationSave(
 ): RecordChange[] {
   const { medicationId, count, script } = draft;
   const existing = summaries.find(summary => summary.medication.id === medicationId);
+  if (!existing && !count) {
+    throw new RuleError('recordMissing', `no medication has id ${medicationId}, and count is null`);
+  }
   const medication = existing
-    ? { ...existing.medication, ...draft.details }
+    ? { ...existing.medication, ...draft.details, archivedDate: null }
     : createMedication(draft, summaries, context);
 
   const changes = [

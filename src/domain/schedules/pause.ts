@@ -17,5 +17,9 @@ export type Pause = z.infer<typeof pauseSchema>;
 export type PauseRange = Pick<Pause, 'startDate' | 'endDate'>;
 
 export function isPausedOn(pause: PauseRange, date: CalendarDate): boolean {
-  return pause.startDate <= date && (pause.endDate === null || date <= pause.endDate);
+  return pause.startDate <= date && !hasPauseEnded(pause, date);
+}
+
+export function hasPauseEnded(pause: PauseRange, today: CalendarDate): boolean {
+  return pause.endDate !== null && pause.endDate < today;
 }

@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { compareByAttention } from '../../domain/medications/attention';
@@ -67,6 +68,7 @@ export const selectAllSummaries = createSelector(
     profiles
       .flatMap(profile => summarizeProfile(index, profile.id, today, leadDays))
       .sort(compareByAttention),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 /** The unarchived medications of every profile. */

@@ -2,6 +2,7 @@ import { refreshToday } from './watchLifecycle';
 import { PRIMARY_PROFILE_ID, type Profile } from '../../domain/profiles/profile';
 import { putRecord } from '../../domain/records/recordChange';
 import { buildRecordIndex } from '../../domain/records/recordIndex';
+import { createStoredRecord } from '../../domain/records/storedRecord';
 import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
 import type { Database } from '../../storage/Database';
@@ -22,7 +23,7 @@ async function ensurePrimaryProfile(database: Database): Promise<void> {
   };
   // `updatedAt` 0 loses to any edit, so a fresh install never overwrites a synced or restored name.
   await database.writeRecords([
-    { ...putRecord('profiles', profile), updatedAt: 0, deviceId: 'default' },
+    createStoredRecord(putRecord('profiles', profile), { updatedAt: 0, deviceId: 'default' }),
   ]);
 }
 

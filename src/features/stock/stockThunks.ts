@@ -1,5 +1,10 @@
 import type { Quantity } from '../../domain/quantity/quantity';
 import { deleteRecord, putRecord } from '../../domain/records/recordChange';
+import {
+  planStockEventCorrection,
+  planStockEventRemoval,
+  type StockEventCorrection,
+} from '../../domain/stock/historyChanges';
 import type { Owing } from '../../domain/stock/owing';
 import { type PickupDraft, planPickup } from '../../domain/stock/planPickup';
 import {
@@ -8,6 +13,7 @@ import {
   planRecount,
   type StockCount,
 } from '../../domain/stock/stockChanges';
+import type { StockEvent } from '../../domain/stock/stockEvent';
 import { requireSummary } from '../medications/medicationSelectors';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 
@@ -43,4 +49,19 @@ export function collectOwing(owing: Owing): CommitThunk {
 
 export function removeOwing(owingId: string): CommitThunk {
   return commitChanges('owingRemoved', () => [deleteRecord('owings', owingId)]);
+}
+
+export function correctStockEvent(
+  { id, medicationId }: StockEvent,
+  correction: StockEventCorrection,
+): CommitThunk {
+  return commitChanges('stockEventCorrected', state =>
+    planStockEventCorrection(requireSummary(state, medicationId), id, correction),
+  );
+}
+
+export function removeStockEvent({ id, medicationId }: StockEvent): CommitThunk {
+  return commitChanges('stockEventRemoved', state =>
+    planStockEventRemoval(requireSummary(state, medicationId), id),
+  );
 }

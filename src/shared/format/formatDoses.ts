@@ -51,3 +51,20 @@ export function formatCurrentDoses(regimen: Regimen, unit: DoseUnit, today: Cale
     ? i18n.t('doses.startsOn', { date: formatDate(firstStep.startDate, today) })
     : i18n.t('doses.asNeeded');
 }
+
+/** One line for each dose change to come, and one for the last day. */
+export function listCourseLines(
+  { laterSteps, endDate }: Regimen,
+  unit: DoseUnit,
+  today: CalendarDate,
+): string[] {
+  const stepLines = laterSteps.map(step =>
+    i18n.t('doses.laterStep', {
+      date: formatDate(step.startDate, today),
+      doses: formatDoses(step.doses, unit, today),
+    }),
+  );
+  return endDate
+    ? [...stepLines, i18n.t('doses.lastDay', { date: formatDate(endDate, today) })]
+    : stepLines;
+}

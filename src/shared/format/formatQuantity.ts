@@ -1,4 +1,5 @@
 import type { DoseUnit, Medication } from '../../domain/medications/medication';
+import { parseQuantity } from '../../domain/quantity/parseQuantity';
 import { ONE_UNIT, type Quantity, toUnits } from '../../domain/quantity/quantity';
 import { i18n } from '../i18n/i18n';
 
@@ -37,15 +38,27 @@ export function formatQuantity(quantity: Quantity, unit: DoseUnit): string {
   return `${formatNumber(quantity, unit)} ${formatUnit(unit, quantity)}`;
 }
 
+export type SupplyUnits = Pick<Medication, 'form' | 'unit' | 'usesPerUnit'>;
+
 /** "1 inhaler = 200 puffs" for whole containers, and otherwise as `formatQuantity`. */
-export function formatSupply(
-  quantity: Quantity,
-  { form, unit, usesPerUnit }: Pick<Medication, 'form' | 'unit' | 'usesPerUnit'>,
-): string {
+export function formatSupply(quantity: Quantity, { form, unit, usesPerUnit }: SupplyUnits): string {
   const text = formatQuantity(quantity, unit);
   if (!usesPerUnit || quantity === 0 || quantity % usesPerUnit !== 0) {
     return text;
   }
   const count = quantity / usesPerUnit;
   return `${count} ${i18n.t(`containers.${form}`, { count })} = ${text}`;
+}
+
+/** Reads a typed supply back in containers, or gives the size of one. Undefined without containers. */
+export function formatSupplyHint(text: string, medication: SupplyUnits): string | undefined {
+  const { usesPerUnit } = medication;
+  if (!usesPerUnit) {
+    return undefined;
+  }
+  const quantity = parseQuantity(text);
+  return formatSupply(
+    quantity && quantity % usesPerUnit === 0 ? quantity : usesPerUnit,
+    medication,
+  );
 }

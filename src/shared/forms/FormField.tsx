@@ -4,7 +4,9 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../theme/scales';
 import { DateField, type DateFieldProps } from '../ui/DateField';
 import { QuantityStepper, type QuantityStepperProps } from '../ui/QuantityStepper';
 import { SwitchRow, type SwitchRowProps } from '../ui/SwitchRow';
@@ -61,5 +63,14 @@ export function FormSwitch<Values extends FieldValues, Output>({
   ...props
 }: Binding<Values, Output, boolean> & Omit<SwitchRowProps, 'isOn' | 'onChange'>) {
   const { field } = useController({ control, name });
-  return <SwitchRow {...props} isOn={field.value} onChange={field.onChange} />;
+  return (
+    <View style={styles.switchRow}>
+      <SwitchRow {...props} isOn={field.value} onChange={field.onChange} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the row's own padding, since a form already spaces its fields.
+  switchRow: { marginVertical: -spacing.md },
+});

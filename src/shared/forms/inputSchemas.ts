@@ -3,9 +3,10 @@ import { z } from 'zod';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
+import { isContainerForm } from '../../domain/medications/medication';
 import { parseQuantity } from '../../domain/quantity/parseQuantity';
-import { MAX_QUANTITY, toUnits } from '../../domain/quantity/quantity';
-import { formatNumber } from '../format/formatQuantity';
+import { MAX_QUANTITY, type Quantity, toUnits } from '../../domain/quantity/quantity';
+import { formatNumber, formatSupply, formatUnit, type SupplyUnits } from '../format/formatQuantity';
 import { i18n } from '../i18n/i18n';
 
 // Each schema takes a field's text and gives its domain value, or the message shown beside the field.
@@ -74,4 +75,24 @@ export function allowBlank<Value>(schema: z.ZodType<Value, string>) {
     .string()
     .transform(text => text.trim() || null)
     .pipe(schema.nullable());
+}
+
+/** A field that the form hides gives null, whatever it holds. */
+export function ignoreUnless<Output, Input>(
+  isVisible: boolean,
+  schema: z.ZodType<Output, Input>,
+): z.ZodType<Output | null, Input> {
+  return isVisible ? schema : z.transform(() => null);
+}
+
+/** Rejects less than one container: a script's "quantity 1" means one inhaler, not one puff. */
+export function createSupplyInput(input: z.ZodType<Quantity, string>, medication: SupplyUnits) {
+  const containerSize = (isContainerForm(medication.form) && medication.usesPerUnit) || 0;
+  const message = i18n.t('validation.partialContainer', {
+    unit: formatUnit(medication.unit),
+    supply: formatSupply(containerSize, medication),
+  });
+  return input.pipe(
+    z.number().refine(quantity => quantity === 0 || quantity >= containerSize, message),
+  );
 }

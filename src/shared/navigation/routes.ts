@@ -38,7 +38,7 @@ export type RootStackParamList = {
   RecordPickup: { medicationId: string; scriptId?: string };
   Archive: undefined;
   PharmacyRun: undefined;
-  PharmacyCounter: { medicationIds: string[] };
+  PharmacyCounter: { itemIds: string[] };
   Trip: undefined;
   BoxSetup: undefined;
   BoxReadiness: undefined;

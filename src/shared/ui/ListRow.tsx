@@ -19,6 +19,8 @@ export type ListRowProps = Pick<
   /** Small text above the title, for a label-and-value row. */
   label?: string;
   subtitle?: string;
+  /** Names what tapping the row does, when it has no chevron. */
+  actionHint?: string;
   /** Secondary text at the end of the row. */
   value?: string;
   icon?: LucideIcon;
@@ -37,6 +39,7 @@ export function ListRow({
   title,
   label,
   subtitle,
+  actionHint,
   value,
   icon,
   tone,
@@ -64,6 +67,11 @@ export function ListRow({
         {subtitle ? (
           <AppText variant="secondary" color="textSecondary">
             {subtitle}
+          </AppText>
+        ) : null}
+        {actionHint ? (
+          <AppText variant="secondaryStrong" color="accent">
+            {actionHint}
           </AppText>
         ) : null}
         {isLargeText && valueText}

@@ -37,18 +37,22 @@ export function formatHeadline({ qualifier = '', figure, caption }: Headline): s
   return `${qualifier} ${figure} ${caption}`.trim();
 }
 
-export function listDateStats({ forecast }: MedicationSummary, today: CalendarDate): StatProps[] {
+export function listDateStats(
+  { forecast }: MedicationSummary,
+  today: CalendarDate,
+  formatStatDate = formatShortDate,
+): StatProps[] {
   if (forecast.kind === 'runsOut') {
     return [
-      { label: t('runsOut'), value: formatShortDate(forecast.runOutDate, today) },
-      { label: t('reorder'), value: formatShortDate(forecast.reorderDate, today) },
+      { label: t('runsOut'), value: formatStatDate(forecast.runOutDate, today) },
+      { label: t('reorder'), value: formatStatDate(forecast.reorderDate, today) },
     ];
   }
   if (forecast.kind === 'coversCourse') {
     return [
       {
         label: t(forecast.endDate < today ? 'finished' : 'finishes'),
-        value: formatShortDate(forecast.endDate, today),
+        value: formatStatDate(forecast.endDate, today),
       },
     ];
   }

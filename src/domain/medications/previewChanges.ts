@@ -1,0 +1,58 @@
+import type { CalendarDate } from '../calendar/calendarDate';
+import type { ChangeContext, RecordChange } from '../records/recordChange';
+import type { Entity, TableName } from '../records/tables';
+import { RuleError } from '../RuleError';
+import {
+  type MedicationRecords,
+  type MedicationSummary,
+  summarizeMedication,
+} from './summarizeMedication';
+
+function mergeEntities<Table extends TableName>(
+  table: Table,
+  entities: readonly Entity<Table>[] = [],
+  changes: readonly RecordChange[],
+): Entity<Table>[] {
+  const tableChanges = changes.filter(change => change.table === table);
+  const changedEntities = tableChanges.flatMap(change => change.value ?? []) as Entity<Table>[];
+  return [
+    ...entities.filter(entity => !tableChanges.some(change => change.id === entity.id)),
+    ...changedEntities,
+  ];
+}
+
+/**
+ * Returns the summary that committing `planChanges` would give, so that a form's live forecast is
+ * the one that saving produces. `records` is null for a new medication. Null if a rule rejects it.
+ */
+export function previewChanges(
+  records: MedicationRecords | null,
+  planChanges: (context: ChangeContext) => RecordChange[],
+  today: CalendarDate,
+  defaultLeadDays: number,
+): MedicationSummary | null {
+  let changes: RecordChange[];
+  try {
+    changes = planChanges({ today, timestamp: Number.MAX_SAFE_INTEGER, createId: () => 'preview' });
+  } catch (error) {
+    if (error instanceof RuleError) {
+      return null;
+    }
+    throw error;
+  }
+  const [medication] = mergeEntities('medications', records ? [records.medication] : [], changes);
+  if (!medication) {
+    return null;
+  }
+  const changedRecords: MedicationRecords = {
+    medication,
+    schedules: mergeEntities('schedules', records?.schedules, changes),
+    scripts: mergeEntities('scripts', records?.scripts, changes),
+    owings: mergeEntities('owings', records?.owings, changes),
+    stockEvents: mergeEntities('stockEvents', records?.stockEvents, changes),
+    pauses: records?.pauses ?? [],
+    box: records?.box ?? null,
+    fills: records?.fills ?? [],
+  };
+  return summarizeMedication(changedRecords, today, defaultLeadDays);
+}

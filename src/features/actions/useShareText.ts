@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../services/useServices';
+import { useAppDispatch } from '../../store/hooks';
+import { toastShown } from '../../store/toastSlice';
+
+/** The share sheet stays open for as long as the user likes, so the call has no timeout or pending state. */
+export function useShareText(): (title: string, text: string) => void {
+  const { t } = useTranslation();
+  const { shareSheet } = useServices();
+  const dispatch = useAppDispatch();
+
+  return (title, text) => {
+    shareSheet
+      .shareText(title, text)
+      .catch(() => dispatch(toastShown({ message: t('errors.shareFailed'), isError: true })));
+  };
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatCourseSurplus } from './describeForecast';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { isApproximateForm } from '../../domain/medications/medication';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { formatDate } from '../../shared/format/formatDate';
+import { joinDetails } from '../../shared/format/formatText';
+import { AppText } from '../../shared/ui/AppText';
+
+type ForecastLineProps = {
+  summary: MedicationSummary;
+  today: CalendarDate;
+  dateKind: 'reorder' | 'runOut';
+};
+
+/** The live line above a form's Save button: "Lasts 18 days · reorder Thu 21 Jan". */
+export function ForecastLine({
+  summary: { medication, forecast },
+  today,
+  dateKind,
+}: ForecastLineProps) {
+  const { t } = useTranslation('review', { keyPrefix: 'forecast' });
+
+  function formatForecastDate(runOutDate: CalendarDate, reorderDate: CalendarDate): string {
+    if (dateKind === 'runOut' && runOutDate > today) {
+      return t('runsOutOn', { date: formatDate(runOutDate, today) });
+    }
+    return reorderDate <= today
+      ? t('reorderNow')
+      : t('reorderOn', { date: formatDate(reorderDate, today) });
+  }
+
+  function formatForecast(): string {
+    switch (forecast.kind) {
+      case 'runsOut':
+        return joinDetails(
+          t(isApproximateForm(medication.form) ? 'lastsAbout' : 'lasts', {
+            count: forecast.daysLeft,
+          }),
+          formatForecastDate(forecast.runOutDate, forecast.reorderDate),
+        );
+      case 'coversCourse':
+        return formatCourseSurplus(forecast.spareQuantity, medication.unit);
+      default:
+        return t(forecast.kind);
+    }
+  }
+
+  return (
+    <AppText aria-live="polite" variant="secondaryStrong" color="accent" align="center">
+      {formatForecast()}
+    </AppText>
+  );
+}
