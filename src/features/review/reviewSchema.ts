@@ -1,0 +1,135 @@
+import { z } from 'zod';
+
+import { createDoseSchema } from './doseSchema';
+import {
+  areValuesEqual,
+  createReviewValues,
+  getBaseScript,
+  getTypedCountingRules,
+  type ReviewSources,
+  type ReviewValues,
+} from './reviewValues';
+import { createScriptSchema, hasScriptValues } from './scriptValues';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import {
+  MAX_DISCARD_DAYS,
+  MAX_LEAD_DAYS,
+  MAX_NOTE_LENGTH,
+  MIN_LEAD_DAYS,
+} from '../../domain/limits';
+import { findSavedCode } from '../../domain/medications/findSavedCode';
+import { isActiveMedication, isContainerForm } from '../../domain/medications/medication';
+import type { MedicationDraft } from '../../domain/medications/planMedicationSave';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import type { ScriptDetails } from '../../domain/scripts/script';
+import type { ScriptDraft } from '../../domain/scripts/scriptChanges';
+import {
+  allowBlank,
+  createIntegerInput,
+  createTextInput,
+  ignoreUnless,
+  positiveQuantityInput,
+  quantityInput,
+} from '../../shared/forms/inputSchemas';
+import { i18n } from '../../shared/i18n/i18n';
+import { createCountSchema } from '../stock/countValues';
+
+export type ReviewContext = ReviewSources & {
+  /** The id that a new card gets. */
+  newMedicationId: string;
+  profileId: string;
+  today: CalendarDate;
+  allSummaries: readonly MedicationSummary[];
+};
+
+/** A change to one of these alters what the stored count means, so saving it writes a recount. */
+const COUNTED_FIELDS = ['count', 'dosageForm', 'usesPerUnit', 'discardAfterDays'] as const;
+
+function isRecountNeeded(values: ReviewValues, context: ReviewContext): boolean {
+  if (!context.card || !isActiveMedication(context.card.medication)) {
+    return true;
+  }
+  const prefilledValues = createReviewValues(context);
+  return COUNTED_FIELDS.some(name => !areValuesEqual(values[name], prefilledValues[name]));
+}
+
+function createScriptDraft(
+  details: ScriptDetails,
+  values: ReviewValues,
+  { editedScript }: ReviewContext,
+): ScriptDraft {
+  if (editedScript) {
+    return { mode: 'edit', scriptId: editedScript.id, details };
+  }
+  return { mode: values.shouldKeepBothScripts ? 'keepBoth' : 'replace', details };
+}
+
+export function hasScript(
+  values: Pick<ReviewValues, 'isPrescription' | 'script'>,
+  sources: ReviewSources,
+): boolean {
+  return (
+    values.isPrescription &&
+    (hasScriptValues(values.script) || Boolean(sources.imported?.fields.link))
+  );
+}
+
+/** The schema depends on `values`, because a field that the form hides must not block saving. */
+export function createReviewSchema(values: ReviewValues, context: ReviewContext) {
+  const { card, today, editedScript } = context;
+  const rules = getTypedCountingRules(values);
+  const { frequency } = values.dose;
+
+  function findOtherScript(code: string) {
+    const savedCode = findSavedCode(context.allSummaries, code);
+    return savedCode?.scriptId === editedScript?.id ? null : savedCode;
+  }
+
+  return z
+    .object({
+      name: createTextInput().min(1, i18n.t('review:medication.nameRequired')),
+      strength: createTextInput(),
+      prescriber: ignoreUnless(values.isPrescription, createTextInput()),
+      usesPerUnit: ignoreUnless(
+        isContainerForm(rules.form) || rules.isDiscardedAfterOpening,
+        positiveQuantityInput,
+      ),
+      unitsPerPack: allowBlank(positiveQuantityInput),
+      discardAfterDays: allowBlank(createIntegerInput(1, MAX_DISCARD_DAYS)),
+      lowStockLevel: ignoreUnless(frequency === 'asNeeded', allowBlank(quantityInput)),
+      leadDays: allowBlank(createIntegerInput(MIN_LEAD_DAYS, MAX_LEAD_DAYS)),
+      note: createTextInput(MAX_NOTE_LENGTH),
+      dose: createDoseSchema({
+        frequency,
+        today,
+        savedEndDate: card?.regimen.endDate ?? null,
+        form: rules.form,
+      }),
+      count: createCountSchema(values.count, rules, today),
+      script: ignoreUnless(
+        hasScript(values, context),
+        createScriptSchema({ baseScript: getBaseScript(context), rules, today, findOtherScript }),
+      ),
+    })
+    .transform(({ dose, count, script, ...fields }): MedicationDraft => {
+      // A repeat keeps its card's name and strength. The script's own name becomes an alias.
+      const updatedMedication = context.mode === 'add' ? card?.medication : undefined;
+      const prescriber = fields.prescriber || (updatedMedication?.prescriber ?? '');
+      return {
+        medicationId: card?.medication.id ?? context.newMedicationId,
+        profileId: context.profileId,
+        details: {
+          ...fields,
+          ...values.dosageForm,
+          name: updatedMedication?.name ?? fields.name,
+          strength: updatedMedication?.strength || fields.strength,
+          prescriber,
+          isPrescription: values.isPrescription,
+        },
+        alias: updatedMedication ? fields.name : null,
+        regimen: dose,
+        count: isRecountNeeded(values, context) ? count : null,
+        script: script && createScriptDraft({ ...script, prescriber }, values, context),
+      };
+    });
+}

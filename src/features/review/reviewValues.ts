@@ -1,0 +1,102 @@
+import { createDoseValues, type DoseValues } from './doseValues';
+import { createScriptValues, type ScriptValues } from './scriptValues';
+import type { ImportedScript } from '../../domain/importing/importedScript';
+import {
+  type DoseUnit,
+  type MedicationForm,
+  UNITS_BY_FORM,
+} from '../../domain/medications/medication';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { parseQuantity } from '../../domain/quantity/parseQuantity';
+import { predictNextScript } from '../../domain/scripts/predictNextScript';
+import type { ResolvedScript, ScriptDetails } from '../../domain/scripts/script';
+import { formatQuantityInput } from '../../shared/format/formatQuantity';
+import { type CountingRules, type CountValues, createCountValues } from '../stock/countValues';
+
+/** Everything in Review, as typed. */
+export type ReviewValues = {
+  name: string;
+  strength: string;
+  prescriber: string;
+  dosageForm: { form: MedicationForm; unit: DoseUnit };
+  isPrescription: boolean;
+  usesPerUnit: string;
+  unitsPerPack: string;
+  discardAfterDays: string;
+  lowStockLevel: string;
+  leadDays: string;
+  note: string;
+  dose: DoseValues;
+  count: CountValues;
+  script: ScriptValues;
+  shouldKeepBothScripts: boolean;
+};
+
+/** What Review prefills from. */
+export type ReviewSources = {
+  imported: ImportedScript | null;
+  /** The card being edited or updated. */
+  card: MedicationSummary | null;
+  /** `edit` changes the card's own name and `editedScript`; `add` gives it a new script. */
+  mode: 'add' | 'edit';
+  editedScript: ResolvedScript | null;
+  /** The user is adding a script, not merely typing a name that an existing card has. */
+  isScriptExpected: boolean;
+};
+
+export function getBaseScript({
+  imported,
+  card,
+  editedScript,
+  isScriptExpected,
+}: ReviewSources): Partial<ScriptDetails> {
+  if (!isScriptExpected) {
+    return editedScript ?? {};
+  }
+  const isOriginal = imported?.fields.isFirstSupplyPending ?? false;
+  return {
+    ...predictNextScript(card?.currentScript ?? null, isOriginal),
+    ...imported?.fields,
+    source: imported?.source,
+  };
+}
+
+export function createReviewValues(sources: ReviewSources): ReviewValues {
+  const { card } = sources;
+  const fields = sources.imported?.fields;
+  const medication = card?.medication;
+  const form = medication?.form ?? fields?.form ?? 'tablet';
+  const unit = medication?.unit ?? UNITS_BY_FORM[form][0];
+  return {
+    name: fields?.name ?? medication?.name ?? '',
+    strength: fields?.strength ?? medication?.strength ?? '',
+    prescriber:
+      fields?.prescriber ?? sources.editedScript?.prescriber ?? medication?.prescriber ?? '',
+    dosageForm: { form, unit },
+    isPrescription: sources.isScriptExpected || (medication?.isPrescription ?? true),
+    usesPerUnit: formatQuantityInput(medication?.usesPerUnit, unit),
+    unitsPerPack: formatQuantityInput(medication?.unitsPerPack, unit),
+    discardAfterDays: String(medication?.discardAfterDays ?? ''),
+    lowStockLevel: formatQuantityInput(medication?.lowStockLevel, unit),
+    leadDays: String(medication?.leadDays ?? ''),
+    note: medication?.note ?? '',
+    dose: createDoseValues(card?.regimen ?? null, unit),
+    count: createCountValues(card),
+    script: createScriptValues(getBaseScript(sources)),
+    shouldKeepBothScripts: false,
+  };
+}
+
+export function getTypedCountingRules(
+  values: Pick<ReviewValues, 'dosageForm' | 'usesPerUnit' | 'discardAfterDays'>,
+): CountingRules {
+  return {
+    ...values.dosageForm,
+    usesPerUnit: parseQuantity(values.usesPerUnit),
+    isDiscardedAfterOpening: values.discardAfterDays.trim() !== '',
+  };
+}
+
+export function areValuesEqual<Value>(left: Value, right: Value): boolean {
+  return JSON.stringify(left) === JSON.stringify(right);
+}

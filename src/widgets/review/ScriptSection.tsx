@@ -1,0 +1,72 @@
+import { useController, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ScriptFields } from './ScriptFields';
+import { SectionCard } from './SectionCard';
+import { hasScript, type ReviewContext } from '../../features/review/reviewSchema';
+import { useReviewFormContext } from '../../features/review/useReviewForm';
+import { FormSwitch } from '../../shared/forms/FormField';
+import { Disclosure } from '../../shared/ui/Disclosure';
+import { OptionRow } from '../../shared/ui/OptionRow';
+import { RowGroup } from '../../shared/ui/RowGroup';
+
+type ScriptSectionProps = { context: ReviewContext };
+
+export function ScriptSection({ context }: ScriptSectionProps) {
+  const { t } = useTranslation('review');
+  const { control } = useReviewFormContext();
+  const { errors } = useFormState({ control });
+  const [isPrescription, script] = useWatch({ control, name: ['isPrescription', 'script'] });
+  const { isScriptExpected, editedScript, card } = context;
+  const isSecondScript =
+    !editedScript &&
+    card?.currentScript?.state === 'active' &&
+    hasScript({ isPrescription, script }, context);
+  const isFolded = !isScriptExpected && !editedScript;
+
+  return (
+    <SectionCard title={t('sections.script')}>
+      {!isScriptExpected && (
+        <FormSwitch
+          control={control}
+          name="isPrescription"
+          title={t('script.isPrescription')}
+          subtitle={t('script.isPrescriptionOff')}
+        />
+      )}
+      {isPrescription && !isFolded && <ScriptFields context={context} />}
+      {isPrescription && isFolded && (
+        <Disclosure label={t('script.more')} hasError={Boolean(errors.script ?? errors.prescriber)}>
+          <ScriptFields context={context} />
+        </Disclosure>
+      )}
+      {isSecondScript && <SecondScriptChoice />}
+    </SectionCard>
+  );
+}
+
+function SecondScriptChoice() {
+  const { t } = useTranslation('review', { keyPrefix: 'script' });
+  const { field } = useController({
+    control: useReviewFormContext().control,
+    name: 'shouldKeepBothScripts',
+  });
+  return (
+    <RowGroup isPlain>
+      <OptionRow
+        role="radio"
+        title={t('replace')}
+        subtitle={t('replaceDetail')}
+        isSelected={!field.value}
+        onPress={() => field.onChange(false)}
+      />
+      <OptionRow
+        role="radio"
+        title={t('keepBoth')}
+        subtitle={t('keepBothDetail')}
+        isSelected={field.value}
+        onPress={() => field.onChange(true)}
+      />
+    </RowGroup>
+  );
+}
