@@ -1,5 +1,91 @@
-import { Screen } from '../../shared/ui/Screen';
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function CardDetailScreen() {
-  return <Screen>{null}</Screen>;
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { useRouteSummary } from '../../features/medications/useRouteSummary';
+import { selectIsProfileReadOnly } from '../../features/profiles/profileSelectors';
+import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
+import { selectToday } from '../../features/session/sessionSelectors';
+import { formatDate } from '../../shared/format/formatDate';
+import type { StackScreenProps } from '../../shared/navigation/routes';
+import { Banner } from '../../shared/ui/Banner';
+import { Button } from '../../shared/ui/Button';
+import { Columns } from '../../shared/ui/Columns';
+import { Screen } from '../../shared/ui/Screen';
+import { SegmentedControl } from '../../shared/ui/SegmentedControl';
+import { useAppSelector } from '../../store/hooks';
+import { CardActions } from '../../widgets/cardDetail/CardActions';
+import { CardHeading } from '../../widgets/cardDetail/CardHeading';
+import { ForecastSegment } from '../../widgets/cardDetail/ForecastSegment';
+import { HistorySegment } from '../../widgets/cardDetail/HistorySegment';
+import { ScriptsSegment } from '../../widgets/cardDetail/ScriptsSegment';
+import { UnarchiveButton } from '../../widgets/cardDetail/UnarchiveButton';
+import { ReadOnlyBanner } from '../../widgets/profiles/ReadOnlyBanner';
+
+const SEGMENTS = ['forecast', 'scripts', 'history'] as const;
+
+export function CardDetailScreen({ route }: StackScreenProps<'CardDetail'>) {
+  const summary = useRouteSummary(route.params.medicationId);
+  return summary && <CardDetail summary={summary} />;
+}
+
+type CardDetailProps = { summary: MedicationSummary };
+
+function CardDetail({ summary }: CardDetailProps) {
+  const { t } = useTranslation(['cardDetail', 'common']);
+  const navigation = useNavigation();
+  const { id: medicationId, profileId, archivedDate, isPrescription } = summary.medication;
+  const today = useAppSelector(selectToday);
+  const isReadOnly = useAppSelector(state => selectIsProfileReadOnly(state, profileId));
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('forecast');
+  const segmentProps = { summary, today, isEditable: !isReadOnly && archivedDate === null };
+
+  const mainActions = (
+    <Columns>
+      {!isReadOnly && (
+        <Button
+          variant={isPrescription ? 'secondary' : 'primary'}
+          label={t('common:actions.recordPickup')}
+          onPress={() => navigation.navigate('RecordPickup', { medicationId })}
+        />
+      )}
+      {isPrescription && (
+        <Button
+          icon={QrCode}
+          label={t('common:actions.showCode')}
+          onPress={() => navigation.navigate('ShowCode', { medicationId })}
+        />
+      )}
+    </Columns>
+  );
+
+  return (
+    <Screen
+      subtitle={useOwnerLabel(profileId)}
+      headerAction={!isReadOnly && <CardActions {...segmentProps} />}
+      footer={archivedDate ? <UnarchiveButton summary={summary} /> : mainActions}
+    >
+      <CardHeading summary={summary} />
+      {isReadOnly && <ReadOnlyBanner />}
+      {archivedDate !== null && (
+        <Banner
+          tone="accent"
+          icon={Archive}
+          title={t('archived.title', { date: formatDate(archivedDate, today) })}
+          message={t('archived.message')}
+        />
+      )}
+      <SegmentedControl
+        options={SEGMENTS.map(value => ({ value, label: t(`segments.${value}`) }))}
+        value={segment}
+        onChange={setSegment}
+      />
+      {segment === 'forecast' && <ForecastSegment {...segmentProps} />}
+      {segment === 'scripts' && <ScriptsSegment {...segmentProps} />}
+      {segment === 'history' && <HistorySegment {...segmentProps} />}
+    </Screen>
+  );
 }

@@ -20,6 +20,7 @@ import { MedicationList } from '../../widgets/home/MedicationList';
 import { WelcomeArtwork } from '../../widgets/home/WelcomeArtwork';
 import { AddOptions } from '../../widgets/importing/AddOptions';
 import { LinkDraftBanner } from '../../widgets/importing/LinkDraftBanner';
+import { ProfilePauseCard } from '../../widgets/pauses/ProfilePauseCard';
 import { PharmacyRunTile } from '../../widgets/pharmacyRun/PharmacyRunTile';
 import { ProfileSwitcher } from '../../widgets/profiles/ProfileSwitcher';
 import { ReadOnlyBanner } from '../../widgets/profiles/ReadOnlyBanner';
@@ -48,9 +49,10 @@ export function HomeScreen() {
           <LinkDraftBanner />
           {hasMedications ? (
             <>
+              <ProfilePauseCard />
               <FillDueBanner />
-              <MedicationList key={profileId} />
               <ReminderPromptCard />
+              <MedicationList key={profileId} />
             </>
           ) : (
             <>

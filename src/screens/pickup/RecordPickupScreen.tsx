@@ -1,5 +1,100 @@
-import { Screen } from '../../shared/ui/Screen';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function RecordPickupScreen() {
-  return <Screen title="RecordPickup">{null}</Screen>;
+import { previewChanges } from '../../domain/medications/previewChanges';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { planPickup } from '../../domain/stock/planPickup';
+import { useAction } from '../../features/actions/useAction';
+import { useRouteSummary } from '../../features/medications/useRouteSummary';
+import { usePickupForm } from '../../features/pickup/usePickupForm';
+import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
+import { selectToday } from '../../features/session/sessionSelectors';
+import { recordPickup } from '../../features/stock/stockThunks';
+import { formatQuantity } from '../../shared/format/formatQuantity';
+import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
+import type { StackScreenProps } from '../../shared/navigation/routes';
+import { Banner } from '../../shared/ui/Banner';
+import { Button } from '../../shared/ui/Button';
+import { Card } from '../../shared/ui/Card';
+import { MedicationHeading } from '../../shared/ui/MedicationHeading';
+import { Screen } from '../../shared/ui/Screen';
+import { useAppSelector } from '../../store/hooks';
+import { ForecastLine } from '../../widgets/medication/ForecastLine';
+import { PickupDateFields } from '../../widgets/pickup/PickupDateFields';
+import { PickupQuantityFields } from '../../widgets/pickup/PickupQuantityFields';
+import { RepeatsBanner } from '../../widgets/pickup/RepeatsBanner';
+import { ScriptChoice } from '../../widgets/pickup/ScriptChoice';
+
+export function RecordPickupScreen({ route: { params } }: StackScreenProps<'RecordPickup'>) {
+  const summary = useRouteSummary(params.medicationId);
+  return summary && <RecordPickup summary={summary} scriptId={params.scriptId} />;
+}
+
+type RecordPickupProps = { summary: MedicationSummary; scriptId: string | undefined };
+
+function RecordPickup({ summary, scriptId }: RecordPickupProps) {
+  const { t } = useTranslation('pickup');
+  const navigation = useNavigation();
+  const today = useAppSelector(selectToday);
+  const { runUndoableAction, isPending } = useAction();
+  const [isSaved, setIsSaved] = useState(false);
+  const pickup = usePickupForm(summary, scriptId, today);
+  const { form, candidates, script, draft } = pickup;
+  const { medication } = summary;
+
+  // The screen closes in an effect, after `DiscardEditsGuard` has rendered without unsaved edits.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  const savePickup = form.handleSubmit(validDraft =>
+    runUndoableAction(recordPickup(validDraft), t('saved'), () => setIsSaved(true)),
+  );
+  const isBusy = isPending || isSaved;
+  const preview =
+    draft &&
+    !isBusy &&
+    previewChanges(
+      summary.records,
+      context => planPickup(summary, draft, context),
+      today,
+      summary.leadDays,
+    );
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={useOwnerLabel(medication.profileId)}
+      footer={
+        <>
+          {preview && <ForecastLine summary={preview} today={today} dateKind="runOut" />}
+          <Button label={t('save')} isLoading={isBusy} onPress={savePickup} />
+        </>
+      }
+    >
+      <Card>
+        <MedicationHeading
+          medication={medication}
+          subtitle={t('inStock', {
+            quantity: formatQuantity(summary.packQuantity, medication.unit),
+          })}
+        />
+        {candidates.length > 1 && <ScriptChoice pickup={pickup} today={today} />}
+        {script && <RepeatsBanner script={script} supplyCount={draft?.supplyCount ?? 1} />}
+        {candidates.length === 0 && medication.isPrescription && (
+          <Banner tone="accent" message={t('noScript')} />
+        )}
+      </Card>
+      <Card>
+        <PickupQuantityFields pickup={pickup} medication={medication} />
+      </Card>
+      <Card>
+        <PickupDateFields pickup={pickup} summary={summary} today={today} />
+      </Card>
+      <DiscardEditsGuard hasUnsavedEdits={form.formState.isDirty && !isSaved} />
+    </Screen>
+  );
 }

@@ -7,6 +7,7 @@ import { selectArchivedSummaries } from '../../features/medications/medicationSe
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { useAppSelector } from '../../store/hooks';
+import { PauseProfileRow } from '../pauses/PauseProfileRow';
 
 type HomeToolRowsProps = { hasMedications: boolean };
 
@@ -29,6 +30,7 @@ export function HomeToolRows({ hasMedications }: HomeToolRowsProps) {
           onPress={() => navigation.navigate('Trip')}
         />
       )}
+      {hasMedications && <PauseProfileRow />}
       {archivedCount > 0 && (
         <ListRow
           icon={Archive}

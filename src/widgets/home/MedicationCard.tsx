@@ -22,6 +22,7 @@ import {
   listScriptStats,
 } from '../medication/describeForecast';
 import { listBadges } from '../medication/listBadges';
+import { UsedOneButton } from '../stock/UsedOneButton';
 
 type MedicationCardProps = {
   summary: MedicationSummary;
@@ -51,8 +52,12 @@ function MedicationCardView({ summary, today, onOpen }: MedicationCardProps) {
     .join(', ');
 
   return (
-    <PressableScale aria-label={sentence} onPress={() => onOpen(medication.id)}>
-      <Card style={styles.card}>
+    <Card style={styles.card}>
+      <PressableScale
+        aria-label={sentence}
+        onPress={() => onOpen(medication.id)}
+        style={styles.content}
+      >
         <View style={isLargeText ? styles.stack : styles.row}>
           <View style={[styles.row, !isLargeText && styles.growing]}>
             <MedicationAvatar medication={medication} />
@@ -89,8 +94,13 @@ function MedicationCardView({ summary, today, onOpen }: MedicationCardProps) {
           </AppText>
         ) : null}
         <BadgeList badges={badges} />
-      </Card>
-    </PressableScale>
+      </PressableScale>
+      {forecast.kind === 'asNeeded' && (
+        <View style={styles.quickAction}>
+          <UsedOneButton summary={summary} />
+        </View>
+      )}
+    </Card>
   );
 }
 
@@ -98,7 +108,9 @@ function MedicationCardView({ summary, today, onOpen }: MedicationCardProps) {
 export const MedicationCard = memo(MedicationCardView);
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.lg },
+  card: { gap: 0, padding: 0 },
+  content: { gap: spacing.md, padding: spacing.lg },
+  quickAction: { padding: spacing.lg, paddingTop: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stack: { gap: spacing.sm },
   growing: { flex: 1 },

@@ -1,0 +1,17 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { listOwnedRecords } from '../../domain/records/recordIndex';
+import { hasPauseEnded } from '../../domain/schedules/pause';
+import type { RootState } from '../../store/types';
+import { selectActiveProfileId } from '../profiles/profileSelectors';
+import { selectToday } from '../session/sessionSelectors';
+
+/** The current and upcoming pauses of the active profile as a whole. */
+export const selectProfilePauses = createSelector(
+  [
+    (state: RootState) => listOwnedRecords(state.records, 'pauses', selectActiveProfileId(state)),
+    selectToday,
+  ],
+  (pauses, today) =>
+    pauses.filter(pause => pause.medicationId === null && !hasPauseEnded(pause, today)),
+);

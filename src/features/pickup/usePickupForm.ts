@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { countSupplies, type ResolvedScript } from '../../domain/scripts/script';
+import { findActiveScript, findUnrecordedScript } from '../../domain/scripts/scriptQueries';
+import type { PickupDraft } from '../../domain/stock/planPickup';
+import { formatDateInput } from '../../shared/format/formatDate';
+import { formatQuantityInput } from '../../shared/format/formatQuantity';
+import { createDependentResolver, useRevalidation } from '../../shared/forms/dependentFields';
+import {
+  allowBlank,
+  createIntegerInput,
+  createPastDateInput,
+  createSupplyInput,
+  quantityInput,
+} from '../../shared/forms/inputSchemas';
+import { i18n } from '../../shared/i18n/i18n';
+
+/** Record Pickup, as typed. */
+type PickupValues = {
+  scriptId: string;
+  received: string;
+  owed: string;
+  date: string;
+  supplyCount: string;
+  isAlreadyCounted: boolean;
+};
+
+/** Two candidates mean that a new code arrived before the last pickup was recorded, so the user chooses. */
+function listCandidateScripts(
+  { medication, scripts }: MedicationSummary,
+  scriptId: string | undefined,
+): ResolvedScript[] {
+  if (scriptId) {
+    return scripts.filter(script => script.id === scriptId);
+  }
+  const candidates = [findUnrecordedScript(scripts), findActiveScript(scripts)];
+  return medication.isPrescription ? candidates.filter(script => script !== null) : [];
+}
+
+export function usePickupForm(
+  summary: MedicationSummary,
+  scriptId: string | undefined,
+  today: CalendarDate,
+) {
+  const { medication } = summary;
+  // A snapshot, so that a sync cannot move the form on to the next repeat while it is open.
+  const [candidates] = useState(() => listCandidateScripts(summary, scriptId));
+  const findScript = (id: string) => candidates.find(script => script.id === id) ?? null;
+
+  function createSchema(values: PickupValues): z.ZodType<PickupDraft, PickupValues> {
+    const script = findScript(values.scriptId);
+    const supplyInput = createSupplyInput(quantityInput, medication);
+    return z
+      .object({
+        scriptId: z
+          .string()
+          .refine(() => script || candidates.length === 0, i18n.t('pickup:scriptChoice.required')),
+        received: supplyInput,
+        owed: allowBlank(supplyInput),
+        date: createPastDateInput(today),
+        supplyCount: createIntegerInput(1, script ? countSupplies(script) : 1),
+        isAlreadyCounted: z.boolean(),
+      })
+      .refine(({ received, owed }) => received || owed, {
+        path: ['received'],
+        message: i18n.t('pickup:nothingEntered'),
+      })
+      .transform(({ received, owed, date, supplyCount, isAlreadyCounted }) => ({
+        medicationId: medication.id,
+        scriptId: script?.id ?? null,
+        date,
+        receivedQuantity: received,
+        owedQuantity: owed ?? 0,
+        supplyCount,
+        isAlreadyCounted: isAlreadyCounted && date === summary.balance.recount?.date,
+      }));
+  }
+
+  const [firstCandidate] = candidates;
+  const form = useForm({
+    defaultValues: {
+      scriptId: firstCandidate && candidates.length === 1 ? firstCandidate.id : '',
+      received: formatQuantityInput(
+        firstCandidate?.quantity ?? medication.unitsPerPack ?? medication.usesPerUnit,
+        medication.unit,
+      ),
+      owed: '',
+      date: formatDateInput(today),
+      supplyCount: '1',
+      isAlreadyCounted: false,
+    },
+    resolver: createDependentResolver(createSchema),
+  });
+  useRevalidation(form);
+  const values = useWatch({ control: form.control, compute: typedValues => ({ ...typedValues }) });
+
+  return {
+    form,
+    values,
+    candidates,
+    script: findScript(values.scriptId),
+    /** Null while a field is invalid. */
+    draft: createSchema(values).safeParse(values).data ?? null,
+  };
+}
+
+export type PickupForm = ReturnType<typeof usePickupForm>;

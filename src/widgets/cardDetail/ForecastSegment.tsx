@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ForecastCard } from './ForecastCard';
+import { OwingRow } from './OwingRow';
+import type { SegmentProps } from './SegmentProps';
+import { StockRow } from './StockRow';
+import { fromEpochDay } from '../../domain/calendar/calendarDate';
+import { isActiveMedication } from '../../domain/medications/medication';
+import { hasPauseEnded } from '../../domain/schedules/pause';
+import { formatDate, formatShortDate } from '../../shared/format/formatDate';
+import { formatCurrentDoses, listCourseLines } from '../../shared/format/formatDoses';
+import { formatQuantity } from '../../shared/format/formatQuantity';
+import { ListRow } from '../../shared/ui/ListRow';
+import { RowGroup } from '../../shared/ui/RowGroup';
+import { PauseRow } from '../pauses/PauseRow';
+
+export function ForecastSegment(props: SegmentProps) {
+  const { t } = useTranslation('cardDetail', { keyPrefix: 'rows' });
+  const navigation = useNavigation();
+  const { summary, today, isEditable } = props;
+  const { medication, regimen, coveredUntilDate } = summary;
+  const { discardRule } = summary.usageModel;
+  const { openedDay, quantity } = summary.balance.level;
+  const pauses = summary.pauses.filter(pause => !hasPauseEnded(pause, today));
+
+  const doseLines = listCourseLines(regimen, medication.unit, today);
+  if (regimen.primingAmount > 0) {
+    doseLines.push(
+      t('priming', { quantity: formatQuantity(regimen.primingAmount, medication.unit) }),
+    );
+  }
+
+  return (
+    <>
+      {isActiveMedication(medication) && <ForecastCard {...props} />}
+      {pauses.length > 0 && (
+        <RowGroup>
+          {pauses.map(pause => (
+            <PauseRow key={pause.id} pause={pause} isEditable={isEditable} />
+          ))}
+        </RowGroup>
+      )}
+      <RowGroup>
+        <StockRow {...props} />
+        <ListRow
+          label={t('dose')}
+          title={formatCurrentDoses(regimen, medication.unit, today)}
+          subtitle={doseLines.join('\n')}
+          onPress={
+            isEditable
+              ? () => navigation.navigate('Review', { mode: 'edit', medicationId: medication.id })
+              : undefined
+          }
+        />
+        {summary.openOwings.map(owing => (
+          <OwingRow key={owing.id} owing={owing} {...props} />
+        ))}
+        {discardRule && quantity % discardRule.containerSize > 0 && (
+          <ListRow
+            label={t('opened', { date: formatShortDate(fromEpochDay(openedDay), today) })}
+            title={t('useBy', {
+              date: formatDate(fromEpochDay(openedDay + discardRule.discardAfterDays - 1), today),
+            })}
+          />
+        )}
+        {coveredUntilDate !== null && summary.projectedPickups.length > 0 && (
+          <ListRow
+            label={t('covered')}
+            title={t('coveredUntil', { date: formatDate(coveredUntilDate, today) })}
+          />
+        )}
+        {medication.note !== '' && <ListRow label={t('note')} title={medication.note} />}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PauseSheet } from './PauseSheet';
+import { isPausedOn, type Pause } from '../../domain/schedules/pause';
+import { useAction } from '../../features/actions/useAction';
+import { endPause } from '../../features/pauses/pauseThunks';
+import { selectToday } from '../../features/session/sessionSelectors';
+import { formatShortDate } from '../../shared/format/formatDate';
+import { Button } from '../../shared/ui/Button';
+import { ListRow } from '../../shared/ui/ListRow';
+import { useAppSelector } from '../../store/hooks';
+
+type PauseRowProps = { pause: Pause; isEditable: boolean };
+
+/** A pause's dates. Tapping edits them, and a pause in effect can be resumed. */
+export function PauseRow({ pause, isEditable }: PauseRowProps) {
+  const { t } = useTranslation('pauses');
+  const today = useAppSelector(selectToday);
+  const { runUndoableAction } = useAction();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const start = formatShortDate(pause.startDate, today);
+
+  return (
+    <>
+      <ListRow
+        icon={CirclePause}
+        tone="neutral"
+        title={t(pause.medicationId ? 'pausedOne' : 'pausedAll')}
+        subtitle={
+          pause.endDate
+            ? t('range', { start, end: formatShortDate(pause.endDate, today) })
+            : t('openRange', { start })
+        }
+        onPress={isEditable ? () => setIsSheetOpen(true) : undefined}
+        actions={
+          isEditable &&
+          isPausedOn(pause, today) && (
+            <Button
+              isSmall
+              variant="secondary"
+              label={t('resume')}
+              onPress={() => runUndoableAction(endPause(pause), t('resumed'))}
+            />
+          )
+        }
+      />
+      <PauseSheet isOpen={isSheetOpen} pause={pause} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}
