@@ -1,0 +1,44 @@
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { Buffer } from 'buffer';
+import { moveFile, readFile, stat, writeFile } from 'react-native-fs';
+
+import type { FileService, PickedFile } from '../FileService';
+import { catchPickerCancellation } from './catchPickerCancellation';
+import { deleteIfExists, EXPORT_DIRECTORY, prepareExportPath } from './exportDirectory';
+
+const COPY_FILE_NAME = 'picked-file';
+
+async function pickFile(): Promise<PickedFile | null> {
+  // There is no type filter, because cloud drives disagree on the MIME type of a JSON file.
+  const files = await catchPickerCancellation(pick());
+  if (!files) {
+    return null;
+  }
+  const [{ uri, name }] = files;
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: COPY_FILE_NAME }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  }
+  // In the export directory, a copy that outlives a crash is deleted with the exports.
+  const path = await prepareExportPath(COPY_FILE_NAME);
+  await moveFile(decodeURI(copy.localUri), path);
+  return { path, name: name ?? COPY_FILE_NAME, sizeBytes: (await stat(path)).size };
+}
+
+// Text crosses as base64: the UTF-8 codec of react-native-fs throws on malformed input.
+export function createFileService(): FileService {
+  return {
+    async writeExportFile(fileName, text) {
+      const path = await prepareExportPath(fileName);
+      await writeFile(path, Buffer.from(text).toString('base64'), 'base64');
+      return path;
+    },
+    deleteExportFiles: () => deleteIfExists(EXPORT_DIRECTORY),
+    pickFile,
+    readTextFile: async path => Buffer.from(await readFile(path, 'base64'), 'base64').toString(),
+    deleteFile: deleteIfExists,
+  };
+}

@@ -1,0 +1,64 @@
+import {
+  pickDirectory,
+  releaseLongTermAccess,
+  releaseSecureAccess,
+} from '@react-native-documents/picker';
+import { Buffer } from 'buffer';
+import { NativeSyncDirectory } from 'daysworth-native';
+import { Platform } from 'react-native';
+
+import {
+  type SyncDirectory,
+  type SyncService,
+  SyncTransportError,
+  type SyncTransportErrorCode,
+} from '../SyncService';
+import { catchPickerCancellation } from './catchPickerCancellation';
+import { hasErrorCode } from './hasErrorCode';
+
+const SPECIFIC_ERROR_CODES: SyncTransportErrorCode[] = [
+  'accessRevoked',
+  'driveFull',
+  'fileTooLarge',
+];
+
+function throwTransportError(cause: unknown): never {
+  const code = SPECIFIC_ERROR_CODES.find(candidate => hasErrorCode(cause, candidate));
+  throw new SyncTransportError(code ?? 'unavailable', { cause });
+}
+
+async function pickSyncDirectory(): Promise<SyncDirectory | null> {
+  const result = await catchPickerCancellation(pickDirectory({ requestLongTermAccess: true }));
+  if (!result) {
+    return null;
+  }
+  // The picker leaves an iOS security scope open. The native module opens its own for each call.
+  await releaseSecureAccess([result.uri]);
+  if (result.bookmarkStatus !== 'success') {
+    throw new SyncTransportError('accessRevoked', { cause: result.bookmarkError });
+  }
+  const handle = Platform.OS === 'ios' ? result.bookmark : result.uri;
+  return { handle, name: await NativeSyncDirectory.getDirectoryName(handle) };
+}
+
+export function createSyncService(): SyncService {
+  return {
+    pickDirectory: () => pickSyncDirectory().catch(throwTransportError),
+    listFileNames: ({ handle }) =>
+      NativeSyncDirectory.listFileNames(handle).catch(throwTransportError),
+    readFile: ({ handle }, fileName, maxBytes) =>
+      NativeSyncDirectory.readFile(handle, fileName, maxBytes).then(
+        base64 => new Uint8Array(Buffer.from(base64, 'base64')),
+        throwTransportError,
+      ),
+    writeFile({ handle }, fileName, bytes) {
+      const base64 = Buffer.from(bytes).toString('base64');
+      return NativeSyncDirectory.writeFile(handle, fileName, base64).catch(throwTransportError);
+    },
+    deleteFile: ({ handle }, fileName) =>
+      NativeSyncDirectory.deleteFile(handle, fileName).catch(throwTransportError),
+    async releaseDirectory({ handle }) {
+      await releaseLongTermAccess([handle]).catch(throwTransportError);
+    },
+  };
+}
