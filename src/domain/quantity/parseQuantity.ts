@@ -2,7 +2,7 @@ import { ONE_UNIT, type Quantity, toQuantity } from './quantity';
 
 const GROUPED_THOUSANDS_PATTERN = /^[1-9]\d{0,2}([, ]\d{3})+(\.\d*)?$/;
 const DECIMAL_PATTERN = /^(\d+\.?|\d*\.\d{1,3}0*)$/;
-const FRACTION_PATTERN = /^(?:(\d+) )?(\d+) ?\/ ?(\d+)$/;
+const FRACTION_PATTERN = /^(?:(\d+(?:,\d{3})*) )?(\d+) ?\/ ?(\d+)$/;
 
 function normalizeNumberText(text: string): string {
   // The space keeps `1½` from becoming `11⁄2` when NFKC expands the fraction.
@@ -32,7 +32,7 @@ function parseFraction(text: string): Quantity | null {
   if (numerator >= denominator) {
     return null;
   }
-  return Number(match[1] ?? 0) * ONE_UNIT + (numerator * ONE_UNIT) / denominator;
+  return Number(match[1]?.replace(/,/g, '') ?? 0) * ONE_UNIT + (numerator * ONE_UNIT) / denominator;
 }
 
 /**

@@ -1,0 +1,73 @@
+import { defineState } from '../defineState';
+import { fillTypicalMedication, openBlankReview, openCard } from '../medicationSteps';
+import { expectText, fillField, openPreview, openTab, pressButton } from '../preview';
+
+const LONG_NAME =
+  'Hydrochlorothiazide with olmesartan medoxomil and amlodipine besilate film-coated';
+
+defineState('detail-forecast', page => openCard(page, 'freeLimit', 'Metformin'));
+
+defineState('detail-opened-pen', page => openCard(page, 'subscribedCarer', 'Insulin'));
+
+defineState('detail-as-needed', page => openCard(page, 'subscribedCarer', 'Saline'));
+
+defineState('detail-course', page => openCard(page, 'subscribedCarer', 'Hydrocortisone'));
+
+defineState('detail-scripts', async page => {
+  await openCard(page, 'freeLimit', 'Metformin');
+  await openTab(page, 'Scripts');
+});
+
+defineState('detail-no-script', async page => {
+  await openCard(page, 'subscribedCarer', 'Hydrocortisone');
+  await openTab(page, 'Scripts');
+});
+
+defineState('detail-history', async page => {
+  await openCard(page, 'freeLimit', 'Metformin');
+  await openTab(page, 'History');
+});
+
+defineState('detail-empty-history-long-name', async page => {
+  await openBlankReview(page);
+  await fillTypicalMedication(page);
+  await fillField(page, 'Name', LONG_NAME);
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Dismiss');
+  await pressButton(page, /^Hydrochlorothiazide/);
+  await openTab(page, 'History');
+});
+
+defineState('detail-correction', async page => {
+  await openCard(page, 'freeLimit', 'Metformin');
+  await openTab(page, 'History');
+  await pressButton(page, /^Picked up/);
+});
+
+defineState('detail-actions', async page => {
+  await openCard(page, 'freeLimit', 'Metformin');
+  await pressButton(page, 'More actions');
+});
+
+defineState('detail-stock-sheet', async page => {
+  await openCard(page, 'freeLimit', 'Metformin');
+  await pressButton(page, /^In stock/);
+});
+
+defineState('detail-undo', async page => {
+  await openCard(page, 'freeLimit', 'Metformin');
+  await pressButton(page, 'Mark collected');
+  await expectText(page, 'Undo');
+});
+
+defineState('detail-pause', async page => {
+  await openCard(page, 'freeLimit', 'Metformin');
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Pause/);
+});
+
+defineState('detail-archived', async page => {
+  await openPreview(page, { scenario: 'subscribedCarer' });
+  await pressButton(page, /^Archived/);
+  await pressButton(page, /^Pantoprazole/);
+});

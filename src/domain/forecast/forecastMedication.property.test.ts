@@ -1,0 +1,137 @@
+import fc from 'fast-check';
+
+import { getDay } from '../../../test/dates';
+import { createPause, createSummary } from '../../../test/factories';
+import { countDaysBetween, getWeekday, WEEKDAYS } from '../calendar/calendarDate';
+import { sumBy } from '../collections';
+import { FORECAST_HORIZON_DAYS, getRunOutDate } from './forecastMedication';
+import { toUnits } from '../quantity/quantity';
+import { type Dose, type Recurrence, SLOTS } from '../schedules/schedule';
+
+const PARAMETERS = { seed: 20270110, numRuns: 300 };
+
+const stockArbitrary = fc.integer({ min: 0, max: 200_000 });
+const dayArbitrary = fc.integer({ min: 0, max: 60 });
+
+const recurrenceArbitrary = fc.oneof<fc.Arbitrary<Recurrence>[]>(
+  fc.constant({ kind: 'daily' }),
+  fc.record({
+    kind: fc.constant('weekdays'),
+    weekdays: fc.subarray([...WEEKDAYS], { minLength: 1 }),
+  }),
+  fc.record({
+    kind: fc.constant('interval'),
+    everyNDays: fc.integer({ min: 1, max: 14 }),
+    firstDate: fc.integer({ min: -30, max: 30 }).map(getDay),
+  }),
+);
+
+function createDosesArbitrary(recurrence: fc.Arbitrary<Recurrence>): fc.Arbitrary<Dose[]> {
+  const dose = fc.record({
+    slot: fc.constantFrom(...SLOTS),
+    amount: fc.integer({ min: 100, max: 20_000 }),
+    recurrence,
+  });
+  return fc.array(dose, { minLength: 1, maxLength: 4 });
+}
+
+const cardArbitrary = fc.record({
+  stock: stockArbitrary,
+  doses: createDosesArbitrary(recurrenceArbitrary),
+  laterStep: fc.record({
+    startDate: dayArbitrary.map(day => getDay(day + 1)),
+    doses: createDosesArbitrary(recurrenceArbitrary),
+  }),
+  pauses: fc.array(
+    fc
+      .tuple(dayArbitrary, dayArbitrary)
+      .map(([start, length]) =>
+        createPause({ startDate: getDay(start - 10), endDate: getDay(start - 10 + length) }),
+      ),
+    { maxLength: 3 },
+  ),
+});
+
+type Card = typeof cardArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+function isDue({ recurrence }: Dose, day: number): boolean {
+  if (recurrence.kind === 'interval') {
+    const elapsedDays = countDaysBetween(recurrence.firstDate, getDay(day));
+    return elapsedDays >= 0 && elapsedDays % recurrence.everyNDays === 0;
+  }
+  return recurrence.kind === 'daily' || recurrence.weekdays.includes(getWeekday(getDay(day)));
+}
+
+/** The reference model: subtracts each day's doses until one day cannot be supplied. */
+function simulateRunOutDate({ stock, doses, laterStep, pauses }: Card) {
+  let quantity = stock;
+  for (let day = 0; day < FORECAST_HORIZON_DAYS; day++) {
+    const date = getDay(day);
+    if (!pauses.some(pause => pause.startDate <= date && date <= pause.endDate!)) {
+      const dueDoses = (date >= laterStep.startDate ? laterStep.doses : doses).filter(dose =>
+        isDue(dose, day),
+      );
+      quantity -= sumBy(dueDoses, dose => dose.amount);
+    }
+    if (quantity < 0) {
+      return date;
+    }
+  }
+  return null;
+}
+
+function toOptions({ stock, doses, laterStep, pauses }: Card) {
+  return { stockUnits: toUnits(stock), doses, laterSteps: [laterStep], extraRecords: { pauses } };
+}
+
+describe('forecastMedication', () => {
+  it('equals floor(stock ÷ daily use) in exact arithmetic for daily doses', () => {
+    fc.assert(
+      fc.property(
+        stockArbitrary,
+        createDosesArbitrary(fc.constant({ kind: 'daily' })),
+        (stock, doses) => {
+          const dailyUse = doses.reduce((total, dose) => total + BigInt(dose.amount), 0n);
+
+          expect(createSummary({ stockUnits: toUnits(stock), doses }).forecast).toMatchObject({
+            daysLeft: Number(BigInt(stock) / dailyUse),
+          });
+        },
+      ),
+      PARAMETERS,
+    );
+  });
+
+  it('equals a day-by-day simulation for any recurrences, steps and pauses', () => {
+    fc.assert(
+      fc.property(cardArbitrary, card => {
+        expect(getRunOutDate(createSummary(toOptions(card)).forecast)).toBe(
+          simulateRunOutDate(card),
+        );
+      }),
+      PARAMETERS,
+    );
+  });
+
+  it('keeps the run-out date of an untouched card as days pass, with or without discards', () => {
+    const containerArbitrary = fc.record({
+      usesPerUnit: fc.integer({ min: 1000, max: 60_000 }),
+      discardAfterDays: fc.option(fc.integer({ min: 1, max: 30 })),
+    });
+    fc.assert(
+      fc.property(
+        cardArbitrary,
+        containerArbitrary,
+        dayArbitrary.map(getDay),
+        (card, container, date) => {
+          const options = { ...toOptions(card), ...container };
+          const runOutDate = getRunOutDate(createSummary(options).forecast);
+          fc.pre(runOutDate !== null && date <= runOutDate);
+
+          expect(getRunOutDate(createSummary({ ...options, date }).forecast)).toBe(runOutDate);
+        },
+      ),
+      PARAMETERS,
+    );
+  });
+});

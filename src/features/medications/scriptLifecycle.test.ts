@@ -1,0 +1,258 @@
+import fc from 'fast-check';
+
+import { reactivateScript } from './medicationThunks';
+import { createSampleCode } from '../../../dev/samples/createSampleCode';
+import {
+  addSampleMedication,
+  addSampleScript,
+  recordSamplePickup,
+} from '../../../dev/samples/sampleThunks';
+import { createTestDevice } from '../../../test/createTestDevice';
+import { getDay } from '../../../test/dates';
+import { toQuantity } from '../../domain/quantity/quantity';
+import { RuleError } from '../../domain/RuleError';
+import { predictNextScript } from '../../domain/scripts/predictNextScript';
+import type { ScriptDetails } from '../../domain/scripts/script';
+import {
+  findActiveScript,
+  findUnrecordedScript,
+  findUsableScript,
+} from '../../domain/scripts/scriptQueries';
+import type { PickupDraft } from '../../domain/stock/planPickup';
+import { undoChanges } from '../records/undoChanges';
+
+const FIRST_CODE = createSampleCode(0);
+const NEXT_CODE = createSampleCode(1);
+
+/** A card with 30 tablets and an active script of 5 repeats under `FIRST_CODE`. */
+async function createCard(overrides: Partial<ScriptDetails> = {}) {
+  const device = await createTestDevice();
+  const id = await device.dispatch(
+    addSampleMedication({ script: { code: FIRST_CODE, ...overrides } }),
+  );
+  const getSummary = () => device.getSummary(id);
+  return {
+    id,
+    device,
+    getSummary,
+    getShownCode: () => findUsableScript(getSummary().scripts)?.code ?? null,
+    getScript: (code: string) => getSummary().scripts.find(script => script.code === code)!,
+    recordPickup: (draft?: Partial<PickupDraft>) => device.dispatch(recordSamplePickup(id, draft)),
+    saveCode: (code: string) =>
+      device.dispatch(
+        addSampleScript(id, { ...predictNextScript(getSummary().currentScript, false), code }),
+      ),
+    keepBoth: (details: Partial<ScriptDetails>) =>
+      device.dispatch(addSampleScript(id, { code: NEXT_CODE, ...details }, 'keepBoth')),
+  };
+}
+
+describe('a pickup', () => {
+  it('dispenses the script and leaves a successor with one repeat fewer and no code', async () => {
+    const card = await createCard();
+
+    await card.recordPickup();
+
+    expect(card.getSummary().scripts).toMatchObject([
+      { state: 'active', code: null, repeatsLeft: 4, expiryDate: getDay(300) },
+      { state: 'dispensed', code: FIRST_CODE },
+    ]);
+  });
+
+  it('uses no repeat for the first supply of an original', async () => {
+    const card = await createCard({ isFirstSupplyPending: true });
+
+    await card.recordPickup();
+
+    expect(card.getSummary().currentScript).toMatchObject({
+      repeatsLeft: 5,
+      isFirstSupplyPending: false,
+    });
+  });
+
+  it.each([0, 1])('exhausts a script with a code and %i repeats', async repeatsLeft => {
+    const card = await createCard({ repeatsLeft });
+
+    await card.recordPickup();
+
+    expect(card.getSummary().scripts).toMatchObject([{ state: 'exhausted' }]);
+  });
+
+  it('can use several supplies at once', async () => {
+    const card = await createCard();
+
+    await card.recordPickup({ supplyCount: 3 });
+
+    expect(card.getSummary().currentScript?.repeatsLeft).toBe(2);
+  });
+
+  it('is rejected for a script that is already dispensed', async () => {
+    const card = await createCard();
+    await card.recordPickup();
+
+    await expect(
+      card.recordPickup({ scriptId: card.getScript(FIRST_CODE).id }),
+    ).rejects.toMatchObject({ code: 'scriptAlreadyDispensed' });
+  });
+
+  it('only adds stock when it names no script', async () => {
+    const card = await createCard();
+
+    await card.recordPickup({ scriptId: null });
+
+    expect(card.getSummary()).toMatchObject({
+      totalQuantity: toQuantity(60),
+      currentScript: { code: FIRST_CODE, repeatsLeft: 5 },
+    });
+  });
+
+  it('restores the stock, repeats and code when it is undone', async () => {
+    const card = await createCard();
+    const changes = await card.recordPickup({ owedQuantity: toQuantity(10) });
+
+    await card.device.dispatch(undoChanges(changes));
+
+    expect(card.getSummary()).toMatchObject({
+      totalQuantity: toQuantity(30),
+      openOwings: [],
+      scripts: [{ state: 'active', code: FIRST_CODE, repeatsLeft: 5 }],
+    });
+  });
+});
+
+describe('the next code', () => {
+  const expectedSummary = {
+    totalQuantity: toQuantity(60),
+    scripts: [
+      { state: 'active', code: NEXT_CODE, repeatsLeft: 4 },
+      { state: 'dispensed', code: FIRST_CODE },
+    ],
+  };
+
+  it('fills the successor when it arrives after the pickup', async () => {
+    const card = await createCard();
+
+    await card.recordPickup();
+    await card.saveCode(NEXT_CODE);
+
+    expect(card.getSummary()).toMatchObject(expectedSummary);
+  });
+
+  it('gives the same result when it arrives before the pickup is recorded', async () => {
+    const card = await createCard();
+
+    await card.saveCode(NEXT_CODE);
+    await card.recordPickup({ scriptId: findUnrecordedScript(card.getSummary().scripts)!.id });
+
+    expect(card.getSummary()).toMatchObject(expectedSummary);
+  });
+
+  it('is rejected when it was already dispensed', async () => {
+    const card = await createCard();
+    await card.recordPickup();
+
+    await expect(card.saveCode(FIRST_CODE.toLowerCase())).rejects.toMatchObject({
+      code: 'codeAlreadySaved',
+    });
+  });
+
+  it('is replaced when the user reactivates the superseded script', async () => {
+    const card = await createCard();
+    await card.saveCode(NEXT_CODE);
+
+    await card.device.dispatch(reactivateScript(card.id, card.getScript(FIRST_CODE).id));
+
+    expect(card.getShownCode()).toBe(FIRST_CODE);
+  });
+});
+
+describe('expiry', () => {
+  it.each([
+    [5, FIRST_CODE],
+    [6, null],
+  ])('on day 5 leaves day %i with the code %s', async (day, expectedCode) => {
+    const card = await createCard({ expiryDate: getDay(5) });
+
+    card.device.setDate(getDay(day));
+
+    expect(card.getShownCode()).toBe(expectedCode);
+  });
+});
+
+describe('keeping both scripts', () => {
+  it.each([
+    [360, NEXT_CODE],
+    [100, FIRST_CODE],
+  ])(
+    'queues the one that expires later when the new one expires on day %i',
+    async (day, queuedCode) => {
+      const card = await createCard();
+
+      await card.keepBoth({ expiryDate: getDay(day) });
+
+      expect(card.getScript(queuedCode).state).toBe('queued');
+    },
+  );
+
+  it('shows the queued code once the first script is exhausted', async () => {
+    const card = await createCard({ repeatsLeft: 1 });
+    await card.keepBoth({ expiryDate: getDay(360) });
+
+    await card.recordPickup();
+
+    expect(card.getShownCode()).toBe(NEXT_CODE);
+  });
+
+  it('shows the queued code once the first script expires', async () => {
+    const card = await createCard();
+    await card.keepBoth({ expiryDate: getDay(360) });
+
+    card.device.setDate(getDay(301));
+
+    expect(card.getShownCode()).toBe(NEXT_CODE);
+  });
+});
+
+describe('any order of saves and pickups', () => {
+  const stepArbitrary = fc.record({
+    action: fc.constantFrom('save', 'keepBoth', 'pickUpActive', 'pickUpAny', 'reactivate'),
+    index: fc.nat(5),
+  });
+
+  function ignoreRuleError(error: unknown) {
+    if (!(error instanceof RuleError)) {
+      throw error;
+    }
+  }
+
+  it('never displays a dispensed code', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(stepArbitrary, { minLength: 8, maxLength: 25 }), async steps => {
+        const card = await createCard();
+        const dispensedCodes: string[] = [];
+        for (const { action, index } of steps) {
+          const { scripts } = card.getSummary();
+          const script =
+            (action === 'pickUpActive' && findActiveScript(scripts)) ||
+            scripts[index % scripts.length]!;
+          if (action === 'save') {
+            await card.saveCode(createSampleCode(index)).catch(ignoreRuleError);
+          } else if (action === 'keepBoth') {
+            await card
+              .keepBoth({ code: createSampleCode(index), expiryDate: getDay(298 + index) })
+              .catch(ignoreRuleError);
+          } else if (action === 'reactivate') {
+            await card.device.dispatch(reactivateScript(card.id, script.id)).catch(ignoreRuleError);
+          } else {
+            await card
+              .recordPickup({ scriptId: script.id })
+              .then(() => dispensedCodes.push(script.code ?? ''), ignoreRuleError);
+          }
+
+          expect(dispensedCodes).not.toContain(card.getShownCode());
+        }
+      }),
+      { seed: 20270110, numRuns: 100 },
+    );
+  });
+});

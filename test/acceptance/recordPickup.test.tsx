@@ -1,0 +1,87 @@
+import { screen } from '@testing-library/react-native';
+
+import { createSampleCode } from '../../dev/samples/createSampleCode';
+import { addSampleScript } from '../../dev/samples/sampleThunks';
+import { launchWithCard } from '../launchWithCard';
+import { fillField, pressButton, pressControl } from '../renderApp';
+
+const script = { code: createSampleCode(1) };
+
+function expectStock(text: string) {
+  expect(screen.getByRole('button', { name: /^In stock/ })).toHaveTextContent(
+    new RegExp(`today${text}`),
+  );
+}
+
+describe('a pickup of 30 with 10 owed', () => {
+  beforeEach(async () => {
+    await launchWithCard({ script });
+    await pressButton('Record pickup');
+    await fillField('Still owed', '10');
+  });
+
+  it('shows an owing badge until the owing is marked collected', async () => {
+    await pressButton('Save pickup');
+    expect(await screen.findByText('10 owing')).toBeVisible();
+
+    await pressButton('Mark collected');
+
+    expect(screen.queryByText('10 owing')).toBeNull();
+    expectStock('70 tablets');
+  });
+
+  it('offers the quantity that the script implies', async () => {
+    await pressButton('I took home 20');
+
+    expect(screen.getByLabelText('Took home today')).toHaveDisplayValue('20');
+  });
+
+  it('shows the resulting run-out before saving', () => {
+    expect(screen.getByText('Lasts 60 days · runs out Fri 12 Mar')).toBeVisible();
+  });
+
+  it('adds no stock when that day’s count included it', async () => {
+    await pressControl('switch', /already included/);
+
+    await pressButton('Save pickup');
+
+    expectStock('30 tablets');
+  });
+
+  it('is reverted by Undo', async () => {
+    await pressButton('Save pickup');
+
+    await pressButton('Undo');
+
+    expectStock('30 tablets');
+  });
+});
+
+describe('a new code that arrives before the pickup is recorded', () => {
+  it('offers the pickup of the old code and keeps the new code’s repeats', async () => {
+    await launchWithCard({ script });
+    await pressControl('tab', 'Scripts');
+    await pressButton('Add a script');
+    await pressButton(/^Type it in/);
+    await fillField('Code', createSampleCode(2));
+    await pressButton('Save');
+
+    await pressButton('Record pickup');
+    await pressButton('Save pickup');
+
+    expect(await screen.findByRole('button', { name: /^Metformin/ })).toHaveAccessibleName(
+      / 60 days left.*Repeats 4/,
+    );
+  });
+
+  it('makes the next Record Pickup ask which code was used', async () => {
+    await launchWithCard({ script }, ({ dispatch }, id) =>
+      dispatch(addSampleScript(id, { code: createSampleCode(2) })),
+    );
+    await pressButton('Record pickup');
+
+    await pressButton('Save pickup');
+
+    expect(await screen.findByText('Choose which code was used.')).toBeVisible();
+  });
+});
