@@ -6,7 +6,7 @@ const URL_PATTERN = /^daysworth:\/\/([^/]+)(?:\/([^/]+))?\/?$/;
 
 const deepLinkSchema = z.discriminatedUnion('target', [
   // `id` is a profile's. Without it the active profile stays.
-  z.object({ target: z.enum(['home', 'box']), id: idSchema.optional() }),
+  z.object({ target: z.enum(['home', 'box', 'visit-prep']), id: idSchema.optional() }),
   z.object({ target: z.literal('medication'), id: idSchema }),
   z.object({ target: z.literal('pharmacy-run'), id: z.undefined().optional() }),
 ]);

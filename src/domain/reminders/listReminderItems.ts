@@ -1,16 +1,11 @@
-import { MAX_REMINDER_COUNT, type ReminderItem } from './reminderItem';
-import type { Box } from '../box/box';
-import {
-  addDays,
-  type CalendarDate,
-  countDaysBetween,
-  getEarlierDate,
-  toEpochDay,
-} from '../calendar/calendarDate';
+import { listFillItems } from './listFillItems';
+import type { ReminderItem } from './reminderItem';
+import { addDays, type CalendarDate } from '../calendar/calendarDate';
 import { groupBy } from '../collections';
+import { getRunOutDate } from '../forecast/forecastMedication';
 import { EXPIRY_WARNING_DAYS } from '../medications/attention';
 import type { MedicationSummary } from '../medications/summarizeMedication';
-import { sumUsage } from '../schedules/doseTimeline';
+import { assessRenewal } from '../visit/assessRenewal';
 
 const OWING_DELAY_DAYS = 3;
 const EXPIRY_NOTICE_DAYS = [EXPIRY_WARNING_DAYS, 7];
@@ -44,25 +39,25 @@ function listExpiries({ renewalScript }: MedicationSummary): Occurrence[] {
   }));
 }
 
-function listRepeatsOut(summary: MedicationSummary): Occurrence[] {
-  const { renewalScript, coveredUntilDate, attentionReasons, leadDays } = summary;
-  if (!renewalScript || !attentionReasons.includes('repeatsOut')) {
+function listRepeatsOut(summary: MedicationSummary, today: CalendarDate): Occurrence[] {
+  const renewal = assessRenewal(summary, today);
+  if (renewal?.reason.kind !== 'noRepeats') {
     return [];
   }
-  const { expiryDate } = renewalScript;
-  const bookByDate = addDays(getEarlierDate(coveredUntilDate ?? expiryDate, expiryDate), -leadDays);
-  const occurrences: Occurrence[] = [{ type: 'repeatsOut', key: 'bookBy', date: bookByDate }];
-  if (coveredUntilDate) {
-    const date = addDays(coveredUntilDate, -REPEATS_NOTICE_DAYS);
-    occurrences.push({ type: 'repeatsOut', key: 'repeatsOut', date });
-  }
-  return occurrences;
+  const runOutDate = getRunOutDate(summary.forecast);
+  const datesByKey = {
+    repeatsOut: runOutDate && addDays(runOutDate, -REPEATS_NOTICE_DAYS),
+    bookBy: renewal.bookByDate,
+  };
+  return Object.entries(datesByKey).flatMap(([key, date]) =>
+    date ? { type: 'repeatsOut', key, date } : [],
+  );
 }
 
-function listMedicationItems(summary: MedicationSummary): ReminderItem[] {
+function listMedicationItems(summary: MedicationSummary, today: CalendarDate): ReminderItem[] {
   const { id: medicationId, profileId } = summary.medication;
   return [listReorders, listOwings, listExpiries, listRepeatsOut]
-    .flatMap(listOccurrences => listOccurrences(summary))
+    .flatMap(listOccurrences => listOccurrences(summary, today))
     .map(({ type, key, date }) => ({
       type,
       key: `${medicationId}/${key}`,
@@ -72,41 +67,6 @@ function listMedicationItems(summary: MedicationSummary): ReminderItem[] {
     }));
 }
 
-/** The box may be refilled without the app, so fill days recur from the latest one on or before `today`. */
-function listFillDates({ nextFillDate, lengthDays }: Box, today: CalendarDate): CalendarDate[] {
-  const missedCount = Math.max(0, Math.floor(countDaysBetween(nextFillDate, today) / lengthDays));
-  return Array.from({ length: MAX_REMINDER_COUNT }, (_, index) =>
-    addDays(nextFillDate, (missedCount + index) * lengthDays),
-  );
-}
-
-function listFillItems(
-  box: Box,
-  summaries: readonly MedicationSummary[],
-  today: CalendarDate,
-): ReminderItem[] {
-  const boxedSummaries = summaries.filter(
-    ({ medication }) => medication.form === 'tablet' && !medication.isExcludedFromBox,
-  );
-  const hasDosesToFill = (fillDate: CalendarDate) => {
-    const startDay = toEpochDay(fillDate);
-    return boxedSummaries.some(
-      ({ usageModel }) => sumUsage(usageModel.timeline, startDay, startDay + box.lengthDays) > 0,
-    );
-  };
-  return listFillDates(box, today)
-    .filter(hasDosesToFill)
-    .flatMap(fillDate =>
-      [addDays(fillDate, -1), fillDate].map(date => ({
-        type: 'fill',
-        key: `${box.id}/${date}`,
-        date,
-        profileId: box.profileId,
-        fillDate,
-      })),
-    );
-}
-
 /** Lists everything that calls for a reminder, past or future. `summaries` are the active medications. */
 export function listReminderItems(
   summaries: readonly MedicationSummary[],
@@ -114,7 +74,7 @@ export function listReminderItems(
 ): ReminderItem[] {
   const summariesByBox = groupBy(summaries, summary => summary.records.box);
   return [
-    ...summaries.flatMap(listMedicationItems),
+    ...summaries.flatMap(summary => listMedicationItems(summary, today)),
     ...[...summariesByBox].flatMap(([box, boxSummaries]) =>
       box ? listFillItems(box, boxSummaries, today) : [],
     ),

@@ -4,6 +4,8 @@ import type { RootState } from '../../store/types';
 import { selectSummary } from '../medications/medicationSelectors';
 import { selectActiveProfileId, selectProfile } from '../profiles/profileSelectors';
 
+const TABS_BY_TARGET = { home: 'Home', box: 'Box', 'visit-prep': 'VisitPrep' } as const;
+
 type Destination = {
   profileId: string;
   tab: keyof TabParamList;
@@ -17,9 +19,10 @@ type Destination = {
 export function resolveDeepLink(state: RootState, link: DeepLink): Destination | null {
   switch (link.target) {
     case 'home':
-    case 'box': {
+    case 'box':
+    case 'visit-prep': {
       const profile = selectProfile(state, link.id ?? selectActiveProfileId(state));
-      return profile && { profileId: profile.id, tab: link.target === 'box' ? 'Box' : 'Home' };
+      return profile && { profileId: profile.id, tab: TABS_BY_TARGET[link.target] };
     }
     case 'medication': {
       const summary = selectSummary(state, link.id);

@@ -5,22 +5,22 @@ import {
   type PlannedReminder,
   type ReminderItem,
 } from '../../domain/reminders/reminderItem';
-import type { ReminderType } from '../../domain/settings/settings';
 import type { ReminderNotification } from '../../services/ReminderService';
 import { i18n } from '../../shared/i18n/i18n';
 
 const t = i18n.getFixedT(null, 'reminders', 'notification');
 
-const TYPE_RANKS: Record<ReminderType, number> = {
-  reorder: 0,
-  owing: 1,
-  fill: 2,
-  expiry: 3,
-  repeatsOut: 4,
-};
+/** `target` is the tab that shows the item. The item with the lowest `rank` decides what a tap opens. */
+const TYPE_RULES = {
+  reorder: { rank: 0, target: 'home' },
+  owing: { rank: 1, target: 'home' },
+  fill: { rank: 2, target: 'box' },
+  expiry: { rank: 3, target: 'home' },
+  repeatsOut: { rank: 4, target: 'visit-prep' },
+} as const;
 
 function sortByUrgency(items: readonly ReminderItem[]): ReminderItem[] {
-  return [...items].sort((left, right) => TYPE_RANKS[left.type] - TYPE_RANKS[right.type]);
+  return [...items].sort((left, right) => TYPE_RULES[left.type].rank - TYPE_RULES[right.type].rank);
 }
 
 function getReason({ type, fillDate }: ReminderItem, date: CalendarDate) {
@@ -42,7 +42,7 @@ function buildNotification(
     title: medicationCount > 0 ? t('title', { count: medicationCount }) : t('boxTitle'),
     body: (isAtCap ? [...sentences, t('lastScheduled')] : sentences).join(' '),
     url: formatDeepLink({
-      target: firstItem?.type === 'fill' ? 'box' : 'home',
+      target: firstItem ? TYPE_RULES[firstItem.type].target : 'home',
       id: firstItem?.profileId,
     }),
   };

@@ -1,0 +1,59 @@
+import type { Page } from '@playwright/test';
+
+import type { ScenarioName } from '../../dev/scenarios/loadScenario';
+import { defineState } from '../defineState';
+import { expectText, fillField, openPreview, pressButton } from '../preview';
+
+async function openPharmacyRun(page: Page, scenario: ScenarioName): Promise<void> {
+  await openPreview(page, { scenario });
+  await pressButton(page, /pharmacy run/);
+}
+
+async function openReview(page: Page): Promise<void> {
+  const itemCount = await page.getByRole('checkbox', { checked: true }).count();
+  await pressButton(page, /^Collect \d/);
+  for (let index = 0; index < itemCount; index++) {
+    await pressButton(page, 'Next');
+  }
+  await expectText(page, 'What came home?');
+}
+
+defineState('pharmacy-run', async page => {
+  await openPharmacyRun(page, 'subscribedCarer');
+  await expectText(page, 'Due now');
+});
+
+defineState('pharmacy-run-nothing-due', async page => {
+  await openPharmacyRun(page, 'freeLimit');
+  await openReview(page);
+  await pressButton(page, 'Record 2 pickups');
+  await pressButton(page, 'Dismiss');
+  await pressButton(page, /pharmacy run/);
+  await expectText(page, 'Nothing to collect this week');
+});
+
+defineState('pharmacy-counter-code', async page => {
+  await openPharmacyRun(page, 'subscribedCarer');
+  await pressButton(page, /^Collect \d/);
+  await expectText(page, 'Repeats left');
+});
+
+defineState('pharmacy-counter-owing', async page => {
+  await openPharmacyRun(page, 'freeLimit');
+  await pressButton(page, /^Collect \d/);
+  await pressButton(page, 'Next');
+  await expectText(page, 'The pharmacy owes you 10 tablets');
+});
+
+defineState('pharmacy-counter-review', async page => {
+  await openPharmacyRun(page, 'lapsedSubscription');
+  await openReview(page);
+});
+
+defineState('pharmacy-counter-quantities', async page => {
+  await openPharmacyRun(page, 'freeLimit');
+  await openReview(page);
+  await pressButton(page, /^Change amount/);
+  await fillField(page, 'Still owed', '10');
+  await expectText(page, 'I took home 20');
+});

@@ -1,0 +1,26 @@
+import { defineState } from '../defineState';
+import { expectText, openPreview, openTab, pressButton } from '../preview';
+
+defineState('reminders-denied', async page => {
+  await openPreview(page, { scenario: 'freeLimit', 'reminders.permissionState': 'denied' });
+  await openTab(page, 'Settings');
+  await expectText(page, 'Notifications are off');
+});
+
+defineState('reminders-inexact', async page => {
+  await openPreview(page, { scenario: 'freeLimit', 'reminders.isExactAlarmAllowed': 'false' });
+  await openTab(page, 'Settings');
+  await expectText(page, 'Reminders may arrive late');
+});
+
+defineState('reminders-failed', async page => {
+  await openPreview(page, { scenario: 'freeLimit', 'reminders.schedule': 'reject' });
+  await expectText(page, 'Reminders couldn’t be set');
+});
+
+defineState('reminders-time', async page => {
+  await openPreview(page, { scenario: 'freeLimit' });
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Reminder time/);
+  await expectText(page, 'Reminders never override silent mode');
+});

@@ -1,0 +1,89 @@
+import { getExpectedQuantity } from './pharmacyRunQueries';
+import type { PharmacyRunItem } from './planPharmacyRun';
+import type { MedicationSummary } from '../medications/summarizeMedication';
+import type { Quantity } from '../quantity/quantity';
+import type { ChangeContext, RecordChange } from '../records/recordChange';
+import { RuleError } from '../RuleError';
+import type { ResolvedScript } from '../scripts/script';
+import { findActiveScript, findUsableScript } from '../scripts/scriptQueries';
+import { planPickup } from '../stock/planPickup';
+import { planOwingCollection } from '../stock/stockChanges';
+
+/** What will be recorded for one item of a pharmacy run. */
+export type CounterDraft = {
+  itemId: string;
+  medicationId: string;
+  /** Null for a pickup. An owing is collected whole, so the quantities below do not change it. */
+  owingId: string | null;
+  /**
+   * The script whose code was usable on arrival, since the next code may be saved before the pickup
+   * is. Null means whichever script is active when the pickup is recorded.
+   */
+  scriptId: string | null;
+  /** Null until the user enters it, when the card records no quantity per supply. */
+  receivedQuantity: Quantity | null;
+  owedQuantity: Quantity;
+  supplyCount: number;
+  isIncluded: boolean;
+  /** The medication's pickups on arrival. */
+  initialPickupCount: number;
+};
+
+function countPickups({ stockEvents }: MedicationSummary): number {
+  return stockEvents.filter(event => event.kind === 'pickup').length;
+}
+
+export function createCounterDraft(item: PharmacyRunItem, isIncluded: boolean): CounterDraft {
+  return {
+    itemId: item.id,
+    medicationId: item.summary.medication.id,
+    owingId: item.owing?.id ?? null,
+    scriptId: findUsableScript(item.summary.scripts)?.id ?? null,
+    receivedQuantity: getExpectedQuantity(item),
+    owedQuantity: 0,
+    supplyCount: 1,
+    isIncluded,
+    initialPickupCount: countPickups(item.summary),
+  };
+}
+
+export function findDraftScript(
+  { scriptId }: CounterDraft,
+  { scripts }: MedicationSummary,
+): ResolvedScript | null {
+  return scripts.find(script => script.id === scriptId) ?? findActiveScript(scripts);
+}
+
+/** True once the pickup or collection exists, whether this run, another screen or a sync wrote it. */
+export function isDraftRecorded(
+  { owingId, initialPickupCount }: CounterDraft,
+  summary: MedicationSummary,
+): boolean {
+  return owingId
+    ? !summary.openOwings.some(owing => owing.id === owingId)
+    : countPickups(summary) > initialPickupCount;
+}
+
+export function planCounterDraft(
+  summary: MedicationSummary,
+  draft: CounterDraft,
+  context: ChangeContext,
+): RecordChange[] {
+  const { owingId, receivedQuantity } = draft;
+  if (owingId) {
+    const owing = summary.openOwings.find(({ id }) => id === owingId);
+    if (!owing) {
+      throw new RuleError('recordMissing', `no open owing has id ${owingId}`);
+    }
+    return [planOwingCollection(owing, context)];
+  }
+  if (receivedQuantity === null) {
+    throw new TypeError(`receivedQuantity of item ${draft.itemId} must be a number, received null`);
+  }
+  const scriptId = findDraftScript(draft, summary)?.id ?? null;
+  return planPickup(
+    summary,
+    { ...draft, scriptId, receivedQuantity, date: context.today, isAlreadyCounted: false },
+    context,
+  );
+}

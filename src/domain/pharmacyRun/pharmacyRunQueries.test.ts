@@ -1,0 +1,60 @@
+import {
+  getExpectedQuantity,
+  getScriptReadiness,
+  isLikelyCollectable,
+  type ScriptReadiness,
+} from './pharmacyRunQueries';
+import { listPharmacyRunItems } from './planPharmacyRun';
+import { getDay } from '../../../test/dates';
+import { createOwing, createSummary, type SummaryOptions } from '../../../test/factories';
+import { toQuantity } from '../quantity/quantity';
+
+const listItems = (options: SummaryOptions) => listPharmacyRunItems([createSummary(options)]);
+const extraRecords = { owings: [createOwing()] };
+
+describe('getScriptReadiness', () => {
+  it.each<[ScriptReadiness, SummaryOptions]>([
+    ['codeReady', { script: { code: 'CODE' } }],
+    ['paperRepeat', { script: { code: 'CODE', isPaperRepeat: true } }],
+    ['awaitingCode', { script: {} }],
+    ['newScriptNeeded', { script: { repeatsLeft: 0 } }],
+    ['newScriptNeeded', { script: { code: 'CODE', expiryDate: getDay(-1) } }],
+    ['noScript', {}],
+    ['nonPrescription', { isPrescription: false }],
+  ])('returns %s for %j', (expectedReadiness, options) => {
+    expect(getScriptReadiness(createSummary(options))).toBe(expectedReadiness);
+  });
+});
+
+describe('getExpectedQuantity', () => {
+  it('returns one supply for a reorder and the owed quantity for an owing', () => {
+    expect(listItems({ script: {}, extraRecords }).map(getExpectedQuantity)).toEqual([
+      toQuantity(30),
+      toQuantity(10),
+    ]);
+  });
+
+  it('returns unitsPerPack without a script', () => {
+    expect(listItems({ unitsPerPack: toQuantity(100) }).map(getExpectedQuantity)).toEqual([
+      toQuantity(100),
+    ]);
+  });
+
+  it('returns null when the script has no quantity', () => {
+    expect(listItems({ script: { quantity: null } }).map(getExpectedQuantity)).toEqual([null]);
+  });
+});
+
+describe('isLikelyCollectable', () => {
+  it('is false for a reorder that needs a new script', () => {
+    expect(listItems({ script: { repeatsLeft: 0 } }).map(isLikelyCollectable)).toEqual([false]);
+  });
+
+  it('is true only for the owing while the next code has not arrived', () => {
+    expect(listItems({ script: {}, extraRecords }).map(isLikelyCollectable)).toEqual([false, true]);
+  });
+
+  it('is true for a reorder whose script the pharmacy may hold', () => {
+    expect(listItems({}).map(isLikelyCollectable)).toEqual([true]);
+  });
+});

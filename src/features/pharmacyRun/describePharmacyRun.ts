@@ -1,0 +1,85 @@
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import {
+  getExpectedQuantity,
+  getScriptReadiness,
+} from '../../domain/pharmacyRun/pharmacyRunQueries';
+import type { PharmacyRunItem } from '../../domain/pharmacyRun/planPharmacyRun';
+import type { Profile } from '../../domain/profiles/profile';
+import { formatDate, formatShortDate } from '../../shared/format/formatDate';
+import { formatSupply } from '../../shared/format/formatQuantity';
+import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
+import { i18n } from '../../shared/i18n/i18n';
+
+const t = i18n.getFixedT(null, 'pharmacyRun');
+
+/** "2 to reorder · 1 owing" */
+export function formatItemCounts(items: readonly PharmacyRunItem[]): string {
+  const owingCount = items.filter(item => item.owing).length;
+  const reorderCount = items.length - owingCount;
+  return (
+    joinDetails(
+      reorderCount > 0 && t('counts.reorder', { count: reorderCount }),
+      owingCount > 0 && t('counts.owing', { count: owingCount }),
+    ) || t('counts.none')
+  );
+}
+
+function formatItemReason(
+  { owing, dueDate, summary }: PharmacyRunItem,
+  today: CalendarDate,
+): string {
+  const { forecast, collectBy } = summary;
+  if (owing) {
+    return t('reasons.owing', { date: formatShortDate(owing.date, today) });
+  }
+  if (forecast.kind !== 'runsOut') {
+    return t('reasons.low');
+  }
+  if (forecast.daysLeft === 0) {
+    return t('reasons.neededToday');
+  }
+  return collectBy && dueDate < forecast.reorderDate
+    ? t('reasons.fill', { date: formatShortDate(collectBy.fillDate, today) })
+    : t('reasons.runsOut', { date: formatShortDate(forecast.runOutDate, today) });
+}
+
+/** "30 tablets · Runs out 15 Jan" */
+export function formatItemDetails(item: PharmacyRunItem, today: CalendarDate): string {
+  const quantity = getExpectedQuantity(item);
+  return joinDetails(
+    quantity !== null && formatSupply(quantity, item.summary.medication),
+    formatItemReason(item, today),
+  );
+}
+
+export function groupItemsByProfile<Item extends Pick<PharmacyRunItem, 'summary'>>(
+  items: readonly Item[],
+  profiles: readonly Profile[],
+) {
+  return profiles
+    .map(profile => ({
+      profile,
+      items: items.filter(item => item.summary.medication.profileId === profile.id),
+    }))
+    .filter(group => group.items.length > 0);
+}
+
+function formatSharedItem(item: PharmacyRunItem, today: CalendarDate): string {
+  const readiness = item.owing ? null : getScriptReadiness(item.summary);
+  const warning =
+    (readiness === 'paperRepeat' || readiness === 'newScriptNeeded') && t(`readiness.${readiness}`);
+  return `• ${joinDetails(formatMedicationName(item.summary.medication), formatItemDetails(item, today), warning)}`;
+}
+
+/** Holds no code or link, since whoever has one can have the script dispensed. */
+export function formatSharedList(
+  items: readonly PharmacyRunItem[],
+  profiles: readonly Profile[],
+  today: CalendarDate,
+): string {
+  const sections = groupItemsByProfile(items, profiles).map(group => {
+    const lines = group.items.map(item => formatSharedItem(item, today));
+    return (profiles.length > 1 ? [group.profile.name, ...lines] : lines).join('\n');
+  });
+  return [joinDetails(t('title'), formatDate(today, today)), ...sections].join('\n\n');
+}

@@ -1,0 +1,137 @@
+import type { RowBuilder } from './createRowBuilder';
+import { getNextFill, isFillDue } from '../../domain/box/boxCycle';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { compareStrings } from '../../domain/collections';
+import { formatDeepLink } from '../../domain/deepLinks/deepLink';
+import type { Coverage } from '../../domain/forecast/summarizeCoverage';
+import { planPharmacyRun } from '../../domain/pharmacyRun/planPharmacyRun';
+import type { Outlook } from '../../domain/systemWidgets/listDailyOutlooks';
+import type {
+  SystemWidgetContent,
+  SystemWidgetKind,
+} from '../../domain/systemWidgets/systemWidgetSnapshot';
+import { formatDate, formatRelativeDate, formatShortDate } from '../../shared/format/formatDate';
+import { formatNumber } from '../../shared/format/formatQuantity';
+import { i18n } from '../../shared/i18n/i18n';
+import { formatItemCounts } from '../pharmacyRun/describePharmacyRun';
+
+const t = i18n.getFixedT(null, 'systemWidgets');
+
+const HOME_URL = formatDeepLink({ target: 'home' });
+const PHARMACY_RUN_URL = formatDeepLink({ target: 'pharmacy-run' });
+
+type ContentRule = (outlook: Outlook, buildRows: RowBuilder) => SystemWidgetContent;
+
+function describeNothing(kind: SystemWidgetKind, url: string): SystemWidgetContent {
+  return {
+    title: t(`${kind}.title`),
+    value: t(`${kind}.none`),
+    caption: t(`${kind}.noneCaption`),
+    rows: [],
+    tone: 'accent',
+    url,
+  };
+}
+
+/** "Now", "Tomorrow" or "In 5 days". */
+function formatCountdown(targetDate: CalendarDate, date: CalendarDate): string {
+  return targetDate <= date ? t('now') : formatRelativeDate(targetDate, date);
+}
+
+export const describeNextRunOut: ContentRule = ({ date, runOuts, pharmacyRunItems }, buildRows) => {
+  const [nextRunOut] = runOuts;
+  if (!nextRunOut) {
+    return describeNothing('nextRunOut', HOME_URL);
+  }
+  const { id } = nextRunOut.medication;
+  const isReorderDue = pharmacyRunItems.some(item => item.id === id && item.dueDate <= date);
+  return {
+    title: t('nextRunOut.title'),
+    value: formatCountdown(nextRunOut.date, date),
+    caption:
+      nextRunOut.date <= date ? t('nextRunOut.nowCaption') : formatDate(nextRunOut.date, date),
+    rows: buildRows(runOuts, runOut => ({
+      subject: runOut.medication,
+      value: formatCountdown(runOut.date, date),
+    })),
+    tone: isReorderDue ? 'danger' : 'accent',
+    url: formatDeepLink({ target: 'medication', id }),
+  };
+};
+
+function formatCoverageCaption({ earliestDate, latestDate }: Coverage, date: CalendarDate): string {
+  if (earliestDate <= date) {
+    return t(latestDate <= date ? 'coveredUntil.endedCaption' : 'coveredUntil.someEnded');
+  }
+  return earliestDate === latestDate
+    ? t('coveredUntil.withRepeats')
+    : t('coveredUntil.earliest', { date: formatShortDate(earliestDate, date) });
+}
+
+export const describeCoverage: ContentRule = ({ date, coverage, finalRunOuts }, buildRows) => {
+  if (!coverage) {
+    return describeNothing('coveredUntil', HOME_URL);
+  }
+  const formatEndDate = (endDate: CalendarDate) =>
+    endDate <= date ? t('coveredUntil.ended') : formatShortDate(endDate, date);
+  return {
+    title: t('coveredUntil.title'),
+    value: formatEndDate(coverage.latestDate),
+    caption: formatCoverageCaption(coverage, date),
+    rows: buildRows(finalRunOuts, runOut => ({
+      subject: runOut.medication,
+      value: formatEndDate(runOut.date),
+    })),
+    tone: coverage.earliestDate <= date ? 'danger' : 'accent',
+    url: formatDeepLink({ target: 'home', id: finalRunOuts[0]?.medication.profileId }),
+  };
+};
+
+export const describePharmacyRun: ContentRule = ({ date, pharmacyRunItems }, buildRows) => {
+  const { dueItems } = planPharmacyRun(pharmacyRunItems, date);
+  const [nextItem] = pharmacyRunItems;
+  if (!nextItem) {
+    return describeNothing('pharmacyRun', PHARMACY_RUN_URL);
+  }
+  const isDue = dueItems.length > 0;
+  return {
+    title: t('pharmacyRun.title'),
+    value: isDue ? t('pharmacyRun.count', { count: dueItems.length }) : t('pharmacyRun.none'),
+    caption: isDue
+      ? formatItemCounts(dueItems)
+      : t('pharmacyRun.nextCaption', { date: formatShortDate(nextItem.dueDate, date) }),
+    rows: buildRows(
+      isDue ? dueItems : pharmacyRunItems,
+      ({ summary: { medication }, owing, dueDate }) => ({
+        subject: medication,
+        value: owing
+          ? t('pharmacyRun.owing', { quantity: formatNumber(owing.quantity, medication.unit) })
+          : formatCountdown(dueDate, date),
+      }),
+    ),
+    tone: isDue ? 'warning' : 'success',
+    url: PHARMACY_RUN_URL,
+  };
+};
+
+export const describeBox: ContentRule = ({ date, boxes }, buildRows) => {
+  const fills = boxes
+    .map(box => ({ box, dueDate: getNextFill(box, date).dueDate }))
+    .sort((left, right) => compareStrings(left.dueDate, right.dueDate));
+  const [nextFill] = fills;
+  if (!nextFill) {
+    return describeNothing('box', formatDeepLink({ target: 'box' }));
+  }
+  const dateText = formatDate(nextFill.dueDate, date);
+  return {
+    title: t('box.title'),
+    value: formatCountdown(nextFill.dueDate, date),
+    caption: nextFill.dueDate < date ? t('box.lateCaption', { date: dateText }) : dateText,
+    rows: buildRows(fills, ({ box, dueDate }) => ({
+      subject: { name: t('box.name', { lengthDays: box.lengthDays }), profileId: box.profileId },
+      value: formatCountdown(dueDate, date),
+    })),
+    tone: isFillDue(nextFill.box, date) ? 'warning' : 'accent',
+    url: formatDeepLink({ target: 'box', id: nextFill.box.profileId }),
+  };
+};

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { groupItemsByProfile } from '../../features/pharmacyRun/describePharmacyRun';
+import { selectProfiles } from '../../features/profiles/profileSelectors';
+import { spacing } from '../../shared/theme/scales';
+import { AppText } from '../../shared/ui/AppText';
+import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
+import { RowGroup } from '../../shared/ui/RowGroup';
+import { useAppSelector } from '../../store/hooks';
+
+type ProfileGroupsProps<Item> = { items: readonly Item[]; renderRow: (item: Item) => ReactElement };
+
+/** One card of rows per profile, headed by its name when there are several profiles. */
+export function ProfileGroups<Item extends { summary: MedicationSummary }>({
+  items,
+  renderRow,
+}: ProfileGroupsProps<Item>) {
+  const profiles = useAppSelector(selectProfiles);
+  return groupItemsByProfile(items, profiles).map(group => (
+    <RowGroup key={group.profile.id}>
+      {profiles.length > 1 && (
+        <View style={styles.heading}>
+          <ProfileAvatar profile={group.profile} size={28} />
+          <AppText role="heading" variant="bodyStrong" style={styles.name}>
+            {group.profile.name}
+          </AppText>
+        </View>
+      )}
+      {group.items.map(renderRow)}
+    </RowGroup>
+  ));
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  name: { flex: 1 },
+});
