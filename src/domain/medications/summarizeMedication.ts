@@ -97,7 +97,7 @@ export function summarizeMedication(
   const projectedPickups = medication.isPrescription ? projectPickups(result, scripts) : [];
   const lastPickup = projectedPickups.at(-1);
 
-  const openOwings = listOpenOwings(records.owings, stockEvents);
+  const openOwings = listOpenOwings(records.owings, records.stockEvents);
   const dueDate = getDueDate(forecast, boxStock.collectBy, today);
 
   return {

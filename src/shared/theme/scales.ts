@@ -25,7 +25,8 @@ export const typography = {
   secondaryStrong: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
-  /** For labels in a fixed grid, such as the tab bar. It scales the least. */
+  // The grid variants sit in fixed columns, such as the box and the tab bar, so they scale least.
+  gridFigure: { fontSize: 19, lineHeight: 24, fontWeight: '700' },
   gridLabel: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   code: {
     fontSize: 20,
@@ -40,7 +41,7 @@ export type TextVariant = keyof typeof typography;
 
 /** Body text follows the system text size to 200%. Large text grows less, as it does in the OS. */
 export function getMaxFontScale(variant: TextVariant): number {
-  if (variant === 'gridLabel') {
+  if (variant === 'gridFigure' || variant === 'gridLabel') {
     return 1.2;
   }
   const { fontSize } = typography[variant];

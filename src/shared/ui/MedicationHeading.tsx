@@ -5,14 +5,16 @@ import { MedicationAvatar } from './MedicationAvatar';
 import type { Medication } from '../../domain/medications/medication';
 import { formatMedicationName } from '../format/formatText';
 import { spacing } from '../theme/scales';
+import { useIsLargeText } from '../theme/useIsLargeText';
 
 type MedicationHeadingProps = { medication: Medication; subtitle?: string };
 
 /** The avatar, name and strength at the top of a card that is about one medication. */
 export function MedicationHeading({ medication, subtitle }: MedicationHeadingProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <MedicationAvatar medication={medication} />
+      {!isLargeText && <MedicationAvatar medication={medication} />}
       <View style={styles.text}>
         <AppText role="heading" variant="heading">
           {formatMedicationName(medication)}

@@ -68,7 +68,11 @@ function MountedSheet({ isOpen, title, subtitle, onClose, children }: SheetProps
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
 
+  // The library also reports the close that the caller asked for, through a stale callback.
+  const isOpenRef = useRef(isOpen);
+
   useEffect(() => {
+    isOpenRef.current = isOpen;
     if (!isOpen) {
       sheetRef.current?.forceClose();
     }
@@ -89,7 +93,7 @@ function MountedSheet({ isOpen, title, subtitle, onClose, children }: SheetProps
         enablePanDownToClose
         keyboardBlurBehavior="restore"
         topInset={insets.top + spacing.md}
-        onClose={isOpen ? onClose : undefined}
+        onClose={() => isOpenRef.current && onClose()}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
