@@ -20,6 +20,7 @@ function buildBundle(platform: string): string {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   );
