@@ -5,87 +5,91 @@ import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
-import { commitChanges } from '../records/commitChanges';
+import { commitChanges, type CommitThunk } from '../records/commitChanges';
 import { selectDatabaseStatus } from '../session/sessionSelectors';
 import { selectDeviceSettings, selectEntitlement } from '../settings/settingsSelectors';
-import { updateDeviceSettings } from '../settings/settingsThunks';
 
-export const STORE_TIMEOUT_MS = 20_000;
+const STORE_TIMEOUT_MS = 20_000;
+const PLAN_ORDER: PlanId[] = ['yearly', 'monthly'];
 
-/** Resolves with at least one plan, the yearly one first. */
+function saveEntitlement(entitlement: Entitlement): CommitThunk {
+  return commitChanges('entitlementChanged', state =>
+    // While the database reloads, `state` still holds the previous database's device settings.
+    selectDatabaseStatus(state) === 'ready'
+      ? [putRecord('deviceSettings', { ...selectDeviceSettings(state), entitlement })]
+      : [],
+  );
+}
+
+function showConfirmation(outcome: 'trial' | 'subscribed' | 'restored') {
+  return toastShown({ message: i18n.t(`confirmations.${outcome}`, { ns: 'billing' }) });
+}
+
+/** Resolves with at least one plan. */
 export function loadPlans(): AppThunk<Promise<Plan[]>> {
   return async (_dispatch, _getState, { billing }) => {
     const plans = await withTimeout(billing.getPlans(), STORE_TIMEOUT_MS);
     if (plans.length === 0) {
       throw new BillingError('unavailable');
     }
-    return ['yearly', 'monthly'].flatMap(planId => plans.filter(plan => plan.id === planId));
+    return PLAN_ORDER.flatMap(planId => plans.filter(plan => plan.id === planId));
   };
 }
 
-/** Saves an entitlement that the store reported, and confirms it if a subscription has begun. */
-export function applyEntitlement(entitlement: Entitlement): AppThunk {
+/** Saves a change that the app store reported by itself, such as a late approval or a refund. */
+export function applyEntitlementChange(entitlement: Entitlement): AppThunk {
   return async (dispatch, getState) => {
     const wasFree = selectEntitlement(getState()) === 'free';
-    await dispatch(updateDeviceSettings({ entitlement }));
+    await dispatch(saveEntitlement(entitlement));
     if (wasFree && entitlement !== 'free') {
-      dispatch(toastShown({ message: i18n.t(`confirmations.${entitlement}`, { ns: 'billing' }) }));
+      dispatch(showConfirmation(entitlement));
     }
   };
 }
 
-/** Rejects if the store is unreachable, which leaves the last known entitlement as it is. */
+/** Rejects if the app store is unreachable, which leaves the last known entitlement as it is. */
 export function refreshEntitlement(): AppThunk {
   return async (dispatch, getState, { billing }) => {
+    // Read before the request, so that an answer that predates a purchase cannot revert it.
     const previousEntitlement = selectEntitlement(getState());
     const entitlement = await withTimeout(billing.currentEntitlement(), STORE_TIMEOUT_MS);
-    if (entitlement === previousEntitlement) {
-      return;
+    if (entitlement !== previousEntitlement) {
+      await dispatch(saveEntitlement(entitlement));
     }
-    await dispatch(
-      commitChanges('entitlementRefreshed', state => {
-        // Closing the payment sheet starts a refresh, whose answer can predate the purchase.
-        const isStale = selectEntitlement(state) !== previousEntitlement;
-        return isStale || selectDatabaseStatus(state) !== 'ready'
-          ? []
-          : [putRecord('deviceSettings', { ...selectDeviceSettings(state), entitlement })];
-      }),
-    );
   };
 }
 
-/** The timeout stops once the payment sheet opens. A success after the timeout is still applied. */
+/** The timeout stops once the payment sheet opens. A success after the timeout is still saved. */
 export function purchasePlan(planId: PlanId): AppThunk {
   return async (dispatch, _getState, { billing }) => {
     let reportPaymentSheetOpen = () => {};
     const paymentSheetOpening = new Promise<void>(resolve => {
       reportPaymentSheetOpen = resolve;
     });
-    const purchase = billing
-      .purchase(planId, reportPaymentSheetOpen)
-      .then(entitlement => dispatch(applyEntitlement(entitlement)));
+    const purchase = billing.purchase(planId, reportPaymentSheetOpen).then(async entitlement => {
+      if (entitlement === 'free') {
+        throw new BillingError('failed');
+      }
+      await dispatch(saveEntitlement(entitlement));
+      dispatch(showConfirmation(entitlement));
+    });
 
     await withTimeout(Promise.race([purchase, paymentSheetOpening]), STORE_TIMEOUT_MS);
     await purchase;
   };
 }
 
-/** Resolves with whether it found a subscription. One found after the timeout is still applied. */
+/** Resolves with whether it found a subscription. One found after the timeout is still saved. */
 export function restorePurchases(): AppThunk<Promise<boolean>> {
   return (dispatch, _getState, { billing }) => {
     const restoration = billing.restore().then(async entitlement => {
-      await dispatch(updateDeviceSettings({ entitlement }));
+      await dispatch(saveEntitlement(entitlement));
       const isRestored = entitlement !== 'free';
       if (isRestored) {
-        dispatch(toastShown({ message: i18n.t('confirmations.restored', { ns: 'billing' }) }));
+        dispatch(showConfirmation('restored'));
       }
       return isRestored;
     });
     return withTimeout(restoration, STORE_TIMEOUT_MS);
   };
-}
-
-export function openSubscriptionManagement(): AppThunk {
-  return (_dispatch, _getState, { billing }) =>
-    withTimeout(billing.openSubscriptionManagement(), STORE_TIMEOUT_MS);
 }

@@ -1,4 +1,4 @@
-import { applyEntitlement, refreshEntitlement } from './billingThunks';
+import { applyEntitlementChange, refreshEntitlement } from './billingThunks';
 import { databaseLoaded } from '../../store/recordsSlice';
 import { databaseLoadStarted } from '../../store/sessionSlice';
 import type { StartListening } from '../../store/types';
@@ -21,7 +21,7 @@ export function startBillingListeners(startListening: StartListening): void {
     actionCreator: databaseLoaded,
     effect: async (_action, { condition, dispatch, extra: { billing } }) => {
       const unsubscribe = billing.subscribeToEntitlement(entitlement =>
-        dispatch(applyEntitlement(entitlement)).catch(keepLastKnownEntitlement),
+        dispatch(applyEntitlementChange(entitlement)).catch(keepLastKnownEntitlement),
       );
       await condition(databaseLoadStarted.match).finally(unsubscribe);
     },

@@ -1,4 +1,5 @@
 import type { RootState } from '../../store/types';
+import { selectDatabaseStatus } from '../session/sessionSelectors';
 import { selectDeviceSettings } from '../settings/settingsSelectors';
 
 export const selectIsLockEnabled = (state: RootState) => selectDeviceSettings(state).isLockEnabled;
@@ -12,6 +13,7 @@ export const selectAuthenticationMethod = (state: RootState) => state.lock.authe
 
 /** The system prompt opens by itself once per launch or return; after that the user asks for it. */
 export const selectShouldPromptUnlock = (state: RootState) =>
+  selectDatabaseStatus(state) === 'ready' &&
   selectIsLocked(state) &&
   state.lock.backgroundedAt === null &&
   selectUnlockStatus(state) === 'idle';

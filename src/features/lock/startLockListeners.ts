@@ -20,7 +20,8 @@ export function startLockListeners(startListening: StartListening): void {
   });
 
   startListening({
-    predicate: (_action, state) => selectShouldPromptUnlock(state),
+    predicate: (_action, state, previousState) =>
+      selectShouldPromptUnlock(state) && !selectShouldPromptUnlock(previousState),
     effect: (_action, { dispatch }) => dispatch(unlockApp()),
   });
 

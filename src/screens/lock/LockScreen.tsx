@@ -19,7 +19,6 @@ export function LockScreen() {
   return (
     <HeroScreen
       title={t('title')}
-      message={t('message')}
       footer={
         // Enabled during an attempt too, so that a prompt that never answers cannot block the app.
         <Button

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -9,6 +9,9 @@ import { LightStatusBar } from './LightStatusBar';
 import { minHeight, radius, spacing } from '../theme/scales';
 import { useIsLargeText } from '../theme/useIsLargeText';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
+
+/** In a shorter window the mark moves into the header, which leaves the room to the panel. */
+const MIN_FULL_HERO_HEIGHT = 700;
 
 type HeroScreenProps = {
   title: string;
@@ -25,6 +28,7 @@ export function HeroScreen({ title, message, headerAction, footer, children }: H
   const styles = useStyles();
   const { gradients } = useTheme();
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < MIN_FULL_HERO_HEIGHT;
   const isFooterPinned = !useIsLargeText();
   const footerView = (
     <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
@@ -34,10 +38,13 @@ export function HeroScreen({ title, message, headerAction, footer, children }: H
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <LightStatusBar />
       <GradientFill colors={gradients.brand} direction="diagonal" />
-      <View style={styles.header}>{headerAction}</View>
+      <View style={styles.header}>
+        <View style={styles.headerAction}>{headerAction}</View>
+        {isCompact && <BrandMark size={40} />}
+      </View>
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         <View style={styles.hero}>
-          <BrandMark size={72} />
+          {!isCompact && <BrandMark size={80} />}
           <AppText role="heading" variant="title" color="onBrand" align="center">
             {title}
           </AppText>
@@ -58,11 +65,11 @@ export function HeroScreen({ title, message, headerAction, footer, children }: H
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1 },
   header: {
-    flexDirection: 'row',
-    minHeight: minHeight.input,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: minHeight.touchTarget + spacing.md,
   },
+  headerAction: { position: 'absolute', left: spacing.md },
   scrollContent: { flexGrow: 1 },
   hero: {
     flexGrow: 1,

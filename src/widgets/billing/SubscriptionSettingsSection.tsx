@@ -8,13 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { MAX_FREE_MEDICATIONS } from '../../domain/limits';
-import { useAction } from '../../features/actions/useAction';
-import { openSubscriptionManagement } from '../../features/billing/billingThunks';
 import type { BillingProblem } from '../../features/billing/getBillingProblem';
 import { useRestorePurchases } from '../../features/billing/useRestorePurchases';
 import { selectActiveSummaries } from '../../features/medications/medicationSelectors';
 import { selectProfiles } from '../../features/profiles/profileSelectors';
 import { selectEntitlement } from '../../features/settings/settingsSelectors';
+import { useServices } from '../../services/useServices';
 import { formatList } from '../../shared/format/formatText';
 import { useTheme } from '../../shared/theme/useTheme';
 import { Icon } from '../../shared/ui/Icon';
@@ -31,7 +30,7 @@ export function SubscriptionSettingsSection() {
   const entitlement = useAppSelector(selectEntitlement);
   const profileNames = useAppSelector(selectProfiles).map(profile => profile.name);
   const medicationCount = useAppSelector(state => selectActiveSummaries(state).length);
-  const { runAction } = useAction();
+  const { billing } = useServices();
   const { startRestore, isRestoring } = useRestorePurchases(showProblem);
 
   function showProblem(problem: BillingProblem) {
@@ -39,7 +38,8 @@ export function SubscriptionSettingsSection() {
   }
 
   function manageSubscription() {
-    runAction(openSubscriptionManagement(), { onError: () => showProblem('unavailable') });
+    // No timeout: on iOS the call settles only when the user closes the store's sheet.
+    billing.openSubscriptionManagement().catch(() => showProblem('unavailable'));
   }
 
   return (

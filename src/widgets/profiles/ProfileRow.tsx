@@ -26,9 +26,15 @@ export function ProfileRow({
   const { t } = useTranslation(['profiles', 'common']);
   const dispatch = useAppDispatch();
   const { runAction, isPending } = useAction();
-  const [openOverlay, setOpenOverlay] = useState<'editor' | 'deletion' | null>(null);
-  const closeOverlay = () => setOpenOverlay(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
   const { id, name } = profile;
+
+  function requestDeletion() {
+    closeSheet();
+    setIsDialogOpen(true);
+  }
 
   function confirmDeletion() {
     runAction(deleteProfile(id), {
@@ -45,36 +51,32 @@ export function ProfileRow({
           t('status.medicationCount', { count: medicationCount }),
           isReadOnly && t('status.readOnly'),
         )}
-        onPress={() => setOpenOverlay('editor')}
+        onPress={() => setIsSheetOpen(true)}
       />
-      <Sheet
-        isOpen={openOverlay === 'editor'}
-        title={isReadOnly ? name : t('edit')}
-        onClose={closeOverlay}
-      >
+      <Sheet isOpen={isSheetOpen} title={isReadOnly ? name : t('edit')} onClose={closeSheet}>
         {isReadOnly ? (
           <ReadOnlyBanner profileId={id} />
         ) : (
-          <ProfileForm profile={profile} onSaved={closeOverlay} />
+          <ProfileForm profile={profile} onSaved={closeSheet} />
         )}
         {id !== PRIMARY_PROFILE_ID && (
           <Button
             label={t('deletion.action')}
             icon={Trash}
             variant="danger"
-            onPress={() => setOpenOverlay('deletion')}
+            onPress={requestDeletion}
           />
         )}
       </Sheet>
       <Dialog
-        isOpen={openOverlay === 'deletion'}
+        isOpen={isDialogOpen}
         title={t('deletion.title', { name })}
         message={t('deletion.message')}
         confirmLabel={t('common:actions.delete')}
         isDestructive
         isPending={isPending}
         onConfirm={confirmDeletion}
-        onClose={closeOverlay}
+        onClose={() => setIsDialogOpen(false)}
       />
     </>
   );

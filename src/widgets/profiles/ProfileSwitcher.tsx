@@ -18,7 +18,7 @@ import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
 import { useAppSelector } from '../../store/hooks';
 
 // Both limits leave room for the title that shares the header.
-const MAX_WIDTH_RATIO = 0.45;
+const MAX_WIDTH_RATIO = 0.42;
 const MAX_FONT_SCALE = 1.3;
 
 type ProfileSwitcherProps = { variant: 'onBrand' | 'surface' };

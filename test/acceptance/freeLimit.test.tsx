@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+
+import type { FakeServices } from '../../dev/createFakeServices';
+import { loadScenario } from '../../dev/scenarios/loadScenario';
+import { selectActiveSummaries } from '../../src/features/medications/medicationSelectors';
+import { createTestDevice, createTestServices } from '../createTestDevice';
+import { fillField, pressButton, renderApp } from '../renderApp';
+
+describe('saving a fourth medication on the free tier', () => {
+  let services: FakeServices;
+
+  beforeEach(async () => {
+    services = await createTestServices();
+    await loadScenario('freeLimit', services);
+    await renderApp(services);
+    await pressButton('Add medicine');
+    await pressButton(/^Type it in/);
+    await fillField('Name', 'Aspirin');
+    await fillField('Morning', '1');
+    await fillField('Current stock', '28');
+    await pressButton('Save');
+  });
+
+  async function listStoredNames(): Promise<string[]> {
+    const { getState } = await createTestDevice(services);
+    return selectActiveSummaries(getState()).map(summary => summary.medication.name);
+  }
+
+  it('opens the Paywall and saves nothing', async () => {
+    expect(screen.getByText(/The free plan holds 3 active medicines/)).toBeVisible();
+    expect(await listStoredNames()).toEqual(['Atorvastatin', 'Metformin', 'Vitamin D']);
+  });
+
+  it('keeps the form when the Paywall is closed', async () => {
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Aspirin');
+  });
+
+  it('completes the save after a purchase', async () => {
+    await pressButton('Start free month');
+
+    expect(await screen.findByRole('button', { name: 'Add medicine' })).toBeVisible();
+    expect(await listStoredNames()).toContain('Aspirin');
+  });
+});
