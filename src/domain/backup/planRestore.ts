@@ -25,7 +25,7 @@ function isOwnerTable(table: TableName): boolean {
 }
 
 function findOwner(localRecords: RecordsByKey, entity: Entity): StoredRecord | undefined {
-  if ('medicationId' in entity && entity.medicationId !== null) {
+  if ('medicationId' in entity && entity.medicationId) {
     return localRecords.get(getRecordKey({ table: 'medications', id: entity.medicationId }));
   }
   return 'profileId' in entity

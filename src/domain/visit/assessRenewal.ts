@@ -3,6 +3,7 @@ import { getRunOutDate } from '../forecast/forecastMedication';
 import { EXPIRY_WARNING_DAYS } from '../medications/attention';
 import type { Medication } from '../medications/medication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
+import type { Regimen } from '../schedules/schedule';
 import { countRepeatsAfterPickup, type ResolvedScript } from '../scripts/script';
 import { findActiveScript, getRepeatsLeft } from '../scripts/scriptQueries';
 
@@ -13,6 +14,7 @@ export type RenewalReason =
 
 export type Renewal = {
   medication: Medication;
+  regimen: Regimen;
   prescriber: string;
   reason: RenewalReason;
   /** It may have passed. Null when there is neither a run-out nor an expiry to count back from. */
@@ -90,7 +92,7 @@ function getBookByDate(
 
 /** Returns why and by when a medication needs a new script as of `visitDate`, or null if it needs none. */
 export function assessRenewal(summary: MedicationSummary, visitDate: CalendarDate): Renewal | null {
-  const { medication, renewalScript } = summary;
+  const { medication, regimen, renewalScript } = summary;
   if (!medication.isPrescription || isCourseCovered(summary)) {
     return null;
   }
@@ -99,6 +101,7 @@ export function assessRenewal(summary: MedicationSummary, visitDate: CalendarDat
   return (
     reason && {
       medication,
+      regimen,
       prescriber: renewalScript?.prescriber || medication.prescriber,
       reason,
       bookByDate: getBookByDate(summary, runOutDate),

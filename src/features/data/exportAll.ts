@@ -1,4 +1,4 @@
-import { waitForShareSheet } from './waitForShareSheet';
+import { shareFiles } from './shareFiles';
 import { serializeBackup } from '../../domain/backup/serializeBackup';
 import { MAX_BACKUP_BYTES } from '../../domain/limits';
 import { withTimeout } from '../../services/withTimeout';
@@ -28,16 +28,13 @@ function createSummaryPdfs(): AppThunk<Promise<string[]>> {
 
 /** Shares the backup and the GP summaries. It rejects only if the backup cannot be written. */
 export function exportAll(): AppThunk<Promise<ExportOutcome>> {
-  return async (dispatch, getState, { clock, database, files, shareSheet }) => {
+  return async (dispatch, getState, { clock, database, files }) => {
     const json = serializeBackup(database.listRecords(), clock.getNow());
     const fileName = `Daysworth-backup-${selectToday(getState())}.json`;
     const backupPath = await withTimeout(files.writeExportFile(fileName, json));
     const pdfPaths = await dispatch(createSummaryPdfs()).catch(() => null);
 
-    const paths = [backupPath, ...(pdfPaths ?? [])];
-    await dispatch(
-      waitForShareSheet(shareSheet.shareFiles(i18n.t('data:export.shareTitle'), paths)),
-    );
+    dispatch(shareFiles(i18n.t('data:export.shareTitle'), [backupPath, ...(pdfPaths ?? [])]));
 
     if (json.length > MAX_BACKUP_BYTES) {
       return 'tooLargeToRestore';

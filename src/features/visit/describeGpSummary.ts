@@ -13,22 +13,24 @@ import { i18n } from '../../shared/i18n/i18n';
 
 const t = i18n.getFixedT(null, 'visit', 'summary');
 
-export type RenewalEntry = { name: string; reason: string; bookBy: string };
+export type RenewalEntry = { name: string; dose: string; reason: string; bookBy: string };
+
+type ScriptEntry = { repeats: string; expiry: string };
 
 export type MedicationEntry = {
   name: string;
   dose: string;
   /** Pauses, later steps and the end of a course. */
   doseNotes: string[];
-  /** One line per script: its repeats and expiry. */
-  scriptLines: string[];
+  /** The current script, then any queued ones. */
+  scripts: ScriptEntry[];
 };
 
 /** The wording of the GP summary, which its text and PDF forms share. It holds no code or link. */
 export type GpSummary = {
   title: string;
-  /** False while the profile has its default name, which would tell a doctor nothing. */
-  hasPersonName: boolean;
+  /** Null while the profile has its default name, which would tell a doctor nothing. */
+  personName: string | null;
   dateLine: string;
   renewalsHeading: string;
   prescriberGroups: { prescriber: string; renewals: RenewalEntry[] }[];
@@ -59,27 +61,26 @@ function listDoseNotes(summary: MedicationSummary, today: CalendarDate): string[
   ];
 }
 
-function formatScript(script: ResolvedScript, today: CalendarDate): string {
+function describeScript(script: ResolvedScript, today: CalendarDate): ScriptEntry {
   const isUnused = script.isFirstSupplyPending && script.state !== 'exhausted';
-  return t(script.expiryDate < today ? 'expiredScript' : 'validScript', {
-    repeats: t(isUnused ? 'firstSupplyAndRepeats' : 'repeatsLeft', {
-      count: getRepeatsLeft(script),
-    }),
-    date: formatDateWithYear(script.expiryDate),
-  });
+  const count = getRepeatsLeft(script);
+  const repeats = t(isUnused ? 'firstSupplyAndRepeats' : 'repeatsLeft', { count });
+  const date = formatDateWithYear(script.expiryDate);
+  return {
+    repeats: script.state === 'queued' ? t('queuedScript', { repeats }) : repeats,
+    expiry: t(script.expiryDate < today ? 'expired' : 'expires', { date }),
+  };
 }
 
-function listScriptLines(summary: MedicationSummary, today: CalendarDate): string[] {
+function describeScripts(summary: MedicationSummary, today: CalendarDate): ScriptEntry[] {
   if (!summary.medication.isPrescription) {
-    return [t('nonPrescription')];
+    return [{ repeats: t('nonPrescription'), expiry: '' }];
   }
   if (!summary.currentScript) {
-    return [formatRenewalReason({ kind: 'noScript' }, today)];
+    return [{ repeats: formatRenewalReason({ kind: 'noScript' }, today), expiry: '' }];
   }
-  const queuedLines = listCollectableScripts(summary.scripts)
-    .filter(script => script.state === 'queued')
-    .map(script => t('queuedScript', { script: formatScript(script, today) }));
-  return [formatScript(summary.currentScript, today), ...queuedLines];
+  const [, ...queuedScripts] = listCollectableScripts(summary.scripts);
+  return [summary.currentScript, ...queuedScripts].map(script => describeScript(script, today));
 }
 
 function describeMedication(summary: MedicationSummary, today: CalendarDate): MedicationEntry {
@@ -87,13 +88,14 @@ function describeMedication(summary: MedicationSummary, today: CalendarDate): Me
     name: formatMedicationName(summary.medication),
     dose: formatCurrentDoses(summary.regimen, summary.medication.unit, today),
     doseNotes: listDoseNotes(summary, today),
-    scriptLines: listScriptLines(summary, today),
+    scripts: describeScripts(summary, today),
   };
 }
 
 function describeRenewal(renewal: Renewal, visit: Visit): RenewalEntry {
   return {
     name: formatMedicationName(renewal.medication),
+    dose: formatCurrentDoses(renewal.regimen, renewal.medication.unit, visit.today),
     reason: formatRenewalReason(renewal.reason, visit.today),
     bookBy: formatBookBy(renewal, visit),
   };
@@ -101,10 +103,10 @@ function describeRenewal(renewal: Renewal, visit: Visit): RenewalEntry {
 
 export function describeGpSummary(profileName: string, visit: Visit): GpSummary {
   const { today, appointmentDate, currentSummaries } = visit;
-  const hasPersonName = profileName !== i18n.t('primaryProfileName');
+  const personName = profileName === i18n.t('primaryProfileName') ? null : profileName;
   return {
-    title: hasPersonName ? t('titleWithName', { name: profileName }) : t('title'),
-    hasPersonName,
+    title: personName ? t('titleWithName', { name: personName }) : t('title'),
+    personName,
     dateLine: joinDetails(
       appointmentDate && t('appointment', { date: formatDateWithYear(appointmentDate) }),
       t('prepared', { date: formatDateWithYear(today) }),

@@ -1,4 +1,5 @@
 import type { GpSummary, MedicationEntry, RenewalEntry } from './describeGpSummary';
+import { joinDetails } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
 import { lightTheme } from '../../shared/theme/themes';
 
@@ -9,16 +10,17 @@ const { colors } = lightTheme;
 // support, and no background colour, which a printer may drop.
 const STYLE_SHEET = `
 @page { size: A4; margin: 14mm; }
-body { margin: 0; color: ${colors.text}; font: 10.5pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; -webkit-text-size-adjust: none; }
+body { margin: 0; color: ${colors.text}; font: 10pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; -webkit-text-size-adjust: none; }
 h1, td, th { word-wrap: break-word; }
 h1 { margin: 0 0 2pt; font-size: 21pt; }
 h2 { margin: 0; font-size: 14pt; page-break-after: avoid; }
 header, section { margin-bottom: 16pt; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-tr { page-break-inside: avoid; }
+tbody, tr { page-break-inside: avoid; }
 td, th { padding: 4.5pt 8pt 4.5pt 0; text-align: left; vertical-align: top; }
-td { border-top: 0.75pt solid ${colors.controlTrack}; }
+tr:first-child td { border-top: 0.75pt solid ${colors.controlTrack}; }
 td:first-child { font-weight: bold; }
+td:last-child { padding-right: 0; }
 th { padding-top: 8pt; color: ${colors.textSecondary}; font-size: 9.5pt; }
 .renewals { padding: 10pt 12pt 8pt; border: 1.5pt solid ${colors.accent}; border-radius: 8pt; }
 .renewals h2 { color: ${colors.accent}; }
@@ -28,7 +30,8 @@ th { padding-top: 8pt; color: ${colors.textSecondary}; font-size: 9.5pt; }
 footer { font-size: 8.5pt; page-break-before: avoid; page-break-inside: avoid; }
 `;
 
-const COLUMN_GROUP = '<colgroup><col width="32%"><col width="30%"><col width="38%"></colgroup>';
+const COLUMN_GROUP =
+  '<colgroup><col width="30%"><col width="25%"><col width="22%"><col width="23%"></colgroup>';
 
 function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
@@ -44,17 +47,26 @@ function renderRow(...cells: string[][]): string {
   return `<tr>${cells.map(lines => renderTextElement('td', lines)).join('')}</tr>`;
 }
 
-function renderTable(headings: string[], rowsHtml: string[]): string {
+/** Each entry is its own `tbody`, so that a page break never falls inside it. */
+function renderTable(headings: string[], entriesHtml: string[]): string {
   const headingsHtml = headings.map(heading => renderTextElement('th', [heading])).join('');
-  return `<table>${COLUMN_GROUP}<thead><tr>${headingsHtml}</tr></thead><tbody>${rowsHtml.join('\n')}</tbody></table>`;
+  const bodiesHtml = entriesHtml.map(entryHtml => `<tbody>${entryHtml}</tbody>`).join('\n');
+  return `<table>${COLUMN_GROUP}<thead><tr>${headingsHtml}</tr></thead>${bodiesHtml}</table>`;
 }
 
-function renderRenewalRow({ name, reason, bookBy }: RenewalEntry): string {
-  return renderRow([name], [reason], [bookBy]);
+function renderRenewalRow({ name, dose, reason, bookBy }: RenewalEntry): string {
+  return renderRow([name], [dose], [reason], [bookBy]);
 }
 
-function renderMedicationRow({ name, dose, doseNotes, scriptLines }: MedicationEntry): string {
-  return renderRow([name], [dose, ...doseNotes], scriptLines);
+/** One row per script. Only the first has the name and the dose. */
+function renderMedicationRows({ name, dose, doseNotes, scripts }: MedicationEntry): string {
+  return scripts
+    .map(({ repeats, expiry }, index) =>
+      index === 0
+        ? renderRow([name], [dose, ...doseNotes], [repeats], [expiry])
+        : renderRow([], [], [repeats], [expiry]),
+    )
+    .join('');
 }
 
 /** A self-contained A4 document: it loads no font, image or script. */
@@ -62,9 +74,11 @@ export function renderSummaryHtml(summary: GpSummary): string {
   const renewalTables = summary.prescriberGroups.map(group =>
     renderTable([group.prescriber], group.renewals.map(renderRenewalRow)),
   );
+  // The headings repeat on each page, so the first one says whose page it is.
+  const nameHeading = joinDetails(t('columns.medication'), summary.personName);
   const medicationTable = renderTable(
-    [t('columns.medication'), t('columns.dose'), t('columns.script')],
-    summary.medications.map(renderMedicationRow),
+    [nameHeading, t('columns.dose'), t('columns.repeats'), t('columns.expiry')],
+    summary.medications.map(renderMedicationRows),
   );
 
   return `<!DOCTYPE html>
@@ -76,7 +90,7 @@ export function renderSummaryHtml(summary: GpSummary): string {
 </head>
 <body>
   <header>
-    ${summary.hasPersonName ? '' : renderTextElement('div', [t('nameLabel')], 'person-name')}
+    ${summary.personName ? '' : renderTextElement('div', [t('nameLabel')], 'person-name')}
     ${renderTextElement('h1', [summary.title])}
     ${renderTextElement('div', [summary.dateLine], 'dates')}
   </header>

@@ -5,7 +5,8 @@ function renderRenewal({ name, reason, bookBy }: RenewalEntry): string {
   return `• ${name}: ${joinDetails(reason, bookBy)}`;
 }
 
-function renderMedication({ name, dose, doseNotes, scriptLines }: MedicationEntry): string {
+function renderMedication({ name, dose, doseNotes, scripts }: MedicationEntry): string {
+  const scriptLines = scripts.map(({ repeats, expiry }) => joinDetails(repeats, expiry));
   return [`• ${name}: ${dose}`, ...doseNotes, ...scriptLines].join('\n  ');
 }
 

@@ -1,6 +1,5 @@
 import { describeGpSummary } from './describeGpSummary';
 import { renderSummaryHtml } from './renderSummaryHtml';
-import { renderSummaryText } from './renderSummaryText';
 import { selectVisit } from './visitSelectors';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { Profile } from '../../domain/profiles/profile';
@@ -9,7 +8,7 @@ import { deleteRecord, putRecord } from '../../domain/records/recordChange';
 import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
 import type { AppThunk, RootState } from '../../store/types';
-import { waitForShareSheet } from '../data/waitForShareSheet';
+import { shareFiles } from '../data/shareFiles';
 import { selectProfiles } from '../profiles/profileSelectors';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 import { selectToday } from '../session/sessionSelectors';
@@ -39,17 +38,8 @@ export function createSummaryPdf(profile: Profile): AppThunk<Promise<string>> {
 }
 
 export function shareSummaryPdf(profile: Profile): AppThunk {
-  return async (dispatch, _getState, { shareSheet }) => {
+  return async dispatch => {
     const path = await dispatch(createSummaryPdf(profile));
-    await dispatch(waitForShareSheet(shareSheet.shareFiles(i18n.t('visit:summary.title'), [path])));
-  };
-}
-
-export function shareSummaryText(profile: Profile): AppThunk {
-  return async (dispatch, getState, { shareSheet }) => {
-    const summary = describeGpSummary(profile.name, selectVisit(getState(), profile.id));
-    await dispatch(
-      waitForShareSheet(shareSheet.shareText(summary.title, renderSummaryText(summary))),
-    );
+    dispatch(shareFiles(i18n.t('visit:summary.title'), [path]));
   };
 }

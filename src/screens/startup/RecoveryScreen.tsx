@@ -20,32 +20,32 @@ export function RecoveryScreen() {
   if (status === 'loading' || status === 'ready') {
     return null;
   }
-  const isPermanent = status === 'keyMissing' || status === 'undecryptable';
+  const title = t(`recovery.${status}.title`);
+  const message = t(`recovery.${status}.message`);
 
+  if (status === 'keyMissing' || status === 'undecryptable') {
+    return (
+      <HeroScreen title={title} message={message}>
+        <AppText color="textSecondary" align="center">
+          {t('recovery.resetAdvice')}
+        </AppText>
+        <DatabaseResetButtons restoreVariant="primary" />
+      </HeroScreen>
+    );
+  }
   return (
-    <HeroScreen
-      title={t(`recovery.${status}.title`)}
-      message={t(`recovery.${status}.message`)}
-      footer={
-        isPermanent ? (
-          <DatabaseResetButtons restoreVariant="primary" />
-        ) : (
-          <Button
-            label={t('common:actions.retry')}
-            icon={RotateCw}
-            onPress={() => runAction(openDatabase())}
-          />
-        )
-      }
-    >
-      {!isPermanent && (
-        <Banner tone="success" icon={ShieldCheck} message={t('recovery.nothingDeleted')} />
-      )}
+    <HeroScreen title={title} message={message}>
+      <Banner tone="success" icon={ShieldCheck} message={t('recovery.nothingDeleted')} />
       <AppText color="textSecondary" align="center">
-        {t(isPermanent ? 'recovery.resetAdvice' : `recovery.${status}.advice`)}
+        {t(`recovery.${status}.advice`)}
       </AppText>
-      {/* A corrupt file or keychain entry fails on every retry. An update always opens a newer database. */}
-      {!isPermanent && status !== 'newerVersion' && (
+      <Button
+        label={t('common:actions.retry')}
+        icon={RotateCw}
+        onPress={() => runAction(openDatabase())}
+      />
+      {/* A corrupt file or keychain entry fails every retry, so a reset stays available. */}
+      {status !== 'newerVersion' && (
         <Disclosure label={t('recovery.moreOptions')}>
           <DatabaseResetButtons restoreVariant="secondary" />
         </Disclosure>

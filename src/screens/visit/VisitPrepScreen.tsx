@@ -28,7 +28,7 @@ export function VisitPrepScreen() {
   const hasMedications = visit.currentSummaries.length > 0;
   // Large text stacks the buttons, and pinned they would then cover most of a small screen.
   const shouldPinButtons = !useIsLargeText();
-  const exportButtons = <SummaryExportButtons profile={profile} />;
+  const exportButtons = <SummaryExportButtons profile={profile} visit={visit} />;
 
   return (
     <Screen

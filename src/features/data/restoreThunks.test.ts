@@ -1,0 +1,191 @@
+import { createSampleCode } from '../../../dev/samples/createSampleCode';
+import {
+  addSampleMedication,
+  addSampleProfile,
+  recordSamplePickup,
+  setEntitlement,
+} from '../../../dev/samples/sampleThunks';
+import {
+  exportBackupText,
+  readDatabaseRecords,
+  restoreBackupText,
+  VERSION_1_BACKUP,
+} from '../../../test/backups';
+import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
+import { createPause } from '../../../test/factories';
+import { toQuantity } from '../../domain/quantity/quantity';
+import { putRecord } from '../../domain/records/recordChange';
+import { findUsableScript } from '../../domain/scripts/scriptQueries';
+import { mergeRecords } from '../../domain/sync/mergeRecords';
+import { selectAllSummaries } from '../medications/medicationSelectors';
+import { deleteMedication } from '../medications/medicationThunks';
+import { deleteProfile } from '../profiles/profileThunks';
+import { commitChanges } from '../records/commitChanges';
+import { undoChanges } from '../records/undoChanges';
+import { selectLeadDays } from '../settings/settingsSelectors';
+import { updateSettings } from '../settings/settingsThunks';
+import { adjustStock } from '../stock/stockThunks';
+
+const CODE = createSampleCode(1);
+
+let device: TestDevice;
+let medicationId: string;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+  medicationId = await device.dispatch(addSampleMedication({ script: { code: CODE } }));
+});
+
+const getSummary = () => device.getSummary(medicationId);
+
+async function deleteAndRestore(backupText: string) {
+  await device.dispatch(deleteMedication(medicationId));
+  await restoreBackupText(device, backupText);
+}
+
+describe('restoreBackup', () => {
+  it('is not limited by the free tier', async () => {
+    await restoreBackupText(device, VERSION_1_BACKUP);
+
+    expect(selectAllSummaries(device.getState())).toHaveLength(5);
+  });
+
+  it('writes nothing if the transaction fails', async () => {
+    device.services.sql.onStatement = sql => {
+      if (sql.includes('INTO owings')) {
+        throw new Error('disk is full');
+      }
+    };
+
+    await expect(restoreBackupText(device, VERSION_1_BACKUP)).rejects.toThrow('disk is full');
+
+    const restartedDevice = await createTestDevice(device.services);
+    expect(selectAllSummaries(restartedDevice.getState())).toHaveLength(1);
+  });
+
+  it('keeps an edit made after the backup', async () => {
+    await device.dispatch(updateSettings({ leadDays: 10 }));
+    const backupText = await exportBackupText(device);
+    await device.dispatch(updateSettings({ leadDays: 14 }));
+
+    await restoreBackupText(device, backupText);
+
+    expect(selectLeadDays(device.getState())).toBe(14);
+  });
+
+  it('replaces a record with the newer version in the backup', async () => {
+    const otherDevice = await createTestDevice();
+    await device.dispatch(updateSettings({ leadDays: 10 }));
+    await restoreBackupText(otherDevice, await exportBackupText(device));
+    await device.dispatch(updateSettings({ leadDays: 14 }));
+
+    await restoreBackupText(otherDevice, await exportBackupText(device));
+
+    expect(selectLeadDays(otherDevice.getState())).toBe(14);
+  });
+
+  it('keeps a history entry removed', async () => {
+    const adjustment = await device.dispatch(adjustStock(medicationId, toQuantity(50)));
+    const backupText = await exportBackupText(device);
+    await device.dispatch(undoChanges(adjustment));
+
+    await restoreBackupText(device, backupText);
+
+    expect(getSummary().totalQuantity).toBe(toQuantity(30));
+  });
+
+  it('restores a deleted profile with its medications', async () => {
+    await device.dispatch(setEntitlement(device.services, 'subscribed'));
+    const profileId = await device.dispatch(addSampleProfile('Mum'));
+    medicationId = await device.dispatch(addSampleMedication({ script: {} }));
+    const expectedRecords = getSummary().records;
+    const backupText = await exportBackupText(device);
+    await device.dispatch(deleteProfile(profileId));
+
+    await restoreBackupText(device, backupText);
+
+    expect(getSummary().records).toEqual(expectedRecords);
+  });
+});
+
+describe('restoreBackup of a deleted medication', () => {
+  it('restores its records, its pause included', async () => {
+    await device.dispatch(
+      commitChanges('pauseSaved', () => [putRecord('pauses', createPause({ medicationId }))]),
+    );
+    const expectedRecords = getSummary().records;
+
+    await deleteAndRestore(await exportBackupText(device));
+
+    expect(getSummary().records).toEqual(expectedRecords);
+  });
+
+  it('changes nothing the second time', async () => {
+    const backupText = await exportBackupText(device);
+    await device.dispatch(recordSamplePickup(medicationId, { owedQuantity: toQuantity(5) }));
+    await deleteAndRestore(backupText);
+
+    expect(await restoreBackupText(device, backupText)).toEqual([]);
+  });
+
+  it('keeps a history entry removed before the deletion removed', async () => {
+    const adjustment = await device.dispatch(adjustStock(medicationId, toQuantity(50)));
+    const backupText = await exportBackupText(device);
+    await device.dispatch(undoChanges(adjustment));
+
+    await deleteAndRestore(backupText);
+
+    expect(getSummary().totalQuantity).toBe(toQuantity(30));
+  });
+
+  it('does not show a code that was dispensed after the backup', async () => {
+    const backupText = await exportBackupText(device);
+    await device.dispatch(recordSamplePickup(medicationId));
+
+    await deleteAndRestore(backupText);
+
+    expect(findUsableScript(getSummary().scripts)).toBeNull();
+  });
+
+  it('deducts every repeat that was collected after the backup', async () => {
+    const backupText = await exportBackupText(device);
+    await device.dispatch(recordSamplePickup(medicationId));
+    await device.dispatch(recordSamplePickup(medicationId));
+
+    await deleteAndRestore(backupText);
+
+    expect(getSummary().currentScript?.repeatsLeft).toBe(3);
+  });
+
+  it('shows a code whose pickup was undone', async () => {
+    const backupText = await exportBackupText(device);
+    await device.dispatch(undoChanges(await device.dispatch(recordSamplePickup(medicationId))));
+
+    await deleteAndRestore(backupText);
+
+    expect(findUsableScript(getSummary().scripts)?.code).toBe(CODE);
+  });
+
+  it('completes its history from a newer backup that is restored second', async () => {
+    const olderText = await exportBackupText(device);
+    await device.dispatch(recordSamplePickup(medicationId));
+    await device.dispatch(adjustStock(medicationId, toQuantity(-2)));
+    const newerText = await exportBackupText(device);
+    await deleteAndRestore(olderText);
+
+    await restoreBackupText(device, newerText);
+
+    expect(getSummary().totalQuantity).toBe(toQuantity(58));
+  });
+
+  it('survives a sync with a device that holds its tombstones', async () => {
+    const backupText = await exportBackupText(device);
+    await device.dispatch(recordSamplePickup(medicationId));
+    await device.dispatch(deleteMedication(medicationId));
+    const remoteRecords = await readDatabaseRecords(device);
+
+    await restoreBackupText(device, backupText);
+
+    expect(mergeRecords(await readDatabaseRecords(device), remoteRecords)).toEqual([]);
+  });
+});

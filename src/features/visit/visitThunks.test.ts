@@ -1,0 +1,135 @@
+import { DomUtils, parseDocument } from 'htmlparser2';
+
+import { describeGpSummary } from './describeGpSummary';
+import { renderSummaryText } from './renderSummaryText';
+import { selectVisit } from './visitSelectors';
+import { createSummaryPdf, setAppointmentDate } from './visitThunks';
+import { createSampleCode } from '../../../dev/samples/createSampleCode';
+import { createDoses } from '../../../dev/samples/drafts';
+import {
+  addSampleMedication,
+  addSampleProfile,
+  addSampleScript,
+  setEntitlement,
+} from '../../../dev/samples/sampleThunks';
+import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
+import { getDay } from '../../../test/dates';
+import { createPause } from '../../../test/factories';
+import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
+import { putRecord } from '../../domain/records/recordChange';
+import { archiveMedication } from '../medications/medicationThunks';
+import { selectActiveProfile } from '../profiles/profileSelectors';
+import { commitChanges } from '../records/commitChanges';
+
+let device: TestDevice;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+  await device.dispatch(setEntitlement(device.services, 'subscribed'));
+});
+
+async function readSharedText(): Promise<string> {
+  const { id, name } = selectActiveProfile(device.getState());
+  return renderSummaryText(describeGpSummary(name, selectVisit(device.getState(), id)));
+}
+
+async function readPdfText(): Promise<string> {
+  const path = await device.dispatch(createSummaryPdf(selectActiveProfile(device.getState())));
+  return DomUtils.textContent(parseDocument(device.services.files.exportedFiles.get(path)!));
+}
+
+describe('setAppointmentDate', () => {
+  it('keeps one date per profile', async () => {
+    const profileId = await device.dispatch(addSampleProfile('Mum'));
+
+    await device.dispatch(setAppointmentDate(PRIMARY_PROFILE_ID, getDay(5)));
+    await device.dispatch(setAppointmentDate(profileId, getDay(9)));
+
+    const state = (await createTestDevice(device.services)).getState();
+    expect(selectVisit(state, PRIMARY_PROFILE_ID).appointmentDate).toBe(getDay(5));
+    expect(selectVisit(state, profileId).appointmentDate).toBe(getDay(9));
+  });
+
+  it('clears the date when given null', async () => {
+    await device.dispatch(setAppointmentDate(PRIMARY_PROFILE_ID, getDay(5)));
+
+    await device.dispatch(setAppointmentDate(PRIMARY_PROFILE_ID, null));
+
+    expect(selectVisit(device.getState(), PRIMARY_PROFILE_ID).appointmentDate).toBeNull();
+  });
+});
+
+describe.each([
+  ['text', readSharedText],
+  ['PDF', readPdfText],
+])('the GP summary as %s', (_format, readSummary) => {
+  it('gives the renewals, then every current medication, then the disclaimer', async () => {
+    await device.dispatch(addSampleMedication({ name: 'Warfarin', script: { repeatsLeft: 0 } }));
+    await device.dispatch(
+      addSampleMedication({ name: 'Aspirin', isPrescription: false, doses: [] }),
+    );
+
+    expect(await readSummary()).toMatch(
+      /1 script to renew.*Warfarin.*Book by 3 Feb.*2 current medicines.*Aspirin.*As needed.*Non-prescription.*Warfarin.*not medical advice/is,
+    );
+  });
+
+  it('gives the repeats and expiry of the active and the queued script', async () => {
+    const medicationId = await device.dispatch(addSampleMedication({ script: { repeatsLeft: 2 } }));
+    await device.dispatch(addSampleScript(medicationId, { expiryDate: getDay(365) }, 'keepBoth'));
+
+    expect(await readSummary()).toMatch(
+      /2 repeats.*7 Nov 2027.*Next script.*5 repeats.*11 Jan 2028/s,
+    );
+  });
+
+  it('gives the steps and the end of a taper', async () => {
+    const laterSteps = [{ startDate: getDay(5), doses: createDoses({ morning: 0.5 }) }];
+    await device.dispatch(addSampleMedication({ laterSteps, endDate: getDay(9) }));
+
+    expect(await readSummary()).toMatch(/1 morning\s*From 16 Jan: ½ morning\s*Course ends 20 Jan/);
+  });
+
+  it('says that a medication is paused', async () => {
+    await device.dispatch(addSampleMedication());
+    await device.dispatch(commitChanges('pauseSaved', () => [putRecord('pauses', createPause())]));
+
+    expect(await readSummary()).toContain('Paused since 11 Jan');
+  });
+
+  it('holds no code or link', async () => {
+    const code = createSampleCode(1);
+    await device.dispatch(
+      addSampleMedication({
+        script: { code, link: `https://script.example/${code}`, repeatsLeft: 0 },
+      }),
+    );
+
+    expect(await readSummary()).not.toContain(code);
+  });
+
+  it('omits the medications of other profiles', async () => {
+    await device.dispatch(addSampleMedication({ name: 'Warfarin' }));
+    await device.dispatch(addSampleProfile('Mum'));
+    await device.dispatch(addSampleMedication({ name: 'Apixaban' }));
+
+    const text = await readSummary();
+
+    expect(text).toMatch(/Medicine summary for Mum.*Apixaban/s);
+    expect(text).not.toContain('Warfarin');
+  });
+
+  it('omits an archived medication', async () => {
+    const medicationId = await device.dispatch(addSampleMedication({ name: 'Warfarin' }));
+    await device.dispatch(archiveMedication(medicationId));
+
+    expect(await readSummary()).not.toContain('Warfarin');
+  });
+
+  it('prints markup in any name as text', async () => {
+    await device.dispatch(addSampleProfile('</title><b>'));
+    await device.dispatch(addSampleMedication({ name: '<img src=x>', prescriber: 'Dr &amp; <i>' }));
+
+    expect(await readSummary()).toMatch(/<\/title><b>.*Dr &amp; <i>.*<img src=x>/s);
+  });
+});

@@ -1,0 +1,128 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { addSampleMedication } from '../../dev/samples/sampleThunks';
+import { MAX_BACKUP_BYTES } from '../../src/domain/limits';
+import { VERSION_1_BACKUP } from '../backups';
+import { createTestDevice } from '../createTestDevice';
+import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
+
+async function openSettings() {
+  const { dispatch, services } = await createTestDevice();
+  await dispatch(addSampleMedication({ name: 'Warfarin' }));
+  await services.reminders.requestPermission();
+  await renderApp(services);
+  await pressControl('tab', 'Settings');
+  return services;
+}
+
+describe('lead days', () => {
+  async function saveLeadDays(text: string) {
+    await openSettings();
+    await pressButton(/^Lead days/);
+    await fillField('Days before', text);
+    await pressButton('Save');
+  }
+
+  it('move the reorder date on Home', async () => {
+    await saveLeadDays('14');
+    await pressControl('tab', 'Home');
+
+    expect(screen.getByRole('button', { name: /Warfarin.*Reorder 27 Jan/ })).toBeOnTheScreen();
+  });
+
+  it('above the limit get a message that names it', async () => {
+    await saveLeadDays('31');
+
+    expect(screen.getByText('Enter a whole number from 1 to 30.')).toBeOnTheScreen();
+  });
+});
+
+describe('Export all', () => {
+  it('reports a backup that cannot be written', async () => {
+    const { files } = await openSettings();
+    jest.spyOn(files, 'writeExportFile').mockRejectedValue(new Error('disk is full'));
+
+    await pressButton(/^Export all/);
+    await pressButton('Export');
+
+    expect(screen.getByText(/Couldn’t write the backup/)).toBeOnTheScreen();
+  });
+});
+
+describe('Restore from a backup', () => {
+  async function chooseFile() {
+    await pressButton(/^Restore from a backup/);
+    await pressButton('Choose file');
+  }
+
+  it('shows what the backup holds before it is confirmed', async () => {
+    const { files } = await openSettings();
+    files.fileToPick = { name: 'backup.json', text: VERSION_1_BACKUP };
+
+    await chooseFile();
+
+    expect(screen.getByText('Thu 7 Jan · 4 days ago')).toBeOnTheScreen();
+    expect(screen.getByText('3 medicines · 3 scripts')).toBeOnTheScreen();
+    expect(screen.getByText(/Adds 4 medicines/)).toBeOnTheScreen();
+  });
+
+  it('deletes its temporary copy of a file that it rejects', async () => {
+    const { files } = await openSettings();
+    files.fileToPick = { name: 'backup.json', text: VERSION_1_BACKUP.slice(0, 500) };
+
+    await chooseFile();
+
+    expect(screen.getByText(/cut short or damaged/)).toBeOnTheScreen();
+    expect(files.deletedPaths).toEqual(['picked/backup.json']);
+  });
+
+  it('names the limit for an oversized file', async () => {
+    const { files } = await openSettings();
+    jest
+      .spyOn(files, 'pickFile')
+      .mockResolvedValue({ path: 'video.mp4', name: 'video.mp4', sizeBytes: MAX_BACKUP_BYTES + 1 });
+
+    await chooseFile();
+
+    expect(screen.getByText(/A backup can be up to 50 MB/)).toBeOnTheScreen();
+  });
+
+  it('reports a picker that fails', async () => {
+    const { files } = await openSettings();
+    jest.spyOn(files, 'pickFile').mockRejectedValue(new Error('download failed'));
+
+    await chooseFile();
+
+    expect(screen.getByText(/Couldn’t read that file/)).toBeOnTheScreen();
+  });
+});
+
+describe('Delete all', () => {
+  async function confirmDeletion(keyword: string) {
+    await pressButton(/^Delete all/);
+    await fillField('Type DELETE to confirm', keyword);
+    await pressButton('Delete everything');
+  }
+
+  it('leaves the empty Home, no reminders and no widget data', async () => {
+    const { reminders, systemWidgets } = await openSettings();
+    await waitFor(() => expect(reminders.scheduledItems).not.toEqual([]));
+    await waitFor(() => expect(systemWidgets.snapshot).not.toBeNull());
+
+    await confirmDeletion('DELETE');
+
+    expect(await screen.findByText('Add your first medicine')).toBeOnTheScreen();
+    expect(reminders.scheduledItems).toEqual([]);
+    expect(systemWidgets.snapshot).toBeNull();
+  });
+
+  it('deletes nothing without the keyword', async () => {
+    const { sql } = await openSettings();
+    const deleteDatabase = jest.spyOn(sql, 'deleteDatabase');
+
+    await confirmDeletion('yes');
+
+    expect(screen.getByText('Type DELETE in capitals first.')).toBeOnTheScreen();
+    expect(deleteDatabase).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,34 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { TestDevice } from './createTestDevice';
+import { parseBackup } from '../src/domain/backup/parseBackup';
+import { exportAll } from '../src/features/data/exportAll';
+import { restoreBackup } from '../src/features/data/restoreThunks';
+import { Database } from '../src/storage/Database';
+
+/** A file that the first release exported. Never edit it: every later release must restore it. */
+export const VERSION_1_BACKUP = readFileSync(
+  join(__dirname, 'fixtures/backupVersion1.json'),
+  'utf8',
+);
+
+/** Runs Export all and resolves with the text of the backup file. */
+export async function exportBackupText({ dispatch, services }: TestDevice): Promise<string> {
+  await dispatch(exportAll());
+  const path = services.shareSheet.sharedPaths
+    .filter(sharedPath => sharedPath.endsWith('.json'))
+    .at(-1)!;
+  return services.files.exportedFiles.get(path)!;
+}
+
+export function restoreBackupText({ dispatch }: TestDevice, text: string) {
+  return dispatch(restoreBackup(parseBackup(text)));
+}
+
+/** Reads every record and tombstone from SQLite, bypassing the store. */
+export async function readDatabaseRecords({ services }: TestDevice) {
+  const database = new Database(services);
+  await database.loadRecords();
+  return database.listRecords();
+}
