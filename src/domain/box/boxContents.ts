@@ -61,9 +61,10 @@ export function toCellAmounts(
 
 export function sumBoxedQuantity(contents: BoxContents, medicationId: string): Quantity {
   let quantity = 0;
-  for (const day of contents.keys()) {
+  for (const { fill, dayIndex } of contents.values()) {
+    const amounts = fill.items[medicationId]?.amounts;
     for (const slot of SLOTS) {
-      quantity += getFilledAmount(contents, medicationId, day, slot);
+      quantity += amounts?.[slot]?.[dayIndex] ?? 0;
     }
   }
   return quantity;

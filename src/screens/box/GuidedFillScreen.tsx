@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { Fill } from '../../domain/box/box';
 import type { BoxModel } from '../../domain/box/boxModel';
 import { chooseFill, isFillInProgress } from '../../domain/box/fillSession';
 import { selectActiveBoxModel } from '../../features/box/boxSelectors';
@@ -12,16 +13,16 @@ import { NoBoxState } from '../../widgets/box/NoBoxState';
 type GuidedFillProps = { model: BoxModel };
 
 function GuidedFill({ model }: GuidedFillProps) {
-  const [startedFill, setStartedFill] = useState(model.fills.find(isFillInProgress));
+  const [startedFill, setStartedFill] = useState<Fill | null>(null);
   const fill = startedFill ?? chooseFill(model);
-  // A sync can bring in a session that another device started while the preparation page is open.
+  // A session in progress skips the preparation page, also if a sync delivers it while that is open.
   if (!startedFill && isFillInProgress(fill)) {
     setStartedFill(fill);
   }
   return startedFill ? (
     <FillWizard model={model} initialFill={fill} />
   ) : (
-    <FillPreparation model={model} draft={fill} onStart={setStartedFill} />
+    <FillPreparation key={model.today} model={model} draft={fill} onStart={setStartedFill} />
   );
 }
 

@@ -22,6 +22,7 @@ import { addDays, type CalendarDate, DAYS_PER_WEEK } from '../../domain/calendar
 import { useAction } from '../../features/actions/useAction';
 import { saveBox } from '../../features/box/boxThunks';
 import { joinDetails } from '../../shared/format/formatText';
+import { minHeight } from '../../shared/theme/scales';
 import { IconButton } from '../../shared/ui/IconButton';
 
 function getWeekStatus(model: BoxModel, startDate: CalendarDate) {
@@ -91,6 +92,7 @@ export function BoxContentsCard({ model, isReadOnly }: BoxContentsCardProps) {
         <WeekGrid
           model={model}
           startDate={startDate}
+          minCellWidth={minHeight.touchTarget}
           renderCell={(date, slot) => (
             <ContentsCell
               cell={getBoxCell(model, date, slot)}

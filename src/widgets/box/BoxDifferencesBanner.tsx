@@ -5,6 +5,7 @@ import type { BoxModel } from '../../domain/box/boxModel';
 import { chooseFill } from '../../domain/box/fillSession';
 import { listBoxDifferences } from '../../domain/box/listBoxDifferences';
 import { formatDate } from '../../shared/format/formatDate';
+import { formatMedicationName } from '../../shared/format/formatText';
 import { Banner } from '../../shared/ui/Banner';
 
 type BoxDifferencesBannerProps = { model: BoxModel };
@@ -19,9 +20,12 @@ export function BoxDifferencesBanner({ model }: BoxDifferencesBannerProps) {
 
   const { box, today } = model;
   const isUpdateOffered = chooseFill(model).session.kind === 'update';
+  const titleKey = differences.some(({ hasSurplus }) => hasSurplus)
+    ? 'surplusTitle'
+    : 'missingTitle';
   const sentences: string[] = differences.map(({ medication, firstDate, hasSurplus }) =>
     t(hasSurplus ? 'surplus' : 'missing', {
-      name: medication.name,
+      name: formatMedicationName(medication),
       date: formatDate(firstDate, today),
     }),
   );
@@ -31,7 +35,7 @@ export function BoxDifferencesBanner({ model }: BoxDifferencesBannerProps) {
   return (
     <Banner
       tone="warning"
-      title={t(isUpdateOffered ? 'updateTitle' : 'title')}
+      title={t(isUpdateOffered ? 'updateTitle' : titleKey)}
       message={sentences.join(' ')}
     />
   );

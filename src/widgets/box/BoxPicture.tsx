@@ -4,19 +4,26 @@ import { formatWeekday } from './formatBoxText';
 import type { BoxLayout } from '../../domain/box/box';
 import { listWeekDates } from '../../domain/box/boxCycle';
 import { DAYS_PER_WEEK } from '../../domain/calendar/calendarDate';
-import { SLOTS } from '../../domain/schedules/schedule';
+import type { Hue } from '../../domain/records/fieldSchemas';
+import { type Slot, SLOTS } from '../../domain/schedules/schedule';
 import { radius, spacing } from '../../shared/theme/scales';
 import { createThemedStyles, useTheme } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
-import { SLOT_APPEARANCES } from '../../shared/ui/domainIcons';
 import { GradientFill } from '../../shared/ui/GradientFill';
+
+const SLOT_HUES: Record<Slot, Hue> = {
+  morning: 'orange',
+  midday: 'teal',
+  evening: 'blue',
+  bedtime: 'violet',
+};
 
 type BoxPictureProps = { layout: BoxLayout };
 
 /** A decorative miniature of the box: one line of compartments per weekday, grouped by week. */
 export function BoxPicture({ layout }: BoxPictureProps) {
   const styles = useStyles();
-  const { colors, gradients } = useTheme();
+  const { hues, gradients } = useTheme();
   const slots = SLOTS.filter(slot => layout.slots.includes(slot));
   const dayDirection = layout.isTransposed ? styles.vertical : styles.horizontal;
 
@@ -25,7 +32,7 @@ export function BoxPicture({ layout }: BoxPictureProps) {
       {slots.map(slot => (
         <View
           key={slot}
-          style={[styles.compartment, { backgroundColor: colors[SLOT_APPEARANCES[slot].tone] }]}
+          style={[styles.compartment, { backgroundColor: hues[SLOT_HUES[slot]].shade }]}
         />
       ))}
     </View>
@@ -65,7 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   horizontal: { flexDirection: 'row' },
   vertical: { flexDirection: 'column' },
   day: { flex: 1, gap: spacing.sm },
-  label: { minWidth: 30 },
+  label: { width: 36, alignSelf: 'center' },
   week: { flex: 1, gap: 2 },
-  compartment: { flex: 1, borderRadius: 6, opacity: 0.3 },
+  compartment: { flex: 1, borderRadius: 6 },
 }));

@@ -1,4 +1,4 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -45,7 +45,11 @@ export function GridCell({
   ];
   const content = (
     <>
-      {isFlagged && <Icon icon={TriangleAlert} color="danger" size={14} />}
+      {isFlagged && (
+        <View style={styles.flag}>
+          <Icon icon={CircleAlert} color="danger" size={16} />
+        </View>
+      )}
       {children}
       {text ? (
         <AppText
@@ -80,9 +84,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     columnGap: spacing.xs,
     minHeight: minHeight.touchTarget,
+    paddingHorizontal: 2,
     paddingVertical: spacing.xs,
     borderRadius: radius.cell,
     backgroundColor: colors.background,
   },
   flagged: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.danger, boxShadow: [] },
+  flag: {
+    position: 'absolute',
+    top: -spacing.xs,
+    right: -2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
 }));

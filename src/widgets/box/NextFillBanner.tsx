@@ -17,7 +17,7 @@ import { useAppSelector } from '../../store/hooks';
 
 const t = i18n.getFixedT(null, 'box', 'nextFill');
 
-function formatReadiness(items: readonly ReadinessItem[]): string {
+function formatReadiness(isDue: boolean, items: readonly ReadinessItem[]): string {
   const shortItems = items.filter(isShort);
   const [item] = shortItems;
   if (!item) {
@@ -27,7 +27,7 @@ function formatReadiness(items: readonly ReadinessItem[]): string {
     return t('severalShort', { count: shortItems.length });
   }
   const { name, unit } = item.entry.medication;
-  return item.shortfall > 0
+  return isDue && item.shortfall > 0
     ? t('oneShort', { name, quantity: formatQuantity(item.shortfall, unit) })
     : t('oneWillBeShort', { name, quantity: formatQuantity(item.unsuppliedQuantity, unit) });
 }
@@ -66,12 +66,13 @@ export function NextFillBanner({ model }: NextFillBannerProps) {
     );
   }
 
+  const isDue = isFillDue(box, today);
   const items = assessReadiness(model);
   return (
     <Banner
-      {...getAppearance(isFillDue(box, today), items)}
+      {...getAppearance(isDue, items)}
       title={formatFillDueDate(getNextFill(box, today).dueDate, today)}
-      message={formatReadiness(items)}
+      message={formatReadiness(isDue, items)}
       onPress={() => navigation.navigate('BoxReadiness')}
     />
   );

@@ -17,5 +17,5 @@ export function PageHeading({ title, message }: PageHeadingProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 2, marginTop: spacing.xs, paddingHorizontal: spacing.sm },
+  container: { gap: spacing.xs, marginTop: spacing.xs, paddingHorizontal: spacing.sm },
 });

@@ -9,15 +9,13 @@ import type { BoxModel } from '../../domain/box/boxModel';
 import { type CalendarDate, DAYS_PER_WEEK } from '../../domain/calendar/calendarDate';
 import type { Slot } from '../../domain/schedules/schedule';
 import { formatDatePattern } from '../../shared/format/formatDate';
-import { minHeight, radius, spacing } from '../../shared/theme/scales';
+import { radius, spacing } from '../../shared/theme/scales';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { SLOT_APPEARANCES } from '../../shared/ui/domainIcons';
 import { Icon } from '../../shared/ui/Icon';
 
 const CELL_GAP = 5;
-// Four slot names must fit side by side in a 320-point window.
-const MAX_SLOT_FONT_SCALE = 1.05;
 
 // Each cell's accessible name includes its day and slot, so screen readers skip the labels.
 
@@ -52,12 +50,7 @@ function SlotLabel({ slot, isInline }: SlotLabelProps) {
   return (
     <View aria-hidden style={[styles.slotLabel, isInline && styles.inlineSlotLabel]}>
       <Icon icon={icon} color={tone} size={20} />
-      <AppText
-        variant="gridLabel"
-        color="textSecondary"
-        maxFontSizeMultiplier={MAX_SLOT_FONT_SCALE}
-        style={styles.lightText}
-      >
+      <AppText variant="gridLabel" color="textSecondary" style={styles.lightText}>
         {t(`slots.${slot}`)}
       </AppText>
     </View>
@@ -69,11 +62,19 @@ type WeekGridProps = {
   startDate: CalendarDate;
   /** False when the grid stands for several weeks. */
   hasDates?: boolean;
+  /** With days across, the grid scrolls sideways if seven cells of this width do not fit. */
+  minCellWidth?: number;
   renderCell: (date: CalendarDate, slot: Slot) => ReactNode;
 };
 
 /** Lays one week out like the physical box. */
-export function WeekGrid({ model, startDate, hasDates = true, renderCell }: WeekGridProps) {
+export function WeekGrid({
+  model,
+  startDate,
+  hasDates = true,
+  minCellWidth = 0,
+  renderCell,
+}: WeekGridProps) {
   const styles = useStyles();
   const dates = listWeekDates(startDate);
   const slots = listGridSlots(model);
@@ -90,14 +91,10 @@ export function WeekGrid({ model, startDate, hasDates = true, renderCell }: Week
   }
 
   if (model.box.isTransposed) {
-    // Seven touch targets are wider than a small phone.
+    const width = DAYS_PER_WEEK * (minCellWidth + CELL_GAP) - CELL_GAP;
     return (
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        contentContainerStyle={styles.scrollContent}
-      >
-        <View style={[styles.grid, styles.transposedGrid]}>
+      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.growing}>
+        <View style={[styles.grid, styles.growing, { width }]}>
           <View style={styles.row}>{renderColumns(dates, renderDayLabel)}</View>
           {slots.map(slot => (
             <View key={slot} style={styles.grid}>
@@ -129,12 +126,8 @@ export function WeekGrid({ model, startDate, hasDates = true, renderCell }: Week
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  scrollContent: { flexGrow: 1 },
+  growing: { flexGrow: 1 },
   grid: { gap: CELL_GAP },
-  transposedGrid: {
-    flexGrow: 1,
-    width: DAYS_PER_WEEK * (minHeight.touchTarget + CELL_GAP) - CELL_GAP,
-  },
   row: { flexDirection: 'row', gap: CELL_GAP },
   column: { flex: 1 },
   dayLabel: {
@@ -145,12 +138,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.cell,
   },
   todayLabel: { backgroundColor: colors.text },
-  slotLabel: { alignItems: 'center', gap: 2 },
+  // The negative margin lets enlarged slot names use the gaps in a 320-point window.
+  slotLabel: { alignItems: 'center', gap: 2, marginHorizontal: -CELL_GAP },
   inlineSlotLabel: {
     flexDirection: 'row',
     gap: spacing.xs,
     marginTop: spacing.xs,
-    paddingLeft: spacing.xs,
+    paddingLeft: spacing.sm,
   },
   lightText: { fontWeight: '500' },
 }));

@@ -7,12 +7,19 @@ import { Button } from '../../shared/ui/Button';
 type WizardButtonsProps = {
   nextLabel?: string;
   isPending: boolean;
+  isNextDisabled?: boolean;
   /** Omitted on a step that has none before it. */
   onBack?: () => void;
   onNext: () => void;
 };
 
-export function WizardButtons({ nextLabel, isPending, onBack, onNext }: WizardButtonsProps) {
+export function WizardButtons({
+  nextLabel,
+  isPending,
+  isNextDisabled,
+  onBack,
+  onNext,
+}: WizardButtonsProps) {
   const { t } = useTranslation(['common', 'box']);
   return (
     <View style={styles.row}>
@@ -28,6 +35,7 @@ export function WizardButtons({ nextLabel, isPending, onBack, onNext }: WizardBu
       <Button
         label={nextLabel ?? t('actions.next')}
         isLoading={isPending}
+        isDisabled={isNextDisabled}
         onPress={onNext}
         style={styles.next}
       />

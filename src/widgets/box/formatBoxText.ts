@@ -1,6 +1,7 @@
 import type { ReadinessItem } from '../../domain/box/assessReadiness';
 import { getLastDate, type Period } from '../../domain/box/boxCycle';
 import type { Instruction } from '../../domain/box/buildInstructions';
+import type { FillStep } from '../../domain/box/listFillSteps';
 import {
   type CalendarDate,
   countDaysBetween,
@@ -10,7 +11,7 @@ import {
 } from '../../domain/calendar/calendarDate';
 import type { Slot } from '../../domain/schedules/schedule';
 import { formatDate, formatDatePattern } from '../../shared/format/formatDate';
-import { formatNumber } from '../../shared/format/formatQuantity';
+import { formatNumber, formatQuantity } from '../../shared/format/formatQuantity';
 import { formatList } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
 
@@ -105,4 +106,13 @@ export function formatRequiredStock({ entry, requiredQuantity }: ReadinessItem):
     required: formatNumber(requiredQuantity),
     stock: formatNumber(entry.packQuantity),
   });
+}
+
+/** "You need 10½ tablets", or undefined if `step` leaves the boxed quantity unchanged. */
+export function formatMovedQuantity({ entry, movedQuantity }: FillStep): string | undefined {
+  if (movedQuantity === 0) {
+    return undefined;
+  }
+  const quantity = formatQuantity(Math.abs(movedQuantity), entry.medication.unit);
+  return t(movedQuantity > 0 ? 'step.fromPacks' : 'step.fromBox', { quantity });
 }

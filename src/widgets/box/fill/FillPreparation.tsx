@@ -12,12 +12,13 @@ import { setTakenDoses } from '../../../domain/box/fillSession';
 import { listPendingSteps } from '../../../domain/box/listFillSteps';
 import { addDays } from '../../../domain/calendar/calendarDate';
 import type { Slot } from '../../../domain/schedules/schedule';
-import { joinDetails } from '../../../shared/format/formatText';
 import { Banner } from '../../../shared/ui/Banner';
 import { Button } from '../../../shared/ui/Button';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
-import { formatDateRange, formatRemainingDates } from '../formatBoxText';
+import { SectionTitle } from '../../../shared/ui/SectionTitle';
+import { formatDateRange, formatMovedQuantity, formatRemainingDates } from '../formatBoxText';
+import { MedicationRow } from '../MedicationRow';
 import { PageHeading } from '../PageHeading';
 import { SlotCheckboxes } from '../SlotCheckboxes';
 
@@ -44,13 +45,7 @@ export function FillPreparation({ model, draft, onStart }: FillPreparationProps)
         />
       }
     >
-      <PageHeading
-        title={t('heading')}
-        message={joinDetails(
-          formatRemainingDates(draft, today),
-          t('medicationCount', { count: listPendingSteps(model, draft).length }),
-        )}
-      />
+      <PageHeading title={t('heading')} message={formatRemainingDates(draft, today)} />
       {lastOccupiedDate && draft.session.kind === 'fill' && (
         <Banner
           tone="warning"
@@ -84,6 +79,16 @@ export function FillPreparation({ model, draft, onStart }: FillPreparationProps)
           <SlotCheckboxes slots={todaySlots} value={takenSlots} onChange={setTakenSlots} />
         </>
       )}
+      <SectionTitle title={t('medications')} />
+      <RowGroup>
+        {listPendingSteps(model, draft).map(step => (
+          <MedicationRow
+            key={step.entry.medication.id}
+            medication={step.entry.medication}
+            subtitle={formatMovedQuantity(step)}
+          />
+        ))}
+      </RowGroup>
     </FillFrame>
   );
 }

@@ -2,7 +2,6 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { StyleSheet, View } from 'react-native';
 
 import { InstructionText } from './InstructionText';
-import { sumMissingQuantity } from '../../../domain/box/allocateCells';
 import type { Fill } from '../../../domain/box/box';
 import { buildInstructions } from '../../../domain/box/buildInstructions';
 import type { FillStep } from '../../../domain/box/listFillSteps';
@@ -19,19 +18,12 @@ import { spacing } from '../../../shared/theme/scales';
 import { AppText } from '../../../shared/ui/AppText';
 import { Banner } from '../../../shared/ui/Banner';
 import { Card } from '../../../shared/ui/Card';
+import { Icon } from '../../../shared/ui/Icon';
 import { MedicationHeading } from '../../../shared/ui/MedicationHeading';
 import { useAnnouncement } from '../../../shared/ui/useAnnouncement';
-import { formatWeekNumbers } from '../formatBoxText';
+import { formatMovedQuantity, formatWeekNumbers } from '../formatBoxText';
 
 const t = i18n.getFixedT(null, 'box', 'step');
-
-function formatMovedQuantity({ entry, movedQuantity }: FillStep): string | undefined {
-  if (movedQuantity === 0) {
-    return undefined;
-  }
-  const quantity = formatQuantity(Math.abs(movedQuantity), entry.medication.unit);
-  return t(movedQuantity > 0 ? 'fromPacks' : 'fromBox', { quantity });
-}
 
 type ShortStockBannerProps = { step: FillStep; today: CalendarDate };
 
@@ -52,7 +44,7 @@ function ShortStockBanner({ step, today }: ShortStockBannerProps) {
   return (
     <Banner
       tone="warning"
-      title={t('shortTitle', { quantity: formatQuantity(sumMissingQuantity(shortCells), unit) })}
+      title={t('shortTitle', { count: shortCells.length })}
       message={sentences.join(' ')}
     />
   );
@@ -71,7 +63,10 @@ export function StepCard({ step, fill, today }: StepCardProps) {
     <Card style={styles.card}>
       <MedicationHeading medication={medication} subtitle={formatMovedQuantity(step)} />
       {medication.note ? (
-        <Banner tone="neutral" icon={StickyNote} message={medication.note} />
+        <View style={styles.note}>
+          <Icon icon={StickyNote} color="textSecondary" size={20} />
+          <AppText style={styles.noteText}>{medication.note}</AppText>
+        </View>
       ) : null}
       {isDeleted && <Banner tone="neutral" message={t('deleted')} />}
       {weeks.map(({ startDay, weekNumbers, instructions }) => (
@@ -92,4 +87,9 @@ export function StepCard({ step, fill, today }: StepCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.md }, week: { gap: spacing.xs } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  noteText: { flex: 1 },
+  week: { gap: spacing.sm },
+});

@@ -3,16 +3,16 @@ import Svg, { Path } from 'react-native-svg';
 import { ONE_UNIT, type Quantity } from '../../../domain/quantity/quantity';
 import { useTheme } from '../../../shared/theme/useTheme';
 
-const TABLET_SIZE = 16;
-const TABLET_OFFSET = 10;
+const TABLET_SIZE = 20;
+const TABLET_OFFSET = 12;
 const MAX_TABLET_COUNT = 3;
 
-/** A quarter, half, three quarters and whole of a disc in a 16 × 16 box, keyed by quantity. */
+/** A quarter, half, three quarters and whole of a disc in a 20 × 20 box, keyed by quantity. */
 const TABLET_PATHS: Record<Quantity, string> = {
-  250: 'M8 8V1A7 7 0 0 1 15 8Z',
-  500: 'M8 1A7 7 0 0 1 8 15Z',
-  750: 'M8 8V1A7 7 0 1 1 1 8Z',
-  1000: 'M8 1A7 7 0 0 1 8 15A7 7 0 0 1 8 1Z',
+  250: 'M10 10V1A9 9 0 0 1 19 10Z',
+  500: 'M10 1A9 9 0 0 1 10 19Z',
+  750: 'M10 10V1A9 9 0 1 1 1 10Z',
+  1000: 'M10 1A9 9 0 0 1 10 19A9 9 0 0 1 10 1Z',
 };
 
 type TabletPictogramProps = { quantity: Quantity };
