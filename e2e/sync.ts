@@ -18,7 +18,7 @@ export async function openJoinStep(
 ): Promise<void> {
   await openSyncScreen(page, { 'sync.otherDeviceFile': 'valid', ...parameters });
   await pressButton(page, 'Join my other device');
-  await expectText(page, 'Enter the sync key');
+  await expectText(page, 'Your other device syncs here');
 }
 
 export async function joinSampleDevice(page: Page): Promise<void> {

@@ -1,12 +1,6 @@
 import { loadDatabase, type LoadedDatabase, type StorageServices } from './loadDatabase';
 import { upsertRecords } from './recordRepository';
-import type { RecordChange } from '../domain/records/recordChange';
-import {
-  createStoredRecord,
-  getRecordKey,
-  type RecordVersion,
-  type StoredRecord,
-} from '../domain/records/storedRecord';
+import { getRecordKey, type StoredRecord } from '../domain/records/storedRecord';
 import type { TableName } from '../domain/records/tables';
 import { createTaskQueue } from '../services/createTaskQueue';
 import { withTimeout } from '../services/withTimeout';
@@ -61,19 +55,9 @@ export class Database {
     }
   }
 
-  /**
-   * Writes `changes` in one transaction. Call it inside `runExclusively`. A change without
-   * `causalLengths` is stored as the next version of the local record.
-   */
-  async writeRecords(
-    changes: readonly (StoredRecord | (RecordChange & RecordVersion))[],
-  ): Promise<void> {
+  /** Writes `records` in one transaction. Call it inside `runExclusively`. */
+  async writeRecords(records: readonly StoredRecord[]): Promise<void> {
     const { cipher, recordsByKey } = this.getLoaded();
-    const records = changes.map(change =>
-      'causalLengths' in change
-        ? change
-        : createStoredRecord(change, change, this.findRecord(change)),
-    );
     await upsertRecords(this.services.sql, cipher, records);
     for (const record of records) {
       recordsByKey.set(getRecordKey(record), record);

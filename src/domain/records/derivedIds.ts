@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../calendar/calendarDate';
+import { MAX_REPEATS } from '../limits';
 
 // Two devices that record the same real event derive the same id, so sync counts the event once.
 
@@ -6,10 +7,27 @@ export function getScheduleId(medicationId: string, startDate: CalendarDate): st
   return `schedule:${medicationId}:${startDate}`;
 }
 
-/** The successor of `abc` is `abc.1`, then `abc.2`. */
-export function getSuccessorScriptId(scriptId: string): string {
-  const [rootId, sequenceNumber = '0'] = scriptId.split('.');
-  return `${rootId}.${Number(sequenceNumber) + 1}`;
+/**
+ * Identifies one supply of a prescription: its repeats keep `expiryDate`, and `remainingSupplyCount`
+ * falls with each pickup. Any earlier supply reaches the same id through `getSuccessorScriptId`.
+ */
+export function getScriptId(
+  medicationId: string,
+  expiryDate: CalendarDate,
+  remainingSupplyCount: number,
+): string {
+  return `script:${medicationId}:${expiryDate}.${MAX_REPEATS + 1 - remainingSupplyCount}`;
+}
+
+export function parseScriptId(scriptId: string): { rootId: string; sequenceNumber: number } {
+  const [rootId = scriptId, sequenceNumber = '0'] = scriptId.split('.');
+  return { rootId, sequenceNumber: Number(sequenceNumber) };
+}
+
+/** After a pickup of one supply, the successor of `abc` is `abc.1`, and that of `abc.1` is `abc.2`. */
+export function getSuccessorScriptId(scriptId: string, usedSupplyCount: number): string {
+  const { rootId, sequenceNumber } = parseScriptId(scriptId);
+  return `${rootId}.${sequenceNumber + usedSupplyCount}`;
 }
 
 export function getPickupId(scriptId: string): string {

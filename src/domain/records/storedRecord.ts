@@ -11,6 +11,9 @@ import { idSchema, timestampSchema } from './fieldSchemas';
 import type { RecordChange } from './recordChange';
 import { SYNCED_TABLE_NAMES, type SyncedTableName, TABLE_SCHEMAS, type TableName } from './tables';
 
+/** Later timestamps count up from the highest one seen, and must stay safe integers. */
+const MAX_UPDATED_AT = Date.UTC(9999, 0);
+
 /** When a record was last written, and by which device. */
 export type RecordVersion = { updatedAt: number; deviceId: string };
 
@@ -36,7 +39,7 @@ function createRecordSchema(table: SyncedTableName) {
   return z.object({
     table: z.literal(table),
     id: idSchema,
-    updatedAt: timestampSchema,
+    updatedAt: timestampSchema.max(MAX_UPDATED_AT),
     deviceId: idSchema,
     causalLengths: causalLengthsSchema,
     value: TABLE_SCHEMAS[table].nullable(),

@@ -20,7 +20,7 @@ function createSuccessor(script: Script, pickup: Pickup): Script | null {
   }
   return {
     ...script,
-    id: getSuccessorScriptId(script.id),
+    id: getSuccessorScriptId(script.id, pickup.supplyCount),
     code: null,
     link: null,
     repeatsLeft,
@@ -30,16 +30,22 @@ function createSuccessor(script: Script, pickup: Pickup): Script | null {
   };
 }
 
+/** The user saved a later repeat, then went back to an earlier one. */
+function isSupersededByPredecessor(script: Script, predecessor: Script): boolean {
+  return script.savedState === 'superseded' && script.activatedAt < predecessor.activatedAt;
+}
+
 function addSuccessors(scripts: readonly Script[], pickups: PickupsByScriptId): Script[] {
   const scriptsById = new Map(scripts.map(script => [script.id, script]));
   // `forEach` also visits the entries added here, so a successor gets its own successor.
   scriptsById.forEach(script => {
     const pickup = pickups.get(script.id);
-    if (!pickup || scriptsById.has(getSuccessorScriptId(script.id))) {
+    const successor = pickup && createSuccessor(script, pickup);
+    if (!successor) {
       return;
     }
-    const successor = createSuccessor(script, pickup);
-    if (successor) {
+    const savedSuccessor = scriptsById.get(successor.id);
+    if (!savedSuccessor || isSupersededByPredecessor(savedSuccessor, script)) {
       scriptsById.set(successor.id, successor);
     }
   });
@@ -51,6 +57,18 @@ function compareNewestFirst(left: Script, right: Script): number {
     right.activatedAt - left.activatedAt ||
     countSupplies(left) - countSupplies(right) ||
     compareStrings(right.id, left.id)
+  );
+}
+
+/** A script that awaits a code stays superseded by a newer one, even once that is used up or expired. */
+function supersedeCodelessScripts(scripts: ResolvedScript[]): ResolvedScript[] {
+  const newestScript = scripts.find(
+    script => script.savedState === 'active' && script.state !== 'dispensed',
+  );
+  return scripts.map(script =>
+    script.state === 'active' && script.code === null && script !== newestScript
+      ? { ...script, state: 'superseded' }
+      : script,
   );
 }
 
@@ -102,9 +120,12 @@ export function resolveScripts(
     return script.expiryDate < today ? 'expired' : script.savedState;
   }
 
-  return electActiveScript(
-    addSuccessors(scripts, pickups)
-      .sort(compareNewestFirst)
-      .map(script => ({ ...script, state: getState(script) })),
+  const resolvedScripts = addSuccessors(scripts, pickups)
+    .sort(compareNewestFirst)
+    .map(script => ({ ...script, state: getState(script) }));
+  const savedIds = new Set(scripts.map(script => script.id));
+  // A successor that was replaced before it was ever saved is no part of the history.
+  return electActiveScript(supersedeCodelessScripts(resolvedScripts)).filter(
+    script => script.state !== 'superseded' || savedIds.has(script.id),
   );
 }

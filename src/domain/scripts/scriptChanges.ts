@@ -1,3 +1,4 @@
+import { chooseScriptId } from './chooseScriptId';
 import type { ResolvedScript, Script, ScriptDetails } from './script';
 import { findActiveScript, getScript, getUndispensedScript } from './scriptQueries';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
@@ -23,7 +24,7 @@ export function planScriptSave(
   const activeScript = findActiveScript(scripts);
   const newScript: Script = {
     ...draft.details,
-    id: context.createId(),
+    id: chooseScriptId(medicationId, scripts, draft) ?? context.createId(),
     medicationId,
     savedState: 'active',
     savedDate: context.today,
@@ -39,8 +40,9 @@ export function planScriptSave(
       : [putScript(newScript), putScript(activeScript, { savedState: 'queued' })];
   }
   if (activeScript.code === null) {
-    // The active script was waiting for this code, so no supply was used in between.
-    return [putScript(newScript, { id: activeScript.id })];
+    // No supply was used in between. The new script takes the id of the one that was waiting, or else
+    // `resolveScripts` supersedes that one. Writing it here could overwrite another device's code.
+    return [putScript(newScript)];
   }
   return [
     putScript(newScript, { supersededScriptId: activeScript.id }),

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar/calendarDate';
-import { compareStrings } from '../collections';
-import type { StockEvent } from './stockEvent';
+import { compareStrings, groupBy } from '../collections';
+import { createOwingKeyGetter, type StockEvent } from './stockEvent';
 import { positiveQuantitySchema } from '../quantity/quantity';
 import { idSchema } from '../records/fieldSchemas';
 
@@ -16,14 +16,21 @@ export const owingSchema = z.object({
 
 export type Owing = z.infer<typeof owingSchema>;
 
+/** `stockEvents` must include duplicate pickups, so that their owings are listed as one. */
 export function listOpenOwings(
   owings: readonly Owing[],
   stockEvents: readonly StockEvent[],
 ): Owing[] {
-  const collectedIds = new Set(
-    stockEvents.filter(event => event.kind === 'collection').map(event => event.owingId),
+  const getOwingKey = createOwingKeyGetter(stockEvents);
+  const collectedKeys = new Set(
+    stockEvents
+      .filter(event => event.kind === 'collection')
+      .map(event => getOwingKey(event.owingId)),
   );
-  return owings
-    .filter(owing => !collectedIds.has(owing.id))
-    .sort((left, right) => compareStrings(left.date, right.date));
+  const openOwings = owings
+    .filter(owing => !collectedKeys.has(getOwingKey(owing.id)))
+    .sort(
+      (left, right) => compareStrings(left.date, right.date) || compareStrings(left.id, right.id),
+    );
+  return [...groupBy(openOwings, owing => getOwingKey(owing.id)).values()].map(([owing]) => owing);
 }

@@ -4,6 +4,7 @@ import { calendarDateSchema } from '../calendar/calendarDate';
 import { compareStrings } from '../collections';
 import { MAX_REPEATS } from '../limits';
 import { MAX_QUANTITY, quantitySchema } from '../quantity/quantity';
+import { getPickupOwingId } from '../records/derivedIds';
 import { idSchema, timestampSchema } from '../records/fieldSchemas';
 import { codeSchema } from '../scripts/script';
 
@@ -65,18 +66,33 @@ function compareStockEvents(left: StockEvent, right: StockEvent): number {
   );
 }
 
+/** Returns a function that gives one key to the owings of every pickup of one code. */
+export function createOwingKeyGetter(events: readonly StockEvent[]): (owingId: string) => string {
+  const pickups = events.filter(event => event.kind === 'pickup');
+  const codesByOwingId = new Map(pickups.map(({ id, code }) => [getPickupOwingId(id), code]));
+  return owingId => codesByOwingId.get(owingId) ?? owingId;
+}
+
+/** Returns false if `keys` already had `key`. */
+function addNewKey(keys: Set<string>, key: string): boolean {
+  const isNew = !keys.has(key);
+  keys.add(key);
+  return isNew;
+}
+
 /**
  * Returns `events` in the order that they apply. A code is good for one pickup, so a second pickup
- * of it, from a device that saved the code under another script id, is dropped.
+ * of it, from a device that saved the code under another script id, is dropped. So is a second
+ * collection of that pickup's owing.
  */
 export function normalizeStockEvents(events: readonly StockEvent[]): StockEvent[] {
+  const getOwingKey = createOwingKeyGetter(events);
   const dispensedCodes = new Set<string>();
+  const collectedOwingKeys = new Set<string>();
   return [...events].sort(compareStockEvents).filter(event => {
-    if (event.kind !== 'pickup' || event.code === null) {
-      return true;
+    if (event.kind === 'collection') {
+      return addNewKey(collectedOwingKeys, getOwingKey(event.owingId));
     }
-    const isDuplicate = dispensedCodes.has(event.code);
-    dispensedCodes.add(event.code);
-    return !isDuplicate;
+    return event.kind !== 'pickup' || event.code === null || addNewKey(dispensedCodes, event.code);
   });
 }

@@ -1,10 +1,15 @@
 import {
   hasLiveCreation,
   includesCausalLengths,
-  markDeleted,
   mergeCausalLengths,
 } from '../records/causalLengths';
-import { getRecordKey, type RecordVersion, type StoredRecord } from '../records/storedRecord';
+import { deleteRecord } from '../records/recordChange';
+import {
+  createStoredRecord,
+  getRecordKey,
+  type RecordVersion,
+  type StoredRecord,
+} from '../records/storedRecord';
 import type { TableName } from '../records/tables';
 
 type RecordsByKey = Map<string, StoredRecord>;
@@ -27,29 +32,37 @@ export function isSameVersion(left: StoredRecord, right: StoredRecord): boolean 
   );
 }
 
-/** The causal lengths decide whether the record exists, and the newer version supplies its value. */
+/** The causal lengths decide whether the record exists, and the newer version that agrees wins. */
 function mergeVersions(local: StoredRecord, remote: StoredRecord): StoredRecord {
   const causalLengths = mergeCausalLengths(local.causalLengths, remote.causalLengths);
   const [newer, older] = isNewerVersion(remote, local) ? [remote, local] : [local, remote];
-  if (!hasLiveCreation(causalLengths)) {
-    return { ...newer, causalLengths, value: null };
-  }
-  return { ...(newer.value ? newer : older), causalLengths };
+  return hasLiveCreation(causalLengths)
+    ? { ...(newer.value ? newer : older), causalLengths }
+    : { ...(newer.value ? older : newer), causalLengths, value: null };
 }
 
-/** Returns tombstones for the live records whose `ownerField` names a deleted record of `ownerTable`. */
+/**
+ * Returns tombstones for the live records whose `ownerField` names a deleted record of `ownerTable`.
+ * Each has the version of its owner's tombstone, as if that transaction had deleted it too.
+ */
 function listOrphanTombstones(
   recordsByKey: RecordsByKey,
   ownerTable: TableName,
   ownerField: 'profileId' | 'medicationId',
 ): StoredRecord[] {
   const records = [...recordsByKey.values()];
-  const deletedOwnerIds = new Set(
-    records.filter(({ table, value }) => table === ownerTable && !value).map(({ id }) => id),
+  const ownerTombstones = new Map(
+    records
+      .filter(({ table, value }) => table === ownerTable && !value)
+      .map(owner => [owner.id, owner]),
   );
-  return records
-    .filter(({ value }) => value && deletedOwnerIds.has(Reflect.get(value, ownerField)))
-    .map(record => ({ ...record, value: null, causalLengths: markDeleted(record.causalLengths) }));
+  return records.flatMap(record => {
+    const ownerTombstone =
+      record.value && ownerTombstones.get(Reflect.get(record.value, ownerField));
+    return ownerTombstone
+      ? createStoredRecord(deleteRecord(record.table, record.id), ownerTombstone, record)
+      : [];
+  });
 }
 
 /**

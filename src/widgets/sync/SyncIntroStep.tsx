@@ -12,6 +12,7 @@ import { useAction } from '../../features/actions/useAction';
 import { beginSyncSetup, type SyncSetupResult } from '../../features/sync/syncSetupThunks';
 import type { SyncDirectory } from '../../services/SyncService';
 import { spacing } from '../../shared/theme/scales';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
@@ -33,6 +34,7 @@ type SyncIntroStepProps = {
 export function SyncIntroStep({ onEnabled, onKeyRequired }: SyncIntroStepProps) {
   const { t } = useTranslation('sync');
   const { runAction, isPending } = useAction();
+  const isLargeText = useIsLargeText();
   const [intent, setIntent] = useState<'create' | 'join'>('create');
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -55,6 +57,15 @@ export function SyncIntroStep({ onEnabled, onKeyRequired }: SyncIntroStepProps) 
     });
   }
 
+  const joinButton = (
+    <Button
+      variant="secondary"
+      label={t('intro.join')}
+      isLoading={isPending && intent === 'join'}
+      onPress={() => beginSetup('join')}
+    />
+  );
+
   return (
     <Screen
       title={t('title')}
@@ -67,12 +78,7 @@ export function SyncIntroStep({ onEnabled, onKeyRequired }: SyncIntroStepProps) 
             isLoading={isPending && intent === 'create'}
             onPress={() => beginSetup('create')}
           />
-          <Button
-            variant="secondary"
-            label={t('intro.join')}
-            isLoading={isPending && intent === 'join'}
-            onPress={() => beginSetup('join')}
-          />
+          {!isLargeText && joinButton}
         </>
       }
     >
@@ -96,6 +102,7 @@ export function SyncIntroStep({ onEnabled, onKeyRequired }: SyncIntroStepProps) 
           />
         ))}
       </RowGroup>
+      {isLargeText && joinButton}
     </Screen>
   );
 }
