@@ -25,6 +25,13 @@ async function startFill(services: FakeServices): Promise<void> {
   await pressButton('Start');
 }
 
+async function startFillAfterMorningDose(services: FakeServices): Promise<void> {
+  await openBoxTab(services);
+  await pressButton('Start guided fill');
+  await pressControl('checkbox', 'Morning');
+  await pressButton('Start');
+}
+
 async function confirmStep(): Promise<void> {
   await screen.findByRole('button', { name: 'Next', disabled: false });
   await pressButton('Next');
@@ -135,7 +142,7 @@ describe('Guided Fill', () => {
   it('stays on a step that could not be saved', async () => {
     const services = await createShortfallServices();
     await startFill(services);
-    jest.spyOn(services.sql, 'executeTransaction').mockRejectedValueOnce(new Error('disk full'));
+    jest.spyOn(services.sql, 'executeTransaction').mockRejectedValue(new Error('disk full'));
 
     await confirmStep();
 
@@ -154,13 +161,20 @@ describe('Guided Fill', () => {
   });
 
   it('omits a dose that was already taken today', async () => {
-    await openBoxTab((await createBoxDevice()).services);
-    await pressButton('Start guided fill');
-
-    await pressControl('checkbox', 'Morning');
-    await pressButton('Start');
+    await startFillAfterMorningDose((await createBoxDevice()).services);
 
     await expectText('Put 1 in Tue–Sun Morning');
+  });
+
+  it('does not ask again for a weekly dose that was already taken today', async () => {
+    const doses = createDoses({ morning: 2 }, { kind: 'weekdays', weekdays: [1] });
+    await startFillAfterMorningDose((await createBoxDevice({ doses })).services);
+
+    await confirmStep();
+    await pressButton('Skip recount');
+
+    await expectText('The box is filled');
+    expect(screen.queryByText('The box needs updating')).toBeNull();
   });
 
   it('recalculates a step from a corrected pack count', async () => {

@@ -19,6 +19,10 @@ export type StepCell = {
   scheduledAmount: Quantity;
 };
 
+export function isChanged(cell: StepCell): boolean {
+  return cell.amount !== cell.previousAmount;
+}
+
 /** Returns the cells of `cycle` from today on, unchanged and in the order that they are taken. */
 export function listCurrentCells(model: BoxModel, entry: BoxEntry, cycle: Cycle): StepCell[] {
   const startDay = toEpochDay(cycle.startDate);

@@ -1,4 +1,4 @@
-import type { StepCell } from './allocateCells';
+import { isChanged, type StepCell } from './allocateCells';
 import type { FillStep } from './listFillSteps';
 import { DAYS_PER_WEEK, type EpochDay } from '../calendar/calendarDate';
 import { groupBy } from '../collections';
@@ -46,7 +46,7 @@ function compareInstructions(left: Instruction, right: Instruction): number {
 }
 
 function groupIntoInstructions(weekCells: readonly StepCell[]): Instruction[] {
-  const changedCells = weekCells.filter(cell => cell.amount !== cell.previousAmount);
+  const changedCells = weekCells.filter(isChanged);
   return [...groupBy(changedCells, getChangeKey).values()]
     .map(cells => {
       const [{ slot, previousAmount, amount }] = cells;

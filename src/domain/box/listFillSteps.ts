@@ -1,4 +1,4 @@
-import { allocateCells, listCurrentCells, type StepCell } from './allocateCells';
+import { allocateCells, isChanged, listCurrentCells, type StepCell } from './allocateCells';
 import type { CellAmounts, Fill } from './box';
 import type { BoxEntry, BoxModel } from './boxModel';
 import { toEpochDay } from '../calendar/calendarDate';
@@ -25,7 +25,7 @@ function buildStep(fill: Fill, entry: BoxEntry, cells: StepCell[], isConfirmed: 
   const { date, slots } = fill.session.takenDoses;
   const takenDay = toEpochDay(date);
   const isTaken = (cell: StepCell) => cell.day === takenDay && slots.includes(cell.slot);
-  const changedCells = cells.filter(cell => cell.amount !== cell.previousAmount && !isTaken(cell));
+  const changedCells = cells.filter(cell => isChanged(cell) && !isTaken(cell));
   return {
     entry,
     isConfirmed,
@@ -62,9 +62,7 @@ export function listPendingSteps(model: BoxModel, fill: Fill): FillStep[] {
   return model.entries
     .filter(entry => !confirmedIds.has(entry.medication.id))
     .map(entry => buildStep(fill, entry, allocateCells(model, entry, fill), false))
-    .filter(
-      step => step.changedCells.length > 0 || (kind === 'fill' && step.shortCells.length > 0),
-    );
+    .filter(step => step.cells.some(isChanged) || (kind === 'fill' && step.shortCells.length > 0));
 }
 
 /** Returns the confirmed steps of the session in the order that they were done, then the rest. */

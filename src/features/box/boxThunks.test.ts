@@ -11,9 +11,9 @@ import { getFillAction } from '../../domain/box/fillSession';
 import { listBoxDifferences } from '../../domain/box/listBoxDifferences';
 import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
 import { toQuantity } from '../../domain/quantity/quantity';
-import { putRecord } from '../../domain/records/recordChange';
 import { archiveMedication, deleteMedication } from '../medications/medicationThunks';
-import { commitChanges, type CommitThunk } from '../records/commitChanges';
+import { savePause } from '../pauses/pauseThunks';
+import type { CommitThunk } from '../records/commitChanges';
 
 describe('editing a filled box', () => {
   it('keeps the boxed stock', async () => {
@@ -126,9 +126,7 @@ describe('a dose change after a fill', () => {
 });
 
 function pauseMedication(medicationId: string): CommitThunk {
-  return commitChanges('pauseSaved', (_state, { today }) => [
-    putRecord('pauses', createPause({ medicationId, startDate: today })),
-  ]);
+  return savePause(createPause({ medicationId, startDate: getDay(3) }));
 }
 
 describe.each([

@@ -9,7 +9,6 @@ import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
 import { PressableScale } from '../../shared/ui/PressableScale';
 
-const MAX_FONT_SCALE = 1.2;
 /** The alpha channel, in hexadecimal, of the shadow along a compartment's lower edge. */
 const EDGE_ALPHA = '24';
 
@@ -53,9 +52,9 @@ export function GridCell({
       {children}
       {text ? (
         <AppText
-          variant={tone ? 'heading' : 'body'}
+          variant="gridFigure"
           color={tone ?? 'textSecondary'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={!tone && styles.emptyText}
         >
           {text}
         </AppText>
@@ -89,6 +88,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.cell,
     backgroundColor: colors.background,
   },
+  emptyText: { fontWeight: '400' },
   flagged: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.danger, boxShadow: [] },
   flag: {
     position: 'absolute',

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -23,15 +24,16 @@ const recountSchema = z.object({
 
 type FillRecountProps = {
   fill: Fill;
-  /** The fields are bound by index, so the caller must remount this when the list changes. */
-  entries: readonly BoxEntry[];
+  initialEntries: readonly BoxEntry[];
   onBack?: () => void;
   onDone: () => void;
 };
 
-export function FillRecount({ fill, entries, onBack, onDone }: FillRecountProps) {
+export function FillRecount({ fill, initialEntries, onBack, onDone }: FillRecountProps) {
   const { t } = useTranslation('box', { keyPrefix: 'recount' });
   const { runAction, isPending } = useAction();
+  // The fields are bound by index, so the list must not change while the form is open.
+  const [entries] = useState(initialEntries);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(recountSchema),
     defaultValues: {

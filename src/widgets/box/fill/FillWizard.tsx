@@ -98,7 +98,7 @@ export function FillWizard({ model, initialFill }: FillWizardProps) {
   ) : (
     <FillRecount
       fill={fill}
-      entries={countableEntries}
+      initialEntries={countableEntries}
       onBack={showPreviousStep}
       onDone={() => setIsRecountDone(true)}
     />

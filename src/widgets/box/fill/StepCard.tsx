@@ -81,7 +81,11 @@ export function StepCard({ step, fill, today }: StepCardProps) {
           ))}
         </View>
       ))}
-      {weeks.length === 0 && <AppText variant="heading">{t('none')}</AppText>}
+      {weeks.length === 0 && (
+        <AppText variant="heading">
+          {t(step.shortCells.length > 0 ? 'none' : 'alreadyTaken')}
+        </AppText>
+      )}
       <ShortStockBanner step={step} today={today} />
     </Card>
   );
