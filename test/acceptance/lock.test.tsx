@@ -15,7 +15,10 @@ beforeEach(async () => {
   services = device.services;
   await device.dispatch(addSampleMedication({ name: 'Atorvastatin' }));
   await device.dispatch(updateDeviceSettings({ isLockEnabled: true }));
+  jest.useFakeTimers();
 });
+
+afterEach(() => jest.useRealTimers());
 
 function setLifecycleState(state: LifecycleState): Promise<void> {
   return act(async () => services.lifecycle.setState(state));
@@ -95,6 +98,17 @@ describe('lock', () => {
     await unlockWithButton();
 
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('opens a deep link only after unlocking', async () => {
+    await renderApp(services);
+    await resumeLocked();
+
+    await act(async () => services.linking.openDeepLink('daysworth://box'));
+    expect(screen.queryByRole('tab', { name: 'Box' })).toBeNull();
+    await unlockWithButton();
+
+    expect(screen.getByRole('tab', { name: 'Box' })).toBeSelected();
   });
 
   it('dismisses the keyboard', async () => {

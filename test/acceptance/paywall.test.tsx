@@ -13,7 +13,10 @@ let billing: FakeBillingService;
 beforeEach(async () => {
   services = await createTestServices();
   billing = services.billing;
+  jest.useFakeTimers();
 });
+
+afterEach(() => jest.useRealTimers());
 
 async function openSettings(): Promise<void> {
   await renderApp(services);
@@ -95,11 +98,18 @@ describe('Paywall', () => {
     expect(screen.getByText('Your subscription has started.')).toBeOnTheScreen();
   });
 
+  it('shows an error when the store has not answered for 20 s', async () => {
+    jest.spyOn(billing, 'purchase').mockReturnValue(new Promise(() => {}));
+    await openPaywall();
+    await pressButton('Start free month');
+
+    await act(() => jest.advanceTimersByTimeAsync(20_000));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/The app store is taking too long/);
+  });
+
   it('can be closed while a purchase is unanswered', async () => {
-    jest.spyOn(billing, 'purchase').mockImplementation((_planId, onSheetOpen) => {
-      onSheetOpen?.();
-      return new Promise(() => {});
-    });
+    jest.spyOn(billing, 'purchase').mockReturnValue(new Promise(() => {}));
     await openPaywall();
     await pressButton('Start free month');
 

@@ -18,7 +18,10 @@ beforeEach(async () => {
   await device.dispatch(addSampleMedication({ name: 'Metformin', stockUnits: 60 }));
   await device.dispatch(addSampleProfile('Mum', 'blue'));
   await device.dispatch(addSampleMedication({ name: 'Apixaban', stockUnits: 2 }));
+  jest.useFakeTimers();
 });
+
+afterEach(() => jest.useRealTimers());
 
 async function openSwitcher(): Promise<void> {
   await renderApp(device.services);
@@ -92,6 +95,18 @@ describe('Profiles', () => {
     await pressButton('Save');
 
     expect((await listStoredProfiles())[1]).toMatchObject({ name: 'Margaret', hue: 'pink' });
+  });
+
+  it('keeps the form and shows an error when saving fails', async () => {
+    await openProfiles();
+    await pressButton('Add a profile');
+    await fillField('Name', 'Dad');
+    jest.spyOn(device.services.sql, 'executeTransaction').mockRejectedValue(new Error('disk full'));
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Dad');
   });
 
   it('keeps the profile when its deletion is cancelled', async () => {

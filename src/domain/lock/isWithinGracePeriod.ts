@@ -1,4 +1,4 @@
-export const LOCK_GRACE_PERIOD_MS = 60_000;
+const LOCK_GRACE_PERIOD_MS = 60_000;
 
 /**
  * One instant on both clocks. Neither is enough alone: anyone holding the phone can set the wall

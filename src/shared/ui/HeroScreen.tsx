@@ -10,8 +10,7 @@ import { minHeight, radius, spacing } from '../theme/scales';
 import { useIsLargeText } from '../theme/useIsLargeText';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
 
-/** In a shorter window the mark moves into the header, which leaves the room to the panel. */
-const MIN_FULL_HERO_HEIGHT = 700;
+const SHORT_WINDOW_HEIGHT = 700;
 
 type HeroScreenProps = {
   title: string;
@@ -28,8 +27,9 @@ export function HeroScreen({ title, message, headerAction, footer, children }: H
   const styles = useStyles();
   const { gradients } = useTheme();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < MIN_FULL_HERO_HEIGHT;
-  const isFooterPinned = !useIsLargeText();
+  const isLargeText = useIsLargeText();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isMarkInHeader = isShortWindow && (isLargeText || Boolean(headerAction));
   const footerView = (
     <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
   );
@@ -40,11 +40,11 @@ export function HeroScreen({ title, message, headerAction, footer, children }: H
       <GradientFill colors={gradients.brand} direction="diagonal" />
       <View style={styles.header}>
         <View style={styles.headerAction}>{headerAction}</View>
-        {isCompact && <BrandMark size={40} />}
+        {isMarkInHeader && <BrandMark size={40} />}
       </View>
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         <View style={styles.hero}>
-          {!isCompact && <BrandMark size={80} />}
+          {!isMarkInHeader && <BrandMark size={80} />}
           <AppText role="heading" variant="title" color="onBrand" align="center">
             {title}
           </AppText>
@@ -55,9 +55,9 @@ export function HeroScreen({ title, message, headerAction, footer, children }: H
           ) : null}
         </View>
         <View style={styles.panel}>{children}</View>
-        {!isFooterPinned && footerView}
+        {isLargeText && footerView}
       </ScrollView>
-      {isFooterPinned && footerView}
+      {!isLargeText && footerView}
     </View>
   );
 }

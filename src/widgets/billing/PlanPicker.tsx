@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { getYearlySavingPercent } from '../../domain/billing/getYearlySavingPercent';
 import type { Plan, PlanId } from '../../services/BillingService';
-import { joinDetails } from '../../shared/format/formatText';
 import { radius, spacing } from '../../shared/theme/scales';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
@@ -14,7 +13,7 @@ import { Icon } from '../../shared/ui/Icon';
 import { PressableScale } from '../../shared/ui/PressableScale';
 import { Skeleton } from '../../shared/ui/Skeleton';
 
-const SKELETON_HEIGHT = 124;
+const SKELETON_HEIGHT = 128;
 
 function getSavingPercent(plan: Plan, plans: readonly Plan[]): number {
   const monthlyPlan = plans.find(({ id }) => id === 'monthly');
@@ -58,15 +57,19 @@ export function PlanPicker({ plans, selectedPlanId, isDisabled, onSelect }: Plan
               </View>
               <AppText variant="title">{plan.displayPrice}</AppText>
               <AppText variant="secondary" color="textSecondary">
-                {joinDetails(
-                  t(`plans.${plan.id}.period`),
-                  percent > 0 && t('paywall.saving', { percent }),
-                )}
+                {t(`plans.${plan.id}.period`)}
               </AppText>
               {plan.hasFreeTrial && (
                 <AppText variant="captionStrong" color="success">
                   {t('paywall.trial')}
                 </AppText>
+              )}
+              {percent > 0 && (
+                <View style={styles.savingBadge}>
+                  <AppText variant="gridLabel" color="textInverse">
+                    {t('paywall.saving', { percent })}
+                  </AppText>
+                </View>
               )}
             </PressableScale>
           );
@@ -89,6 +92,7 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
   plan: {
     flexGrow: 1,
     gap: 2,
+    marginTop: spacing.xs,
     padding: spacing.md,
     borderWidth: 2,
     borderColor: colors.inputBackground,
@@ -96,5 +100,14 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     backgroundColor: colors.inputBackground,
   },
   selectedPlan: { borderColor: colors.accent, backgroundColor: tints.accent },
+  savingBadge: {
+    position: 'absolute',
+    top: -11,
+    left: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 }));

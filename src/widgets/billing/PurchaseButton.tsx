@@ -19,7 +19,7 @@ export function PurchaseButton({ plan, isPurchasing, isDisabled, onPress }: Purc
 
   return (
     <>
-      <AppText variant="caption" color="textSecondary" align="center">
+      <AppText variant="secondaryStrong" align="center">
         {t(plan.hasFreeTrial ? 'paywall.summaryWithTrial' : 'paywall.summary', { price })}
       </AppText>
       <Button

@@ -6,11 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { HuePicker } from './HuePicker';
 import { chooseProfileHue } from '../../domain/profiles/chooseProfileHue';
 import { PRIMARY_PROFILE_ID, type Profile } from '../../domain/profiles/profile';
+import { getErrorMessage } from '../../features/actions/getErrorMessage';
 import { useAction } from '../../features/actions/useAction';
 import { createProfileFormSchema } from '../../features/profiles/createProfileFormSchema';
 import { selectProfiles } from '../../features/profiles/profileSelectors';
 import { addProfile, updateProfile } from '../../features/profiles/profileThunks';
 import { FormTextField } from '../../shared/forms/FormField';
+import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
 import { useAppSelector } from '../../store/hooks';
@@ -25,7 +27,7 @@ export function ProfileForm({ profile, onSaved }: ProfileFormProps) {
   const { t } = useTranslation(['profiles', 'common']);
   const { runAction, isPending } = useAction();
   const otherProfiles = useAppSelector(selectProfiles).filter(({ id }) => id !== profile?.id);
-  const { control, handleSubmit, setValue, watch } = useForm({
+  const { control, formState, handleSubmit, setError, setValue, watch } = useForm({
     resolver: zodResolver(createProfileFormSchema(otherProfiles)),
     defaultValues: {
       name: profile?.name ?? '',
@@ -37,6 +39,7 @@ export function ProfileForm({ profile, onSaved }: ProfileFormProps) {
   const saveProfile = handleSubmit(fields =>
     runAction(profile ? updateProfile(profile.id, fields) : addProfile(fields), {
       onSuccess: () => onSaved(fields.name),
+      onError: error => setError('root', { message: getErrorMessage(error) }),
     }),
   );
 
@@ -54,6 +57,7 @@ export function ProfileForm({ profile, onSaved }: ProfileFormProps) {
         autoCapitalize="words"
       />
       <HuePicker value={hue} onChange={nextHue => setValue('hue', nextHue)} />
+      {formState.errors.root && <Banner tone="danger" message={formState.errors.root.message} />}
       <Button label={t('common:actions.save')} isLoading={isPending} onPress={saveProfile} />
     </>
   );
