@@ -23,6 +23,11 @@ defineState('pharmacy-run', async page => {
   await expectText(page, 'Due now');
 });
 
+defineState('pharmacy-run-upcoming', async page => {
+  await openPharmacyRun(page, 'subscribedCarer');
+  await page.getByRole('checkbox').last().click();
+});
+
 defineState('pharmacy-run-nothing-due', async page => {
   await openPharmacyRun(page, 'freeLimit');
   await openReview(page);

@@ -1,5 +1,11 @@
 import { defineState } from '../defineState';
 import { expectText, openPreview, openTab, pressButton } from '../preview';
+import { addFirstMedication } from '../reminderSteps';
+
+defineState('reminders-prompt', async page => {
+  await addFirstMedication(page);
+  await expectText(page, 'Know before you run out');
+});
 
 defineState('reminders-denied', async page => {
   await openPreview(page, { scenario: 'freeLimit', 'reminders.permissionState': 'denied' });

@@ -4,8 +4,7 @@ import type { MedicationSummary } from '../medications/summarizeMedication';
 import type { Quantity } from '../quantity/quantity';
 import type { ChangeContext, RecordChange } from '../records/recordChange';
 import { RuleError } from '../RuleError';
-import type { ResolvedScript } from '../scripts/script';
-import { findActiveScript, findUsableScript } from '../scripts/scriptQueries';
+import { findActiveScript, findUnrecordedScript } from '../scripts/scriptQueries';
 import { planPickup } from '../stock/planPickup';
 import { planOwingCollection } from '../stock/stockChanges';
 
@@ -15,10 +14,7 @@ export type CounterDraft = {
   medicationId: string;
   /** Null for a pickup. An owing is collected whole, so the quantities below do not change it. */
   owingId: string | null;
-  /**
-   * The script whose code was usable on arrival, since the next code may be saved before the pickup
-   * is. Null means whichever script is active when the pickup is recorded.
-   */
+  /** The script that the user confirmed. Null means the one that is active when this is recorded. */
   scriptId: string | null;
   /** Null until the user enters it, when the card records no quantity per supply. */
   receivedQuantity: Quantity | null;
@@ -38,7 +34,7 @@ export function createCounterDraft(item: PharmacyRunItem, isIncluded: boolean): 
     itemId: item.id,
     medicationId: item.summary.medication.id,
     owingId: item.owing?.id ?? null,
-    scriptId: findUsableScript(item.summary.scripts)?.id ?? null,
+    scriptId: null,
     receivedQuantity: getExpectedQuantity(item),
     owedQuantity: 0,
     supplyCount: 1,
@@ -47,11 +43,16 @@ export function createCounterDraft(item: PharmacyRunItem, isIncluded: boolean): 
   };
 }
 
-export function findDraftScript(
-  { scriptId }: CounterDraft,
-  { scripts }: MedicationSummary,
-): ResolvedScript | null {
-  return scripts.find(script => script.id === scriptId) ?? findActiveScript(scripts);
+/** Returns what the user must enter before `draft` can be recorded, or null. */
+export function findMissingInput(
+  draft: CounterDraft,
+  { medication, scripts }: MedicationSummary,
+): 'script' | 'quantity' | null {
+  const isScriptAmbiguous = medication.isPrescription && findUnrecordedScript(scripts) !== null;
+  if (isScriptAmbiguous && !draft.owingId && !draft.scriptId) {
+    return 'script';
+  }
+  return draft.receivedQuantity === null ? 'quantity' : null;
 }
 
 /** True once the pickup or collection exists, whether this run, another screen or a sync wrote it. */
@@ -80,7 +81,8 @@ export function planCounterDraft(
   if (receivedQuantity === null) {
     throw new TypeError(`receivedQuantity of item ${draft.itemId} must be a number, received null`);
   }
-  const scriptId = findDraftScript(draft, summary)?.id ?? null;
+  const activeScript = summary.medication.isPrescription ? findActiveScript(summary.scripts) : null;
+  const scriptId = draft.scriptId ?? activeScript?.id ?? null;
   return planPickup(
     summary,
     { ...draft, scriptId, receivedQuantity, date: context.today, isAlreadyCounted: false },

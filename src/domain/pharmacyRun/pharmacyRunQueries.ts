@@ -10,22 +10,24 @@ export function getScriptReadiness({
   medication,
   currentScript,
 }: MedicationSummary): ScriptReadiness {
-  if (currentScript?.state === 'active') {
-    if (currentScript.isPaperRepeat) {
-      return 'paperRepeat';
-    }
-    return currentScript.code ? 'codeReady' : 'awaitingCode';
-  }
   if (!medication.isPrescription) {
     return 'nonPrescription';
   }
-  return currentScript ? 'newScriptNeeded' : 'noScript';
+  if (currentScript?.state !== 'active') {
+    return currentScript ? 'newScriptNeeded' : 'noScript';
+  }
+  if (currentScript.isPaperRepeat) {
+    return 'paperRepeat';
+  }
+  return currentScript.code ? 'codeReady' : 'awaitingCode';
 }
 
 /** Returns the owing, one supply or one pack. Null if the card records no such quantity. */
 export function getExpectedQuantity({ owing, summary }: PharmacyRunItem): Quantity | null {
   const { currentScript, medication } = summary;
-  return owing?.quantity ?? currentScript?.quantity ?? medication.unitsPerPack;
+  return (
+    owing?.quantity ?? currentScript?.quantity ?? medication.unitsPerPack ?? medication.usesPerUnit
+  );
 }
 
 /**

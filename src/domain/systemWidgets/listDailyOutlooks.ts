@@ -1,6 +1,6 @@
 import type { Box } from '../box/box';
 import { addDays, type CalendarDate } from '../calendar/calendarDate';
-import { compareStrings } from '../collections';
+import { compareStrings, groupBy } from '../collections';
 import { getRunOutDate } from '../forecast/forecastMedication';
 import { type Coverage, summarizeCoverage } from '../forecast/summarizeCoverage';
 import type { Medication } from '../medications/medication';
@@ -34,49 +34,47 @@ function listByDate(
     .sort((left, right) => compareStrings(left.date, right.date));
 }
 
-function buildOutlook(summaries: readonly MedicationSummary[], date: CalendarDate): Outlook {
+function projectRepeats(summaries: readonly MedicationSummary[]) {
   return {
-    date,
-    runOuts: listByDate(summaries, summary => getRunOutDate(summary.forecast)),
     finalRunOuts: listByDate(summaries, summary => summary.coveredUntilDate),
     coverage: summarizeCoverage(summaries),
-    pharmacyRunItems: listPharmacyRunItems(summaries),
-    boxes: [...new Set(summaries.flatMap(summary => summary.records.box ?? []))],
   };
 }
 
-function listExpiryDates(summary: MedicationSummary): CalendarDate[] {
-  return listCollectableScripts(summary.scripts).map(script => script.expiryDate);
+/** Lists the first date on which each script that still has supplies is unusable. */
+function listExpiries(summary: MedicationSummary, index: number) {
+  return listCollectableScripts(summary.scripts).map(script => ({
+    summary,
+    index,
+    date: addDays(script.expiryDate, 1),
+  }));
 }
 
 /**
  * Returns the outlook of `dayCount` dates from `today`, if nothing more is recorded. Run-out and due
- * dates then stay fixed, so a medication is summarized again only when a script's expiry voids its repeats.
+ * dates then stay fixed, so a medication is summarized again only when an expiry voids its repeats.
  */
 export function listDailyOutlooks(
   summaries: readonly MedicationSummary[],
   today: CalendarDate,
   dayCount: number,
 ): Outlook[] {
-  const expiryDates = new Set(summaries.flatMap(listExpiryDates));
-  let currentSummaries = summaries;
-  let outlook = buildOutlook(summaries, today);
-  const outlooks = [outlook];
+  const runOuts = listByDate(summaries, summary => getRunOutDate(summary.forecast));
+  const pharmacyRunItems = listPharmacyRunItems(summaries);
+  const boxes = [...new Set(summaries.flatMap(summary => summary.records.box ?? []))];
+  const expiriesByDate = groupBy(summaries.flatMap(listExpiries), expiry => expiry.date);
+  const currentSummaries = [...summaries];
+  let projection = projectRepeats(summaries);
 
-  while (outlooks.length < dayCount) {
-    const previousDate = outlook.date;
-    const date = addDays(previousDate, 1);
-    if (expiryDates.has(previousDate)) {
-      currentSummaries = currentSummaries.map(summary =>
-        listExpiryDates(summary).includes(previousDate)
-          ? summarizeMedication(summary.records, date, summary.leadDays)
-          : summary,
-      );
-      outlook = buildOutlook(currentSummaries, date);
-    } else {
-      outlook = { ...outlook, date };
+  return Array.from({ length: dayCount }, (_, dayOffset) => {
+    const date = addDays(today, dayOffset);
+    const expiries = expiriesByDate.get(date);
+    if (expiries) {
+      for (const { summary, index } of expiries) {
+        currentSummaries[index] = summarizeMedication(summary.records, date, summary.leadDays);
+      }
+      projection = projectRepeats(currentSummaries);
     }
-    outlooks.push(outlook);
-  }
-  return outlooks;
+    return { date, runOuts, pharmacyRunItems, boxes, ...projection };
+  });
 }

@@ -6,7 +6,7 @@ import { selectActiveProfileId, selectProfile } from '../profiles/profileSelecto
 
 const TABS_BY_TARGET = { home: 'Home', box: 'Box', 'visit-prep': 'VisitPrep' } as const;
 
-type Destination = {
+export type Destination = {
   profileId: string;
   tab: keyof TabParamList;
   /** The screen above the tabs. */

@@ -1,7 +1,7 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { resolveDeepLink } from './resolveDeepLink';
+import { type Destination, resolveDeepLink } from './resolveDeepLink';
 import { type DeepLink, parseDeepLink } from '../../domain/deepLinks/deepLink';
 import { useServices } from '../../services/useServices';
 import { useAppSelector, useAppStore } from '../../store/hooks';
@@ -14,6 +14,7 @@ export function useDeepLinks(): void {
   const { linking, reminders } = useServices();
   const navigation = useNavigation();
   const store = useAppStore();
+  const isFocused = useIsFocused();
   const isLocked = useAppSelector(selectIsLocked);
   const { runAction } = useAction();
   const [pendingLink, setPendingLink] = useState<DeepLink | null>(null);
@@ -27,26 +28,31 @@ export function useDeepLinks(): void {
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [linking, reminders]);
 
-  const openLink = useEffectEvent((link: DeepLink) => {
+  function showScreens({ tab, route }: Destination) {
+    navigation.navigate('Tabs', { screen: tab });
+    if (route) {
+      navigation.dispatch(StackActions.push(route.name, route.params));
+    }
+  }
+
+  const followLink = useEffectEvent((link: DeepLink) => {
     const destination = resolveDeepLink(store.getState(), link);
-    if (!destination) {
+    if (destination && !isFocused) {
+      // The link stays pending, so the profile never changes beneath a form that refuses to close.
+      navigation.dispatch(StackActions.popToTop());
       return;
     }
-    const { profileId, tab, route } = destination;
-    navigation.dispatch(StackActions.popTo('Tabs', { screen: tab }));
-    // A form with unsaved edits blocks the pop, and its profile must not change beneath it.
-    if (!navigation.isFocused()) {
-      return;
+    setPendingLink(null);
+    if (destination) {
+      runAction(switchProfile(destination.profileId), {
+        onSuccess: () => showScreens(destination),
+      });
     }
-    runAction(switchProfile(profileId), {
-      onSuccess: () => route && navigation.dispatch(StackActions.push(route.name, route.params)),
-    });
   });
 
   useEffect(() => {
     if (pendingLink && !isLocked) {
-      setPendingLink(null);
-      openLink(pendingLink);
+      followLink(pendingLink);
     }
-  }, [isLocked, pendingLink]);
+  }, [isFocused, isLocked, pendingLink]);
 }

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { groupItemsByProfile } from '../../domain/pharmacyRun/groupItemsByProfile';
 import {
   getExpectedQuantity,
   getScriptReadiness,
@@ -50,18 +51,6 @@ export function formatItemDetails(item: PharmacyRunItem, today: CalendarDate): s
     quantity !== null && formatSupply(quantity, item.summary.medication),
     formatItemReason(item, today),
   );
-}
-
-export function groupItemsByProfile<Item extends Pick<PharmacyRunItem, 'summary'>>(
-  items: readonly Item[],
-  profiles: readonly Profile[],
-) {
-  return profiles
-    .map(profile => ({
-      profile,
-      items: items.filter(item => item.summary.medication.profileId === profile.id),
-    }))
-    .filter(group => group.items.length > 0);
 }
 
 function formatSharedItem(item: PharmacyRunItem, today: CalendarDate): string {

@@ -1,4 +1,11 @@
 import type { RowBuilder } from './createRowBuilder';
+import {
+  formatCountdown,
+  formatItemTotal,
+  formatShortWidgetDate,
+  formatWidgetDate,
+  getText,
+} from './widgetText';
 import { getNextFill, isFillDue } from '../../domain/box/boxCycle';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { compareStrings } from '../../domain/collections';
@@ -10,12 +17,8 @@ import type {
   SystemWidgetContent,
   SystemWidgetKind,
 } from '../../domain/systemWidgets/systemWidgetSnapshot';
-import { formatDate, formatRelativeDate, formatShortDate } from '../../shared/format/formatDate';
 import { formatNumber } from '../../shared/format/formatQuantity';
-import { i18n } from '../../shared/i18n/i18n';
 import { formatItemCounts } from '../pharmacyRun/describePharmacyRun';
-
-const t = i18n.getFixedT(null, 'systemWidgets');
 
 const HOME_URL = formatDeepLink({ target: 'home' });
 const PHARMACY_RUN_URL = formatDeepLink({ target: 'pharmacy-run' });
@@ -24,18 +27,13 @@ type ContentRule = (outlook: Outlook, buildRows: RowBuilder) => SystemWidgetCont
 
 function describeNothing(kind: SystemWidgetKind, url: string): SystemWidgetContent {
   return {
-    title: t(`${kind}.title`),
-    value: t(`${kind}.none`),
-    caption: t(`${kind}.noneCaption`),
+    title: getText(`${kind}.title`),
+    value: getText(`${kind}.none`),
+    caption: getText(`${kind}.noneCaption`),
     rows: [],
     tone: 'accent',
     url,
   };
-}
-
-/** "Now", "Tomorrow" or "In 5 days". */
-function formatCountdown(targetDate: CalendarDate, date: CalendarDate): string {
-  return targetDate <= date ? t('now') : formatRelativeDate(targetDate, date);
 }
 
 export const describeNextRunOut: ContentRule = ({ date, runOuts, pharmacyRunItems }, buildRows) => {
@@ -46,10 +44,12 @@ export const describeNextRunOut: ContentRule = ({ date, runOuts, pharmacyRunItem
   const { id } = nextRunOut.medication;
   const isReorderDue = pharmacyRunItems.some(item => item.id === id && item.dueDate <= date);
   return {
-    title: t('nextRunOut.title'),
+    title: getText('nextRunOut.title'),
     value: formatCountdown(nextRunOut.date, date),
     caption:
-      nextRunOut.date <= date ? t('nextRunOut.nowCaption') : formatDate(nextRunOut.date, date),
+      nextRunOut.date <= date
+        ? getText('nextRunOut.nowCaption')
+        : formatWidgetDate(nextRunOut.date, date),
     rows: buildRows(runOuts, runOut => ({
       subject: runOut.medication,
       value: formatCountdown(runOut.date, date),
@@ -61,11 +61,11 @@ export const describeNextRunOut: ContentRule = ({ date, runOuts, pharmacyRunItem
 
 function formatCoverageCaption({ earliestDate, latestDate }: Coverage, date: CalendarDate): string {
   if (earliestDate <= date) {
-    return t(latestDate <= date ? 'coveredUntil.endedCaption' : 'coveredUntil.someEnded');
+    return getText(latestDate <= date ? 'coveredUntil.endedCaption' : 'coveredUntil.someEnded');
   }
   return earliestDate === latestDate
-    ? t('coveredUntil.withRepeats')
-    : t('coveredUntil.earliest', { date: formatShortDate(earliestDate, date) });
+    ? getText('coveredUntil.withRepeats')
+    : getText('coveredUntil.earliest', formatShortWidgetDate(earliestDate, date));
 }
 
 export const describeCoverage: ContentRule = ({ date, coverage, finalRunOuts }, buildRows) => {
@@ -73,9 +73,9 @@ export const describeCoverage: ContentRule = ({ date, coverage, finalRunOuts }, 
     return describeNothing('coveredUntil', HOME_URL);
   }
   const formatEndDate = (endDate: CalendarDate) =>
-    endDate <= date ? t('coveredUntil.ended') : formatShortDate(endDate, date);
+    endDate <= date ? getText('coveredUntil.ended') : formatShortWidgetDate(endDate, date);
   return {
-    title: t('coveredUntil.title'),
+    title: getText('coveredUntil.title'),
     value: formatEndDate(coverage.latestDate),
     caption: formatCoverageCaption(coverage, date),
     rows: buildRows(finalRunOuts, runOut => ({
@@ -95,17 +95,17 @@ export const describePharmacyRun: ContentRule = ({ date, pharmacyRunItems }, bui
   }
   const isDue = dueItems.length > 0;
   return {
-    title: t('pharmacyRun.title'),
-    value: isDue ? t('pharmacyRun.count', { count: dueItems.length }) : t('pharmacyRun.none'),
+    title: getText('pharmacyRun.title'),
+    value: isDue ? formatItemTotal(dueItems.length) : getText('pharmacyRun.none'),
     caption: isDue
       ? formatItemCounts(dueItems)
-      : t('pharmacyRun.nextCaption', { date: formatShortDate(nextItem.dueDate, date) }),
+      : getText('pharmacyRun.nextCaption', formatShortWidgetDate(nextItem.dueDate, date)),
     rows: buildRows(
       isDue ? dueItems : pharmacyRunItems,
       ({ summary: { medication }, owing, dueDate }) => ({
         subject: medication,
         value: owing
-          ? t('pharmacyRun.owing', { quantity: formatNumber(owing.quantity, medication.unit) })
+          ? getText('pharmacyRun.owing', formatNumber(owing.quantity, medication.unit))
           : formatCountdown(dueDate, date),
       }),
     ),
@@ -122,13 +122,13 @@ export const describeBox: ContentRule = ({ date, boxes }, buildRows) => {
   if (!nextFill) {
     return describeNothing('box', formatDeepLink({ target: 'box' }));
   }
-  const dateText = formatDate(nextFill.dueDate, date);
+  const dateText = formatWidgetDate(nextFill.dueDate, date);
   return {
-    title: t('box.title'),
+    title: getText('box.title'),
     value: formatCountdown(nextFill.dueDate, date),
-    caption: nextFill.dueDate < date ? t('box.lateCaption', { date: dateText }) : dateText,
+    caption: nextFill.dueDate < date ? getText('box.lateCaption', dateText) : dateText,
     rows: buildRows(fills, ({ box, dueDate }) => ({
-      subject: { name: t('box.name', { lengthDays: box.lengthDays }), profileId: box.profileId },
+      subject: { name: getText('box.name', box.lengthDays), profileId: box.profileId },
       value: formatCountdown(dueDate, date),
     })),
     tone: isFillDue(nextFill.box, date) ? 'warning' : 'accent',

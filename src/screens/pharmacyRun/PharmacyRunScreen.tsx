@@ -4,12 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { groupItemsByProfile } from '../../domain/pharmacyRun/groupItemsByProfile';
 import { isLikelyCollectable } from '../../domain/pharmacyRun/pharmacyRunQueries';
 import type { PharmacyRunItem } from '../../domain/pharmacyRun/planPharmacyRun';
-import { useAction } from '../../features/actions/useAction';
+import { useShareText } from '../../features/actions/useShareText';
+import { formatSharedList } from '../../features/pharmacyRun/describePharmacyRun';
 import { selectPharmacyRun } from '../../features/pharmacyRun/pharmacyRunSelectors';
-import { sharePharmacyRun } from '../../features/pharmacyRun/pharmacyRunThunks';
-import { selectHasSeveralProfiles } from '../../features/profiles/profileSelectors';
+import { selectProfiles } from '../../features/profiles/profileSelectors';
+import { selectToday } from '../../features/session/sessionSelectors';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
@@ -24,16 +26,20 @@ import { ProfileGroups } from '../../widgets/pharmacyRun/ProfileGroups';
 
 export function PharmacyRunScreen({ navigation }: StackScreenProps<'PharmacyRun'>) {
   const { t } = useTranslation('pharmacyRun');
-  const { runAction } = useAction();
+  const shareText = useShareText();
+  const today = useAppSelector(selectToday);
   const { dueItems, upcomingItems } = useAppSelector(selectPharmacyRun);
-  const hasSeveralProfiles = useAppSelector(selectHasSeveralProfiles);
+  const profiles = useAppSelector(selectProfiles);
   const [selectionOverrides, setSelectionOverrides] = useState<Record<string, boolean>>({});
 
   const items = [...dueItems, ...upcomingItems];
   const defaultItems = new Set(dueItems.filter(isLikelyCollectable));
   const isSelected = (item: PharmacyRunItem) =>
     selectionOverrides[item.id] ?? defaultItems.has(item);
-  const selectedItems = items.filter(isSelected);
+  // The pharmacy dispenses for one person at a time.
+  const selectedItems = groupItemsByProfile(items.filter(isSelected), profiles).flatMap(
+    group => group.items,
+  );
 
   const renderRow = (item: PharmacyRunItem) => (
     <PharmacyRunRow
@@ -47,14 +53,14 @@ export function PharmacyRunScreen({ navigation }: StackScreenProps<'PharmacyRun'
   return (
     <Screen
       title={t('title')}
-      subtitle={hasSeveralProfiles ? t('everyone') : undefined}
+      subtitle={profiles.length > 1 ? t('everyone') : undefined}
       headerAction={
         selectedItems.length > 0 && (
           <IconButton
             icon={Share}
             variant="surface"
             label={t('share')}
-            onPress={() => runAction(sharePharmacyRun(selectedItems))}
+            onPress={() => shareText(t('title'), formatSharedList(selectedItems, profiles, today))}
           />
         )
       }

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CounterQuantitiesForm } from './CounterQuantitiesForm';
+import { CounterPickupForm } from './CounterPickupForm';
 import { CounterReviewRow } from './CounterReviewRow';
 import { ProfileGroups } from './ProfileGroups';
-import type { CounterDraft } from '../../domain/pharmacyRun/counterDraft';
+import { type CounterDraft, findMissingInput } from '../../domain/pharmacyRun/counterDraft';
 import { useAction } from '../../features/actions/useAction';
-import { recordPharmacyRun } from '../../features/pharmacyRun/pharmacyRunThunks';
+import { recordPharmacyRun } from '../../features/pharmacyRun/recordPharmacyRun';
 import type { CounterLine } from '../../features/pharmacyRun/useCounterLines';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { formatMedicationName } from '../../shared/format/formatText';
@@ -32,7 +32,7 @@ export function CounterReview({ lines, onDraftChange, onBack, onSaved }: Counter
   const count = includedLines.length;
 
   function recordLines() {
-    const incompleteLine = includedLines.find(line => line.draft.receivedQuantity === null);
+    const incompleteLine = includedLines.find(line => findMissingInput(line.draft, line.summary));
     if (incompleteLine) {
       setEditedLine(incompleteLine);
     } else {
@@ -75,7 +75,7 @@ export function CounterReview({ lines, onDraftChange, onBack, onSaved }: Counter
         onClose={() => setEditedLine(null)}
       >
         {editedLine && (
-          <CounterQuantitiesForm
+          <CounterPickupForm
             line={editedLine}
             onSubmit={fields => {
               onDraftChange(editedLine.draft.itemId, fields);

@@ -52,15 +52,16 @@ export function CounterTicket({ line: { draft, summary, isRecorded } }: CounterT
       message: t('counter.owingMessage', { date: formatDate(owing.date, today) }),
     });
   }
-  if (script) {
-    return <CodeTicket medication={medication} script={script} />;
+  if (!medication.isPrescription) {
+    return renderNotice({
+      icon: Store,
+      title: t('readiness.nonPrescription'),
+      message: t('counter.nonPrescriptionMessage'),
+    });
   }
-  if (medication.isPrescription) {
-    return <NoCodeTicket summary={summary} />;
-  }
-  return renderNotice({
-    icon: Store,
-    title: t('readiness.nonPrescription'),
-    message: t('counter.nonPrescriptionMessage'),
-  });
+  return script ? (
+    <CodeTicket medication={medication} script={script} />
+  ) : (
+    <NoCodeTicket summary={summary} />
+  );
 }
