@@ -4,8 +4,8 @@ import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 
 import { createFakeServices, type FakeServices } from './createFakeServices';
-import { applyFakeOption } from './preview/applyFakeOption';
 import { emulateDevice, setFontScale } from './preview/emulateDevice';
+import { applyFakeOption } from './preview/fakeOptions';
 import { getScreenSize, Preview } from './preview/Preview';
 import { isScenarioName, loadScenario } from './scenarios/loadScenario';
 import { toCalendarDate } from '../src/domain/calendar/calendarDate';

@@ -49,7 +49,7 @@ body {
   display: grid;
   gap: 8px;
   box-sizing: border-box;
-  width: 340px;
+  width: 380px;
   max-height: min(844px, 100%);
   padding: 20px;
   overflow: auto;
@@ -69,7 +69,9 @@ body {
   gap: 12px;
 }
 
-.panel ul {
-  margin: 0;
-  padding-left: 18px;
+.panel nav {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 10px;
 }
