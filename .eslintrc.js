@@ -42,7 +42,6 @@ const NATIVE_ONLY_IMPORTS = {
     'react-native-get-random-values',
     'react-native-html-to-pdf',
     'react-native-keychain',
-    'react-native-localize',
     'react-native-nitro-*',
     'react-native-share',
     'react-native-vision-camera',

@@ -69,7 +69,7 @@ function CardDetail({ summary }: CardDetailProps) {
       footer={archivedDate ? <UnarchiveButton summary={summary} /> : mainActions}
     >
       <CardHeading summary={summary} />
-      {isReadOnly && <ReadOnlyBanner />}
+      {isReadOnly && <ReadOnlyBanner profileId={profileId} />}
       {archivedDate !== null && (
         <Banner
           tone="accent"
