@@ -7,16 +7,16 @@ import { type DoseGroup, groupDosesByRecurrence } from '../../domain/schedules/r
 import type { Dose, Regimen } from '../../domain/schedules/schedule';
 import { i18n } from '../i18n/i18n';
 
-function formatDose({ slot, amount }: Dose, unit: DoseUnit): string {
-  const isUnitImplied = unit === 'tablet' || unit === 'capsule';
+function formatDose({ slot, amount }: Dose, index: number, unit: DoseUnit): string {
+  const isUnitImplied = index > 0 || unit === 'tablet' || unit === 'capsule';
   return i18n.t(`doses.${slot}`, {
-    amount: isUnitImplied ? formatNumber(amount) : formatQuantity(amount, unit),
+    amount: isUnitImplied ? formatNumber(amount, unit) : formatQuantity(amount, unit),
   });
 }
 
 function formatDoseGroup(group: DoseGroup, unit: DoseUnit, today: CalendarDate): string {
   const { recurrence } = group;
-  const doses = group.doses.map(dose => formatDose(dose, unit)).join(', ');
+  const doses = group.doses.map((dose, index) => formatDose(dose, index, unit)).join(', ');
   switch (recurrence.kind) {
     case 'daily':
       return doses;

@@ -12,10 +12,20 @@ type ChipProps = {
   accessibleName?: string;
   icon?: LucideIcon;
   isSelected: boolean;
+  /** Shares out the spare width of its row. */
+  isStretched?: boolean;
   onPress: () => void;
 };
 
-export function Chip({ role, label, accessibleName, icon, isSelected, onPress }: ChipProps) {
+export function Chip({
+  role,
+  label,
+  accessibleName,
+  icon,
+  isSelected,
+  isStretched,
+  onPress,
+}: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'textInverse' : 'text';
   return (
@@ -24,7 +34,7 @@ export function Chip({ role, label, accessibleName, icon, isSelected, onPress }:
       aria-label={accessibleName}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, isStretched && styles.stretched]}
     >
       {icon && <Icon icon={icon} color={color} size={18} />}
       <AppText variant="secondaryStrong" color={color} style={styles.label}>
@@ -48,6 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.inputBackground,
   },
+  stretched: { flexGrow: 1 },
   selected: { backgroundColor: colors.accent },
   label: { flexShrink: 1 },
 }));

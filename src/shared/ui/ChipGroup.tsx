@@ -27,6 +27,7 @@ export function ChipGroup<Value extends string | number>({
           <Chip
             key={option.value}
             role="radio"
+            isStretched
             label={option.label}
             icon={option.icon}
             isSelected={option.value === value}

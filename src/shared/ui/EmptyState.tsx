@@ -28,7 +28,7 @@ export function EmptyState({ icon, hue = 'blue', title, message, children }: Emp
           {message}
         </AppText>
       </View>
-      {children}
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }
@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xxl,
   },
+  actions: { minWidth: '70%', maxWidth: '100%', gap: spacing.sm },
   text: { alignSelf: 'stretch', gap: spacing.sm },
 });

@@ -9,17 +9,16 @@ export type StatProps = {
   label: string;
   value: string;
   color?: ColorName;
-  align?: 'center' | 'right';
 };
 
 /** A small label above its value. */
-export function Stat({ label, value, color, align }: StatProps) {
+export function Stat({ label, value, color }: StatProps) {
   return (
     <View accessible>
-      <AppText variant="caption" color="textSecondary" align={align}>
+      <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
-      <AppText variant="secondaryStrong" color={color} align={align}>
+      <AppText variant="secondaryStrong" color={color}>
         {value}
       </AppText>
     </View>

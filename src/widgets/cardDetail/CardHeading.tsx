@@ -5,6 +5,7 @@ import type { MedicationSummary } from '../../domain/medications/summarizeMedica
 import { getRepeatsLeft } from '../../domain/scripts/scriptQueries';
 import { joinDetails } from '../../shared/format/formatText';
 import { spacing } from '../../shared/theme/scales';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { AppText } from '../../shared/ui/AppText';
 import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
 
@@ -12,13 +13,14 @@ type CardHeadingProps = { summary: MedicationSummary };
 
 export function CardHeading({ summary: { medication, currentScript } }: CardHeadingProps) {
   const { t } = useTranslation('cardDetail');
+  const isLargeText = useIsLargeText();
   const repeats =
     medication.isPrescription &&
     currentScript &&
     t('repeatsLeft', { count: getRepeatsLeft(currentScript) });
   return (
     <View style={styles.heading}>
-      <MedicationAvatar medication={medication} size={60} />
+      {!isLargeText && <MedicationAvatar medication={medication} size={60} />}
       <View style={styles.text}>
         <AppText role="heading" variant="title">
           {medication.name}

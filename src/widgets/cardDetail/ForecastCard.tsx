@@ -6,14 +6,13 @@ import { StockChart } from './StockChart';
 import { addDays, type CalendarDate, countDaysBetween } from '../../domain/calendar/calendarDate';
 import type { Forecast } from '../../domain/forecast/forecastMedication';
 import { formatDate } from '../../shared/format/formatDate';
-import { formatQuantity } from '../../shared/format/formatQuantity';
 import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { StatRow } from '../../shared/ui/Stat';
 import { WrapRow } from '../../shared/ui/WrapRow';
 import { BadgeList } from '../medication/BadgeList';
-import { getHeadline, listDateStats } from '../medication/describeForecast';
+import { getHeadline, listChartStats } from '../medication/describeForecast';
 import { listBadges } from '../medication/listBadges';
 import { UsedOneButton } from '../stock/UsedOneButton';
 
@@ -26,10 +25,10 @@ function countChartDays(forecast: Forecast, today: CalendarDate): number {
 
 export function ForecastCard({ summary, today, isEditable }: SegmentProps) {
   const { t } = useTranslation('cardDetail', { keyPrefix: 'forecast' });
-  const { forecast, totalQuantity, medication } = summary;
+  const { forecast, totalQuantity } = summary;
   const { qualifier, figure, caption } = getHeadline(summary);
   const dayCount = countChartDays(forecast, today);
-  const dateStats = listDateStats(summary, today, formatDate);
+  const stats = listChartStats(summary, today);
 
   return (
     <Card style={styles.card}>
@@ -53,14 +52,7 @@ export function ForecastCard({ summary, today, isEditable }: SegmentProps) {
           label={t('chartLabel', { date: formatDate(addDays(today, dayCount), today) })}
         />
       )}
-      {dateStats.length > 0 && (
-        <StatRow
-          stats={[
-            { label: t('today'), value: formatQuantity(totalQuantity, medication.unit) },
-            ...dateStats,
-          ]}
-        />
-      )}
+      {stats.length > 0 && <StatRow stats={stats} />}
       {forecast.kind === 'asNeeded' && isEditable && <UsedOneButton summary={summary} />}
     </Card>
   );

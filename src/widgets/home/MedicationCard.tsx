@@ -60,7 +60,7 @@ function MedicationCardView({ summary, today, onOpen }: MedicationCardProps) {
       >
         <View style={isLargeText ? styles.stack : styles.row}>
           <View style={[styles.row, !isLargeText && styles.growing]}>
-            <MedicationAvatar medication={medication} />
+            {!isLargeText && <MedicationAvatar medication={medication} />}
             <View style={styles.growing}>
               <AppText variant="subheading">{medication.name}</AppText>
               <AppText variant="secondary" color="textSecondary">

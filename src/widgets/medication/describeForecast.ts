@@ -3,8 +3,8 @@ import { type DoseUnit, isApproximateForm } from '../../domain/medications/medic
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Quantity } from '../../domain/quantity/quantity';
 import { getRepeatsLeft } from '../../domain/scripts/scriptQueries';
-import { formatShortDate } from '../../shared/format/formatDate';
-import { formatNumber, formatUnit } from '../../shared/format/formatQuantity';
+import { formatDate, formatShortDate } from '../../shared/format/formatDate';
+import { formatNumber, formatQuantity, formatUnit } from '../../shared/format/formatQuantity';
 import { i18n } from '../../shared/i18n/i18n';
 import type { StatProps } from '../../shared/ui/Stat';
 
@@ -37,26 +37,39 @@ export function formatHeadline({ qualifier = '', figure, caption }: Headline): s
   return `${qualifier} ${figure} ${caption}`.trim();
 }
 
-export function listDateStats(
-  { forecast }: MedicationSummary,
-  today: CalendarDate,
-  formatStatDate = formatShortDate,
-): StatProps[] {
+export function listDateStats({ forecast }: MedicationSummary, today: CalendarDate): StatProps[] {
   if (forecast.kind === 'runsOut') {
     return [
-      { label: t('runsOut'), value: formatStatDate(forecast.runOutDate, today) },
-      { label: t('reorder'), value: formatStatDate(forecast.reorderDate, today) },
+      { label: t('runsOut'), value: formatShortDate(forecast.runOutDate, today) },
+      { label: t('reorder'), value: formatShortDate(forecast.reorderDate, today) },
     ];
   }
   if (forecast.kind === 'coversCourse') {
     return [
       {
         label: t(forecast.endDate < today ? 'finished' : 'finishes'),
-        value: formatStatDate(forecast.endDate, today),
+        value: formatShortDate(forecast.endDate, today),
       },
     ];
   }
   return [];
+}
+
+/** The chart's legend: the dates in the order, and the colours, of their markers. */
+export function listChartStats(summary: MedicationSummary, today: CalendarDate): StatProps[] {
+  const { forecast, totalQuantity, medication } = summary;
+  const todayStat = {
+    label: i18n.t('dates.today'),
+    value: formatQuantity(totalQuantity, medication.unit),
+  };
+  if (forecast.kind === 'runsOut') {
+    return [
+      todayStat,
+      { label: t('reorder'), value: formatDate(forecast.reorderDate, today), color: 'warning' },
+      { label: t('runsOut'), value: formatDate(forecast.runOutDate, today), color: 'danger' },
+    ];
+  }
+  return forecast.kind === 'coversCourse' ? [todayStat, ...listDateStats(summary, today)] : [];
 }
 
 export function listScriptStats(

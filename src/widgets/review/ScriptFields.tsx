@@ -1,10 +1,10 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CodeField } from './CodeField';
 import { useFieldStatus } from './useFieldStatus';
 import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
-import { hasValidCheckCharacter, isPrescriberToken } from '../../domain/importing/scriptToken';
 import { MAX_REPEATS } from '../../domain/limits';
 import { countSupplies, getDefaultExpiryDate } from '../../domain/scripts/script';
 import { hasScript, type ReviewContext } from '../../features/review/reviewSchema';
@@ -16,7 +16,6 @@ import { formatSupplyHint, formatUnit } from '../../shared/format/formatQuantity
 import { FormDateField, FormSwitch, FormTextField } from '../../shared/forms/FormField';
 import { createIntegerInput } from '../../shared/forms/inputSchemas';
 import { Banner } from '../../shared/ui/Banner';
-import { TextField } from '../../shared/ui/TextField';
 
 type ScriptFieldsProps = { context: ReviewContext };
 
@@ -94,40 +93,6 @@ export function ScriptFields({ context }: ScriptFieldsProps) {
         }
         status={useFieldStatus(imported, 'script.expiryDate', 'expiryDate')}
       />
-    </>
-  );
-}
-
-function CodeField({ context }: ScriptFieldsProps) {
-  const { t } = useTranslation('review', { keyPrefix: 'script' });
-  const { control, setValue } = useReviewFormContext();
-  const { field, fieldState } = useController({ control, name: 'script.code' });
-  const code = parseCodeField(field.value);
-
-  function changeCode(text: string) {
-    field.onChange(text);
-    const nextCode = parseCodeField(text);
-    if (nextCode && nextCode !== code && isPrescriberToken(nextCode)) {
-      setValue('script.isFirstSupplyPending', true);
-    }
-  }
-
-  return (
-    <>
-      <TextField
-        ref={field.ref}
-        value={field.value}
-        onChangeText={changeCode}
-        errorMessage={fieldState.error?.message}
-        label={t('code')}
-        placeholder={t('codePlaceholder')}
-        hint={code ? undefined : t('codeHint')}
-        autoCapitalize="characters"
-        status={useFieldStatus(context.imported, 'script.code', 'code')}
-      />
-      {code !== null && !hasValidCheckCharacter(code) && (
-        <Banner tone="warning" message={t('codeSuspect')} />
-      )}
     </>
   );
 }
