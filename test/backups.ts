@@ -7,7 +7,7 @@ import { exportAll } from '../src/features/data/exportAll';
 import { restoreBackup } from '../src/features/data/restoreThunks';
 import { Database } from '../src/storage/Database';
 
-/** A file that the first release exported. Never edit it: every later release must restore it. */
+/** An export in format version 1. Every later version of the app must restore it unedited. */
 export const VERSION_1_BACKUP = readFileSync(
   join(__dirname, 'fixtures/backupVersion1.json'),
   'utf8',

@@ -60,7 +60,7 @@ function restoreRecord(
   if (local.value) {
     return isNewerVersion(record, local) ? createStoredRecord(record, record, local) : null;
   }
-  // When sync deletes an orphan it keeps the record's version, so that tombstone is not newer.
+  // An older tombstone is no correction of this version: another device created the record again.
   const isCorrection =
     !isOwnerTable(record.table) &&
     isNewerVersion(local, record) &&

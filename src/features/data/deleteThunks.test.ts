@@ -3,6 +3,7 @@ import { exportAll } from './exportAll';
 import { addSampleMedication } from '../../../dev/samples/sampleThunks';
 import { readDatabaseRecords } from '../../../test/backups';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
+import { enableTestSync } from '../../../test/sync/syncDevices';
 import { getRecordKey } from '../../domain/records/storedRecord';
 import { SERVICE_TIMEOUT_MS } from '../../services/withTimeout';
 import { selectAllSummaries } from '../medications/medicationSelectors';
@@ -45,6 +46,22 @@ describe('deleteAll', () => {
     await device.dispatch(deleteAll());
 
     expect(await device.services.incomingShares.takeSharedTexts()).toEqual([]);
+  });
+
+  it('removes the cloud copy', async () => {
+    await enableTestSync(device);
+
+    await device.dispatch(deleteAll());
+
+    expect(await device.services.sync.listFileNames()).toEqual([]);
+  });
+
+  it('reports a cloud copy that cannot be removed, and still deletes the database', async () => {
+    await enableTestSync(device);
+    jest.spyOn(device.services.sync, 'deleteFile').mockRejectedValue(new Error('drive is offline'));
+
+    expect(await device.dispatch(deleteAll())).toEqual(['cloudCopyRemains']);
+    expect(selectAllSummaries(device.getState())).toEqual([]);
   });
 
   it('reports a database that cannot be deleted, and reopens it', async () => {

@@ -12,6 +12,7 @@ import {
   VERSION_1_BACKUP,
 } from '../../../test/backups';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
+import { getDay } from '../../../test/dates';
 import { createPause } from '../../../test/factories';
 import { toQuantity } from '../../domain/quantity/quantity';
 import { putRecord } from '../../domain/records/recordChange';
@@ -94,6 +95,18 @@ describe('restoreBackup', () => {
     expect(getSummary().totalQuantity).toBe(toQuantity(30));
   });
 
+  it('restores a pickup that another device recorded after this one undid it', async () => {
+    const otherDevice = await createTestDevice();
+    await restoreBackupText(otherDevice, await exportBackupText(device));
+    await device.dispatch(undoChanges(await device.dispatch(recordSamplePickup(medicationId))));
+    otherDevice.setDate(getDay(1));
+    await otherDevice.dispatch(recordSamplePickup(medicationId));
+
+    await restoreBackupText(device, await exportBackupText(otherDevice));
+
+    expect(findUsableScript(getSummary().scripts)).toBeNull();
+  });
+
   it('restores a deleted profile with its medications', async () => {
     await device.dispatch(setEntitlement(device.services, 'subscribed'));
     const profileId = await device.dispatch(addSampleProfile('Mum'));
@@ -128,7 +141,7 @@ describe('restoreBackup of a deleted medication', () => {
     expect(await restoreBackupText(device, backupText)).toEqual([]);
   });
 
-  it('keeps a history entry removed before the deletion removed', async () => {
+  it('omits a history entry that was removed before the deletion', async () => {
     const adjustment = await device.dispatch(adjustStock(medicationId, toQuantity(50)));
     const backupText = await exportBackupText(device);
     await device.dispatch(undoChanges(adjustment));

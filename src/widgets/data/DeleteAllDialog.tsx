@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,7 +9,7 @@ import { deleteAll } from '../../features/data/deleteThunks';
 import { selectEntitlement } from '../../features/settings/settingsSelectors';
 import { FormTextField } from '../../shared/forms/FormField';
 import { i18n } from '../../shared/i18n/i18n';
-import { Banner } from '../../shared/ui/Banner';
+import { AppText } from '../../shared/ui/AppText';
 import { Dialog } from '../../shared/ui/Dialog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
@@ -25,6 +26,7 @@ type DeleteAllDialogProps = { onClose: () => void };
 /** Mount it only while it is open, so that the keyword must be typed each time. */
 export function DeleteAllDialog({ onClose }: DeleteAllDialogProps) {
   const { t } = useTranslation('data', { keyPrefix: 'delete' });
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const hasSubscription = useAppSelector(selectEntitlement) !== 'free';
   const { runAction, isPending } = useAction();
@@ -39,6 +41,8 @@ export function DeleteAllDialog({ onClose }: DeleteAllDialogProps) {
         const isError = failures.length > 0;
         const message = isError ? failures.map(failure => t(failure)).join(' ') : t('deleted');
         dispatch(toastShown({ message, isError }));
+        onClose();
+        navigation.navigate('Tabs', { screen: 'Home' });
       },
     }),
   );
@@ -52,9 +56,14 @@ export function DeleteAllDialog({ onClose }: DeleteAllDialogProps) {
       isDestructive
       isPending={isPending}
       onConfirm={confirmDeletion}
-      onClose={onClose}
+      // A deletion that has started cannot be cancelled.
+      onClose={() => !isPending && onClose()}
     >
-      {hasSubscription && <Banner tone="neutral" message={t('subscriptionNote')} />}
+      {hasSubscription && (
+        <AppText variant="secondaryStrong" align="center">
+          {t('subscriptionNote')}
+        </AppText>
+      )}
       <FormTextField
         control={control}
         name="keyword"

@@ -1,6 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { Profile } from '../../domain/profiles/profile';
 import type { Visit } from '../../domain/visit/prepareVisit';
@@ -14,6 +15,9 @@ import { Columns } from '../../shared/ui/Columns';
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 
+/** In a narrower window an icon would make the label wrap. */
+const MIN_WIDTH_FOR_ICONS = 360;
+
 type SummaryExportButtonsProps = { profile: Profile; visit: Visit };
 
 export function SummaryExportButtons({ profile, visit }: SummaryExportButtonsProps) {
@@ -21,6 +25,8 @@ export function SummaryExportButtons({ profile, visit }: SummaryExportButtonsPro
   const dispatch = useAppDispatch();
   const shareText = useShareText();
   const { runAction, isPending } = useAction();
+  const { width, fontScale } = useWindowDimensions();
+  const shouldShowIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
 
   function exportText() {
     const summary = describeGpSummary(profile.name, visit);
@@ -35,10 +41,15 @@ export function SummaryExportButtons({ profile, visit }: SummaryExportButtonsPro
 
   return (
     <Columns>
-      <Button label={t('text')} icon={Share} variant="secondary" onPress={exportText} />
+      <Button
+        label={t('text')}
+        icon={shouldShowIcons ? Share : undefined}
+        variant="secondary"
+        onPress={exportText}
+      />
       <Button
         label={t(isPending ? 'pdfPending' : 'pdf')}
-        icon={FileText}
+        icon={shouldShowIcons ? FileText : undefined}
         isLoading={isPending}
         onPress={exportPdf}
       />
