@@ -9,6 +9,10 @@ export const syncConfigurationSchema = z.object({
   syncKey: z.string(),
   lastSyncedAt: timestampSchema.nullable(),
   otherDeviceCount: z.int().min(0),
+  /** The chunks of other devices' files that the database already includes. */
+  mergedChunkIds: z.array(z.string()),
+  /** The `computeFingerprint` of the records in this device's file, or null if it is unknown. */
+  uploadedFingerprint: z.string().nullable(),
 });
 
 export type SyncConfiguration = z.infer<typeof syncConfigurationSchema>;

@@ -1,13 +1,12 @@
-import type { SyncDirectoryClient } from './SyncDirectoryClient';
-import type { SyncFileCodec } from './SyncFileCodec';
-import { assertSessionActive, type SyncSession } from './syncSession';
+import type { SyncContext } from './SyncContext';
+import { assertSessionActive } from './syncSession';
 import type { StoredRecord } from '../../domain/records/storedRecord';
 import { getSyncProblem } from '../../domain/sync/SyncError';
 import { mapWithYield } from '../../storage/mapWithYield';
 import type { SyncFailure } from '../../store/syncSlice';
 
 type Download = {
-  /** The records of the chunks that the session has not merged yet. */
+  /** The records of the chunks that are not in `mergedChunkIds`. */
   records: StoredRecord[];
   /** The ids of every chunk of the readable files. */
   chunkIds: string[];
@@ -18,9 +17,8 @@ type Download = {
 
 /** Reads the other devices' files. */
 export async function downloadRecords(
-  client: SyncDirectoryClient,
-  codec: SyncFileCodec,
-  session: SyncSession,
+  { client, codec, session }: SyncContext,
+  mergedChunkIds: ReadonlySet<string>,
 ): Promise<Download> {
   assertSessionActive(session);
   const fileNames = await client.listOtherDeviceFileNames();
@@ -35,7 +33,7 @@ export async function downloadRecords(
     assertSessionActive(session);
     try {
       const chunks = codec.decodeFile(fileName, await client.readFile(fileName));
-      const newChunks = chunks.filter(chunk => !session.mergedChunkIds.has(chunk.id));
+      const newChunks = chunks.filter(chunk => !mergedChunkIds.has(chunk.id));
       const batches = await mapWithYield(newChunks, chunk => codec.decodeChunk(chunk));
       download.records = download.records.concat(batches.flat());
       download.chunkIds.push(...chunks.map(chunk => chunk.id));

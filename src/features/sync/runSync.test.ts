@@ -47,6 +47,25 @@ describe('runSync', () => {
     expect(writeFile).not.toHaveBeenCalled();
   });
 
+  it('decrypts no chunk after a restart when nothing has changed', async () => {
+    const { phone } = await createPairWithSeveralChunks();
+    const decodeChunk = jest.spyOn(SyncFileCodec.prototype, 'decodeChunk');
+
+    await syncInOrder(await createTestDevice(phone.services));
+
+    expect(decodeChunk).not.toHaveBeenCalled();
+    decodeChunk.mockRestore();
+  });
+
+  it('uploads an edit from before a restart', async () => {
+    const { phone, tablet, medicationId } = await createPairWithSeveralChunks();
+    await phone.dispatch(archiveMedication(medicationId));
+
+    await syncInOrder(await createTestDevice(phone.services), tablet);
+
+    expect(listSyncedRecords(tablet)).toEqual(listSyncedRecords(phone));
+  });
+
   it('decrypts only the chunk that holds a new record', async () => {
     const { phone, tablet, medicationId } = await createPairWithSeveralChunks();
     await phone.dispatch(adjustStock(medicationId, toQuantity(1)));

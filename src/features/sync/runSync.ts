@@ -21,16 +21,16 @@ export const MERGE_TRANSACTION_NAME = 'recordsMerged';
 
 /** Resolves with the failure of the first unreadable file, if any. The other files are still merged. */
 function exchangeRecords(
-  { directory, syncKey, lastSyncedAt }: SyncConfiguration,
+  { directory, syncKey, lastSyncedAt, mergedChunkIds, uploadedFingerprint }: SyncConfiguration,
   session: SyncSession,
 ): AppThunk<Promise<SyncFailure | null>> {
   return async (dispatch, _getState, dependencies) => {
     const { clock, database, random } = dependencies;
     const client = new SyncDirectoryClient(dependencies, directory);
-    const codec = new SyncFileCodec(syncKey, random);
+    const context = { client, codec: new SyncFileCodec(syncKey, random), session, database };
     await client.assertOwnFileExists();
 
-    const download = await downloadRecords(client, codec, session);
+    const download = await downloadRecords(context, new Set(mergedChunkIds));
     if (download.records.length > 0) {
       await dispatch(
         importRecords(MERGE_TRANSACTION_NAME, () => {
@@ -39,10 +39,9 @@ function exchangeRecords(
         }),
       );
     }
-    session.mergedChunkIds = new Set(download.chunkIds);
 
     assertSessionActive(session);
-    await uploadRecords(client, codec, session, database);
+    const fingerprint = await uploadRecords(context, uploadedFingerprint);
 
     assertSessionActive(session);
     const [failure = null] = download.failures;
@@ -50,6 +49,8 @@ function exchangeRecords(
       updateSyncConfiguration({
         lastSyncedAt: failure ? lastSyncedAt : clock.getNow().getTime(),
         otherDeviceCount: download.fileCount,
+        mergedChunkIds: download.chunkIds,
+        uploadedFingerprint: fingerprint,
       }),
     );
     return failure;
@@ -78,8 +79,14 @@ export function runSync(): AppThunk {
 
 /** Like `runSync`, but resumes a stopped sync and verifies every file from its first byte to its last. */
 export function runFullSync(): AppThunk {
-  return (dispatch, _getState, { database }) => {
+  return async (dispatch, _getState, { database }) => {
     startSyncSession(database);
-    return dispatch(runSync());
+    try {
+      await dispatch(updateSyncConfiguration({ mergedChunkIds: [], uploadedFingerprint: null }));
+    } catch (error) {
+      dispatch(syncFinished({ problem: getSyncProblem(error) }));
+      return;
+    }
+    await dispatch(runSync());
   };
 }

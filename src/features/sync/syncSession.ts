@@ -5,12 +5,10 @@ import type { Database } from '../../storage/Database';
 
 export type UploadedChunk = SyncChunk & { records: readonly StoredRecord[] };
 
-/** The in-memory state that consecutive syncs share. A new session reads every file in full. */
+/** The in-memory state that consecutive syncs share. */
 export type SyncSession = {
   /** Once true, no sync of this session writes to the drive, the database or the store. */
   isStopped: boolean;
-  /** The chunks of other devices' files that the database already includes. */
-  mergedChunkIds: ReadonlySet<string>;
   /** The contents of this device's file, or null if they must be read from the drive. */
   uploadedChunks: readonly UploadedChunk[] | null;
   readonly enqueueSync: TaskQueue;
@@ -28,7 +26,6 @@ export function startSyncSession(database: Database): SyncSession {
   }
   const session: SyncSession = {
     isStopped: false,
-    mergedChunkIds: new Set(),
     uploadedChunks: null,
     enqueueSync: previousSession?.enqueueSync ?? createTaskQueue(),
     pendingWrites: previousSession?.pendingWrites ?? new Set(),

@@ -44,6 +44,8 @@ function enableSync(directory: SyncDirectory, syncKey: string): AppThunk {
           syncKey,
           lastSyncedAt: null,
           otherDeviceCount: 0,
+          mergedChunkIds: [],
+          uploadedFingerprint: null,
         }),
       ]),
     );

@@ -1,8 +1,8 @@
-import type { SyncDirectoryClient } from './SyncDirectoryClient';
-import type { SyncFileCodec } from './SyncFileCodec';
-import { assertSessionActive, type SyncSession, type UploadedChunk } from './syncSession';
+import type { SyncContext } from './SyncContext';
+import { assertSessionActive, type UploadedChunk } from './syncSession';
 import type { StoredRecord } from '../../domain/records/storedRecord';
 import { isSyncedTable } from '../../domain/records/tables';
+import { computeFingerprint } from '../../domain/sync/computeFingerprint';
 import { isSameVersion } from '../../domain/sync/mergeRecords';
 import type { Database } from '../../storage/Database';
 import { mapWithYield } from '../../storage/mapWithYield';
@@ -14,11 +14,7 @@ function internRecord(database: Database, record: StoredRecord): StoredRecord {
   return storedRecord && isSameVersion(storedRecord, record) ? storedRecord : record;
 }
 
-async function readOwnChunks(
-  client: SyncDirectoryClient,
-  codec: SyncFileCodec,
-  database: Database,
-): Promise<UploadedChunk[]> {
+async function readOwnChunks({ client, codec, database }: SyncContext): Promise<UploadedChunk[]> {
   try {
     const chunks = codec.decodeFile(client.ownFileName, await client.readFile(client.ownFileName));
     return await mapWithYield(chunks, chunk => ({
@@ -32,17 +28,15 @@ async function readOwnChunks(
 }
 
 /**
- * Brings this device's file up to date with the database, if it differs. A full chunk whose records
+ * Writes `records` to this device's file, unless it already holds them. A full chunk whose records
  * are unchanged keeps its id and ciphertext, so neither side processes it again.
  */
-export async function uploadRecords(
-  client: SyncDirectoryClient,
-  codec: SyncFileCodec,
-  session: SyncSession,
-  database: Database,
+async function updateOwnFile(
+  context: SyncContext,
+  records: ReadonlySet<StoredRecord>,
 ): Promise<void> {
-  const previousChunks = session.uploadedChunks ?? (await readOwnChunks(client, codec, database));
-  const records = new Set(database.listRecords().filter(record => isSyncedTable(record.table)));
+  const { client, codec, session } = context;
+  const previousChunks = session.uploadedChunks ?? (await readOwnChunks(context));
   const unchangedChunks = previousChunks.filter(chunk =>
     chunk.records.every(record => records.has(record)),
   );
@@ -67,4 +61,17 @@ export async function uploadRecords(
   session.uploadedChunks = null;
   await client.writeOwnFile(codec.encodeFile(client.ownFileName, chunks));
   session.uploadedChunks = chunks;
+}
+
+/** Brings this device's file up to date with the database, and resolves with its new fingerprint. */
+export async function uploadRecords(
+  context: SyncContext,
+  uploadedFingerprint: string | null,
+): Promise<string> {
+  const records = context.database.listRecords().filter(record => isSyncedTable(record.table));
+  const fingerprint = computeFingerprint(records);
+  if (fingerprint !== uploadedFingerprint) {
+    await updateOwnFile(context, new Set(records));
+  }
+  return fingerprint;
 }
