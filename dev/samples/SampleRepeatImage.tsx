@@ -17,7 +17,11 @@ export function SampleRepeatImage({ isLit }: SampleRepeatImageProps) {
   return (
     <svg width="100%" height="100%" viewBox="0 0 366 580" preserveAspectRatio="xMidYMid slice">
       <rect width={366} height={580} fill={COLORS.table} />
-      <g transform="translate(32 56) rotate(-1.8)" fill={COLORS.ink} fontFamily="monospace">
+      <g
+        transform="translate(48 76) scale(0.9) rotate(-1.8)"
+        fill={COLORS.ink}
+        fontFamily="monospace"
+      >
         <rect x={3} y={5} width={290} height={380} opacity={0.4} />
         <rect width={290} height={380} fill={COLORS.paper} />
         <rect width={290} height={38} fill={COLORS.band} />

@@ -16,7 +16,8 @@ const REPEAT_FORM_PATTERN =
 const REPEAT_FORM_BARCODE_PATTERN = /^\w+;\w+$/;
 const PRINTED_TOKEN_PATTERN = /electronic prescription|\be-?(pre)?script(ion)?\b|\btoken\b/i;
 const DEFERRED_SUPPLY_PATTERN = /\bdeferred supply\b|\* ?deferred\b/i;
-const DISPENSED_SCRIPT_PATTERN = /\b(left|remaining|valid to)\b/i;
+/** An original has none of this wording. */
+const PHARMACY_WORDING_PATTERN = /repeats (left|remaining|authori[sz]ed)|\bvalid to\b|\* ?qty/i;
 
 function readCode(barcodes: readonly string[], lines: readonly string[]): string | undefined {
   const barcodeTokens = barcodes.flatMap(parseScriptLinks).flatMap(({ code }) => code ?? []);
@@ -38,7 +39,7 @@ export function parseScannedScript({ lines: scannedLines, barcodes }: Scan): Imp
   const isRepeatForm =
     hasLine(REPEAT_FORM_PATTERN) || barcodes.some(value => REPEAT_FORM_BARCODE_PATTERN.test(value));
   const isOriginal =
-    !isRepeatForm && (code ? isPrescriberToken(code) : !hasLine(DISPENSED_SCRIPT_PATTERN));
+    !isRepeatForm && (code ? isPrescriberToken(code) : !hasLine(PHARMACY_WORDING_PATTERN));
   const fields = readScriptFields(lines, isOriginal || hasLine(DEFERRED_SUPPLY_PATTERN));
   const hasScript = code !== undefined || fields.repeatsLeft !== undefined || isRepeatForm;
 

@@ -25,7 +25,10 @@ function parseLink(word: string): ScriptLink | null {
     return { link, code: null };
   }
   const code = token.toUpperCase();
-  return { link: link.replace(token, code), code };
+  const tokenIndex = link.indexOf(token);
+  // A full stop after the token belongs to the message, even with no space after it.
+  const suffix = link.slice(tokenIndex + token.length).replace(/^\..*/, '');
+  return { link: link.slice(0, tokenIndex) + code + suffix, code };
 }
 
 function parseBareToken(text: string): ScriptLink | null {

@@ -3,6 +3,7 @@ import { normalizeCode } from '../scripts/script';
 
 /** The issuer, a 5-character site, an 11-character serial, a check character and a chart's suffix. */
 const TOKEN_PATTERN = /^[123][0-9A-Z]{5}[0-9BCDFGHJKMNPQRTVWXY]{11}[0-9A-Z](-\d{1,3})?$/;
+const TOKEN_LENGTH_PATTERN = /^\w{18}(-\w{1,3})?$/;
 const SERIAL_INDEX = 6;
 const CHECK_CHARACTER_INDEX = 17;
 const CHECK_CHARACTERS = '0123456789A';
@@ -39,6 +40,9 @@ function replaceConfusableLetters(code: string, startIndex: number): string {
  */
 export function parseScriptToken(text: string): string | null {
   const code = normalizeCode(text);
+  if (!TOKEN_LENGTH_PATTERN.test(code)) {
+    return null;
+  }
   // The site may hold those letters, so the corrections extend into it one character at a time.
   const corrections = Array.from({ length: SERIAL_INDEX + 1 }, (_, offset) =>
     replaceConfusableLetters(code, SERIAL_INDEX - offset),

@@ -6,11 +6,14 @@ import { omitAbsentFields } from '../../domain/importing/omitAbsentFields';
 import type { UnusableStatus } from '../../domain/importing/page/findUnusableStatus';
 import { parseScriptPage } from '../../domain/importing/parseScriptPage';
 import { planLinkDrafts } from '../../domain/importing/planLinkDrafts';
+import { isPrescriberToken } from '../../domain/importing/scriptToken';
 import type { SavedCode } from '../../domain/medications/findSavedCode';
+import { matchMedication } from '../../domain/medications/matchMedication';
+import { listOwnedRecords } from '../../domain/records/recordIndex';
 import { ScriptPageError, type ScriptPageErrorCode } from '../../services/ScriptPageService';
 import type { Services } from '../../services/Services';
 import { TimeoutError, withTimeout } from '../../services/withTimeout';
-import type { AppThunk } from '../../store/types';
+import type { AppThunk, RootState } from '../../store/types';
 import { commitChanges } from '../records/commitChanges';
 
 const CONNECTIVITY_TIMEOUT_MS = 2000;
@@ -20,13 +23,25 @@ export type LinkRequest = ScriptLink & DraftTarget;
 /** Where there is an `imported`, the user may still continue to Review with it. */
 export type LinkProblem =
   | { kind: 'alreadySaved'; savedCode: SavedCode }
-  | { kind: 'unusable'; status: UnusableStatus; imported: ImportedScript }
+  | { kind: 'unusable'; status: UnusableStatus; imported: ImportedScript | null }
   | { kind: 'fetchFailed'; errorCode: ScriptPageErrorCode; imported: ImportedScript };
 
 export type LinkImportResult = LinkProblem | { kind: 'ready'; imported: ImportedScript };
 
 function createImportedScript(fields: ImportedFields, hasParseFailed = false): ImportedScript {
   return { source: 'link', fields: omitAbsentFields(fields), hasParseFailed };
+}
+
+function isNewMedication(
+  state: RootState,
+  target: DraftTarget,
+  { name, strength = '', prescriber = '' }: ImportedFields,
+): boolean {
+  if (name === undefined || target.medicationId !== undefined) {
+    return false;
+  }
+  const medications = listOwnedRecords(state.records, 'medications', target.profileId);
+  return matchMedication(medications, { name, strength, prescriber }) === null;
 }
 
 function getErrorCode(error: unknown): ScriptPageErrorCode {
@@ -68,7 +83,11 @@ export function importScriptLink(request: LinkRequest): AppThunk<Promise<LinkImp
       ),
     );
 
-    const linkFields = { link: link ?? undefined, code: code ?? undefined };
+    const linkFields = {
+      link: link ?? undefined,
+      code: code ?? undefined,
+      isFirstSupplyPending: code ? isPrescriberToken(code) : undefined,
+    };
     if (link === null) {
       return { kind: 'ready', imported: createImportedScript(linkFields) };
     }
@@ -79,7 +98,11 @@ export function importScriptLink(request: LinkRequest): AppThunk<Promise<LinkImp
     const { fields, unusableStatus } = parseScriptPage(response.html, code);
     if (unusableStatus) {
       await dispatch(removeLinkDraft(request));
-      return { kind: 'unusable', status: unusableStatus, imported: createImportedScript(fields) };
+      // On an existing card, a script saved from an old link would supersede the current one.
+      const imported = isNewMedication(getState(), request, fields)
+        ? createImportedScript(fields)
+        : null;
+      return { kind: 'unusable', status: unusableStatus, imported };
     }
     const hasParseFailed = fields.name === undefined;
     return {

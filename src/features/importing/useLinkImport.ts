@@ -30,9 +30,9 @@ export function useLinkImport() {
       imported,
       // The card may have been deleted since the draft was saved.
       medicationId: selectSummary(state, request.medicationId ?? null)?.medication.id,
-      shouldGoBack: selectLinkDrafts(state, request.profileId).some(
-        draft => !isSameScript(draft, request),
-      ),
+      shouldGoBack:
+        request.medicationId === undefined &&
+        selectLinkDrafts(state, request.profileId).some(draft => !isSameScript(draft, request)),
     });
   }
 

@@ -26,7 +26,9 @@ export function LinkScreen({ route }: StackScreenProps<'Link'>) {
   const { t } = useTranslation('importing', { keyPrefix: 'link' });
   const isFocused = useIsFocused();
   const { medication, profileId, ownerLabel } = useImportTarget(route.params?.medicationId);
-  const drafts = useAppSelector(state => selectLinkDrafts(state, profileId));
+  const drafts = useAppSelector(state => selectLinkDrafts(state, profileId)).filter(
+    draft => !medication || draft.medicationId === medication.id,
+  );
   const { importLink, openReview, isImporting, failure, clearFailure } = useLinkImport();
   const { runAction } = useAction();
   const form = useLinkForm(submitLinks);
@@ -77,7 +79,7 @@ export function LinkScreen({ route }: StackScreenProps<'Link'>) {
     >
       {drafts.length > 0 && (
         <>
-          {!medication && <DraftProfileCard drafts={drafts} />}
+          <DraftProfileCard drafts={drafts} />
           <LinkDraftList drafts={drafts} onSelect={importLink} />
           <SectionTitle title={t('addAnother')} />
         </>

@@ -10,6 +10,8 @@ import { useImportTarget } from '../../features/importing/useImportTarget';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { formatDate } from '../../shared/format/formatDate';
 import { joinDetails } from '../../shared/format/formatText';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
+import { Button } from '../../shared/ui/Button';
 import { IconButton } from '../../shared/ui/IconButton';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
@@ -41,8 +43,11 @@ function LinkDraftRow({ draft, onPress }: LinkDraftRowProps) {
   const today = useAppSelector(selectToday);
   const { medication } = useImportTarget(draft.medicationId);
   const { runUndoableAction } = useAction();
+  const isLargeText = useIsLargeText();
   const ending = (draft.code ?? draft.link)?.slice(-ENDING_LENGTH);
   const date = formatDate(getLocalDate(draft.createdAt), today);
+  const removeLabel = t('removeLabel', { ending });
+  const removeDraft = () => runUndoableAction(removeLinkDraft(draft), t('removed'));
 
   return (
     <ListRow
@@ -51,12 +56,17 @@ function LinkDraftRow({ draft, onPress }: LinkDraftRowProps) {
       subtitle={joinDetails(medication?.name, t('added', { date }))}
       onPress={onPress}
       actions={
-        <IconButton
-          variant="surface"
-          icon={X}
-          label={t('remove', { ending })}
-          onPress={() => runUndoableAction(removeLinkDraft(draft), t('removed'))}
-        />
+        isLargeText ? (
+          <Button
+            isSmall
+            variant="neutral"
+            label={t('remove')}
+            accessibleName={removeLabel}
+            onPress={removeDraft}
+          />
+        ) : (
+          <IconButton variant="surface" icon={X} label={removeLabel} onPress={removeDraft} />
+        )
       }
     />
   );

@@ -34,24 +34,26 @@ export function LinkProblemNotice({
   switch (problem.kind) {
     case 'alreadySaved':
       return <SavedCodeNotice savedCode={problem.savedCode}>{dismissButton}</SavedCodeNotice>;
-    case 'unusable':
+    case 'unusable': {
+      const { status, imported } = problem;
       return (
         <NoticeCard
           icon={TicketX}
           hue="orange"
-          title={t(`unusable.${problem.status}.title`)}
-          message={t(`unusable.${problem.status}.message`)}
+          title={t(`unusable.${status}.title`)}
+          message={t(`unusable.${status}.message`)}
         >
           {dismissButton}
-          {request.medicationId === undefined && (
+          {imported && (
             <Button
               variant="secondary"
               label={t('unusable.addWithoutCode')}
-              onPress={() => onOpenReview(request, problem.imported)}
+              onPress={() => onOpenReview(request, imported)}
             />
           )}
         </NoticeCard>
       );
+    }
     case 'fetchFailed':
       return (
         <NoticeCard

@@ -15,7 +15,7 @@ export const LABELS = {
   prescriber: /prescriber(?:(?:'s)? name)?|prescribed by|(?:prescribing )?doctor/,
   scriptDate:
     /date (?:prescribed|written|of prescription)|(?:script|prescription|original) date|(?:prescribed|written)(?: on| date)?|original prescription details|^date/,
-  expiryDate: /valid (?:to|until)|expir(?:y|es|ed|ation)(?: date| on)?/,
+  expiryDate: /valid (?:to|until)|expir(?:y|es|ation)(?: date| on)?/,
   status: /(?:script |prescription |token )?status/,
   patientName:
     /(?:patient|pt)(?:'?s)?(?: full)?(?: name| details)?|(?:full |given |family |sur)?name(?: of patient)?|(?:prescription |script )?for/,

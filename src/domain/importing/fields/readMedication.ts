@@ -10,8 +10,9 @@ import { composePattern, listCaptures } from '../patterns';
 const DESCRIPTION_LABEL_PATTERN = composePattern`^(?:${LABELS.description}|rx|\d[.)])(?: ?: ?| )`;
 const STRENGTH_FIELD_PATTERN = composePattern`^${LABELS.strength} ?: ?(.+)`;
 const FORM_FIELD_PATTERN = composePattern`^${LABELS.form} ?: ?(.+)`;
-const DIRECTIONS_PATTERN =
-  /^(directions?|dose|dosage|instructions?|notes?|sig|each|contains)\b|\b(take|give|apply|use|inhale|inject|instil|insert|swallow|chew|dissolve|max|maximum|daily|weekly|twice|morning|night|every)\b/i;
+/** Directions and labelled strengths also hold a strength or a form, but are not the item. */
+const NON_ITEM_PATTERN =
+  /^(strength|directions?|dose|dosage|instructions?|notes?|sig|each|contains)\b|\b(take|give|apply|use|inhale|inject|instil|insert|swallow|chew|dissolve|max|maximum|daily|weekly|twice|morning|night|every)\b/i;
 const MASS_STRENGTH_PATTERN = /mg|mcg|microgram|IU/;
 
 /** A name or an address can hold a word such as "Patch", so a form alone identifies no medication. */
@@ -49,7 +50,7 @@ export type MedicationReading = { description: MedicationDescription; hasSeveral
 /** Reads the script's item. With several different items, `description` is empty. */
 export function readMedication(lines: readonly string[]): MedicationReading {
   const items = mergeSeparateFields(lines)
-    .filter(line => !DIRECTIONS_PATTERN.test(line))
+    .filter(line => !NON_ITEM_PATTERN.test(line))
     .map(line => ({ line, ...parseLine(line) }))
     .filter(item => item.name && isMedication(item, item.line));
   const names = new Set(items.map(({ name = '' }) => normalizeForMatching(name)));

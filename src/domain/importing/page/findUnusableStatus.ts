@@ -11,8 +11,8 @@ const AUXILIARIES = /(?:(?:has|was|is|been|already|now|fully) ){0,4}/;
 
 const STATUS_FIELD_PATTERN = composePattern`^${LABELS.status}\b(.+)`;
 const STATUS_VALUE_PATTERN = composePattern`(?<!\b(?:not|never|yet|be|until) (?:been )?)\b(${STATUS_WORD})`;
-const HEADING_PATTERN = composePattern`^\W{0,4}${AUXILIARIES}(${STATUS_WORD})(?: ${SUBJECT})?\W{0,4}$`;
-const DATED_STATUS_PATTERN = composePattern`^(${STATUS_WORD})(?: on)?:? ${DATE_PATTERN}`;
+export const STATUS_HEADING_PATTERN = composePattern`^\W{0,4}${AUXILIARIES}(${STATUS_WORD})(?: ${SUBJECT})?\W{0,4}$`;
+const STATUS_AS_LABEL_PATTERN = composePattern`^(${STATUS_WORD})(?: on)?:? (?:yes|${DATE_PATTERN})`;
 const STATEMENT_PATTERN = composePattern`\b${SUBJECT} (?:for .{1,120}? (?=has|was|is))?${AUXILIARIES}(${STATUS_WORD})\b(?!:)`;
 const CONDITION_PATTERN = /\b(if|once|when|after|until|unless|before|whether)\b.*/i;
 const COUNT_OR_NEGATION_PATTERN = /^(\d\d?( of \d\d?| times?)?|no|never|not yet)$/i;
@@ -35,8 +35,8 @@ export function findUnusableStatus(lines: readonly string[]): UnusableStatus | n
   const datedLines = statusValues.some(value => USABLE_STATUS_PATTERN.test(value)) ? [] : lines;
   const statusWords = [
     ...listCaptures(statusValues, STATUS_VALUE_PATTERN),
-    ...listCaptures(headings, HEADING_PATTERN),
-    ...listCaptures(datedLines, DATED_STATUS_PATTERN),
+    ...listCaptures(headings, STATUS_HEADING_PATTERN),
+    ...listCaptures(datedLines, STATUS_AS_LABEL_PATTERN),
     ...listCaptures(listStatements(lines), STATEMENT_PATTERN),
   ].map(word => word.toLowerCase().replace('canceled', 'cancelled'));
   return UNUSABLE_STATUSES.find(status => statusWords.includes(status)) ?? null;

@@ -1,3 +1,4 @@
+import { STATUS_HEADING_PATTERN } from './findUnusableStatus';
 import { listVisibleTexts, type VisibleText } from './listVisibleTexts';
 import { createBareLabelPattern } from '../fields/fieldLabels';
 
@@ -23,6 +24,10 @@ function isValueOfLabel(value: VisibleText, label: VisibleText): boolean {
   );
 }
 
+function isStatusBadge({ text }: VisibleText): boolean {
+  return /^[A-Z]/.test(text) && STATUS_HEADING_PATTERN.test(text);
+}
+
 /** Returns the page's visible text as lines, with each label and its value as `Label: value`. */
 export function listPageLines(html: string): string[] {
   const parts = listVisibleTexts(html).map((current, index, texts) => {
@@ -34,7 +39,7 @@ export function listPageLines(html: string): string[] {
     if (isValueOfLabel(current, previous)) {
       return `: ${current.text}`;
     }
-    return `${current.isLineStart ? '\n' : ' '}${current.text}`;
+    return `${current.isLineStart || isStatusBadge(current) ? '\n' : ' '}${current.text}`;
   });
   return parts.join('').replace(/: ?:/g, ':').split('\n');
 }

@@ -5,6 +5,7 @@ import { normalizeText } from '../normalizeText';
 
 type HtmlNode = ReturnType<typeof parseDocument>['children'][number];
 type HtmlElement = Extract<HtmlNode, { attribs: unknown }>;
+type HtmlText = Extract<HtmlNode, { data: string }>;
 
 /** Deeper elements are skipped, which bounds the recursion. */
 const MAX_DEPTH = 200;
@@ -33,6 +34,11 @@ function isVisibleElement(node: HtmlNode): node is HtmlElement {
     !('hidden' in node.attribs) &&
     !HIDDEN_STYLE_PATTERN.test(node.attribs.style ?? '')
   );
+}
+
+function splitLines({ data, parent }: HtmlText): string[] {
+  const isPreformatted = parent?.type === ElementType.Tag && parent.name === 'pre';
+  return isPreformatted ? data.split('\n') : [data];
 }
 
 /** Returns the texts in reading order. A column's header is repeated before each of its cells. */
@@ -81,7 +87,10 @@ export function listVisibleTexts(html: string): VisibleText[] {
 
   function visitNode(node: HtmlNode, depth: number, isInLabel: boolean) {
     if (node.type === ElementType.Text) {
-      addText(node.data, depth, isInLabel);
+      splitLines(node).forEach((line, index) => {
+        isLineStart ||= index > 0;
+        addText(line, depth, isInLabel);
+      });
     }
     if (!isVisibleElement(node) || depth > MAX_DEPTH) {
       return;

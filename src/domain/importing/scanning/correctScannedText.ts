@@ -6,6 +6,7 @@ const LONE_ZERO_PATTERN = /\bO(?= repeats\b)|(?<=\b(?:repeats|left|remaining):? 
 
 /** "1 0MG" may be 10 mg or 1.0 mg, and "2 5MG" 25 mg or 2.5 mg. */
 const SPLIT_STRENGTH_PATTERN = /\b\d{1,4}[.,]? (?!000)\d{1,4} ?(?:mg|mcg)\b/gi;
+const SPLIT_QUANTITY_PATTERN = /(?<=\b(?:qty|quantity):? )\d{1,3} \d{1,3}(?= ?\*|$)/gi;
 
 /** The two copies of a computer-printed prescription may be recognised as one line. */
 function removeSecondCopy(line: string): string {
@@ -18,6 +19,7 @@ export function correctScannedText(text: string): string {
   const line = normalizeText(text)
     .replace(NUMERIC_RUN_PATTERN, run => (/\d/.test(run) ? run.replace(/O/gi, '0') : run))
     .replace(LONE_ZERO_PATTERN, '0')
-    .replace(SPLIT_STRENGTH_PATTERN, '');
+    .replace(SPLIT_STRENGTH_PATTERN, '')
+    .replace(SPLIT_QUANTITY_PATTERN, '');
   return removeSecondCopy(line);
 }

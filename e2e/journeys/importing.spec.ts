@@ -1,0 +1,34 @@
+import { PAPER_REPEAT_CODE } from '../../dev/samples/sampleScans';
+import { expectText, fillField, openPreview, openTab, pressButton, test } from '../preview';
+
+test('a link pasted offline survives a restart and then updates its card', async ({ page }) => {
+  await openPreview(page, { scenario: 'freeLimit', 'connectivity.isConnected': 'false' });
+  await pressButton(page, 'Add medicine');
+  await pressButton(page, /^Paste an eScript link/);
+  await pressButton(page, 'Paste');
+  await expectText(page, 'Needs a connection to read this script; try again later');
+
+  await openPreview(page);
+  await pressButton(page, /^1 script waiting/);
+  await pressButton(page, 'Read script');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Not now');
+  await pressButton(page, /^Atorvastatin/);
+  await openTab(page, 'Scripts');
+
+  await expectText(page, 'Superseded');
+});
+
+test('a scanned repeat becomes a card with its code', async ({ page }) => {
+  await openPreview(page, { scenario: 'empty' });
+  await pressButton(page, /^Scan a paper repeat/);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Take photo');
+  await fillField(page, 'Morning', '1');
+  await fillField(page, 'Current stock', '12');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Perindopril/);
+  await pressButton(page, 'Show code');
+
+  await expectText(page, PAPER_REPEAT_CODE);
+});

@@ -1,0 +1,141 @@
+import { parseScannedScript } from './parseScannedScript';
+import {
+  PAPER_REPEAT_CODE,
+  PRINTED_TOKEN_CODE,
+  SAMPLE_SCANS,
+} from '../../../dev/samples/sampleScans';
+import { toQuantity } from '../quantity/quantity';
+
+function parseLines(texts: string[], barcodes: string[] = []) {
+  return parseScannedScript({ lines: texts.map(text => ({ text })), barcodes });
+}
+
+describe('parseScannedScript', () => {
+  it('reads a paper repeat', () => {
+    expect(parseScannedScript(SAMPLE_SCANS.paperRepeat)).toStrictEqual({
+      name: 'Perindopril',
+      strength: '5 mg',
+      form: 'tablet',
+      quantity: toQuantity(30),
+      repeatsTotal: 5,
+      repeatsLeft: 2,
+      isFirstSupplyPending: false,
+      prescriber: 'Dr Alex Sample',
+      scriptDate: '2026-09-14',
+      expiryDate: '2027-09-14',
+      code: PAPER_REPEAT_CODE,
+      isPaperRepeat: true,
+    });
+  });
+
+  it('reads a computer-printed prescription as an original', () => {
+    expect(parseScannedScript(SAMPLE_SCANS.prescription)).toMatchObject({
+      name: 'Amlodipine',
+      quantity: toQuantity(30),
+      repeatsLeft: 5,
+      isFirstSupplyPending: true,
+      prescriber: 'Dr Alex Sample',
+      scriptDate: '2027-01-04',
+    });
+  });
+
+  it('reads a printed token as a code that needs no paper', () => {
+    expect(parseScannedScript(SAMPLE_SCANS.printedToken)).toMatchObject({
+      code: PRINTED_TOKEN_CODE,
+      isPaperRepeat: false,
+    });
+  });
+
+  it('finds nothing in a photo of something else', () => {
+    expect(parseScannedScript(SAMPLE_SCANS.shoppingList)).toStrictEqual({});
+  });
+
+  it('reads a deferred supply as not collected yet', () => {
+    const fields = parseLines(['* DEFERRED Supply*', 'No. of repeats authorised 5']);
+
+    expect(fields).toMatchObject({ isFirstSupplyPending: true, repeatsLeft: 5 });
+  });
+
+  it('does not take the authorised repeats for those left when that line is unread', () => {
+    expect(parseLines(['No. of repeats authorised 5']).repeatsLeft).toBeUndefined();
+  });
+
+  it('splits a row that holds the prescriber and the repeats', () => {
+    const fields = parseLines(['Dr Alex Sample 2 Repeats Left Rpt No 48']);
+
+    expect(fields).toMatchObject({ prescriber: 'Dr Alex Sample', repeatsLeft: 2 });
+  });
+
+  it('reads the letter O in numbers as 0', () => {
+    const fields = parseLines([
+      'ZOLOFT TAB 1OOMG **Qty 3O**',
+      'O Repeats Left',
+      'Valid to O3/1O/2O27',
+    ]);
+
+    expect(fields).toMatchObject({
+      strength: '100 mg',
+      quantity: toQuantity(30),
+      repeatsLeft: 0,
+      expiryDate: '2027-10-03',
+    });
+  });
+
+  it('reads two copies that were recognised as one line', () => {
+    expect(parseLines(['Dr Alex Sample Dr Alex Sample']).prescriber).toBe('Dr Alex Sample');
+  });
+
+  it.each([
+    ['MS CONTIN TABLETS 10MG', 'MS Contin'],
+    ['DIAMICRON MR TABLETS 60MG', 'Diamicron MR'],
+  ])('does not mistake %j for a name with a title', (text, name) => {
+    expect(parseLines([text]).name).toBe(name);
+  });
+
+  describe('code', () => {
+    it('prefers the barcode to the printed token', () => {
+      expect(parseLines(['eRx: 1TEST0QRTVWXY12344'], [PAPER_REPEAT_CODE]).code).toBe(
+        PAPER_REPEAT_CODE,
+      );
+    });
+
+    it('falls back to the printed token', () => {
+      expect(parseLines(['eRx: 1TESTOQRTVWXY12344'], ['481516;12345X']).code).toBe(
+        '1TEST0QRTVWXY12344',
+      );
+    });
+
+    it('is absent when the printed token fails its check', () => {
+      expect(parseLines(['eRx: 1TEST0QRTVWXY12844']).code).toBeUndefined();
+    });
+
+    it('is absent when two scripts are in the photo', () => {
+      expect(parseLines([], [PAPER_REPEAT_CODE, PRINTED_TOKEN_CODE]).code).toBeUndefined();
+    });
+  });
+
+  it.each([
+    ['strength', 'its decimal point is unread', ['BICOR TABLETS 2 5MG **Qty 28**']],
+    ['strength', 'its first digit is read as a letter', ['ZOLOFT TABLETS I50MG **Qty 30**']],
+    ['strength', 'the two copies differ', ['Zoloft 50 mg tablet', 'Zoloft 60 mg tablet']],
+    ['quantity', 'its digits are split', ['DIABEX TABLETS 500MG **Qty 12 0**']],
+    ['name', 'there are two items', ['Zoloft 50 mg tablet', 'Lipitor 10 mg tablet']],
+    ['repeatsLeft', 'there are two items', ['Zoloft 50 mg tab', 'Lipitor 10 mg tab', '5 repeats']],
+    ['repeatsTotal', 'a lone digit has no label', ['2 Repeats Left', '5', '4']],
+    ['scriptDate', 'a date has no label', ['03/01/2027', 'Valid to 14/09/2027']],
+    ['prescriber', 'two doctors have no label', ['Dr Alex Sample', 'Dr Margaret Citizen']],
+    ['prescriber', 'the only doctor is printed like a patient', ['DR MARGARET CITIZEN']],
+    ['prescriber', '"Dr" is a street type', ['12 Ocean Dr Sample Beach']],
+  ])('omits %s when %s', (field, _condition, texts) => {
+    expect(parseLines(texts)).not.toHaveProperty(field);
+  });
+
+  it('omits a doctor who is printed beside the patient label', () => {
+    const lines = [
+      { text: 'Patient’s name', frame: { left: 10, top: 50, width: 80, height: 10 } },
+      { text: 'Dr Margaret Citizen', frame: { left: 100, top: 49, width: 120, height: 12 } },
+    ];
+
+    expect(parseScannedScript({ lines, barcodes: [] })).toEqual({});
+  });
+});
