@@ -1,16 +1,28 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../dev/createFakeServices';
+import { addSampleMedication, setEntitlement } from '../../dev/samples/sampleThunks';
 import { loadScenario } from '../../dev/scenarios/loadScenario';
 import { selectActiveSummaries } from '../../src/features/medications/medicationSelectors';
 import { createTestDevice, createTestServices } from '../createTestDevice';
 import { fillField, pressButton, renderApp } from '../renderApp';
 
-describe('saving a fourth medication on the free tier', () => {
-  let services: FakeServices;
+let services: FakeServices;
 
+beforeEach(async () => {
+  services = await createTestServices();
+  jest.useFakeTimers();
+});
+
+afterEach(() => jest.useRealTimers());
+
+async function listStoredNames(): Promise<string[]> {
+  const { getState } = await createTestDevice(services);
+  return selectActiveSummaries(getState()).map(summary => summary.medication.name);
+}
+
+describe('saving a fourth medication on the free tier', () => {
   beforeEach(async () => {
-    services = await createTestServices();
     await loadScenario('freeLimit', services);
     await renderApp(services);
     await pressButton('Add medicine');
@@ -20,11 +32,6 @@ describe('saving a fourth medication on the free tier', () => {
     await fillField('Current stock', '28');
     await pressButton('Save');
   });
-
-  async function listStoredNames(): Promise<string[]> {
-    const { getState } = await createTestDevice(services);
-    return selectActiveSummaries(getState()).map(summary => summary.medication.name);
-  }
 
   it('opens the Paywall and saves nothing', async () => {
     expect(screen.getByText(/The free plan holds 3 active medicines/)).toBeVisible();
@@ -41,6 +48,25 @@ describe('saving a fourth medication on the free tier', () => {
     await pressButton('Start free month');
 
     expect(await screen.findByRole('button', { name: 'Add medicine' })).toBeVisible();
+    expect(await listStoredNames()).toContain('Aspirin');
+  });
+});
+
+describe('undoing an archive above the free limit', () => {
+  it('opens the Paywall from the toast and completes after a purchase', async () => {
+    await loadScenario('freeLimit', services);
+    const { dispatch } = await createTestDevice(services);
+    await dispatch(setEntitlement(services, 'subscribed'));
+    await dispatch(addSampleMedication({ name: 'Aspirin' }));
+    await dispatch(setEntitlement(services, 'free'));
+    await renderApp(services);
+    await pressButton(/^Aspirin/);
+    await pressButton('More actions');
+    await pressButton('Archive');
+
+    await pressButton('Undo');
+    await pressButton('Subscribe');
+
     expect(await listStoredNames()).toContain('Aspirin');
   });
 });

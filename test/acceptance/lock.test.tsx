@@ -143,6 +143,15 @@ describe('lock', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Margaret');
   });
 
+  it('does not cover the recovery screen', async () => {
+    services.biometrics.result = 'cancelled';
+    await services.keyStore.deleteKey();
+
+    await renderApp(services);
+
+    expect(screen.getByRole('button', { name: /^Restore/ })).toBeVisible();
+  });
+
   it('turns off from Settings', async () => {
     await renderApp(services);
     await pressControl('tab', 'Settings');
