@@ -20,6 +20,8 @@ function buildBundle(platform: string): string {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    // Metro's cache key omits babel.config.js, so release builds reset the cache.
+    '--reset-cache',
     `--assets-dest=${OUTPUT_DIRECTORY}/${platform}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
