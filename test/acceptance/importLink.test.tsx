@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../dev/createFakeServices';
-import { applyFakeOption } from '../../dev/preview/applyFakeOption';
+import { applyFakeOption } from '../../dev/preview/fakeOptions';
 import { createSampleCode } from '../../dev/samples/createSampleCode';
 import { createSampleMessage, SAMPLE_SCRIPTS, SAMPLE_TEXTS } from '../../dev/samples/sampleLinks';
 import { addSampleMedication } from '../../dev/samples/sampleThunks';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { applyFakeOption } from '../../dev/preview/applyFakeOption';
+import { applyFakeOption } from '../../dev/preview/fakeOptions';
 import { PAPER_REPEAT_CODE } from '../../dev/samples/sampleScans';
 import { addSampleMedication } from '../../dev/samples/sampleThunks';
 import { createTestDevice, type TestDevice } from '../createTestDevice';

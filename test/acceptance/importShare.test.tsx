@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { applyFakeOption } from '../../dev/preview/applyFakeOption';
+import { applyFakeOption } from '../../dev/preview/fakeOptions';
 import { SAMPLE_SCRIPTS, SAMPLE_TEXTS } from '../../dev/samples/sampleLinks';
 import {
   addSampleMedication,

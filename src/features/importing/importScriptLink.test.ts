@@ -1,6 +1,6 @@
 import { importScriptLink } from './importScriptLink';
 import { selectLinkDrafts } from './linkDraftSelectors';
-import { applyFakeOption } from '../../../dev/preview/applyFakeOption';
+import { applyFakeOption } from '../../../dev/preview/fakeOptions';
 import { createSampleLink, SAMPLE_SCRIPTS } from '../../../dev/samples/sampleLinks';
 import { addSampleMedication, recordSamplePickup } from '../../../dev/samples/sampleThunks';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';

@@ -1,6 +1,6 @@
 import { scanPhoto } from './scanPhoto';
 import { SAMPLE_PHOTO_PATH } from '../../../dev/camera.fake';
-import { applyFakeOption } from '../../../dev/preview/applyFakeOption';
+import { applyFakeOption } from '../../../dev/preview/fakeOptions';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { SERVICE_TIMEOUT_MS } from '../../services/withTimeout';
 
