@@ -1,5 +1,6 @@
 import { listReminderItems } from './listReminderItems';
 import { createDoses } from '../../../dev/samples/drafts';
+import { createBox } from '../../../test/boxFactories';
 import { getDay, TODAY } from '../../../test/dates';
 import {
   createOwing,
@@ -8,21 +9,11 @@ import {
   createSummary,
   type SummaryOptions,
 } from '../../../test/factories';
-import type { Box } from '../box/box';
 import { countDaysBetween } from '../calendar/calendarDate';
-import { PRIMARY_PROFILE_ID } from '../profiles/profile';
 import { toQuantity } from '../quantity/quantity';
 import type { ReminderType } from '../settings/settings';
 
-const WEEKLY_BOX: Box = {
-  id: 'box-1',
-  profileId: PRIMARY_PROFILE_ID,
-  lengthDays: 7,
-  slots: ['morning'],
-  isTransposed: false,
-  startDate: TODAY,
-  nextFillDate: getDay(7),
-};
+const WEEKLY_BOX = createBox({ lengthDays: 7, nextFillDate: getDay(7) });
 
 function listDayOffsets(type: ReminderType, options: SummaryOptions): number[] {
   return listReminderItems([createSummary(options)], options.date ?? TODAY)

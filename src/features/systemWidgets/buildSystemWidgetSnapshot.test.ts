@@ -1,4 +1,5 @@
 import { buildSystemWidgetSnapshot } from './buildSystemWidgetSnapshot';
+import { createBox } from '../../../test/boxFactories';
 import { getDay, TODAY } from '../../../test/dates';
 import {
   createOwing,
@@ -6,9 +7,10 @@ import {
   createSummary,
   type SummaryOptions,
 } from '../../../test/factories';
-import type { Box } from '../../domain/box/box';
 import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
 import { toQuantity } from '../../domain/quantity/quantity';
+
+const WEEKLY_BOX = createBox({ lengthDays: 7, nextFillDate: getDay(7) });
 
 function buildSnapshot(...medications: SummaryOptions[]) {
   return buildSystemWidgetSnapshot({
@@ -128,23 +130,15 @@ describe('pharmacyRun', () => {
 });
 
 describe('box', () => {
-  const box: Box = {
-    id: 'box-1',
-    profileId: PRIMARY_PROFILE_ID,
-    lengthDays: 7,
-    slots: ['morning'],
-    isTransposed: false,
-    startDate: TODAY,
-    nextFillDate: getDay(7),
-  };
-
   it.each([
     [0, { value: 'In 7 days', caption: 'Mon 18 Jan', tone: 'accent' }],
     [6, { value: 'Tomorrow', tone: 'warning' }],
     [9, { value: 'Now', caption: 'Was due Mon 18 Jan' }],
     [13, { value: 'Tomorrow', caption: 'Mon 25 Jan' }],
   ])('with a fill on day 7 is on day %i %j', (dayOffset, expectedContent) => {
-    expect(buildContents(dayOffset, { extraRecords: { box } })?.box).toMatchObject(expectedContent);
+    expect(buildContents(dayOffset, { extraRecords: { box: WEEKLY_BOX } })?.box).toMatchObject(
+      expectedContent,
+    );
   });
 
   it('links to the Box tab when there is no box', () => {
