@@ -8,8 +8,8 @@ import {
 } from '../dev/samples/drafts';
 import type { CalendarDate } from '../src/domain/calendar/calendarDate';
 import type { Medication } from '../src/domain/medications/medication';
+import type { MedicationRecords } from '../src/domain/medications/medicationRecords';
 import {
-  type MedicationRecords,
   type MedicationSummary,
   summarizeMedication,
 } from '../src/domain/medications/summarizeMedication';

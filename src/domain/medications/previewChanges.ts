@@ -2,11 +2,8 @@ import type { CalendarDate } from '../calendar/calendarDate';
 import type { ChangeContext, RecordChange } from '../records/recordChange';
 import type { Entity, TableName } from '../records/tables';
 import { RuleError } from '../RuleError';
-import {
-  type MedicationRecords,
-  type MedicationSummary,
-  summarizeMedication,
-} from './summarizeMedication';
+import type { MedicationRecords } from './medicationRecords';
+import { type MedicationSummary, summarizeMedication } from './summarizeMedication';
 
 function mergeEntities<Table extends TableName>(
   table: Table,

@@ -1,6 +1,6 @@
 import { type AttentionReason, listAttentionReasons } from './attention';
 import type { Medication } from './medication';
-import type { Box, Fill } from '../box/box';
+import type { MedicationRecords } from './medicationRecords';
 import { type BoxStock, type CollectBy, summarizeBoxStock } from '../box/summarizeBoxStock';
 import { type CalendarDate, getEarlierDate } from '../calendar/calendarDate';
 import {
@@ -13,24 +13,12 @@ import { type ProjectedPickup, projectPickups } from '../forecast/projectPickups
 import type { Quantity } from '../quantity/quantity';
 import { isPausedOn, type Pause } from '../schedules/pause';
 import { getCurrentRegimen } from '../schedules/regimen';
-import type { Regimen, Schedule } from '../schedules/schedule';
+import type { Regimen } from '../schedules/schedule';
 import { resolveScripts } from '../scripts/resolveScripts';
-import type { ResolvedScript, Script } from '../scripts/script';
+import type { ResolvedScript } from '../scripts/script';
 import { findCurrentScript, listCollectableScripts } from '../scripts/scriptQueries';
 import { listOpenOwings, type Owing } from '../stock/owing';
 import { normalizeStockEvents, type StockEvent } from '../stock/stockEvent';
-
-/** A medication's stored records, with the pauses, box and fills of its profile, in any order. */
-export type MedicationRecords = {
-  medication: Medication;
-  schedules: readonly Schedule[];
-  scripts: readonly Script[];
-  owings: readonly Owing[];
-  stockEvents: readonly StockEvent[];
-  pauses: readonly Pause[];
-  box: Box | null;
-  fills: readonly Fill[];
-};
 
 /** Everything derived for one medication on one date. Every screen, reminder and export reads it. */
 export type MedicationSummary = ForecastResult &

@@ -1,63 +1,17 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { summarizeWithCache } from './summarizeWithCache';
 import { compareByAttention } from '../../domain/medications/attention';
 import { isActiveMedication } from '../../domain/medications/medication';
-import {
-  type MedicationRecords,
-  type MedicationSummary,
-  summarizeMedication,
-} from '../../domain/medications/summarizeMedication';
-import { listOwnedRecords, type RecordIndex } from '../../domain/records/recordIndex';
+import { collectMedicationRecords } from '../../domain/medications/medicationRecords';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { listOwnedRecords } from '../../domain/records/recordIndex';
 import { RuleError } from '../../domain/RuleError';
 import type { RootState } from '../../store/types';
 import { selectActiveProfileId, selectProfiles } from '../profiles/profileSelectors';
 import { selectToday } from '../session/sessionSelectors';
 import { selectLeadDays } from '../settings/settingsSelectors';
-
-// The cache key is the identity of each argument, so an edit recomputes only its own medication.
-const summarizeMemoized = weakMapMemoize(
-  (
-    medication: MedicationRecords['medication'],
-    schedules: MedicationRecords['schedules'],
-    scripts: MedicationRecords['scripts'],
-    owings: MedicationRecords['owings'],
-    stockEvents: MedicationRecords['stockEvents'],
-    pauses: MedicationRecords['pauses'],
-    fills: MedicationRecords['fills'],
-    box: MedicationRecords['box'],
-    today: CalendarDate,
-    leadDays: number,
-  ) =>
-    summarizeMedication(
-      { medication, schedules, scripts, owings, stockEvents, pauses, fills, box },
-      today,
-      leadDays,
-    ),
-);
-
-function summarizeProfile(
-  index: RecordIndex,
-  profileId: string,
-  today: CalendarDate,
-  leadDays: number,
-): MedicationSummary[] {
-  return listOwnedRecords(index, 'medications', profileId).map(medication =>
-    summarizeMemoized(
-      medication,
-      listOwnedRecords(index, 'schedules', medication.id),
-      listOwnedRecords(index, 'scripts', medication.id),
-      listOwnedRecords(index, 'owings', medication.id),
-      listOwnedRecords(index, 'stockEvents', medication.id),
-      listOwnedRecords(index, 'pauses', profileId),
-      listOwnedRecords(index, 'fills', profileId),
-      listOwnedRecords(index, 'boxes', profileId)[0] ?? null,
-      today,
-      leadDays,
-    ),
-  );
-}
 
 const isActiveSummary = (summary: MedicationSummary) => isActiveMedication(summary.medication);
 
@@ -66,7 +20,10 @@ export const selectAllSummaries = createSelector(
   [(state: RootState) => state.records, selectProfiles, selectToday, selectLeadDays],
   (index, profiles, today, leadDays) =>
     profiles
-      .flatMap(profile => summarizeProfile(index, profile.id, today, leadDays))
+      .flatMap(profile => listOwnedRecords(index, 'medications', profile.id))
+      .map(medication =>
+        summarizeWithCache(collectMedicationRecords(index, medication), today, leadDays),
+      )
       .sort(compareByAttention),
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );

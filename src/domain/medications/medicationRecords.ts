@@ -1,0 +1,37 @@
+import type { Medication } from './medication';
+import type { Box, Fill } from '../box/box';
+import { listOwnedRecords, type RecordIndex } from '../records/recordIndex';
+import type { Pause } from '../schedules/pause';
+import type { Schedule } from '../schedules/schedule';
+import type { Script } from '../scripts/script';
+import type { Owing } from '../stock/owing';
+import type { StockEvent } from '../stock/stockEvent';
+
+/** A medication's stored records, with the pauses, box and fills of its profile, in any order. */
+export type MedicationRecords = {
+  medication: Medication;
+  schedules: readonly Schedule[];
+  scripts: readonly Script[];
+  owings: readonly Owing[];
+  stockEvents: readonly StockEvent[];
+  pauses: readonly Pause[];
+  fills: readonly Fill[];
+  box: Box | null;
+};
+
+export function collectMedicationRecords(
+  index: RecordIndex,
+  medication: Medication,
+): MedicationRecords {
+  const { id, profileId } = medication;
+  return {
+    medication,
+    schedules: listOwnedRecords(index, 'schedules', id),
+    scripts: listOwnedRecords(index, 'scripts', id),
+    owings: listOwnedRecords(index, 'owings', id),
+    stockEvents: listOwnedRecords(index, 'stockEvents', id),
+    pauses: listOwnedRecords(index, 'pauses', profileId),
+    fills: listOwnedRecords(index, 'fills', profileId),
+    box: listOwnedRecords(index, 'boxes', profileId)[0] ?? null,
+  };
+}

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import type { FakeServices } from '../../dev/createFakeServices';
+import { loadScenario } from '../../dev/scenarios/loadScenario';
+import * as forecastText from '../../src/widgets/medication/describeForecast';
+import { createTestServices } from '../createTestDevice';
+import { fillField, pressButton, renderApp } from '../renderApp';
+
+let services: FakeServices;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  await loadScenario('subscribedCarer', services);
+  await renderApp(services);
+});
+
+describe('Home with twelve cards', () => {
+  it('filters the cards by the search text', async () => {
+    await fillField('Search medicines', ' METF');
+
+    expect(screen.getByRole('button', { name: / left, / })).toHaveAccessibleName(/^Metformin/);
+  });
+
+  it('renders only the edited card after a stock edit', async () => {
+    const renderSpy = jest.spyOn(forecastText, 'getHeadline');
+
+    await pressButton('Used one Saline nasal spray');
+
+    expect(renderSpy.mock.calls.map(([summary]) => summary.medication.name)).toEqual([
+      'Saline nasal spray',
+    ]);
+  });
+
+  it('leads to a trip plan that can be shared', async () => {
+    await pressButton(/^Plan a trip/);
+    await pressButton(/^Leaving/);
+    await pressButton('18');
+    await pressButton(/^Back home/);
+    await pressButton('24');
+
+    await pressButton('Share list');
+
+    expect(services.shareSheet.sharedTexts).toEqual([
+      expect.stringContaining('• Atorvastatin 40 mg: Collect 1 supply today · Short by 9 tablets'),
+    ]);
+  });
+});

@@ -1,0 +1,60 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createSampleCode } from '../../dev/samples/createSampleCode';
+import * as history from '../../src/domain/stock/listHistory';
+import { SERVICE_TIMEOUT_MS } from '../../src/services/withTimeout';
+import { launchWithCard } from '../launchWithCard';
+import { pressButton, pressControl } from '../renderApp';
+
+const code = createSampleCode(1);
+const FAULTS = {
+  rejects: () => Promise.reject(new Error('service failed')),
+  hangs: () => new Promise<never>(() => {}),
+};
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+describe('the brightness service', () => {
+  it.each(Object.entries(FAULTS))(
+    'does not hide the code when it %s',
+    async (_name, simulateFault) => {
+      const { brightness } = await launchWithCard({ script: { code } });
+      brightness.maximizeBrightness = simulateFault;
+
+      await pressButton('Show code');
+
+      expect(screen.getByText(code)).toBeVisible();
+      expect(screen.queryByText('Screen brightened for scanning')).toBeNull();
+    },
+  );
+});
+
+describe('the SQL driver', () => {
+  it('gives a message when a write hangs', async () => {
+    const { sql } = await launchWithCard({});
+    jest.useFakeTimers();
+    sql.executeTransaction = FAULTS.hangs;
+    await pressButton('Add one');
+
+    await act(() => jest.advanceTimersByTimeAsync(SERVICE_TIMEOUT_MS));
+
+    expect(screen.getByText(/^This is taking too long/)).toBeVisible();
+  });
+});
+
+describe('an error while rendering', () => {
+  it('shows a screen that leads back to Home with the data intact', async () => {
+    await launchWithCard({});
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(history, 'listHistory').mockImplementation(() => {
+      throw new Error('render failed');
+    });
+    await pressControl('tab', 'History');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('button', { name: /^Metformin/ })).toBeVisible();
+  });
+});
