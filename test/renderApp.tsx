@@ -11,8 +11,11 @@ export async function flushPromises(): Promise<void> {
   await act(async () => {});
 }
 
-/** Launches the real app on the phone that `services` simulate. */
+afterEach(() => jest.useRealTimers());
+
+/** Launches the real app on the phone that `services` simulate, with fake timers. */
 export async function renderApp(services: FakeServices): Promise<void> {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   render(
     <SafeAreaInsetsContext value={INSETS}>
       <App services={services} />

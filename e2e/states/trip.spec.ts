@@ -1,4 +1,5 @@
 import { defineState } from '../defineState';
+import { chooseOption } from '../medicationSteps';
 import { expectText, openPreview, pressButton } from '../preview';
 
 defineState('trip-no-dates', async page => {
@@ -10,9 +11,9 @@ defineState('trip-short', async page => {
   await openPreview(page, { scenario: 'subscribedCarer' });
   await pressButton(page, /^Plan a trip/);
   await pressButton(page, /^Leaving/);
-  await pressButton(page, '25');
+  await chooseOption(page, 'Monday 25 January');
   await pressButton(page, /^Back home/);
-  await pressButton(page, 'Next');
-  await pressButton(page, '7');
+  await pressButton(page, 'Next month');
+  await chooseOption(page, 'Sunday 7 February');
   await expectText(page, 'will be short');
 });

@@ -4,7 +4,7 @@ import type { FakeServices } from '../../dev/createFakeServices';
 import { loadScenario } from '../../dev/scenarios/loadScenario';
 import * as forecastText from '../../src/widgets/medication/describeForecast';
 import { createTestServices } from '../createTestDevice';
-import { fillField, pressButton, renderApp } from '../renderApp';
+import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
 
 let services: FakeServices;
 
@@ -34,9 +34,9 @@ describe('Home with twelve cards', () => {
   it('leads to a trip plan that can be shared', async () => {
     await pressButton(/^Plan a trip/);
     await pressButton(/^Leaving/);
-    await pressButton('18');
+    await pressControl('radio', 'Monday 18 January 2027');
     await pressButton(/^Back home/);
-    await pressButton('24');
+    await pressControl('radio', 'Sunday 24 January 2027');
 
     await pressButton('Share list');
 

@@ -14,6 +14,7 @@ import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { ListRow } from '../../shared/ui/ListRow';
+import { MedicationRow } from '../../shared/ui/MedicationRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
@@ -24,7 +25,6 @@ import {
   formatRequiredStock,
 } from '../../widgets/box/formatBoxText';
 import { GuidedFillButton } from '../../widgets/box/GuidedFillButton';
-import { MedicationRow } from '../../widgets/box/MedicationRow';
 import { NoBoxState } from '../../widgets/box/NoBoxState';
 import { NothingToBoxState } from '../../widgets/box/NothingToBoxState';
 import { ShortfallCard } from '../../widgets/box/ShortfallCard';

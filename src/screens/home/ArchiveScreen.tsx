@@ -6,12 +6,10 @@ import { selectActiveProfileId } from '../../features/profiles/profileSelectors'
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { formatDate } from '../../shared/format/formatDate';
-import { formatMedicationName } from '../../shared/format/formatText';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { Banner } from '../../shared/ui/Banner';
 import { EmptyState } from '../../shared/ui/EmptyState';
-import { ListRow } from '../../shared/ui/ListRow';
-import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+import { MedicationRow } from '../../shared/ui/MedicationRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
 import { useAppSelector } from '../../store/hooks';
@@ -30,10 +28,10 @@ export function ArchiveScreen({ navigation }: StackScreenProps<'Archive'>) {
         <>
           <RowGroup>
             {summaries.map(({ medication }) => (
-              <ListRow
+              <MedicationRow
                 key={medication.id}
-                leading={<MedicationAvatar medication={medication} />}
-                title={formatMedicationName(medication)}
+                medication={medication}
+
                 subtitle={t('archivedOn', {
                   date: formatDate(medication.archivedDate ?? today, today),
                 })}

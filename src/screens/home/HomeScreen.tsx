@@ -10,7 +10,7 @@ import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
 import { BrandHeader } from '../../shared/ui/BrandHeader';
 import { useAppSelector } from '../../store/hooks';
-import { FillDueBanner } from '../../widgets/box/FillDueBanner';
+import { BoxNotices } from '../../widgets/box/BoxNotices';
 import { ADD_BUTTON_SIZE, AddMedicationButton } from '../../widgets/home/AddMedicationButton';
 import { CoverageTiles } from '../../widgets/home/CoverageTiles';
 import { HomeScrollView } from '../../widgets/home/HomeScrollView';
@@ -50,7 +50,7 @@ export function HomeScreen() {
           {hasMedications ? (
             <>
               <ProfilePauseCard />
-              <FillDueBanner />
+              <BoxNotices />
               <ReminderPromptCard />
               <MedicationList key={profileId} />
             </>

@@ -1,40 +1,25 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import DateTimePicker from 'react-native-ui-datepicker';
-import type { CalendarComponents } from 'react-native-ui-datepicker';
+import { useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { IconCircle } from './IconCircle';
-import { type CalendarDate, getLocalDate } from '../../domain/calendar/calendarDate';
-import { minHeight, radius, spacing, typography } from '../theme/scales';
-import { useIsLargeText } from '../theme/useIsLargeText';
-import { createThemedStyles } from '../theme/useTheme';
+import { CalendarDay } from './CalendarDay';
+import { IconButton } from './IconButton';
+import { TodayContext } from './TodayContext';
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  getLaterDate,
+  WEEKDAYS,
+} from '../../domain/calendar/calendarDate';
+import { getMonthStart, listMonthWeeks } from '../../domain/calendar/listMonthWeeks';
+import { formatDatePattern } from '../format/formatDate';
+import { minHeight, spacing } from '../theme/scales';
 
-const MONDAY = 1;
-const WEEKDAY_ROW_HEIGHT = 28;
 const MAX_WEEK_COUNT = 6;
-const DAY_HEIGHT = minHeight.input;
-// Seven columns cannot hold larger text.
-const MAX_FONT_SCALE = 1.4;
-
-const COMPONENTS: CalendarComponents = {
-  IconPrev: <IconCircle icon={ChevronLeft} />,
-  IconNext: <IconCircle icon={ChevronRight} />,
-  Weekday: weekday => (
-    <AppText variant="gridLabel" color="textSecondary">
-      {weekday.name.short}
-    </AppText>
-  ),
-  Day: day => (
-    <AppText
-      variant={day.isSelected ? 'bodyStrong' : 'body'}
-      color={day.isSelected ? 'textInverse' : 'text'}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-    >
-      {day.text}
-    </AppText>
-  ),
-};
 
 export type CalendarProps = {
   value: CalendarDate | null;
@@ -43,53 +28,80 @@ export type CalendarProps = {
   onSelect: (date: CalendarDate) => void;
 };
 
+/** One month at a time. A screen reader hears each day as its full date. */
 export function Calendar({ value, minDate, maxDate, onSelect }: CalendarProps) {
-  const { calendar, ...partStyles } = useStyles();
-  const monthFormat = useIsLargeText() ? 'short' : 'full';
+  const { t } = useTranslation();
+  const today = useContext(TodayContext);
+  const isOutOfRange = (date: CalendarDate) => date < (minDate ?? date) || date > (maxDate ?? date);
+  const initialDate = value && !isOutOfRange(value) ? value : getLaterDate(today, minDate ?? today);
+  const [monthStart, setMonthStart] = useState(getMonthStart(initialDate));
+  const nextMonthStart = addMonths(monthStart, 1);
+
   return (
-    <DateTimePicker
-      mode="single"
-      date={value ?? undefined}
-      minDate={minDate}
-      maxDate={maxDate}
-      monthCaptionFormat={monthFormat}
-      monthsFormat={monthFormat}
-      firstDayOfWeek={MONDAY}
-      weekdaysHeight={WEEKDAY_ROW_HEIGHT}
-      containerHeight={WEEKDAY_ROW_HEIGHT + MAX_WEEK_COUNT * DAY_HEIGHT}
-      components={COMPONENTS}
-      style={calendar}
-      styles={partStyles}
-      onChange={({ date }) => date && onSelect(getLocalDate(new Date(date.valueOf())))}
-    />
+    <>
+      <View style={styles.row}>
+        <IconButton
+          icon={ChevronLeft}
+          variant="accent"
+          label={t('dates.previousMonth')}
+          isDisabled={isOutOfRange(addDays(monthStart, -1))}
+          onPress={() => setMonthStart(addMonths(monthStart, -1))}
+        />
+        <AppText aria-live="polite" variant="subheading" align="center" style={styles.column}>
+          {formatDatePattern(monthStart, 'MMMM yyyy')}
+        </AppText>
+        <IconButton
+          icon={ChevronRight}
+          variant="accent"
+          label={t('dates.nextMonth')}
+          isDisabled={isOutOfRange(nextMonthStart)}
+          onPress={() => setMonthStart(nextMonthStart)}
+        />
+      </View>
+      <View style={styles.grid}>
+        <View aria-hidden style={styles.row}>
+          {WEEKDAYS.map(weekday => (
+            <AppText
+              key={weekday}
+              variant="gridLabel"
+              color="textSecondary"
+              align="center"
+              style={styles.column}
+            >
+              {t(`weekdays.${weekday}`)}
+            </AppText>
+          ))}
+        </View>
+        <View role="radiogroup" style={styles.weeks}>
+          {listMonthWeeks(monthStart).map((week, weekIndex) => (
+            <View key={weekIndex} style={styles.row}>
+              {week.map((date, columnIndex) => (
+                <View key={columnIndex} style={styles.column}>
+                  {date && (
+                    <CalendarDay
+                      key={date}
+                      date={date}
+                      isToday={date === today}
+                      isSelected={date === value}
+                      isDisabled={isOutOfRange(date)}
+                      onPress={() => onSelect(date)}
+                    />
+                  )}
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
+      </View>
+    </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tints }) => {
-  const selector = {
-    minHeight: minHeight.touchTarget,
-    minWidth: minHeight.touchTarget,
-    justifyContent: 'center',
-  } as const;
-  const selectorLabel = { ...typography.subheading, color: colors.text };
-  const optionLabel = { ...typography.body, color: colors.text };
-  const currentOption = { borderRadius: radius.pill, backgroundColor: tints.accent };
-  return {
-    // The negative margin gives each of the seven columns 44 points in a 320-point sheet.
-    calendar: { marginHorizontal: -spacing.lg },
-    header: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-    month_selector: selector,
-    year_selector: selector,
-    month_selector_label: selectorLabel,
-    year_selector_label: selectorLabel,
-    month: selector,
-    year: selector,
-    month_label: optionLabel,
-    year_label: optionLabel,
-    selected_month: currentOption,
-    selected_year: currentOption,
-    today: currentOption,
-    selected: { borderRadius: radius.pill, backgroundColor: colors.accent },
-    disabled: { opacity: 0.35 },
-  };
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1, alignItems: 'center' },
+  // The negative margin gives each of the seven columns 44 points in a 320-point sheet.
+  grid: { gap: spacing.sm, marginHorizontal: -spacing.lg },
+  // A constant height keeps the month buttons in place.
+  weeks: { height: MAX_WEEK_COUNT * minHeight.touchTarget, justifyContent: 'space-between' },
 });

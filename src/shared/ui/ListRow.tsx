@@ -54,7 +54,7 @@ export function ListRow({
   const valueText = value ? <AppText color="textSecondary">{value}</AppText> : null;
   const content = (
     <>
-      {leading ?? (icon && !isLargeText && <IconCircle icon={icon} tone={tone} />)}
+      {!isLargeText && (leading ?? (icon && <IconCircle icon={icon} tone={tone} />))}
       <View style={styles.text}>
         {label ? (
           <AppText variant="secondary" color="textSecondary">

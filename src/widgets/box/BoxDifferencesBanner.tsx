@@ -8,10 +8,10 @@ import { formatDate } from '../../shared/format/formatDate';
 import { formatMedicationName } from '../../shared/format/formatText';
 import { Banner } from '../../shared/ui/Banner';
 
-type BoxDifferencesBannerProps = { model: BoxModel };
+type BoxDifferencesBannerProps = { model: BoxModel; onPress?: () => void };
 
 /** Names the medications whose cells differ from their schedule. */
-export function BoxDifferencesBanner({ model }: BoxDifferencesBannerProps) {
+export function BoxDifferencesBanner({ model, onPress }: BoxDifferencesBannerProps) {
   const { t } = useTranslation('box', { keyPrefix: 'differences' });
   const differences = listBoxDifferences(model);
   if (differences.length === 0) {
@@ -36,6 +36,7 @@ export function BoxDifferencesBanner({ model }: BoxDifferencesBannerProps) {
     <Banner
       tone="warning"
       title={t(isUpdateOffered ? 'updateTitle' : titleKey)}
+      onPress={onPress}
       message={sentences.join(' ')}
     />
   );

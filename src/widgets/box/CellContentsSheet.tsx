@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { MedicationRow } from './MedicationRow';
 import type { BoxCell, CellItem } from '../../domain/box/boxGrid';
 import { type CalendarDate, getWeekday } from '../../domain/calendar/calendarDate';
 import { formatShortDate } from '../../shared/format/formatDate';
@@ -8,6 +7,7 @@ import { formatNumber, formatQuantity } from '../../shared/format/formatQuantity
 import { joinDetails } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
 import { AppText } from '../../shared/ui/AppText';
+import { MedicationRow } from '../../shared/ui/MedicationRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Sheet } from '../../shared/ui/Sheet';
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { MedicationRow } from './MedicationRow';
 import type { Box } from '../../domain/box/box';
 import {
   listUnboxedMedications,
@@ -9,6 +8,7 @@ import {
 import { selectProfileSummaries } from '../../features/medications/medicationSelectors';
 import { formatList } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
+import { MedicationRow } from '../../shared/ui/MedicationRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
 import { useAppSelector } from '../../store/hooks';

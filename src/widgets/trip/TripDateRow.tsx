@@ -34,7 +34,7 @@ export function TripDateRow({ icon, label, date, minDate, onSelect }: TripDateRo
       <DateSheet
         isOpen={isSheetOpen}
         title={label}
-        value={date ?? minDate}
+        value={date}
         minDate={minDate}
         maxDate={addDays(today, MAX_DAYS_AHEAD)}
         onSelect={onSelect}

@@ -13,8 +13,7 @@ import { formatMedicationName, joinDetails } from '../../shared/format/formatTex
 import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
-import { ListRow } from '../../shared/ui/ListRow';
-import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+import { MedicationRow } from '../../shared/ui/MedicationRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
 import { useAppSelector } from '../../store/hooks';
@@ -54,9 +53,9 @@ export function TripPlan({ startDate, endDate, ownerLabel }: TripPlanProps) {
           <SectionTitle title={title} />
           <RowGroup>
             {rows.map(({ medication, instruction, detail }) => (
-              <ListRow
+              <MedicationRow
                 key={medication.id}
-                leading={<MedicationAvatar medication={medication} size={44} />}
+                medication={medication}
                 label={formatMedicationName(medication)}
                 title={instruction}
                 subtitle={detail}

@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { BoxDifferencesBanner } from './BoxDifferencesBanner';
 import { NextFillBanner } from './NextFillBanner';
 import { assessReadiness } from '../../domain/box/assessReadiness';
 import { isFillDue } from '../../domain/box/boxCycle';
@@ -13,8 +16,20 @@ function hasOutstandingFill(model: BoxModel): boolean {
   );
 }
 
-/** Home's notice, from the day before a fill until it is done. */
-export function FillDueBanner() {
+/** Home's notices: cells that no longer match the doses, and a fill that is due or unfinished. */
+export function BoxNotices() {
   const model = useAppSelector(selectActiveBoxModel);
-  return model && hasOutstandingFill(model) ? <NextFillBanner model={model} /> : null;
+  const navigation = useNavigation();
+  if (!model) {
+    return null;
+  }
+  return (
+    <>
+      <BoxDifferencesBanner
+        model={model}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Box' })}
+      />
+      {hasOutstandingFill(model) && <NextFillBanner model={model} />}
+    </>
+  );
 }
