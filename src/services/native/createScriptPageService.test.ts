@@ -113,6 +113,12 @@ describe('createScriptPageService', () => {
     await expect(fetchPage(link)).rejects.toMatchObject({ code: 'hostNotAllowed' });
   });
 
+  it('rejects a redirect whose Location was removed by the Android interceptor', async () => {
+    const { link, fetchPage } = await startStub(response => response.writeHead(302).end());
+
+    await expect(fetchPage(link)).rejects.toMatchObject({ code: 'hostNotAllowed' });
+  });
+
   it('sends no request for a link that is not allowed', async () => {
     const otherStub = await startStub(response => response.end());
     const { fetchPage } = await startStub(response => response.end());

@@ -29,9 +29,11 @@ export function createScriptPageService({
       headers: { Accept: 'text/html', 'Cache-Control': 'no-store' },
       signal,
     });
-    // React Native always follows redirects, so only the final URL can be checked.
-    if (!isLinkAllowed(response.url)) {
-      throw new ScriptPageError('hostNotAllowed', 'response.url is not on an allowed host');
+    // React Native ignores the `redirect` option, so the native projects block a redirect to another
+    // host. Android then returns the 3xx response, and iOS an empty response with the blocked URL.
+    const isRedirect = response.status >= 300 && response.status < 400;
+    if (isRedirect || !isLinkAllowed(response.url)) {
+      throw new ScriptPageError('hostNotAllowed', 'link redirects to a host that is not allowed');
     }
     if (!response.ok) {
       throw new ScriptPageError('httpStatus', `status must be 2xx, received ${response.status}`);
