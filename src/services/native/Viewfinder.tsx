@@ -50,6 +50,8 @@ export function Viewfinder({ ref, isActive, isTorchOn, onUnavailable }: Viewfind
       torchMode={canSetTorch ? torchMode : undefined}
       // The accelerometer gives no reliable orientation while the phone is level above a page.
       orientationSource="interface"
+      // Android's default SurfaceView ignores the opacity and rounded corners of its ancestors.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       onStarted={() => setIsRunning(true)}
       onStopped={() => setIsRunning(false)}

@@ -1,6 +1,7 @@
 import {
   AlarmType,
   AndroidNotificationSetting,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
 } from '@notifee/react-native';
@@ -72,6 +73,22 @@ describe('schedule', () => {
       },
       { timestamp: item.fireAt },
     ]);
+  });
+
+  it('makes the whole body readable on Android', async () => {
+    const item = createItem();
+
+    await createReminderService().schedule([item]);
+
+    const [notification] = nativeNotifee.createTriggerNotification.mock.lastCall;
+    expect(notification.android.style).toEqual({ type: AndroidStyle.BIGTEXT, text: item.body });
+  });
+
+  it('shows the delivery time on Android', async () => {
+    await createReminderService().schedule([createItem()]);
+
+    const [notification] = nativeNotifee.createTriggerNotification.mock.lastCall;
+    expect(notification.android.showTimestamp).toBe(true);
   });
 
   it.each([

@@ -3,6 +3,7 @@ import notifee, {
   type AndroidChannel,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   AuthorizationStatus,
   type Notification,
   type NotificationSettings,
@@ -36,7 +37,15 @@ function toNotification({ id, title, body, url }: ReminderNotification): Notific
     title,
     body,
     data: { url },
-    android: { channelId: CHANNEL.id, smallIcon: 'brand_mark', pressAction: { id: 'default' } },
+    android: {
+      channelId: CHANNEL.id,
+      smallIcon: 'brand_mark',
+      pressAction: { id: 'default' },
+      // The default style truncates a body of several sentences, and cannot be expanded.
+      style: { type: AndroidStyle.BIGTEXT, text: body },
+      // Notifee hides the time by default, and a body can say "tomorrow".
+      showTimestamp: true,
+    },
     ios: { sound: 'default', interruptionLevel: 'active' },
   };
 }
