@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Visit } from '../../domain/visit/prepareVisit';
 import { formatCurrentDoses } from '../../shared/format/formatDoses';
-import { formatMedicationName } from '../../shared/format/formatText';
-import { useIsLargeText } from '../../shared/theme/useIsLargeText';
-import { ListRow } from '../../shared/ui/ListRow';
-import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+import { MedicationRow } from '../../shared/ui/MedicationRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
 
@@ -16,7 +13,6 @@ type OtherMedicationListProps = { visit: Visit };
 export function OtherMedicationList({ visit }: OtherMedicationListProps) {
   const { t } = useTranslation('visit');
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
   const renewalIds = new Set(
     visit.prescriberGroups.flatMap(group => group.renewals).map(renewal => renewal.medication.id),
   );
@@ -32,10 +28,9 @@ export function OtherMedicationList({ visit }: OtherMedicationListProps) {
       <SectionTitle title={t('otherMedications')} />
       <RowGroup>
         {summaries.map(({ medication, regimen }) => (
-          <ListRow
+          <MedicationRow
             key={medication.id}
-            leading={!isLargeText && <MedicationAvatar medication={medication} size={44} />}
-            title={formatMedicationName(medication)}
+            medication={medication}
             subtitle={formatCurrentDoses(regimen, medication.unit, visit.today)}
             onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}
           />

@@ -17,8 +17,7 @@ import { spacing } from '../../shared/theme/scales';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
-import { ListRow } from '../../shared/ui/ListRow';
-import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+import { MedicationRow } from '../../shared/ui/MedicationRow';
 
 type RenewalRowProps = { renewal: Renewal; visit: Visit };
 
@@ -36,10 +35,9 @@ export function RenewalRow({ renewal, visit }: RenewalRowProps) {
   );
 
   return (
-    <ListRow
+    <MedicationRow
       aria-label={joinDetails(name, details)}
-      leading={!isLargeText && <MedicationAvatar medication={medication} size={44} />}
-      title={name}
+      medication={medication}
       subtitle={isLargeText ? details : reason}
       trailing={isLargeText ? undefined : <BookByLabel renewal={renewal} visit={visit} />}
       onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}

@@ -15,10 +15,10 @@ import type { Slot } from '../../../domain/schedules/schedule';
 import { Banner } from '../../../shared/ui/Banner';
 import { Button } from '../../../shared/ui/Button';
 import { ListRow } from '../../../shared/ui/ListRow';
+import { MedicationRow } from '../../../shared/ui/MedicationRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionTitle } from '../../../shared/ui/SectionTitle';
 import { formatDateRange, formatMovedQuantity, formatRemainingDates } from '../formatBoxText';
-import { MedicationRow } from '../MedicationRow';
 import { PageHeading } from '../PageHeading';
 import { SlotCheckboxes } from '../SlotCheckboxes';
 

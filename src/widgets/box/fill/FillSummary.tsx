@@ -15,10 +15,10 @@ import { i18n } from '../../../shared/i18n/i18n';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { ListRow } from '../../../shared/ui/ListRow';
+import { MedicationRow } from '../../../shared/ui/MedicationRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { BoxDifferencesBanner } from '../BoxDifferencesBanner';
 import { formatRemainingDates } from '../formatBoxText';
-import { MedicationRow } from '../MedicationRow';
 import { UnboxedSection } from '../UnboxedSection';
 
 const t = i18n.getFixedT(null, 'box', 'summary');
