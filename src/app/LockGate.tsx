@@ -3,18 +3,16 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { selectIsLocked } from '../features/lock/lockSelectors';
 import { LockScreen } from '../screens/lock/LockScreen';
+import type { Unsubscribe } from '../services/Unsubscribe';
 import { IsContentHiddenContext } from '../shared/ui/IsContentHiddenContext';
+import { useHardwareBack } from '../shared/ui/useHardwareBack';
 import { useAppSelector } from '../store/hooks';
 
-/** Keeps the keyboard and Android's back button from the hidden screens. The result releases them. */
-function blockSystemInput(): () => void {
+function suppressKeyboard(): Unsubscribe {
   Keyboard.dismiss();
-  const subscriptions = [
-    // The OS restores a field's focus when the app resumes.
-    Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss()),
-    BackHandler.addEventListener('hardwareBackPress', () => true),
-  ];
-  return () => subscriptions.forEach(subscription => subscription.remove());
+  // The OS restores a field's focus when the app resumes.
+  const subscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
+  return () => subscription.remove();
 }
 
 type LockGateProps = { children: ReactNode };
@@ -22,7 +20,8 @@ type LockGateProps = { children: ReactNode };
 /** Hides `children` behind the lock screen. They stay mounted, so a form in progress survives. */
 export function LockGate({ children }: LockGateProps) {
   const isLocked = useAppSelector(selectIsLocked);
-  useEffect(() => (isLocked ? blockSystemInput() : undefined), [isLocked]);
+  useEffect(() => (isLocked ? suppressKeyboard() : undefined), [isLocked]);
+  useHardwareBack(isLocked, () => BackHandler.exitApp());
 
   return (
     <>

@@ -39,6 +39,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <PressableScale
             key={route.key}
             role="tab"
+            // iOS has no trait for this role, so the hint names it.
+            accessibilityHint={t('tabPosition', { current: index + 1, total: state.routes.length })}
             aria-selected={isSelected}
             onPress={openTab}
             style={styles.tab}

@@ -47,9 +47,11 @@ export function Calendar({ value, minDate, maxDate, onSelect }: CalendarProps) {
           isDisabled={isOutOfRange(addDays(monthStart, -1))}
           onPress={() => setMonthStart(addMonths(monthStart, -1))}
         />
-        <AppText aria-live="polite" variant="subheading" align="center" style={styles.column}>
-          {formatDatePattern(monthStart, 'MMMM yyyy')}
-        </AppText>
+        <View aria-live="polite" collapsable={false} style={styles.column}>
+          <AppText variant="subheading" align="center">
+            {formatDatePattern(monthStart, 'MMMM yyyy')}
+          </AppText>
+        </View>
         <IconButton
           icon={ChevronRight}
           variant="accent"

@@ -6,11 +6,13 @@ import {
   type SetStateAction,
   useContext,
   useEffect,
-  useEffectEvent,
   useId,
   useState,
 } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from './useAnnouncement';
+import { useHardwareBack } from './useHardwareBack';
 
 const OpenOverlayIdsContext = createContext<readonly string[]>([]);
 const SetOpenOverlayIdsContext = createContext<Dispatch<SetStateAction<string[]>> | null>(null);
@@ -50,7 +52,8 @@ export function Overlay({ role, label, isOpen, onClose, children }: OverlayProps
   const overlayId = useId();
   const setOpenOverlayIds = useContext(SetOpenOverlayIdsContext);
   const isTopmost = useContext(OpenOverlayIdsContext).at(-1) === overlayId;
-  const closeOverlay = useEffectEvent(onClose);
+  useHardwareBack(isOpen, onClose);
+  useAnnouncement(isTopmost ? label : undefined);
 
   useEffect(() => {
     if (!isOpen) {
@@ -58,13 +61,8 @@ export function Overlay({ role, label, isOpen, onClose, children }: OverlayProps
     }
     Keyboard.dismiss();
     setOpenOverlayIds?.(ids => [...ids, overlayId]);
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeOverlay();
-      return true;
-    });
     return () => {
       Keyboard.dismiss();
-      subscription.remove();
       setOpenOverlayIds?.(ids => ids.filter(id => id !== overlayId));
     };
   }, [isOpen, overlayId, setOpenOverlayIds]);

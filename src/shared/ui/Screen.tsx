@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useBackOverride } from './useBackOverride';
 import { minHeight, spacing } from '../theme/scales';
 import { createThemedStyles } from '../theme/useTheme';
 
@@ -43,6 +44,7 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
+  useBackOverride(onBack);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -16,15 +17,18 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.track}>
-      {options.map(option => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <PressableScale
             key={option.value}
             role="tab"
+            // iOS has no trait for this role, so the hint names it.
+            accessibilityHint={t('tabPosition', { current: index + 1, total: options.length })}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}

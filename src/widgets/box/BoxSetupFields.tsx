@@ -35,14 +35,14 @@ export function LengthFields({ control }: FieldsProps) {
           />
         ))}
       </RowGroup>
-      <RowGroup>
+      <Card>
         <FormSwitch
           control={control}
           name="isTransposed"
           title={t('setup.transposed.title')}
           subtitle={t('setup.transposed.subtitle')}
         />
-      </RowGroup>
+      </Card>
     </>
   );
 }

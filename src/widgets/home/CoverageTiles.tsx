@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { findNextRunOut, summarizeCoverage } from '../../domain/forecast/summarizeCoverage';
 import { selectProfileSummaries } from '../../features/medications/medicationSelectors';
@@ -10,6 +10,8 @@ import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { Columns } from '../../shared/ui/Columns';
 import { useAppSelector } from '../../store/hooks';
+
+const MIN_LARGE_FIGURE_WIDTH = 375;
 
 export function CoverageTiles() {
   const { t } = useTranslation('home');
@@ -57,12 +59,13 @@ export function CoverageTiles() {
 type TileProps = { label: string; value: string; caption: string };
 
 function Tile({ label, value, caption }: TileProps) {
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_FIGURE_WIDTH;
   return (
     <View accessible style={useStyles().tile}>
       <AppText variant="secondary" color="onBrand">
         {label}
       </AppText>
-      <AppText variant="title" color="onBrand">
+      <AppText variant={isNarrow ? 'heading' : 'title'} color="onBrand">
         {value}
       </AppText>
       <AppText variant="secondary" color="onBrand">

@@ -87,7 +87,10 @@ function MedicationCardView({ summary, today, onOpen }: MedicationCardProps) {
         {forecast.kind === 'runsOut' && (
           <SupplyBar daysLeft={forecast.daysLeft} leadDays={summary.leadDays} tone={tone} />
         )}
-        <StatRow stats={stats} />
+        {/* TalkBack would stop on each stat again after the sentence. */}
+        <View aria-hidden>
+          <StatRow stats={stats} />
+        </View>
         {boxSplit ? (
           <AppText variant="caption" color="textSecondary">
             {boxSplit}

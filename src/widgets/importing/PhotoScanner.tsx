@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { LiveCamera, type LiveCameraProps } from './LiveCamera';
 import { NoticeCard } from './NoticeCard';
@@ -37,11 +37,9 @@ export function PhotoScanner({
         {access === 'granted' ? (
           <LiveCamera {...cameraProps} onUnavailable={markUnavailable} />
         ) : (
-          <ActivityIndicator
-            aria-label={t('checking')}
-            color={colors.accent}
-            style={styles.spinner}
-          />
+          <View accessible role="progressbar" aria-label={t('checking')} style={styles.spinner}>
+            <ActivityIndicator aria-hidden color={colors.accent} />
+          </View>
         )}
         {typeInsteadButton}
       </>
@@ -62,4 +60,4 @@ export function PhotoScanner({
   );
 }
 
-const styles = StyleSheet.create({ spinner: { flexGrow: 1 } });
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { formatCourseSurplus } from './describeForecast';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
@@ -48,8 +49,10 @@ export function ForecastLine({
   }
 
   return (
-    <AppText aria-live="polite" variant="secondaryStrong" color="accent" align="center">
-      {formatForecast()}
-    </AppText>
+    <View aria-live="polite" collapsable={false}>
+      <AppText variant="secondaryStrong" color="accent" align="center">
+        {formatForecast()}
+      </AppText>
+    </View>
   );
 }

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -44,10 +45,11 @@ function ToastView({ toast: { message, isError, undoableChanges } }: ToastViewPr
     return () => clearTimeout(timer);
   }, [dispatch, durationMs]);
 
-  // An error can arrive with the keyboard open, so it goes at the top. The rest clear the tab bar and pinned buttons.
-  const position = isError
-    ? { top: insets.top + spacing.sm }
-    : { bottom: insets.bottom + minHeight.button + spacing.xxl };
+  // The top is clear of the keyboard. The bottom offset clears the tab bar and pinned buttons.
+  const position =
+    isError || Keyboard.isVisible()
+      ? { top: insets.top + spacing.sm }
+      : { bottom: insets.bottom + minHeight.button + spacing.xxl };
 
   return (
     <Animated.View

@@ -13,7 +13,7 @@
     <string name="widget_covered_until_name">Covered until</string>
     <string name="widget_covered_until_description">See how long your stock and repeats will last.</string>
     <string name="widget_covered_until_preview_value">22 Oct</string>
-    <string name="widget_covered_until_preview_caption">counting repeats</string>
+    <string name="widget_covered_until_preview_caption">with any repeats</string>
 
     <string name="widget_pharmacy_run_name">Pharmacy run</string>
     <string name="widget_pharmacy_run_description">See what to reorder and collect this week.</string>
