@@ -48,6 +48,17 @@ describe('a pickup of 30 with 10 owed', () => {
     expectStock('30 tablets');
   });
 
+  it('keeps the repeats when it did not use the saved script', async () => {
+    await pressControl('switch', /didn’t use the saved script/);
+
+    await pressButton('Save pickup');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /^Metformin/ })).toHaveAccessibleName(
+      / 60 days left.*Repeats 5/,
+    );
+  });
+
   it('is reverted by Undo', async () => {
     await pressButton('Save pickup');
 

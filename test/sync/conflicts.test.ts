@@ -143,6 +143,19 @@ describe('edits on two devices', () => {
     expect(tablet.getSummary(id).records).toEqual(expectedRecords);
   });
 
+  it('hides a dispensed code when its medication is restored by a device that never saw the pickup', async () => {
+    const { phone, tablet, id } = await createSharedMedication();
+    const backup = parseBackup(serializeBackup(listSyncedRecords(phone), new Date()));
+    await tablet.dispatch(recordSamplePickup(id));
+    await phone.dispatch(deleteMedication(id));
+    await syncInOrder(phone, tablet);
+
+    await phone.dispatch(restoreBackup(backup));
+    await syncInOrder(phone, tablet, phone);
+
+    expect(findUsableScript(phone.getSummary(id).scripts)).toBeNull();
+  });
+
   it('shows the code again after the undo of a pickup that has already synced', async () => {
     const { phone, tablet, id } = await createSharedMedication();
     const pickup = await phone.dispatch(recordSamplePickup(id));
@@ -178,6 +191,18 @@ describe('scripts on two devices', () => {
     await syncInOrder(phone, tablet);
 
     expect(tablet.getSummary(id).totalQuantity).toBe(toQuantity(110));
+  });
+
+  it('keeps a code superseded once the newer script from the other device is exhausted', async () => {
+    const { phone, tablet, id } = await createSharedMedication();
+    await phone.dispatch(addSampleScript(id, SECOND_SUPPLY));
+    tablet.setDate(getDay(30));
+    await tablet.dispatch(addSampleScript(id, THIRD_SUPPLY));
+    await syncInOrder(phone, tablet);
+
+    await tablet.dispatch(recordSamplePickup(id, { supplyCount: 3 }));
+
+    expect(findUsableScript(tablet.getSummary(id).scripts)).toBeNull();
   });
 
   it('hides a code whose supply the other device collected without saving the code', async () => {

@@ -52,6 +52,12 @@ describe('parseBackup', () => {
     });
   });
 
+  it('rejects an updatedAt that later timestamps could not safely exceed', () => {
+    const records = [{ ...CONTENT.records[0], updatedAt: Number.MAX_SAFE_INTEGER }];
+
+    expectRejection(JSON.stringify({ ...CONTENT, records }), { fieldPath: 'records[0].updatedAt' });
+  });
+
   it('rejects two versions of one record', () => {
     const records = [CONTENT.records[0], CONTENT.records[0]];
 

@@ -1,24 +1,20 @@
 import { inferPickups } from './inferPickups';
-import type { CalendarDate } from '../calendar/calendarDate';
+import { isCascadeTombstone } from '../records/isCascadeTombstone';
 import { putRecord } from '../records/recordChange';
 import { buildRecordIndex, listAllRecords, listOwnedRecords } from '../records/recordIndex';
 import {
   createStoredRecord,
   getRecordKey,
+  type ImportContext,
+  indexByKey,
   type RecordVersion,
   type StoredRecord,
 } from '../records/storedRecord';
 import type { Entity, TableName } from '../records/tables';
+import { supersedeStaleCodes } from '../scripts/supersedeStaleCodes';
 import { isNewerVersion } from '../sync/mergeRecords';
 
 type RecordsByKey = ReadonlyMap<string, StoredRecord>;
-
-/** `version` is later than every version that the device has seen. */
-type RestoreContext = { version: RecordVersion; today: CalendarDate };
-
-function indexByKey(records: readonly StoredRecord[]): RecordsByKey {
-  return new Map(records.map(record => [getRecordKey(record), record]));
-}
 
 function isOwnerTable(table: TableName): boolean {
   return table === 'profiles' || table === 'medications';
@@ -31,17 +27,6 @@ function findOwner(localRecords: RecordsByKey, entity: Entity): StoredRecord | u
   return 'profileId' in entity
     ? localRecords.get(getRecordKey({ table: 'profiles', id: entity.profileId }))
     : undefined;
-}
-
-/**
- * One transaction gives all of its records the same `updatedAt`. A tombstone that does not share
- * its owner's is a correction: the user removed or undid that one record.
- */
-function isCascadeTombstone(
-  record: StoredRecord | undefined,
-  owner: StoredRecord | undefined,
-): boolean {
-  return record?.value === null && record.updatedAt === owner?.updatedAt;
 }
 
 /** Returns the record to write for `record` of the backup, or null to keep the local one. */
@@ -93,7 +78,7 @@ function renewCascadeTombstones(
 function restoreInferredPickups(
   backupRecords: readonly StoredRecord[],
   localRecords: RecordsByKey,
-  { version, today }: RestoreContext,
+  { version, today }: ImportContext,
 ): StoredRecord[] {
   const backupIndex = buildRecordIndex(backupRecords);
   const findLocal = (table: TableName, id: string) => localRecords.get(getRecordKey({ table, id }));
@@ -124,16 +109,18 @@ function restoreInferredPickups(
 export function planRestore(
   backupRecords: readonly StoredRecord[],
   localRecords: readonly StoredRecord[],
-  context: RestoreContext,
+  context: ImportContext,
 ): StoredRecord[] {
   const localRecordsByKey = indexByKey(localRecords);
-  // Of two records with one key, the later one in this list is written.
-  const plannedRecords = [
-    ...renewCascadeTombstones(backupRecords, localRecordsByKey, context.version),
+  const restoredRecords = [
     ...restoreInferredPickups(backupRecords, localRecordsByKey, context),
     ...backupRecords.flatMap(
       record => restoreRecord(record, localRecordsByKey, context.version) ?? [],
     ),
+  ];
+  const plannedRecords = [
+    ...renewCascadeTombstones(backupRecords, localRecordsByKey, context.version),
+    ...supersedeStaleCodes(restoredRecords, localRecords, context),
   ];
   return [...indexByKey(plannedRecords).values()];
 }

@@ -17,6 +17,49 @@ describe('matchMedication', () => {
     });
   });
 
+  it.each([
+    ['100 µg', '100 mcg'],
+    ['100 microgram', '100 mcg'],
+    ['100 MICROGRAMS', '100ug'],
+    ['1,000 mg', '1000 mg'],
+    ['875 mg + 125 mg', '875/125 mg'],
+  ])('matches %s with a card of %s', (strength, savedStrength) => {
+    const saved = createMedication({ ...fields, strength: savedStrength });
+
+    expect(matchMedication([saved], { ...fields, strength })?.medication).toBe(saved);
+  });
+
+  it.each([
+    ['Lipitor (atorvastatin)', 'Atorvastatin'],
+    ['Lipitor (atorvastatin)', 'Lipitor'],
+    ['Atorvastatin', 'Lipitor (atorvastatin)'],
+    ['Diabex XR (metformin)', 'Metformin XR'],
+    ['Diabex (metformin) XR', 'Diabex XR'],
+  ])('matches %s with a card named %s', (name, savedName) => {
+    const saved = createMedication({ ...fields, name: savedName });
+
+    expect(matchMedication([saved], { ...fields, name })?.medication).toBe(saved);
+  });
+
+  it.each([
+    ['Diabex XR (metformin)', 'Metformin'],
+    ['Diabex (metformin)', 'Metformin XR'],
+    ['Metformin (XR)', 'Metformin'],
+    ['Metformin (slow release)', 'Metformin'],
+    ['Coumadin (warfarin)', 'Marevan (warfarin)'],
+    ['Insulin (NovoRapid)', 'Insulin (Optisulin)'],
+  ])('does not match %s with a card named %s', (name, savedName) => {
+    const saved = createMedication({ ...fields, name: savedName });
+
+    expect(matchMedication([saved], { ...fields, name })).toBeNull();
+  });
+
+  it('prefers the card with the whole name', () => {
+    const brandCard = createMedication({ ...fields, name: 'Formet (metformin)' });
+
+    expect(matchMedication([brandCard, medication], fields)?.medication).toBe(medication);
+  });
+
   it('reports a different prescriber', () => {
     expect(matchMedication([medication], { ...fields, prescriber: 'Dr Sample' })).toEqual({
       medication,

@@ -17,7 +17,7 @@ import type { Regimen } from '../schedules/schedule';
 import { resolveScripts } from '../scripts/resolveScripts';
 import type { ResolvedScript } from '../scripts/script';
 import { findCurrentScript, listCollectableScripts } from '../scripts/scriptQueries';
-import { listOpenOwings, type Owing } from '../stock/owing';
+import { listOpenOwings, type OpenOwing } from '../stock/owing';
 import { normalizeStockEvents, type StockEvent } from '../stock/stockEvent';
 
 /** Everything derived for one medication on one date. Every screen, reminder and export reads it. */
@@ -38,7 +38,7 @@ export type MedicationSummary = ForecastResult &
     currentScript: ResolvedScript | null;
     /** The script whose expiry or last repeat calls for a new one. Null if none will be needed. */
     renewalScript: ResolvedScript | null;
-    openOwings: Owing[];
+    openOwings: OpenOwing[];
     projectedPickups: ProjectedPickup[];
     /** The run-out date counting repeats. */
     coveredUntilDate: CalendarDate | null;

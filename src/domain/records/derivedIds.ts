@@ -7,6 +7,11 @@ export function getScheduleId(medicationId: string, startDate: CalendarDate): st
   return `schedule:${medicationId}:${startDate}`;
 }
 
+/** A tombstone has no value, so this prefix is all that links a deleted script to its medication. */
+export function getScriptIdPrefix(medicationId: string): string {
+  return `script:${medicationId}:`;
+}
+
 /**
  * Identifies one supply of a prescription: its repeats keep `expiryDate`, and `remainingSupplyCount`
  * falls with each pickup. Any earlier supply reaches the same id through `getSuccessorScriptId`.
@@ -16,7 +21,7 @@ export function getScriptId(
   expiryDate: CalendarDate,
   remainingSupplyCount: number,
 ): string {
-  return `script:${medicationId}:${expiryDate}.${MAX_REPEATS + 1 - remainingSupplyCount}`;
+  return `${getScriptIdPrefix(medicationId)}${expiryDate}.${MAX_REPEATS + 1 - remainingSupplyCount}`;
 }
 
 export function parseScriptId(scriptId: string): { rootId: string; sequenceNumber: number } {
@@ -38,8 +43,13 @@ export function getPickupOwingId(pickupId: string): string {
   return `owing:${pickupId}`;
 }
 
-export function getCollectionId(owingId: string): string {
-  return `collection:${owingId}`;
+/** `index` counts from 0, because an owing can be collected in parts. */
+export function getCollectionId(owingId: string, index: number): string {
+  return `collection:${owingId}:${index}`;
+}
+
+export function parseCollectionIndex({ id, owingId }: { id: string; owingId: string }): number {
+  return Number(id.slice(`collection:${owingId}:`.length));
 }
 
 export function getBoxId(profileId: string): string {

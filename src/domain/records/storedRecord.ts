@@ -10,6 +10,7 @@ import {
 import { idSchema, timestampSchema } from './fieldSchemas';
 import type { RecordChange } from './recordChange';
 import { SYNCED_TABLE_NAMES, type SyncedTableName, TABLE_SCHEMAS, type TableName } from './tables';
+import type { CalendarDate } from '../calendar/calendarDate';
 
 /** Later timestamps count up from the highest one seen, and must stay safe integers. */
 const MAX_UPDATED_AT = Date.UTC(9999, 0);
@@ -20,8 +21,16 @@ export type RecordVersion = { updatedAt: number; deviceId: string };
 /** One version of a record, as the database, backups and sync hold it. A null value is a tombstone. */
 export type StoredRecord = RecordChange & RecordVersion & { causalLengths: CausalLengths };
 
+/** The clock of a sync or a restore. `version` is later than every version that the device has seen. */
+export type ImportContext = { version: RecordVersion; today: CalendarDate };
+
 export function getRecordKey({ table, id }: { table: TableName; id: string }): string {
   return `${table}/${id}`;
+}
+
+/** Of two records with one key, the later one in `records` is kept. */
+export function indexByKey(records: readonly StoredRecord[]): Map<string, StoredRecord> {
+  return new Map(records.map(record => [getRecordKey(record), record]));
 }
 
 /** Returns the record that stores `change` on top of `current`, which may be a tombstone. */

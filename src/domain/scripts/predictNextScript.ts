@@ -1,15 +1,14 @@
 import { countRepeatsAfterPickup, type ResolvedScript, type ScriptDetails } from './script';
 
-export type PredictedScript = Partial<ScriptDetails>;
-
 /**
  * Returns what a card's next code most likely holds. A repeat keeps the dates of its script. The
- * result is the same whether or not the last pickup has been recorded yet.
+ * result is the same whether or not the last pickup has been recorded yet. If `knownFields`
+ * describe another script, only the quantity is predicted.
  */
 export function predictNextScript(
   currentScript: ResolvedScript | null,
-  isOriginal: boolean,
-): PredictedScript {
+  knownFields: Partial<ScriptDetails> = {},
+): Partial<ScriptDetails> {
   if (!currentScript) {
     return {};
   }
@@ -19,8 +18,11 @@ export function predictNextScript(
   const repeatsLeft = isAwaitingCode
     ? currentScript.repeatsLeft
     : countRepeatsAfterPickup(currentScript, 1);
-  const isSameScript =
-    state === 'active' && (isFirstSupplyPending || (!isOriginal && repeatsLeft > 0));
+  const hasSameDates =
+    (knownFields.scriptDate ?? scriptDate) === scriptDate &&
+    (knownFields.expiryDate ?? expiryDate) === expiryDate;
+  const isRepeat = !knownFields.isFirstSupplyPending && repeatsLeft > 0;
+  const isSameScript = state === 'active' && hasSameDates && (isFirstSupplyPending || isRepeat);
 
   return isSameScript
     ? { quantity, scriptDate, expiryDate, repeatsTotal, repeatsLeft, isFirstSupplyPending }

@@ -60,31 +60,27 @@ function compareNewestFirst(left: Script, right: Script): number {
   );
 }
 
-/** A script that awaits a code stays superseded by a newer one, even once that is used up or expired. */
-function supersedeCodelessScripts(scripts: ResolvedScript[]): ResolvedScript[] {
+/** A script stays superseded by a newer one, even once that is exhausted or expired. */
+function supersedeOlderScripts(scripts: ResolvedScript[]): ResolvedScript[] {
   const newestScript = scripts.find(
     script => script.savedState === 'active' && script.state !== 'dispensed',
   );
   return scripts.map(script =>
-    script.state === 'active' && script.code === null && script !== newestScript
+    script.state === 'active' && script !== newestScript
       ? { ...script, state: 'superseded' }
       : script,
   );
 }
 
-/** Leaves one active script: the newest, or failing that the queued one that expires first. */
-function electActiveScript(scripts: ResolvedScript[]): ResolvedScript[] {
-  const activeScript =
-    scripts.find(script => script.state === 'active') ??
-    scripts
-      .filter(script => script.state === 'queued')
-      .sort((left, right) => compareStrings(left.expiryDate, right.expiryDate))[0];
-  return scripts.map(script => {
-    if (script === activeScript) {
-      return { ...script, state: 'active' };
-    }
-    return script.state === 'active' ? { ...script, state: 'superseded' } : script;
-  });
+/** If no script is active, activates the queued one that expires first. */
+function activateQueuedScript(scripts: ResolvedScript[]): ResolvedScript[] {
+  if (scripts.some(script => script.state === 'active')) {
+    return scripts;
+  }
+  const [nextScript] = scripts
+    .filter(script => script.state === 'queued')
+    .sort((left, right) => compareStrings(left.expiryDate, right.expiryDate));
+  return scripts.map(script => (script === nextScript ? { ...script, state: 'active' } : script));
 }
 
 /**
@@ -123,9 +119,9 @@ export function resolveScripts(
   const resolvedScripts = addSuccessors(scripts, pickups)
     .sort(compareNewestFirst)
     .map(script => ({ ...script, state: getState(script) }));
-  const savedIds = new Set(scripts.map(script => script.id));
-  // A successor that was replaced before it was ever saved is no part of the history.
-  return electActiveScript(supersedeCodelessScripts(resolvedScripts)).filter(
+  const savedIds = new Set(scripts.flatMap(script => [script.id, script.supersededScriptId]));
+  // A superseded successor is part of the history only if a saved script has or names its id.
+  return activateQueuedScript(supersedeOlderScripts(resolvedScripts)).filter(
     script => script.state !== 'superseded' || savedIds.has(script.id),
   );
 }

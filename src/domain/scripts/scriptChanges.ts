@@ -1,6 +1,12 @@
 import { chooseScriptId } from './chooseScriptId';
-import type { ResolvedScript, Script, ScriptDetails } from './script';
-import { findActiveScript, getScript, getUndispensedScript } from './scriptQueries';
+import { countSupplies, type ResolvedScript, type Script, type ScriptDetails } from './script';
+import {
+  findActiveScript,
+  getScript,
+  getUndispensedScript,
+  listCollectableScripts,
+} from './scriptQueries';
+import { getScriptIdPrefix } from '../records/derivedIds';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
 
 export type ScriptDraft =
@@ -9,6 +15,48 @@ export type ScriptDraft =
 
 function putScript(script: Script, overrides: Partial<Script> = {}): RecordChange {
   return putRecord('scripts', { ...script, ...overrides });
+}
+
+/** A repeat with fewer supplies than `earlierScript` implies that a supply was collected in between. */
+function isLaterRepeat(newScript: Script, earlierScript: Script): boolean {
+  return !newScript.isFirstSupplyPending && countSupplies(newScript) < countSupplies(earlierScript);
+}
+
+function planReplacement(newScript: Script, activeScript: Script): RecordChange[] {
+  if (newScript.id === activeScript.id) {
+    return [putScript(newScript)];
+  }
+  const hasUnrecordedPickup =
+    activeScript.code !== null ||
+    (newScript.code !== null && isLaterRepeat(newScript, activeScript));
+  const replacement = putScript(newScript, {
+    supersededScriptId: hasUnrecordedPickup ? activeScript.id : null,
+  });
+  // `resolveScripts` supersedes such a script. Writing it here could overwrite another device's code.
+  const isSupersededImplicitly = activeScript.code === null && activeScript.savedState === 'active';
+  return isSupersededImplicitly
+    ? [replacement]
+    : [replacement, putScript(activeScript, { savedState: 'superseded' })];
+}
+
+/** Queues the script that expires later. */
+function planQueueing(newScript: Script, activeScript: Script): RecordChange[] {
+  return newScript.expiryDate >= activeScript.expiryDate
+    ? [putScript(newScript, { savedState: 'queued' })]
+    : [putScript(newScript), putScript(activeScript, { savedState: 'queued' })];
+}
+
+/** Supersedes the queued script that `newScript` is a repeat of: the pharmacy dispensed it out of order. */
+function planQueuedScriptSupersession(
+  newScript: Script,
+  scripts: readonly ResolvedScript[],
+): RecordChange[] {
+  const predecessor = listCollectableScripts(scripts).find(
+    script => script.expiryDate === newScript.expiryDate,
+  );
+  return predecessor?.state === 'queued' && isLaterRepeat(newScript, predecessor)
+    ? [putScript(predecessor, { savedState: 'superseded' })]
+    : [];
 }
 
 export function planScriptSave(
@@ -24,7 +72,9 @@ export function planScriptSave(
   const activeScript = findActiveScript(scripts);
   const newScript: Script = {
     ...draft.details,
-    id: chooseScriptId(medicationId, scripts, draft) ?? context.createId(),
+    id:
+      chooseScriptId(medicationId, scripts, draft) ??
+      getScriptIdPrefix(medicationId) + context.createId(),
     medicationId,
     savedState: 'active',
     savedDate: context.today,
@@ -34,19 +84,10 @@ export function planScriptSave(
   if (!activeScript) {
     return [putScript(newScript)];
   }
-  if (draft.mode === 'keepBoth') {
-    return newScript.expiryDate >= activeScript.expiryDate
-      ? [putScript(newScript, { savedState: 'queued' })]
-      : [putScript(newScript), putScript(activeScript, { savedState: 'queued' })];
-  }
-  if (activeScript.code === null) {
-    // No supply was used in between. The new script takes the id of the one that was waiting, or else
-    // `resolveScripts` supersedes that one. Writing it here could overwrite another device's code.
-    return [putScript(newScript)];
-  }
+  const planChanges = draft.mode === 'keepBoth' ? planQueueing : planReplacement;
   return [
-    putScript(newScript, { supersededScriptId: activeScript.id }),
-    putScript(activeScript, { savedState: 'superseded' }),
+    ...planQueuedScriptSupersession(newScript, scripts),
+    ...planChanges(newScript, activeScript),
   ];
 }
 

@@ -1,5 +1,5 @@
 import type { MedicationSummary } from '../medications/summarizeMedication';
-import { getCollectionId, getPickupOwingId } from '../records/derivedIds';
+import { getPickupOwingId } from '../records/derivedIds';
 import { deleteRecord, putRecord, type RecordChange } from '../records/recordChange';
 import { RuleError } from '../RuleError';
 import type { StockEvent } from './stockEvent';
@@ -22,17 +22,21 @@ function listCopies({ records }: MedicationSummary, event: StockEvent): StockEve
   return records.stockEvents.filter(other => other.kind === 'pickup' && other.code === event.code);
 }
 
+/** The owing that a pickup created takes the pickup's corrected date. */
 export function planStockEventCorrection(
   summary: MedicationSummary,
   eventId: string,
   correction: StockEventCorrection,
 ): RecordChange[] {
-  return listCopies(summary, getStockEvent(summary, eventId)).map(event =>
+  return listCopies(summary, getStockEvent(summary, eventId)).flatMap(event => [
     putRecord('stockEvents', { ...event, ...correction }),
-  );
+    ...summary.records.owings
+      .filter(owing => owing.id === getPickupOwingId(event.id))
+      .map(owing => putRecord('owings', { ...owing, date: correction.date })),
+  ]);
 }
 
-/** Removing a pickup also removes the owing that it created, and that owing's collection. */
+/** Removing a pickup also removes the owing that it created, and that owing's collections. */
 export function planStockEventRemoval(summary: MedicationSummary, eventId: string): RecordChange[] {
   const event = getStockEvent(summary, eventId);
   const recountCount = summary.stockEvents.filter(({ kind }) => kind === 'recount').length;
@@ -44,7 +48,9 @@ export function planStockEventRemoval(summary: MedicationSummary, eventId: strin
     return [
       deleteRecord('stockEvents', id),
       deleteRecord('owings', owingId),
-      deleteRecord('stockEvents', getCollectionId(owingId)),
+      ...summary.records.stockEvents
+        .filter(other => other.kind === 'collection' && other.owingId === owingId)
+        .map(collection => deleteRecord('stockEvents', collection.id)),
     ];
   });
 }

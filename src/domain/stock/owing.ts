@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar/calendarDate';
-import { compareStrings, groupBy } from '../collections';
-import { createOwingKeyGetter, type StockEvent } from './stockEvent';
+import { compareStrings, groupBy, sumBy } from '../collections';
+import { createOwingKeyGetter, normalizeStockEvents, type StockEvent } from './stockEvent';
 import { positiveQuantitySchema } from '../quantity/quantity';
+import { parseCollectionIndex } from '../records/derivedIds';
 import { idSchema } from '../records/fieldSchemas';
 
-/** An owing is open until a `collection` stock event names it. */
+/** An owing is open until the `collection` stock events that name it add up to its quantity. */
 export const owingSchema = z.object({
   id: idSchema,
   medicationId: idSchema,
@@ -16,21 +17,33 @@ export const owingSchema = z.object({
 
 export type Owing = z.infer<typeof owingSchema>;
 
+/** `quantity` is what remains to be collected. */
+export type OpenOwing = Owing & { nextCollectionIndex: number };
+
 /** `stockEvents` must include duplicate pickups, so that their owings are listed as one. */
 export function listOpenOwings(
   owings: readonly Owing[],
   stockEvents: readonly StockEvent[],
-): Owing[] {
+): OpenOwing[] {
+  if (owings.length === 0) {
+    return [];
+  }
   const getOwingKey = createOwingKeyGetter(stockEvents);
-  const collectedKeys = new Set(
-    stockEvents
-      .filter(event => event.kind === 'collection')
-      .map(event => getOwingKey(event.owingId)),
+  const collectionsByKey = groupBy(
+    normalizeStockEvents(stockEvents).filter(event => event.kind === 'collection'),
+    collection => getOwingKey(collection.owingId),
   );
-  const openOwings = owings
-    .filter(owing => !collectedKeys.has(getOwingKey(owing.id)))
-    .sort(
-      (left, right) => compareStrings(left.date, right.date) || compareStrings(left.id, right.id),
-    );
-  return [...groupBy(openOwings, owing => getOwingKey(owing.id)).values()].map(([owing]) => owing);
+  const sortedOwings = [...owings].sort(
+    (left, right) => compareStrings(left.date, right.date) || compareStrings(left.id, right.id),
+  );
+  return [...groupBy(sortedOwings, owing => getOwingKey(owing.id))]
+    .map(([key, [owing]]) => {
+      const collections = collectionsByKey.get(key) ?? [];
+      return {
+        ...owing,
+        quantity: owing.quantity - sumBy(collections, collection => collection.quantity),
+        nextCollectionIndex: Math.max(-1, ...collections.map(parseCollectionIndex)) + 1,
+      };
+    })
+    .filter(owing => owing.quantity > 0);
 }

@@ -4,7 +4,7 @@ import { MAX_QUANTITY, type Quantity } from '../quantity/quantity';
 import { getCollectionId } from '../records/derivedIds';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
 import { RuleError } from '../RuleError';
-import type { Owing } from './owing';
+import type { OpenOwing } from './owing';
 
 /** What the user counted: the packs only, without the box. */
 export type StockCount = { packQuantity: Quantity; openedDate: CalendarDate | null };
@@ -62,12 +62,16 @@ export function planAdjustment(
   });
 }
 
-export function planOwingCollection(owing: Owing, context: ChangeContext): RecordChange {
+export function planOwingCollection(
+  owing: OpenOwing,
+  context: ChangeContext,
+  quantity: Quantity = owing.quantity,
+): RecordChange {
   return putRecord('stockEvents', {
     ...createEventFields(owing.medicationId, context),
-    id: getCollectionId(owing.id),
+    id: getCollectionId(owing.id, owing.nextCollectionIndex),
     kind: 'collection',
-    quantity: owing.quantity,
+    quantity,
     owingId: owing.id,
   });
 }

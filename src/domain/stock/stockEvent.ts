@@ -4,7 +4,7 @@ import { calendarDateSchema } from '../calendar/calendarDate';
 import { compareStrings } from '../collections';
 import { MAX_REPEATS } from '../limits';
 import { MAX_QUANTITY, quantitySchema } from '../quantity/quantity';
-import { getPickupOwingId } from '../records/derivedIds';
+import { getPickupOwingId, parseCollectionIndex } from '../records/derivedIds';
 import { idSchema, timestampSchema } from '../records/fieldSchemas';
 import { codeSchema } from '../scripts/script';
 
@@ -82,16 +82,19 @@ function addNewKey(keys: Set<string>, key: string): boolean {
 
 /**
  * Returns `events` in the order that they apply. A code is good for one pickup, so a second pickup
- * of it, from a device that saved the code under another script id, is dropped. So is a second
- * collection of that pickup's owing.
+ * of it, from a device that saved the code under another script id, is dropped. So is that
+ * device's copy of each collection of the pickup's owing.
  */
 export function normalizeStockEvents(events: readonly StockEvent[]): StockEvent[] {
   const getOwingKey = createOwingKeyGetter(events);
   const dispensedCodes = new Set<string>();
-  const collectedOwingKeys = new Set<string>();
+  const collectionKeys = new Set<string>();
   return [...events].sort(compareStockEvents).filter(event => {
     if (event.kind === 'collection') {
-      return addNewKey(collectedOwingKeys, getOwingKey(event.owingId));
+      return addNewKey(
+        collectionKeys,
+        `${getOwingKey(event.owingId)}/${parseCollectionIndex(event)}`,
+      );
     }
     return event.kind !== 'pickup' || event.code === null || addNewKey(dispensedCodes, event.code);
   });

@@ -7,6 +7,7 @@ import { deleteRecord } from '../records/recordChange';
 import {
   createStoredRecord,
   getRecordKey,
+  indexByKey,
   type RecordVersion,
   type StoredRecord,
 } from '../records/storedRecord';
@@ -73,9 +74,7 @@ export function mergeRecords(
   localRecords: readonly StoredRecord[],
   remoteRecords: readonly StoredRecord[],
 ): StoredRecord[] {
-  const recordsByKey: RecordsByKey = new Map(
-    localRecords.map(record => [getRecordKey(record), record]),
-  );
+  const recordsByKey = indexByKey(localRecords);
   const changesByKey: RecordsByKey = new Map();
 
   function storeRecord(record: StoredRecord) {

@@ -2,6 +2,7 @@ import { createSampleCode } from '../../../dev/samples/createSampleCode';
 import {
   addSampleMedication,
   addSampleProfile,
+  addSampleScript,
   recordSamplePickup,
   setEntitlement,
 } from '../../../dev/samples/sampleThunks';
@@ -28,6 +29,7 @@ import { updateSettings } from '../settings/settingsThunks';
 import { adjustStock } from '../stock/stockThunks';
 
 const CODE = createSampleCode(1);
+const NEXT_SUPPLY = { code: createSampleCode(2), repeatsLeft: 4 };
 
 let device: TestDevice;
 let medicationId: string;
@@ -158,6 +160,26 @@ describe('restoreBackup of a deleted medication', () => {
     await deleteAndRestore(backupText);
 
     expect(findUsableScript(getSummary().scripts)).toBeNull();
+  });
+
+  it('does not show a code that was superseded after the backup', async () => {
+    const backupText = await exportBackupText(device);
+    await device.dispatch(addSampleScript(medicationId, NEXT_SUPPLY));
+
+    await deleteAndRestore(backupText);
+
+    expect(findUsableScript(getSummary().scripts)).toBeNull();
+  });
+
+  it('shows the next code from a newer backup that is restored second', async () => {
+    const olderText = await exportBackupText(device);
+    await device.dispatch(addSampleScript(medicationId, NEXT_SUPPLY));
+    const newerText = await exportBackupText(device);
+    await deleteAndRestore(olderText);
+
+    await restoreBackupText(device, newerText);
+
+    expect(findUsableScript(getSummary().scripts)?.code).toBe(NEXT_SUPPLY.code);
   });
 
   it('deducts every repeat that was collected after the backup', async () => {

@@ -7,7 +7,6 @@ import { MAX_BACKUP_BYTES } from '../../domain/limits';
 import { withTimeout } from '../../services/withTimeout';
 import type { AppThunk } from '../../store/types';
 import { type CommitThunk, importRecords } from '../records/commitChanges';
-import { selectToday } from '../session/sessionSelectors';
 
 /** Resolves with the validated backup that the user picks, or null if they cancel. It changes no data. */
 export function pickBackup(): AppThunk<Promise<Backup | null>> {
@@ -29,15 +28,9 @@ export function pickBackup(): AppThunk<Promise<Backup | null>> {
 }
 
 export function restoreBackup(backup: Backup): CommitThunk {
-  return (dispatch, getState) =>
-    dispatch(
-      importRecords('backupRestored', database =>
-        planRestore(backup.records, database.listRecords(), {
-          version: { updatedAt: database.createTimestamp(), deviceId: database.getDeviceId() },
-          today: selectToday(getState()),
-        }),
-      ),
-    );
+  return importRecords('backupRestored', (database, context) =>
+    planRestore(backup.records, database.listRecords(), context),
+  );
 }
 
 /** Erases a database that cannot be decrypted, and restores `backup` into a new one. */

@@ -6,15 +6,32 @@ import {
 } from '../../domain/medications/planMedicationSave';
 import { planMedicationDeletion } from '../../domain/records/planDeletion';
 import { putRecord } from '../../domain/records/recordChange';
+import type { TableName } from '../../domain/records/tables';
+import { RuleError } from '../../domain/RuleError';
 import { planScriptReactivation } from '../../domain/scripts/scriptChanges';
 import { planRecount, type StockCount } from '../../domain/stock/stockChanges';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 
+/** Rejects if the medication or its profile was deleted, for example by a sync, while Review was open. */
 export function saveMedication(draft: MedicationDraft): CommitThunk {
-  return commitChanges('medicationSaved', (state, context) => [
-    ...planMedicationSave(draft, selectAllSummaries(state), context),
-    ...(draft.script ? planLinkDraftRemoval(state.records, draft.script.details) : []),
-  ]);
+  const { medicationId, profileId, script } = draft;
+  return (dispatch, _getState, { database }) =>
+    dispatch(
+      commitChanges('medicationSaved', (state, context) => {
+        const isDeleted = (table: TableName, id: string) =>
+          database.findRecord({ table, id })?.value === null;
+        if (isDeleted('medications', medicationId) || isDeleted('profiles', profileId)) {
+          throw new RuleError(
+            'recordMissing',
+            `medication ${medicationId} or profile ${profileId} is deleted`,
+          );
+        }
+        return [
+          ...planMedicationSave(draft, selectAllSummaries(state), context),
+          ...(script ? planLinkDraftRemoval(state.records, script.details) : []),
+        ];
+      }),
+    );
 }
 
 export function archiveMedication(medicationId: string): CommitThunk {

@@ -17,6 +17,7 @@ import {
   findActiveScript,
   findUnrecordedScript,
   findUsableScript,
+  listCollectableScripts,
 } from '../../domain/scripts/scriptQueries';
 import type { PickupDraft } from '../../domain/stock/planPickup';
 import { undoChanges } from '../records/undoChanges';
@@ -40,7 +41,7 @@ async function createCard(overrides: Partial<ScriptDetails> = {}) {
     recordPickup: (draft?: Partial<PickupDraft>) => device.dispatch(recordSamplePickup(id, draft)),
     saveCode: (code: string) =>
       device.dispatch(
-        addSampleScript(id, { ...predictNextScript(getSummary().currentScript, false), code }),
+        addSampleScript(id, { ...predictNextScript(getSummary().currentScript), code }),
       ),
     keepBoth: (details: Partial<ScriptDetails>) =>
       device.dispatch(addSampleScript(id, { code: NEXT_CODE, ...details }, 'keepBoth')),
@@ -147,6 +148,25 @@ describe('the next code', () => {
     expect(card.getSummary()).toMatchObject(expectedSummary);
   });
 
+  it('leaves no pickup to record when it fills the successor', async () => {
+    const card = await createCard();
+    await card.recordPickup();
+
+    await card.saveCode(NEXT_CODE);
+
+    expect(findUnrecordedScript(card.getSummary().scripts)).toBeNull();
+  });
+
+  it('is unaffected by the pickup of an earlier supply whose code was never saved', async () => {
+    const card = await createCard();
+    await card.recordPickup();
+    await card.device.dispatch(addSampleScript(card.id, { code: NEXT_CODE, repeatsLeft: 3 }));
+
+    await card.recordPickup({ scriptId: findUnrecordedScript(card.getSummary().scripts)!.id });
+
+    expect(card.getSummary().currentScript).toMatchObject({ code: NEXT_CODE, repeatsLeft: 3 });
+  });
+
   it('is rejected when it was already dispensed', async () => {
     const card = await createCard();
     await card.recordPickup();
@@ -201,6 +221,30 @@ describe('keeping both scripts', () => {
     await card.recordPickup();
 
     expect(card.getShownCode()).toBe(NEXT_CODE);
+  });
+
+  it('supersedes a formerly queued script without a code when it is replaced', async () => {
+    const card = await createCard({ repeatsLeft: 1 });
+    await card.keepBoth({ code: null, expiryDate: getDay(330) });
+    await card.recordPickup();
+
+    await card.device.dispatch(
+      addSampleScript(card.id, { code: NEXT_CODE, expiryDate: getDay(360) }),
+    );
+
+    expect(listCollectableScripts(card.getSummary().scripts)).toMatchObject([{ code: NEXT_CODE }]);
+  });
+
+  it('supersedes the queued code when its own next repeat is saved', async () => {
+    const card = await createCard();
+    const expiryDate = getDay(360);
+    await card.keepBoth({ expiryDate });
+
+    await card.device.dispatch(
+      addSampleScript(card.id, { code: createSampleCode(2), expiryDate, repeatsLeft: 4 }),
+    );
+
+    expect(card.getScript(NEXT_CODE).state).toBe('superseded');
   });
 
   it('shows the queued code once the first script expires', async () => {

@@ -22,6 +22,7 @@ import { i18n } from '../../shared/i18n/i18n';
 /** Record Pickup, as typed. */
 type PickupValues = {
   scriptId: string;
+  isWithoutScript: boolean;
   received: string;
   owed: string;
   date: string;
@@ -49,20 +50,25 @@ export function usePickupForm(
   const { medication } = summary;
   // A snapshot, so that a sync cannot move the form on to the next repeat while it is open.
   const [candidates] = useState(() => listCandidateScripts(summary, scriptId));
-  const findScript = (id: string) => candidates.find(script => script.id === id) ?? null;
+  const findScript = (values: PickupValues) =>
+    values.isWithoutScript ? null : (candidates.find(({ id }) => id === values.scriptId) ?? null);
 
   function createSchema(values: PickupValues): z.ZodType<PickupDraft, PickupValues> {
-    const script = findScript(values.scriptId);
+    const script = findScript(values);
+    const isScriptRequired = candidates.length > 0 && !values.isWithoutScript;
     const supplyInput = createSupplyInput(quantityInput, medication);
     return z
       .object({
         scriptId: z
           .string()
-          .refine(() => script || candidates.length === 0, i18n.t('pickup:scriptChoice.required')),
+          .refine(() => script || !isScriptRequired, i18n.t('pickup:scriptChoice.required')),
+        isWithoutScript: z.boolean(),
         received: supplyInput,
         owed: allowBlank(supplyInput),
         date: createPastDateInput(today),
-        supplyCount: createIntegerInput(1, script ? countSupplies(script) : 1),
+        supplyCount: script
+          ? createIntegerInput(1, countSupplies(script))
+          : z.string().transform(() => 1),
         isAlreadyCounted: z.boolean(),
       })
       .refine(({ received, owed }) => received || owed, {
@@ -84,6 +90,7 @@ export function usePickupForm(
   const form = useForm({
     defaultValues: {
       scriptId: firstCandidate && candidates.length === 1 ? firstCandidate.id : '',
+      isWithoutScript: false,
       received: formatQuantityInput(
         firstCandidate?.quantity ?? medication.unitsPerPack ?? medication.usesPerUnit,
         medication.unit,
@@ -102,7 +109,7 @@ export function usePickupForm(
     form,
     values,
     candidates,
-    script: findScript(values.scriptId),
+    script: findScript(values),
     /** Null while a field is invalid. */
     draft: createSchema(values).safeParse(values).data ?? null,
   };

@@ -3,6 +3,7 @@ import type { AppliedChange, ChangeContext, RecordChange } from '../../domain/re
 import {
   createStoredRecord,
   getRecordKey,
+  type ImportContext,
   type StoredRecord,
 } from '../../domain/records/storedRecord';
 import { createId } from '../../services/createId';
@@ -70,11 +71,12 @@ export function commitChanges(
 /** The write path of sync and backup restore, whose records bring their own versions and are never gated. */
 export function importRecords(
   name: string,
-  planRecords: (database: Database) => StoredRecord[],
+  planRecords: (database: Database, context: ImportContext) => StoredRecord[],
 ): CommitThunk {
-  return (dispatch, _getState, { database }) =>
-    database.runExclusively(
-      async () => dispatch(writeTransaction(name, planRecords(database))),
-      IMPORT_TIMEOUT_MS,
-    );
+  return (dispatch, getState, { database }) =>
+    database.runExclusively(async () => {
+      const version = { updatedAt: database.createTimestamp(), deviceId: database.getDeviceId() };
+      const context = { version, today: selectToday(getState()) };
+      return dispatch(writeTransaction(name, planRecords(database, context)));
+    }, IMPORT_TIMEOUT_MS);
 }

@@ -45,23 +45,36 @@ export type ReviewContext = ReviewSources & {
 /** A change to one of these alters what the stored count means, so saving it writes a recount. */
 const COUNTED_FIELDS = ['count', 'dosageForm', 'usesPerUnit', 'discardAfterDays'] as const;
 
-function isRecountNeeded(values: ReviewValues, context: ReviewContext): boolean {
-  if (!context.card || !isActiveMedication(context.card.medication)) {
-    return true;
-  }
-  const prefilledValues = createReviewValues(context);
-  return COUNTED_FIELDS.some(name => !areValuesEqual(values[name], prefilledValues[name]));
+function isAnyFieldEdited(
+  names: readonly (keyof ReviewValues)[],
+  values: ReviewValues,
+  sources: ReviewSources,
+): boolean {
+  const prefilledValues = createReviewValues(sources);
+  return names.some(name => !areValuesEqual(values[name], prefilledValues[name]));
 }
 
+function isRecountNeeded(values: ReviewValues, sources: ReviewSources): boolean {
+  const { card } = sources;
+  return (
+    !card ||
+    !isActiveMedication(card.medication) ||
+    isAnyFieldEdited(COUNTED_FIELDS, values, sources)
+  );
+}
+
+/** Returns null for an unedited script: writing it could overwrite a code that another device saved. */
 function createScriptDraft(
   details: ScriptDetails,
   values: ReviewValues,
-  { editedScript }: ReviewContext,
-): ScriptDraft {
-  if (editedScript) {
-    return { mode: 'edit', scriptId: editedScript.id, details };
+  sources: ReviewSources,
+): ScriptDraft | null {
+  if (!sources.editedScript) {
+    return { mode: values.shouldKeepBothScripts ? 'keepBoth' : 'replace', details };
   }
-  return { mode: values.shouldKeepBothScripts ? 'keepBoth' : 'replace', details };
+  return isAnyFieldEdited(['script', 'prescriber'], values, sources)
+    ? { mode: 'edit', scriptId: sources.editedScript.id, details }
+    : null;
 }
 
 export function hasScript(
@@ -70,7 +83,8 @@ export function hasScript(
 ): boolean {
   return (
     values.isPrescription &&
-    (hasScriptValues(values.script) || Boolean(sources.imported?.fields.link))
+    (hasScriptValues(values.script) ||
+      Boolean(sources.editedScript ?? sources.imported?.fields.link))
   );
 }
 
@@ -102,7 +116,8 @@ export function createReviewSchema(values: ReviewValues, context: ReviewContext)
       dose: createDoseSchema({
         frequency,
         today,
-        savedEndDate: card?.regimen.endDate ?? null,
+        savedEndDate:
+          card && !isAnyFieldEdited(['dose'], values, context) ? card.regimen.endDate : null,
         form: rules.form,
       }),
       count: createCountSchema(values.count, rules, today),

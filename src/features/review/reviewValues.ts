@@ -53,9 +53,8 @@ export function getBaseScript({
   if (!isScriptExpected) {
     return editedScript ?? {};
   }
-  const isOriginal = imported?.fields.isFirstSupplyPending ?? false;
   return {
-    ...predictNextScript(card?.currentScript ?? null, isOriginal),
+    ...predictNextScript(card?.currentScript ?? null, imported?.fields),
     ...imported?.fields,
     source: imported?.source,
   };

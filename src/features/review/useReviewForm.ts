@@ -41,7 +41,8 @@ function createInitialSources(params: ReviewParams, card: MedicationSummary | nu
   return { mode: 'edit', card, imported: null, editedScript, isScriptExpected: false };
 }
 
-export function useReviewForm(params: ReviewParams) {
+/** `isSaving` suspends prefilling, so that the form does not react to its own write. */
+export function useReviewForm(params: ReviewParams, isSaving: boolean) {
   const { random } = useServices();
   const today = useAppSelector(selectToday);
   const allSummaries = useAppSelector(selectAllSummaries);
@@ -49,7 +50,7 @@ export function useReviewForm(params: ReviewParams) {
   const findSummary = (medicationId: string | undefined) =>
     allSummaries.find(summary => summary.medication.id === medicationId) ?? null;
 
-  // The sources are a snapshot, so that midnight or a sync does not make an untouched field look edited.
+  // A field counts as edited when it differs from what these sources prefill.
   const [sources, setSources] = useState(() =>
     createInitialSources(params, findSummary(params.medicationId)),
   );
@@ -74,16 +75,20 @@ export function useReviewForm(params: ReviewParams) {
       : [];
   const target = useRepeatTarget(candidates, { name, strength, prescriber }, params.medicationId);
 
-  /** Prefills from `medicationId` each field or section that the user has not edited. */
-  const switchCard = useEffectEvent((medicationId: string | undefined) => {
-    if (sources.mode === 'edit' || medicationId === sources.card?.medication.id) {
+  /** Prefills from `card` each field or section that the user has not edited. */
+  const prefillFromCard = useEffectEvent((card: MedicationSummary | null) => {
+    const isEdit = sources.mode === 'edit';
+    if (card === sources.card || (isEdit && !card)) {
       return;
     }
-    const nextSources = { ...sources, card: findSummary(medicationId) };
+    const editedScript =
+      card?.scripts.find(script => script.id === sources.editedScript?.id) ?? sources.editedScript;
+    const nextSources = { ...sources, card, editedScript };
     const previousValues = createReviewValues(sources);
     const nextValues = createReviewValues(nextSources);
     for (const field of Object.keys(nextValues) as (keyof ReviewValues)[]) {
-      const isMatchingField = MATCHING_FIELDS.some(matchingField => matchingField === field);
+      const isMatchingField =
+        !isEdit && MATCHING_FIELDS.some(matchingField => matchingField === field);
       if (!isMatchingField && areValuesEqual(form.getValues(field), previousValues[field])) {
         form.setValue(field, nextValues[field]);
       }
@@ -91,7 +96,13 @@ export function useReviewForm(params: ReviewParams) {
     setSources(nextSources);
   });
   const updatedId = target.decision === 'update' ? target.candidate?.id : undefined;
-  useEffect(() => switchCard(updatedId), [updatedId]);
+  // The summary also changes at midnight and after a sync, whose edits saving must not revert.
+  const currentCard = findSummary(params.mode === 'edit' ? params.medicationId : updatedId);
+  useEffect(() => {
+    if (!isSaving) {
+      prefillFromCard(currentCard);
+    }
+  }, [currentCard, isSaving]);
 
   return { form, context, target, candidates };
 }

@@ -52,6 +52,9 @@ describe('adjustStock', () => {
 describe('an owing of 10 from a pickup of 30', () => {
   beforeEach(() => device.dispatch(recordSamplePickup(id, { owedQuantity: toQuantity(10) })));
 
+  const collectUnits = (units: number) =>
+    device.dispatch(collectOwing(device.getSummary(id).openOwings[0]!, toQuantity(units)));
+
   it('is not in stock until it is collected', () => {
     expect(device.getSummary(id).totalQuantity).toBe(toQuantity(60));
   });
@@ -71,6 +74,64 @@ describe('an owing of 10 from a pickup of 30', () => {
     await Promise.all([device.dispatch(collectOwing(owing)), device.dispatch(collectOwing(owing))]);
 
     expect(device.getSummary(id).totalQuantity).toBe(toQuantity(70));
+  });
+
+  it('stays open for 6 when 4 are collected', async () => {
+    await collectUnits(4);
+
+    expect(device.getSummary(id)).toMatchObject({
+      totalQuantity: toQuantity(64),
+      openOwings: [{ quantity: toQuantity(6) }],
+    });
+  });
+
+  it('closes when the remainder is collected', async () => {
+    await collectUnits(4);
+
+    await device.dispatch(collectOwing(device.getSummary(id).openOwings[0]!));
+
+    expect(device.getSummary(id)).toMatchObject({ totalQuantity: toQuantity(70), openOwings: [] });
+  });
+
+  it('reopens for 6 when its collection is corrected to 4', async () => {
+    await collectUnits(10);
+
+    await device.dispatch(
+      correctStockEvent(getLastEvent(), { quantity: toQuantity(4), date: TODAY }),
+    );
+
+    expect(device.getSummary(id).openOwings).toMatchObject([{ quantity: toQuantity(6) }]);
+  });
+
+  it('keeps its second collection when the first is removed and recorded again', async () => {
+    await collectUnits(5);
+    const firstCollection = getLastEvent();
+    await collectUnits(5);
+    await device.dispatch(removeStockEvent(firstCollection));
+
+    await collectUnits(5);
+
+    expect(device.getSummary(id).totalQuantity).toBe(toQuantity(70));
+  });
+
+  it('takes the corrected date of its pickup', async () => {
+    device.setDate(getDay(5));
+
+    await device.dispatch(
+      correctStockEvent(getLastEvent(), { quantity: toQuantity(30), date: getDay(2) }),
+    );
+
+    expect(device.getSummary(id).openOwings).toMatchObject([{ date: getDay(2) }]);
+  });
+
+  it('loses every collection when its pickup is removed', async () => {
+    const pickup = getLastEvent();
+    await collectUnits(4);
+    await collectUnits(3);
+
+    await device.dispatch(removeStockEvent(pickup));
+
+    expect(device.getSummary(id).totalQuantity).toBe(toQuantity(30));
   });
 
   it('is removed with its pickup', async () => {

@@ -41,10 +41,12 @@ export function addOwing(medicationId: string, quantity: Quantity): CommitThunk 
   ]);
 }
 
-export function collectOwing(owing: Owing): CommitThunk {
-  return commitChanges('owingCollected', (_state, context) => [
-    planOwingCollection(owing, context),
-  ]);
+/** Collects `quantity`, or else all that remains. Changes nothing if the owing is no longer open. */
+export function collectOwing({ id, medicationId }: Owing, quantity?: Quantity): CommitThunk {
+  return commitChanges('owingCollected', (state, context) => {
+    const owing = requireSummary(state, medicationId).openOwings.find(open => open.id === id);
+    return owing ? [planOwingCollection(owing, context, quantity)] : [];
+  });
 }
 
 export function removeOwing(owingId: string): CommitThunk {

@@ -10,6 +10,7 @@ import {
   type SyncSession,
 } from './syncSession';
 import { uploadRecords } from './uploadRecords';
+import { supersedeStaleCodes } from '../../domain/scripts/supersedeStaleCodes';
 import { mergeRecords } from '../../domain/sync/mergeRecords';
 import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
 import { getSyncProblem } from '../../domain/sync/SyncError';
@@ -33,9 +34,11 @@ function exchangeRecords(
     const download = await downloadRecords(context, new Set(mergedChunkIds));
     if (download.records.length > 0) {
       await dispatch(
-        importRecords(MERGE_TRANSACTION_NAME, () => {
+        importRecords(MERGE_TRANSACTION_NAME, (_database, importContext) => {
           assertSessionActive(session);
-          return mergeRecords(database.listRecords(), download.records);
+          const localRecords = database.listRecords();
+          const mergedRecords = mergeRecords(localRecords, download.records);
+          return supersedeStaleCodes(mergedRecords, localRecords, importContext);
         }),
       );
     }

@@ -13,6 +13,7 @@ import { selectToday } from '../../features/session/sessionSelectors';
 import { recordPickup } from '../../features/stock/stockThunks';
 import { formatQuantity } from '../../shared/format/formatQuantity';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
+import { FormSwitch } from '../../shared/forms/FormField';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
@@ -40,7 +41,7 @@ function RecordPickup({ summary, scriptId }: RecordPickupProps) {
   const { runUndoableAction, isPending } = useAction();
   const [isSaved, setIsSaved] = useState(false);
   const pickup = usePickupForm(summary, scriptId, today);
-  const { form, candidates, script, draft } = pickup;
+  const { form, values, candidates, script, draft } = pickup;
   const { medication } = summary;
 
   // The screen closes in an effect, after `DiscardEditsGuard` has rendered without unsaved edits.
@@ -82,7 +83,9 @@ function RecordPickup({ summary, scriptId }: RecordPickupProps) {
             quantity: formatQuantity(summary.packQuantity, medication.unit),
           })}
         />
-        {candidates.length > 1 && <ScriptChoice pickup={pickup} today={today} />}
+        {candidates.length > 1 && !values.isWithoutScript && (
+          <ScriptChoice pickup={pickup} today={today} />
+        )}
         {script && <RepeatsBanner script={script} supplyCount={draft?.supplyCount ?? 1} />}
         {candidates.length === 0 && medication.isPrescription && (
           <Banner tone="accent" message={t('noScript')} />
@@ -93,6 +96,14 @@ function RecordPickup({ summary, scriptId }: RecordPickupProps) {
       </Card>
       <Card>
         <PickupDateFields pickup={pickup} summary={summary} today={today} />
+        {candidates.length > 0 && (
+          <FormSwitch
+            control={form.control}
+            name="isWithoutScript"
+            title={t('withoutScript')}
+            subtitle={t('withoutScriptDetail')}
+          />
+        )}
       </Card>
       <DiscardEditsGuard hasUnsavedEdits={form.formState.isDirty && !isSaved} />
     </Screen>

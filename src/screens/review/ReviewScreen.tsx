@@ -43,9 +43,10 @@ export function ReviewScreen({ navigation, route: { params } }: StackScreenProps
   const { t } = useTranslation(['review', 'common']);
   const store = useAppStore();
   const { runAction, isPending } = useAction();
-  const { form, context, target, candidates } = useReviewForm(params);
-  const { isDirty, isSubmitted, errors } = form.formState;
   const [saveResult, setSaveResult] = useState<SaveResult | null>(null);
+  const isSaving = isPending || saveResult !== null;
+  const { form, context, target, candidates } = useReviewForm(params, isSaving);
+  const { isDirty, isSubmitted, errors } = form.formState;
   const { imported, card } = context;
   const titleKey = getTitleKey(params);
   const isScriptFirst = titleKey === 'addScript' || titleKey === 'editScript';

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { normalizeForMatching } from '../../domain/medications/matchMedication';
+import { normalizeStrength } from '../../domain/medications/matchMedication';
 import type { Medication } from '../../domain/medications/medication';
 import type { RepeatTarget } from '../../features/review/useRepeatTarget';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
@@ -25,7 +25,7 @@ export function RepeatChoiceCard({
   const isOtherStrength =
     strength !== '' &&
     candidate.strength !== '' &&
-    normalizeForMatching(strength) !== normalizeForMatching(candidate.strength);
+    normalizeStrength(strength) !== normalizeStrength(candidate.strength);
 
   return (
     <Card style={styles.card}>

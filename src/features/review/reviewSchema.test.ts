@@ -1,0 +1,92 @@
+import { createReviewSchema, type ReviewContext } from './reviewSchema';
+import { createReviewValues, type ReviewValues } from './reviewValues';
+import { createScriptValues } from './scriptValues';
+import { createSampleCode } from '../../../dev/samples/createSampleCode';
+import { getDay, TODAY } from '../../../test/dates';
+import { createSummary, type SummaryOptions } from '../../../test/factories';
+import type { ImportedFields } from '../../domain/importing/importedScript';
+import { getDefaultExpiryDate } from '../../domain/scripts/script';
+
+function createEditContext(
+  options: SummaryOptions = { script: { code: createSampleCode(1) } },
+): ReviewContext {
+  const card = createSummary(options);
+  return {
+    mode: 'edit',
+    card,
+    imported: null,
+    editedScript: card.currentScript,
+    isScriptExpected: false,
+    newMedicationId: 'new',
+    profileId: card.medication.profileId,
+    today: options.date ?? TODAY,
+    allSummaries: [card],
+  };
+}
+
+function createImportContext(fields: ImportedFields): ReviewContext {
+  return {
+    ...createEditContext(),
+    mode: 'add',
+    imported: { source: 'scan', fields, hasParseFailed: false },
+    editedScript: null,
+    isScriptExpected: true,
+  };
+}
+
+function submitForm(context: ReviewContext, edits: Partial<ReviewValues> = {}) {
+  const values = { ...createReviewValues(context), ...edits };
+  return createReviewSchema(values, context).safeParse(values);
+}
+
+describe('editing a card', () => {
+  it('writes no script when only the note changes', () => {
+    expect(submitForm(createEditContext(), { note: 'White oval' }).data?.script).toBeNull();
+  });
+
+  it('gives the script a changed prescriber', () => {
+    const { data } = submitForm(createEditContext(), { prescriber: 'Dr Sample' });
+
+    expect(data?.script?.details.prescriber).toBe('Dr Sample');
+  });
+
+  it('removes the code and repeats when every script field is cleared', () => {
+    const { data } = submitForm(createEditContext(), { script: createScriptValues({}) });
+
+    expect(data?.script?.details).toMatchObject({ code: null, repeatsLeft: 0 });
+  });
+});
+
+describe('editing a finished course', () => {
+  const context = createEditContext({ endDate: getDay(5), date: getDay(30) });
+
+  it('accepts the past end date while the dose is unchanged', () => {
+    expect(submitForm(context, { note: 'White oval' }).success).toBe(true);
+  });
+
+  it('rejects the past end date for a new dose', () => {
+    const { dose } = createReviewValues(context);
+    dose.groups[0]!.amounts.evening = '1';
+
+    expect(submitForm(context, { dose }).error?.issues).toMatchObject([
+      { path: ['dose', 'endDate'] },
+    ]);
+  });
+});
+
+describe('an imported script without an expiry date', () => {
+  it('keeps the expiry date of the card’s script when it has the same script date', () => {
+    const { data } = submitForm(createImportContext({ scriptDate: getDay(-65) }));
+
+    expect(data?.script?.details).toMatchObject({ expiryDate: getDay(300), repeatsLeft: 4 });
+  });
+
+  it('takes neither the expiry date nor the repeats of a script with another script date', () => {
+    const { data } = submitForm(createImportContext({ scriptDate: getDay(-200) }));
+
+    expect(data?.script?.details).toMatchObject({
+      expiryDate: getDefaultExpiryDate(getDay(-200)),
+      repeatsLeft: 0,
+    });
+  });
+});
