@@ -141,7 +141,7 @@ describe('an invalid field', () => {
   it.each([
     ['Name', ' ', 'Enter the medicine’s name.'],
     ['Name', 'x'.repeat(121), 'Use 120 characters or fewer.'],
-    ['Current stock', 'lots', 'Enter a number, such as 28 or 1½.'],
+    ['Current stock', 'lots', 'Enter a number, such as 28 or 1.5.'],
     ['Current stock', '100001', 'Enter 100,000 or less.'],
     ['Repeats left', '100', 'Enter a whole number from 0 to 99.'],
     ['Expiry', '31/2/2027', 'Enter a date with the day first, such as 3/4/2027.'],

@@ -74,6 +74,23 @@ describe('editing a finished course', () => {
   });
 });
 
+describe('typing the name of a saved card', () => {
+  const context: ReviewContext = { ...createEditContext(), mode: 'add', editedScript: null };
+
+  it('leaves its script unchanged', () => {
+    expect(submitForm(context).data?.script).toBeNull();
+  });
+
+  it('gives a typed code the expiry date and remaining repeats of its script', () => {
+    const script = { ...createReviewValues(context).script, code: createSampleCode(2) };
+
+    expect(submitForm(context, { script }).data?.script?.details).toMatchObject({
+      expiryDate: getDay(300),
+      repeatsLeft: 4,
+    });
+  });
+});
+
 describe('an imported script without an expiry date', () => {
   it('keeps the expiry date of the card’s script when it has the same script date', () => {
     const { data } = submitForm(createImportContext({ scriptDate: getDay(-65) }));

@@ -9,7 +9,7 @@ import {
   type ReviewSources,
   type ReviewValues,
 } from './reviewValues';
-import { createScriptSchema, hasScriptValues } from './scriptValues';
+import { createScriptSchema, createScriptValues, hasScriptValues } from './scriptValues';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import {
   MAX_DISCARD_DAYS,
@@ -77,15 +77,19 @@ function createScriptDraft(
     : null;
 }
 
+/** Returns whether the Script section describes a script. */
 export function hasScript(
-  values: Pick<ReviewValues, 'isPrescription' | 'script'>,
+  { isPrescription, script }: Pick<ReviewValues, 'isPrescription' | 'script'>,
   sources: ReviewSources,
 ): boolean {
-  return (
-    values.isPrescription &&
-    (hasScriptValues(values.script) ||
-      Boolean(sources.editedScript ?? sources.imported?.fields.link))
-  );
+  const { editedScript, imported, isScriptExpected } = sources;
+  if (editedScript || imported?.fields.link) {
+    return isPrescription;
+  }
+  // Typing a saved name prefills that card's next repeat, which alone must not replace its script.
+  const isOnlyPrefilled =
+    !isScriptExpected && areValuesEqual(script, createScriptValues(getBaseScript(sources)));
+  return isPrescription && hasScriptValues(script) && !isOnlyPrefilled;
 }
 
 /** The schema depends on `values`, because a field that the form hides must not block saving. */

@@ -48,9 +48,9 @@ export function getBaseScript({
   imported,
   card,
   editedScript,
-  isScriptExpected,
+  mode,
 }: ReviewSources): Partial<ScriptDetails> {
-  if (!isScriptExpected) {
+  if (mode === 'edit') {
     return editedScript ?? {};
   }
   return {

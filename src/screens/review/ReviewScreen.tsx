@@ -16,6 +16,7 @@ import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { Dialog } from '../../shared/ui/Dialog';
 import { Screen } from '../../shared/ui/Screen';
+import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 import { useAppStore } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import { DoseSection } from '../../widgets/review/DoseSection';
@@ -93,10 +94,12 @@ export function ReviewScreen({ navigation, route: { params } }: StackScreenProps
 
   const hasFieldErrors = Object.keys(errors).length > 0;
   const isBlocked = isSubmitted && (hasFieldErrors || target.decision === 'undecided');
+  // A field error announces itself.
+  useAnnouncement(isBlocked && !hasFieldErrors ? t('target.choiceRequired') : undefined);
   const footer = (
     <>
       {isBlocked ? (
-        <AppText aria-live="polite" variant="secondaryStrong" color="danger" align="center">
+        <AppText variant="secondaryStrong" color="danger" align="center">
           {t(hasFieldErrors ? 'fixErrors' : 'target.choiceRequired')}
         </AppText>
       ) : (

@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isActiveMedication, type Medication } from '../../domain/medications/medication';
-import { formatMedicationName } from '../../shared/format/formatText';
 import { ListRow } from '../../shared/ui/ListRow';
-import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+import { MedicationRow } from '../../shared/ui/MedicationRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Sheet } from '../../shared/ui/Sheet';
 
@@ -36,10 +35,9 @@ export function ExistingCardPicker({ medications, onPick }: ExistingCardPickerPr
       <Sheet isOpen={isOpen} title={t('pickTitle')} onClose={() => setIsOpen(false)}>
         <RowGroup isPlain>
           {activeMedications.map(medication => (
-            <ListRow
+            <MedicationRow
               key={medication.id}
-              leading={<MedicationAvatar medication={medication} />}
-              title={formatMedicationName(medication)}
+              medication={medication}
               onPress={() => onPick(medication.id)}
             />
           ))}
