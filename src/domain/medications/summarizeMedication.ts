@@ -85,7 +85,7 @@ export function summarizeMedication(
   const projectedPickups = medication.isPrescription ? projectPickups(result, scripts) : [];
   const lastPickup = projectedPickups.at(-1);
 
-  const openOwings = listOpenOwings(records.owings, records.stockEvents);
+  const openOwings = listOpenOwings(records.owings, records.stockEvents, stockEvents);
   const dueDate = getDueDate(forecast, boxStock.collectBy, today);
 
   return {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar/calendarDate';
 import { compareStrings, groupBy, sumBy } from '../collections';
-import { createOwingKeyGetter, normalizeStockEvents, type StockEvent } from './stockEvent';
+import { createOwingKeyGetter, type StockEvent } from './stockEvent';
 import { positiveQuantitySchema } from '../quantity/quantity';
 import { parseCollectionIndex } from '../records/derivedIds';
 import { idSchema } from '../records/fieldSchemas';
@@ -20,17 +20,15 @@ export type Owing = z.infer<typeof owingSchema>;
 /** `quantity` is what remains to be collected. */
 export type OpenOwing = Owing & { nextCollectionIndex: number };
 
-/** `stockEvents` must include duplicate pickups, so that their owings are listed as one. */
+/** `storedEvents` include duplicate pickups, whose owings are listed as one. */
 export function listOpenOwings(
   owings: readonly Owing[],
-  stockEvents: readonly StockEvent[],
+  storedEvents: readonly StockEvent[],
+  normalizedEvents: readonly StockEvent[],
 ): OpenOwing[] {
-  if (owings.length === 0) {
-    return [];
-  }
-  const getOwingKey = createOwingKeyGetter(stockEvents);
+  const getOwingKey = createOwingKeyGetter(storedEvents);
   const collectionsByKey = groupBy(
-    normalizeStockEvents(stockEvents).filter(event => event.kind === 'collection'),
+    normalizedEvents.filter(event => event.kind === 'collection'),
     collection => getOwingKey(collection.owingId),
   );
   const sortedOwings = [...owings].sort(
