@@ -41,8 +41,6 @@ async function expectText(text: string | RegExp): Promise<void> {
   expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
-jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-
 describe('Readiness on the day before a fill', () => {
   beforeEach(async () => {
     await renderApp(await createShortfallServices());

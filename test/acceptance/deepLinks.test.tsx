@@ -35,10 +35,7 @@ beforeEach(async () => {
   profileId = await device.dispatch(addSampleProfile('Mum'));
   medicationId = await device.dispatch(addSampleMedication({ name: 'Apixaban' }));
   await device.dispatch(switchProfile(PRIMARY_PROFILE_ID));
-  jest.useFakeTimers();
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe('a notification tap', () => {
   beforeEach(async () => {

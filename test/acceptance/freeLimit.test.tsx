@@ -11,10 +11,7 @@ let services: FakeServices;
 
 beforeEach(async () => {
   services = await createTestServices();
-  jest.useFakeTimers();
 });
-
-afterEach(() => jest.useRealTimers());
 
 async function listStoredNames(): Promise<string[]> {
   const { getState } = await createTestDevice(services);

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { applyFakeOption } from '../../dev/preview/fakeOptions';
 import { PAPER_REPEAT_CODE } from '../../dev/samples/sampleScans';
 import { addSampleMedication } from '../../dev/samples/sampleThunks';
+import { SERVICE_TIMEOUT_MS } from '../../src/services/withTimeout';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { fillField, pressButton, renderApp } from '../renderApp';
 
@@ -67,6 +68,29 @@ describe('with the camera permission denied', () => {
     await act(async () => device.services.lifecycle.setState('active'));
 
     expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+  });
+});
+
+describe('a service that hangs', () => {
+  it('gives a message for the permission check', async () => {
+    applyFakeOption(device.services, 'camera.getPermission', 'hang');
+    await renderApp(device.services);
+    await pressButton(/^Scan a paper repeat/);
+
+    await act(() => jest.advanceTimersByTimeAsync(SERVICE_TIMEOUT_MS));
+
+    expect(screen.getByText('The camera isn’t available')).toBeOnTheScreen();
+  });
+
+  it('gives a message for Open Settings', async () => {
+    device.services.camera.promptAnswer = 'denied';
+    applyFakeOption(device.services, 'linking.openAppSettings', 'hang');
+    await requestCamera();
+    await pressButton('Open Settings');
+
+    await act(() => jest.advanceTimersByTimeAsync(SERVICE_TIMEOUT_MS));
+
+    expect(screen.getByText(/^Couldn’t open Settings/)).toBeOnTheScreen();
   });
 });
 

@@ -10,6 +10,7 @@ import {
 import { PRIMARY_PROFILE_ID } from '../../src/domain/profiles/profile';
 import { selectLinkDrafts } from '../../src/features/importing/linkDraftSelectors';
 import { updateDeviceSettings } from '../../src/features/settings/settingsThunks';
+import { SERVICE_TIMEOUT_MS } from '../../src/services/withTimeout';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { pressButton, pressControl, renderApp } from '../renderApp';
 
@@ -54,6 +55,19 @@ describe('a shared link', () => {
     expect(await device.services.incomingShares.takeSharedTexts()).toHaveLength(1);
   });
 
+  it('is saved with the next share if its first save fails', async () => {
+    await renderApp(device.services);
+    jest
+      .spyOn(device.services.sql, 'executeTransaction')
+      .mockRejectedValueOnce(new Error('disk full'));
+    await act(async () => device.services.incomingShares.shareText(SAMPLE_TEXTS.originalMessage));
+    await screen.findByText(/^Couldn’t open what was shared/);
+
+    await act(async () => device.services.incomingShares.shareText(SAMPLE_TEXTS.repeatMessage));
+
+    expect(await screen.findByRole('heading', { name: '2 scripts waiting' })).toBeOnTheScreen();
+  });
+
   it('can be reassigned to another profile', async () => {
     await device.dispatch(setEntitlement(device.services, 'subscribed'));
     await device.dispatch(addSampleProfile('Mum'));
@@ -91,6 +105,15 @@ describe('a share that yields no script', () => {
     await launchWithShare(SAMPLE_TEXTS.unrelatedMessage);
 
     expect(await screen.findByText(/^No eScript link found/)).toBeOnTheScreen();
+  });
+
+  it('says so when the inbox hangs', async () => {
+    applyFakeOption(device.services, 'incomingShares.takeSharedTexts', 'hang');
+    await launchWithShare(SAMPLE_TEXTS.originalMessage);
+
+    await act(() => jest.advanceTimersByTimeAsync(SERVICE_TIMEOUT_MS));
+
+    expect(screen.getByText(/^Couldn’t open what was shared/)).toBeOnTheScreen();
   });
 
   it('says that the inbox could not be read', async () => {

@@ -15,10 +15,7 @@ beforeEach(async () => {
   services = device.services;
   await device.dispatch(addSampleMedication({ name: 'Atorvastatin' }));
   await device.dispatch(updateDeviceSettings({ isLockEnabled: true }));
-  jest.useFakeTimers();
 });
-
-afterEach(() => jest.useRealTimers());
 
 function setLifecycleState(state: LifecycleState): Promise<void> {
   return act(async () => services.lifecycle.setState(state));

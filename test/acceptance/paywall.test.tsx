@@ -13,10 +13,7 @@ let billing: FakeBillingService;
 beforeEach(async () => {
   services = await createTestServices();
   billing = services.billing;
-  jest.useFakeTimers();
 });
-
-afterEach(() => jest.useRealTimers());
 
 async function openSettings(): Promise<void> {
   await renderApp(services);

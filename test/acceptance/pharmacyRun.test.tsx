@@ -57,10 +57,7 @@ beforeEach(async () => {
   await device.dispatch(addSampleProfile('Mum'));
   medicationIds.push(await addMedication('Apixaban', 6));
   await device.dispatch(switchProfile(PRIMARY_PROFILE_ID));
-  jest.useFakeTimers();
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe('the pharmacy run list', () => {
   it('includes a reorder of the following week once it is selected', async () => {

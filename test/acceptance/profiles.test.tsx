@@ -18,10 +18,7 @@ beforeEach(async () => {
   await device.dispatch(addSampleMedication({ name: 'Metformin', stockUnits: 60 }));
   await device.dispatch(addSampleProfile('Mum', 'blue'));
   await device.dispatch(addSampleMedication({ name: 'Apixaban', stockUnits: 2 }));
-  jest.useFakeTimers();
 });
-
-afterEach(() => jest.useRealTimers());
 
 async function openSwitcher(): Promise<void> {
   await renderApp(device.services);

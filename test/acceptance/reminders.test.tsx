@@ -27,10 +27,7 @@ beforeEach(async () => {
   const device = await createTestDevice();
   await device.dispatch(addSampleMedication({ name: 'Metformin', stockUnits: 18 }));
   services = device.services;
-  jest.useFakeTimers();
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe('with the notification permission', () => {
   beforeEach(() => {

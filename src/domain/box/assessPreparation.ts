@@ -12,7 +12,7 @@ import {
 import { type Slot, SLOTS } from '../schedules/schedule';
 
 /** The state of the physical box that the instructions of a session assume. */
-export type Preparation = {
+type Preparation = {
   /** The last date before the cycle whose tablets are still in the box, when the fill is early. */
   lastOccupiedDate: CalendarDate | null;
   /** Some cells of the cycle already hold tablets. */

@@ -14,6 +14,13 @@ describe('assessReadiness', () => {
     expect(assessDayBeforeFill({ stockUnits: 5 })?.shortfall).toBe(toQuantity(2));
   });
 
+  it('counts a dose before fill day in unsuppliedQuantity but not in shortfall', () => {
+    expect(assessDayBeforeFill({ stockUnits: 5 })).toMatchObject({
+      shortfall: toQuantity(2),
+      unsuppliedQuantity: toQuantity(3),
+    });
+  });
+
   it('reports a dose before fill day that leaves exact stock short', () => {
     expect(assessDayBeforeFill({ stockUnits: 7 })).toMatchObject({
       shortfall: 0,

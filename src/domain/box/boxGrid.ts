@@ -16,7 +16,7 @@ import type { Quantity } from '../quantity/quantity';
 import { type Slot, SLOTS } from '../schedules/schedule';
 
 /** A `planned` day belongs to the next fill. An `unused` day was skipped or precedes the box. */
-export type DayStatus = 'past' | 'unused' | 'planned' | 'filling' | 'filled';
+type DayStatus = 'past' | 'unused' | 'planned' | 'filling' | 'filled';
 
 export type CellItem = { medication: Medication; amount: Quantity; scheduledAmount: Quantity };
 

@@ -14,7 +14,7 @@ export type Instruction = {
 };
 
 /** Weeks whose cells change in the same way. The other fields describe the first of them. */
-export type WeekInstructions = {
+type WeekInstructions = {
   /** Counted from 1. */
   weekNumbers: number[];
   startDay: EpochDay;

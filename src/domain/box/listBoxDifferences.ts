@@ -3,7 +3,7 @@ import type { BoxModel } from './boxModel';
 import { type CalendarDate, fromEpochDay } from '../calendar/calendarDate';
 import type { Medication } from '../medications/medication';
 
-export type BoxDifference = {
+type BoxDifference = {
   medication: Medication;
   firstDate: CalendarDate;
   /** Some cell holds more than is scheduled. Otherwise the cells only lack tablets. */

@@ -49,7 +49,7 @@ describe('over generated scans', () => {
   it('returns the same fields whoever the patient is', () => {
     fc.assert(
       fc.property(scanArbitrary, scan => {
-        // The prescriber is absent when the patient is a doctor too.
+        // The prescriber is absent when the patient is a doctor too, or is not identified.
         expect({ prescriber: 'Dr Alex Sample', ...parseScannedScript(scan) }).toEqual({
           name: 'Lipitor (atorvastatin)',
           strength: '40 mg',
@@ -62,6 +62,17 @@ describe('over generated scans', () => {
           code: PAPER_REPEAT_CODE,
           isPaperRepeat: true,
         });
+      }),
+      RUN_OPTIONS,
+    );
+  });
+
+  it("returns no prescriber when the prescriber's line is unread", () => {
+    fc.assert(
+      fc.property(scanArbitrary, ({ lines, barcodes }) => {
+        const otherLines = lines.filter(({ text }) => text !== 'Dr Alex Sample');
+
+        expect(parseScannedScript({ lines: otherLines, barcodes }).prescriber).toBeUndefined();
       }),
       RUN_OPTIONS,
     );

@@ -62,6 +62,8 @@ describe('parseMedicationDescription', () => {
   it.each([
     ['metformin 500 mg modified release tablet, 120', 'Metformin MR'],
     ['DIABEX TABLETS XR 500MG (METFORMIN)', 'Diabex XR (metformin)'],
+    ['METFORMIN 500MG MOD REL TAB', 'Metformin MR'],
+    ['Tramadol 100mg S/R tablet', 'Tramadol SR'],
     ['Gliclazide MR Sample 30 mg tablet', 'Gliclazide MR Sample'],
   ])('keeps the release form of %j in the name', (text, name) => {
     expect(parseMedicationDescription(text).name).toBe(name);
@@ -70,6 +72,9 @@ describe('parseMedicationDescription', () => {
   it.each([
     ['AMOXIL SUSP 250MG/5ML 100ML', '250 mg/5 mL'],
     ['amoxicillin 875 mg + clavulanic acid 125 mg tablet', '875 mg + 125 mg'],
+    ['COVERSYL PLUS TABLETS 5MG-1.25MG', '5 mg + 1.25 mg'],
+    ['Sinemet 100-25mg tablet', '100/25 mg'],
+    ['Amoxil 250mg in 5mL syrup', '250 mg/5 mL'],
     ['Symbicort 200/6 Turbuhaler', '200/6'],
     ['latanoprost 0.005% eye drops, 2.5 mL', '0.005%'],
     ['estradiol 50 microgram/24 hours patch, 8', '50 microgram/24 hours'],
@@ -119,6 +124,9 @@ describe('parseMedicationDescription', () => {
     'tablet, 30 Qty 2',
     'tablet Qty 9999999',
     'tablet, 2 tablets weekly',
+    'tablet 1 tablet, at night',
+    'tablet (60-day)',
+    'tablet Qty 28 days',
     'INHAL **Qty 1**',
     'cream, 15 g',
     'eye drops, 2.5 mL',

@@ -32,15 +32,15 @@ export function parseScannedScript({ lines: scannedLines, barcodes }: Scan): Imp
   const allLines = attachLabels(
     scannedLines.map(({ text, frame }) => ({ text: correctScannedText(text), frame })),
   );
-  const lines = redactLines(allLines);
+  const redactedText = redactLines(allLines);
   const hasLine = (pattern: RegExp) => allLines.some(line => pattern.test(line));
 
-  const code = readCode(barcodes, lines);
+  const code = readCode(barcodes, redactedText.lines);
   const isRepeatForm =
     hasLine(REPEAT_FORM_PATTERN) || barcodes.some(value => REPEAT_FORM_BARCODE_PATTERN.test(value));
   const isOriginal =
     !isRepeatForm && (code ? isPrescriberToken(code) : !hasLine(PHARMACY_WORDING_PATTERN));
-  const fields = readScriptFields(lines, isOriginal || hasLine(DEFERRED_SUPPLY_PATTERN));
+  const fields = readScriptFields(redactedText, isOriginal || hasLine(DEFERRED_SUPPLY_PATTERN));
   const hasScript = code !== undefined || fields.repeatsLeft !== undefined || isRepeatForm;
 
   return omitAbsentFields({

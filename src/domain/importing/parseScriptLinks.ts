@@ -5,7 +5,9 @@ import { hasValidCheckCharacter, parseScriptToken } from './scriptToken';
 import { groupBy } from '../collections';
 import { MAX_LINK_LENGTH } from '../limits';
 
-const WORD_SEPARATOR_PATTERN = /[^\w.:/?#@&=%+~\\-]+|(?=https?:\/\/)/i;
+const WORD_SEPARATOR_PATTERN = /[^\w.:/?#@&=%+~\\-]+|:(?=[a-z])|(?=https?:\/\/)/i;
+/** An email service may wrap a link as a query parameter of its own. */
+const ENCODED_LINK_PATTERN = /https%3A(?:%2F|[\w.-])+/gi;
 const LINK_PARTS_PATTERN = /^(?:https?:\/\/)?([^/]+)(\/.+)$/i;
 const LINK_TOKEN_PATTERN = /[/=](\d[0-9A-Z]{17}(?:-\d{1,3})?)(?![0-9A-Z])/i;
 
@@ -26,8 +28,8 @@ function parseLink(word: string): ScriptLink | null {
   }
   const code = token.toUpperCase();
   const tokenIndex = link.indexOf(token);
-  // A full stop after the token belongs to the message, even with no space after it.
-  const suffix = link.slice(tokenIndex + token.length).replace(/^\..*/, '');
+  // This punctuation after the token belongs to the surrounding text, even with no space after it.
+  const suffix = link.slice(tokenIndex + token.length).replace(/^[.&-].*/, '');
   return { link: link.slice(0, tokenIndex) + code + suffix, code };
 }
 
@@ -50,7 +52,10 @@ function parseWord(word: string, nextWord = ''): ScriptLink | null {
 
 /** Returns each script in a link, a bare token, or one or more whole messages, once and in order. */
 export function parseScriptLinks(text: string): ScriptLink[] {
-  const lines = text.split(/[\r\n]+/).map(normalizeText);
+  const lines = text
+    .replace(ENCODED_LINK_PATTERN, decodeURIComponent)
+    .split(/[\r\n]+/)
+    .map(normalizeText);
   const words = lines.join(' ').split(WORD_SEPARATOR_PATTERN).map(trimPunctuation).filter(Boolean);
   const candidates = [
     ...words.map((word, index) => parseWord(word, words[index + 1])),

@@ -53,6 +53,14 @@ describe('parseScriptPage', () => {
     expect(parseScriptPage('<h2>sertraline 50 mg tablet, 30</h2>').fields.name).toBe('Sertraline');
   });
 
+  it.each([
+    '<span>Margaret Citizen</span><span>sertraline 50 mg tablet</span>',
+    '<h1>Prescription for Margaret Citizen - sertraline 50 mg tablet</h1>',
+    '<h1>Margaret’s sertraline 50 mg tablet</h1>',
+  ])("does not put the patient in the medication's name for %j", html => {
+    expect(parseScriptPage(html).fields.name).toBeUndefined();
+  });
+
   it('combines a name, strength and form that have separate labels', () => {
     const html = '<p>Drug name: Eliquis<p>Strength: 5mg<p>Form: Tablet';
 
@@ -72,6 +80,10 @@ describe('parseScriptPage', () => {
     ['a placeholder', '<dl><dt>Medicine<dd>Loading…<dt>Prescriber<dd>Loading…</dl>'],
     ['hidden elements', '<p hidden>Repeats left: 2</p><p style="display: none">Dr Alex Sample</p>'],
     ['an empty cell', '<dl><dt>Prescriber<dd></dd><dd>Margaret Citizen</dl>'],
+    ['empty blocks', '<div></div><div>Prescriber</div><div></div><div>Margaret Citizen</div>'],
+    ['a missing value', '<p>Prescriber: Not Available'],
+    ['an unlabelled doctor', '<h1>Dr Margaret Citizen</h1>'],
+    ['more than 1000 lines', '<p>Repeats left: 2'.repeat(1001)],
     ['values that differ', '<p>Repeats left: 2<p>Repeats left: 3'],
     ['a value in the next tile', '<div><p>2<p>Repeats left</div><div><p>30<p>Quantity</div>'],
     ['a date that does not exist', '<p>Expires: 31/02/2027'],
@@ -85,6 +97,7 @@ describe('parseScriptPage', () => {
     ['No repeats', ORIGINAL_CODE, 0],
     ['Supplies left: 6', ORIGINAL_CODE, 5],
     ['Repeats left: 2<br>Supplies left: 3', REPEAT_CODE, 3],
+    ['Repeats left: 1<br>2 of 6 supplies remaining', REPEAT_CODE, 2],
     ['Repeats remaining: 3 of 5', REPEAT_CODE, 3],
     ['<b>3</b> of 5 <span>repeats left</span>', REPEAT_CODE, 3],
     ['Repeats: 3 remaining', REPEAT_CODE, 3],
@@ -100,6 +113,10 @@ describe('parseScriptPage', () => {
     ['<p>This electronic prescription has already been <b>dispensed</b>.', 'dispensed'],
     ['<p>Dispensed on 3 Jan 2027', 'dispensed'],
     ['<p>Dispensed: Yes', 'dispensed'],
+    ['<p>This prescription is no longer valid. It has been dispensed.', 'dispensed'],
+    ['<p>This token has already been used.', 'dispensed'],
+    ['<p>Status: Supplied', 'dispensed'],
+    ['<p>Supplies left: 0', 'dispensed'],
     ['<h2>Atorvastatin 40 mg tablet <span>Dispensed</span></h2>', 'dispensed'],
     ['<p>Prescription status: Canceled by prescriber', 'cancelled'],
     ['<p>Your script for atorvastatin 40 mg was ceased. If unsure, ask.', 'ceased'],
@@ -117,10 +134,21 @@ describe('parseScriptPage', () => {
     '<p>Last dispensed: 3 Jan 2027',
     '<p>Status: Active<p>Dispensed: 3 Jan 2027',
     '<div>Dispensed</div><div>2 of 6</div>',
+    '<p>Your previous repeat was dispensed on 3 Jan 2027.',
+    '<p>Original prescription dispensed 3/10/2026',
+    '<p>Repeat dispensed 2 times',
+    '<h3>Has your script expired?</h3>',
+    '<p>This token is used to collect your medicine.',
     '<button>Dispensed</button>',
     '<script>const message = "This script has expired";</script>',
   ])('does not read %j as unusable', html => {
     expect(parseScriptPage(html).unusableStatus).toBeNull();
+  });
+
+  it('reads the status at the end of more than 1000 lines', () => {
+    expect(parseScriptPage(`${'<p>Help'.repeat(1000)}<p>Status: Ceased`).unusableStatus).toBe(
+      'ceased',
+    );
   });
 
   it('yields only the medication from an unusable page', () => {

@@ -7,15 +7,18 @@ import { findUnusableStatus, type UnusableStatus } from './page/findUnusableStat
 import { listPageLines } from './page/listPageLines';
 import { isPrescriberToken } from './scriptToken';
 
+/** One script has far fewer. Only the status is read from a longer page, which bounds the cost. */
+const MAX_LINE_COUNT = 1000;
+
 /** With an `unusableStatus`, `fields` describes only the medication: it has no code or repeats. */
-export type ScriptPage = { fields: ImportedFields; unusableStatus: UnusableStatus | null };
+type ScriptPage = { fields: ImportedFields; unusableStatus: UnusableStatus | null };
 
 /** Reads the page by its visible labels. `linkCode` is the token in the page's link, if it has one. */
 export function parseScriptPage(html: string, linkCode: string | null = null): ScriptPage {
   const pageLines = listPageLines(html);
-  const lines = redactLines(pageLines);
-  const code = linkCode ?? readPrintedCode(lines);
-  const fields = readScriptFields(lines, code ? isPrescriberToken(code) : undefined);
+  const redactedText = redactLines(pageLines.length <= MAX_LINE_COUNT ? pageLines : []);
+  const code = linkCode ?? readPrintedCode(redactedText.lines);
+  const fields = readScriptFields(redactedText, code ? isPrescriberToken(code) : undefined);
 
   const unusableStatus = findUnusableStatus(pageLines);
   if (unusableStatus) {

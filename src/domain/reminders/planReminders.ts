@@ -19,7 +19,7 @@ const SCHEDULING_MARGIN_MS = 5000;
 /** The notifications that have fired: the time of the last, and their items that still apply. */
 type ReminderHistory = Omit<ScheduledReminder, 'id'>;
 
-export type ReminderPlanInput = {
+type ReminderPlanInput = {
   /** The active medications of every profile. */
   summaries: readonly MedicationSummary[];
   settings: Pick<Settings, 'reminderTime' | 'reminderTypes'>;

@@ -130,7 +130,7 @@ describe('a fill in progress', () => {
     expect(await device.dispatch(thunk)).toEqual([]);
   });
 
-  it('places a new medication after the confirmed steps', async () => {
+  it('orders a new medication after the confirmed steps', async () => {
     const device = await confirmFirstOfTwoSteps();
 
     await device.dispatch(addSampleMedication({ name: 'Aspirin' }));

@@ -25,7 +25,7 @@ export function completeFill(fill: Fill): CommitThunk {
   );
 }
 
-export type PackCount = { medicationId: string; packQuantity: Quantity };
+type PackCount = { medicationId: string; packQuantity: Quantity };
 
 export function recountPacks(counts: readonly PackCount[]): CommitThunk {
   return commitChanges('packsRecounted', (state, context) =>

@@ -26,7 +26,7 @@ export type LinkProblem =
   | { kind: 'unusable'; status: UnusableStatus; imported: ImportedScript | null }
   | { kind: 'fetchFailed'; errorCode: ScriptPageErrorCode; imported: ImportedScript };
 
-export type LinkImportResult = LinkProblem | { kind: 'ready'; imported: ImportedScript };
+type LinkImportResult = LinkProblem | { kind: 'ready'; imported: ImportedScript };
 
 function createImportedScript(fields: ImportedFields, hasParseFailed = false): ImportedScript {
   return { source: 'link', fields: omitAbsentFields(fields), hasParseFailed };

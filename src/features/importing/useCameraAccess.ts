@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import { selectIsAppActive } from '../session/sessionSelectors';
 
-export type CameraAccess = CameraPermission | 'checking' | 'unavailable';
+type CameraAccess = CameraPermission | 'checking' | 'unavailable';
 
 /** Tracks the camera permission, which the user may change in the system settings at any time. */
 export function useCameraAccess() {

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { queueScriptLinks } from './linkDraftThunks';
 import { scriptLinksInput } from './scriptLinksInput';
@@ -12,16 +12,22 @@ import type { AppThunk } from '../../store/types';
 import { selectIsLocked } from '../lock/lockSelectors';
 import { selectActiveProfileId } from '../profiles/profileSelectors';
 
-/** Moves the share inbox into drafts without fetching anything. Resolves with the draft count. */
-function queueSharedTexts(): AppThunk<Promise<number>> {
+/**
+ * Moves the share inbox into drafts without fetching anything, and resolves with the draft count.
+ * Reading the inbox empties it, so a text stays in `unsavedTexts` until its drafts are saved.
+ */
+function queueSharedTexts(unsavedTexts: Set<string>): AppThunk<Promise<number>> {
   return async (dispatch, getState, { incomingShares }) => {
+    const sharedTexts = await incomingShares.takeSharedTexts();
+    sharedTexts.forEach(text => unsavedTexts.add(text));
     let draftCount = 0;
-    for (const text of await incomingShares.takeSharedTexts()) {
+    for (const text of [...unsavedTexts]) {
       const { data: scriptLinks = [], error } = scriptLinksInput.safeParse(text);
       error?.issues.forEach(({ message }) => dispatch(toastShown({ message, isError: true })));
       draftCount += await dispatch(
         queueScriptLinks(scriptLinks, selectActiveProfileId(getState())),
       );
+      unsavedTexts.delete(text);
     }
     return draftCount;
   };
@@ -33,6 +39,7 @@ export function useIncomingShares(): void {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isLocked = useAppSelector(selectIsLocked);
+  const unsavedTextsRef = useRef(new Set<string>());
 
   useEffect(() => {
     if (isLocked) {
@@ -50,7 +57,7 @@ export function useIncomingShares(): void {
 
     function collectShares() {
       // The chain outlives the timeout, so texts that arrive late are still saved.
-      withTimeout(dispatch(queueSharedTexts()).then(showDrafts)).catch(() =>
+      withTimeout(dispatch(queueSharedTexts(unsavedTextsRef.current)).then(showDrafts)).catch(() =>
         dispatch(toastShown({ message: i18n.t('importing:drafts.shareFailed'), isError: true })),
       );
     }

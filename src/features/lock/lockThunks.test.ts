@@ -1,5 +1,5 @@
 import { selectIsLocked, selectIsLockEnabled, selectUnlockStatus } from './lockSelectors';
-import { setLockEnabled, unlockApp } from './lockThunks';
+import { SETTING_PROMPT_TIMEOUT_MS, setLockEnabled, unlockApp } from './lockThunks';
 import type { FakeBiometricsService } from '../../../dev/biometrics.fake';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { SERVICE_TIMEOUT_MS } from '../../services/withTimeout';
@@ -85,6 +85,17 @@ describe('setLockEnabled', () => {
 
       expect(selectIsLockEnabled(device.getState())).toBe(!isLockEnabled);
     });
+  });
+
+  it('resolves with a message when the prompt hangs', async () => {
+    jest.useFakeTimers();
+    jest.spyOn(biometrics, 'authenticateUser').mockReturnValue(new Promise(() => {}));
+
+    const request = device.dispatch(setLockEnabled(true));
+    await jest.advanceTimersByTimeAsync(SETTING_PROMPT_TIMEOUT_MS);
+    await request;
+
+    expect(device.getState().toast?.message).toMatch('the lock hasn’t changed');
   });
 
   it('does not lock the session that enables it', async () => {

@@ -12,6 +12,9 @@ import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
 import { updateDeviceSettings } from '../settings/settingsThunks';
 
+/** The lock switch ignores taps while its prompt is pending, so that prompt must settle. */
+export const SETTING_PROMPT_TIMEOUT_MS = 60_000;
+
 const t = i18n.getFixedT(null, 'lock');
 
 /** Shows the system prompt, unless the device has no passcode to check. It never rejects. */
@@ -47,8 +50,11 @@ export function unlockApp(): AppThunk {
 
 export function setLockEnabled(isLockEnabled: boolean): AppThunk {
   return async dispatch => {
-    const result = await dispatch(
+    const authentication = dispatch(
       requestAuthentication(t(isLockEnabled ? 'prompts.enable' : 'prompts.disable')),
+    );
+    const result = await withTimeout(authentication, SETTING_PROMPT_TIMEOUT_MS).catch(
+      () => 'failed' as const,
     );
     if (result === 'failed') {
       dispatch(toastShown({ message: t('errors.settingUnchanged'), isError: true }));

@@ -10,7 +10,7 @@ export function startLockListeners(startListening: StartListening): void {
     actionCreator: lifecycleStateChanged,
     effect: ({ payload: lifecycleState }, { dispatch, extra: { clock } }) => {
       const reading = { wallTimeMs: clock.getNow().getTime(), monotonicTimeMs: performance.now() };
-      // `inactive` does not count as away: iOS reports it during its own prompts and sheets.
+      // `inactive` does not count as backgrounded: iOS reports it during its own prompts and sheets.
       if (lifecycleState === 'background') {
         dispatch(appBackgrounded(reading));
       } else if (lifecycleState === 'active') {

@@ -30,7 +30,7 @@ export const reminderTimeFormSchema = z
     return { reminderTime: `${formatTwoDigits(hourOfDay)}:${formatTwoDigits(minute)}` };
   });
 
-export type ReminderTimeFields = z.input<typeof reminderTimeFormSchema>;
+type ReminderTimeFields = z.input<typeof reminderTimeFormSchema>;
 
 export function toReminderTimeFields(reminderTime: string): ReminderTimeFields {
   const [hour = 0, minute = 0] = reminderTime.split(':').map(Number);

@@ -24,7 +24,7 @@ function isRebuildTrigger(action: UnknownAction): boolean {
 }
 
 /**
- * Keeps the operating system's copy of something in step with the records. `rebuildThunk` must not
+ * Synchronises data that the operating system holds with the records. `rebuildThunk` must not
  * reject. Its runs are debounced and never overlap, and a pending one starts as soon as the app
  * leaves the foreground, where timers may stop.
  */

@@ -1,16 +1,13 @@
 import { findForm } from './formKeywords';
 import { MAX_NAME_LENGTH } from '../../limits';
 
-const RELEASE_ABBREVIATIONS: Record<string, string> = {
-  modified: 'MR',
-  prolonged: 'MR',
-  extended: 'XR',
-  sustained: 'SR',
-  slow: 'SR',
-  controlled: 'CR',
-};
-const RELEASE_PHRASE_PATTERN = /\b([a-z]+)[ -]release\b/gi;
-const RELEASE_FORM_PATTERN = /\b(XR|SR|MR|CR|ER|XL|LA|CD)\b/i;
+const RELEASE_ABBREVIATIONS: [RegExp, string][] = [
+  [/\b((mod\.?|modified|prolonged)[ -]rel(ease)?|m\/r)\b/gi, 'MR'],
+  [/\b(ext\.?|extended)[ -]rel(ease)?\b/gi, 'XR'],
+  [/\b((sust\.?|sustained|slow)[ -]rel(ease)?|s\/r)\b/gi, 'SR'],
+  [/\b(controlled[ -]rel(ease)?|c\/r)\b/gi, 'CR'],
+];
+export const RELEASE_FORM_PATTERN = /\b(XR|SR|MR|CR|ER|XL|LA|CD)\b/i;
 const FORM_QUALIFIER_PATTERN =
   /^(oral|eye|ear|nasal|topical|transdermal|chewable|film|enteric|coated|(film|enteric)-coated|[-,:(]*)$/i;
 const INGREDIENT_PATTERN = /\((?!as |blister|bottle|pack|r?pbs)[a-z][a-z /+&,-]{3,}\)/i;
@@ -43,9 +40,9 @@ function normalizeCase(name: string): string {
 }
 
 export function abbreviateReleaseForm(description: string): string {
-  return description.replace(
-    RELEASE_PHRASE_PATTERN,
-    (phrase, kind: string) => RELEASE_ABBREVIATIONS[kind.toLowerCase()] ?? phrase,
+  return RELEASE_ABBREVIATIONS.reduce(
+    (text, [pattern, abbreviation]) => text.replace(pattern, abbreviation),
+    description,
   );
 }
 

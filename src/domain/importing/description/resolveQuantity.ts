@@ -22,9 +22,9 @@ const SUPPLY_UNIT =
 /** Matches "30", "4 x 28" and "200 mL", and captures the multiplier, the number and the unit. */
 export const SUPPLY_PATTERN = composePattern`(?:(\d{1,2}) ?[x×*] ?)?(${NUMBER_PATTERN})(?: ?(${SUPPLY_UNIT}))?(?![\w/%]|[.,]\d)`;
 
-/** A further word, as in "2 tablets weekly", makes the number a dose instead. */
+/** A further word, as in "2 tablets weekly" or "60-day", makes the number a dose or a duration. */
 const PACK_SIZE_PATTERN = toGlobalPattern(
-  composePattern`(?:(?:, ?|[[(]|\bx ?)${SUPPLY_PATTERN}| ${NUMBER_PATTERN} ?${SUPPLY_UNIT}\b)(?! [a-z])`,
+  composePattern`(?:(?:, ?|[[(]|\bx ?)${SUPPLY_PATTERN}| ${NUMBER_PATTERN} ?${SUPPLY_UNIT}\b)(?![ -][a-z])`,
 );
 
 type Supply = { amount: Quantity; unit: 'doseUnit' | 'other' | 'none' };
@@ -51,7 +51,7 @@ function findPackSize(tail: string, form: MedicationForm): Quantity | undefined 
     .flatMap(text => parseSupply(text, form) ?? [])
     .filter(
       ({ amount, unit }) =>
-        unit === 'doseUnit' || (unit === 'none' && isCountedForm(form) && amount > ONE_UNIT),
+        amount > ONE_UNIT && (unit === 'doseUnit' || (unit === 'none' && isCountedForm(form))),
     );
   return findUniqueValue(sizes.map(size => size.amount));
 }

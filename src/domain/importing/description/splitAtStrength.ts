@@ -4,13 +4,13 @@ export const NUMBER_PATTERN = /[1-9]\d{0,2}(?:,\d{3}| 000){1,2}|(?:0|[1-9]\d{0,6
 
 const UNIT = /(?:mg|mcg|micrograms?|[uμ]g|g|iu|(?:international )?units|mmol)(?![a-z])|%/;
 const BASIS_UNIT = /(?:ml|actuation|dose|puff|hours?|hrs?|h|day)(?![a-z])/;
-const DENOMINATOR = composePattern` ?(?:/|per) ?(?:${NUMBER_PATTERN} ?)?(?:${UNIT}|${BASIS_UNIT})`;
-const AMOUNT = composePattern`(?:${NUMBER_PATTERN} ?/ ?){0,3}${NUMBER_PATTERN} ?${UNIT}${DENOMINATOR}{0,3}`;
+const DENOMINATOR = composePattern` ?(?:/|per|in\b) ?(?:${NUMBER_PATTERN} ?)?(?:${UNIT}|${BASIS_UNIT})`;
+const AMOUNT = composePattern`(?:${NUMBER_PATTERN}(?: ?/ ?|-)){0,3}${NUMBER_PATTERN} ?${UNIT}${DENOMINATOR}{0,3}`;
 const RATIO = composePattern`${NUMBER_PATTERN}(?:/${NUMBER_PATTERN}){1,2}(?![\w/])`;
 const STRENGTH_PATTERN = toGlobalPattern(composePattern`(?<![\w./]|\d,)(?:${AMOUNT}|${RATIO})`);
 
 /** What stands between the strengths of a combination: a separator and the next ingredient. */
-const NEXT_INGREDIENT_PATTERN = /^ ?(?:[+;,/&]|and |with )([a-z ()-]*)$/i;
+const NEXT_INGREDIENT_PATTERN = /^ ?(?:[+;,/&]|-$|and |with )([a-z ()-]*)$/i;
 
 type StrengthSplit = {
   /** The text before the strength. For a combination, its ingredients joined by ` + `. */
@@ -24,7 +24,7 @@ function formatStrength(text: string): string {
     .toLowerCase()
     .replace(/(?<=[1-9]\d{0,2}(?:[, ]\d{3})?)[, ](?=\d{3}(?!\d))/g, '')
     .replace(/,/g, '.')
-    .replace(/ ?(\/|per) ?/g, '/')
+    .replace(/ ?([/-]|per|\bin\b) ?/g, '/')
     .replace(/[uμ]g/g, 'mcg')
     .replace(/(\d)([a-z])/g, '$1 $2')
     .replace(/\bml\b/g, 'mL')

@@ -21,6 +21,11 @@ export const LABELS = {
     /(?:patient|pt)(?:'?s)?(?: full)?(?: name| details)?|(?:full |given |family |sur)?name(?: of patient)?|(?:prescription |script )?for/,
 };
 
+export const DOCTOR_TITLE = /(?:dr|prof)(?:\. ?| )/;
+
+/** After a number, it makes that number a duration instead of a count. */
+export const DURATION_UNIT = /[ -](?:min(?:ute)?|hour|hr|day|week|month)s?\b/;
+
 const ANY_LABEL = new RegExp(
   Object.values(LABELS)
     .map(label => label.source)
@@ -28,7 +33,7 @@ const ANY_LABEL = new RegExp(
 );
 
 /** Captures the value of "Qty 30" or "Quantity: 200 mL". */
-export const QUANTITY_FIELD_PATTERN = composePattern`\b${LABELS.quantity} ?:? ?(${SUPPLY_PATTERN})`;
+export const QUANTITY_FIELD_PATTERN = composePattern`\b${LABELS.quantity} ?:? ?(${SUPPLY_PATTERN})(?!${DURATION_UNIT})`;
 
 /** Returns a pattern for a text that is `label` alone, whose value is therefore in another text. */
 export function createBareLabelPattern(label = ANY_LABEL): RegExp {

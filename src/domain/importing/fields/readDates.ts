@@ -16,6 +16,7 @@ function createDatePattern(label: RegExp): RegExp {
 
 const SCRIPT_DATE_PATTERN = createDatePattern(LABELS.scriptDate);
 const EXPIRY_DATE_PATTERN = createDatePattern(LABELS.expiryDate);
+const GENERIC_DATE_LABEL_PATTERN = /^date ?:? ?(?=\d)/i;
 const UNLABELLED_DATE_PATTERN = composePattern`^(${DATE_PATTERN})`;
 
 function listDates(lines: readonly string[], pattern: RegExp): CalendarDate[] {
@@ -32,8 +33,13 @@ function findUnlabelledScriptDate(lines: readonly string[], expiryDate: Calendar
 }
 
 export function readDates(
-  lines: readonly string[],
+  allLines: readonly string[],
+  isRepeat: boolean,
 ): Pick<ImportedFields, 'scriptDate' | 'expiryDate'> {
+  // On a repeat, "Date" alone may label the last supply, so its value counts as unlabelled.
+  const lines = isRepeat
+    ? allLines.map(line => line.replace(GENERIC_DATE_LABEL_PATTERN, ''))
+    : allLines;
   const expiryDate = findUniqueValue(listDates(lines, EXPIRY_DATE_PATTERN));
   const scriptDate =
     findUniqueValue(listDates(lines, SCRIPT_DATE_PATTERN)) ??

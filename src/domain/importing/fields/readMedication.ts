@@ -1,19 +1,27 @@
 import { LABELS, QUANTITY_FIELD_PATTERN } from './fieldLabels';
+import type { RedactedText } from './redactLines';
 import { normalizeForMatching } from '../../medications/matchMedication';
+import { RELEASE_FORM_PATTERN } from '../description/buildMedicationName';
 import { findUniqueValue } from '../findUniqueValue';
 import {
   type MedicationDescription,
   parseMedicationDescription,
 } from '../parseMedicationDescription';
-import { composePattern, listCaptures } from '../patterns';
+import { composePattern, listCaptures, toGlobalPattern } from '../patterns';
 
 const DESCRIPTION_LABEL_PATTERN = composePattern`^(?:${LABELS.description}|rx|\d[.)])(?: ?: ?| )`;
 const STRENGTH_FIELD_PATTERN = composePattern`^${LABELS.strength} ?: ?(.+)`;
 const FORM_FIELD_PATTERN = composePattern`^${LABELS.form} ?: ?(.+)`;
-/** Directions and labelled strengths also hold a strength or a form, but are not the item. */
+/** Directions, sentences and labelled strengths also hold a strength or a form, but are not the item. */
 const NON_ITEM_PATTERN =
-  /^(strength|directions?|dose|dosage|instructions?|notes?|sig|each|contains)\b|\b(take|give|apply|use|inhale|inject|instil|insert|swallow|chew|dissolve|max|maximum|daily|weekly|twice|morning|night|every)\b/i;
+  /^(strength|directions?|dose|dosage|instructions?|notes?|sig|each|contains)\b|\b(take|give|apply|use|inhale|inject|instil|insert|swallow|chew|dissolve|then|reduce|increase|max|maximum|daily|weekly(?! \d+ ?mg| tab)|twice|morning|night|every|your)\b/i;
 const MASS_STRENGTH_PATTERN = /mg|mcg|microgram|IU/;
+/** Two capitalised words before a third, as in "Margaret Citizen Lipitor", or a possessive. */
+const MERGED_NAME_PATTERN = /[A-ZÀ-Þ]\S* [A-ZÀ-Þ]\S+ (- )?[A-Za-z]{3}|'s /;
+/** These words lengthen a product's name and are not part of a person's. */
+const PRODUCT_WORD_PATTERN = toGlobalPattern(
+  composePattern` (?:${RELEASE_FORM_PATTERN}|inhaler|once|weekly|plus|forte|vitamin|acid|sodium|potassium|calcium|hydrochloride|arginine)\b`,
+);
 
 /** A name or an address can hold a word such as "Patch", so a form alone identifies no medication. */
 function isMedication({ strength, form }: MedicationDescription, line: string): boolean {
@@ -29,15 +37,23 @@ function isMedication({ strength, form }: MedicationDescription, line: string): 
     : form === 'tablet' || form === 'inhaler';
 }
 
+function isLabelledDescription(line: string): boolean {
+  return DESCRIPTION_LABEL_PATTERN.test(line) && line.includes(':');
+}
+
+function mayIncludePersonName({ line, name = '' }: { line: string; name?: string }): boolean {
+  return (
+    !isLabelledDescription(line) && MERGED_NAME_PATTERN.test(name.replace(PRODUCT_WORD_PATTERN, ''))
+  );
+}
+
 /** Appends a strength and a form that have labels of their own to the labelled description. */
 function mergeSeparateFields(lines: readonly string[]): string[] {
   const separateValues = [STRENGTH_FIELD_PATTERN, FORM_FIELD_PATTERN].flatMap(
     pattern => findUniqueValue(listCaptures(lines, pattern)) ?? [],
   );
   return lines.map(line =>
-    DESCRIPTION_LABEL_PATTERN.test(line) && line.includes(':')
-      ? [line, ...separateValues].join(' ')
-      : line,
+    isLabelledDescription(line) ? [line, ...separateValues].join(' ') : line,
   );
 }
 
@@ -45,10 +61,13 @@ function parseLine(line: string): MedicationDescription {
   return parseMedicationDescription(line.replace(DESCRIPTION_LABEL_PATTERN, ''));
 }
 
-export type MedicationReading = { description: MedicationDescription; hasSeveralItems: boolean };
+type MedicationReading = { description: MedicationDescription; hasSeveralItems: boolean };
 
-/** Reads the script's item. With several different items, `description` is empty. */
-export function readMedication(lines: readonly string[]): MedicationReading {
+/**
+ * Reads the script's item. With several different names, `description` is empty. Different
+ * quantities also imply several items, of which only one was recognised.
+ */
+export function readMedication({ lines, isPatientIdentified }: RedactedText): MedicationReading {
   const items = mergeSeparateFields(lines)
     .filter(line => !NON_ITEM_PATTERN.test(line))
     .map(line => ({ line, ...parseLine(line) }))
@@ -64,13 +83,14 @@ export function readMedication(lines: readonly string[]): MedicationReading {
   const quantities = items.map(({ line, quantity }) =>
     quantityText ? parseLine(`${line} ; Qty ${quantityText}`).quantity : quantity,
   );
+  const isNameUncertain = !isPatientIdentified && items.every(mayIncludePersonName);
   return {
     description: {
-      name: items[0]?.name,
+      name: isNameUncertain ? undefined : items[0]?.name,
       strength: findUniqueValue(items.map(item => item.strength)),
       form: findUniqueValue(items.map(item => item.form)),
       quantity: hasQuantityConflict ? undefined : findUniqueValue(quantities),
     },
-    hasSeveralItems: false,
+    hasSeveralItems: hasQuantityConflict,
   };
 }

@@ -1,12 +1,12 @@
-import { LABELS, QUANTITY_FIELD_PATTERN } from './fieldLabels';
+import { DURATION_UNIT, LABELS, QUANTITY_FIELD_PATTERN } from './fieldLabels';
 import { findUniqueValue } from '../findUniqueValue';
 import type { ImportedFields } from '../importedScript';
 import { composePattern } from '../patterns';
 
 type RepeatFields = Pick<ImportedFields, 'repeatsTotal' | 'repeatsLeft' | 'isFirstSupplyPending'>;
 
-/** One or two digits that are not part of a date, a longer number or "2 of 5". */
-const COUNT = /(?<![\w./$-]|\bof )\d{1,2}(?!\w|[./-]\d| of \d)/;
+/** One or two digits that are not part of a date, a duration, a longer number or "2 of 5". */
+const COUNT = composePattern`(?<![\w./$-]|\bof )\d{1,2}(?!\w|[./-]\d| of \d|${DURATION_UNIT})`;
 const OTHER_REPEAT_WORDS = /left|remaining|no|number|interval|authori[sz]ation|used|dispensed/;
 
 function createCountPattern(label: RegExp): RegExp {
@@ -26,7 +26,8 @@ function normalizeCounts(line: string): string {
     .replace(/\(s\)/gi, 's')
     .replace(/\b(nil|none|zero|no(?= repeats))\b/gi, '0')
     .replace(/\brepeats ?: ?(\d+(?: of \d+)?) (?:left|remaining)/i, 'repeats left: $1')
-    .replace(/\b(\d+ of \d+) repeats (?:left|remaining)/i, 'repeats left: $1')
+    .replace(/\b(\d+ of \d+) (repeats|supplies) (?:left|remaining)/i, '$2 left: $1')
+    .replace(/\b(supplies (?:left|remaining) ?:? ?\d+) of \d+/i, '$1')
     .replace(/\b(repeats (?:left|remaining) ?:? ?\d+) of (\d+)/i, '$1; repeats: $2');
 }
 

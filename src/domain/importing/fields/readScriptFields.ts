@@ -2,19 +2,20 @@ import { readDates } from './readDates';
 import { readMedication } from './readMedication';
 import { readPrescriber } from './readPrescriber';
 import { readRepeats } from './readRepeats';
+import type { RedactedText } from './redactLines';
 import type { ImportedFields } from '../importedScript';
 
-/** Reads the fields that pages and scans share from redacted `lines`. */
+/** Reads the fields that pages and scans share. */
 export function readScriptFields(
-  lines: readonly string[],
+  text: RedactedText,
   isFirstSupplyPending: boolean | undefined,
 ): ImportedFields {
-  const { description, hasSeveralItems } = readMedication(lines);
+  const { description, hasSeveralItems } = readMedication(text);
   return {
     ...description,
     // Nothing says which item a count belongs to.
-    ...readRepeats(hasSeveralItems ? [] : lines, isFirstSupplyPending),
-    ...readDates(lines),
-    prescriber: readPrescriber(lines),
+    ...readRepeats(hasSeveralItems ? [] : text.lines, isFirstSupplyPending),
+    ...readDates(text.lines, isFirstSupplyPending === false),
+    prescriber: readPrescriber(text),
   };
 }

@@ -20,6 +20,7 @@ function isValueOfLabel(value: VisibleText, label: VisibleText): boolean {
   return (
     isLabel(label) &&
     !COLON_LABEL_PATTERN.test(value.text) &&
+    value.sharedDepth > 0 &&
     value.sharedDepth >= label.sharedDepth
   );
 }

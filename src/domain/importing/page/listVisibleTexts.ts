@@ -15,7 +15,7 @@ const INLINE_TAGS = new Set(
   'a abbr b code em font i label small span strong sup time u'.split(' '),
 );
 const LABEL_TAGS = new Set(['th', 'dt']);
-const VALUE_TAGS = new Set(['td', 'dd']);
+const VALUE_TAGS = new Set(['td', 'dd', 'div']);
 const HIDDEN_STYLE_PATTERN = /display: ?none|visibility: ?hidden/i;
 
 export type VisibleText = {

@@ -1,4 +1,4 @@
-import { createBareLabelPattern, LABELS } from '../fields/fieldLabels';
+import { createBareLabelPattern, DOCTOR_TITLE, LABELS } from '../fields/fieldLabels';
 import { DATE_PATTERN } from '../fields/readDates';
 import { composePattern } from '../patterns';
 import type { ScannedLine, TextFrame } from '../scan';
@@ -9,12 +9,15 @@ const MAX_LABEL_COUNT = 40;
 const MAX_HORIZONTAL_GAP = 8;
 const MAX_VERTICAL_GAP = 2;
 
-// A name near "Prescriber" or "Medicine" may be the patient's, so those labels are not attached.
+// A text near "Medicine" may be the patient's name, so that label is not attached.
 const NUMERIC_LABEL_PATTERN = createBareLabelPattern(
   composePattern`${LABELS.quantity}|${LABELS.repeatsTotal}|${LABELS.repeatsLeft}|${LABELS.suppliesLeft}|${LABELS.scriptDate}|${LABELS.expiryDate}`,
 );
 const NUMERIC_VALUE_PATTERN = composePattern`^(?:\d{1,3}|${DATE_PATTERN})$`;
 const PATIENT_LABEL_PATTERN = createBareLabelPattern(LABELS.patientName);
+const DOCTOR_PATTERN = composePattern`^${DOCTOR_TITLE}`;
+/** A paper repeat prints the prescriber on the row of the repeats. */
+const PRESCRIBER_ROW_PATTERN = composePattern`${LABELS.repeatsLeft}|deferred supply|^${LABELS.prescriber}`;
 
 type FramedLine = Required<ScannedLine>;
 
@@ -22,9 +25,15 @@ function getCenterY(frame: TextFrame): number {
   return frame.top + frame.height / 2;
 }
 
+function isSameRow(first: TextFrame, second: TextFrame): boolean {
+  return (
+    Math.abs(getCenterY(first) - getCenterY(second)) <= Math.max(first.height, second.height) / 2
+  );
+}
+
 function isBesideLabel(value: TextFrame, label: TextFrame): boolean {
   return (
-    Math.abs(getCenterY(value) - getCenterY(label)) <= Math.max(label.height, value.height) / 2 &&
+    isSameRow(value, label) &&
     value.left > label.left &&
     value.left - (label.left + label.width) <= MAX_HORIZONTAL_GAP * label.height
   );
@@ -50,6 +59,16 @@ function listValues(label: FramedLine, lines: readonly FramedLine[]): FramedLine
     : candidates.filter(({ frame }) => isBelowLabel(frame, label.frame));
 }
 
+function labelPrescribers(lines: readonly FramedLine[]): string[] {
+  const rowLines = lines
+    .filter(({ text }) => PRESCRIBER_ROW_PATTERN.test(text) && !DOCTOR_PATTERN.test(text))
+    .slice(0, MAX_LABEL_COUNT);
+  return lines
+    .filter(({ text }) => DOCTOR_PATTERN.test(text))
+    .filter(({ frame }) => rowLines.some(rowLine => isSameRow(frame, rowLine.frame)))
+    .map(({ text }) => `Prescriber: ${text}`);
+}
+
 /** Returns each line's text, and `Label: value` for each value printed beside or below a label. */
 export function attachLabels(lines: readonly ScannedLine[]): string[] {
   const framedLines = lines.filter((line): line is FramedLine => line.frame !== undefined);
@@ -61,5 +80,5 @@ export function attachLabels(lines: readonly ScannedLine[]): string[] {
         ({ text }) => `${label.text.replace(/ ?:$/, '')}: ${text}`,
       ),
     );
-  return lines.map(({ text }) => text).concat(labelledTexts);
+  return lines.map(({ text }) => text).concat(labelledTexts, labelPrescribers(framedLines));
 }
