@@ -96,9 +96,12 @@ export class Simulation {
     expectDeviceToMatchModel(device, model);
   }
 
-  /** Brings every device online and syncs each twice: once to upload, and once to read the rest. */
+  /**
+   * Brings every device online and syncs each three times: to upload, to read the rest, and to read
+   * the scripts that `supersedeStaleCodes` wrote during the second round.
+   */
   async syncAllDevices(): Promise<void> {
-    for (const replica of [...this.replicas, ...this.replicas]) {
+    for (const replica of [...this.replicas, ...this.replicas, ...this.replicas]) {
       replica.device.services.sync.driveState = 'available';
       await this.syncReplica(replica);
       expectDeviceToMatchModel(replica.device, replica.model);
