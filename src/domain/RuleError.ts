@@ -9,6 +9,7 @@ export type RuleErrorCode =
   | 'scriptAlreadyDispensed'
   | 'stockBelowZero'
   | 'stockAboveLimit'
+  | 'openContainerFull'
   | 'onlyRecount';
 
 /** A change that a domain rule rejects. `code` selects the message that the user sees. */

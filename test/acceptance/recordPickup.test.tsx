@@ -30,6 +30,16 @@ describe('a pickup of 30 with 10 owed', () => {
     expectStock('70 tablets');
   });
 
+  it('shows the remainder after part of the owing is collected', async () => {
+    await pressButton('Save pickup');
+    await pressButton(/^Owing since/);
+    await fillField('Collected today', '4');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('6 owing')).toBeVisible();
+  });
+
   it('offers the quantity that the script implies', async () => {
     await pressButton('I took home 20');
 

@@ -43,6 +43,23 @@ export function planRecount(
   });
 }
 
+/** A full container counts as unopened, so filling the open one would restart its discard period. */
+function assertOpenContainerNotFilled(
+  { usageModel, totalQuantity }: MedicationSummary,
+  delta: Quantity,
+): void {
+  if (!usageModel.discardRule) {
+    return;
+  }
+  const { containerSize } = usageModel.discardRule;
+  if ((totalQuantity % containerSize) + (delta % containerSize) >= containerSize) {
+    throw new RuleError(
+      'openContainerFull',
+      `delta ${delta} fills the open container of containerSize ${containerSize}`,
+    );
+  }
+}
+
 export function planAdjustment(
   summary: MedicationSummary,
   delta: Quantity,
@@ -55,6 +72,7 @@ export function planAdjustment(
     );
   }
   assertStockWithinLimit(summary.totalQuantity + delta);
+  assertOpenContainerNotFilled(summary, delta);
   return putRecord('stockEvents', {
     ...createEventFields(summary.medication.id, context),
     kind: 'adjust',

@@ -49,6 +49,30 @@ describe('adjustStock', () => {
   });
 });
 
+describe('adjustStock with 48 of 50 drops left in a bottle that has a discard date', () => {
+  beforeEach(async () => {
+    id = await device.dispatch(
+      addSampleMedication({ stockUnits: 48, usesPerUnit: toQuantity(50), discardAfterDays: 28 }),
+    );
+  });
+
+  it('rejects an addition that fills the bottle', async () => {
+    await expect(device.dispatch(adjustStock(id, toQuantity(3)))).rejects.toMatchObject({
+      code: 'openContainerFull',
+    });
+  });
+
+  it.each([
+    [-3, 28],
+    [1, 28],
+    [50, 56],
+  ])('gives a delta of %i the run-out day %i', async (units, expectedDay) => {
+    await device.dispatch(adjustStock(id, toQuantity(units)));
+
+    expect(device.getSummary(id).forecast).toMatchObject({ runOutDate: getDay(expectedDay) });
+  });
+});
+
 describe('an owing of 10 from a pickup of 30', () => {
   beforeEach(() => device.dispatch(recordSamplePickup(id, { owedQuantity: toQuantity(10) })));
 

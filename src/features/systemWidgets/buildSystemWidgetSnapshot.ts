@@ -4,12 +4,12 @@ import {
   describeCoverage,
   describeNextRunOut,
   describePharmacyRun,
-} from './describeOutlook';
+} from './describeProjection';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { type DeepLink, formatDeepLink } from '../../domain/deepLinks/deepLink';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Profile } from '../../domain/profiles/profile';
-import { listDailyOutlooks } from '../../domain/systemWidgets/listDailyOutlooks';
+import { listDailyProjections } from '../../domain/systemWidgets/listDailyProjections';
 import type {
   SystemWidgetContent,
   SystemWidgetKind,
@@ -49,13 +49,13 @@ export function buildSystemWidgetSnapshot({
   const buildRows = createRowBuilder(profiles, isLockEnabled);
   return {
     version: 1,
-    entries: listDailyOutlooks(summaries, today, SNAPSHOT_DAYS).map(outlook => ({
-      date: outlook.date,
+    entries: listDailyProjections(summaries, today, SNAPSHOT_DAYS).map(projection => ({
+      date: projection.date,
       contents: {
-        nextRunOut: describeNextRunOut(outlook, buildRows),
-        coveredUntil: describeCoverage(outlook, buildRows),
-        pharmacyRun: describePharmacyRun(outlook, buildRows),
-        box: describeBox(outlook, buildRows),
+        nextRunOut: describeNextRunOut(projection, buildRows),
+        coveredUntil: describeCoverage(projection, buildRows),
+        pharmacyRun: describePharmacyRun(projection, buildRows),
+        box: describeBox(projection, buildRows),
       },
     })),
     fallback: {

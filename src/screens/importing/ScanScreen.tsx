@@ -23,7 +23,7 @@ export function ScanScreen({ navigation, route }: StackScreenProps<'Scan'>) {
 
   function importScan(scan: Scan): boolean {
     const fields = parseScannedScript(scan);
-    if (!fields.name && !fields.code && !fields.prescriber) {
+    if (!fields.name && !fields.strength && !fields.code && !fields.prescriber) {
       return false;
     }
     const existingCode = selectSavedCode(store.getState(), fields.code);

@@ -13,6 +13,7 @@ import { PressableScale } from './PressableScale';
 import { useAnnouncement } from './useAnnouncement';
 import { minHeight, radius, spacing } from '../theme/scales';
 import type { Tone } from '../theme/themes';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { useTheme } from '../theme/useTheme';
 
 const DEFAULT_ICONS: Record<Tone, LucideIcon> = {
@@ -35,14 +36,21 @@ type BannerProps = {
 /** A tinted notice. A `danger` banner is an error, which screen readers announce when it appears. */
 export function Banner({ tone, title, message, icon = DEFAULT_ICONS[tone], onPress }: BannerProps) {
   const { tints } = useTheme();
+  const isLargeText = useIsLargeText();
   const isError = tone === 'danger';
   useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : undefined);
 
-  const style = [styles.banner, { backgroundColor: tints[tone] }];
+  const style = [
+    styles.banner,
+    isLargeText && styles.wrappedBanner,
+    { backgroundColor: tints[tone] },
+  ];
+  const chevron = onPress && <Icon icon={ChevronRight} color={tone} size={20} />;
   const content = (
     <>
       <Icon icon={icon} color={tone} size={title ? 24 : 20} />
-      <View style={styles.text}>
+      {isLargeText && chevron}
+      <View style={isLargeText ? styles.fullWidthText : styles.text}>
         {title ? (
           <AppText variant="bodyStrong" color={tone}>
             {title}
@@ -54,7 +62,7 @@ export function Banner({ tone, title, message, icon = DEFAULT_ICONS[tone], onPre
           </AppText>
         ) : null}
       </View>
-      {onPress && <Icon icon={ChevronRight} color={tone} size={20} />}
+      {!isLargeText && chevron}
     </>
   );
 
@@ -79,5 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.sheet,
   },
+  wrappedBanner: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.xs },
   text: { flex: 1 },
+  fullWidthText: { width: '100%' },
 });

@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { minHeight, radius, spacing } from '../theme/scales';
 import type { ColorName } from '../theme/themes';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
 
 type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'danger' | 'plain';
@@ -45,6 +46,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors, gradients } = useTheme();
+  const isLargeText = useIsLargeText();
   const color = LABEL_COLORS[variant];
 
   return (
@@ -57,7 +59,9 @@ export function Button({
     >
       {variant === 'primary' && <GradientFill colors={gradients.button} direction="horizontal" />}
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon icon={icon} color={color} size={isSmall ? 18 : 20} />}
+      {icon && !isLoading && !isLargeText && (
+        <Icon icon={icon} color={color} size={isSmall ? 18 : 20} />
+      )}
       <AppText
         variant={isSmall ? 'secondaryStrong' : 'bodyStrong'}
         color={color}

@@ -93,11 +93,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xxl,
+    padding: spacing.md,
   },
   dialog: {
     width: '100%',
-    maxWidth: 400,
+    maxWidth: 344,
     gap: spacing.md,
     padding: spacing.xxl,
     borderRadius: radius.sheet,

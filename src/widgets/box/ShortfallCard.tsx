@@ -19,15 +19,17 @@ function formatShortfall({ entry, shortfall, unsuppliedQuantity }: ReadinessItem
     : t('expectedShortfall', { quantity: formatQuantity(unsuppliedQuantity, unit) });
 }
 
-function formatPackDoses({
-  entry,
-  shortfall,
-  reservedQuantity,
-}: ReadinessItem): string | undefined {
-  if (reservedQuantity > 0) {
-    return t('reserved', { quantity: formatQuantity(reservedQuantity, entry.medication.unit) });
+function formatPackDoses(item: ReadinessItem): string | undefined {
+  const { shortfall, reservedQuantity, unsuppliedQuantity } = item;
+  const { unit } = item.entry.medication;
+  if (reservedQuantity === 0) {
+    return shortfall === 0 ? t('unboxedDoses') : undefined;
   }
-  return shortfall === 0 ? t('unboxedDoses') : undefined;
+  const reservedText = t('reserved', { quantity: formatQuantity(reservedQuantity, unit) });
+  const totalText = t('totalShortfall', { quantity: formatQuantity(unsuppliedQuantity, unit) });
+  return shortfall > 0 && unsuppliedQuantity > shortfall
+    ? `${reservedText} ${totalText}`
+    : reservedText;
 }
 
 type ShortfallCardProps = { item: ReadinessItem };

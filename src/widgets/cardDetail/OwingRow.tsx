@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SegmentProps } from './SegmentProps';
+import type { Quantity } from '../../domain/quantity/quantity';
 import type { Owing } from '../../domain/stock/owing';
 import { useAction } from '../../features/actions/useAction';
 import { collectOwing, removeOwing } from '../../features/stock/stockThunks';
@@ -10,6 +11,7 @@ import { formatQuantity } from '../../shared/format/formatQuantity';
 import { Button } from '../../shared/ui/Button';
 import { ListRow } from '../../shared/ui/ListRow';
 import { MedicationSheet } from '../medication/MedicationSheet';
+import { QuantityForm } from '../stock/QuantityForm';
 
 type OwingRowProps = SegmentProps & { owing: Owing };
 
@@ -18,7 +20,15 @@ export function OwingRow({ summary: { medication }, owing, today, isEditable }: 
   const { runUndoableAction } = useAction();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const quantity = formatQuantity(owing.quantity, medication.unit);
-  const markCollected = () => runUndoableAction(collectOwing(owing), t('collected', { quantity }));
+  const closeSheet = () => setIsSheetOpen(false);
+  const markCollected = () => collectQuantity(owing.quantity);
+
+  function collectQuantity(collectedQuantity: Quantity) {
+    const message = t('collected', {
+      quantity: formatQuantity(collectedQuantity, medication.unit),
+    });
+    runUndoableAction(collectOwing(owing, collectedQuantity), message, closeSheet);
+  }
 
   return (
     <>
@@ -41,9 +51,14 @@ export function OwingRow({ summary: { medication }, owing, today, isEditable }: 
         isOpen={isSheetOpen}
         title={t('sheetTitle', { quantity })}
         medication={medication}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={closeSheet}
       >
-        <Button label={t('markCollected')} onPress={markCollected} />
+        <QuantityForm
+          label={t('collectedQuantity')}
+          hint={t('collectedQuantityHint')}
+          unit={medication.unit}
+          onSubmit={collectQuantity}
+        />
         <Button
           variant="danger"
           label={t('remove')}

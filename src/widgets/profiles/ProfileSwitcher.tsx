@@ -10,6 +10,7 @@ import {
 } from '../../features/profiles/profileSelectors';
 import { selectProfileOverviews } from '../../features/profiles/selectProfileOverviews';
 import { minHeight, radius, spacing } from '../../shared/theme/scales';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
@@ -27,7 +28,9 @@ type ProfileSwitcherProps = { variant: 'onBrand' | 'surface' };
 export function ProfileSwitcher({ variant }: ProfileSwitcherProps) {
   const { t } = useTranslation('profiles', { keyPrefix: 'switcher' });
   const styles = useStyles();
-  const maxWidth = useWindowDimensions().width * MAX_WIDTH_RATIO;
+  const { width } = useWindowDimensions();
+  const hasOwnLine = useIsLargeText() && variant === 'onBrand';
+  const maxWidth = hasOwnLine ? '100%' : width * MAX_WIDTH_RATIO;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeProfile = useAppSelector(selectActiveProfile);
   const hasSeveralProfiles = useAppSelector(selectHasSeveralProfiles);

@@ -19,6 +19,8 @@ const STATEMENT_PATTERN = composePattern`${CURRENT_SUBJECT} (?:for .{1,120}? (?=
 /** The ways of saying "dispensed" without that word. */
 const USED_CODE_PATTERN = composePattern`${CURRENT_SUBJECT} ${AUXILIARIES}already (?:been )?(?:used|supplied)\b|^${LABELS.status}\W+(?:used|supplied)$|^${LABELS.suppliesLeft}\W+0\b`;
 const CONDITION_PATTERN = /\b(if|once|when|after|until|unless|before|whether)\b.*/i;
+/** A past-tense main clause states a fact: "After review, this script was cancelled". */
+const PAST_MAIN_CLAUSE_PATTERN = /^(?:after|when) [^,]{1,80}, (?=(?:\S+ ){1,4}(?:was|has been) )/i;
 const COUNT_OR_NEGATION_PATTERN = /^(\d\d?( of \d\d?| times?)?|no|never|not yet)$/i;
 const USABLE_STATUS_PATTERN = /^\W*(active|available|ready|valid)\b/i;
 
@@ -27,7 +29,7 @@ function listStatements(lines: readonly string[]): string[] {
   return lines
     .flatMap(line => line.split(/(?<=[.!?]) /))
     .filter(sentence => !sentence.endsWith('?'))
-    .map(sentence => sentence.replace(CONDITION_PATTERN, ''));
+    .map(sentence => sentence.replace(PAST_MAIN_CLAUSE_PATTERN, '').replace(CONDITION_PATTERN, ''));
 }
 
 /** Returns why the page says that its code cannot be used, or null if it does not say so. */

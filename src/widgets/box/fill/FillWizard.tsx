@@ -8,7 +8,7 @@ import { FillSummary } from './FillSummary';
 import { PackCountButton } from './PackCountButton';
 import { StepCard } from './StepCard';
 import { StepGrids } from './StepGrids';
-import { useIsSettled } from './useIsSettled';
+import { useIsStable } from './useIsStable';
 import type { Fill } from '../../../domain/box/box';
 import type { BoxModel } from '../../../domain/box/boxModel';
 import { isFillInProgress, resolveFill } from '../../../domain/box/fillSession';
@@ -39,7 +39,7 @@ export function FillWizard({ model, initialFill }: FillWizardProps) {
   const showPreviousStep = stepIndex > 0 ? () => setBackCount(backCount + 1) : undefined;
 
   // Without the delay, a double tap on Next would confirm a step that the user never saw.
-  const isStepSettled = useIsSettled(stepIndex, DOUBLE_TAP_INTERVAL_MS);
+  const isStepSettled = useIsStable(stepIndex, DOUBLE_TAP_INTERVAL_MS);
 
   if (step) {
     const isResumed =

@@ -12,7 +12,7 @@ import { compareStrings } from '../../domain/collections';
 import { formatDeepLink } from '../../domain/deepLinks/deepLink';
 import type { Coverage } from '../../domain/forecast/summarizeCoverage';
 import { planPharmacyRun } from '../../domain/pharmacyRun/planPharmacyRun';
-import type { Outlook } from '../../domain/systemWidgets/listDailyOutlooks';
+import type { Projection } from '../../domain/systemWidgets/listDailyProjections';
 import type {
   SystemWidgetContent,
   SystemWidgetKind,
@@ -23,9 +23,9 @@ import { formatItemCounts } from '../pharmacyRun/describePharmacyRun';
 const HOME_URL = formatDeepLink({ target: 'home' });
 const PHARMACY_RUN_URL = formatDeepLink({ target: 'pharmacy-run' });
 
-type ContentRule = (outlook: Outlook, buildRows: RowBuilder) => SystemWidgetContent;
+type ContentRule = (projection: Projection, buildRows: RowBuilder) => SystemWidgetContent;
 
-function describeNothing(kind: SystemWidgetKind, url: string): SystemWidgetContent {
+function buildEmptyContent(kind: SystemWidgetKind, url: string): SystemWidgetContent {
   return {
     title: getText(`${kind}.title`),
     value: getText(`${kind}.none`),
@@ -39,7 +39,7 @@ function describeNothing(kind: SystemWidgetKind, url: string): SystemWidgetConte
 export const describeNextRunOut: ContentRule = ({ date, runOuts, pharmacyRunItems }, buildRows) => {
   const [nextRunOut] = runOuts;
   if (!nextRunOut) {
-    return describeNothing('nextRunOut', HOME_URL);
+    return buildEmptyContent('nextRunOut', HOME_URL);
   }
   const { id } = nextRunOut.medication;
   const isReorderDue = pharmacyRunItems.some(item => item.id === id && item.dueDate <= date);
@@ -70,7 +70,7 @@ function formatCoverageCaption({ earliestDate, latestDate }: Coverage, date: Cal
 
 export const describeCoverage: ContentRule = ({ date, coverage, finalRunOuts }, buildRows) => {
   if (!coverage) {
-    return describeNothing('coveredUntil', HOME_URL);
+    return buildEmptyContent('coveredUntil', HOME_URL);
   }
   const formatEndDate = (endDate: CalendarDate) =>
     endDate <= date ? getText('coveredUntil.ended') : formatShortWidgetDate(endDate, date);
@@ -91,7 +91,7 @@ export const describePharmacyRun: ContentRule = ({ date, pharmacyRunItems }, bui
   const { dueItems } = planPharmacyRun(pharmacyRunItems, date);
   const [nextItem] = pharmacyRunItems;
   if (!nextItem) {
-    return describeNothing('pharmacyRun', PHARMACY_RUN_URL);
+    return buildEmptyContent('pharmacyRun', PHARMACY_RUN_URL);
   }
   const isDue = dueItems.length > 0;
   return {
@@ -120,7 +120,7 @@ export const describeBox: ContentRule = ({ date, boxes }, buildRows) => {
     .sort((left, right) => compareStrings(left.dueDate, right.dueDate));
   const [nextFill] = fills;
   if (!nextFill) {
-    return describeNothing('box', formatDeepLink({ target: 'box' }));
+    return buildEmptyContent('box', formatDeepLink({ target: 'box' }));
   }
   const dateText = formatWidgetDate(nextFill.dueDate, date);
   return {

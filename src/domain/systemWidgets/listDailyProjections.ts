@@ -11,7 +11,7 @@ import { listCollectableScripts } from '../scripts/scriptQueries';
 export type DatedMedication = { medication: Medication; date: CalendarDate };
 
 /** What the system widgets describe on `date`, across every profile. */
-export type Outlook = {
+export type Projection = {
   date: CalendarDate;
   /** Soonest first. */
   runOuts: DatedMedication[];
@@ -51,20 +51,20 @@ function listExpiries(summary: MedicationSummary, index: number) {
 }
 
 /**
- * Returns the outlook of `dayCount` dates from `today`, if nothing more is recorded. Run-out and due
+ * Returns the projection of `dayCount` dates from `today`, if nothing more is recorded. Run-out and due
  * dates then stay fixed, so a medication is summarized again only when an expiry voids its repeats.
  */
-export function listDailyOutlooks(
+export function listDailyProjections(
   summaries: readonly MedicationSummary[],
   today: CalendarDate,
   dayCount: number,
-): Outlook[] {
+): Projection[] {
   const runOuts = listByDate(summaries, summary => getRunOutDate(summary.forecast));
   const pharmacyRunItems = listPharmacyRunItems(summaries);
   const boxes = [...new Set(summaries.flatMap(summary => summary.records.box ?? []))];
   const expiriesByDate = groupBy(summaries.flatMap(listExpiries), expiry => expiry.date);
   const currentSummaries = [...summaries];
-  let projection = projectRepeats(summaries);
+  let repeatForecast = projectRepeats(summaries);
 
   return Array.from({ length: dayCount }, (_, dayOffset) => {
     const date = addDays(today, dayOffset);
@@ -73,8 +73,8 @@ export function listDailyOutlooks(
       for (const { summary, index } of expiries) {
         currentSummaries[index] = summarizeMedication(summary.records, date, summary.leadDays);
       }
-      projection = projectRepeats(currentSummaries);
+      repeatForecast = projectRepeats(currentSummaries);
     }
-    return { date, runOuts, pharmacyRunItems, boxes, ...projection };
+    return { date, runOuts, pharmacyRunItems, boxes, ...repeatForecast };
   });
 }
