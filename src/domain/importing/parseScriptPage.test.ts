@@ -119,6 +119,7 @@ describe('parseScriptPage', () => {
     ['<p>Supplies left: 0', 'dispensed'],
     ['<h2>Atorvastatin 40 mg tablet <span>Dispensed</span></h2>', 'dispensed'],
     ['<p>Prescription status: Canceled by prescriber', 'cancelled'],
+    ['<p>After review, this prescription was cancelled.', 'cancelled'],
     ['<p>Your script for atorvastatin 40 mg was ceased. If unsure, ask.', 'ceased'],
     ['<h2>Token expired</h2>', 'expired'],
     ['<div><h2>Expired</h2><p>Ask your doctor for a new one.</p></div>', 'expired'],

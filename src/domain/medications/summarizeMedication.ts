@@ -89,8 +89,6 @@ export function summarizeMedication(
   const dueDate = getDueDate(forecast, boxStock.collectBy, today);
 
   return {
-    ...result,
-    ...boxStock,
     medication,
     records,
     regimen: getCurrentRegimen(schedules, today),
@@ -106,5 +104,7 @@ export function summarizeMedication(
     coveredUntilDate: lastPickup ? lastPickup.runOutDate : getRunOutDate(forecast),
     dueDate,
     attentionReasons: listAttentionReasons({ dueDate, openOwings, renewalScript }, today),
+    ...result,
+    ...boxStock,
   };
 }

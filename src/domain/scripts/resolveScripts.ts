@@ -118,7 +118,7 @@ export function resolveScripts(
 
   const resolvedScripts = addSuccessors(scripts, pickups)
     .sort(compareNewestFirst)
-    .map(script => ({ ...script, state: getState(script) }));
+    .map(script => ({ state: getState(script), ...script }));
   const savedIds = new Set(scripts.flatMap(script => [script.id, script.supersededScriptId]));
   // A superseded successor is part of the history only if a saved script has or names its id.
   return activateQueuedScript(supersedeOlderScripts(resolvedScripts)).filter(

@@ -84,6 +84,9 @@ export function mergeRecords(
 
   for (const remote of remoteRecords) {
     const local = recordsByKey.get(getRecordKey(remote));
+    if (local && isSameVersion(local, remote)) {
+      continue;
+    }
     const merged = local ? mergeVersions(local, remote) : remote;
     if (!local || !isSameVersion(local, merged)) {
       storeRecord(merged);
