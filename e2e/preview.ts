@@ -3,7 +3,7 @@ import { expect, type Page, test as baseTest } from '@playwright/test';
 import type { ScenarioName } from '../dev/scenarios/loadScenario';
 
 /** The preview's date, unless a test passes `today`. It is a Sunday. */
-export const TODAY = '2027-01-10';
+const TODAY = '2027-01-10';
 
 /** Fails on any uncaught error or `console.error`, which is how React reports text outside `<Text>`. */
 export const test = baseTest.extend({

@@ -1,5 +1,5 @@
 import { defineState } from '../defineState';
-import { fillTypicalMedication, openBlankReview, openCard } from '../medicationSteps';
+import { chooseOption, fillTypicalMedication, openBlankReview, openCard } from '../medicationSteps';
 import { expectText, fillField, openPreview, openTab, pressButton } from '../preview';
 
 const LONG_NAME =
@@ -70,4 +70,17 @@ defineState('detail-archived', async page => {
   await openPreview(page, { scenario: 'subscribedCarer' });
   await pressButton(page, /^Archived/);
   await pressButton(page, /^Pantoprazole/);
+});
+
+defineState('detail-owing', async page => {
+  await openCard(page, 'freeLimit', 'Metformin');
+  await pressButton(page, /^Owing since/);
+});
+
+defineState('detail-read-only', async page => {
+  await openPreview(page, { scenario: 'lapsedSubscription' });
+  await pressButton(page, /^Switch profile/);
+  await chooseOption(page, 'Mum');
+  await pressButton(page, /^Apixaban/);
+  await expectText(page, 'This profile is read-only');
 });

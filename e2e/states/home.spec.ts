@@ -27,3 +27,21 @@ defineState('home-archive', async page => {
   await pressButton(page, /^Archived/);
   await expectText(page, 'Pantoprazole');
 });
+
+defineState('home-out-of-stock', async page => {
+  await openPreview(page, { scenario: 'freeLimit' });
+  await openPreview(page, { today: '2027-01-17' });
+  await expectText(page, 'Out of stock');
+});
+
+defineState('home-as-needed', async page => {
+  await openPreview(page, { scenario: 'subscribedCarer' });
+  await page.getByRole('button', { name: /^Used one/ }).scrollIntoViewIfNeeded();
+});
+
+defineState('home-paused', async page => {
+  await openPreview(page, { scenario: 'freeLimit' });
+  await pressButton(page, /^Pause all medicines/);
+  await pressButton(page, 'Save pause');
+  await page.getByRole('button', { name: 'Resume' }).scrollIntoViewIfNeeded();
+});

@@ -1,3 +1,4 @@
+import { SAMPLE_TEXTS } from '../../dev/samples/sampleLinks';
 import { defineState } from '../defineState';
 import {
   chooseOption,
@@ -93,3 +94,17 @@ defineState('review-leaving-with-edits', async page => {
   await pressButton(page, 'Back');
   await expectText(page, 'Leave without saving?');
 });
+
+for (const [state, pageName] of Object.entries({
+  prefilled: 'active',
+  'parse-failure': 'unreadable',
+})) {
+  defineState(`review-${state}`, async page => {
+    await openPreview(page, { scenario: 'freeLimit', 'scriptPages.page': pageName });
+    await pressButton(page, 'Add medicine');
+    await pressButton(page, /^Paste an eScript link/);
+    await fillField(page, 'Link, message or code', SAMPLE_TEXTS.repeatMessage);
+    await pressButton(page, 'Read script');
+    await expectText(page, 'Check the details');
+  });
+}

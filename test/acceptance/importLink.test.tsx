@@ -39,7 +39,7 @@ beforeEach(async () => {
   await pressButton(/^Paste an eScript link/);
 });
 
-describe('acceptance check 3: a link for the same medication and prescriber', () => {
+describe('a link for the same medication and prescriber', () => {
   it('supersedes the old script on the same card', async () => {
     await pasteText(SAMPLE_TEXTS.repeatMessage);
 

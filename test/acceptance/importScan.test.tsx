@@ -26,7 +26,7 @@ beforeEach(async () => {
   device = await createTestDevice();
 });
 
-describe('acceptance check 6: a repeat with a printed name and Medicare number', () => {
+describe('a repeat with a printed name and Medicare number', () => {
   it('shows neither in Review', async () => {
     await scanRepeat();
 

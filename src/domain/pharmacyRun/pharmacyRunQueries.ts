@@ -1,4 +1,5 @@
 import type { PharmacyRunItem } from './planPharmacyRun';
+import { getSupplyQuantity } from '../medications/getSupplyQuantity';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import type { Quantity } from '../quantity/quantity';
 
@@ -24,10 +25,7 @@ export function getScriptReadiness({
 
 /** Returns the owing, one supply or one pack. Null if the card records no such quantity. */
 export function getExpectedQuantity({ owing, summary }: PharmacyRunItem): Quantity | null {
-  const { currentScript, medication } = summary;
-  return (
-    owing?.quantity ?? currentScript?.quantity ?? medication.unitsPerPack ?? medication.usesPerUnit
-  );
+  return owing?.quantity ?? getSupplyQuantity(summary);
 }
 
 /**

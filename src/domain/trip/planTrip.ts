@@ -7,6 +7,7 @@ import {
   toEpochDay,
 } from '../calendar/calendarDate';
 import { findLowerBound } from '../collections';
+import { getSupplyQuantity } from '../medications/getSupplyQuantity';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import type { Quantity } from '../quantity/quantity';
 import { sumUsage } from '../schedules/doseTimeline';
@@ -54,10 +55,9 @@ function planShortage(
   quantity: Quantity,
   startDate: CalendarDate,
 ): TripShortage {
-  const { medication, currentScript } = summary;
+  const { medication } = summary;
   const today = fromEpochDay(summary.balance.level.day);
-  const supplyQuantity =
-    currentScript?.quantity ?? medication.unitsPerPack ?? medication.usesPerUnit;
+  const supplyQuantity = getSupplyQuantity(summary);
   const scripts = medication.isPrescription ? listCollectableScripts(summary.scripts) : [];
 
   let collectByDate = getEarlierDate(addDays(startDate, -1), summary.dueDate ?? startDate);

@@ -8,5 +8,3 @@ export const appointmentSchema = z.object({
   profileId: idSchema,
   date: calendarDateSchema,
 });
-
-export type Appointment = z.infer<typeof appointmentSchema>;

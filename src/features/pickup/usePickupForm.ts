@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { getSupplyQuantity } from '../../domain/medications/getSupplyQuantity';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { countSupplies, type ResolvedScript } from '../../domain/scripts/script';
 import { findActiveScript, findUnrecordedScript } from '../../domain/scripts/scriptQueries';
@@ -92,7 +93,7 @@ export function usePickupForm(
       scriptId: firstCandidate && candidates.length === 1 ? firstCandidate.id : '',
       isWithoutScript: false,
       received: formatQuantityInput(
-        firstCandidate?.quantity ?? medication.unitsPerPack ?? medication.usesPerUnit,
+        firstCandidate?.quantity ?? getSupplyQuantity(summary),
         medication.unit,
       ),
       owed: '',

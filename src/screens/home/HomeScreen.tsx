@@ -7,8 +7,8 @@ import {
   selectIsActiveProfileReadOnly,
 } from '../../features/profiles/profileSelectors';
 import { spacing } from '../../shared/theme/scales';
-import { AppText } from '../../shared/ui/AppText';
 import { BrandHeader } from '../../shared/ui/BrandHeader';
+import { Headline } from '../../shared/ui/Headline';
 import { useAppSelector } from '../../store/hooks';
 import { BoxNotices } from '../../widgets/box/BoxNotices';
 import { ADD_BUTTON_SIZE, AddMedicationButton } from '../../widgets/home/AddMedicationButton';
@@ -56,14 +56,12 @@ export function HomeScreen() {
             </>
           ) : (
             <>
-              <View style={styles.welcome}>
-                <AppText role="heading" variant="title" align="center">
-                  {t('empty.title')}
-                </AppText>
-                <AppText color="textSecondary" align="center">
-                  {t('empty.message')}
-                </AppText>
-              </View>
+              <Headline
+                variant="title"
+                title={t('empty.title')}
+                message={t('empty.message')}
+                style={styles.welcome}
+              />
               <AddOptions />
             </>
           )}

@@ -6,8 +6,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
 import { Button } from './Button';
+import { Headline } from './Headline';
 import { Overlay } from './Overlay';
 import { radius, spacing } from '../theme/scales';
 import { createThemedStyles } from '../theme/useTheme';
@@ -58,12 +58,7 @@ export function Dialog({
             contentContainerStyle={styles.scrollContent}
           >
             <View style={styles.dialog}>
-              <AppText role="heading" variant="heading" align="center">
-                {title}
-              </AppText>
-              <AppText color="textSecondary" align="center">
-                {message}
-              </AppText>
+              <Headline title={title} message={message} />
               {children}
               <View style={styles.buttons}>
                 <Button

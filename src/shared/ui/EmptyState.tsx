@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
+import { Headline } from './Headline';
 import { ShapeIcon } from './ShapeIcon';
 import type { Hue } from '../../domain/records/fieldSchemas';
 import { spacing } from '../theme/scales';
@@ -20,14 +20,7 @@ export function EmptyState({ icon, hue = 'blue', title, message, children }: Emp
   return (
     <View style={styles.container}>
       <ShapeIcon icon={icon} shape="flower" hue={hue} size={96} />
-      <View style={styles.text}>
-        <AppText role="heading" variant="heading" align="center">
-          {title}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {message}
-        </AppText>
-      </View>
+      <Headline title={title} message={message} />
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
@@ -42,5 +35,4 @@ const styles = StyleSheet.create({
     padding: spacing.xxl,
   },
   actions: { minWidth: '70%', maxWidth: '100%', gap: spacing.sm },
-  text: { alignSelf: 'stretch', gap: spacing.sm },
 });

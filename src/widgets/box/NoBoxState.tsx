@@ -7,8 +7,8 @@ import { SLOTS } from '../../domain/schedules/schedule';
 import { selectIsActiveProfileReadOnly } from '../../features/profiles/profileSelectors';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { spacing } from '../../shared/theme/scales';
-import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
+import { Headline } from '../../shared/ui/Headline';
 import { useAppSelector } from '../../store/hooks';
 
 export function NoBoxState() {
@@ -21,14 +21,7 @@ export function NoBoxState() {
       <BoxPicture
         layout={{ startDate: today, lengthDays: 7, slots: [...SLOTS], isTransposed: true }}
       />
-      <View style={styles.text}>
-        <AppText role="heading" variant="title" align="center">
-          {t('title')}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {t('message')}
-        </AppText>
-      </View>
+      <Headline variant="title" title={t('title')} message={t('message')} />
       {!isReadOnly && (
         <Button label={t('action')} onPress={() => navigation.navigate('BoxSetup')} />
       )}
@@ -43,5 +36,4 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingHorizontal: spacing.md,
   },
-  text: { gap: spacing.sm },
 });

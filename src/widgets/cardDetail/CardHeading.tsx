@@ -9,6 +9,9 @@ import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { AppText } from '../../shared/ui/AppText';
 import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
 
+/** A longer name takes the smaller style, so that one long word fits a narrow phone. */
+const MAX_TITLE_LENGTH = 16;
+
 type CardHeadingProps = { summary: MedicationSummary };
 
 export function CardHeading({ summary: { medication, currentScript } }: CardHeadingProps) {
@@ -22,7 +25,10 @@ export function CardHeading({ summary: { medication, currentScript } }: CardHead
     <View style={styles.heading}>
       {!isLargeText && <MedicationAvatar medication={medication} size={60} />}
       <View style={styles.text}>
-        <AppText role="heading" variant="title">
+        <AppText
+          role="heading"
+          variant={medication.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        >
           {medication.name}
         </AppText>
         <AppText variant="secondary" color="textSecondary">

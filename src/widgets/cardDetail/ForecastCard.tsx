@@ -9,7 +9,7 @@ import { formatDate } from '../../shared/format/formatDate';
 import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
-import { StatRow } from '../../shared/ui/Stat';
+import { StatRow } from '../../shared/ui/StatRow';
 import { WrapRow } from '../../shared/ui/WrapRow';
 import { BadgeList } from '../medication/BadgeList';
 import { getHeadline, listChartStats } from '../medication/describeForecast';

@@ -13,7 +13,7 @@ import { joinDetails } from '../../shared/format/formatText';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
-import { StatRow } from '../../shared/ui/Stat';
+import { StatRow } from '../../shared/ui/StatRow';
 import { WrapRow } from '../../shared/ui/WrapRow';
 
 type ScriptCardProps = SegmentProps & { script: ResolvedScript };

@@ -12,7 +12,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
 import { PressableScale } from '../../shared/ui/PressableScale';
-import { StatRow } from '../../shared/ui/Stat';
+import { StatRow } from '../../shared/ui/StatRow';
 import { BadgeList } from '../medication/BadgeList';
 import {
   formatBoxSplit,

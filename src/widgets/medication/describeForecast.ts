@@ -6,7 +6,7 @@ import { getRepeatsLeft } from '../../domain/scripts/scriptQueries';
 import { formatDate, formatShortDate } from '../../shared/format/formatDate';
 import { formatNumber, formatQuantity, formatUnit } from '../../shared/format/formatQuantity';
 import { i18n } from '../../shared/i18n/i18n';
-import type { StatProps } from '../../shared/ui/Stat';
+import type { StatProps } from '../../shared/ui/StatRow';
 
 const t = i18n.getFixedT(null, 'home', 'forecast');
 

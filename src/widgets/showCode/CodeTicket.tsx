@@ -18,7 +18,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
 import { Icon } from '../../shared/ui/Icon';
 import { QrCode } from '../../shared/ui/QrCode';
-import { StatRow } from '../../shared/ui/Stat';
+import { StatRow } from '../../shared/ui/StatRow';
 import { useAppSelector } from '../../store/hooks';
 
 type CodeTicketProps = { medication: Medication; script: UsableScript };

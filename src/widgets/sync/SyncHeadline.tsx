@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Hue } from '../../domain/records/fieldSchemas';
 import { spacing } from '../../shared/theme/scales';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';
-import { AppText } from '../../shared/ui/AppText';
+import { Headline } from '../../shared/ui/Headline';
 import { ShapeIcon } from '../../shared/ui/ShapeIcon';
 
 type SyncHeadlineProps = { icon: LucideIcon; hue: Hue; title: string; message: string };
@@ -15,19 +15,11 @@ export function SyncHeadline({ icon, hue, title, message }: SyncHeadlineProps) {
   return (
     <View style={styles.container}>
       {!isLargeText && <ShapeIcon icon={icon} shape="flower" hue={hue} size={80} />}
-      <View style={styles.text}>
-        <AppText role="heading" variant="heading" align="center">
-          {title}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {message}
-        </AppText>
-      </View>
+      <Headline title={title} message={message} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.md },
-  text: { alignSelf: 'stretch', gap: spacing.xs },
 });

@@ -4,7 +4,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { describeSetupError } from './describeSync';
 import { SyncArtwork } from './SyncArtwork';
@@ -13,9 +13,9 @@ import { beginSyncSetup, type SyncSetupResult } from '../../features/sync/syncSe
 import type { SyncDirectory } from '../../services/SyncService';
 import { spacing } from '../../shared/theme/scales';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';
-import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
+import { Headline } from '../../shared/ui/Headline';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
@@ -83,14 +83,7 @@ export function SyncIntroStep({ onEnabled, onKeyRequired }: SyncIntroStepProps) 
       }
     >
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : <SyncArtwork />}
-      <View style={styles.text}>
-        <AppText role="heading" variant="heading" align="center">
-          {t('intro.title')}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {t('intro.message')}
-        </AppText>
-      </View>
+      <Headline title={t('intro.title')} message={t('intro.message')} style={styles.text} />
       <RowGroup>
         {TOPICS.map(({ name, icon, tone }) => (
           <ListRow

@@ -12,7 +12,7 @@ export type StatProps = {
 };
 
 /** A small label above its value. */
-export function Stat({ label, value, color }: StatProps) {
+function Stat({ label, value, color }: StatProps) {
   return (
     <View accessible>
       <AppText variant="caption" color="textSecondary">
