@@ -15,8 +15,11 @@ function findChromium(): string {
   return executablePath;
 }
 
-const port = Number(process.env.PREVIEW_PORT ?? 5174);
-const baseURL = `http://127.0.0.1:${port}`;
+const DEV_PORT = 5174;
+const BUNDLE_PORT = 5175;
+const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel error';
+
+const getUrl = (port: number) => `http://127.0.0.1:${port}`;
 
 export default defineConfig({
   fullyParallel: true,
@@ -25,7 +28,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    baseURL,
+    baseURL: getUrl(BUNDLE_PORT),
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-AU',
@@ -34,13 +37,18 @@ export default defineConfig({
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
   },
   projects: [
-    { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'journeys', testDir: 'e2e/journeys', use: { baseURL: getUrl(DEV_PORT) } },
     { name: 'accessibility', testDir: 'e2e/states' },
     { name: 'screenshots', testDir: 'e2e/states' },
   ],
-  webServer: {
-    command: `npm run dev -- --port ${port} --strictPort`,
-    url: baseURL,
-    reuseExistingServer: !process.env.CI,
-  },
+  webServer: [
+    { command: `npm run dev -- --port ${DEV_PORT}`, url: getUrl(DEV_PORT) },
+    {
+      // The many states load faster from one bundle. A development build keeps React's warnings.
+      command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS} --port ${BUNDLE_PORT}`,
+      env: { NODE_ENV: 'development' },
+      url: getUrl(BUNDLE_PORT),
+      timeout: 300_000,
+    },
+  ],
 });

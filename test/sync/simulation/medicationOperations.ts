@@ -89,6 +89,10 @@ export const MEDICATION_OPERATIONS = {
   async adjustStock({ device, model, pharmacy, medication, summary }) {
     const magnitude = pharmacy.createQuantity();
     const quantity = magnitude <= summary.packQuantity ? -magnitude : magnitude;
+    // The app rejects an addition that fills an open container with a discard date.
+    if (quantity > 0 && summary.usageModel.discardRule) {
+      return;
+    }
     await device.dispatch(adjustStock(summary.medication.id, quantity));
     model.addFact({ kind: 'adjust', owner: medication, quantity });
   },
