@@ -1,5 +1,6 @@
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
+import { toDate } from 'date-fns/toDate';
 
 import { type CalendarDate, getLocalDate } from './calendarDate';
 
@@ -10,6 +11,9 @@ const YEAR_FIRST_PATTERN = /^(19|20)\d\d \d{1,2} \d{1,2}$/;
 
 // date-fns resolves a two-digit year to within 50 years of this date, so `27` is 2027.
 const REFERENCE_DATE = new Date(2050, 0, 1);
+
+// date-fns can mistake its default context, an arrow function, for a constructor on Hermes.
+const PARSE_OPTIONS = { in: toDate };
 
 function listCandidateFormats(text: string): string[] {
   if (DAY_FIRST_PATTERN.test(text)) {
@@ -28,7 +32,7 @@ export function parseCalendarDate(text: string): CalendarDate | null {
     .replace(/[\s/.,\u2010-\u2015-]+/g, ' ')
     .trim();
   const date = listCandidateFormats(normalizedText)
-    .map(format => parse(normalizedText, format, REFERENCE_DATE))
+    .map(format => parse(normalizedText, format, REFERENCE_DATE, PARSE_OPTIONS))
     .find(isValid);
   return date ? getLocalDate(date) : null;
 }

@@ -81,13 +81,14 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
     minHeight: minHeight.input,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.sheet,
   },
-  wrappedBanner: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.xs },
+  wrappedBanner: { flexWrap: 'wrap', justifyContent: 'space-between' },
   text: { flex: 1 },
   fullWidthText: { width: '100%' },
 });
