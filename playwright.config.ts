@@ -15,9 +15,11 @@ function findChromium(): string {
   return executablePath;
 }
 
-const DEV_PORT = 5174;
+const DEV_PORT = 5173;
 const BUNDLE_PORT = 5175;
 const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel error';
+// A killed Vite server leaves its lock behind, which stops the next one from starting.
+const GRACEFUL_SHUTDOWN = { signal: 'SIGTERM', timeout: 10_000 } as const;
 
 const getUrl = (port: number) => `http://127.0.0.1:${port}`;
 
@@ -42,13 +44,19 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'e2e/states' },
   ],
   webServer: [
-    { command: `npm run dev -- --port ${DEV_PORT}`, url: getUrl(DEV_PORT) },
+    {
+      command: 'npm run dev',
+      url: getUrl(DEV_PORT),
+      reuseExistingServer: !process.env.CI,
+      gracefulShutdown: GRACEFUL_SHUTDOWN,
+    },
     {
       // The many states load faster from one bundle. A development build keeps React's warnings.
       command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS} --port ${BUNDLE_PORT}`,
       env: { NODE_ENV: 'development' },
       url: getUrl(BUNDLE_PORT),
       timeout: 300_000,
+      gracefulShutdown: GRACEFUL_SHUTDOWN,
     },
   ],
 });
