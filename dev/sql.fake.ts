@@ -49,6 +49,10 @@ export class FakeSqlDriver implements SqlDriver {
     this.storage?.removeItem(STORAGE_KEY);
   }
 
+  importFile(bytes: Uint8Array): void {
+    this.database = new this.sqlJs.Database(new Uint8Array(bytes));
+  }
+
   exportFile(): Uint8Array {
     return this.getDatabase().export();
   }

@@ -57,10 +57,12 @@ export function createScript(overrides: Partial<Script> = {}): Script {
     ...createScriptDetails(TODAY),
     id: 'script-1',
     medicationId: MEDICATION_ID,
+    prescriptionId: overrides.id ?? 'script-1',
+    supplyNumber: 5,
     savedState: 'active',
     savedDate: TODAY,
     activatedAt: 0,
-    supersededScriptId: null,
+    supersededSupplyId: null,
     ...overrides,
   };
 }
@@ -74,6 +76,7 @@ export function createRecount(overrides: Partial<Recount> = {}): Recount {
     recordedAt: 0,
     quantity: toQuantity(30),
     openedDate: null,
+    boxedQuantities: {},
     ...overrides,
   };
 }
@@ -86,10 +89,11 @@ export function createPickup(overrides: Partial<Pickup> = {}): Pickup {
     date: TODAY,
     recordedAt: 1,
     quantity: toQuantity(30),
-    scriptId: null,
+    supply: null,
     code: null,
     supplyCount: 1,
     isAlreadyCounted: false,
+    knownPickupIds: [],
     ...overrides,
   };
 }
@@ -100,6 +104,7 @@ export function createOwing(overrides: Partial<Owing> = {}): Owing {
     medicationId: MEDICATION_ID,
     quantity: toQuantity(10),
     date: TODAY,
+    pickupId: null,
     ...overrides,
   };
 }
@@ -111,6 +116,8 @@ export function createPause(overrides: Partial<Pause> = {}): Pause {
     medicationId: null,
     startDate: TODAY,
     endDate: null,
+    recordedAt: 0,
+    resumedAt: null,
     ...overrides,
   };
 }

@@ -1,3 +1,6 @@
+import { pickBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((total, item) => total + getValue(item), 0);
 }
@@ -18,6 +21,22 @@ export function groupBy<Item, Key>(
     }
   }
   return groups;
+}
+
+/** Ignores inherited properties, so that a `key` such as `constructor` is like any other. */
+export function getOwnValue<Value>(
+  values: Readonly<Record<string, Value>>,
+  key: string,
+): Value | undefined {
+  return Object.hasOwn(values, key) ? values[key] : undefined;
+}
+
+/** Returns the fields of `values` that differ from `initialValues`. */
+export function pickChangedFields<Values extends object>(
+  values: Values,
+  initialValues: Partial<Values>,
+): Partial<Values> {
+  return pickBy(values, (value, name) => !isEqual(value, initialValues[name as keyof Values]));
 }
 
 /** Orders by code unit, so ids and calendar dates sort identically on every device. */

@@ -1,7 +1,7 @@
 import { loadDatabase, type LoadedDatabase, type StorageServices } from './loadDatabase';
-import { upsertRecords } from './recordRepository';
-import { getRecordKey, type StoredRecord } from '../domain/records/storedRecord';
-import type { TableName } from '../domain/records/tables';
+import { createUpsertStatements } from './recordRepository';
+import type { StoredRecord } from '../domain/records/storedRecord';
+import { getRecordKey, type RecordReference } from '../domain/records/tables';
 import { createTaskQueue } from '../services/createTaskQueue';
 import { withTimeout } from '../services/withTimeout';
 
@@ -9,14 +9,12 @@ import { withTimeout } from '../services/withTimeout';
 export class Database {
   private readonly enqueueTask = createTaskQueue();
   private loaded: LoadedDatabase | null = null;
-  private highestTimestamp = 0;
 
   constructor(private readonly services: StorageServices) {}
 
   /** Rejects with a `DatabaseOpenError`, or with the driver's own error. */
   async loadRecords(): Promise<void> {
     this.loaded = await loadDatabase(this.services);
-    this.loaded.recordsByKey.forEach(record => this.observeTimestamp(record.updatedAt));
   }
 
   getDeviceId(): string {
@@ -27,16 +25,8 @@ export class Database {
     return [...this.getLoaded().recordsByKey.values()];
   }
 
-  findRecord(reference: { table: TableName; id: string }): StoredRecord | undefined {
+  findRecord(reference: RecordReference): StoredRecord | undefined {
     return this.getLoaded().recordsByKey.get(getRecordKey(reference));
-  }
-
-  /** Returns max(now, highest seen + 1), so that a device with a fast clock cannot win forever. */
-  createTimestamp(): number {
-    this.observeTimestamp(
-      Math.max(this.services.clock.getNow().getTime(), this.highestTimestamp + 1),
-    );
-    return this.highestTimestamp;
   }
 
   /**
@@ -58,10 +48,9 @@ export class Database {
   /** Writes `records` in one transaction. Call it inside `runExclusively`. */
   async writeRecords(records: readonly StoredRecord[]): Promise<void> {
     const { cipher, recordsByKey } = this.getLoaded();
-    await upsertRecords(this.services.sql, cipher, records);
+    await this.services.sql.executeTransaction(await createUpsertStatements(cipher, records));
     for (const record of records) {
       recordsByKey.set(getRecordKey(record), record);
-      this.observeTimestamp(record.updatedAt);
     }
   }
 
@@ -70,10 +59,6 @@ export class Database {
     await this.services.sql.deleteDatabase();
     this.loaded = null;
     await this.services.keyStore.deleteKey();
-  }
-
-  private observeTimestamp(timestamp: number): void {
-    this.highestTimestamp = Math.max(this.highestTimestamp, timestamp);
   }
 
   private getLoaded(): LoadedDatabase {

@@ -1,9 +1,11 @@
 import { type Cipher, createCipher, KEY_BYTE_COUNT } from './cipher';
 import { DatabaseOpenError } from './DatabaseOpenError';
-import { migrateSchema, readSchemaVersion, SCHEMA_VERSION } from './migrations';
-import { decryptRow, selectTableRows } from './recordRepository';
-import { getRecordKey, type StoredRecord } from '../domain/records/storedRecord';
-import { TABLE_NAMES } from '../domain/records/tables';
+import { listMigrationStatements, readSchema } from './migrations';
+import { createUpsertStatements, decryptRow, selectTableRows } from './recordRepository';
+import { indexByKey, type StoredRecord } from '../domain/records/storedRecord';
+import type { TableName } from '../domain/records/tables';
+import { createUpgradeContext, type OutdatedRecord } from '../domain/upgrade/outdatedRecord';
+import { RECORD_VERSION, upgradeRecord } from '../domain/upgrade/upgradeRecord';
 import { createId } from '../services/createId';
 import type { Services } from '../services/Services';
 import type { SqlDriver } from '../services/SqlDriver';
@@ -16,6 +18,8 @@ export type LoadedDatabase = {
   deviceId: string;
   recordsByKey: Map<string, StoredRecord>;
 };
+
+const UPGRADE_TIMEOUT_MS = 120_000;
 
 async function createKey({ keyStore, random }: StorageServices): Promise<Uint8Array> {
   const key = random.getRandomBytes(KEY_BYTE_COUNT);
@@ -35,33 +39,45 @@ async function obtainKey(services: StorageServices, isNewDatabase: boolean): Pro
   return key;
 }
 
-async function readRecords(driver: SqlDriver, cipher: Cipher): Promise<Map<string, StoredRecord>> {
-  const recordsByKey = new Map<string, StoredRecord>();
-  for (const table of TABLE_NAMES) {
+async function readRecords(
+  driver: SqlDriver,
+  cipher: Cipher,
+  tables: readonly TableName[],
+): Promise<OutdatedRecord[]> {
+  const records: OutdatedRecord[] = [];
+  for (const table of tables) {
     const rows = await withTimeout(selectTableRows(driver, table));
     try {
-      for (const row of rows) {
-        const record = decryptRow(cipher, table, row);
-        recordsByKey.set(getRecordKey(record), record);
-      }
+      rows.forEach(row => records.push(decryptRow(cipher, table, row)));
     } catch (cause) {
       throw new DatabaseOpenError('undecryptable', { cause });
     }
   }
-  return recordsByKey;
+  return records;
 }
 
-/** Creates or migrates the database and reads every record. No failure deletes anything. */
+/** Creates or upgrades the database and reads every record. No failure deletes anything. */
 export async function loadDatabase(services: StorageServices): Promise<LoadedDatabase> {
   const { sql: driver, random } = services;
-  const version = await withTimeout(readSchemaVersion(driver));
-  if (version > SCHEMA_VERSION) {
+  const schema = await withTimeout(readSchema(driver));
+  if (schema.version > RECORD_VERSION) {
     throw new DatabaseOpenError('newerVersion');
   }
   // The key is stored before the first table exists, so no crash leaves tables without a key.
-  const cipher = createCipher(await obtainKey(services, version === 0), random);
-  await withTimeout(migrateSchema({ driver, createId: () => createId(random) }, version));
+  const cipher = createCipher(await obtainKey(services, schema.version === 0), random);
+
+  const storedRecords = await readRecords(driver, cipher, schema.tables);
+  const context = createUpgradeContext(storedRecords);
+  const records = storedRecords.map(record => upgradeRecord(record, schema.version, context));
+  if (schema.version < RECORD_VERSION) {
+    // One transaction holds the rows and the version number, so an interrupted upgrade runs again.
+    const statements = [
+      ...listMigrationStatements(schema, () => createId(random)),
+      ...(await createUpsertStatements(cipher, records)),
+    ];
+    await withTimeout(driver.executeTransaction(statements), UPGRADE_TIMEOUT_MS);
+  }
 
   const [device] = await withTimeout(driver.selectRows('SELECT id FROM device'));
-  return { cipher, deviceId: String(device?.id), recordsByKey: await readRecords(driver, cipher) };
+  return { cipher, deviceId: String(device?.id), recordsByKey: indexByKey(records) };
 }

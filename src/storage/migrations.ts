@@ -1,31 +1,21 @@
+import { TABLE_NAMES, type TableName } from '../domain/records/tables';
+import { RECORD_VERSION } from '../domain/upgrade/upgradeRecord';
 import type { SqlDriver, SqlStatement } from '../services/SqlDriver';
 
-type MigrationContext = { driver: SqlDriver; createId: () => string };
+/** `version` is the `RECORD_VERSION` of every row, or 0 for a database that was just created. */
+export type DatabaseSchema = { version: number; tables: TableName[] };
 
-/** Returns the statements that raise the schema by one version. It may read rows to rewrite them. */
-type Migration = (context: MigrationContext) => Promise<SqlStatement[]>;
+export async function readSchema(driver: SqlDriver): Promise<DatabaseSchema> {
+  const [versionRow] = await driver.selectRows('PRAGMA user_version');
+  const tableRows = await driver.selectRows("SELECT name FROM sqlite_master WHERE type = 'table'");
+  return {
+    version: Number(versionRow?.user_version),
+    tables: TABLE_NAMES.filter(table => tableRows.some(row => row.name === table)),
+  };
+}
 
-// A released migration is immutable, so it names its tables instead of importing the current list.
-const VERSION_1_TABLES = [
-  'profiles',
-  'medications',
-  'schedules',
-  'pauses',
-  'scripts',
-  'owings',
-  'stockEvents',
-  'boxes',
-  'fills',
-  'appointments',
-  'settings',
-  'deviceSettings',
-  'linkDrafts',
-  'scheduledReminders',
-  'syncConfigurations',
-];
-
-const createTables: Migration = async ({ createId }) => [
-  ...VERSION_1_TABLES.map(table => ({
+function createTableStatement(table: TableName): SqlStatement {
+  return {
     sql: `CREATE TABLE ${table} (
       id TEXT PRIMARY KEY NOT NULL,
       updated_at INTEGER NOT NULL,
@@ -33,32 +23,28 @@ const createTables: Migration = async ({ createId }) => [
       causal_lengths TEXT NOT NULL,
       is_deleted INTEGER NOT NULL,
       payload BLOB,
+      merge_metadata BLOB,
       CHECK (is_deleted = (payload IS NULL))
     )`,
-  })),
-  { sql: 'CREATE TABLE device (id TEXT NOT NULL)' },
-  { sql: 'INSERT INTO device (id) VALUES (?)', parameters: [createId()] },
-];
-
-const MIGRATIONS: Migration[] = [createTables];
-
-export const SCHEMA_VERSION = MIGRATIONS.length;
-
-/** Returns 0 for a database that was just created. */
-export async function readSchemaVersion(driver: SqlDriver): Promise<number> {
-  const [row] = await driver.selectRows('PRAGMA user_version');
-  return Number(row?.user_version);
+  };
 }
 
-/** Commits each migration together with its version number, so an interrupted upgrade resumes. */
-export async function migrateSchema(context: MigrationContext, fromVersion: number): Promise<void> {
-  for (const [index, migration] of MIGRATIONS.entries()) {
-    if (index >= fromVersion) {
-      const statements = await migration(context);
-      await context.driver.executeTransaction([
-        ...statements,
-        { sql: `PRAGMA user_version = ${index + 1}` },
-      ]);
-    }
+/** Returns the statements that give a database this release's tables, columns and version number. */
+export function listMigrationStatements(
+  { version, tables }: DatabaseSchema,
+  createDeviceId: () => string,
+): SqlStatement[] {
+  const statements = TABLE_NAMES.filter(table => !tables.includes(table)).map(createTableStatement);
+  if (version < 1) {
+    statements.push(
+      { sql: 'CREATE TABLE device (id TEXT NOT NULL)' },
+      { sql: 'INSERT INTO device (id) VALUES (?)', parameters: [createDeviceId()] },
+    );
   }
+  if (version < 2) {
+    statements.push(
+      ...tables.map(table => ({ sql: `ALTER TABLE ${table} ADD COLUMN merge_metadata BLOB` })),
+    );
+  }
+  return [...statements, { sql: `PRAGMA user_version = ${RECORD_VERSION}` }];
 }

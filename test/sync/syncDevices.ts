@@ -1,7 +1,7 @@
 import { FAKE_SYNC_DIRECTORY } from '../../dev/sync.fake';
 import { compareStrings } from '../../src/domain/collections';
-import { getRecordKey, type StoredRecord } from '../../src/domain/records/storedRecord';
-import { isSyncedTable } from '../../src/domain/records/tables';
+import type { StoredRecord } from '../../src/domain/records/storedRecord';
+import { getRecordKey, isSyncedTable } from '../../src/domain/records/tables';
 import type { SyncConfiguration } from '../../src/domain/sync/syncConfiguration';
 import { getSyncFileName } from '../../src/domain/sync/syncFileNames';
 import { runSync } from '../../src/features/sync/runSync';

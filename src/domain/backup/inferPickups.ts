@@ -1,22 +1,23 @@
 import type { CalendarDate } from '../calendar/calendarDate';
-import { getPickupId } from '../records/derivedIds';
 import { resolveScripts } from '../scripts/resolveScripts';
 import type { Script } from '../scripts/script';
-import type { Pickup, StockEvent } from '../stock/stockEvent';
+import { getSupplyId } from '../scripts/supply';
+import { getUsedSupplyId, type Pickup, type StockEvent } from '../stock/stockEvent';
 
 /** The quantity received is unknown. Zero can only make the forecast early, never late. */
-function createEmptyPickup(script: Script, today: CalendarDate): Pickup {
+function createEmptyPickup(id: string, script: Script, today: CalendarDate): Pickup {
   return {
-    id: getPickupId(script.id),
+    id,
     medicationId: script.medicationId,
     kind: 'pickup',
     date: today,
     recordedAt: 0,
     quantity: 0,
-    scriptId: script.id,
+    supply: script,
     code: script.code,
     supplyCount: 1,
     isAlreadyCounted: false,
+    knownPickupIds: null,
   };
 }
 
@@ -27,19 +28,22 @@ function createEmptyPickup(script: Script, today: CalendarDate): Pickup {
 export function inferPickups(
   scripts: readonly Script[],
   stockEvents: readonly StockEvent[],
-  wasPickupRecorded: (pickupId: string) => boolean,
+  findDeletedPickupId: (supplyId: string) => string | undefined,
   today: CalendarDate,
 ): Pickup[] {
-  const eventIds = new Set(stockEvents.map(event => event.id));
+  const usedSupplyIds = new Set(stockEvents.map(getUsedSupplyId));
   const pickups = resolveScripts(scripts, stockEvents, today)
-    .map(script => createEmptyPickup(script, today))
-    .filter(({ id }) => !eventIds.has(id) && wasPickupRecorded(id));
+    .filter(script => !usedSupplyIds.has(getSupplyId(script)))
+    .flatMap(script => {
+      const pickupId = findDeletedPickupId(getSupplyId(script));
+      return pickupId ? createEmptyPickup(pickupId, script, today) : [];
+    });
   if (pickups.length === 0) {
     return [];
   }
   // Each pickup leaves a successor script, which may have been dispensed too.
   return [
     ...pickups,
-    ...inferPickups(scripts, [...stockEvents, ...pickups], wasPickupRecorded, today),
+    ...inferPickups(scripts, [...stockEvents, ...pickups], findDeletedPickupId, today),
   ];
 }

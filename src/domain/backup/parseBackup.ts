@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
-import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, backupSchema } from './backup';
+import { type Backup, BACKUP_FORMAT, backupSchema } from './backup';
 import { BackupError } from './BackupError';
+import { indexByKey, type StoredRecord, syncedRecordSchema } from '../records/storedRecord';
+import { InvalidRecordError, parseRecords } from '../upgrade/parseRecords';
+import { RECORD_VERSION } from '../upgrade/upgradeRecord';
 
 /** The fields that every version of the format has. */
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
@@ -12,6 +15,19 @@ function parseJson(json: string): unknown {
   } catch {
     throw new BackupError(json.includes(BACKUP_FORMAT) ? 'truncated' : 'notBackup');
   }
+}
+
+function parseBackupRecords(contents: readonly unknown[], version: number): StoredRecord[] {
+  let records: StoredRecord[];
+  try {
+    records = parseRecords(contents, version, syncedRecordSchema);
+  } catch (error) {
+    throw new BackupError('invalidField', `records[${(error as InvalidRecordError).recordIndex}]`);
+  }
+  if (indexByKey(records).size < records.length) {
+    throw new BackupError('invalidField', 'records');
+  }
+  return records;
 }
 
 /** Validates the whole of a backup file's text. Throws a `BackupError` at the first problem. */
@@ -27,7 +43,7 @@ export function parseBackup(text: string): Backup {
   if (!header.success) {
     throw new BackupError('notBackup');
   }
-  if (header.data.version > BACKUP_VERSION) {
+  if (header.data.version > RECORD_VERSION) {
     throw new BackupError('newerVersion');
   }
 
@@ -35,5 +51,5 @@ export function parseBackup(text: string): Backup {
   if (!backup.success) {
     throw new BackupError('invalidField', z.core.toDotPath(backup.error.issues[0]?.path ?? []));
   }
-  return backup.data;
+  return { ...backup.data, records: parseBackupRecords(backup.data.records, backup.data.version) };
 }

@@ -1,103 +1,76 @@
 import { inferPickups } from './inferPickups';
-import { isCascadeTombstone } from '../records/isCascadeTombstone';
+import { markCreated } from '../records/causalLengths';
 import { putRecord } from '../records/recordChange';
 import { buildRecordIndex, listAllRecords, listOwnedRecords } from '../records/recordIndex';
+import { DEFAULT_VERSION, isNewerVersion } from '../records/recordVersion';
 import {
   createStoredRecord,
-  getRecordKey,
   type ImportContext,
   indexByKey,
-  type RecordVersion,
   type StoredRecord,
 } from '../records/storedRecord';
-import type { Entity, TableName } from '../records/tables';
-import { supersedeStaleCodes } from '../scripts/supersedeStaleCodes';
-import { isNewerVersion } from '../sync/mergeRecords';
+import { getRecordKey, isOwnerTable } from '../records/tables';
+import { getUsedSupplyId } from '../stock/stockEvent';
+import { isSameVersion, mergeVersions } from '../sync/mergeRecords';
+import { reconcileRecords } from '../sync/reconcileRecords';
 
-type RecordsByKey = ReadonlyMap<string, StoredRecord>;
-
-function isOwnerTable(table: TableName): boolean {
-  return table === 'profiles' || table === 'medications';
+/** Keeps the version of `record`, so that a later backup's version of it still wins. */
+function recreateRecord(
+  record: StoredRecord,
+  tombstone: StoredRecord | undefined,
+  deviceId: string,
+): StoredRecord {
+  return { ...record, causalLengths: markCreated(tombstone?.causalLengths ?? {}, deviceId) };
 }
 
-function findOwner(localRecords: RecordsByKey, entity: Entity): StoredRecord | undefined {
-  if ('medicationId' in entity && entity.medicationId) {
-    return localRecords.get(getRecordKey({ table: 'medications', id: entity.medicationId }));
-  }
-  return 'profileId' in entity
-    ? localRecords.get(getRecordKey({ table: 'profiles', id: entity.profileId }))
-    : undefined;
-}
-
-/** Returns the record to write for `record` of the backup, or null to keep the local one. */
+/** Returns the record to write for `record` of the backup, or null to keep `local`. */
 function restoreRecord(
   record: StoredRecord,
-  localRecords: RecordsByKey,
-  version: RecordVersion,
+  local: StoredRecord | undefined,
+  deviceId: string,
 ): StoredRecord | null {
   if (!record.value) {
     return null;
   }
-  const local = localRecords.get(getRecordKey(record));
   if (!local) {
     return record;
   }
   if (local.value) {
-    return isNewerVersion(record, local) ? createStoredRecord(record, record, local) : null;
+    const merged = mergeVersions(local, { ...record, causalLengths: local.causalLengths });
+    return isSameVersion(local, merged) ? null : merged;
   }
   // An older tombstone is no correction of this version: another device created the record again.
   const isCorrection =
-    !isOwnerTable(record.table) &&
-    isNewerVersion(local, record) &&
-    !isCascadeTombstone(local, findOwner(localRecords, record.value));
-  return isCorrection ? null : createStoredRecord(record, version, local);
-}
-
-/**
- * Gives the cascade tombstones of each restored owner the owner's new version. Those that this
- * backup does not replace thus remain cascade tombstones, which a later backup can restore.
- */
-function renewCascadeTombstones(
-  backupRecords: readonly StoredRecord[],
-  localRecords: RecordsByKey,
-  version: RecordVersion,
-): StoredRecord[] {
-  const deletionTimestamps = new Set(
-    backupRecords
-      .filter(record => isOwnerTable(record.table))
-      .flatMap(owner => localRecords.get(getRecordKey(owner)) ?? [])
-      .filter(localOwner => !localOwner.value)
-      .map(tombstone => tombstone.updatedAt),
-  );
-  return [...localRecords.values()]
-    .filter(record => !record.value && deletionTimestamps.has(record.updatedAt))
-    .map(tombstone => createStoredRecord(tombstone, version, tombstone));
+    !isOwnerTable(record.table) && !local.cascade && isNewerVersion(local, record);
+  return isCorrection ? null : recreateRecord(record, local, deviceId);
 }
 
 /** Replaces the pickups that were recorded after the backup and deleted with their medication. */
 function restoreInferredPickups(
   backupRecords: readonly StoredRecord[],
-  localRecords: RecordsByKey,
+  localRecords: readonly StoredRecord[],
   { version, today }: ImportContext,
 ): StoredRecord[] {
   const backupIndex = buildRecordIndex(backupRecords);
-  const findLocal = (table: TableName, id: string) => localRecords.get(getRecordKey({ table, id }));
+  const tombstonesBySupplyId = new Map(
+    localRecords
+      .filter(record => record.cascade?.supplyId)
+      .map(tombstone => [tombstone.cascade?.supplyId, tombstone]),
+  );
   const pickups = listAllRecords(backupIndex, 'medications').flatMap(({ id }) =>
     inferPickups(
       listOwnedRecords(backupIndex, 'scripts', id),
       listOwnedRecords(backupIndex, 'stockEvents', id),
-      pickupId =>
-        isCascadeTombstone(findLocal('stockEvents', pickupId), findLocal('medications', id)),
+      supplyId => tombstonesBySupplyId.get(supplyId)?.id,
       today,
     ),
   );
-  // `updatedAt` 0 loses to the real pickup, should a later backup hold it.
-  const inferredVersion = { ...version, updatedAt: 0 };
+  // `DEFAULT_VERSION` loses to the real pickup, should a later backup hold it.
   return pickups.map(pickup =>
-    createStoredRecord(
-      putRecord('stockEvents', pickup),
-      inferredVersion,
-      findLocal('stockEvents', pickup.id),
+    recreateRecord(
+      createStoredRecord(putRecord('stockEvents', pickup), DEFAULT_VERSION),
+      tombstonesBySupplyId.get(getUsedSupplyId(pickup)),
+      version.deviceId,
     ),
   );
 }
@@ -112,15 +85,12 @@ export function planRestore(
   context: ImportContext,
 ): StoredRecord[] {
   const localRecordsByKey = indexByKey(localRecords);
+  const { deviceId } = context.version;
   const restoredRecords = [
-    ...restoreInferredPickups(backupRecords, localRecordsByKey, context),
+    ...restoreInferredPickups(backupRecords, localRecords, context),
     ...backupRecords.flatMap(
-      record => restoreRecord(record, localRecordsByKey, context.version) ?? [],
+      record => restoreRecord(record, localRecordsByKey.get(getRecordKey(record)), deviceId) ?? [],
     ),
   ];
-  const plannedRecords = [
-    ...renewCascadeTombstones(backupRecords, localRecordsByKey, context.version),
-    ...supersedeStaleCodes(restoredRecords, localRecords, context),
-  ];
-  return [...indexByKey(plannedRecords).values()];
+  return reconcileRecords(restoredRecords, localRecords, context);
 }

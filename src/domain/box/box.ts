@@ -34,6 +34,8 @@ const fillItemSchema = z.object({
   name: nameSchema,
   strength: optionalNameSchema,
   amounts: cellAmountsSchema,
+  /** When the user last confirmed these cells. */
+  recordedAt: timestampSchema,
 });
 
 /** One run of Guided Fill. An `update` corrects or tops up a cycle that is already filled. */

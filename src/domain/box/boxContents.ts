@@ -1,4 +1,4 @@
-import type { CellAmounts, Fill } from './box';
+import type { CellAmounts, Fill, FillItem } from './box';
 import { listRemainingDays } from './boxCycle';
 import {
   type CalendarDate,
@@ -6,8 +6,10 @@ import {
   fromEpochDay,
   toEpochDay,
 } from '../calendar/calendarDate';
+import { getOwnValue, sumBy } from '../collections';
 import type { Quantity } from '../quantity/quantity';
 import { type Slot, SLOTS } from '../schedules/schedule';
+import type { BoxedQuantities } from '../stock/stockEvent';
 
 /** The one fill that describes each filled day from today on, and the day's index in it. */
 export type BoxContents = ReadonlyMap<EpochDay, { fill: Fill; dayIndex: number }>;
@@ -24,6 +26,10 @@ export function buildBoxContents(fills: readonly Fill[], today: CalendarDate): B
   return contents;
 }
 
+export function findFillItem(fill: Fill, medicationId: string): FillItem | undefined {
+  return getOwnValue(fill.items, medicationId);
+}
+
 export function getFilledAmount(
   contents: BoxContents,
   medicationId: string,
@@ -31,7 +37,10 @@ export function getFilledAmount(
   slot: Slot,
 ): Quantity {
   const filledDay = contents.get(day);
-  return filledDay?.fill.items[medicationId]?.amounts[slot]?.[filledDay.dayIndex] ?? 0;
+  if (!filledDay) {
+    return 0;
+  }
+  return findFillItem(filledDay.fill, medicationId)?.amounts[slot]?.[filledDay.dayIndex] ?? 0;
 }
 
 export function findFirstUnfilledDate(
@@ -59,13 +68,19 @@ export function toCellAmounts(
   return cellAmounts;
 }
 
-export function sumBoxedQuantity(contents: BoxContents, medicationId: string): Quantity {
-  let quantity = 0;
+/** Returns how much of one medication each fill holds. A fill without it is omitted. */
+export function getBoxedQuantities(contents: BoxContents, medicationId: string): BoxedQuantities {
+  const quantities = new Map<string, Quantity>();
   for (const { fill, dayIndex } of contents.values()) {
-    const amounts = fill.items[medicationId]?.amounts;
-    for (const slot of SLOTS) {
-      quantity += amounts?.[slot]?.[dayIndex] ?? 0;
+    const amounts = findFillItem(fill, medicationId)?.amounts;
+    if (amounts) {
+      const dayQuantity = sumBy(SLOTS, slot => amounts[slot]?.[dayIndex] ?? 0);
+      quantities.set(fill.id, (quantities.get(fill.id) ?? 0) + dayQuantity);
     }
   }
-  return quantity;
+  return Object.fromEntries(quantities);
+}
+
+export function sumBoxedQuantities(quantities: BoxedQuantities): Quantity {
+  return sumBy(Object.values(quantities), quantity => quantity);
 }

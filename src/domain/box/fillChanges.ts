@@ -1,26 +1,39 @@
 import { listCurrentCells } from './allocateCells';
 import type { Fill } from './box';
-import { findFirstUnfilledDate, toCellAmounts } from './boxContents';
+import { findFillItem, findFirstUnfilledDate, toCellAmounts } from './boxContents';
 import { getLastDate } from './boxCycle';
 import type { BoxModel } from './boxModel';
 import { resolveFill } from './fillSession';
 import { type FillStep, listPendingSteps } from './listFillSteps';
 import { addDays, type CalendarDate, getLaterDate } from '../calendar/calendarDate';
 import { deleteRecord, putRecord, type RecordChange } from '../records/recordChange';
+import { getTimestampAfter } from '../records/recordVersion';
+
+/** An ended fill can still correct a recount from a device that has not synced since. */
+export const ENDED_FILL_RETENTION_DAYS = 90;
 
 function isConfirmed({ session }: Fill, medicationId: string): boolean {
   return session.confirmedSteps.some(step => step.medicationId === medicationId);
 }
 
 /** Includes what other fills put on the same days, because this fill replaces them on those days. */
-function buildItems(model: BoxModel, fill: Fill, step: FillStep | null): Fill['items'] {
+function buildItems(
+  model: BoxModel,
+  fill: Fill,
+  step: FillStep | null,
+  timestamp: number,
+): Fill['items'] {
+  const storedFill = model.fills.find(({ id }) => id === fill.id) ?? fill;
   const items: Fill['items'] = {};
   for (const entry of model.entries) {
     const { id, name, strength } = entry.medication;
-    const cells =
-      step?.entry.medication.id === id ? step.cells : listCurrentCells(model, entry, fill);
+    const isStepEntry = step?.entry.medication.id === id;
+    const cells = isStepEntry ? step.cells : listCurrentCells(model, entry, fill);
+    const recordedAt = isStepEntry
+      ? timestamp
+      : (findFillItem(storedFill, id)?.recordedAt ?? timestamp);
     if (cells.some(cell => cell.amount > 0) || isConfirmed(fill, id)) {
-      items[id] = { name, strength, amounts: toCellAmounts(cells, fill.lengthDays) };
+      items[id] = { name, strength, amounts: toCellAmounts(cells, fill.lengthDays), recordedAt };
     }
   }
   return items;
@@ -31,14 +44,15 @@ function planFillSave(
   model: BoxModel,
   fill: Fill,
   step: FillStep | null,
-  recordedAt: number,
+  timestamp: number,
 ): RecordChange[] {
   const { box, contents } = model;
   const isComplete = listPendingSteps(model, fill).length === 0;
+  const earlierTimestamps = model.fills.map(({ recordedAt }) => recordedAt);
   const fillChange = putRecord('fills', {
     ...fill,
-    recordedAt,
-    items: buildItems(model, fill, step),
+    recordedAt: getTimestampAfter(timestamp, earlierTimestamps),
+    items: buildItems(model, fill, step, timestamp),
     session: { ...fill.session, isComplete },
   });
   const unfilledDate = findFirstUnfilledDate(contents, addDays(fill.startDate, fill.lengthDays));
@@ -76,9 +90,8 @@ export function planFillCompletion(
   return planFillSave(model, resolveFill(model, draft), null, timestamp);
 }
 
-/** Stock depends only on the cells from today on, so a fill that has ended is never read again. */
 export function planEndedFillDeletion(fills: readonly Fill[], today: CalendarDate): RecordChange[] {
   return fills
-    .filter(fill => getLastDate(fill) < today)
+    .filter(fill => getLastDate(fill) < addDays(today, -ENDED_FILL_RETENTION_DAYS))
     .map(fill => deleteRecord('fills', fill.id));
 }

@@ -1,5 +1,5 @@
 import type { Box, Fill } from './box';
-import { buildBoxContents, sumBoxedQuantity } from './boxContents';
+import { buildBoxContents, getBoxedQuantities, sumBoxedQuantities } from './boxContents';
 import { getFillForDate, getNextFill, listRemainingDays } from './boxCycle';
 import { listBoxedSlots } from './listBoxedSlots';
 import { addDays, type CalendarDate, getLaterDate } from '../calendar/calendarDate';
@@ -7,6 +7,7 @@ import { type ForecastResult, getRunOutDate } from '../forecast/forecastMedicati
 import type { Medication } from '../medications/medication';
 import type { Quantity } from '../quantity/quantity';
 import { getDoseAmount } from '../schedules/doseTimeline';
+import type { BoxedQuantities } from '../stock/stockEvent';
 
 /** `date` is the lead days before `fillDate`, the first fill that the stock cannot complete. */
 export type CollectBy = { date: CalendarDate; fillDate: CalendarDate };
@@ -14,6 +15,7 @@ export type CollectBy = { date: CalendarDate; fillDate: CalendarDate };
 export type BoxStock = {
   /** The filled cells from today on. */
   boxedQuantity: Quantity;
+  boxedQuantities: BoxedQuantities;
   /** The stock that the user sees, adjusts and recounts. */
   packQuantity: Quantity;
   collectBy: CollectBy | null;
@@ -46,9 +48,12 @@ export function summarizeBoxStock(
   result: ForecastResult,
   today: CalendarDate,
 ): BoxStock {
-  const boxedQuantity = sumBoxedQuantity(buildBoxContents(input.fills, today), input.medication.id);
+  const contents = buildBoxContents(input.fills, today);
+  const boxedQuantities = getBoxedQuantities(contents, input.medication.id);
+  const boxedQuantity = sumBoxedQuantities(boxedQuantities);
   return {
     boxedQuantity,
+    boxedQuantities,
     packQuantity: Math.max(0, result.balance.level.quantity - boxedQuantity),
     collectBy: findCollectBy(input, result, today),
   };

@@ -1,11 +1,11 @@
+import { type Entitlement, isProfileReadOnly } from './entitlement';
 import { sumBy } from '../collections';
 import { MAX_FREE_MEDICATIONS, MAX_PROFILES } from '../limits';
 import { isActiveMedication, type Medication } from '../medications/medication';
 import type { AppliedChange } from '../records/recordChange';
 import { listAllRecords, listOwnedRecords, type RecordIndex } from '../records/recordIndex';
-import { isSyncedTable } from '../records/tables';
+import { isSyncedTable, listOwners } from '../records/tables';
 import { RuleError } from '../RuleError';
-import { type Entitlement, isProfileReadOnly } from './entitlement';
 
 /** Omits a medication that sync delivered after its profile was deleted, since no screen shows it. */
 function listVisibleMedications(index: RecordIndex): Medication[] {
@@ -62,13 +62,8 @@ function findEditedProfileId(
   if (!record || !isSyncedTable(change.table) || change.table === 'appointments') {
     return undefined;
   }
-  if ('profileId' in record) {
-    return record.profileId;
-  }
-  if ('medicationId' in record) {
-    return profileIdsByMedicationId.get(record.medicationId);
-  }
-  return change.table === 'profiles' ? change.id : undefined;
+  const { table, id } = listOwners(change.table, record)[0] ?? change;
+  return table === 'profiles' ? id : profileIdsByMedicationId.get(id);
 }
 
 function assertProfilesWritable(index: RecordIndex, changes: readonly AppliedChange[]): void {

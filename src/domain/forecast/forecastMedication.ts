@@ -23,7 +23,7 @@ export type ForecastInput = {
   medication: Medication;
   schedules: readonly Schedule[];
   pauses: readonly PauseRange[];
-  /** As returned by `normalizeStockEvents`. */
+  /** As returned by `normalizeStock`. */
   stockEvents: readonly StockEvent[];
 };
 

@@ -1,12 +1,13 @@
 import { chooseAvatar } from './chooseAvatar';
 import { findSavedCode } from './findSavedCode';
-import { RuleError } from '../RuleError';
 import { hasName } from './matchMedication';
 import type { Medication, MedicationDetails } from './medication';
 import type { MedicationSummary } from './summarizeMedication';
 import { getLaterDate } from '../calendar/calendarDate';
+import { pickChangedFields } from '../collections';
 import { getScheduleId } from '../records/derivedIds';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
+import { RuleError } from '../RuleError';
 import { isSameRegimen } from '../schedules/regimen';
 import type { Regimen } from '../schedules/schedule';
 import { normalizeCode } from '../scripts/script';
@@ -19,6 +20,8 @@ export type MedicationDraft = {
   medicationId: string;
   profileId: string;
   details: MedicationDetails;
+  /** What the form was prefilled from. Only the `details` that differ from it are saved. */
+  initialDetails?: MedicationDetails;
   /** The name on the script, when it is added to a card that has another name. */
   alias: string | null;
   regimen: Regimen;
@@ -44,6 +47,15 @@ function createMedication(
     isExcludedFromBox: false,
     archivedDate: null,
     createdAt: context.timestamp,
+  };
+}
+
+/** A count restores an archived medication. */
+function editMedication(medication: Medication, draft: MedicationDraft): Medication {
+  return {
+    ...medication,
+    ...pickChangedFields(draft.details, draft.initialDetails ?? {}),
+    archivedDate: draft.count ? null : medication.archivedDate,
   };
 }
 
@@ -100,7 +112,7 @@ export function planMedicationSave(
     throw new RuleError('recordMissing', `no medication has id ${medicationId}, and count is null`);
   }
   const medication = existing
-    ? { ...existing.medication, ...draft.details, archivedDate: null }
+    ? editMedication(existing.medication, draft)
     : createMedication(draft, summaries, context);
 
   const changes = [
@@ -108,7 +120,8 @@ export function planMedicationSave(
     ...planRegimenChange(draft, existing, context),
   ];
   if (count) {
-    changes.push(planRecount(medicationId, count, existing?.boxedQuantity ?? 0, context));
+    const stock = existing ?? { medication, stockEvents: [], boxedQuantities: {} };
+    changes.push(planRecount(stock, count, context));
   }
   if (script) {
     const validScript = validateScriptCode(script, summaries);

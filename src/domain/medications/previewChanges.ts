@@ -1,9 +1,10 @@
+import type { MedicationRecords } from './medicationRecords';
+import { type MedicationSummary, summarizeMedication } from './summarizeMedication';
 import type { CalendarDate } from '../calendar/calendarDate';
+import { MAX_TIMESTAMP } from '../records/fieldSchemas';
 import type { ChangeContext, RecordChange } from '../records/recordChange';
 import type { Entity, TableName } from '../records/tables';
 import { RuleError } from '../RuleError';
-import type { MedicationRecords } from './medicationRecords';
-import { type MedicationSummary, summarizeMedication } from './summarizeMedication';
 
 function mergeEntities<Table extends TableName>(
   table: Table,
@@ -30,7 +31,7 @@ export function previewChanges(
 ): MedicationSummary | null {
   let changes: RecordChange[];
   try {
-    changes = planChanges({ today, timestamp: Number.MAX_SAFE_INTEGER, createId: () => 'preview' });
+    changes = planChanges({ today, timestamp: MAX_TIMESTAMP, createId: () => 'preview' });
   } catch (error) {
     if (error instanceof RuleError) {
       return null;

@@ -17,8 +17,9 @@ import type { Regimen } from '../schedules/schedule';
 import { resolveScripts } from '../scripts/resolveScripts';
 import type { ResolvedScript } from '../scripts/script';
 import { findCurrentScript, listCollectableScripts } from '../scripts/scriptQueries';
+import { type NormalizedStock, normalizeStock } from '../stock/normalizeStock';
 import { listOpenOwings, type OpenOwing } from '../stock/owing';
-import { normalizeStockEvents, type StockEvent } from '../stock/stockEvent';
+import type { StockEvent } from '../stock/stockEvent';
 
 /** Everything derived for one medication on one date. Every screen, reminder and export reads it. */
 export type MedicationSummary = ForecastResult &
@@ -32,6 +33,7 @@ export type MedicationSummary = ForecastResult &
     currentPause: Pause | null;
     /** In the order that they apply. */
     stockEvents: StockEvent[];
+    copyIds: NormalizedStock['copyIds'];
     /** The packs plus the box. */
     totalQuantity: Quantity;
     scripts: ResolvedScript[];
@@ -67,7 +69,8 @@ export function summarizeMedication(
   const pauses = records.pauses.filter(
     pause => pause.medicationId === null || pause.medicationId === medication.id,
   );
-  const stockEvents = normalizeStockEvents(records.stockEvents);
+  const stock = normalizeStock(records.stockEvents, records.owings);
+  const { stockEvents, copyIds } = stock;
   const result = forecastMedication(
     { medication, schedules, pauses, stockEvents },
     today,
@@ -76,7 +79,7 @@ export function summarizeMedication(
   const { forecast } = result;
   const boxStock = summarizeBoxStock(records, result, today);
 
-  const scripts = resolveScripts(records.scripts, records.stockEvents, today);
+  const scripts = resolveScripts(records.scripts, stockEvents, today);
   const currentScript = findCurrentScript(scripts);
   const isRenewable = medication.isPrescription && forecast.kind !== 'coversCourse';
   const renewalScript = isRenewable
@@ -85,7 +88,7 @@ export function summarizeMedication(
   const projectedPickups = medication.isPrescription ? projectPickups(result, scripts) : [];
   const lastPickup = projectedPickups.at(-1);
 
-  const openOwings = listOpenOwings(records.owings, records.stockEvents, stockEvents);
+  const openOwings = listOpenOwings(stock);
   const dueDate = getDueDate(forecast, boxStock.collectBy, today);
 
   return {
@@ -95,6 +98,7 @@ export function summarizeMedication(
     pauses,
     currentPause: pauses.find(pause => isPausedOn(pause, today)) ?? null,
     stockEvents,
+    copyIds,
     totalQuantity: result.balance.level.quantity,
     scripts,
     currentScript,

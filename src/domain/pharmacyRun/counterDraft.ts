@@ -76,7 +76,7 @@ export function planCounterDraft(
     if (!owing) {
       throw new RuleError('recordMissing', `no open owing has id ${owingId}`);
     }
-    return [planOwingCollection(owing, context)];
+    return [planOwingCollection(summary, owing, context)];
   }
   if (receivedQuantity === null) {
     throw new TypeError(`receivedQuantity of item ${draft.itemId} must be a number, received null`);

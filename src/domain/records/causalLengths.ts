@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from './fieldSchemas';
+import { getOwnValue } from '../collections';
 
 export const causalLengthsSchema = z.record(idSchema, z.int().min(1));
 
@@ -13,6 +14,10 @@ export const causalLengthsSchema = z.record(idSchema, z.int().min(1));
  */
 export type CausalLengths = z.infer<typeof causalLengthsSchema>;
 
+function getLength(lengths: CausalLengths, deviceId: string): number {
+  return getOwnValue(lengths, deviceId) ?? 0;
+}
+
 export function hasLiveCreation(lengths: CausalLengths): boolean {
   return Object.values(lengths).some(length => length % 2 === 1);
 }
@@ -21,7 +26,7 @@ export function hasLiveCreation(lengths: CausalLengths): boolean {
 export function markCreated(lengths: CausalLengths, deviceId: string): CausalLengths {
   return hasLiveCreation(lengths)
     ? lengths
-    : { ...lengths, [deviceId]: (lengths[deviceId] ?? 0) + 1 };
+    : { ...lengths, [deviceId]: getLength(lengths, deviceId) + 1 };
 }
 
 export function markDeleted(lengths: CausalLengths): CausalLengths {
@@ -32,13 +37,15 @@ export function markDeleted(lengths: CausalLengths): CausalLengths {
 
 /** Returns true if `lengths` has seen every creation and deletion that `other` has. */
 export function includesCausalLengths(lengths: CausalLengths, other: CausalLengths): boolean {
-  return Object.entries(other).every(([deviceId, length]) => length <= (lengths[deviceId] ?? 0));
+  return Object.entries(other).every(
+    ([deviceId, length]) => length <= getLength(lengths, deviceId),
+  );
 }
 
 export function mergeCausalLengths(left: CausalLengths, right: CausalLengths): CausalLengths {
   const mergedLengths = { ...left };
   for (const [deviceId, length] of Object.entries(right)) {
-    mergedLengths[deviceId] = Math.max(length, left[deviceId] ?? 0);
+    mergedLengths[deviceId] = Math.max(length, getLength(left, deviceId));
   }
   return mergedLengths;
 }

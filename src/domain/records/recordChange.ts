@@ -1,4 +1,4 @@
-import { type Entity, TABLE_SCHEMAS, type TableName } from './tables';
+import { type Entity, type TableName, TABLES } from './tables';
 import type { CalendarDate } from '../calendar/calendarDate';
 
 type ChangeOf<Table extends TableName> = { table: Table; id: string; value: Entity<Table> | null };
@@ -14,7 +14,7 @@ export type AppliedChange = {
 /** The clock and id source of one transaction, which keep the `plan…` functions pure. */
 export type ChangeContext = {
   today: CalendarDate;
-  /** The transaction's `updatedAt`: later than every timestamp that this device has seen. */
+  /** The device's clock, which may be behind stored timestamps: see `getTimestampAfter`. */
   timestamp: number;
   createId: () => string;
 };
@@ -24,7 +24,7 @@ export function putRecord<Table extends TableName>(
   table: Table,
   value: Entity<Table>,
 ): RecordChange {
-  const storedValue = TABLE_SCHEMAS[table].parse(value);
+  const storedValue = TABLES[table].schema.parse(value);
   return { table, id: storedValue.id, value: storedValue } as RecordChange;
 }
 

@@ -1,9 +1,9 @@
-import { groupBy } from '../collections';
 import type { AppliedChange, RecordChange } from './recordChange';
-import { type Entity, TABLE_NAMES, type TableName } from './tables';
+import { type Entity, listOwners, TABLE_NAMES, type TableName } from './tables';
+import { getOwnValue, groupBy } from '../collections';
 
 /**
- * The live records of each table, grouped by owner: a profile, a medication or the root. An edit
+ * The live records of each table, grouped by outermost owner, or under `ROOT_OWNER_ID`. An edit
  * replaces one group, so its cost and its re-renders do not grow with the rest of the data.
  */
 export type RecordIndex = { [Table in TableName]: Record<string, readonly Entity<Table>[]> };
@@ -18,11 +18,9 @@ export const EMPTY_RECORD_INDEX = Object.fromEntries(
 
 const NO_RECORDS: readonly never[] = [];
 
-function getOwnerId(entity: Entity): string {
-  if ('profileId' in entity) {
-    return entity.profileId;
-  }
-  return 'medicationId' in entity ? entity.medicationId : ROOT_OWNER_ID;
+function groupByOwner(table: TableName, values: readonly (Entity | null)[]) {
+  const entities = values.filter(value => value !== null);
+  return groupBy(entities, entity => listOwners(table, entity)[0]?.id ?? ROOT_OWNER_ID);
 }
 
 /** The result keeps its identity until one of its records changes. Its order is unspecified. */
@@ -31,7 +29,7 @@ export function listOwnedRecords<Table extends TableName>(
   table: Table,
   ownerId: string,
 ): readonly Entity<Table>[] {
-  return index[table][ownerId] ?? NO_RECORDS;
+  return getOwnValue<readonly Entity<Table>[]>(index[table], ownerId) ?? NO_RECORDS;
 }
 
 export function listAllRecords<Table extends TableName>(
@@ -44,30 +42,34 @@ export function listAllRecords<Table extends TableName>(
 export function buildRecordIndex(records: readonly RecordChange[]): RecordIndex {
   const index: Record<TableName, RecordGroups> = { ...EMPTY_RECORD_INDEX };
   groupBy(records, record => record.table).forEach((tableRecords, table) => {
-    const entities = tableRecords.map(record => record.value).filter(value => value !== null);
-    index[table] = Object.fromEntries(groupBy(entities, getOwnerId));
+    const values = tableRecords.map(record => record.value);
+    index[table] = Object.fromEntries(groupByOwner(table, values));
   });
   return index as RecordIndex;
 }
 
-function applyTableChanges(groups: RecordGroups, changes: readonly AppliedChange[]): RecordGroups {
+function applyTableChanges(
+  table: TableName,
+  groups: RecordGroups,
+  changes: readonly AppliedChange[],
+): RecordGroups {
   const nextGroups = { ...groups };
-  const removedEntities = changes
-    .map(change => change.previousValue)
-    .filter(value => value !== null);
-  const addedEntities = changes.map(change => change.value).filter(value => value !== null);
+  const removedValues = changes.map(change => change.previousValue);
+  const addedValues = changes.map(change => change.value);
 
-  groupBy(removedEntities, getOwnerId).forEach((entities, ownerId) => {
+  groupByOwner(table, removedValues).forEach((entities, ownerId) => {
     const removedIds = new Set(entities.map(entity => entity.id));
-    const remainingEntities = (groups[ownerId] ?? []).filter(({ id }) => !removedIds.has(id));
+    const remainingEntities = (getOwnValue(groups, ownerId) ?? []).filter(
+      ({ id }) => !removedIds.has(id),
+    );
     if (remainingEntities.length > 0) {
       nextGroups[ownerId] = remainingEntities;
     } else {
       delete nextGroups[ownerId];
     }
   });
-  groupBy(addedEntities, getOwnerId).forEach((entities, ownerId) => {
-    nextGroups[ownerId] = (nextGroups[ownerId] ?? []).concat(entities);
+  groupByOwner(table, addedValues).forEach((entities, ownerId) => {
+    nextGroups[ownerId] = (getOwnValue(nextGroups, ownerId) ?? []).concat(entities);
   });
   return nextGroups;
 }
@@ -76,7 +78,7 @@ function applyTableChanges(groups: RecordGroups, changes: readonly AppliedChange
 export function applyChanges(index: RecordIndex, changes: readonly AppliedChange[]): RecordIndex {
   const nextIndex: Record<TableName, RecordGroups> = { ...index };
   groupBy(changes, change => change.table).forEach((tableChanges, table) => {
-    nextIndex[table] = applyTableChanges(index[table], tableChanges);
+    nextIndex[table] = applyTableChanges(table, index[table], tableChanges);
   });
   return nextIndex as RecordIndex;
 }

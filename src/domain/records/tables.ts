@@ -8,44 +8,101 @@ import { scheduledReminderSchema } from '../reminders/scheduledReminder';
 import { pauseSchema } from '../schedules/pause';
 import { scheduleSchema } from '../schedules/schedule';
 import { scriptSchema } from '../scripts/script';
-import { deviceSettingsSchema, settingsSchema } from '../settings/settings';
+import { DEFAULT_SETTINGS, deviceSettingsSchema, settingsSchema } from '../settings/settings';
 import { owingSchema } from '../stock/owing';
 import { stockEventSchema } from '../stock/stockEvent';
 import { syncConfigurationSchema } from '../sync/syncConfiguration';
 import { appointmentSchema } from '../visit/appointment';
 
+/** The `field` that holds the id of a record's owner in `table`. Null in that field means no owner. */
+type OwnerField = { table: 'profiles' | 'medications'; field: string };
+
+/** How the records of a table merge field by field. */
+export type FieldMergeRules = {
+  /** Arrays of strings, in which each element merges separately. */
+  setFields?: readonly string[];
+  /** Fields that are valid only together: an edit of one counts as an edit of all. */
+  coupledFields?: readonly string[];
+  /** What a device uses before the record exists. Creating it edits only the fields that differ. */
+  defaultValue?: object;
+};
+
+type TableDefinition = {
+  schema: z.ZodType<{ id: string }>;
+  /** Outermost first. A record is deleted with any of its owners. */
+  owners: readonly OwnerField[];
+  /** Without it, the later version of a record replaces the earlier one whole. */
+  fieldMerge?: FieldMergeRules;
+};
+
+const PROFILE: OwnerField = { table: 'profiles', field: 'profileId' };
+const MEDICATION: OwnerField = { table: 'medications', field: 'medicationId' };
+
 /** The tables that backups and sync carry. */
-const SYNCED_TABLE_SCHEMAS = {
-  profiles: profileSchema,
-  medications: medicationSchema,
-  schedules: scheduleSchema,
-  pauses: pauseSchema,
-  scripts: scriptSchema,
-  owings: owingSchema,
-  stockEvents: stockEventSchema,
-  boxes: boxSchema,
-  fills: fillSchema,
-  appointments: appointmentSchema,
-  settings: settingsSchema,
-};
+const SYNCED_TABLES = {
+  profiles: { schema: profileSchema, owners: [], fieldMerge: {} },
+  medications: {
+    schema: medicationSchema,
+    owners: [PROFILE],
+    fieldMerge: { setFields: ['aliases'], coupledFields: ['form', 'unit', 'usesPerUnit'] },
+  },
+  schedules: { schema: scheduleSchema, owners: [MEDICATION] },
+  pauses: { schema: pauseSchema, owners: [PROFILE, MEDICATION] },
+  scripts: { schema: scriptSchema, owners: [MEDICATION] },
+  owings: { schema: owingSchema, owners: [MEDICATION] },
+  stockEvents: { schema: stockEventSchema, owners: [MEDICATION] },
+  boxes: {
+    schema: boxSchema,
+    owners: [PROFILE],
+    fieldMerge: { coupledFields: ['startDate', 'lengthDays'] },
+  },
+  fills: { schema: fillSchema, owners: [PROFILE] },
+  appointments: { schema: appointmentSchema, owners: [PROFILE] },
+  settings: {
+    schema: settingsSchema,
+    owners: [],
+    fieldMerge: { setFields: ['disabledReminderTypes'], defaultValue: DEFAULT_SETTINGS },
+  },
+} satisfies Record<string, TableDefinition>;
 
-/** The tables that never leave the device. */
-const LOCAL_TABLE_SCHEMAS = {
-  deviceSettings: deviceSettingsSchema,
-  linkDrafts: linkDraftSchema,
-  scheduledReminders: scheduledReminderSchema,
-  syncConfigurations: syncConfigurationSchema,
-};
+/** The tables that sync does not carry. */
+const LOCAL_TABLES = {
+  deviceSettings: { schema: deviceSettingsSchema, owners: [] },
+  linkDrafts: { schema: linkDraftSchema, owners: [PROFILE] },
+  scheduledReminders: { schema: scheduledReminderSchema, owners: [] },
+  syncConfigurations: { schema: syncConfigurationSchema, owners: [] },
+} satisfies Record<string, TableDefinition>;
 
-export const TABLE_SCHEMAS = { ...SYNCED_TABLE_SCHEMAS, ...LOCAL_TABLE_SCHEMAS };
+type Tables = typeof SYNCED_TABLES & typeof LOCAL_TABLES;
 
-export type TableName = keyof typeof TABLE_SCHEMAS;
-export type SyncedTableName = keyof typeof SYNCED_TABLE_SCHEMAS;
-export type Entity<Table extends TableName = TableName> = z.infer<(typeof TABLE_SCHEMAS)[Table]>;
+export type TableName = keyof Tables;
+export type SyncedTableName = keyof typeof SYNCED_TABLES;
+export type Entity<Table extends TableName = TableName> = z.infer<Tables[Table]['schema']>;
+export type RecordReference = { table: TableName; id: string };
 
-export const TABLE_NAMES = Object.keys(TABLE_SCHEMAS) as TableName[];
-export const SYNCED_TABLE_NAMES = Object.keys(SYNCED_TABLE_SCHEMAS) as SyncedTableName[];
+export const TABLES: Record<TableName, TableDefinition> = { ...SYNCED_TABLES, ...LOCAL_TABLES };
+export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+export const SYNCED_TABLE_NAMES = Object.keys(SYNCED_TABLES) as SyncedTableName[];
+
+const OWNER_TABLE_NAMES = new Set<TableName>(
+  TABLE_NAMES.flatMap(table => TABLES[table].owners.map(owner => owner.table)),
+);
 
 export function isSyncedTable(table: TableName): table is SyncedTableName {
-  return table in SYNCED_TABLE_SCHEMAS;
+  return table in SYNCED_TABLES;
+}
+
+export function isOwnerTable(table: TableName): boolean {
+  return OWNER_TABLE_NAMES.has(table);
+}
+
+export function getRecordKey({ table, id }: RecordReference): string {
+  return `${table}/${id}`;
+}
+
+/** Returns the owners that `entity` names, outermost first. */
+export function listOwners(table: TableName, entity: Entity): RecordReference[] {
+  return TABLES[table].owners
+    .map(owner => ({ table: owner.table, id: Reflect.get(entity, owner.field) }))
+    .filter(owner => owner.id !== null);
 }

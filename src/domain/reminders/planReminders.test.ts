@@ -78,7 +78,7 @@ describe('a first plan', () => {
   });
 
   it('omits a disabled type and its follow-ups', () => {
-    expect(createPlan(DUE_ON_DAY_11, { reminderTypes: ['owing'] }).reminders).toEqual([]);
+    expect(createPlan(DUE_ON_DAY_11, { disabledReminderTypes: ['reorder'] }).reminders).toEqual([]);
   });
 
   it('keeps the soonest 48 dates of 75 medications', () => {

@@ -22,7 +22,7 @@ type ReminderHistory = Omit<ScheduledReminder, 'id'>;
 type ReminderPlanInput = {
   /** The active medications of every profile. */
   summaries: readonly MedicationSummary[];
-  settings: Pick<Settings, 'reminderTime' | 'reminderTypes'>;
+  settings: Pick<Settings, 'reminderTime' | 'disabledReminderTypes'>;
   /** The records of the previous plan. */
   scheduledReminders: readonly ScheduledReminder[];
   now: Date;
@@ -63,9 +63,9 @@ function findFirstDate(
 
 /** Plans the soonest notifications, one per date, on the assumption that the app is not opened again. */
 export function planReminders(input: ReminderPlanInput): ReminderPlan {
-  const { reminderTime, reminderTypes } = input.settings;
-  const items = listReminderItems(input.summaries, getLocalDate(input.now)).filter(item =>
-    reminderTypes.includes(item.type),
+  const { reminderTime, disabledReminderTypes } = input.settings;
+  const items = listReminderItems(input.summaries, getLocalDate(input.now)).filter(
+    item => !disabledReminderTypes.includes(item.type),
   );
   const history = summarizeHistory(input, items);
   const lastNotifiedDate = history && getLocalDate(history.fireAt);

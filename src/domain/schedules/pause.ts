@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { type CalendarDate, calendarDateSchema } from '../calendar/calendarDate';
-import { idSchema } from '../records/fieldSchemas';
+import { idSchema, timestampSchema } from '../records/fieldSchemas';
 
 export const pauseSchema = z.object({
   id: idSchema,
@@ -11,6 +11,10 @@ export const pauseSchema = z.object({
   startDate: calendarDateSchema,
   /** The last paused date, inclusive. Null pauses until the user resumes. */
   endDate: calendarDateSchema.nullable(),
+  /** When the user last set the dates. */
+  recordedAt: timestampSchema,
+  /** When the user ended it with Resume, if they did. */
+  resumedAt: timestampSchema.nullable(),
 });
 
 export type Pause = z.infer<typeof pauseSchema>;

@@ -1,5 +1,3 @@
-import type { CalendarDate } from '../calendar/calendarDate';
-import { compareStrings } from '../collections';
 import {
   countRepeatsAfterPickup,
   countSupplies,
@@ -7,10 +5,12 @@ import {
   type Script,
   type ScriptState,
 } from './script';
-import { getSuccessorScriptId } from '../records/derivedIds';
-import type { Pickup, StockEvent } from '../stock/stockEvent';
+import { getNextSupply, getSupplyId } from './supply';
+import type { CalendarDate } from '../calendar/calendarDate';
+import { compareStrings } from '../collections';
+import { getUsedSupplyId, type Pickup, type StockEvent } from '../stock/stockEvent';
 
-type PickupsByScriptId = ReadonlyMap<string | null, Pickup>;
+type PickupsBySupplyId = ReadonlyMap<string | null, Pickup>;
 
 /** Returns the script, with no code yet, that `pickup` leaves behind, or null after the last supply. */
 function createSuccessor(script: Script, pickup: Pickup): Script | null {
@@ -18,15 +18,17 @@ function createSuccessor(script: Script, pickup: Pickup): Script | null {
   if (repeatsLeft === 0 || script.savedState === 'superseded') {
     return null;
   }
+  const supply = getNextSupply(script, pickup.supplyCount);
   return {
     ...script,
-    id: getSuccessorScriptId(script.id, pickup.supplyCount),
+    ...supply,
+    id: getSupplyId(supply),
     code: null,
     link: null,
     repeatsLeft,
     isFirstSupplyPending: false,
     savedDate: pickup.date,
-    supersededScriptId: null,
+    supersededSupplyId: null,
   };
 }
 
@@ -35,21 +37,22 @@ function isSupersededByPredecessor(script: Script, predecessor: Script): boolean
   return script.savedState === 'superseded' && script.activatedAt < predecessor.activatedAt;
 }
 
-function addSuccessors(scripts: readonly Script[], pickups: PickupsByScriptId): Script[] {
-  const scriptsById = new Map(scripts.map(script => [script.id, script]));
+function addSuccessors(scripts: readonly Script[], pickups: PickupsBySupplyId): Script[] {
+  const oldestFirst = [...scripts].sort(compareNewestFirst).reverse();
+  const scriptsBySupplyId = new Map(oldestFirst.map(script => [getSupplyId(script), script]));
   // `forEach` also visits the entries added here, so a successor gets its own successor.
-  scriptsById.forEach(script => {
-    const pickup = pickups.get(script.id);
+  scriptsBySupplyId.forEach(script => {
+    const pickup = pickups.get(getSupplyId(script));
     const successor = pickup && createSuccessor(script, pickup);
     if (!successor) {
       return;
     }
-    const savedSuccessor = scriptsById.get(successor.id);
+    const savedSuccessor = scriptsBySupplyId.get(successor.id);
     if (!savedSuccessor || isSupersededByPredecessor(savedSuccessor, script)) {
-      scriptsById.set(successor.id, successor);
+      scriptsBySupplyId.set(successor.id, { ...successor, id: savedSuccessor?.id ?? successor.id });
     }
   });
-  return [...scriptsById.values()];
+  return [...scriptsBySupplyId.values()];
 }
 
 function compareNewestFirst(left: Script, right: Script): number {
@@ -95,11 +98,11 @@ export function resolveScripts(
   today: CalendarDate,
 ): ResolvedScript[] {
   const pickupEvents = stockEvents.filter(event => event.kind === 'pickup');
-  const pickups = new Map(pickupEvents.map(pickup => [pickup.scriptId, pickup]));
+  const pickups = new Map(pickupEvents.map(pickup => [getUsedSupplyId(pickup), pickup]));
   const dispensedCodes = new Set(pickupEvents.map(pickup => pickup.code));
 
   function getState(script: Script): ScriptState {
-    const pickup = pickups.get(script.id);
+    const pickup = pickups.get(getSupplyId(script));
     if (pickup) {
       const isLastSupply = countRepeatsAfterPickup(script, pickup.supplyCount) === 0;
       return isLastSupply && script.savedState !== 'superseded' ? 'exhausted' : 'dispensed';
@@ -119,9 +122,11 @@ export function resolveScripts(
   const resolvedScripts = addSuccessors(scripts, pickups)
     .sort(compareNewestFirst)
     .map(script => ({ state: getState(script), ...script }));
-  const savedIds = new Set(scripts.flatMap(script => [script.id, script.supersededScriptId]));
-  // A superseded successor is part of the history only if a saved script has or names its id.
+  const savedIds = new Set(
+    scripts.flatMap(script => [getSupplyId(script), script.supersededSupplyId]),
+  );
+  // A superseded successor is part of the history only if a saved script has or names its supply.
   return activateQueuedScript(supersedeOlderScripts(resolvedScripts)).filter(
-    script => script.state !== 'superseded' || savedIds.has(script.id),
+    script => script.state !== 'superseded' || savedIds.has(getSupplyId(script)),
   );
 }

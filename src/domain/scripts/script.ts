@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { supplySchema } from './supply';
 import { addMonths, type CalendarDate, calendarDateSchema } from '../calendar/calendarDate';
 import { MAX_CODE_LENGTH, MAX_LINK_LENGTH, MAX_REPEATS } from '../limits';
 import { positiveQuantitySchema } from '../quantity/quantity';
@@ -32,13 +33,14 @@ const scriptDetailsSchema = z.object({
 export const scriptSchema = scriptDetailsSchema.extend({
   id: idSchema,
   medicationId: idSchema,
+  ...supplySchema.shape,
   /** The state as last saved. `resolveScripts` applies pickups and expiry to it. */
   savedState: z.enum(['active', 'queued', 'superseded']),
   savedDate: calendarDateSchema,
   /** When two devices each saved an active script, the later one is the active one. */
   activatedAt: timestampSchema,
-  /** The script that this one replaced, whose pickup may still be unrecorded. */
-  supersededScriptId: idSchema.nullable(),
+  /** The supply that this script replaced, whose pickup may still be unrecorded. */
+  supersededSupplyId: idSchema.nullable(),
 });
 
 /** The fields that the user edits in Review. */

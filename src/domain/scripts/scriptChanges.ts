@@ -1,4 +1,4 @@
-import { chooseScriptId } from './chooseScriptId';
+import { chooseSupply } from './chooseSupply';
 import { countSupplies, type ResolvedScript, type Script, type ScriptDetails } from './script';
 import {
   findActiveScript,
@@ -6,8 +6,9 @@ import {
   getUndispensedScript,
   listCollectableScripts,
 } from './scriptQueries';
-import { getScriptIdPrefix } from '../records/derivedIds';
+import { getSupplyId } from './supply';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
+import { getTimestampAfter } from '../records/recordVersion';
 
 export type ScriptDraft =
   | { mode: 'replace' | 'keepBoth'; details: ScriptDetails }
@@ -15,6 +16,11 @@ export type ScriptDraft =
 
 function putScript(script: Script, overrides: Partial<Script> = {}): RecordChange {
   return putRecord('scripts', { ...script, ...overrides });
+}
+
+function getActivationTimestamp(scripts: readonly Script[], { timestamp }: ChangeContext): number {
+  const earlierTimestamps = scripts.map(script => script.activatedAt);
+  return getTimestampAfter(timestamp, earlierTimestamps);
 }
 
 /** A repeat with fewer supplies than `earlierScript` implies that a supply was collected in between. */
@@ -30,7 +36,7 @@ function planReplacement(newScript: Script, activeScript: Script): RecordChange[
     activeScript.code !== null ||
     (newScript.code !== null && isLaterRepeat(newScript, activeScript));
   const replacement = putScript(newScript, {
-    supersededScriptId: hasUnrecordedPickup ? activeScript.id : null,
+    supersededSupplyId: hasUnrecordedPickup ? getSupplyId(activeScript) : null,
   });
   // `resolveScripts` supersedes such a script. Writing it here could overwrite another device's code.
   const isSupersededImplicitly = activeScript.code === null && activeScript.savedState === 'active';
@@ -70,16 +76,17 @@ export function planScriptSave(
   }
 
   const activeScript = findActiveScript(scripts);
+  const supply = chooseSupply(medicationId, scripts, draft, context.createId);
+  const supplyId = getSupplyId(supply);
   const newScript: Script = {
     ...draft.details,
-    id:
-      chooseScriptId(medicationId, scripts, draft) ??
-      getScriptIdPrefix(medicationId) + context.createId(),
+    ...supply,
+    id: scripts.find(script => getSupplyId(script) === supplyId)?.id ?? supplyId,
     medicationId,
     savedState: 'active',
     savedDate: context.today,
-    activatedAt: context.timestamp,
-    supersededScriptId: null,
+    activatedAt: getActivationTimestamp(scripts, context),
+    supersededSupplyId: null,
   };
   if (!activeScript) {
     return [putScript(newScript)];
@@ -101,8 +108,8 @@ export function planScriptReactivation(
   const activeScript = findActiveScript(scripts);
   const reactivation = putScript(script, {
     savedState: 'active',
-    activatedAt: context.timestamp,
-    supersededScriptId: null,
+    activatedAt: getActivationTimestamp(scripts, context),
+    supersededSupplyId: null,
   });
   return activeScript && activeScript.id !== scriptId
     ? [reactivation, putScript(activeScript, { savedState: 'superseded' })]

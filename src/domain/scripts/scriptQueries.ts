@@ -1,6 +1,7 @@
+import type { ResolvedScript } from './script';
+import { getSupplyId } from './supply';
 import { compareStrings } from '../collections';
 import { RuleError } from '../RuleError';
-import type { ResolvedScript } from './script';
 
 export type UsableScript = ResolvedScript & { code: string };
 
@@ -39,8 +40,11 @@ export function listCollectableScripts(scripts: readonly ResolvedScript[]): Reso
 
 /** Returns the script that the active one replaced, if no pickup was recorded for it. */
 export function findUnrecordedScript(scripts: readonly ResolvedScript[]): ResolvedScript | null {
-  const scriptId = findActiveScript(scripts)?.supersededScriptId;
-  return scripts.find(script => script.id === scriptId && script.state === 'superseded') ?? null;
+  const supplyId = findActiveScript(scripts)?.supersededSupplyId;
+  return (
+    scripts.find(script => script.state === 'superseded' && getSupplyId(script) === supplyId) ??
+    null
+  );
 }
 
 export function getScript(scripts: readonly ResolvedScript[], scriptId: string): ResolvedScript {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { ENTITLEMENTS } from '../entitlement/entitlement';
 import { PRIMARY_PROFILE_ID } from '../profiles/profile';
-import { idSchema, leadDaysSchema } from '../records/fieldSchemas';
+import { idSchema, leadDaysSchema, nameSchema } from '../records/fieldSchemas';
 
 export const REMINDER_TYPES = ['reorder', 'expiry', 'repeatsOut', 'owing', 'fill'] as const;
 export type ReminderType = (typeof REMINDER_TYPES)[number];
@@ -12,7 +12,8 @@ export const settingsSchema = z.object({
   id: z.literal('settings'),
   /** `HH:mm`, local time. */
   reminderTime: z.iso.time({ precision: -1 }),
-  reminderTypes: z.array(z.enum(REMINDER_TYPES)),
+  /** Any string, so that a later release's type stays off. A type that is not listed is on. */
+  disabledReminderTypes: z.array(nameSchema),
   leadDays: leadDaysSchema,
 });
 
@@ -32,7 +33,7 @@ export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
 export const DEFAULT_SETTINGS: Settings = {
   id: 'settings',
   reminderTime: '08:00',
-  reminderTypes: [...REMINDER_TYPES],
+  disabledReminderTypes: [],
   leadDays: 7,
 };
 

@@ -1,8 +1,8 @@
-import { assertStockWithinLimit } from './stockChanges';
+import { listKnownPickupIds } from './groupPickups';
+import { assertStockWithinLimit, createEventFields } from './stockChanges';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import type { Quantity } from '../quantity/quantity';
-import { getPickupId, getPickupOwingId } from '../records/derivedIds';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
 import { getUndispensedScript } from '../scripts/scriptQueries';
 
@@ -28,20 +28,24 @@ export function planPickup(
   assertStockWithinLimit(summary.totalQuantity + draft.receivedQuantity);
 
   const pickup = putRecord('stockEvents', {
-    id: getPickupId(scriptId ?? context.createId()),
-    medicationId,
+    ...createEventFields(summary, context, date),
     kind: 'pickup',
-    date,
-    recordedAt: context.timestamp,
     quantity: draft.receivedQuantity,
-    scriptId,
+    supply: script,
     code: script?.code ?? null,
     supplyCount: draft.supplyCount,
     isAlreadyCounted: draft.isAlreadyCounted,
+    knownPickupIds: listKnownPickupIds(summary.records.stockEvents, date),
   });
   if (owedQuantity === 0) {
     return [pickup];
   }
-  const owing = { id: getPickupOwingId(pickup.id), medicationId, quantity: owedQuantity, date };
+  const owing = {
+    id: context.createId(),
+    medicationId,
+    pickupId: pickup.id,
+    quantity: owedQuantity,
+    date,
+  };
   return [pickup, putRecord('owings', owing)];
 }

@@ -1,10 +1,11 @@
+import type { OpenOwing } from './owing';
+import { sumBoxedQuantities } from '../box/boxContents';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import { MAX_QUANTITY, type Quantity } from '../quantity/quantity';
-import { getCollectionId } from '../records/derivedIds';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
+import { getTimestampAfter } from '../records/recordVersion';
 import { RuleError } from '../RuleError';
-import type { OpenOwing } from './owing';
 
 /** What the user counted: the packs only, without the box. */
 export type StockCount = { packQuantity: Quantity; openedDate: CalendarDate | null };
@@ -18,28 +19,40 @@ export function assertStockWithinLimit(quantity: Quantity): void {
   }
 }
 
-function createEventFields(medicationId: string, context: ChangeContext) {
+/** The part of a `MedicationSummary` that a new stock event depends on. */
+type StockState = Pick<MedicationSummary, 'medication' | 'stockEvents' | 'boxedQuantities'>;
+
+/** The new event follows every known event of `date`, even one from a device whose clock is ahead. */
+export function createEventFields(
+  { medication, stockEvents }: StockState,
+  context: ChangeContext,
+  date = context.today,
+) {
+  const earlierTimestamps = stockEvents
+    .filter(event => event.date === date)
+    .map(event => event.recordedAt);
   return {
     id: context.createId(),
-    medicationId,
-    date: context.today,
-    recordedAt: context.timestamp,
+    medicationId: medication.id,
+    date,
+    recordedAt: getTimestampAfter(context.timestamp, earlierTimestamps),
   };
 }
 
 export function planRecount(
-  medicationId: string,
+  stock: StockState,
   count: StockCount,
-  boxedQuantity: Quantity,
   context: ChangeContext,
 ): RecordChange {
-  const quantity = count.packQuantity + boxedQuantity;
+  const { boxedQuantities } = stock;
+  const quantity = count.packQuantity + sumBoxedQuantities(boxedQuantities);
   assertStockWithinLimit(quantity);
   return putRecord('stockEvents', {
-    ...createEventFields(medicationId, context),
+    ...createEventFields(stock, context),
     kind: 'recount',
     quantity,
     openedDate: count.openedDate,
+    boxedQuantities,
   });
 }
 
@@ -74,22 +87,24 @@ export function planAdjustment(
   assertStockWithinLimit(summary.totalQuantity + delta);
   assertOpenContainerNotFilled(summary, delta);
   return putRecord('stockEvents', {
-    ...createEventFields(summary.medication.id, context),
+    ...createEventFields(summary, context),
     kind: 'adjust',
     quantity: delta,
   });
 }
 
 export function planOwingCollection(
+  summary: MedicationSummary,
   owing: OpenOwing,
   context: ChangeContext,
   quantity: Quantity = owing.quantity,
 ): RecordChange {
   return putRecord('stockEvents', {
-    ...createEventFields(owing.medicationId, context),
-    id: getCollectionId(owing.id, owing.nextCollectionIndex),
+    ...createEventFields(summary, context),
     kind: 'collection',
     quantity,
     owingId: owing.id,
+    pickupId: owing.pickupId,
+    sequenceNumber: owing.nextSequenceNumber,
   });
 }

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar/calendarDate';
-import { compareStrings } from '../collections';
 import { MAX_REPEATS } from '../limits';
 import { MAX_QUANTITY, quantitySchema } from '../quantity/quantity';
-import { getPickupOwingId, parseCollectionIndex } from '../records/derivedIds';
 import { idSchema, timestampSchema } from '../records/fieldSchemas';
 import { codeSchema } from '../scripts/script';
+import { getSupplyId, type Supply, supplySchema } from '../scripts/supply';
 
 const baseEventSchema = z.object({
   id: idSchema,
@@ -17,16 +16,22 @@ const baseEventSchema = z.object({
   quantity: quantitySchema,
 });
 
+/** Keyed by fill id. */
+const boxedQuantitiesSchema = z.record(idSchema, z.int().min(0));
+
 /** `quantity` is the total stock: the packs plus the box. */
 const recountSchema = baseEventSchema.extend({
   kind: z.literal('recount'),
   /** When the part-used container was opened. Null means the date of the recount. */
   openedDate: calendarDateSchema.nullable(),
+  /** The part of `quantity` that was in the box, or null if it was not stored. */
+  boxedQuantities: boxedQuantitiesSchema.nullable(),
 });
 
 const pickupSchema = baseEventSchema.extend({
   kind: z.literal('pickup'),
-  scriptId: idSchema.nullable(),
+  /** Null for a pickup without a script. */
+  supply: supplySchema.nullable(),
   /** The code that was dispensed. It stays dispensed even if another device edits the script. */
   code: codeSchema.nullable(),
   supplyCount: z
@@ -35,11 +40,17 @@ const pickupSchema = baseEventSchema.extend({
     .max(MAX_REPEATS + 1),
   /** A recount earlier on the same date already included this quantity. */
   isAlreadyCounted: z.boolean(),
+  /** The pickups around `date` that the device already had, or null if that was not stored. */
+  knownPickupIds: z.array(idSchema).nullable(),
 });
 
 const collectionSchema = baseEventSchema.extend({
   kind: z.literal('collection'),
   owingId: idSchema,
+  /** A copy of the field of its owing, which the user can remove. */
+  pickupId: idSchema.nullable(),
+  /** Counts from 0, because an owing can be collected in parts. */
+  sequenceNumber: z.int().min(0),
 });
 
 const adjustmentSchema = baseEventSchema.extend({
@@ -57,45 +68,17 @@ export const stockEventSchema = z.discriminatedUnion('kind', [
 export type StockEvent = z.infer<typeof stockEventSchema>;
 export type Recount = z.infer<typeof recountSchema>;
 export type Pickup = z.infer<typeof pickupSchema>;
+export type Collection = z.infer<typeof collectionSchema>;
+export type BoxedQuantities = z.infer<typeof boxedQuantitiesSchema>;
 
-function compareStockEvents(left: StockEvent, right: StockEvent): number {
-  return (
-    compareStrings(left.date, right.date) ||
-    left.recordedAt - right.recordedAt ||
-    compareStrings(left.id, right.id)
-  );
+/** Returns null unless `event` is a pickup on a script. */
+export function getUsedSupplyId(event: StockEvent): string | null {
+  return event.kind === 'pickup' && event.supply ? getSupplyId(event.supply) : null;
 }
 
-/** Returns a function that gives one key to the owings of every pickup of one code. */
-export function createOwingKeyGetter(events: readonly StockEvent[]): (owingId: string) => string {
-  const pickups = events.filter(event => event.kind === 'pickup');
-  const codesByOwingId = new Map(pickups.map(({ id, code }) => [getPickupOwingId(id), code]));
-  return owingId => codesByOwingId.get(owingId) ?? owingId;
-}
-
-/** Returns false if `keys` already had `key`. */
-function addNewKey(keys: Set<string>, key: string): boolean {
-  const isNew = !keys.has(key);
-  keys.add(key);
-  return isNew;
-}
-
-/**
- * Returns `events` in the order that they apply. A code is good for one pickup, so a second pickup
- * of it, from a device that saved the code under another script id, is dropped. So is that
- * device's copy of each collection of the pickup's owing.
- */
-export function normalizeStockEvents(events: readonly StockEvent[]): StockEvent[] {
-  const getOwingKey = createOwingKeyGetter(events);
-  const dispensedCodes = new Set<string>();
-  const collectionKeys = new Set<string>();
-  return [...events].sort(compareStockEvents).filter(event => {
-    if (event.kind === 'collection') {
-      return addNewKey(
-        collectionKeys,
-        `${getOwingKey(event.owingId)}/${parseCollectionIndex(event)}`,
-      );
-    }
-    return event.kind !== 'pickup' || event.code === null || addNewKey(dispensedCodes, event.code);
-  });
+export function findSupplyPickup(
+  stockEvents: readonly StockEvent[],
+  supply: Supply,
+): StockEvent | undefined {
+  return stockEvents.find(event => getUsedSupplyId(event) === getSupplyId(supply));
 }

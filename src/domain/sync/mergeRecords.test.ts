@@ -1,7 +1,9 @@
-import { isNewerVersion, mergeRecords } from './mergeRecords';
+import { mergeRecords } from './mergeRecords';
 import { createMedication, createPause, createPickup } from '../../../test/factories';
 import { deleteRecord, putRecord, type RecordChange } from '../records/recordChange';
-import { createStoredRecord, getRecordKey, type StoredRecord } from '../records/storedRecord';
+import { isNewerVersion } from '../records/recordVersion';
+import { createStoredRecord, type StoredRecord } from '../records/storedRecord';
+import { getRecordKey } from '../records/tables';
 
 function createVersion(
   change: RecordChange,

@@ -1,26 +1,15 @@
+import { isEqual } from 'es-toolkit/predicate';
+
+import { listCascadeTombstones } from '../records/cascadeDeletions';
 import {
   hasLiveCreation,
   includesCausalLengths,
   mergeCausalLengths,
 } from '../records/causalLengths';
-import { deleteRecord } from '../records/recordChange';
-import {
-  createStoredRecord,
-  getRecordKey,
-  indexByKey,
-  type RecordVersion,
-  type StoredRecord,
-} from '../records/storedRecord';
-import type { TableName } from '../records/tables';
-
-type RecordsByKey = Map<string, StoredRecord>;
-
-/** The later `updatedAt` wins, with the device id as tie-break. */
-export function isNewerVersion(candidate: RecordVersion, current: RecordVersion): boolean {
-  return candidate.updatedAt === current.updatedAt
-    ? candidate.deviceId > current.deviceId
-    : candidate.updatedAt > current.updatedAt;
-}
+import { mergeFields } from '../records/fieldVersions';
+import { isNewerVersion } from '../records/recordVersion';
+import { indexByKey, type StoredRecord } from '../records/storedRecord';
+import { getRecordKey, TABLES } from '../records/tables';
 
 /** `left` and `right` must be versions of one record. Equal versions have equal values. */
 export function isSameVersion(left: StoredRecord, right: StoredRecord): boolean {
@@ -29,41 +18,24 @@ export function isSameVersion(left: StoredRecord, right: StoredRecord): boolean 
     (left.updatedAt === right.updatedAt &&
       left.deviceId === right.deviceId &&
       includesCausalLengths(left.causalLengths, right.causalLengths) &&
-      includesCausalLengths(right.causalLengths, left.causalLengths))
+      includesCausalLengths(right.causalLengths, left.causalLengths) &&
+      isEqual(left.fieldVersions, right.fieldVersions))
   );
 }
 
-/** The causal lengths decide whether the record exists, and the newer version that agrees wins. */
-function mergeVersions(local: StoredRecord, remote: StoredRecord): StoredRecord {
+/** The causal lengths decide whether the record exists, and the versions decide its value. */
+export function mergeVersions(local: StoredRecord, remote: StoredRecord): StoredRecord {
   const causalLengths = mergeCausalLengths(local.causalLengths, remote.causalLengths);
   const [newer, older] = isNewerVersion(remote, local) ? [remote, local] : [local, remote];
-  return hasLiveCreation(causalLengths)
-    ? { ...(newer.value ? newer : older), causalLengths }
-    : { ...(newer.value ? older : newer), causalLengths, value: null };
-}
-
-/**
- * Returns tombstones for the live records whose `ownerField` names a deleted record of `ownerTable`.
- * Each has the version of its owner's tombstone, as if that transaction had deleted it too.
- */
-function listOrphanTombstones(
-  recordsByKey: RecordsByKey,
-  ownerTable: TableName,
-  ownerField: 'profileId' | 'medicationId',
-): StoredRecord[] {
-  const records = [...recordsByKey.values()];
-  const ownerTombstones = new Map(
-    records
-      .filter(({ table, value }) => table === ownerTable && !value)
-      .map(owner => [owner.id, owner]),
-  );
-  return records.flatMap(record => {
-    const ownerTombstone =
-      record.value && ownerTombstones.get(Reflect.get(record.value, ownerField));
-    return ownerTombstone
-      ? createStoredRecord(deleteRecord(record.table, record.id), ownerTombstone, record)
-      : [];
-  });
+  if (!hasLiveCreation(causalLengths)) {
+    const { table, id, updatedAt, deviceId, cascade } = newer.value ? older : newer;
+    return { table, id, value: null, updatedAt, deviceId, causalLengths, cascade };
+  }
+  const rules = TABLES[local.table].fieldMerge;
+  if (rules && newer.value && older.value) {
+    return { ...newer, ...mergeFields(rules, newer, older), causalLengths } as StoredRecord;
+  }
+  return { ...(newer.value ? newer : older), causalLengths };
 }
 
 /**
@@ -75,25 +47,24 @@ export function mergeRecords(
   remoteRecords: readonly StoredRecord[],
 ): StoredRecord[] {
   const recordsByKey = indexByKey(localRecords);
-  const changesByKey: RecordsByKey = new Map();
-
-  function storeRecord(record: StoredRecord) {
-    recordsByKey.set(getRecordKey(record), record);
-    changesByKey.set(getRecordKey(record), record);
-  }
+  const changesByKey = new Map<string, StoredRecord>();
 
   for (const remote of remoteRecords) {
-    const local = recordsByKey.get(getRecordKey(remote));
+    const key = getRecordKey(remote);
+    const local = recordsByKey.get(key);
     if (local && isSameVersion(local, remote)) {
       continue;
     }
     const merged = local ? mergeVersions(local, remote) : remote;
     if (!local || !isSameVersion(local, merged)) {
-      storeRecord(merged);
+      recordsByKey.set(key, merged);
+      changesByKey.set(key, merged);
     }
   }
-  // Profiles go first, because a medication that is deleted with its profile leaves orphans of its own.
-  listOrphanTombstones(recordsByKey, 'profiles', 'profileId').forEach(storeRecord);
-  listOrphanTombstones(recordsByKey, 'medications', 'medicationId').forEach(storeRecord);
+
+  const records = [...recordsByKey.values()];
+  for (const tombstone of listCascadeTombstones(records, records)) {
+    changesByKey.set(getRecordKey(tombstone), tombstone);
+  }
   return [...changesByKey.values()];
 }

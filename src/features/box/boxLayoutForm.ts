@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { type Box, boxSchema } from '../../domain/box/box';
+import { type Box, type BoxLayout, boxSchema } from '../../domain/box/box';
 import { getCurrentStartDate } from '../../domain/box/boxCycle';
 import { type CalendarDate, countDaysBetween } from '../../domain/calendar/calendarDate';
+import { pickChangedFields } from '../../domain/collections';
 import { SLOTS, slotSchema } from '../../domain/schedules/schedule';
-import { formatDateInput } from '../../shared/format/formatDate';
 import { dateInput } from '../../shared/forms/inputSchemas';
 import { i18n } from '../../shared/i18n/i18n';
 
@@ -26,11 +26,17 @@ export function createBoxLayoutSchema(today: CalendarDate) {
 
 export type BoxLayoutValues = z.input<ReturnType<typeof createBoxLayoutSchema>>;
 
-export function getBoxLayoutDefaults(box: Box | null, today: CalendarDate): BoxLayoutValues {
+export function getInitialLayout(box: Box | null, today: CalendarDate): BoxLayout {
   return {
     lengthDays: box?.lengthDays ?? 7,
     slots: box?.slots ?? [...SLOTS],
     isTransposed: box?.isTransposed ?? false,
-    startDate: formatDateInput(box ? getCurrentStartDate(box, today) : today),
+    startDate: box ? getCurrentStartDate(box, today) : today,
   };
+}
+
+/** A new length counts from the start date that the form showed, which is later than the stored one. */
+export function pickEditedLayout(layout: BoxLayout, initialLayout: BoxLayout): Partial<BoxLayout> {
+  const fields = pickChangedFields(layout, initialLayout);
+  return fields.lengthDays ? { ...fields, startDate: layout.startDate } : fields;
 }

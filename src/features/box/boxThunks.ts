@@ -17,6 +17,15 @@ export function saveBox(profileId: string, layout: BoxLayout): CommitThunk {
   });
 }
 
+/** Leaves the other fields as they are stored, which a sync may have changed under the form. */
+export function updateBox(profileId: string, fields: Partial<BoxLayout>): CommitThunk {
+  return commitChanges('boxUpdated', (state, { today }) => {
+    const { box } = requireBoxModel(state, profileId);
+    const fills = selectFills(state, profileId);
+    return planBoxSave({ profileId, box, fills }, { ...box, ...fields }, today);
+  });
+}
+
 export function skipFill(profileId: string): CommitThunk {
   return commitChanges('fillSkipped', (state, { today }) => [
     planFillSkip(requireBoxModel(state, profileId).box, today),

@@ -57,14 +57,14 @@ describe('a fill', () => {
     expect(device.getModel().box.nextFillDate).toBe(getDay(7));
   });
 
-  it('deletes the fills that have ended', async () => {
+  it('deletes the fills that ended more than ENDED_FILL_RETENTION_DAYS ago', async () => {
     const device = await createFilledBoxDevice();
-    device.setDate(getDay(7));
+    device.setDate(getDay(98));
 
     await device.fillBox();
 
     expect(selectFills(device.getState(), PRIMARY_PROFILE_ID)).toMatchObject([
-      { startDate: getDay(7) },
+      { startDate: getDay(98) },
     ]);
   });
 

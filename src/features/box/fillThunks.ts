@@ -30,8 +30,8 @@ type PackCount = { medicationId: string; packQuantity: Quantity };
 export function recountPacks(counts: readonly PackCount[]): CommitThunk {
   return commitChanges('packsRecounted', (state, context) =>
     counts.map(({ medicationId, packQuantity }) => {
-      const { boxedQuantity } = requireSummary(state, medicationId);
-      return planRecount(medicationId, { packQuantity, openedDate: null }, boxedQuantity, context);
+      const summary = requireSummary(state, medicationId);
+      return planRecount(summary, { packQuantity, openedDate: null }, context);
     }),
   );
 }

@@ -19,8 +19,8 @@ import {
 } from '../../../test/backups';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { getDay } from '../../../test/dates';
-import { getRecordKey, type StoredRecord } from '../../domain/records/storedRecord';
-import { isSyncedTable, SYNCED_TABLE_NAMES } from '../../domain/records/tables';
+import type { StoredRecord } from '../../domain/records/storedRecord';
+import { getRecordKey, isSyncedTable, SYNCED_TABLE_NAMES } from '../../domain/records/tables';
 import { setAppointmentDate } from '../visit/visitThunks';
 
 const nameArbitrary = fc.string({ unit: 'grapheme', minLength: 1, maxLength: 10 });
@@ -98,16 +98,6 @@ describe('a backup', () => {
         expect(await readStoredRecords(device)).toEqual(expectedRecords);
       }),
       { seed: 1, numRuns: 15 },
-    );
-  });
-
-  it('of version 1 restores whole', async () => {
-    const device = await createTestDevice();
-
-    await restoreBackupText(device, VERSION_1_BACKUP);
-
-    expect(await readStoredRecords(device)).toEqual(
-      indexByKey(JSON.parse(VERSION_1_BACKUP).records),
     );
   });
 

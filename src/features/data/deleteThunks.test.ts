@@ -4,7 +4,7 @@ import { addSampleMedication } from '../../../dev/samples/sampleThunks';
 import { readDatabaseRecords } from '../../../test/backups';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { enableTestSync } from '../../../test/sync/syncDevices';
-import { getRecordKey } from '../../domain/records/storedRecord';
+import { getRecordKey } from '../../domain/records/tables';
 import { SERVICE_TIMEOUT_MS } from '../../services/withTimeout';
 import { selectAllSummaries } from '../medications/medicationSelectors';
 

@@ -4,8 +4,7 @@ import {
   type MedicationDraft,
   planMedicationSave,
 } from '../../domain/medications/planMedicationSave';
-import { planMedicationDeletion } from '../../domain/records/planDeletion';
-import { putRecord } from '../../domain/records/recordChange';
+import { deleteRecord, putRecord } from '../../domain/records/recordChange';
 import type { TableName } from '../../domain/records/tables';
 import { RuleError } from '../../domain/RuleError';
 import { planScriptReactivation } from '../../domain/scripts/scriptChanges';
@@ -46,18 +45,16 @@ export function archiveMedication(medicationId: string): CommitThunk {
 /** Takes a count, because the app cannot know what was used while the medication was archived. */
 export function unarchiveMedication(medicationId: string, count: StockCount): CommitThunk {
   return commitChanges('medicationUnarchived', (state, context) => {
-    const { medication, boxedQuantity } = requireSummary(state, medicationId);
+    const summary = requireSummary(state, medicationId);
     return [
-      putRecord('medications', { ...medication, archivedDate: null }),
-      planRecount(medicationId, count, boxedQuantity, context),
+      putRecord('medications', { ...summary.medication, archivedDate: null }),
+      planRecount(summary, count, context),
     ];
   });
 }
 
 export function deleteMedication(medicationId: string): CommitThunk {
-  return commitChanges('medicationDeleted', state =>
-    planMedicationDeletion(state.records, requireSummary(state, medicationId).medication),
-  );
+  return commitChanges('medicationDeleted', () => [deleteRecord('medications', medicationId)]);
 }
 
 export function reactivateScript(medicationId: string, scriptId: string): CommitThunk {

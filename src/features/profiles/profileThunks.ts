@@ -1,15 +1,15 @@
-import { selectProfile } from './profileSelectors';
+import { selectProfile, selectProfiles } from './profileSelectors';
 import { assertProfileCanBeAdded } from '../../domain/entitlement/assertChangesAllowed';
 import { PRIMARY_PROFILE_ID, type Profile } from '../../domain/profiles/profile';
-import { planProfileDeletion } from '../../domain/records/planDeletion';
-import { putRecord } from '../../domain/records/recordChange';
+import { deleteRecord, putRecord } from '../../domain/records/recordChange';
+import { getTimestampAfter } from '../../domain/records/recordVersion';
 import { RuleError } from '../../domain/RuleError';
 import type { AppThunk } from '../../store/types';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 import { selectDeviceSettings, selectEntitlement } from '../settings/settingsSelectors';
 import { updateDeviceSettings } from '../settings/settingsThunks';
 
-type ProfileFields = Pick<Profile, 'name' | 'hue'>;
+export type ProfileFields = Pick<Profile, 'name' | 'hue'>;
 
 /** Rejects as `addProfile` would, so that the Paywall or the limit appears before the user types. */
 export function checkProfileCanBeAdded(): AppThunk {
@@ -21,14 +21,16 @@ export function checkProfileCanBeAdded(): AppThunk {
 export function addProfile(fields: ProfileFields): CommitThunk {
   return commitChanges('profileAdded', (state, context) => {
     const id = context.createId();
+    const earlierTimestamps = selectProfiles(state).map(profile => profile.createdAt);
+    const createdAt = getTimestampAfter(context.timestamp, earlierTimestamps);
     return [
-      putRecord('profiles', { ...fields, id, createdAt: context.timestamp }),
+      putRecord('profiles', { ...fields, id, createdAt }),
       putRecord('deviceSettings', { ...selectDeviceSettings(state), activeProfileId: id }),
     ];
   });
 }
 
-export function updateProfile(profileId: string, fields: ProfileFields): CommitThunk {
+export function updateProfile(profileId: string, fields: Partial<ProfileFields>): CommitThunk {
   return commitChanges('profileUpdated', state => {
     const profile = selectProfile(state, profileId);
     if (!profile) {
@@ -43,7 +45,7 @@ export function deleteProfile(profileId: string): CommitThunk {
     if (profileId === PRIMARY_PROFILE_ID) {
       throw new RangeError(`profileId must not be "${PRIMARY_PROFILE_ID}"`);
     }
-    return planProfileDeletion(state.records, profileId);
+    return [deleteRecord('profiles', profileId)];
   });
 }
 

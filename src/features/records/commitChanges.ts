@@ -1,11 +1,16 @@
+import { isEqual } from 'es-toolkit/predicate';
+
 import { assertChangesAllowed } from '../../domain/entitlement/assertChangesAllowed';
+import { isOwnerTombstone, listCascadeTombstones } from '../../domain/records/cascadeDeletions';
+import { keepUnknownFields } from '../../domain/records/keepUnknownFields';
 import type { AppliedChange, ChangeContext, RecordChange } from '../../domain/records/recordChange';
 import {
   createStoredRecord,
-  getRecordKey,
   type ImportContext,
+  indexByKey,
   type StoredRecord,
 } from '../../domain/records/storedRecord';
+import { getRecordKey } from '../../domain/records/tables';
 import { createId } from '../../services/createId';
 import type { Database } from '../../storage/Database';
 import { transactionCommitted } from '../../store/recordsSlice';
@@ -28,8 +33,18 @@ function addPreviousValue(database: Database, { table, id, value }: RecordChange
 function listEffectiveChanges(database: Database, changes: RecordChange[]): AppliedChange[] {
   const changesByKey = new Map(changes.map(change => [getRecordKey(change), change]));
   return [...changesByKey.values()]
+    .map(change => keepUnknownFields(change, database.findRecord(change)?.value ?? null))
     .map(change => addPreviousValue(database, change))
-    .filter(change => JSON.stringify(change.value) !== JSON.stringify(change.previousValue));
+    .filter(change => !isEqual(change.value, change.previousValue));
+}
+
+/** Deleting a profile or a medication also deletes the records that it owns. */
+function addCascadeTombstones(database: Database, records: StoredRecord[]): StoredRecord[] {
+  if (!records.some(isOwnerTombstone)) {
+    return records;
+  }
+  const tombstones = listCascadeTombstones(database.listRecords(), records);
+  return [...indexByKey([...records, ...tombstones]).values()];
 }
 
 function writeTransaction(name: string, records: StoredRecord[]): CommitThunk {
@@ -51,11 +66,11 @@ export function commitChanges(
   name: string,
   planChanges: (state: RootState, context: ChangeContext) => RecordChange[],
 ): CommitThunk {
-  return (dispatch, getState, { database, random }) =>
+  return (dispatch, getState, { clock, database, random }) =>
     database.runExclusively(async () => {
       dispatch(refreshToday());
       const state = getState();
-      const timestamp = database.createTimestamp();
+      const timestamp = clock.getNow().getTime();
       const context = { today: selectToday(state), timestamp, createId: () => createId(random) };
       const changes = listEffectiveChanges(database, planChanges(state, context));
       assertChangesAllowed(state.records, changes, selectEntitlement(state));
@@ -64,7 +79,7 @@ export function commitChanges(
       const records = changes.map(change =>
         createStoredRecord(change, version, database.findRecord(change)),
       );
-      return dispatch(writeTransaction(name, records));
+      return dispatch(writeTransaction(name, addCascadeTombstones(database, records)));
     });
 }
 
@@ -73,9 +88,9 @@ export function importRecords(
   name: string,
   planRecords: (database: Database, context: ImportContext) => StoredRecord[],
 ): CommitThunk {
-  return (dispatch, getState, { database }) =>
+  return (dispatch, getState, { clock, database }) =>
     database.runExclusively(async () => {
-      const version = { updatedAt: database.createTimestamp(), deviceId: database.getDeviceId() };
+      const version = { updatedAt: clock.getNow().getTime(), deviceId: database.getDeviceId() };
       const context = { version, today: selectToday(getState()) };
       return dispatch(writeTransaction(name, planRecords(database, context)));
     }, IMPORT_TIMEOUT_MS);

@@ -1,6 +1,8 @@
+import { isEqual } from 'es-toolkit/predicate';
+
 import { commitChanges, type CommitThunk } from './commitChanges';
 import type { AppliedChange, RecordChange } from '../../domain/records/recordChange';
-import { getRecordKey } from '../../domain/records/storedRecord';
+import { getRecordKey } from '../../domain/records/tables';
 import { RuleError } from '../../domain/RuleError';
 
 /** Reverts a transaction. Rejects if one of its records has changed since. */
@@ -10,7 +12,7 @@ export function undoChanges(changes: readonly AppliedChange[]): CommitThunk {
       commitChanges('changesUndone', () =>
         changes.map(change => {
           const { table, id, value, previousValue } = change;
-          if (database.findRecord(change)?.value !== value) {
+          if (!isEqual(database.findRecord(change)?.value, value)) {
             throw new RuleError(
               'recordChanged',
               `${getRecordKey(change)} changed after the transaction`,

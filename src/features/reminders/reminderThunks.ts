@@ -1,6 +1,6 @@
 import { selectReminderStatus, selectShouldPromptForReminders } from './reminderSelectors';
 import { putRecord } from '../../domain/records/recordChange';
-import { REMINDER_TYPES, type ReminderType } from '../../domain/settings/settings';
+import type { ReminderType } from '../../domain/settings/settings';
 import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
 import { reminderPermissionAnswered } from '../../store/remindersSlice';
@@ -40,9 +40,8 @@ export function openExactAlarmSettings(): AppThunk {
 export function setReminderTypeEnabled(type: ReminderType, isEnabled: boolean): CommitThunk {
   return commitChanges('reminderTypeToggled', state => {
     const settings = selectSettings(state);
-    const reminderTypes = REMINDER_TYPES.filter(candidate =>
-      candidate === type ? isEnabled : settings.reminderTypes.includes(candidate),
-    );
-    return [putRecord('settings', { ...settings, reminderTypes })];
+    const otherTypes = settings.disabledReminderTypes.filter(disabledType => disabledType !== type);
+    const disabledReminderTypes = isEnabled ? otherTypes : [...otherTypes, type];
+    return [putRecord('settings', { ...settings, disabledReminderTypes })];
   });
 }

@@ -58,7 +58,7 @@ function isRecountNeeded(values: ReviewValues, sources: ReviewSources): boolean 
   const { card } = sources;
   return (
     !card ||
-    !isActiveMedication(card.medication) ||
+    (sources.mode === 'add' && !isActiveMedication(card.medication)) ||
     isAnyFieldEdited(COUNTED_FIELDS, values, sources)
   );
 }
@@ -145,6 +145,7 @@ export function createReviewSchema(values: ReviewValues, context: ReviewContext)
           prescriber,
           isPrescription: values.isPrescription,
         },
+        initialDetails: card?.medication,
         alias: updatedMedication ? fields.name : null,
         regimen: dose,
         count: isRecountNeeded(values, context) ? count : null,

@@ -2,6 +2,7 @@ import { refreshToday } from './watchLifecycle';
 import { PRIMARY_PROFILE_ID, type Profile } from '../../domain/profiles/profile';
 import { putRecord } from '../../domain/records/recordChange';
 import { buildRecordIndex } from '../../domain/records/recordIndex';
+import { DEFAULT_VERSION } from '../../domain/records/recordVersion';
 import { createStoredRecord } from '../../domain/records/storedRecord';
 import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
@@ -21,9 +22,9 @@ async function ensurePrimaryProfile(database: Database): Promise<void> {
     hue: 'violet',
     createdAt: 0,
   };
-  // `updatedAt` 0 loses to any edit, so a fresh install never overwrites a synced or restored name.
+  // With `DEFAULT_VERSION`, a fresh install never overwrites a synced or restored name.
   await database.writeRecords([
-    createStoredRecord(putRecord('profiles', profile), { updatedAt: 0, deviceId: 'default' }),
+    createStoredRecord(putRecord('profiles', profile), DEFAULT_VERSION),
   ]);
 }
 

@@ -1,6 +1,7 @@
 import type { Quantity } from '../../domain/quantity/quantity';
-import { deleteRecord, putRecord } from '../../domain/records/recordChange';
+import { putRecord } from '../../domain/records/recordChange';
 import {
+  planOwingRemoval,
   planStockEventCorrection,
   planStockEventRemoval,
   type StockEventCorrection,
@@ -31,26 +32,29 @@ export function adjustStock(medicationId: string, delta: Quantity): CommitThunk 
 
 export function recountStock(medicationId: string, count: StockCount): CommitThunk {
   return commitChanges('stockRecounted', (state, context) => [
-    planRecount(medicationId, count, requireSummary(state, medicationId).boxedQuantity, context),
+    planRecount(requireSummary(state, medicationId), count, context),
   ]);
 }
 
 export function addOwing(medicationId: string, quantity: Quantity): CommitThunk {
   return commitChanges('owingAdded', (_state, { createId, today }) => [
-    putRecord('owings', { id: createId(), medicationId, quantity, date: today }),
+    putRecord('owings', { id: createId(), medicationId, quantity, date: today, pickupId: null }),
   ]);
 }
 
 /** Collects `quantity`, or else all that remains. Changes nothing if the owing is no longer open. */
 export function collectOwing({ id, medicationId }: Owing, quantity?: Quantity): CommitThunk {
   return commitChanges('owingCollected', (state, context) => {
-    const owing = requireSummary(state, medicationId).openOwings.find(open => open.id === id);
-    return owing ? [planOwingCollection(owing, context, quantity)] : [];
+    const summary = requireSummary(state, medicationId);
+    const owing = summary.openOwings.find(open => open.id === id);
+    return owing ? [planOwingCollection(summary, owing, context, quantity)] : [];
   });
 }
 
-export function removeOwing(owingId: string): CommitThunk {
-  return commitChanges('owingRemoved', () => [deleteRecord('owings', owingId)]);
+export function removeOwing({ id, medicationId }: Owing): CommitThunk {
+  return commitChanges('owingRemoved', state =>
+    planOwingRemoval(requireSummary(state, medicationId), id),
+  );
 }
 
 export function correctStockEvent(

@@ -19,7 +19,7 @@ describe('SyncFileCodec', () => {
     RECORDS.map(record => codec.encodeChunk([record])),
   );
   const decodeRecords = (bytes: Uint8Array, fileName = FILE_NAME) =>
-    codec.decodeFile(fileName, bytes).flatMap(chunk => codec.decodeChunk(chunk));
+    codec.decodeChunks(codec.decodeFile(fileName, bytes));
 
   it('round-trips the records of several chunks', () => {
     expect(decodeRecords(file)).toEqual(RECORDS);

@@ -4,6 +4,8 @@ import { z } from 'zod';
 
 import { type StoredRecord, syncedRecordSchema } from '../../domain/records/storedRecord';
 import { SyncError } from '../../domain/sync/SyncError';
+import { parseRecords } from '../../domain/upgrade/parseRecords';
+import { MIN_READER_VERSION, RECORD_VERSION } from '../../domain/upgrade/upgradeRecord';
 import { createId } from '../../services/createId';
 import type { RandomService } from '../../services/RandomService';
 import { type Cipher, createCipher } from '../../storage/cipher';
@@ -15,15 +17,19 @@ const KEY_CHECK_OFFSET = 5;
 const MANIFEST_SIZE_OFFSET = 45;
 const HEADER_BYTE_COUNT = 49;
 
-/** Raise it with any change to a synced schema: an older app would strip the fields it lacks. */
-const FORMAT_VERSION = 1;
 const KEY_CHECK_ASSOCIATED_DATA = 'keyCheck';
 
-const manifestSchema = z.array(z.object({ id: z.string(), byteCount: z.int().min(0) }));
-const recordsSchema = z.array(syncedRecordSchema);
+const manifestSchema = z.array(
+  z.object({
+    id: z.string(),
+    byteCount: z.int().min(0),
+    recordVersion: z.int().min(1).default(1),
+  }),
+);
+const chunkSchema = z.array(z.unknown());
 
 /** An encrypted batch of records. Its `id` is random, and is never used for other contents. */
-export type SyncChunk = { id: string; bytes: Uint8Array };
+export type SyncChunk = { id: string; recordVersion: number; bytes: Uint8Array };
 
 /** Converts between records and the bytes of a sync file. Decoding throws only `SyncError`. */
 export class SyncFileCodec {
@@ -38,20 +44,31 @@ export class SyncFileCodec {
 
   encodeChunk(records: readonly StoredRecord[]): SyncChunk {
     const id = createId(this.random);
-    return { id, bytes: this.cipher.encryptText(JSON.stringify(records), id) };
+    const bytes = this.cipher.encryptText(JSON.stringify(records), id);
+    return { id, recordVersion: RECORD_VERSION, bytes };
   }
 
-  decodeChunk({ id, bytes }: SyncChunk): StoredRecord[] {
-    return this.decryptJson(recordsSchema, bytes, id);
+  /** `chunks` must be of one file, and must be all of them if it has an earlier `recordVersion`. */
+  decodeChunks(chunks: readonly SyncChunk[]): StoredRecord[] {
+    const contents = chunks.flatMap(({ id, bytes }) => this.decryptJson(chunkSchema, bytes, id));
+    try {
+      return parseRecords(contents, chunks[0]?.recordVersion ?? RECORD_VERSION, syncedRecordSchema);
+    } catch (cause) {
+      throw new SyncError('fileDamaged', 'a record of chunks failed validation', { cause });
+    }
   }
 
   encodeFile(fileName: string, chunks: readonly SyncChunk[]): Uint8Array {
-    const entries = chunks.map(({ id, bytes }) => ({ id, byteCount: bytes.length }));
+    const entries = chunks.map(({ id, recordVersion, bytes }) => ({
+      id,
+      recordVersion,
+      byteCount: bytes.length,
+    }));
     const manifest = this.cipher.encryptText(JSON.stringify(entries), fileName);
 
     const header = new Uint8Array(HEADER_BYTE_COUNT);
     header.set(SIGNATURE);
-    header[VERSION_OFFSET] = FORMAT_VERSION;
+    header[VERSION_OFFSET] = MIN_READER_VERSION;
     header.set(this.cipher.encryptText('', KEY_CHECK_ASSOCIATED_DATA), KEY_CHECK_OFFSET);
     createView(header).setUint32(MANIFEST_SIZE_OFFSET, manifest.length);
     return concatBytes(header, manifest, ...chunks.map(chunk => chunk.bytes));
@@ -64,8 +81,8 @@ export class SyncFileCodec {
     const manifest = bytes.subarray(HEADER_BYTE_COUNT, offset);
 
     const chunks: SyncChunk[] = [];
-    for (const { id, byteCount } of this.decryptJson(manifestSchema, manifest, fileName)) {
-      chunks.push({ id, bytes: bytes.subarray(offset, offset + byteCount) });
+    for (const { byteCount, ...entry } of this.decryptJson(manifestSchema, manifest, fileName)) {
+      chunks.push({ ...entry, bytes: bytes.subarray(offset, offset + byteCount) });
       offset += byteCount;
     }
     if (offset !== bytes.length) {
@@ -83,10 +100,10 @@ export class SyncFileCodec {
       throw new SyncError('fileDamaged', `${fileName} has no sync file header`);
     }
     const version = createView(bytes).getUint8(VERSION_OFFSET);
-    if (version !== FORMAT_VERSION) {
+    if (version < 1 || version > RECORD_VERSION) {
       throw new SyncError(
-        version > FORMAT_VERSION ? 'newerVersion' : 'fileDamaged',
-        `${fileName} has format version ${version}, expected ${FORMAT_VERSION}`,
+        version > RECORD_VERSION ? 'newerVersion' : 'fileDamaged',
+        `${fileName} needs reader version ${version}, expected 1 to ${RECORD_VERSION}`,
       );
     }
     try {

@@ -2,6 +2,7 @@ import type { SyncContext } from './SyncContext';
 import { assertSessionActive } from './syncSession';
 import type { StoredRecord } from '../../domain/records/storedRecord';
 import { getSyncProblem } from '../../domain/sync/SyncError';
+import { RECORD_VERSION } from '../../domain/upgrade/upgradeRecord';
 import { mapWithYield } from '../../storage/mapWithYield';
 import type { SyncFailure } from '../../store/syncSlice';
 
@@ -34,7 +35,10 @@ export async function downloadRecords(
     try {
       const chunks = codec.decodeFile(fileName, await client.readFile(fileName));
       const newChunks = chunks.filter(chunk => !mergedChunkIds.has(chunk.id));
-      const batches = await mapWithYield(newChunks, chunk => codec.decodeChunk(chunk));
+      const isOutdated = newChunks.some(chunk => chunk.recordVersion < RECORD_VERSION);
+      const batches = isOutdated
+        ? [codec.decodeChunks(chunks)]
+        : await mapWithYield(newChunks, chunk => codec.decodeChunks([chunk]));
       download.records = download.records.concat(batches.flat());
       download.chunkIds.push(...chunks.map(chunk => chunk.id));
     } catch (error) {

@@ -49,7 +49,7 @@ describe('runSync', () => {
 
   it('decrypts no chunk after a restart when nothing has changed', async () => {
     const { phone } = await createPairWithSeveralChunks();
-    const decodeChunk = jest.spyOn(SyncFileCodec.prototype, 'decodeChunk');
+    const decodeChunk = jest.spyOn(SyncFileCodec.prototype, 'decodeChunks');
 
     await syncInOrder(await createTestDevice(phone.services));
 
@@ -69,7 +69,7 @@ describe('runSync', () => {
   it('decrypts only the chunk that holds a new record', async () => {
     const { phone, tablet, medicationId } = await createPairWithSeveralChunks();
     await phone.dispatch(adjustStock(medicationId, toQuantity(1)));
-    const decodeChunk = jest.spyOn(SyncFileCodec.prototype, 'decodeChunk');
+    const decodeChunk = jest.spyOn(SyncFileCodec.prototype, 'decodeChunks');
 
     await syncInOrder(phone, tablet);
 

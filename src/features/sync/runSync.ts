@@ -10,8 +10,8 @@ import {
   type SyncSession,
 } from './syncSession';
 import { uploadRecords } from './uploadRecords';
-import { supersedeStaleCodes } from '../../domain/scripts/supersedeStaleCodes';
 import { mergeRecords } from '../../domain/sync/mergeRecords';
+import { reconcileRecords } from '../../domain/sync/reconcileRecords';
 import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
 import { getSyncProblem } from '../../domain/sync/SyncError';
 import { type SyncFailure, syncFinished, syncStarted } from '../../store/syncSlice';
@@ -38,7 +38,7 @@ function exchangeRecords(
           assertSessionActive(session);
           const localRecords = database.listRecords();
           const mergedRecords = mergeRecords(localRecords, download.records);
-          return supersedeStaleCodes(mergedRecords, localRecords, importContext);
+          return reconcileRecords(mergedRecords, localRecords, importContext);
         }),
       );
     }

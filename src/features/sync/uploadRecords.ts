@@ -4,6 +4,7 @@ import type { StoredRecord } from '../../domain/records/storedRecord';
 import { isSyncedTable } from '../../domain/records/tables';
 import { computeFingerprint } from '../../domain/sync/computeFingerprint';
 import { isSameVersion } from '../../domain/sync/mergeRecords';
+import { RECORD_VERSION } from '../../domain/upgrade/upgradeRecord';
 import type { Database } from '../../storage/Database';
 import { mapWithYield } from '../../storage/mapWithYield';
 import { BATCH_RECORD_COUNT, splitIntoBatches } from '../../storage/splitIntoBatches';
@@ -17,9 +18,10 @@ function internRecord(database: Database, record: StoredRecord): StoredRecord {
 async function readOwnChunks({ client, codec, database }: SyncContext): Promise<UploadedChunk[]> {
   try {
     const chunks = codec.decodeFile(client.ownFileName, await client.readFile(client.ownFileName));
-    return await mapWithYield(chunks, chunk => ({
+    const reusableChunks = chunks.filter(chunk => chunk.recordVersion === RECORD_VERSION);
+    return await mapWithYield(reusableChunks, chunk => ({
       ...chunk,
-      records: codec.decodeChunk(chunk).map(record => internRecord(database, record)),
+      records: codec.decodeChunks([chunk]).map(record => internRecord(database, record)),
     }));
   } catch {
     // The database holds all that the file held, so an unreadable file is written anew.

@@ -5,12 +5,17 @@ import { useTranslation } from 'react-i18next';
 
 import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
 import { useAction } from '../../features/actions/useAction';
-import { createBoxLayoutSchema, getBoxLayoutDefaults } from '../../features/box/boxLayoutForm';
+import {
+  createBoxLayoutSchema,
+  getInitialLayout,
+  pickEditedLayout,
+} from '../../features/box/boxLayoutForm';
 import { selectBoxModel } from '../../features/box/boxSelectors';
-import { saveBox } from '../../features/box/boxThunks';
+import { saveBox, updateBox } from '../../features/box/boxThunks';
 import { selectActiveProfileId } from '../../features/profiles/profileSelectors';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { selectToday } from '../../features/session/sessionSelectors';
+import { formatDateInput } from '../../shared/format/formatDate';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { Banner } from '../../shared/ui/Banner';
@@ -35,9 +40,11 @@ export function BoxSetupScreen({ navigation }: StackScreenProps<'BoxSetup'>) {
   const { runAction, isPending } = useAction();
   const [step, setStep] = useState<(typeof STEPS)[number]>('lengthDays');
   const [isSaved, setIsSaved] = useState(false);
+  const [isEdit] = useState(model !== null);
+  const [initialLayout] = useState(() => getInitialLayout(model?.box ?? null, today));
   const { control, formState, handleSubmit, trigger, watch } = useForm({
     resolver: zodResolver(createBoxLayoutSchema(today)),
-    defaultValues: getBoxLayoutDefaults(model?.box ?? null, today),
+    defaultValues: { ...initialLayout, startDate: formatDateInput(initialLayout.startDate) },
     mode: 'onChange',
   });
 
@@ -52,9 +59,12 @@ export function BoxSetupScreen({ navigation }: StackScreenProps<'BoxSetup'>) {
   const stepIndex = STEPS.indexOf(step);
   const previousStep = STEPS[stepIndex - 1];
   const nextStep = STEPS[stepIndex + 1];
-  const saveLayout = handleSubmit(layout =>
-    runAction(saveBox(profileId, layout), { onSuccess: () => setIsSaved(true) }),
-  );
+  const saveLayout = handleSubmit(layout => {
+    const thunk = isEdit
+      ? updateBox(profileId, pickEditedLayout(layout, initialLayout))
+      : saveBox(profileId, layout);
+    runAction(thunk, { onSuccess: () => setIsSaved(true) });
+  });
 
   async function submitStep() {
     if (!nextStep) {
@@ -66,7 +76,7 @@ export function BoxSetupScreen({ navigation }: StackScreenProps<'BoxSetup'>) {
 
   return (
     <Screen
-      title={t(model ? 'editTitle' : 'title')}
+      title={t(isEdit ? 'editTitle' : 'title')}
       subtitle={ownerLabel}
       contentKey={step}
       footer={

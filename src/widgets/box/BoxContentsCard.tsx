@@ -20,7 +20,7 @@ import {
 import type { BoxModel } from '../../domain/box/boxModel';
 import { addDays, type CalendarDate, DAYS_PER_WEEK } from '../../domain/calendar/calendarDate';
 import { useAction } from '../../features/actions/useAction';
-import { saveBox } from '../../features/box/boxThunks';
+import { updateBox } from '../../features/box/boxThunks';
 import { joinDetails } from '../../shared/format/formatText';
 import { minHeight } from '../../shared/theme/scales';
 import { IconButton } from '../../shared/ui/IconButton';
@@ -80,7 +80,7 @@ export function BoxContentsCard({ model, isReadOnly }: BoxContentsCardProps) {
                 label={t('grid.turn')}
                 variant="surface"
                 onPress={() =>
-                  runAction(saveBox(box.profileId, { ...box, isTransposed: !box.isTransposed }))
+                  runAction(updateBox(box.profileId, { isTransposed: !box.isTransposed }))
                 }
               />
             )}

@@ -65,7 +65,7 @@ export function CorrectionForm({ summary, event, today, onClose }: CorrectionFor
         label={t('history.remove')}
         onPress={() => runUndoableAction(removeStockEvent(event), t('history.removed'), onClose)}
       />
-      {event.kind === 'pickup' && event.scriptId !== null && (
+      {event.kind === 'pickup' && event.supply !== null && (
         <AppText variant="caption" color="textSecondary" align="center">
           {t('history.removePickupHint')}
         </AppText>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScriptStateBadge } from './ScriptStateBadge';
 import type { SegmentProps } from './SegmentProps';
 import type { ResolvedScript } from '../../domain/scripts/script';
-import { findScriptPickup } from '../../domain/stock/findScriptPickup';
+import { findSupplyPickup } from '../../domain/stock/stockEvent';
 import { useAction } from '../../features/actions/useAction';
 import { reactivateScript } from '../../features/medications/medicationThunks';
 import { formatShortDate } from '../../shared/format/formatDate';
@@ -17,7 +17,7 @@ export function EarlierScriptRow({ summary, script, today, isEditable }: Earlier
   const { t } = useTranslation('cardDetail', { keyPrefix: 'scripts' });
   const { runUndoableAction } = useAction();
   const [isConfirming, setIsConfirming] = useState(false);
-  const pickup = findScriptPickup(summary.stockEvents, script.id);
+  const pickup = findSupplyPickup(summary.stockEvents, script);
   const isReactivatable = isEditable && script.state === 'superseded' && script.expiryDate >= today;
 
   return (

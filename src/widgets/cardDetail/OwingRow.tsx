@@ -62,7 +62,7 @@ export function OwingRow({ summary: { medication }, owing, today, isEditable }: 
         <Button
           variant="danger"
           label={t('remove')}
-          onPress={() => runUndoableAction(removeOwing(owing.id), t('removed'))}
+          onPress={() => runUndoableAction(removeOwing(owing), t('removed'))}
         />
       </MedicationSheet>
     </>

@@ -6,7 +6,7 @@ import { ScriptStateBadge } from './ScriptStateBadge';
 import type { SegmentProps } from './SegmentProps';
 import type { ResolvedScript } from '../../domain/scripts/script';
 import { getRepeatsLeft } from '../../domain/scripts/scriptQueries';
-import { findScriptPickup } from '../../domain/stock/findScriptPickup';
+import { findSupplyPickup } from '../../domain/stock/stockEvent';
 import { formatDateWithYear } from '../../shared/format/formatDate';
 import { formatSupply } from '../../shared/format/formatQuantity';
 import { joinDetails } from '../../shared/format/formatText';
@@ -50,7 +50,7 @@ export function ScriptCard({ summary, script, isEditable }: ScriptCardProps) {
           { label: t('expires'), value: formatDateWithYear(script.expiryDate) },
         ]}
       />
-      {isEditable && !findScriptPickup(summary.stockEvents, scriptId) && (
+      {isEditable && !findSupplyPickup(summary.stockEvents, script) && (
         <Button
           isSmall
           variant="secondary"

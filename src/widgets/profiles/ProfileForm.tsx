@@ -1,16 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { HuePicker } from './HuePicker';
+import { pickChangedFields } from '../../domain/collections';
 import { chooseProfileHue } from '../../domain/profiles/chooseProfileHue';
 import { PRIMARY_PROFILE_ID, type Profile } from '../../domain/profiles/profile';
 import { getErrorMessage } from '../../features/actions/getErrorMessage';
 import { useAction } from '../../features/actions/useAction';
 import { createProfileFormSchema } from '../../features/profiles/createProfileFormSchema';
 import { selectProfiles } from '../../features/profiles/profileSelectors';
-import { addProfile, updateProfile } from '../../features/profiles/profileThunks';
+import {
+  addProfile,
+  type ProfileFields,
+  updateProfile,
+} from '../../features/profiles/profileThunks';
 import { FormTextField } from '../../shared/forms/FormField';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
@@ -27,17 +33,23 @@ export function ProfileForm({ profile, onSaved }: ProfileFormProps) {
   const { t } = useTranslation(['profiles', 'common']);
   const { runAction, isPending } = useAction();
   const otherProfiles = useAppSelector(selectProfiles).filter(({ id }) => id !== profile?.id);
+  const [initialFields] = useState({
+    name: profile?.name ?? '',
+    hue: profile?.hue ?? chooseProfileHue(otherProfiles),
+  });
   const { control, formState, handleSubmit, setError, setValue, watch } = useForm({
     resolver: zodResolver(createProfileFormSchema(otherProfiles)),
-    defaultValues: {
-      name: profile?.name ?? '',
-      hue: profile?.hue ?? chooseProfileHue(otherProfiles),
-    },
+    defaultValues: initialFields,
   });
   const { name, hue } = watch();
 
+  const saveFields = (fields: ProfileFields) =>
+    profile
+      ? updateProfile(profile.id, pickChangedFields(fields, initialFields))
+      : addProfile(fields);
+
   const saveProfile = handleSubmit(fields =>
-    runAction(profile ? updateProfile(profile.id, fields) : addProfile(fields), {
+    runAction(saveFields(fields), {
       onSuccess: () => onSaved(fields.name),
       onError: error => setError('root', { message: getErrorMessage(error) }),
     }),

@@ -33,7 +33,7 @@ const TYPE_ICONS: Record<ReminderType, LucideIcon> = {
 
 export function ReminderSettingsSection() {
   const { t } = useTranslation('reminders');
-  const { reminderTime, reminderTypes } = useAppSelector(selectSettings);
+  const { reminderTime, disabledReminderTypes } = useAppSelector(selectSettings);
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
   const closeTimeSheet = () => setIsTimeSheetOpen(false);
 
@@ -51,7 +51,7 @@ export function ReminderSettingsSection() {
           onPress={() => setIsTimeSheetOpen(true)}
         />
         {REMINDER_TYPES.map(type => (
-          <ReminderTypeRow key={type} type={type} isOn={reminderTypes.includes(type)} />
+          <ReminderTypeRow key={type} type={type} isOn={!disabledReminderTypes.includes(type)} />
         ))}
       </RowGroup>
       <Sheet

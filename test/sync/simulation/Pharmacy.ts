@@ -17,12 +17,14 @@ export type Supply = {
 
 /** The true state of each medication's prescription, which no device sees directly. */
 export class Pharmacy {
+  /** The pickups without a script. */
+  readonly purchases: Fact[] = [];
   private sequenceNumber = 0;
   private readonly suppliesByMedication = new Map<Fact, Supply[]>();
 
-  /** Each result differs, so a quantity identifies its stock event. */
+  /** Each result differs from every other and from any sum of two, so it identifies its stock event. */
   createQuantity(): Quantity {
-    return toQuantity(30 + ++this.sequenceNumber);
+    return toQuantity(31 + 2 * ++this.sequenceNumber);
   }
 
   getNextSupply(medication: Fact): Supply {
@@ -63,11 +65,12 @@ export class Pharmacy {
   private issueSupply(owner: Fact, repeatsLeft: number, expiryDate: CalendarDate): Supply {
     const code = createSampleCode(++this.sequenceNumber);
     const owedQuantity = this.createQuantity();
+    const owing: Fact = { kind: 'owing', owner, quantity: owedQuantity };
     const supply: Supply = {
       script: { code, repeatsLeft, expiryDate },
       supplyCount: 1,
-      pickup: { kind: 'pickup', owner, code, quantity: this.createQuantity() },
-      owing: { kind: 'owing', owner, quantity: owedQuantity },
+      pickup: { kind: 'pickup', owner, code, quantity: this.createQuantity(), owing },
+      owing,
       collection: { kind: 'collection', owner, quantity: owedQuantity },
     };
     this.suppliesByMedication.set(owner, [...(this.suppliesByMedication.get(owner) ?? []), supply]);

@@ -9,7 +9,8 @@ export type FactKind =
   | 'pickup'
   | 'owing'
   | 'collection'
-  | 'fill';
+  | 'fill'
+  | 'edit';
 
 /** Something that exists or happened once in the real world, however many devices record it. */
 export type Fact = {
@@ -21,6 +22,13 @@ export type Fact = {
   quantity?: Quantity;
   /** The code that a pickup used. */
   code?: string;
+  /** What a pickup left owing. A device that does not record it records the full supply. */
+  owing?: Fact;
+  /** The field that an edit set, and its value. */
+  fieldName?: string;
+  value?: unknown;
+  /** True once any device has deleted this fact and undone that. */
+  wasRecreated?: boolean;
   /** What a fill put in the box, by medication id. */
   boxedQuantities?: Map<string | undefined, Quantity>;
 };
@@ -47,6 +55,7 @@ export class ReferenceModel {
 
   /** An undone deletion records `fact`, and the facts that it owns, anew. */
   recreateFact(fact: Fact): void {
+    fact.wasRecreated = true;
     const ownedFacts = this.listHeldFacts().filter(({ owner }) => owner === fact);
     for (const recreatedFact of [fact, ...ownedFacts]) {
       this.removeFact(recreatedFact);
@@ -77,6 +86,13 @@ export class ReferenceModel {
   listFacts(kind: FactKind, owner?: Fact): Fact[] {
     return this.listHeldFacts().filter(
       fact => fact.kind === kind && (!owner || fact.owner === owner),
+    );
+  }
+
+  /** Returns the concurrent edits of one field that no later edit has replaced. */
+  listEdits(fieldName: string, owner: Fact | null): Fact[] {
+    return this.listFacts('edit').filter(
+      edit => edit.fieldName === fieldName && edit.owner === owner,
     );
   }
 

@@ -1,6 +1,7 @@
 import { createCipheriv } from 'node:crypto';
 
 import { expectDeviceToMatchModel } from './expectDeviceToMatchModel';
+import { FIELD_OPERATIONS } from './fieldOperations';
 import { addMedication, MEDICATION_OPERATIONS } from './medicationOperations';
 import { Pharmacy } from './Pharmacy';
 import { type Fact, ReferenceModel } from './ReferenceModel';
@@ -13,7 +14,7 @@ import { createTestDevice, createTestServices, type TestDevice } from '../../cre
 import { getDay } from '../../dates';
 import { enableTestSync, joinTestSync, syncInOrder } from '../syncDevices';
 
-const OPERATIONS = { ...MEDICATION_OPERATIONS, ...SCRIPT_OPERATIONS };
+const OPERATIONS = { ...FIELD_OPERATIONS, ...MEDICATION_OPERATIONS, ...SCRIPT_OPERATIONS };
 const STEP_DURATION_MS = 20 * 60_000;
 const PRIMARY_PROFILE: Fact = { kind: 'profile', owner: null, id: PRIMARY_PROFILE_ID };
 
@@ -98,7 +99,7 @@ export class Simulation {
 
   /**
    * Brings every device online and syncs each three times: to upload, to read the rest, and to read
-   * the scripts that `supersedeStaleCodes` wrote during the second round.
+   * the corrections that `reconcileRecords` wrote during the second round.
    */
   async syncAllDevices(): Promise<void> {
     for (const replica of [...this.replicas, ...this.replicas, ...this.replicas]) {

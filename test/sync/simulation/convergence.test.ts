@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { FIELD_OPERATIONS } from './fieldOperations';
 import { MEDICATION_OPERATIONS } from './medicationOperations';
 import { SCRIPT_OPERATIONS } from './scriptOperations';
 import { Simulation, type Step, type StepName } from './Simulation';
@@ -16,7 +17,8 @@ const stepArbitrary: fc.Arbitrary<Step> = fc.record({
   name: fc.oneof(
     { arbitrary: fc.constant<StepName>('runSync'), weight: 5 },
     { arbitrary: fc.constant<StepName>('toggleOffline'), weight: 1 },
-    { arbitrary: chooseName(SCRIPT_OPERATIONS), weight: 6 },
+    { arbitrary: chooseName(FIELD_OPERATIONS), weight: 3 },
+    { arbitrary: chooseName(SCRIPT_OPERATIONS), weight: 7 },
     { arbitrary: chooseName(MEDICATION_OPERATIONS), weight: 6 },
   ),
   deviceIndex: fc.nat(2),

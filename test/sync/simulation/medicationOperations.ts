@@ -16,7 +16,7 @@ import {
   deleteMedication,
   saveMedication,
 } from '../../../src/features/medications/medicationThunks';
-import { removePause, savePause } from '../../../src/features/pauses/pauseThunks';
+import { endPause, removePause, savePause } from '../../../src/features/pauses/pauseThunks';
 import {
   deleteProfile,
   switchProfile,
@@ -64,8 +64,14 @@ export const MEDICATION_OPERATIONS = {
     addMedication(context, context.chooseItem(context.model.listFacts('profile'))!),
 
   editMedication({ device, summary, chooseItem }) {
-    const { id, profileId } = summary.medication;
-    const options = { ...chooseItem(MEDICATION_EDITS), profileId, stockUnits: null };
+    const { id, profileId, strength, prescriber } = summary.medication;
+    const options = {
+      ...chooseItem(MEDICATION_EDITS),
+      profileId,
+      strength,
+      prescriber,
+      stockUnits: null,
+    };
     return device.dispatch(
       saveMedication(createMedicationDraft(id, selectToday(device.getState()), options)),
     );
@@ -114,16 +120,23 @@ export const MEDICATION_OPERATIONS = {
     model.addFact({
       kind: 'recount',
       owner: medication,
-      quantity: packQuantity + summary.boxedQuantity,
+      quantity: packQuantity,
     });
   },
 
   async addPause({ device, model, medication, summary }) {
     const { id: medicationId, profileId } = summary.medication;
     const [change] = await device.dispatch(
-      savePause({ profileId, medicationId, startDate: getDay(-1), endDate: getDay(2) }),
+      savePause({ profileId, medicationId, startDate: getDay(-2), endDate: getDay(2) }),
     );
     model.addFact({ kind: 'pause', owner: medication, id: change!.id });
+  },
+
+  async resumeDoses({ device, summary }) {
+    if (summary.currentPause) {
+      await device.dispatch(endPause(summary.currentPause));
+      expect(device.getSummary(summary.medication.id).currentPause).toBeNull();
+    }
   },
 
   async removePause({ device, model, chooseItem }) {

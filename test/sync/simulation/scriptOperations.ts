@@ -1,9 +1,11 @@
 import type { Operation, OperationContext } from './Operation';
 import type { Supply } from './Pharmacy';
+import type { Fact } from './ReferenceModel';
 import { addSampleScript, recordSamplePickup } from '../../../dev/samples/sampleThunks';
 import type { AppliedChange } from '../../../src/domain/records/recordChange';
 import { undoChanges } from '../../../src/features/records/undoChanges';
 import { collectOwing, removeStockEvent } from '../../../src/features/stock/stockThunks';
+import { getDay } from '../../dates';
 
 /** Saves the code of `supply` unless the device has it, and resolves with its script's id. */
 async function saveCode(
@@ -34,16 +36,34 @@ function findCodelessScriptId(
   )?.id;
 }
 
-async function recordSupply(context: OperationContext, supply: Supply): Promise<AppliedChange[]> {
+function recordPurchase({ device, model, summary }: OperationContext, purchase: Fact) {
+  model.addFact(purchase);
+  return device.dispatch(
+    recordSamplePickup(summary.medication.id, {
+      scriptId: null,
+      date: getDay(-1),
+      receivedQuantity: purchase.quantity,
+    }),
+  );
+}
+
+async function recordSupply(
+  context: OperationContext,
+  supply: Supply,
+  isOwingRecorded = true,
+): Promise<AppliedChange[]> {
   const scriptId = findCodelessScriptId(context, supply) ?? (await saveCode(context, supply));
   context.model.addFact(supply.pickup);
-  context.model.addFact(supply.owing);
+  if (isOwingRecorded) {
+    context.model.addFact(supply.owing);
+  }
+  const owedQuantity = isOwingRecorded ? supply.owing.quantity! : 0;
   return context.device.dispatch(
     recordSamplePickup(context.summary.medication.id, {
       scriptId,
       supplyCount: supply.supplyCount,
-      receivedQuantity: supply.pickup.quantity,
-      owedQuantity: supply.owing.quantity,
+      receivedQuantity: supply.pickup.quantity! + supply.owing.quantity! - owedQuantity,
+      owedQuantity,
     }),
   );
 }
@@ -67,7 +87,27 @@ export const SCRIPT_OPERATIONS = {
   async recordSamePickup(context) {
     const supply = context.pharmacy.listCollectedSupplies(context.medication).at(-1);
     if (supply && !context.model.hasFact(supply.pickup)) {
-      await recordSupply(context, supply);
+      await recordSupply(context, supply, context.chooseItem([true, false]));
+    }
+  },
+
+  recordNewPurchase(context) {
+    const { pharmacy, medication } = context;
+    const purchase: Fact = {
+      kind: 'pickup',
+      owner: medication,
+      quantity: pharmacy.createQuantity(),
+    };
+    pharmacy.purchases.push(purchase);
+    return recordPurchase(context, purchase);
+  },
+
+  async recordSamePurchase(context) {
+    const purchase = context.pharmacy.purchases
+      .filter(({ owner }) => owner === context.medication)
+      .at(-1);
+    if (purchase && !context.model.hasFact(purchase)) {
+      await recordPurchase(context, purchase);
     }
   },
 
@@ -79,12 +119,18 @@ export const SCRIPT_OPERATIONS = {
   },
 
   async removePickup({ device, model, pharmacy, medication, summary, chooseItem }) {
-    const pickup = chooseItem(summary.stockEvents.filter(event => event.kind === 'pickup'));
-    if (pickup) {
+    const pickups = model.listFacts('pickup', medication);
+    const fact = chooseItem(pickups.filter(({ owing }) => !owing || model.hasFact(owing)));
+    if (fact) {
+      const pickup = summary.stockEvents.find(
+        ({ kind, quantity }) => kind === 'pickup' && quantity === fact.quantity,
+      )!;
       await device.dispatch(removeStockEvent(pickup));
-      const supplies = pharmacy.listCollectedSupplies(medication);
-      const supply = supplies.find(candidate => candidate.pickup.quantity === pickup.quantity)!;
-      [supply.pickup, supply.owing, supply.collection].forEach(fact => model.removeFact(fact));
+      const supply = pharmacy
+        .listCollectedSupplies(medication)
+        .find(candidate => candidate.pickup === fact);
+      const removedFacts = supply ? [fact, supply.owing, supply.collection] : [fact];
+      removedFacts.forEach(removedFact => model.removeFact(removedFact));
     }
   },
 

@@ -1,0 +1,53 @@
+import { planRecountCorrections } from '../box/planRecountCorrections';
+import { buildRecordIndex } from '../records/recordIndex';
+import {
+  createStoredRecord,
+  type ImportContext,
+  indexByKey,
+  type StoredRecord,
+} from '../records/storedRecord';
+import { getRecordKey } from '../records/tables';
+import { planMissedResumptions } from '../schedules/pauseChanges';
+import { planStaleCodeSupersession } from '../scripts/planStaleCodeSupersession';
+
+/** Returns the medications to which `importedRecords` bring back a deleted script. */
+function listRestoredMedicationIds(
+  importedRecords: readonly StoredRecord[],
+  localRecords: ReadonlyMap<string, StoredRecord>,
+): string[] {
+  const medicationIds = importedRecords.flatMap(record =>
+    record.table === 'scripts' &&
+    record.value &&
+    localRecords.get(getRecordKey(record))?.value === null
+      ? record.value.medicationId
+      : [],
+  );
+  return [...new Set(medicationIds)];
+}
+
+/**
+ * Returns `importedRecords` together with corrections of the records that one device wrote without
+ * knowing of another's. The corrections are stored, because their evidence may later be deleted.
+ */
+export function reconcileRecords(
+  importedRecords: readonly StoredRecord[],
+  localRecords: readonly StoredRecord[],
+  { version, today }: ImportContext,
+): StoredRecord[] {
+  if (importedRecords.length === 0) {
+    return [];
+  }
+  const recordsByKey = indexByKey(localRecords);
+  const restoredMedicationIds = listRestoredMedicationIds(importedRecords, recordsByKey);
+  importedRecords.forEach(record => recordsByKey.set(getRecordKey(record), record));
+
+  const records = [...recordsByKey.values()];
+  const index = buildRecordIndex(records);
+  const tombstones = records.filter(record => !record.value);
+  const corrections = [
+    ...planStaleCodeSupersession(index, tombstones, restoredMedicationIds, today),
+    ...planRecountCorrections(index, tombstones),
+    ...planMissedResumptions(index),
+  ].map(change => createStoredRecord(change, version, recordsByKey.get(getRecordKey(change))));
+  return [...indexByKey([...importedRecords, ...corrections]).values()];
+}
