@@ -1,7 +1,7 @@
 import { countBy } from 'es-toolkit/array';
 
 import { listMedicationFigures, readFrozenFormat } from './frozenFormat';
-import { FakeDrive } from '../../dev/FakeDrive';
+import { type FakeDrive } from '../../dev/FakeDrive';
 import { FAKE_SYNC_DIRECTORY } from '../../dev/sync.fake';
 import { createRecordSchema } from '../../src/domain/records/storedRecord';
 import { TABLE_NAMES } from '../../src/domain/records/tables';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { type Backup, BACKUP_FORMAT, backupSchema } from './backup';
 import { BackupError } from './BackupError';
 import { indexByKey, type StoredRecord, syncedRecordSchema } from '../records/storedRecord';
-import { InvalidRecordError, parseRecords } from '../upgrade/parseRecords';
+import { type InvalidRecordError, parseRecords } from '../upgrade/parseRecords';
 import { RECORD_VERSION } from '../upgrade/upgradeRecord';
 
 /** The fields that every version of the format has. */

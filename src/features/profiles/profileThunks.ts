@@ -41,7 +41,7 @@ export function updateProfile(profileId: string, fields: Partial<ProfileFields>)
 }
 
 export function deleteProfile(profileId: string): CommitThunk {
-  return commitChanges('profileDeleted', state => {
+  return commitChanges('profileDeleted', () => {
     if (profileId === PRIMARY_PROFILE_ID) {
       throw new RangeError(`profileId must not be "${PRIMARY_PROFILE_ID}"`);
     }
