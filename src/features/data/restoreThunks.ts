@@ -1,4 +1,3 @@
-import { eraseDevice } from './deleteThunks';
 import type { Backup } from '../../domain/backup/backup';
 import { BackupError } from '../../domain/backup/BackupError';
 import { parseBackup } from '../../domain/backup/parseBackup';
@@ -31,12 +30,4 @@ export function restoreBackup(backup: Backup): CommitThunk {
   return importRecords('backupRestored', (database, context) =>
     planRestore(backup.records, database.listRecords(), context),
   );
-}
-
-/** Erases a database that cannot be decrypted, and restores `backup` into a new one. */
-export function recoverFromBackup(backup: Backup): CommitThunk {
-  return async dispatch => {
-    await dispatch(eraseDevice());
-    return dispatch(restoreBackup(backup));
-  };
 }

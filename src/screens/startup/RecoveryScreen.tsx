@@ -14,20 +14,20 @@ import { useAppSelector } from '../../store/hooks';
 import { DatabaseResetButtons } from '../../widgets/data/DatabaseResetButtons';
 
 export function RecoveryScreen() {
-  const { t } = useTranslation(['data', 'common']);
+  const { t } = useTranslation(['recovery', 'common']);
   const { runAction } = useAction();
   const status = useAppSelector(selectDatabaseStatus);
   if (status === 'loading' || status === 'ready') {
     return null;
   }
-  const title = t(`recovery.${status}.title`);
-  const message = t(`recovery.${status}.message`);
+  const title = t(`${status}.title`);
+  const message = t(`${status}.message`);
 
   if (status === 'keyMissing' || status === 'undecryptable') {
     return (
       <HeroScreen title={title} message={message}>
         <AppText color="textSecondary" align="center">
-          {t('recovery.resetAdvice')}
+          {t('resetAdvice')}
         </AppText>
         <DatabaseResetButtons restoreVariant="primary" />
       </HeroScreen>
@@ -35,9 +35,9 @@ export function RecoveryScreen() {
   }
   return (
     <HeroScreen title={title} message={message}>
-      <Banner tone="success" icon={ShieldCheck} message={t('recovery.nothingDeleted')} />
+      <Banner tone="success" icon={ShieldCheck} message={t('nothingDeleted')} />
       <AppText color="textSecondary" align="center">
-        {t(`recovery.${status}.advice`)}
+        {t(`${status}.advice`)}
       </AppText>
       <Button
         label={t('common:actions.retry')}
@@ -46,7 +46,7 @@ export function RecoveryScreen() {
       />
       {/* A corrupt file or keychain entry fails every retry, so a reset stays available. */}
       {status !== 'newerVersion' && (
-        <Disclosure label={t('recovery.moreOptions')}>
+        <Disclosure label={t('moreOptions')}>
           <DatabaseResetButtons restoreVariant="secondary" />
         </Disclosure>
       )}

@@ -6,6 +6,7 @@ import box from './en/box.json';
 import cardDetail from './en/cardDetail.json';
 import common from './en/common.json';
 import data from './en/data.json';
+import deletion from './en/deletion.json';
 import home from './en/home.json';
 import importing from './en/importing.json';
 import lock from './en/lock.json';
@@ -13,6 +14,7 @@ import pauses from './en/pauses.json';
 import pharmacyRun from './en/pharmacyRun.json';
 import pickup from './en/pickup.json';
 import profiles from './en/profiles.json';
+import recovery from './en/recovery.json';
 import reminders from './en/reminders.json';
 import review from './en/review.json';
 import settings from './en/settings.json';
@@ -28,6 +30,7 @@ const en = {
   cardDetail,
   common,
   data,
+  deletion,
   home,
   importing,
   lock,
@@ -35,6 +38,7 @@ const en = {
   pharmacyRun,
   pickup,
   profiles,
+  recovery,
   reminders,
   review,
   settings,

@@ -12,7 +12,7 @@ import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
 
 export function DataSettingsSection() {
-  const { t } = useTranslation('data');
+  const { t } = useTranslation(['data', 'deletion']);
   const [openOverlay, setOpenOverlay] = useState<'export' | 'restore' | 'delete' | null>(null);
   const closeOverlay = () => setOpenOverlay(null);
 
@@ -36,8 +36,8 @@ export function DataSettingsSection() {
         <ListRow
           icon={Trash}
           tone="danger"
-          title={t('delete.title')}
-          subtitle={t('delete.subtitle')}
+          title={t('deletion:title')}
+          subtitle={t('deletion:subtitle')}
           onPress={() => setOpenOverlay('delete')}
         />
       </RowGroup>

@@ -16,7 +16,7 @@ type DatabaseResetButtonsProps = { restoreVariant: 'primary' | 'secondary' };
 
 /** The two ways to replace a database that cannot be opened. Each asks before it erases anything. */
 export function DatabaseResetButtons({ restoreVariant }: DatabaseResetButtonsProps) {
-  const { t } = useTranslation('data');
+  const { t } = useTranslation(['recovery', 'data', 'deletion']);
   const dispatch = useAppDispatch();
   const { runAction, isPending } = useAction();
   const [openOverlay, setOpenOverlay] = useState<'restore' | 'erase' | null>(null);
@@ -26,7 +26,7 @@ export function DatabaseResetButtons({ restoreVariant }: DatabaseResetButtonsPro
     runAction(eraseDevice(), {
       onSuccess: isErased => {
         if (!isErased) {
-          dispatch(toastShown({ message: t('delete.deviceDataRemains'), isError: true }));
+          dispatch(toastShown({ message: t('deletion:deviceDataRemains'), isError: true }));
         }
       },
     });
@@ -35,22 +35,22 @@ export function DatabaseResetButtons({ restoreVariant }: DatabaseResetButtonsPro
   return (
     <View style={styles.buttons}>
       <Button
-        label={t('restore.title')}
+        label={t('data:restore.title')}
         icon={ArchiveRestore}
         variant={restoreVariant}
         onPress={() => setOpenOverlay('restore')}
       />
       <Button
-        label={t('recovery.startAgain.action')}
+        label={t('startAgain.action')}
         variant="neutral"
         onPress={() => setOpenOverlay('erase')}
       />
       <RestoreSheet isOpen={openOverlay === 'restore'} isRecovery onClose={closeOverlay} />
       <Dialog
         isOpen={openOverlay === 'erase'}
-        title={t('recovery.startAgain.question')}
-        message={t('recovery.startAgain.message')}
-        confirmLabel={t('recovery.startAgain.confirm')}
+        title={t('startAgain.question')}
+        message={t('startAgain.message')}
+        confirmLabel={t('startAgain.confirm')}
         isDestructive
         isPending={isPending}
         onConfirm={confirmErasure}

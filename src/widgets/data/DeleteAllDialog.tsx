@@ -18,14 +18,14 @@ const confirmationSchema = z.object({
   keyword: z
     .string()
     .trim()
-    .refine(text => text === i18n.t('data:delete.keyword'), i18n.t('data:delete.keywordMismatch')),
+    .refine(text => text === i18n.t('deletion:keyword'), i18n.t('deletion:keywordMismatch')),
 });
 
 type DeleteAllDialogProps = { onClose: () => void };
 
 /** Mount it only while it is open, so that the keyword must be typed each time. */
 export function DeleteAllDialog({ onClose }: DeleteAllDialogProps) {
-  const { t } = useTranslation('data', { keyPrefix: 'delete' });
+  const { t } = useTranslation('deletion');
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const hasSubscription = useAppSelector(selectEntitlement) !== 'free';
