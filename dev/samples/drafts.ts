@@ -29,6 +29,7 @@ export function createDoses(
 
 export const SAMPLE_DETAILS: MedicationDetails = {
   name: 'Metformin',
+  ingredient: '',
   strength: '500 mg',
   form: 'tablet',
   unit: 'tablet',
@@ -66,7 +67,7 @@ export function createScriptDetails(
 export type MedicationOptions = Partial<MedicationDetails> &
   Partial<Regimen> & {
     profileId?: string;
-    /** In whole units. Null leaves an existing card's stock as it is. */
+    /** In whole units. Null leaves an existing medication's stock as it is. */
     stockUnits?: number | null;
     script?: Partial<ScriptDetails>;
   };

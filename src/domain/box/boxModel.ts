@@ -51,6 +51,7 @@ function createDeletedEntry(box: Box, id: string, { name, strength }: FillItem):
       id,
       profileId: box.profileId,
       name,
+      ingredient: '',
       strength,
       form: 'tablet',
       unit: 'tablet',

@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from '../records/fieldSchemas';
 import { codeSchema, linkSchema } from '../scripts/script';
 
-/** A pasted or shared script that has not been saved to a card yet. */
+/** A pasted or shared script that has not been saved to a medication yet. */
 export const linkDraftSchema = z.object({
   id: idSchema,
   profileId: idSchema,
-  /** The card from which the link was added. */
+  /** The medication from which the link was added. */
   medicationId: idSchema.optional(),
   link: linkSchema.nullable(),
   code: codeSchema.nullable(),

@@ -23,7 +23,7 @@ describe('matchMedication', () => {
     ['100 MICROGRAMS', '100ug'],
     ['1,000 mg', '1000 mg'],
     ['875 mg + 125 mg', '875/125 mg'],
-  ])('matches %s with a card of %s', (strength, savedStrength) => {
+  ])('matches %s with a medication of %s', (strength, savedStrength) => {
     const saved = createMedication({ ...fields, strength: savedStrength });
 
     expect(matchMedication([saved], { ...fields, strength })?.medication).toBe(saved);
@@ -35,7 +35,7 @@ describe('matchMedication', () => {
     ['Atorvastatin', 'Lipitor (atorvastatin)'],
     ['Diabex XR (metformin)', 'Metformin XR'],
     ['Diabex (metformin) XR', 'Diabex XR'],
-  ])('matches %s with a card named %s', (name, savedName) => {
+  ])('matches %s with a medication named %s', (name, savedName) => {
     const saved = createMedication({ ...fields, name: savedName });
 
     expect(matchMedication([saved], { ...fields, name })?.medication).toBe(saved);
@@ -48,13 +48,13 @@ describe('matchMedication', () => {
     ['Metformin (slow release)', 'Metformin'],
     ['Coumadin (warfarin)', 'Marevan (warfarin)'],
     ['Insulin (NovoRapid)', 'Insulin (Optisulin)'],
-  ])('does not match %s with a card named %s', (name, savedName) => {
+  ])('does not match %s with a medication named %s', (name, savedName) => {
     const saved = createMedication({ ...fields, name: savedName });
 
     expect(matchMedication([saved], { ...fields, name })).toBeNull();
   });
 
-  it('prefers the card with the whole name', () => {
+  it('prefers the medication with the whole name', () => {
     const brandCard = createMedication({ ...fields, name: 'Formet (metformin)' });
 
     expect(matchMedication([brandCard, medication], fields)?.medication).toBe(medication);

@@ -2,7 +2,7 @@ import type { Medication } from './medication';
 
 type MatchFields = Pick<Medication, 'name' | 'strength' | 'prescriber'>;
 
-/** With the same prescriber, updating the card is the default; otherwise the user chooses. */
+/** With the same prescriber, updating the medication is the default; otherwise the user chooses. */
 export type MedicationMatch = { medication: Medication; isSamePrescriber: boolean };
 
 const RELEASE_FORM_PATTERN = /\b(XR|SR|MR|CR|ER|XL|LA|CD|[a-z]+[ -]release)\b/i;
@@ -69,9 +69,12 @@ export function matchMedication(
   return matches.find(match => match.isSamePrescriber) ?? matches[0] ?? null;
 }
 
-export function matchesSearch({ name, strength, aliases }: Medication, query: string): boolean {
+export function matchesSearch(
+  { name, ingredient, strength, aliases }: Medication,
+  query: string,
+): boolean {
   const normalizedQuery = normalizeForMatching(query);
-  return [name, ...aliases].some(candidate =>
+  return [name, ingredient, ...aliases].some(candidate =>
     normalizeForMatching(candidate + strength).includes(normalizedQuery),
   );
 }

@@ -61,6 +61,8 @@ export type AvatarShape = (typeof AVATAR_SHAPES)[number];
 
 const medicationDetailsSchema = z.object({
   name: nameSchema,
+  /** The active ingredient, or several joined by `+`. Empty when it is unknown. */
+  ingredient: optionalNameSchema,
   strength: optionalNameSchema,
   form: z.enum(MEDICATION_FORMS),
   unit: z.enum(DOSE_UNITS),

@@ -14,15 +14,15 @@ import { normalizeCode } from '../scripts/script';
 import { planScriptSave, type ScriptDraft } from '../scripts/scriptChanges';
 import { planRecount, type StockCount } from '../stock/stockChanges';
 
-/** What Review saves: a new card, an edit, or a repeat for an existing card. */
+/** What Review saves: a new medication, an edit, or a repeat for an existing medication. */
 export type MedicationDraft = {
-  /** The existing card's id, or for a new card one that the form creates once. */
+  /** The existing medication's id, or for a new medication one that the form creates once. */
   medicationId: string;
   profileId: string;
   details: MedicationDetails;
   /** What the form was prefilled from. Only the `details` that differ from it are saved. */
   initialDetails?: MedicationDetails;
-  /** The name on the script, when it is added to a card that has another name. */
+  /** The name on the script, when it is added to a medication that has another name. */
   alias: string | null;
   regimen: Regimen;
   /** Null leaves the stock as it is. */

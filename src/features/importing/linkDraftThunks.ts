@@ -19,7 +19,7 @@ function describeSkippedCodes({ medication, state }: SavedCode, count: number): 
   });
 }
 
-/** Saves a draft of each script that is not on a card yet, and resolves with how many that is. */
+/** Saves a draft of each script that is not on a medication yet, and resolves with how many that is. */
 export function queueScriptLinks(
   scriptLinks: readonly ScriptLink[],
   profileId: string,

@@ -28,7 +28,7 @@ export function useLinkImport() {
     navigation.navigate('Review', {
       mode: 'add',
       imported,
-      // The card may have been deleted since the draft was saved.
+      // The medication may have been deleted since the draft was saved.
       medicationId: selectSummary(state, request.medicationId ?? null)?.medication.id,
       shouldGoBack:
         request.medicationId === undefined &&

@@ -10,17 +10,17 @@ import { getDefaultExpiryDate } from '../../domain/scripts/script';
 function createEditContext(
   options: SummaryOptions = { script: { code: createSampleCode(1) } },
 ): ReviewContext {
-  const card = createSummary(options);
+  const summary = createSummary(options);
   return {
     mode: 'edit',
-    card,
+    summary,
     imported: null,
-    editedScript: card.currentScript,
+    editedScript: summary.currentScript,
     isScriptExpected: false,
     newMedicationId: 'new',
-    profileId: card.medication.profileId,
+    profileId: summary.medication.profileId,
     today: options.date ?? TODAY,
-    allSummaries: [card],
+    allSummaries: [summary],
   };
 }
 
@@ -39,7 +39,7 @@ function submitForm(context: ReviewContext, edits: Partial<ReviewValues> = {}) {
   return createReviewSchema(values, context).safeParse(values);
 }
 
-describe('editing a card', () => {
+describe('editing a medication', () => {
   it('writes no script when only the note changes', () => {
     expect(submitForm(createEditContext(), { note: 'White oval' }).data?.script).toBeNull();
   });
@@ -74,7 +74,7 @@ describe('editing a finished course', () => {
   });
 });
 
-describe('typing the name of a saved card', () => {
+describe('typing the name of a saved medication', () => {
   const context: ReviewContext = { ...createEditContext(), mode: 'add', editedScript: null };
 
   it('leaves its script unchanged', () => {
@@ -92,7 +92,7 @@ describe('typing the name of a saved card', () => {
 });
 
 describe('an imported script without an expiry date', () => {
-  it('keeps the expiry date of the card’s script when it has the same script date', () => {
+  it('keeps the expiry date of the medication’s script when it has the same script date', () => {
     const { data } = submitForm(createImportContext({ scriptDate: getDay(-65) }));
 
     expect(data?.script?.details).toMatchObject({ expiryDate: getDay(300), repeatsLeft: 4 });

@@ -35,7 +35,7 @@ import { i18n } from '../../shared/i18n/i18n';
 import { createCountSchema } from '../stock/countValues';
 
 export type ReviewContext = ReviewSources & {
-  /** The id that a new card gets. */
+  /** The id that a new medication gets. */
   newMedicationId: string;
   profileId: string;
   today: CalendarDate;
@@ -55,10 +55,10 @@ function isAnyFieldEdited(
 }
 
 function isRecountNeeded(values: ReviewValues, sources: ReviewSources): boolean {
-  const { card } = sources;
+  const { summary } = sources;
   return (
-    !card ||
-    (sources.mode === 'add' && !isActiveMedication(card.medication)) ||
+    !summary ||
+    (sources.mode === 'add' && !isActiveMedication(summary.medication)) ||
     isAnyFieldEdited(COUNTED_FIELDS, values, sources)
   );
 }
@@ -86,7 +86,7 @@ export function hasScript(
   if (editedScript || imported?.fields.link) {
     return isPrescription;
   }
-  // Typing a saved name prefills that card's next repeat, which alone must not replace its script.
+  // Typing a saved name prefills that medication's next repeat, which alone must not replace its script.
   const isOnlyPrefilled =
     !isScriptExpected && areValuesEqual(script, createScriptValues(getBaseScript(sources)));
   return isPrescription && hasScriptValues(script) && !isOnlyPrefilled;
@@ -94,7 +94,7 @@ export function hasScript(
 
 /** The schema depends on `values`, because a field that the form hides must not block saving. */
 export function createReviewSchema(values: ReviewValues, context: ReviewContext) {
-  const { card, today, editedScript } = context;
+  const { summary, today, editedScript } = context;
   const rules = getTypedCountingRules(values);
   const { frequency } = values.dose;
 
@@ -106,6 +106,7 @@ export function createReviewSchema(values: ReviewValues, context: ReviewContext)
   return z
     .object({
       name: createTextInput().min(1, i18n.t('review:medication.nameRequired')),
+      ingredient: createTextInput(),
       strength: createTextInput(),
       prescriber: ignoreUnless(values.isPrescription, createTextInput()),
       usesPerUnit: ignoreUnless(
@@ -121,7 +122,7 @@ export function createReviewSchema(values: ReviewValues, context: ReviewContext)
         frequency,
         today,
         savedEndDate:
-          card && !isAnyFieldEdited(['dose'], values, context) ? card.regimen.endDate : null,
+          summary && !isAnyFieldEdited(['dose'], values, context) ? summary.regimen.endDate : null,
         form: rules.form,
       }),
       count: createCountSchema(values.count, rules, today),
@@ -131,21 +132,22 @@ export function createReviewSchema(values: ReviewValues, context: ReviewContext)
       ),
     })
     .transform(({ dose, count, script, ...fields }): MedicationDraft => {
-      // A repeat keeps its card's name and strength. The script's own name becomes an alias.
-      const updatedMedication = context.mode === 'add' ? card?.medication : undefined;
+      // A repeat keeps its medication's name and strength. The script's own name becomes an alias.
+      const updatedMedication = context.mode === 'add' ? summary?.medication : undefined;
       const prescriber = fields.prescriber || (updatedMedication?.prescriber ?? '');
       return {
-        medicationId: card?.medication.id ?? context.newMedicationId,
+        medicationId: summary?.medication.id ?? context.newMedicationId,
         profileId: context.profileId,
         details: {
           ...fields,
           ...values.dosageForm,
           name: updatedMedication?.name ?? fields.name,
+          ingredient: updatedMedication?.ingredient || fields.ingredient,
           strength: updatedMedication?.strength || fields.strength,
           prescriber,
           isPrescription: values.isPrescription,
         },
-        initialDetails: card?.medication,
+        initialDetails: summary?.medication,
         alias: updatedMedication ? fields.name : null,
         regimen: dose,
         count: isRecountNeeded(values, context) ? count : null,

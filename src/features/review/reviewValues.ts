@@ -16,6 +16,7 @@ import { type CountingRules, type CountValues, createCountValues } from '../stoc
 /** Everything in Review, as typed. */
 export type ReviewValues = {
   name: string;
+  ingredient: string;
   strength: string;
   prescriber: string;
   dosageForm: { form: MedicationForm; unit: DoseUnit };
@@ -35,18 +36,18 @@ export type ReviewValues = {
 /** What Review prefills from. */
 export type ReviewSources = {
   imported: ImportedScript | null;
-  /** The card being edited or updated. */
-  card: MedicationSummary | null;
-  /** `edit` changes the card's own name and `editedScript`; `add` gives it a new script. */
+  /** The medication being edited or updated. */
+  summary: MedicationSummary | null;
+  /** `edit` changes the medication's own name and `editedScript`; `add` gives it a new script. */
   mode: 'add' | 'edit';
   editedScript: ResolvedScript | null;
-  /** The user is adding a script, not merely typing a name that an existing card has. */
+  /** The user is adding a script, not merely typing a name that an existing medication has. */
   isScriptExpected: boolean;
 };
 
 export function getBaseScript({
   imported,
-  card,
+  summary,
   editedScript,
   mode,
 }: ReviewSources): Partial<ScriptDetails> {
@@ -54,20 +55,21 @@ export function getBaseScript({
     return editedScript ?? {};
   }
   return {
-    ...predictNextScript(card?.currentScript ?? null, imported?.fields),
+    ...predictNextScript(summary?.currentScript ?? null, imported?.fields),
     ...imported?.fields,
     source: imported?.source,
   };
 }
 
 export function createReviewValues(sources: ReviewSources): ReviewValues {
-  const { card } = sources;
+  const { summary } = sources;
   const fields = sources.imported?.fields;
-  const medication = card?.medication;
+  const medication = summary?.medication;
   const form = medication?.form ?? fields?.form ?? 'tablet';
   const unit = medication?.unit ?? UNITS_BY_FORM[form][0];
   return {
     name: fields?.name ?? medication?.name ?? '',
+    ingredient: fields?.ingredient ?? medication?.ingredient ?? '',
     strength: fields?.strength ?? medication?.strength ?? '',
     prescriber:
       fields?.prescriber ?? sources.editedScript?.prescriber ?? medication?.prescriber ?? '',
@@ -79,8 +81,8 @@ export function createReviewValues(sources: ReviewSources): ReviewValues {
     lowStockLevel: formatQuantityInput(medication?.lowStockLevel, unit),
     leadDays: String(medication?.leadDays ?? ''),
     note: medication?.note ?? '',
-    dose: createDoseValues(card?.regimen ?? null, unit),
-    count: createCountValues(card),
+    dose: createDoseValues(summary?.regimen ?? null, unit),
+    count: createCountValues(summary),
     script: createScriptValues(getBaseScript(sources)),
     shouldKeepBothScripts: false,
   };

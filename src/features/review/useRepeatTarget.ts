@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { matchMedication } from '../../domain/medications/matchMedication';
 import { isActiveMedication, type Medication } from '../../domain/medications/medication';
 
-/** Whether a script updates an existing card or creates one. `undecided` blocks saving. */
+/** Whether a script updates an existing medication or creates one. `undecided` blocks saving. */
 export type RepeatDecision = 'update' | 'create' | 'undecided';
 
 export type RepeatTarget = {
-  /** The card that the user picked, or else the one that matches the typed name and strength. */
+  /** The medication that the user picked, or else the one that matches the typed name and strength. */
   candidate: Medication | null;
   decision: RepeatDecision;
   chooseDecision: (decision: RepeatDecision) => void;

@@ -21,24 +21,27 @@ import { selectAllSummaries } from '../medications/medicationSelectors';
 import { selectActiveProfileId } from '../profiles/profileSelectors';
 import { selectToday } from '../session/sessionSelectors';
 
-/** These fields decide which card matches, so prefilling from that card must not change them. */
-const MATCHING_FIELDS = ['name', 'strength', 'prescriber'] as const;
+/** These fields decide which medication matches, so prefilling from that medication must not change them. */
+const MATCHING_FIELDS = ['name', 'strength', 'prescriber', 'ingredient'] as const;
 
-function createInitialSources(params: ReviewParams, card: MedicationSummary | null): ReviewSources {
+function createInitialSources(
+  params: ReviewParams,
+  summary: MedicationSummary | null,
+): ReviewSources {
   if (params.mode === 'add') {
     const imported = params.imported ?? null;
     return {
       mode: 'add',
-      card,
+      summary,
       imported,
       editedScript: null,
-      isScriptExpected: imported !== null || card !== null,
+      isScriptExpected: imported !== null || summary !== null,
     };
   }
-  const scripts = card?.scripts ?? [];
+  const scripts = summary?.scripts ?? [];
   const editedScript =
     scripts.find(script => script.id === params.scriptId) ?? findActiveScript(scripts);
-  return { mode: 'edit', card, imported: null, editedScript, isScriptExpected: false };
+  return { mode: 'edit', summary, imported: null, editedScript, isScriptExpected: false };
 }
 
 /** `isSaving` suspends prefilling, so that the form does not react to its own write. */
@@ -54,7 +57,7 @@ export function useReviewForm(params: ReviewParams, isSaving: boolean) {
   const [sources, setSources] = useState(() =>
     createInitialSources(params, findSummary(params.medicationId)),
   );
-  const [profileId] = useState(sources.card?.medication.profileId ?? activeProfileId);
+  const [profileId] = useState(sources.summary?.medication.profileId ?? activeProfileId);
   const [newMedicationId] = useState(() => createId(random));
   const context: ReviewContext = { ...sources, newMedicationId, profileId, today, allSummaries };
 
@@ -75,15 +78,16 @@ export function useReviewForm(params: ReviewParams, isSaving: boolean) {
       : [];
   const target = useRepeatTarget(candidates, { name, strength, prescriber }, params.medicationId);
 
-  /** Prefills from `card` each field or section that the user has not edited. */
-  const prefillFromCard = useEffectEvent((card: MedicationSummary | null) => {
+  /** Prefills from `summary` each field or section that the user has not edited. */
+  const prefillFromSummary = useEffectEvent((summary: MedicationSummary | null) => {
     const isEdit = sources.mode === 'edit';
-    if (card === sources.card || (isEdit && !card)) {
+    if (summary === sources.summary || (isEdit && !summary)) {
       return;
     }
     const editedScript =
-      card?.scripts.find(script => script.id === sources.editedScript?.id) ?? sources.editedScript;
-    const nextSources = { ...sources, card, editedScript };
+      summary?.scripts.find(script => script.id === sources.editedScript?.id) ??
+      sources.editedScript;
+    const nextSources = { ...sources, summary, editedScript };
     const previousValues = createReviewValues(sources);
     const nextValues = createReviewValues(nextSources);
     for (const field of Object.keys(nextValues) as (keyof ReviewValues)[]) {
@@ -97,12 +101,12 @@ export function useReviewForm(params: ReviewParams, isSaving: boolean) {
   });
   const updatedId = target.decision === 'update' ? target.candidate?.id : undefined;
   // The summary also changes at midnight and after a sync, whose edits saving must not revert.
-  const currentCard = findSummary(params.mode === 'edit' ? params.medicationId : updatedId);
+  const currentSummary = findSummary(params.mode === 'edit' ? params.medicationId : updatedId);
   useEffect(() => {
     if (!isSaving) {
-      prefillFromCard(currentCard);
+      prefillFromSummary(currentSummary);
     }
-  }, [currentCard, isSaving]);
+  }, [currentSummary, isSaving]);
 
   return { form, context, target, candidates };
 }

@@ -40,7 +40,7 @@ export function LinkScreen({ route }: StackScreenProps<'Link'>) {
     if (firstLink && otherLinks.length === 0) {
       importLink({ ...firstLink, profileId, medicationId: medication?.id }, clearField);
     } else {
-      // Several scripts cannot all be for `medication`, so Review matches each to its own card.
+      // Several scripts cannot all be for `medication`, so Review matches each to its own medication.
       runAction(queueScriptLinks(scriptLinks, profileId), { onSuccess: () => clearField() });
     }
   }

@@ -20,7 +20,7 @@ import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 import { useAppStore } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import { DoseSection } from '../../widgets/review/DoseSection';
-import { ExistingCardPicker } from '../../widgets/review/ExistingCardPicker';
+import { MedicationPicker } from '../../widgets/review/MedicationPicker';
 import { MedicationSection } from '../../widgets/review/MedicationSection';
 import { RepeatChoiceCard } from '../../widgets/review/RepeatChoiceCard';
 import { ReviewForecast } from '../../widgets/review/ReviewForecast';
@@ -48,7 +48,7 @@ export function ReviewScreen({ navigation, route: { params } }: StackScreenProps
   const isSaving = isPending || saveResult !== null;
   const { form, context, target, candidates } = useReviewForm(params, isSaving);
   const { isDirty, isSubmitted, errors } = form.formState;
-  const { imported, card } = context;
+  const { imported, summary } = context;
   const titleKey = getTitleKey(params);
   const isScriptFirst = titleKey === 'addScript' || titleKey === 'editScript';
 
@@ -135,10 +135,10 @@ export function ReviewScreen({ navigation, route: { params } }: StackScreenProps
           <RepeatChoiceCard candidate={target.candidate} target={target} />
         )}
         {imported && !target.candidate && (
-          <ExistingCardPicker medications={candidates} onPick={target.pickCandidate} />
+          <MedicationPicker medications={candidates} onPick={target.pickCandidate} />
         )}
-        <DoseSection key={card?.medication.id} context={context} />
-        <StockSection hasBoxedStock={(card?.boxedQuantity ?? 0) > 0} />
+        <DoseSection key={summary?.medication.id} context={context} />
+        <StockSection hasBoxedStock={(summary?.boxedQuantity ?? 0) > 0} />
         {!isScriptFirst && <ScriptSection context={context} />}
       </Screen>
       <DiscardEditsGuard hasUnsavedEdits={isDirty && !saveResult} />

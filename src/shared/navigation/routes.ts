@@ -17,7 +17,7 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-/** `medicationId` adds the script to that card instead of matching or creating one. */
+/** `medicationId` adds the script to that medication instead of matching or creating one. */
 type AddScriptParams = { medicationId?: string };
 
 export type ReviewParams =

@@ -23,7 +23,7 @@ export function CodeField({ context }: CodeFieldProps) {
   const { field, fieldState } = useController({ control, name: 'script.code' });
   const code = parseCodeField(field.value);
 
-  /** An original is a new script, so the values predicted for the card's next repeat do not apply. */
+  /** An original is a new script, so the values predicted for the medication's next repeat do not apply. */
   function markAsOriginal() {
     if (context.mode === 'add' && !context.imported && !getValues('script.isFirstSupplyPending')) {
       PREDICTED_FIELDS.filter(name => !getFieldState(name).isDirty).forEach(name =>

@@ -49,7 +49,7 @@ export function DoseSection({ context }: DoseSectionProps) {
   );
 }
 
-function ScheduledDoseFields({ context: { today, card } }: DoseSectionProps) {
+function ScheduledDoseFields({ context: { today, summary } }: DoseSectionProps) {
   const { t } = useTranslation('review', { keyPrefix: 'dose' });
   const { control } = useReviewFormContext();
   const [dose, { form, unit }] = useWatch({ control, name: ['dose', 'dosageForm'] });
@@ -58,7 +58,7 @@ function ScheduledDoseFields({ context: { today, card } }: DoseSectionProps) {
     frequency: dose.frequency,
     form,
     today,
-    savedEndDate: card?.regimen.endDate ?? null,
+    savedEndDate: summary?.regimen.endDate ?? null,
   });
   const regimen = schema.safeParse(dose).data;
 

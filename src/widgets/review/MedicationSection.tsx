@@ -59,6 +59,13 @@ export function MedicationSection({ imported }: MedicationSectionProps) {
           onChange={value => dosageForm.onChange({ form, unit: value })}
         />
       )}
+      <FormTextField
+        control={control}
+        name="ingredient"
+        label={t('medication.ingredient')}
+        placeholder={t('medication.ingredientPlaceholder')}
+        autoCapitalize="none"
+      />
     </SectionCard>
   );
 }

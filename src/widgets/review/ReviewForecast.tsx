@@ -12,7 +12,7 @@ type ReviewForecastProps = { context: ReviewContext };
 
 /** Appears as soon as the dose and the stock are valid. */
 export function ReviewForecast({ context }: ReviewForecastProps) {
-  const { card, today } = context;
+  const { summary, today } = context;
   const leadDays = useAppSelector(selectLeadDays);
   const values = useWatch({
     control: useReviewFormContext().control,
@@ -21,14 +21,14 @@ export function ReviewForecast({ context }: ReviewForecastProps) {
   });
 
   const draft = createReviewSchema(values, context).safeParse(values).data;
-  const summary =
+  const preview =
     draft &&
     previewChanges(
-      card?.records ?? null,
-      changeContext => planMedicationSave(draft, card ? [card] : [], changeContext),
+      summary?.records ?? null,
+      changeContext => planMedicationSave(draft, summary ? [summary] : [], changeContext),
       today,
       leadDays,
     );
 
-  return summary ? <ForecastLine summary={summary} today={today} dateKind="reorder" /> : null;
+  return preview ? <ForecastLine summary={preview} today={today} dateKind="reorder" /> : null;
 }

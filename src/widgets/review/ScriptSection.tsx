@@ -17,10 +17,10 @@ export function ScriptSection({ context }: ScriptSectionProps) {
   const { control } = useReviewFormContext();
   const { errors } = useFormState({ control });
   const [isPrescription, script] = useWatch({ control, name: ['isPrescription', 'script'] });
-  const { isScriptExpected, editedScript, card } = context;
+  const { isScriptExpected, editedScript, summary } = context;
   const isSecondScript =
     !editedScript &&
-    card?.currentScript?.state === 'active' &&
+    summary?.currentScript?.state === 'active' &&
     hasScript({ isPrescription, script }, context);
   const isFolded = !isScriptExpected && !editedScript;
 

@@ -8,13 +8,13 @@ import { MedicationRow } from '../../shared/ui/MedicationRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Sheet } from '../../shared/ui/Sheet';
 
-type ExistingCardPickerProps = {
+type MedicationPickerProps = {
   medications: readonly Medication[];
   onPick: (medicationId: string) => void;
 };
 
-/** For a script whose brand name matches no card. */
-export function ExistingCardPicker({ medications, onPick }: ExistingCardPickerProps) {
+/** For a script whose brand name matches no medication. */
+export function MedicationPicker({ medications, onPick }: MedicationPickerProps) {
   const { t } = useTranslation('review', { keyPrefix: 'target' });
   const [isOpen, setIsOpen] = useState(false);
   const activeMedications = medications.filter(isActiveMedication);
