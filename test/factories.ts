@@ -75,7 +75,9 @@ export function createRecount(overrides: Partial<Recount> = {}): Recount {
     date: TODAY,
     recordedAt: 0,
     quantity: toQuantity(30),
+    takenSlots: [],
     openedDate: null,
+    useByDate: null,
     boxedQuantities: {},
     ...overrides,
   };
@@ -89,6 +91,7 @@ export function createPickup(overrides: Partial<Pickup> = {}): Pickup {
     date: TODAY,
     recordedAt: 1,
     quantity: toQuantity(30),
+    useByDate: null,
     supply: null,
     code: null,
     supplyCount: 1,

@@ -13,6 +13,7 @@ import {
 } from '../../src/domain/schedules/schedule';
 import type { ScriptDetails } from '../../src/domain/scripts/script';
 import type { PickupDraft } from '../../src/domain/stock/planPickup';
+import type { StockCount } from '../../src/domain/stock/stockChanges';
 
 // Builders with defaults, shared by the scenarios, the tests and the benchmarks.
 
@@ -95,7 +96,7 @@ export function createMedicationDraft(
     details,
     alias: null,
     regimen: { doses, laterSteps, endDate, primingAmount },
-    count: stockUnits === null ? null : { packQuantity: toQuantity(stockUnits), openedDate: null },
+    count: stockUnits === null ? null : createStockCount(stockUnits),
     script: script
       ? {
           mode: 'replace',
@@ -106,6 +107,16 @@ export function createMedicationDraft(
 }
 
 /** 30 units, with no script and nothing owed. */
+export function createStockCount(units: number, overrides: Partial<StockCount> = {}): StockCount {
+  return {
+    packQuantity: toQuantity(units),
+    takenSlots: [],
+    openedDate: null,
+    useByDate: null,
+    ...overrides,
+  };
+}
+
 export function createPickupDraft(
   medicationId: string,
   date: CalendarDate,
@@ -119,6 +130,7 @@ export function createPickupDraft(
     owedQuantity: 0,
     supplyCount: 1,
     isAlreadyCounted: false,
+    useByDate: null,
     ...overrides,
   };
 }

@@ -3,7 +3,7 @@ import { addDays } from '../../src/domain/calendar/calendarDate';
 import { toQuantity } from '../../src/domain/quantity/quantity';
 import { recountStock } from '../../src/features/stock/stockThunks';
 import { createSampleCode } from '../samples/createSampleCode';
-import { createDoses } from '../samples/drafts';
+import { createDoses, createStockCount } from '../samples/drafts';
 import {
   addSampleMedication,
   addSampleScript,
@@ -50,7 +50,7 @@ export const seedFreeLimit: Scenario = async ({ dispatch, services, today }) => 
   );
 
   dispatch(setToday(services, addDays(today, -10)));
-  await dispatch(recountStock(metforminId, { packQuantity: toQuantity(23), openedDate: null }));
+  await dispatch(recountStock(metforminId, createStockCount(23)));
   dispatch(setToday(services, addDays(today, -4)));
   await dispatch(
     recordSamplePickup(metforminId, {

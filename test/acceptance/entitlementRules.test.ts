@@ -1,3 +1,4 @@
+import { createStockCount } from '../../dev/samples/drafts';
 import {
   addSampleMedication,
   addSampleScript,
@@ -5,7 +6,6 @@ import {
   setEntitlement,
 } from '../../dev/samples/sampleThunks';
 import { loadScenario, type ScenarioName } from '../../dev/scenarios/loadScenario';
-import { toQuantity } from '../../src/domain/quantity/quantity';
 import {
   selectAllSummaries,
   selectProfileSummaries,
@@ -17,7 +17,7 @@ import {
 import { recountStock } from '../../src/features/stock/stockThunks';
 import { createTestDevice, createTestServices, type TestDevice } from '../createTestDevice';
 
-const STOCK_COUNT = { packQuantity: toQuantity(10), openedDate: null };
+const STOCK_COUNT = createStockCount(10);
 
 let device: TestDevice;
 

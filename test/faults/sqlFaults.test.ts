@@ -1,5 +1,6 @@
 import { fillSampleBox, setUpSampleBox } from '../../dev/samples/boxThunks';
 import { createSampleCode } from '../../dev/samples/createSampleCode';
+import { createStockCount } from '../../dev/samples/drafts';
 import {
   addSampleMedication,
   addSampleProfile,
@@ -70,7 +71,7 @@ const WRITES: Record<string, (fixture: Fixture) => AppThunk<Promise<unknown>>> =
   'removing a history entry': ({ summary }) => removeStockEvent(summary.stockEvents.at(-1)!),
   'collecting an owing': ({ summary }) => collectOwing(summary.openOwings[0]!),
   'adjusting stock': ({ id }) => adjustStock(id, toQuantity(1)),
-  'recounting stock': ({ id }) => recountStock(id, { packQuantity: 0, openedDate: null }),
+  'recounting stock': ({ id }) => recountStock(id, createStockCount(0)),
   'pausing a profile': ({ profileId }) =>
     savePause({ profileId, medicationId: null, startDate: TODAY, endDate: null }),
   'archiving a medication': ({ id }) => archiveMedication(id),

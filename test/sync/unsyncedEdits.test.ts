@@ -4,6 +4,7 @@ import { createSampleCode } from '../../dev/samples/createSampleCode';
 import {
   createDoses,
   createMedicationDraft,
+  createStockCount,
   type MedicationOptions,
 } from '../../dev/samples/drafts';
 import {
@@ -63,7 +64,7 @@ function editMedication(device: TestDevice, options: MedicationOptions) {
 }
 
 function countPacks(device: TestDevice, units: number) {
-  return device.dispatch(recountStock(id, { packQuantity: toQuantity(units), openedDate: null }));
+  return device.dispatch(recountStock(id, createStockCount(units)));
 }
 
 async function recordPickups(device: TestDevice, days: number[]) {

@@ -10,6 +10,7 @@ function createEmptyPickup(id: string, script: Script, today: CalendarDate): Pic
     id,
     medicationId: script.medicationId,
     kind: 'pickup',
+    useByDate: null,
     date: today,
     recordedAt: 0,
     quantity: 0,

@@ -85,7 +85,14 @@ export function planCounterDraft(
   const scriptId = draft.scriptId ?? activeScript?.id ?? null;
   return planPickup(
     summary,
-    { ...draft, scriptId, receivedQuantity, date: context.today, isAlreadyCounted: false },
+    {
+      ...draft,
+      scriptId,
+      receivedQuantity,
+      date: context.today,
+      isAlreadyCounted: false,
+      useByDate: null,
+    },
     context,
   );
 }

@@ -15,6 +15,7 @@ export type PickupDraft = {
   owedQuantity: Quantity;
   supplyCount: number;
   isAlreadyCounted: boolean;
+  useByDate: CalendarDate | null;
 };
 
 /** Writes no script: `resolveScripts` derives the dispensed state and the successor from the pickup. */
@@ -31,6 +32,7 @@ export function planPickup(
     ...createEventFields(summary, context, date),
     kind: 'pickup',
     quantity: draft.receivedQuantity,
+    useByDate: draft.useByDate,
     supply: script,
     code: script?.code ?? null,
     supplyCount: draft.supplyCount,

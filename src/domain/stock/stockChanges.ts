@@ -1,4 +1,5 @@
 import type { OpenOwing } from './owing';
+import type { Recount } from './stockEvent';
 import { sumBoxedQuantities } from '../box/boxContents';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { MedicationSummary } from '../medications/summarizeMedication';
@@ -7,8 +8,10 @@ import { type ChangeContext, putRecord, type RecordChange } from '../records/rec
 import { getTimestampAfter } from '../records/recordVersion';
 import { RuleError } from '../RuleError';
 
-/** What the user counted: the packs only, without the box. */
-export type StockCount = { packQuantity: Quantity; openedDate: CalendarDate | null };
+/** What the user counted: what is in the packs now, without the box. */
+export type StockCount = Pick<Recount, 'takenSlots' | 'openedDate' | 'useByDate'> & {
+  packQuantity: Quantity;
+};
 
 export function assertStockWithinLimit(quantity: Quantity): void {
   if (quantity > MAX_QUANTITY) {
@@ -51,7 +54,9 @@ export function planRecount(
     ...createEventFields(stock, context),
     kind: 'recount',
     quantity,
+    takenSlots: count.takenSlots,
     openedDate: count.openedDate,
+    useByDate: count.useByDate,
     boxedQuantities,
   });
 }
@@ -98,11 +103,13 @@ export function planOwingCollection(
   owing: OpenOwing,
   context: ChangeContext,
   quantity: Quantity = owing.quantity,
+  useByDate: CalendarDate | null = null,
 ): RecordChange {
   return putRecord('stockEvents', {
     ...createEventFields(summary, context),
     kind: 'collection',
     quantity,
+    useByDate,
     owingId: owing.id,
     pickupId: owing.pickupId,
     sequenceNumber: owing.nextSequenceNumber,

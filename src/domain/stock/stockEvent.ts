@@ -4,6 +4,7 @@ import { calendarDateSchema } from '../calendar/calendarDate';
 import { MAX_REPEATS } from '../limits';
 import { MAX_QUANTITY, quantitySchema } from '../quantity/quantity';
 import { idSchema, timestampSchema } from '../records/fieldSchemas';
+import { slotSchema } from '../schedules/schedule';
 import { codeSchema } from '../scripts/script';
 import { getSupplyId, type Supply, supplySchema } from '../scripts/supply';
 
@@ -16,19 +17,26 @@ const baseEventSchema = z.object({
   quantity: quantitySchema,
 });
 
+const datedStockSchema = baseEventSchema.extend({
+  /** The last date on which `quantity` can be used, or null if the user gave none. */
+  useByDate: calendarDateSchema.nullable(),
+});
+
 /** Keyed by fill id. */
 const boxedQuantitiesSchema = z.record(idSchema, z.int().min(0));
 
-/** `quantity` is the total stock: the packs plus the box. */
-const recountSchema = baseEventSchema.extend({
+/** `quantity` is what was in the packs at the time of the count, plus the box. */
+const recountSchema = datedStockSchema.extend({
   kind: z.literal('recount'),
+  /** The slots whose doses on `date` had already been taken from the packs. */
+  takenSlots: z.array(slotSchema),
   /** When the part-used container was opened. Null means the date of the recount. */
   openedDate: calendarDateSchema.nullable(),
   /** The part of `quantity` that was in the box, or null if it was not stored. */
   boxedQuantities: boxedQuantitiesSchema.nullable(),
 });
 
-const pickupSchema = baseEventSchema.extend({
+const pickupSchema = datedStockSchema.extend({
   kind: z.literal('pickup'),
   /** Null for a pickup without a script. */
   supply: supplySchema.nullable(),
@@ -44,7 +52,7 @@ const pickupSchema = baseEventSchema.extend({
   knownPickupIds: z.array(idSchema).nullable(),
 });
 
-const collectionSchema = baseEventSchema.extend({
+const collectionSchema = datedStockSchema.extend({
   kind: z.literal('collection'),
   owingId: idSchema,
   /** A copy of the field of its owing, which the user can remove. */

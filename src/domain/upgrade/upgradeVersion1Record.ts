@@ -46,15 +46,17 @@ const CONVERSIONS: Partial<
   stockEvents({ scriptId, ...event }, { id }) {
     switch (event.kind) {
       case 'recount':
-        return { ...event, boxedQuantities: null };
+        return { takenSlots: [], useByDate: null, ...event, boxedQuantities: null };
       case 'pickup':
         return {
+          useByDate: null,
           ...event,
           supply: scriptId && parseSupply(String(scriptId)),
           knownPickupIds: null,
         };
       case 'collection':
         return {
+          useByDate: null,
           ...event,
           pickupId: parsePickupId(String(event.owingId)),
           sequenceNumber: Number(id.split(':').at(-1)),

@@ -31,7 +31,11 @@ export function recountPacks(counts: readonly PackCount[]): CommitThunk {
   return commitChanges('packsRecounted', (state, context) =>
     counts.map(({ medicationId, packQuantity }) => {
       const summary = requireSummary(state, medicationId);
-      return planRecount(summary, { packQuantity, openedDate: null }, context);
+      return planRecount(
+        summary,
+        { packQuantity, takenSlots: [], openedDate: null, useByDate: null },
+        context,
+      );
     }),
   );
 }

@@ -84,6 +84,7 @@ export function usePickupForm(
         owedQuantity: owed ?? 0,
         supplyCount,
         isAlreadyCounted: isAlreadyCounted && date === summary.balance.recount?.date,
+        useByDate: null,
       }));
   }
 

@@ -87,6 +87,6 @@ export function createCountSchema(
         const message = i18n.t('errors.stockAboveLimit', { maxUnits: formatNumber(MAX_QUANTITY) });
         context.addIssue({ code: 'custom', path: ['unopenedCount'], message });
       }
-      return { packQuantity, openedDate };
+      return { packQuantity, takenSlots: [], openedDate, useByDate: null };
     });
 }

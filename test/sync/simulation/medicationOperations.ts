@@ -4,6 +4,7 @@ import { fillSampleBox, setUpSampleBox } from '../../../dev/samples/boxThunks';
 import {
   createDoses,
   createMedicationDraft,
+  createStockCount,
   type MedicationOptions,
 } from '../../../dev/samples/drafts';
 import { addSampleMedication, addSampleProfile } from '../../../dev/samples/sampleThunks';
@@ -116,7 +117,9 @@ export const MEDICATION_OPERATIONS = {
 
   async recountStock({ device, model, pharmacy, medication, summary }) {
     const packQuantity = pharmacy.createQuantity();
-    await device.dispatch(recountStock(summary.medication.id, { packQuantity, openedDate: null }));
+    await device.dispatch(
+      recountStock(summary.medication.id, createStockCount(0, { packQuantity })),
+    );
     model.addFact({
       kind: 'recount',
       owner: medication,
