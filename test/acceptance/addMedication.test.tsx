@@ -70,7 +70,9 @@ describe('adding a medication by hand', () => {
     fireEvent.changeText(screen.getAllByLabelText('Evening')[1]!, '1');
     await fillField('Current stock', '6');
 
-    await expectSavedCard(/ 14 days left.*2 evening on Mon; 1 evening on Thu/);
+    await expectSavedCard(
+      / 14 days left.*2 tablets on Monday evenings; 1 tablet on Thursday evenings/,
+    );
   });
 
   it('saves a dose every few days', async () => {

@@ -9,36 +9,17 @@ import { listPendingSteps } from './listFillSteps';
 import { createBox } from '../../../test/boxFactories';
 import { getDay, TODAY } from '../../../test/dates';
 import { createPause, createSummary } from '../../../test/factories';
-import {
-  addDays,
-  type CalendarDate,
-  countDaysBetween,
-  fromEpochDay,
-  getWeekday,
-  WEEKDAYS,
-} from '../calendar/calendarDate';
+import { isDoseDue, recurrenceArbitrary } from '../../../test/recurrenceModel';
+import { addDays, type CalendarDate, fromEpochDay } from '../calendar/calendarDate';
 import { sumBy } from '../collections';
 import { summarizeMedication } from '../medications/summarizeMedication';
 import { isPausedOn } from '../schedules/pause';
-import { type Recurrence, type Slot, SLOTS } from '../schedules/schedule';
+import { type Slot, SLOTS } from '../schedules/schedule';
 
 const RUN_OPTIONS = { seed: 4, numRuns: 100 };
 const AMPLE_STOCK_UNITS = 5000;
 
 const createDateArbitrary = (min: number, max: number) => fc.integer({ min, max }).map(getDay);
-
-const recurrenceArbitrary: fc.Arbitrary<Recurrence> = fc.oneof(
-  fc.constant({ kind: 'daily' as const }),
-  fc.record({
-    kind: fc.constant('weekdays' as const),
-    weekdays: fc.subarray([...WEEKDAYS], { minLength: 1 }),
-  }),
-  fc.record({
-    kind: fc.constant('interval' as const),
-    everyNDays: fc.integer({ min: 1, max: 30 }),
-    firstDate: createDateArbitrary(-20, 20),
-  }),
-);
 
 const dosesArbitrary = fc.array(
   fc.record({
@@ -73,14 +54,6 @@ const caseArbitrary = fc.record({
 
 type TestCase = typeof caseArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-function isDue(recurrence: Recurrence, date: CalendarDate): boolean {
-  if (recurrence.kind === 'interval') {
-    const dayCount = countDaysBetween(recurrence.firstDate, date);
-    return dayCount >= 0 && dayCount % recurrence.everyNDays === 0;
-  }
-  return recurrence.kind === 'daily' || recurrence.weekdays.includes(getWeekday(date));
-}
-
 /** The oracle reads the schedule directly instead of using the dose timeline. */
 function getExpectedAmount(testCase: TestCase, date: CalendarDate, slot: Slot): number {
   const { laterSteps, endDate, pauses } = testCase;
@@ -93,7 +66,7 @@ function getExpectedAmount(testCase: TestCase, date: CalendarDate, slot: Slot): 
   }
   const { doses } = laterSteps.find(step => step.startDate <= date) ?? testCase;
   return sumBy(doses, dose =>
-    dose.slot === slot && isDue(dose.recurrence, date) ? dose.amount : 0,
+    dose.slot === slot && isDoseDue(dose.recurrence, date) ? dose.amount : 0,
   );
 }
 

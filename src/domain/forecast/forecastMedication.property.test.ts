@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { FORECAST_HORIZON_DAYS, getRunOutDate } from './forecastMedication';
 import { getDay } from '../../../test/dates';
 import { createPause, createSummary } from '../../../test/factories';
-import { countDaysBetween, getWeekday, WEEKDAYS } from '../calendar/calendarDate';
+import { isDoseDue, recurrenceArbitrary } from '../../../test/recurrenceModel';
 import { sumBy } from '../collections';
-import { FORECAST_HORIZON_DAYS, getRunOutDate } from './forecastMedication';
 import { toUnits } from '../quantity/quantity';
 import { type Dose, type Recurrence, SLOTS } from '../schedules/schedule';
 
@@ -12,19 +12,6 @@ const PARAMETERS = { seed: 20270110, numRuns: 300 };
 
 const stockArbitrary = fc.integer({ min: 0, max: 200_000 });
 const dayArbitrary = fc.integer({ min: 0, max: 60 });
-
-const recurrenceArbitrary = fc.oneof<fc.Arbitrary<Recurrence>[]>(
-  fc.constant({ kind: 'daily' }),
-  fc.record({
-    kind: fc.constant('weekdays'),
-    weekdays: fc.subarray([...WEEKDAYS], { minLength: 1 }),
-  }),
-  fc.record({
-    kind: fc.constant('interval'),
-    everyNDays: fc.integer({ min: 1, max: 14 }),
-    firstDate: fc.integer({ min: -30, max: 30 }).map(getDay),
-  }),
-);
 
 function createDosesArbitrary(recurrence: fc.Arbitrary<Recurrence>): fc.Arbitrary<Dose[]> {
   const dose = fc.record({
@@ -54,14 +41,6 @@ const cardArbitrary = fc.record({
 
 type Card = typeof cardArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-function isDue({ recurrence }: Dose, day: number): boolean {
-  if (recurrence.kind === 'interval') {
-    const elapsedDays = countDaysBetween(recurrence.firstDate, getDay(day));
-    return elapsedDays >= 0 && elapsedDays % recurrence.everyNDays === 0;
-  }
-  return recurrence.kind === 'daily' || recurrence.weekdays.includes(getWeekday(getDay(day)));
-}
-
 /** The reference model: subtracts each day's doses until one day cannot be supplied. */
 function simulateRunOutDate({ stock, doses, laterStep, pauses }: Card) {
   let quantity = stock;
@@ -69,7 +48,7 @@ function simulateRunOutDate({ stock, doses, laterStep, pauses }: Card) {
     const date = getDay(day);
     if (!pauses.some(pause => pause.startDate <= date && date <= pause.endDate!)) {
       const dueDoses = (date >= laterStep.startDate ? laterStep.doses : doses).filter(dose =>
-        isDue(dose, day),
+        isDoseDue(dose.recurrence, date),
       );
       quantity -= sumBy(dueDoses, dose => dose.amount);
     }

@@ -1,17 +1,10 @@
-import type { DoseSegment, DoseSeries, DoseTimeline } from './doseTimeline';
+import { buildDoseSeries, type DoseMove } from './buildDoseSeries';
+import type { DoseSegment, DoseTimeline } from './doseTimeline';
 import type { PauseRange } from './pause';
 import { sortByStartDate } from './regimen';
-import type { Dose, DoseStep, Schedule } from './schedule';
-import {
-  type CalendarDate,
-  DAYS_PER_WEEK,
-  type EpochDay,
-  toEpochDay,
-  WEEKDAYS,
-} from '../calendar/calendarDate';
-
-// 1969-12-28. Adding an ISO weekday number gives an epoch day that falls on that weekday.
-const SUNDAY_BEFORE_EPOCH: EpochDay = -4;
+import type { DoseStep, Schedule } from './schedule';
+import { type CalendarDate, type EpochDay, toEpochDay } from '../calendar/calendarDate';
+import { compareStrings } from '../collections';
 
 function getStartDay(step: DoseStep | undefined): EpochDay {
   return step ? toEpochDay(step.startDate) : Infinity;
@@ -21,25 +14,10 @@ function toExclusiveEndDay(endDate: CalendarDate | null): EpochDay {
   return endDate ? toEpochDay(endDate) + 1 : Infinity;
 }
 
-function buildSeries(doses: readonly Dose[], startDay: EpochDay): DoseSeries[] {
-  const series: DoseSeries[] = [];
-  for (const { slot, amount, recurrence } of doses) {
-    if (recurrence.kind === 'daily') {
-      series.push({ slot, amount, firstDay: startDay, periodDays: 1 });
-    } else if (recurrence.kind === 'interval') {
-      const firstDay = toEpochDay(recurrence.firstDate);
-      series.push({ slot, amount, firstDay, periodDays: recurrence.everyNDays });
-    } else {
-      for (const weekday of WEEKDAYS.filter(candidate => recurrence.weekdays.includes(candidate))) {
-        const firstDay = SUNDAY_BEFORE_EPOCH + weekday;
-        series.push({ slot, amount, firstDay, periodDays: DAYS_PER_WEEK });
-      }
-    }
-  }
-  return series;
-}
-
-function buildSegments(sortedSchedules: readonly Schedule[]): DoseSegment[] {
+function buildSegments(
+  sortedSchedules: readonly Schedule[],
+  sortedMoves: readonly DoseMove[],
+): DoseSegment[] {
   const segments: DoseSegment[] = [];
   sortedSchedules.forEach((schedule, scheduleIndex) => {
     const { primingAmount } = schedule;
@@ -56,7 +34,8 @@ function buildSegments(sortedSchedules: readonly Schedule[]): DoseSegment[] {
         segments.push({
           startDay,
           endDay,
-          series: buildSeries(step.doses, startDay),
+          doses: step.doses,
+          series: buildDoseSeries(step.doses, startDay, endDay, sortedMoves),
           primingAmount,
         });
         startDay = endDay;
@@ -92,11 +71,16 @@ function removePausedDays(
   return remainingSegments;
 }
 
-/** Flattens a medication's schedules, steps and pauses into the one timeline that every count uses. */
+/**
+ * Flattens a medication's schedules, steps and pauses into the one timeline that every count uses.
+ * `moves` apply before `pauses`: a dose can move out of a pause, and a paused day consumes nothing.
+ */
 export function buildDoseTimeline(
   schedules: readonly Schedule[],
   pauses: readonly PauseRange[],
+  moves: readonly DoseMove[] = [],
 ): DoseTimeline {
-  const segments = buildSegments(sortByStartDate(schedules));
+  const sortedMoves = [...moves].sort((left, right) => compareStrings(left.dueDate, right.dueDate));
+  const segments = buildSegments(sortByStartDate(schedules), sortedMoves);
   return pauses.length === 0 ? segments : removePausedDays(segments, sortByStartDate(pauses));
 }

@@ -1,29 +1,21 @@
+import { countDoses, type DoseSeries, getNextDoseDay, getPreviousDoseDay } from './doseSeries';
+import { getSpacingDays } from './recurrence';
+import type { Dose, Slot } from './schedule';
 import type { EpochDay } from '../calendar/calendarDate';
 import { findLowerBound, sumBy } from '../collections';
-import type { Slot } from './schedule';
 import type { Quantity } from '../quantity/quantity';
-
-/** One dose that recurs every `periodDays` from `firstDay`. Every recurrence reduces to these. */
-export type DoseSeries = { slot: Slot; amount: Quantity; firstDay: EpochDay; periodDays: number };
 
 /** The days [startDay, endDay), over which the doses do not change. `endDay` may be Infinity. */
 export type DoseSegment = {
   startDay: EpochDay;
   endDay: EpochDay;
+  doses: readonly Dose[];
   series: readonly DoseSeries[];
   primingAmount: Quantity;
 };
 
 /** Disjoint segments in ascending order. A day outside every segment has no doses. */
 export type DoseTimeline = readonly DoseSegment[];
-
-function countDosesBefore(series: DoseSeries, day: EpochDay): number {
-  return day <= series.firstDay ? 0 : Math.ceil((day - series.firstDay) / series.periodDays);
-}
-
-function countDoses(series: DoseSeries, startDay: EpochDay, endDay: EpochDay): number {
-  return countDosesBefore(series, endDay) - countDosesBefore(series, startDay);
-}
 
 /** Returns the index of the first segment that ends after `day`. */
 function findSegmentIndex(timeline: DoseTimeline, day: EpochDay): number {
@@ -48,13 +40,46 @@ export function sumUsage(timeline: DoseTimeline, startDay: EpochDay, endDay: Epo
   return usage;
 }
 
+function findSegment(timeline: DoseTimeline, day: EpochDay): DoseSegment | null {
+  const segment = timeline[findSegmentIndex(timeline, day)];
+  return segment && segment.startDay <= day ? segment : null;
+}
+
 /** Returns the amount taken in `slot` on `day`, without priming. */
 export function getDoseAmount(timeline: DoseTimeline, day: EpochDay, slot: Slot): Quantity {
-  const segment = timeline[findSegmentIndex(timeline, day)];
-  if (!segment || segment.startDay > day) {
-    return 0;
-  }
-  return sumBy(segment.series, series =>
+  return sumBy(findSegment(timeline, day)?.series ?? [], series =>
     series.slot === slot ? countDoses(series, day, day + 1) * series.amount : 0,
   );
+}
+
+/** Returns the first day on or after `day` on which a dose is due, or null. */
+export function findNextDoseDay(timeline: DoseTimeline, day: EpochDay): EpochDay | null {
+  let index = findSegmentIndex(timeline, day);
+  for (let segment = timeline[index]; segment; segment = timeline[++index]) {
+    const startDay = Math.max(day, segment.startDay);
+    const doseDay = Math.min(...segment.series.map(series => getNextDoseDay(series, startDay)));
+    if (doseDay < segment.endDay) {
+      return doseDay;
+    }
+  }
+  return null;
+}
+
+/** Returns the last day before `day` on which a dose was due, or null. */
+export function findPreviousDoseDay(timeline: DoseTimeline, day: EpochDay): EpochDay | null {
+  let index = Math.min(findSegmentIndex(timeline, day), timeline.length - 1);
+  for (let segment = timeline[index]; segment; segment = timeline[--index]) {
+    const endDay = Math.min(day, segment.endDay);
+    const doseDay = Math.max(...segment.series.map(series => getPreviousDoseDay(series, endDay)));
+    if (doseDay >= segment.startDay) {
+      return doseDay;
+    }
+  }
+  return null;
+}
+
+/** Returns `getSpacingDays` of the doses in effect on `day`. Null if there are none, as in a pause. */
+export function findSpacingDays(timeline: DoseTimeline, day: EpochDay): number | null {
+  const doses = findSegment(timeline, day)?.doses ?? [];
+  return doses.length > 0 ? getSpacingDays(doses) : null;
 }

@@ -42,7 +42,7 @@ export function isSameRegimen(left: Regimen, right: Regimen): boolean {
   return JSON.stringify(regimenSchema.parse(left)) === JSON.stringify(regimenSchema.parse(right));
 }
 
-export type DoseGroup = { recurrence: Recurrence; doses: Dose[] };
+export type DoseGroup = { recurrence: Recurrence; doses: [Dose, ...Dose[]] };
 
 /** Groups the doses that fall on the same days, as the user enters and reads them. */
 export function groupDosesByRecurrence(doses: readonly Dose[]): DoseGroup[] {

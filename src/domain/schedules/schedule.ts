@@ -8,14 +8,33 @@ import { idSchema } from '../records/fieldSchemas';
 export const SLOTS = ['morning', 'midday', 'evening', 'bedtime'] as const;
 export const slotSchema = z.enum(SLOTS);
 
+export const MAX_INTERVAL_MONTHS = 24;
+
+const dayCountSchema = z.int().min(1).max(MAX_INTERVAL_DAYS);
+
 const recurrenceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('daily') }),
   z.object({ kind: z.literal('weekdays'), weekdays: z.array(z.literal(WEEKDAYS)).min(1) }),
+  /** Every N weeks is a multiple of seven days. */
   z.object({
     kind: z.literal('interval'),
-    everyNDays: z.int().min(1).max(MAX_INTERVAL_DAYS),
+    everyNDays: dayCountSchema,
     firstDate: calendarDateSchema,
   }),
+  /** On the day of the month of `firstDate`, or on the last day of a shorter month. */
+  z.object({
+    kind: z.literal('monthly'),
+    everyNMonths: z.int().min(1).max(MAX_INTERVAL_MONTHS),
+    firstDate: calendarDateSchema,
+  }),
+  z.object({
+    kind: z.literal('cycle'),
+    onDays: dayCountSchema,
+    offDays: dayCountSchema,
+    firstDate: calendarDateSchema,
+  }),
+  /** The days whose `EpochDay` is even (0) or odd (1). */
+  z.object({ kind: z.literal('alternating'), dayParity: z.int().min(0).max(1) }),
 ]);
 
 const doseSchema = z.object({

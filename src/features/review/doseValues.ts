@@ -42,7 +42,9 @@ export function createDoseValues(regimen: Regimen | null, unit: DoseUnit): DoseV
   const recurrence = [...doses, ...laterSteps.flatMap(step => step.doses)][0]?.recurrence;
   const interval = recurrence?.kind === 'interval' ? recurrence : null;
   return {
-    frequency: recurrence?.kind ?? (regimen ? 'asNeeded' : 'daily'),
+    frequency:
+      FREQUENCIES.find(frequency => frequency === recurrence?.kind) ??
+      (regimen ? 'asNeeded' : 'daily'),
     everyNDays: String(interval?.everyNDays ?? ''),
     firstDate: formatDateInput(interval?.firstDate),
     groups: createGroupValues(doses, unit),

@@ -51,7 +51,7 @@ function listDoseNotes(summary: MedicationSummary, today: CalendarDate): string[
   const stepNotes = regimen.laterSteps.map(step =>
     t('laterStep', {
       date: formatShortDate(step.startDate, today),
-      doses: formatDoses(step.doses, medication.unit, today),
+      doses: formatDoses(step.doses, medication.unit),
     }),
   );
   return [

@@ -87,7 +87,9 @@ describe.each([
     const laterSteps = [{ startDate: getDay(5), doses: createDoses({ morning: 0.5 }) }];
     await device.dispatch(addSampleMedication({ laterSteps, endDate: getDay(9) }));
 
-    expect(await readSummary()).toMatch(/1 morning\s*From 16 Jan: ½ morning\s*Course ends 20 Jan/);
+    expect(await readSummary()).toMatch(
+      /1 tablet in the morning\s*From 16 Jan: ½ tablet in the morning\s*Course ends 20 Jan/,
+    );
   });
 
   it('says that a medication is paused', async () => {

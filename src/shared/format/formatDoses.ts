@@ -1,55 +1,104 @@
 import { formatDate } from './formatDate';
-import { formatNumber, formatQuantity } from './formatQuantity';
+import { formatQuantity } from './formatQuantity';
 import { formatList } from './formatText';
-import { type CalendarDate, WEEKDAYS } from '../../domain/calendar/calendarDate';
+import { formatWeekdays } from './formatWeekdays';
+import { type CalendarDate, DAYS_PER_WEEK, type Weekday } from '../../domain/calendar/calendarDate';
+import { groupBy } from '../../domain/collections';
 import type { DoseUnit } from '../../domain/medications/medication';
+import {
+  getIntervalLength,
+  getSpacingDays,
+  type IntervalRecurrence,
+  LONG_SPACING_DAYS,
+} from '../../domain/schedules/recurrence';
 import { type DoseGroup, groupDosesByRecurrence } from '../../domain/schedules/regimen';
 import type { Dose, Regimen } from '../../domain/schedules/schedule';
 import { i18n } from '../i18n/i18n';
 
-function formatDose({ slot, amount }: Dose, index: number, unit: DoseUnit): string {
-  const isUnitImplied = index > 0 || unit === 'tablet' || unit === 'capsule';
-  return i18n.t(`doses.${slot}`, {
-    amount: isUnitImplied ? formatNumber(amount, unit) : formatQuantity(amount, unit),
+const t = i18n.getFixedT(null, 'doses', 'phrase');
+
+/** "2 puffs morning and evening", or "½ tablet in the morning, 1 tablet at bedtime". */
+function formatDay(doses: readonly Dose[], unit: DoseUnit): string {
+  const phrases = [...groupBy(doses, dose => dose.amount).values()].map(group => {
+    const amount = formatQuantity(group[0].amount, unit);
+    return group.length === 1
+      ? t(`oneSlot.${group[0].slot}`, { amount })
+      : t('slots', { amount, slots: formatList(group.map(dose => t(`slotNames.${dose.slot}`))) });
   });
+  return phrases.join(', ');
 }
 
-function formatDoseGroup(group: DoseGroup, unit: DoseUnit, today: CalendarDate): string {
-  const { recurrence } = group;
-  const doses = group.doses.map((dose, index) => formatDose(dose, index, unit)).join(', ');
+function formatWeekdayDoses(
+  doses: DoseGroup['doses'],
+  weekdays: readonly Weekday[],
+  unit: DoseUnit,
+): string {
+  const [firstWeekday] = weekdays;
+  if (firstWeekday && weekdays.length === 1) {
+    const weekday = i18n.t(`weekdayNames.${firstWeekday}`);
+    const [{ slot, amount }] = doses;
+    return doses.length === 1
+      ? t(`oneWeekdaySlot.${slot}`, { amount: formatQuantity(amount, unit), weekday })
+      : t('oneWeekday', { doses: formatDay(doses, unit), weekday });
+  }
+  return weekdays.length === DAYS_PER_WEEK
+    ? formatDay(doses, unit)
+    : t('weekdays', { doses: formatDay(doses, unit), weekdays: formatWeekdays(weekdays) });
+}
+
+function formatIntervalDoses(
+  doses: DoseGroup['doses'],
+  recurrence: IntervalRecurrence,
+  unit: DoseUnit,
+): string {
+  // Nobody names a time of day for a dose that is weeks from the next.
+  const isSlotOmitted = doses.length === 1 && getSpacingDays(doses) >= LONG_SPACING_DAYS;
+  const text = isSlotOmitted ? formatQuantity(doses[0].amount, unit) : formatDay(doses, unit);
+  const length = getIntervalLength(recurrence);
+  return length.unit === 'days' && length.count === 2
+    ? t('everySecondDay', { doses: text })
+    : t(length.unit, { doses: text, count: length.count });
+}
+
+function formatDoseGroup({ recurrence, doses }: DoseGroup, unit: DoseUnit): string {
   switch (recurrence.kind) {
     case 'daily':
-      return doses;
-    case 'weekdays': {
-      const weekdays = WEEKDAYS.filter(weekday => recurrence.weekdays.includes(weekday));
-      return i18n.t('doses.onWeekdays', {
-        doses,
-        weekdays: formatList(weekdays.map(weekday => i18n.t(`weekdays.${weekday}`))),
-      });
-    }
+      return formatDay(doses, unit);
+    case 'weekdays':
+      return formatWeekdayDoses(doses, recurrence.weekdays, unit);
     case 'interval':
-      return i18n.t('doses.fromDate', {
-        doses: i18n.t('doses.interval', { doses, count: recurrence.everyNDays }),
-        date: formatDate(recurrence.firstDate, today),
+    case 'monthly':
+      return formatIntervalDoses(doses, recurrence, unit);
+    case 'cycle':
+      return t('cycle', {
+        doses: formatDay(doses, unit),
+        onDays: i18n.t('dates.dayCount', { count: recurrence.onDays }),
+        offDays: i18n.t('dates.dayCount', { count: recurrence.offDays }),
       });
+    case 'alternating':
+      return t('everySecondDay', { doses: formatDay(doses, unit) });
   }
 }
 
-/** "½ morning, 1 evening" or "2 morning on Tue". */
-export function formatDoses(doses: readonly Dose[], unit: DoseUnit, today: CalendarDate): string {
-  const groups = groupDosesByRecurrence(doses).map(group => formatDoseGroup(group, unit, today));
-  return groups.join('; ') || i18n.t('doses.none');
+/** "1 tablet on Sunday mornings" or "1 injection every 6 months". Every amount names its unit. */
+export function formatDoses(doses: readonly Dose[], unit: DoseUnit): string {
+  const groups = groupDosesByRecurrence(doses);
+  if (groups.length === 2 && groups.every(group => group.recurrence.kind === 'alternating')) {
+    const [first, second] = groups.map(group => formatDay(group.doses, unit));
+    return t('alternating', { first, second });
+  }
+  return groups.map(group => formatDoseGroup(group, unit)).join('; ') || t('none');
 }
 
 /** Today's doses, "As needed", or the start date of a course that has not begun. */
 export function formatCurrentDoses(regimen: Regimen, unit: DoseUnit, today: CalendarDate): string {
   if (regimen.doses.length > 0) {
-    return formatDoses(regimen.doses, unit, today);
+    return formatDoses(regimen.doses, unit);
   }
   const [firstStep] = regimen.laterSteps;
   return firstStep
-    ? i18n.t('doses.startsOn', { date: formatDate(firstStep.startDate, today) })
-    : i18n.t('doses.asNeeded');
+    ? t('startsOn', { date: formatDate(firstStep.startDate, today) })
+    : t('asNeeded');
 }
 
 /** One line for each dose change to come, and one for the last day. */
@@ -59,12 +108,10 @@ export function listCourseLines(
   today: CalendarDate,
 ): string[] {
   const stepLines = laterSteps.map(step =>
-    i18n.t('doses.laterStep', {
+    t('laterStep', {
       date: formatDate(step.startDate, today),
-      doses: formatDoses(step.doses, unit, today),
+      doses: formatDoses(step.doses, unit),
     }),
   );
-  return endDate
-    ? [...stepLines, i18n.t('doses.lastDay', { date: formatDate(endDate, today) })]
-    : stepLines;
+  return endDate ? [...stepLines, t('lastDay', { date: formatDate(endDate, today) })] : stepLines;
 }

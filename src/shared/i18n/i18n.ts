@@ -7,6 +7,7 @@ import cardDetail from './en/cardDetail.json';
 import common from './en/common.json';
 import data from './en/data.json';
 import deletion from './en/deletion.json';
+import doses from './en/doses.json';
 import home from './en/home.json';
 import importing from './en/importing.json';
 import lock from './en/lock.json';
@@ -31,6 +32,7 @@ const en = {
   common,
   data,
   deletion,
+  doses,
   home,
   importing,
   lock,

@@ -18,7 +18,7 @@ function formatReason(item: UnboxedMedication): string {
     case 'form':
       return i18n.t(`forms.${item.medication.form}`);
     case 'asNeeded':
-      return i18n.t('doses.asNeeded');
+      return i18n.t('doses:phrase.asNeeded');
     case 'excluded':
       return i18n.t('unboxed.excluded', { ns: 'box' });
     case 'missingSlots':
