@@ -1,23 +1,29 @@
+import {
+  createMedicationDraft,
+  createPickupDraft,
+  createScriptDetails,
+  type MedicationOptions,
+} from './drafts';
+import type { CalendarDate } from '../../src/domain/calendar/calendarDate';
 import type { Entitlement } from '../../src/domain/entitlement/entitlement';
+import { toQuantity } from '../../src/domain/quantity/quantity';
 import type { Hue } from '../../src/domain/records/fieldSchemas';
 import type { ScriptDetails } from '../../src/domain/scripts/script';
 import { findActiveScript } from '../../src/domain/scripts/scriptQueries';
 import type { PickupDraft } from '../../src/domain/stock/planPickup';
+import type { StockCount } from '../../src/domain/stock/stockChanges';
 import { requireSummary } from '../../src/features/medications/medicationSelectors';
 import { saveMedication } from '../../src/features/medications/medicationThunks';
 import { selectActiveProfileId } from '../../src/features/profiles/profileSelectors';
 import { addProfile } from '../../src/features/profiles/profileThunks';
 import type { CommitThunk } from '../../src/features/records/commitChanges';
 import { selectToday } from '../../src/features/session/sessionSelectors';
+import { refreshToday } from '../../src/features/session/watchLifecycle';
 import { updateDeviceSettings } from '../../src/features/settings/settingsThunks';
-import { recordPickup } from '../../src/features/stock/stockThunks';
+import { recordPickup, recountStock } from '../../src/features/stock/stockThunks';
 import { createId } from '../../src/services/createId';
 import type { AppThunk } from '../../src/store/types';
 import type { FakeServices } from '../createFakeServices';
-import { createMedicationDraft, createPickupDraft, type MedicationOptions } from './drafts';
-import { createScriptDetails } from './drafts';
-import type { CalendarDate } from '../../src/domain/calendar/calendarDate';
-import { refreshToday } from '../../src/features/session/watchLifecycle';
 
 // Shorthands over the app's own thunks, shared by the scenarios, the tests and the benchmarks.
 
@@ -72,6 +78,21 @@ export function recordSamplePickup(
       ),
     );
   };
+}
+
+/** Counts `units` whole units in the packs today. */
+export function recountSampleStock(
+  medicationId: string,
+  units: number,
+  overrides: Partial<StockCount> = {},
+): CommitThunk {
+  return recountStock(medicationId, {
+    packQuantity: toQuantity(units),
+    takenSlots: [],
+    openedDate: null,
+    useByDate: null,
+    ...overrides,
+  });
 }
 
 /** Adds a profile, makes it the active one and resolves with its id. It needs a subscription. */

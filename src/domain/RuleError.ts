@@ -9,6 +9,7 @@ export type RuleErrorCode =
   | 'scriptAlreadyDispensed'
   | 'stockBelowZero'
   | 'stockAboveLimit'
+  | 'collectionAboveOwing'
   | 'openContainerFull'
   | 'onlyRecount';
 

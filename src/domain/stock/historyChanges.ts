@@ -1,10 +1,25 @@
+import { omit } from 'es-toolkit/object';
+
 import { listKnownPickupIds } from './groupPickups';
-import type { StockEvent } from './stockEvent';
+import { assertCollectionWithinOwing, createOrderFields } from './stockChanges';
+import type { Recount, StockEvent } from './stockEvent';
+import type { CalendarDate } from '../calendar/calendarDate';
 import type { MedicationSummary } from '../medications/summarizeMedication';
-import { deleteRecord, putRecord, type RecordChange } from '../records/recordChange';
+import { MAX_QUANTITY, type Quantity } from '../quantity/quantity';
+import {
+  type ChangeContext,
+  deleteRecord,
+  putRecord,
+  type RecordChange,
+} from '../records/recordChange';
 import { RuleError } from '../RuleError';
 
-export type StockEventCorrection = Pick<StockEvent, 'quantity' | 'date'>;
+/** A field that the event's kind does not have is ignored. */
+export type StockEventCorrection = Pick<StockEvent, 'quantity' | 'date'> &
+  Partial<Pick<Recount, 'useByDate' | 'takenSlots'>> & {
+    /** Whether the latest recount included the event, if the user was asked. */
+    isInRecount?: boolean | null;
+  };
 
 /** Returns `id` and the ids under which other devices recorded the same event or owing. */
 function listCopyIds({ copyIds }: MedicationSummary, id: string): readonly string[] {
@@ -24,24 +39,64 @@ function listCreatedOwings({ records }: MedicationSummary, events: readonly Stoc
   return records.owings.filter(owing => events.some(event => event.id === owing.pickupId));
 }
 
+/** Returns the date that `event` was entered with, which can differ from the one on which it applies. */
+export function getStoredDate({ records }: MedicationSummary, event: StockEvent): CalendarDate {
+  return (records.stockEvents.find(({ id }) => id === event.id) ?? event).date;
+}
+
+/** Returns the most that `event` can be corrected to: for a collection, its share of the owing. */
+export function getMaxCorrectedQuantity(
+  { openOwings }: MedicationSummary,
+  event: StockEvent,
+): Quantity {
+  return event.kind === 'collection'
+    ? event.quantity + (openOwings.find(({ id }) => id === event.owingId)?.quantity ?? 0)
+    : MAX_QUANTITY;
+}
+
+function moveEvent(
+  { records, balance: { recount } }: MedicationSummary,
+  copies: readonly StockEvent[],
+  { date, isInRecount }: StockEventCorrection,
+  context: ChangeContext,
+): StockEvent[] {
+  const otherEvents = records.stockEvents.filter(event => !copies.includes(event));
+  const isAlreadyCounted = isInRecount === true && date === recount?.date;
+  const isExcluded = isInRecount === false && recount !== null && date < recount.date;
+  const fields = {
+    ...createOrderFields(otherEvents, date, context),
+    // The first event of a date precedes that date's recount.
+    ...(isAlreadyCounted && { recordedAt: 0 }),
+    ...(isExcluded && { excludedFromRecountId: recount.id }),
+  };
+  const pickupFields = { isAlreadyCounted, knownPickupIds: listKnownPickupIds(otherEvents, date) };
+  return copies.map(event => ({
+    ...(omit(event, ['precedingEventIds', 'excludedFromRecountId']) as StockEvent),
+    ...fields,
+    ...(event.kind === 'pickup' && pickupFields),
+  }));
+}
+
 /** The owing that a pickup created takes the pickup's corrected date. */
 export function planStockEventCorrection(
   summary: MedicationSummary,
   eventId: string,
   correction: StockEventCorrection,
+  context: ChangeContext,
 ): RecordChange[] {
+  const { isInRecount = null, ...fields } = correction;
   const copies = listEventCopies(summary, eventId);
-  const otherEvents = summary.records.stockEvents.filter(event => !copies.includes(event));
-  const knownPickupIds = listKnownPickupIds(otherEvents, correction.date);
+  const event = summary.stockEvents.find(({ id }) => id === eventId);
+  if (event?.kind === 'collection') {
+    assertCollectionWithinOwing(fields.quantity, getMaxCorrectedQuantity(summary, event));
+  }
+  const isMoved = isInRecount !== null || copies.every(copy => copy.date !== fields.date);
   return [
-    ...copies.map(event =>
-      putRecord('stockEvents', {
-        ...(event.kind === 'pickup' ? { ...event, knownPickupIds } : event),
-        ...correction,
-      }),
+    ...(isMoved ? moveEvent(summary, copies, correction, context) : copies).map(copy =>
+      putRecord('stockEvents', { ...copy, ...fields }),
     ),
     ...listCreatedOwings(summary, copies).map(owing =>
-      putRecord('owings', { ...owing, date: correction.date }),
+      putRecord('owings', { ...owing, date: fields.date }),
     ),
   ];
 }

@@ -1,28 +1,26 @@
 import { countUsedSupplies, groupPickups, type PickupGroup } from './groupPickups';
+import { deferExcludedEvents, orderStockEvents } from './orderStockEvents';
 import type { Owing } from './owing';
-import type { Collection, Pickup, StockEvent } from './stockEvent';
+import { type Collection, isPickupOrCollection, type Pickup, type StockEvent } from './stockEvent';
+import type { CalendarDate } from '../calendar/calendarDate';
 import { compareStrings, groupBy } from '../collections';
 
 /** One medication's history, in which each real event appears once. */
 export type NormalizedStock = {
-  /** In the order that they apply. */
+  /** In the order that they apply, each with the date on which it applies. */
   stockEvents: StockEvent[];
   owings: Owing[];
   /** For each pickup, collection or owing that has several stored records, their ids. */
   copyIds: string[][];
 };
 
-function compareStockEvents(left: StockEvent, right: StockEvent): number {
-  return (
-    compareStrings(left.date, right.date) ||
-    left.recordedAt - right.recordedAt ||
-    compareStrings(left.id, right.id)
-  );
-}
-
 /** Where devices disagree, the lowest quantity can only make the forecast early. */
 function getLowestQuantity(copies: readonly StockEvent[]): number {
   return Math.min(...copies.map(copy => copy.quantity));
+}
+
+function findEarliestUseByDate(copies: readonly (Pickup | Collection)[]): CalendarDate | null {
+  return copies.flatMap(copy => copy.useByDate ?? []).sort(compareStrings)[0] ?? null;
 }
 
 /** The earliest record dates the pickup, so that a count between the two includes it. */
@@ -35,6 +33,7 @@ function mergePickups(group: PickupGroup): Pickup {
   return {
     ...first,
     quantity: getLowestQuantity(copies),
+    useByDate: findEarliestUseByDate(copies),
     supply,
     supplyCount: countUsedSupplies(group),
     code: copies.find(copy => copy.code !== null)?.code ?? null,
@@ -52,7 +51,7 @@ export function normalizeStock(
   storedEvents: readonly StockEvent[],
   storedOwings: readonly Owing[],
 ): NormalizedStock {
-  const events = [...storedEvents].sort(compareStockEvents);
+  const events = orderStockEvents(storedEvents);
   const pickupGroups = groupPickups(events.filter(event => event.kind === 'pickup'));
   const pickupCopies = pickupGroups.map(group => group.copies);
   const firstPickupIds = new Map<string | null, string>(
@@ -72,17 +71,26 @@ export function normalizeStock(
   function mergeCollections(copies: [Collection, ...Collection[]]): Collection {
     const [first] = copies;
     const owing = owingsByKey.get(getOwingKey(first.pickupId, first.owingId))?.[0];
-    return { ...first, quantity: getLowestQuantity(copies), owingId: owing?.id ?? first.owingId };
+    return {
+      ...first,
+      quantity: getLowestQuantity(copies),
+      useByDate: findEarliestUseByDate(copies),
+      owingId: owing?.id ?? first.owingId,
+    };
   }
 
-  const stockEvents = [
-    ...events.filter(({ kind }) => kind !== 'pickup' && kind !== 'collection'),
-    ...pickupGroups.map(mergePickups),
-    ...[...collectionsByKey.values()].map(mergeCollections),
-  ];
+  const mergedEvents = new Map<string, StockEvent>(
+    [
+      ...pickupGroups.map(mergePickups),
+      ...[...collectionsByKey.values()].map(mergeCollections),
+    ].map(event => [event.id, event]),
+  );
+  const stockEvents = events.flatMap(event =>
+    isPickupOrCollection(event) ? (mergedEvents.get(event.id) ?? []) : event,
+  );
   const groups = [...pickupCopies, ...owingsByKey.values(), ...collectionsByKey.values()];
   return {
-    stockEvents: stockEvents.sort(compareStockEvents),
+    stockEvents: deferExcludedEvents(stockEvents),
     owings: [...owingsByKey.values()].map(([owing]) => owing),
     copyIds: groups.filter(copies => copies.length > 1).map(copies => copies.map(({ id }) => id)),
   };

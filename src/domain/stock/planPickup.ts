@@ -15,6 +15,8 @@ export type PickupDraft = {
   owedQuantity: Quantity;
   supplyCount: number;
   isAlreadyCounted: boolean;
+  /** The recount after `date`, if the user said that it did not include this pickup. */
+  excludedFromRecountId?: string;
   useByDate: CalendarDate | null;
 };
 
@@ -24,7 +26,7 @@ export function planPickup(
   draft: PickupDraft,
   context: ChangeContext,
 ): RecordChange[] {
-  const { medicationId, scriptId, date, owedQuantity } = draft;
+  const { medicationId, scriptId, date, owedQuantity, excludedFromRecountId } = draft;
   const script = scriptId === null ? null : getUndispensedScript(summary.scripts, scriptId);
   assertStockWithinLimit(summary.totalQuantity + draft.receivedQuantity);
 
@@ -37,6 +39,7 @@ export function planPickup(
     code: script?.code ?? null,
     supplyCount: draft.supplyCount,
     isAlreadyCounted: draft.isAlreadyCounted,
+    ...(excludedFromRecountId && { excludedFromRecountId }),
     knownPickupIds: listKnownPickupIds(summary.records.stockEvents, date),
   });
   if (owedQuantity === 0) {

@@ -1,5 +1,6 @@
+import { orderStockEvents } from './orderStockEvents';
 import type { OpenOwing } from './owing';
-import type { Recount } from './stockEvent';
+import type { Collection, Recount, StockEvent } from './stockEvent';
 import { sumBoxedQuantities } from '../box/boxContents';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { MedicationSummary } from '../medications/summarizeMedication';
@@ -22,23 +23,38 @@ export function assertStockWithinLimit(quantity: Quantity): void {
   }
 }
 
-/** The part of a `MedicationSummary` that a new stock event depends on. */
-type StockState = Pick<MedicationSummary, 'medication' | 'stockEvents' | 'boxedQuantities'>;
+/** The part of a `MedicationSummary` that a new stock event depends on. A new medication has no `records`. */
+type StockState = Pick<MedicationSummary, 'medication' | 'boxedQuantities'> &
+  Partial<Pick<MedicationSummary, 'records'>>;
 
-/** The new event follows every known event of `date`, even one from a device whose clock is ahead. */
+/**
+ * Returns the fields that put an event after the `storedEvents` of `date`. An event of today also
+ * follows those dated later, which come from another time zone or from a clock that was ahead.
+ */
+export function createOrderFields(
+  storedEvents: readonly StockEvent[],
+  date: CalendarDate,
+  { today, timestamp }: ChangeContext,
+): Pick<StockEvent, 'date' | 'recordedAt' | 'precedingEventIds'> {
+  const earlierTimestamps = storedEvents
+    .filter(event => event.date === date)
+    .map(event => event.recordedAt);
+  const fields = { date, recordedAt: getTimestampAfter(timestamp, earlierTimestamps) };
+  const laterEvents = date === today ? storedEvents.filter(event => event.date > today) : [];
+  return laterEvents.length > 0
+    ? { ...fields, precedingEventIds: orderStockEvents(laterEvents).map(event => event.id) }
+    : fields;
+}
+
 export function createEventFields(
-  { medication, stockEvents }: StockState,
+  { medication, records }: StockState,
   context: ChangeContext,
   date = context.today,
 ) {
-  const earlierTimestamps = stockEvents
-    .filter(event => event.date === date)
-    .map(event => event.recordedAt);
   return {
     id: context.createId(),
     medicationId: medication.id,
-    date,
-    recordedAt: getTimestampAfter(context.timestamp, earlierTimestamps),
+    ...createOrderFields(records?.stockEvents ?? [], date, context),
   };
 }
 
@@ -98,15 +114,28 @@ export function planAdjustment(
   });
 }
 
+export type CollectionDraft = Pick<Collection, 'quantity' | 'date' | 'useByDate'>;
+
+export function assertCollectionWithinOwing(quantity: Quantity, owedQuantity: Quantity): void {
+  if (quantity > owedQuantity) {
+    throw new RuleError(
+      'collectionAboveOwing',
+      `quantity must be at most owedQuantity ${owedQuantity}, received ${quantity}`,
+    );
+  }
+}
+
+/** By default, collects all that remains of `owing` today. */
 export function planOwingCollection(
   summary: MedicationSummary,
   owing: OpenOwing,
   context: ChangeContext,
-  quantity: Quantity = owing.quantity,
-  useByDate: CalendarDate | null = null,
+  { quantity = owing.quantity, date, useByDate = null }: Partial<CollectionDraft> = {},
 ): RecordChange {
+  assertCollectionWithinOwing(quantity, owing.quantity);
+  assertStockWithinLimit(summary.totalQuantity + quantity);
   return putRecord('stockEvents', {
-    ...createEventFields(summary, context),
+    ...createEventFields(summary, context, date),
     kind: 'collection',
     quantity,
     useByDate,

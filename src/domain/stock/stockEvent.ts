@@ -15,6 +15,10 @@ const baseEventSchema = z.object({
   /** Orders the events of one date. */
   recordedAt: timestampSchema,
   quantity: quantitySchema,
+  /** The events that were entered before this one but are dated after it, in the order that they apply. */
+  precedingEventIds: z.array(idSchema).optional(),
+  /** A recount dated after this event that, by the user's answer, did not include it. */
+  excludedFromRecountId: idSchema.optional(),
 });
 
 const datedStockSchema = baseEventSchema.extend({
@@ -78,6 +82,10 @@ export type Recount = z.infer<typeof recountSchema>;
 export type Pickup = z.infer<typeof pickupSchema>;
 export type Collection = z.infer<typeof collectionSchema>;
 export type BoxedQuantities = z.infer<typeof boxedQuantitiesSchema>;
+
+export function isPickupOrCollection(event: StockEvent): event is Pickup | Collection {
+  return event.kind === 'pickup' || event.kind === 'collection';
+}
 
 /** Returns null unless `event` is a pickup on a script. */
 export function getUsedSupplyId(event: StockEvent): string | null {

@@ -77,7 +77,9 @@ describe('an owing of 10 from a pickup of 30', () => {
   beforeEach(() => device.dispatch(recordSamplePickup(id, { owedQuantity: toQuantity(10) })));
 
   const collectUnits = (units: number) =>
-    device.dispatch(collectOwing(device.getSummary(id).openOwings[0]!, toQuantity(units)));
+    device.dispatch(
+      collectOwing(device.getSummary(id).openOwings[0]!, { quantity: toQuantity(units) }),
+    );
 
   it('is not in stock until it is collected', () => {
     expect(device.getSummary(id).totalQuantity).toBe(toQuantity(60));
@@ -107,6 +109,26 @@ describe('an owing of 10 from a pickup of 30', () => {
       totalQuantity: toQuantity(64),
       openOwings: [{ quantity: toQuantity(6) }],
     });
+  });
+
+  it('rejects a collection of 11', async () => {
+    await expect(collectUnits(11)).rejects.toMatchObject({ code: 'collectionAboveOwing' });
+  });
+
+  it('rejects correcting a collection to 11', async () => {
+    await collectUnits(4);
+
+    await expect(
+      device.dispatch(correctStockEvent(getLastEvent(), { quantity: toQuantity(11), date: TODAY })),
+    ).rejects.toMatchObject({ code: 'collectionAboveOwing' });
+  });
+
+  it('applies a backdated collection on its own date', async () => {
+    device.setDate(getDay(65));
+
+    await device.dispatch(collectOwing(device.getSummary(id).openOwings[0]!, { date: getDay(61) }));
+
+    expect(device.getSummary(id).totalQuantity).toBe(toQuantity(6));
   });
 
   it('closes when the remainder is collected', async () => {

@@ -9,6 +9,7 @@ import {
 import type { Owing } from '../../domain/stock/owing';
 import { type PickupDraft, planPickup } from '../../domain/stock/planPickup';
 import {
+  type CollectionDraft,
   planAdjustment,
   planOwingCollection,
   planRecount,
@@ -42,12 +43,15 @@ export function addOwing(medicationId: string, quantity: Quantity): CommitThunk 
   ]);
 }
 
-/** Collects `quantity`, or else all that remains. Changes nothing if the owing is no longer open. */
-export function collectOwing({ id, medicationId }: Owing, quantity?: Quantity): CommitThunk {
+/** By default, collects all that remains today. Changes nothing if the owing is no longer open. */
+export function collectOwing(
+  { id, medicationId }: Owing,
+  draft?: Partial<CollectionDraft>,
+): CommitThunk {
   return commitChanges('owingCollected', (state, context) => {
     const summary = requireSummary(state, medicationId);
     const owing = summary.openOwings.find(open => open.id === id);
-    return owing ? [planOwingCollection(summary, owing, context, quantity)] : [];
+    return owing ? [planOwingCollection(summary, owing, context, draft)] : [];
   });
 }
 
@@ -61,8 +65,8 @@ export function correctStockEvent(
   { id, medicationId }: StockEvent,
   correction: StockEventCorrection,
 ): CommitThunk {
-  return commitChanges('stockEventCorrected', state =>
-    planStockEventCorrection(requireSummary(state, medicationId), id, correction),
+  return commitChanges('stockEventCorrected', (state, context) =>
+    planStockEventCorrection(requireSummary(state, medicationId), id, correction, context),
   );
 }
 

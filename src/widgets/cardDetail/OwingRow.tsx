@@ -27,7 +27,7 @@ export function OwingRow({ summary: { medication }, owing, today, isEditable }: 
     const message = t('collected', {
       quantity: formatQuantity(collectedQuantity, medication.unit),
     });
-    runUndoableAction(collectOwing(owing, collectedQuantity), message, closeSheet);
+    runUndoableAction(collectOwing(owing, { quantity: collectedQuantity }), message, closeSheet);
   }
 
   return (

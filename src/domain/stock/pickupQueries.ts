@@ -1,0 +1,36 @@
+import { inRange } from 'es-toolkit/math';
+
+import type { Pickup } from './stockEvent';
+import { addDays, type CalendarDate, toLocalInstant } from '../calendar/calendarDate';
+import { getRunOutDate } from '../forecast/forecastMedication';
+import type { MedicationSummary } from '../medications/summarizeMedication';
+
+const RECENT_PICKUP_DAYS = 3;
+
+/**
+ * No doses are deducted while the stock is out. A pickup that is recorded late and dated today would
+ * therefore keep the doses that were really taken from it.
+ */
+export function isPickupDateRequired(
+  { totalQuantity, forecast }: MedicationSummary,
+  today: CalendarDate,
+): boolean {
+  return totalQuantity === 0 || (getRunOutDate(forecast) ?? today) < today;
+}
+
+/** Returns the latest pickup that is dated or was entered in the last three days, on any device. */
+export function findRecentPickup(
+  { stockEvents }: MedicationSummary,
+  today: CalendarDate,
+): Pickup | undefined {
+  const firstDate = addDays(today, -RECENT_PICKUP_DAYS);
+  const firstTimestamp = toLocalInstant(firstDate).getTime();
+  const endTimestamp = toLocalInstant(addDays(today, 1)).getTime();
+  return stockEvents
+    .filter(event => event.kind === 'pickup')
+    .filter(
+      ({ date, recordedAt }) =>
+        date >= firstDate || inRange(recordedAt, firstTimestamp, endTimestamp),
+    )
+    .at(-1);
+}
