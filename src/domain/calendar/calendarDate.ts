@@ -3,7 +3,13 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
-export const calendarDateSchema = z.iso.date().brand<'CalendarDate'>();
+const isoDateSchema = z.iso.date().brand<'CalendarDate'>();
+
+/** A century either side of what a user can type, so arithmetic on it keeps a four-digit year. */
+export const calendarDateSchema = isoDateSchema.refine(
+  date => date >= '1800-01-01' && date <= '2199-12-31',
+  'date must be in the years 1800 to 2199',
+);
 
 /** A local date, `YYYY-MM-DD`. It is never an instant, and it compares with `<` and `>`. */
 export type CalendarDate = z.infer<typeof calendarDateSchema>;
@@ -19,7 +25,7 @@ export const DAYS_PER_WEEK = 7;
 const MS_PER_DAY = 86_400_000;
 
 export function toCalendarDate(text: string): CalendarDate {
-  return calendarDateSchema.parse(text);
+  return isoDateSchema.parse(text);
 }
 
 export function toEpochDay(date: CalendarDate): EpochDay {

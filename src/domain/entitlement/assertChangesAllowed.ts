@@ -70,6 +70,7 @@ function assertProfilesWritable(index: RecordIndex, changes: readonly AppliedCha
   const deletedProfileIds = changes
     .filter(change => change.table === 'profiles' && !change.value)
     .map(change => change.id);
+  const externalDevices = listAllRecords(index, 'externalDevices');
   const profileIdsByMedicationId = new Map(
     listVisibleMedications(index).map(medication => [medication.id, medication.profileId]),
   );
@@ -77,7 +78,7 @@ function assertProfilesWritable(index: RecordIndex, changes: readonly AppliedCha
     const profileId = findEditedProfileId(change, profileIdsByMedicationId);
     if (
       profileId &&
-      isProfileReadOnly(profileId, 'free') &&
+      isProfileReadOnly(profileId, 'free', externalDevices) &&
       !deletedProfileIds.includes(profileId)
     ) {
       throw new RuleError('readOnlyProfile', `profile ${profileId} is read-only on the free tier`);

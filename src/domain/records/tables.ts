@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { boxSchema, fillSchema } from '../box/box';
+import { externalDeviceSchema } from '../household/externalDevice';
 import { linkDraftSchema } from '../importing/linkDraft';
 import { medicationSchema } from '../medications/medication';
 import { profileSchema } from '../profiles/profile';
@@ -63,6 +64,7 @@ const SYNCED_TABLES = {
     owners: [],
     fieldMerge: { setFields: ['disabledReminderTypes'], defaultValue: DEFAULT_SETTINGS },
   },
+  externalDevices: { schema: externalDeviceSchema, owners: [] },
 } satisfies Record<string, TableDefinition>;
 
 /** The tables that sync does not carry. */

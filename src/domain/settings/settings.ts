@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { calendarDateSchema } from '../calendar/calendarDate';
 import { ENTITLEMENTS } from '../entitlement/entitlement';
 import { PRIMARY_PROFILE_ID } from '../profiles/profile';
 import { idSchema, leadDaysSchema, nameSchema } from '../records/fieldSchemas';
@@ -25,6 +26,12 @@ export const deviceSettingsSchema = z.object({
   entitlement: z.enum(ENTITLEMENTS),
   isLockEnabled: z.boolean(),
   hasAnsweredReminderPrompt: z.boolean(),
+  /** Data from another phone arrived while this one had none, and the user has yet to answer. */
+  shouldOfferLock: z.boolean(),
+  /** Null until a restore or a join, after which the oldest medication no longer gives this date. */
+  firstUseDate: calendarDateSchema.nullable(),
+  lastBackupDate: calendarDateSchema.nullable(),
+  hasDismissedBackupOffer: z.boolean(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -43,4 +50,8 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   entitlement: 'free',
   isLockEnabled: false,
   hasAnsweredReminderPrompt: false,
+  shouldOfferLock: false,
+  firstUseDate: null,
+  lastBackupDate: null,
+  hasDismissedBackupOffer: false,
 };

@@ -29,6 +29,12 @@ function parsePickupId(owingId: string): string | null {
 /** The fields that version 2 adds, with the values that a version 1 record gets. */
 const ADDED_FIELDS: Partial<Record<TableName, OutdatedValue>> = {
   medications: { ingredient: '' },
+  deviceSettings: {
+    shouldOfferLock: false,
+    firstUseDate: null,
+    lastBackupDate: null,
+    hasDismissedBackupOffer: false,
+  },
   pauses: { resumedAt: null },
 };
 

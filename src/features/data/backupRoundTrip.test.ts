@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit/array';
 import fc from 'fast-check';
 
 import { deleteAll } from './deleteThunks';
@@ -108,6 +109,7 @@ describe('a backup', () => {
 
     const records: StoredRecord[] = JSON.parse(await exportBackupText(device)).records;
 
-    expect(new Set(records.map(record => record.table))).toEqual(new Set(SYNCED_TABLE_NAMES));
+    const version1Tables = without(SYNCED_TABLE_NAMES, 'externalDevices');
+    expect(new Set(records.map(record => record.table))).toEqual(new Set(version1Tables));
   });
 });

@@ -31,8 +31,11 @@ export function selectActiveProfile(state: RootState): Profile {
 
 export const selectActiveProfileId = (state: RootState) => selectActiveProfile(state).id;
 
+export const selectExternalDevices = (state: RootState) =>
+  listOwnedRecords(state.records, 'externalDevices', ROOT_OWNER_ID);
+
 export function selectIsProfileReadOnly(state: RootState, profileId: string): boolean {
-  return isProfileReadOnly(profileId, selectEntitlement(state));
+  return isProfileReadOnly(profileId, selectEntitlement(state), selectExternalDevices(state));
 }
 
 export const selectIsActiveProfileReadOnly = (state: RootState) =>

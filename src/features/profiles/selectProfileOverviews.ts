@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectProfiles } from './profileSelectors';
+import { selectExternalDevices, selectProfiles } from './profileSelectors';
 import { isProfileReadOnly } from '../../domain/entitlement/entitlement';
 import type { Profile } from '../../domain/profiles/profile';
 import { selectActiveSummaries } from '../medications/medicationSelectors';
@@ -15,15 +15,15 @@ export type ProfileOverview = {
 };
 
 export const selectProfileOverviews = createSelector(
-  [selectProfiles, selectActiveSummaries, selectEntitlement],
-  (profiles, summaries, entitlement) =>
+  [selectProfiles, selectActiveSummaries, selectEntitlement, selectExternalDevices],
+  (profiles, summaries, entitlement, externalDevices) =>
     profiles.map((profile): ProfileOverview => {
       const ownSummaries = summaries.filter(summary => summary.medication.profileId === profile.id);
       return {
         profile,
         medicationCount: ownSummaries.length,
         attentionCount: ownSummaries.filter(summary => summary.attentionReasons.length > 0).length,
-        isReadOnly: isProfileReadOnly(profile.id, entitlement),
+        isReadOnly: isProfileReadOnly(profile.id, entitlement, externalDevices),
       };
     }),
 );

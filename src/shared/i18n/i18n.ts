@@ -22,6 +22,7 @@ import settings from './en/settings.json';
 import showCode from './en/showCode.json';
 import sync from './en/sync.json';
 import systemWidgets from './en/systemWidgets.json';
+import transfer from './en/transfer.json';
 import trip from './en/trip.json';
 import visit from './en/visit.json';
 
@@ -47,6 +48,7 @@ const en = {
   showCode,
   sync,
   systemWidgets,
+  transfer,
   trip,
   visit,
 };

@@ -47,7 +47,8 @@ export type RootStackParamList = {
   Paywall: { reason: PaywallReason } | undefined;
   Terms: undefined;
   Privacy: undefined;
-  Sync: undefined;
+  /** With `isJoining`, setup offers only to join another device. */
+  Sync: { isJoining: boolean } | undefined;
 };
 
 export type StackScreenProps<Route extends keyof RootStackParamList> = NativeStackScreenProps<
