@@ -48,6 +48,7 @@ export function createSchedule(overrides: Partial<Schedule> = {}): Schedule {
     medicationId: MEDICATION_ID,
     startDate: TODAY,
     doses: createDoses({ morning: 1 }),
+    standbyIds: [],
     ...overrides,
   };
 }

@@ -87,6 +87,7 @@ export function createMedicationDraft(
     laterSteps = AS_NEEDED_REGIMEN.laterSteps,
     endDate = null,
     primingAmount = 0,
+    asNeededAmount = null,
     ...detailOverrides
   } = options;
   const details = { ...SAMPLE_DETAILS, ...detailOverrides };
@@ -95,7 +96,7 @@ export function createMedicationDraft(
     profileId,
     details,
     alias: null,
-    regimen: { doses, laterSteps, endDate, primingAmount },
+    regimen: { doses, laterSteps, endDate, primingAmount, asNeededAmount },
     count: stockUnits === null ? null : createStockCount(stockUnits),
     script: script
       ? {

@@ -16,6 +16,7 @@ export const MEDICATION_FORMS = [
   'tablet',
   'liquid',
   'pen',
+  'injection',
   'inhaler',
   'drops',
   'cream',
@@ -34,6 +35,10 @@ export const DOSE_UNITS = [
   'dose',
   'application',
   'patch',
+  'injection',
+  'sachet',
+  'spray',
+  'suppository',
 ] as const;
 export type DoseUnit = (typeof DOSE_UNITS)[number];
 
@@ -42,11 +47,12 @@ export const UNITS_BY_FORM: Record<MedicationForm, readonly [DoseUnit, ...DoseUn
   tablet: ['tablet', 'capsule'],
   liquid: ['mL'],
   pen: ['unit', 'dose'],
+  injection: ['injection', 'mL'],
   inhaler: ['puff'],
   drops: ['drop'],
   cream: ['application'],
   patch: ['patch'],
-  other: ['dose'],
+  other: ['dose', 'sachet', 'spray', 'suppository'],
 };
 
 export const AVATAR_SHAPES = [

@@ -3,13 +3,13 @@ import { findSavedCode } from './findSavedCode';
 import { hasName } from './matchMedication';
 import type { Medication, MedicationDetails } from './medication';
 import type { MedicationSummary } from './summarizeMedication';
-import { getLaterDate } from '../calendar/calendarDate';
+import type { CalendarDate } from '../calendar/calendarDate';
 import { pickChangedFields } from '../collections';
-import { getScheduleId } from '../records/derivedIds';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
 import { RuleError } from '../RuleError';
 import { isSameRegimen } from '../schedules/regimen';
 import type { Regimen } from '../schedules/schedule';
+import { planDoseChange } from '../schedules/scheduleChanges';
 import { normalizeCode } from '../scripts/script';
 import { planScriptSave, type ScriptDraft } from '../scripts/scriptChanges';
 import { planRecount, type StockCount } from '../stock/stockChanges';
@@ -24,7 +24,8 @@ export type MedicationDraft = {
   initialDetails?: MedicationDetails;
   /** The name on the script, when it is added to a medication that has another name. */
   alias: string | null;
-  regimen: Regimen;
+  /** Without `startDate`, a changed regimen starts today. */
+  regimen: Regimen & { startDate?: CalendarDate };
   /** Null leaves the stock as it is. */
   count: StockCount | null;
   script: ScriptDraft | null;
@@ -70,15 +71,12 @@ function planRegimenChange(
   existing: MedicationSummary | undefined,
   context: ChangeContext,
 ): RecordChange[] {
-  if (existing && isSameRegimen(existing.regimen, regimen)) {
+  const { startDate = context.today } = regimen;
+  if (existing && startDate === context.today && isSameRegimen(existing.regimen, regimen)) {
     return [];
   }
-  // A schedule saved in a later time zone starts after today, and would override this one.
-  const startDate = (existing?.records.schedules ?? [])
-    .map(schedule => schedule.startDate)
-    .reduce(getLaterDate, context.today);
-  const id = getScheduleId(medicationId, startDate);
-  return [putRecord('schedules', { ...regimen, id, medicationId, startDate })];
+  const records = existing?.records ?? { schedules: [], stockEvents: [] };
+  return planDoseChange(medicationId, records, { ...regimen, startDate }, context.today);
 }
 
 /** Returns `draft` with its code normalized. Throws if another script already has that code. */

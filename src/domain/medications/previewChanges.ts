@@ -21,10 +21,11 @@ function mergeEntities<Table extends TableName>(
 
 /**
  * Returns the summary that committing `planChanges` would give, so that a form's live forecast is
- * the one that saving produces. `records` is null for a new medication. Null if a rule rejects it.
+ * the one that saving produces. A new medication's `records` hold only its profile's pauses.
+ * Null if a rule rejects it.
  */
 export function previewChanges(
-  records: MedicationRecords | null,
+  records: Partial<MedicationRecords>,
   planChanges: (context: ChangeContext) => RecordChange[],
   today: CalendarDate,
   defaultLeadDays: number,
@@ -38,19 +39,23 @@ export function previewChanges(
     }
     throw error;
   }
-  const [medication] = mergeEntities('medications', records ? [records.medication] : [], changes);
+  const [medication] = mergeEntities(
+    'medications',
+    records.medication && [records.medication],
+    changes,
+  );
   if (!medication) {
     return null;
   }
   const changedRecords: MedicationRecords = {
     medication,
-    schedules: mergeEntities('schedules', records?.schedules, changes),
-    scripts: mergeEntities('scripts', records?.scripts, changes),
-    owings: mergeEntities('owings', records?.owings, changes),
-    stockEvents: mergeEntities('stockEvents', records?.stockEvents, changes),
-    pauses: records?.pauses ?? [],
-    box: records?.box ?? null,
-    fills: records?.fills ?? [],
+    schedules: mergeEntities('schedules', records.schedules, changes),
+    scripts: mergeEntities('scripts', records.scripts, changes),
+    owings: mergeEntities('owings', records.owings, changes),
+    stockEvents: mergeEntities('stockEvents', records.stockEvents, changes),
+    pauses: records.pauses ?? [],
+    box: records.box ?? null,
+    fills: records.fills ?? [],
   };
   return summarizeMedication(changedRecords, today, defaultLeadDays);
 }

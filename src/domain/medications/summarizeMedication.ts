@@ -11,6 +11,7 @@ import {
 } from '../forecast/forecastMedication';
 import { type ProjectedPickup, projectPickups } from '../forecast/projectPickups';
 import type { Quantity } from '../quantity/quantity';
+import { resolveFutureSchedules } from '../schedules/futureSchedules';
 import { isPausedOn, type Pause } from '../schedules/pause';
 import { getCurrentRegimen } from '../schedules/regimen';
 import type { Regimen } from '../schedules/schedule';
@@ -65,7 +66,8 @@ export function summarizeMedication(
   today: CalendarDate,
   defaultLeadDays: number,
 ): MedicationSummary {
-  const { medication, schedules } = records;
+  const { medication } = records;
+  const schedules = resolveFutureSchedules(records, today);
   const pauses = records.pauses.filter(
     pause => pause.medicationId === null || pause.medicationId === medication.id,
   );

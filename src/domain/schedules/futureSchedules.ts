@@ -1,7 +1,13 @@
 import { planScheduleReplacement } from './planScheduleReplacement';
-import { sortByStartDate } from './regimen';
+import { findLatestSchedule } from './regimen';
 import type { Dose, Recurrence, Schedule } from './schedule';
-import { addDays, type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
+import {
+  addDays,
+  type CalendarDate,
+  countDaysBetween,
+  getEarlierDate,
+} from '../calendar/calendarDate';
+import type { MedicationRecords } from '../medications/medicationRecords';
 import { getScheduleId } from '../records/derivedIds';
 import type { RecordChange } from '../records/recordChange';
 
@@ -38,34 +44,30 @@ function redateSchedule(schedule: Schedule, startDate: CalendarDate): Schedule {
   };
 }
 
-/**
- * Returns one medication's `schedules` as they apply on `today`. The last one that was saved with
- * the clock ahead is the user's latest dose, so it starts on `startDate` and replaces the later ones.
- */
-export function resolveFutureSchedules(
-  schedules: readonly Schedule[],
-  today: CalendarDate,
-  startDate = today,
-): readonly Schedule[] {
-  const futureSchedule = sortByStartDate(
-    schedules.filter(schedule => isFutureSchedule(schedule, today)),
-  ).at(-1);
-  return futureSchedule
-    ? [
-        ...schedules.filter(schedule => schedule.startDate < startDate),
-        redateSchedule(futureSchedule, startDate),
-      ]
-    : schedules;
-}
+export type DatedRecords = Pick<MedicationRecords, 'schedules' | 'stockEvents'>;
 
 /**
- * Stores what `resolveFutureSchedules` derives for one medication. `startDate` is the true date of
- * the entry, on or before `today`.
+ * Returns one medication's schedules as they apply on `today`. The last one that was saved with the
+ * clock ahead is the user's latest dose. Its true date is unknown, so it starts today, or with the
+ * earliest stock event if no other schedule would count the days since.
  */
-export function planScheduleRedating(
-  schedules: readonly Schedule[],
+export function resolveFutureSchedules(
+  { schedules, stockEvents }: DatedRecords,
   today: CalendarDate,
-  startDate = today,
-): RecordChange[] {
-  return planScheduleReplacement(schedules, resolveFutureSchedules(schedules, today, startDate));
+): readonly Schedule[] {
+  const latestSchedule = findLatestSchedule(schedules);
+  if (!latestSchedule || !isFutureSchedule(latestSchedule, today)) {
+    return schedules;
+  }
+  const earlierSchedules = schedules.filter(schedule => schedule.startDate < today);
+  const startDate =
+    earlierSchedules.length > 0
+      ? today
+      : stockEvents.map(event => event.date).reduce(getEarlierDate, today);
+  return [...earlierSchedules, redateSchedule(latestSchedule, startDate)];
+}
+
+/** Stores what `resolveFutureSchedules` derives for one medication. */
+export function planScheduleRedating(records: DatedRecords, today: CalendarDate): RecordChange[] {
+  return planScheduleReplacement(records.schedules, resolveFutureSchedules(records, today));
 }

@@ -1,12 +1,14 @@
+import { type Dose, type Recurrence, type Regimen, regimenSchema, type Schedule } from './schedule';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { compareStrings, groupBy } from '../collections';
-import { type Dose, type Recurrence, type Regimen, regimenSchema, type Schedule } from './schedule';
+import { ONE_UNIT, type Quantity } from '../quantity/quantity';
 
 export const AS_NEEDED_REGIMEN: Regimen = {
   doses: [],
   laterSteps: [],
   endDate: null,
   primingAmount: 0,
+  asNeededAmount: null,
 };
 
 export function sortByStartDate<Item extends { startDate: CalendarDate }>(
@@ -17,9 +19,13 @@ export function sortByStartDate<Item extends { startDate: CalendarDate }>(
     : [...items].sort((left, right) => compareStrings(left.startDate, right.startDate));
 }
 
+export function findLatestSchedule(schedules: readonly Schedule[]): Schedule | null {
+  return sortByStartDate(schedules).at(-1) ?? null;
+}
+
 /** Returns the latest schedule from `today` on: today's doses and the steps still to come. */
 export function getCurrentRegimen(schedules: readonly Schedule[], today: CalendarDate): Regimen {
-  const schedule = sortByStartDate(schedules).at(-1);
+  const schedule = findLatestSchedule(schedules);
   if (!schedule) {
     return AS_NEEDED_REGIMEN;
   }
@@ -30,11 +36,17 @@ export function getCurrentRegimen(schedules: readonly Schedule[], today: Calenda
     laterSteps: steps.filter(step => step.startDate > today),
     endDate: schedule.endDate,
     primingAmount: schedule.primingAmount,
+    asNeededAmount: schedule.asNeededAmount,
   };
 }
 
 export function isAsNeeded(regimen: Regimen): boolean {
   return regimen.doses.length === 0 && regimen.laterSteps.length === 0;
+}
+
+/** Returns what "Used one" removes, or null if the regimen has no doses as needed. */
+export function findAsNeededAmount(regimen: Regimen): Quantity | null {
+  return regimen.asNeededAmount ?? (isAsNeeded(regimen) ? ONE_UNIT : null);
 }
 
 export function isSameRegimen(left: Regimen, right: Regimen): boolean {

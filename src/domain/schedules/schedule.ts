@@ -54,6 +54,8 @@ export const regimenSchema = z.object({
   endDate: calendarDateSchema.nullable(),
   /** Stock that each use consumes on top of its dose. */
   primingAmount: quantitySchema,
+  /** The size of "Used one". Null means no extra doses, or one unit if there are no regular ones. */
+  asNeededAmount: positiveQuantitySchema.nullable(),
 });
 
 /** A regimen in effect from `startDate` until the medication's next schedule starts. */
@@ -61,6 +63,8 @@ export const scheduleSchema = regimenSchema.extend({
   id: idSchema,
   medicationId: idSchema,
   startDate: calendarDateSchema,
+  /** The scripts and pickups after `endDate` that, by the user's answer, started no new course. */
+  standbyIds: z.array(idSchema),
 });
 
 export type Slot = z.infer<typeof slotSchema>;

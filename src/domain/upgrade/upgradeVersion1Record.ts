@@ -36,6 +36,7 @@ const ADDED_FIELDS: Partial<Record<TableName, OutdatedValue>> = {
     hasDismissedBackupOffer: false,
   },
   pauses: { resumedAt: null },
+  schedules: { asNeededAmount: null, standbyIds: [] },
 };
 
 /** The changes that depend on a record's contents. */

@@ -132,6 +132,7 @@ function buildRegimen(fields: Fields, frequency: Frequency): Regimen {
     })),
     endDate: fields.endDate,
     primingAmount: fields.primingAmount ?? 0,
+    asNeededAmount: null,
   };
 }
 

@@ -1,8 +1,11 @@
-import { formatDoses } from './formatDoses';
+import { formatCurrentDoses, formatDoses, formatNextDose } from './formatDoses';
 import { createDoses } from '../../../dev/samples/drafts';
 import { getDay, TODAY } from '../../../test/dates';
+import { createSchedule } from '../../../test/factories';
 import { type Weekday, WEEKDAYS } from '../../domain/calendar/calendarDate';
 import type { DoseUnit } from '../../domain/medications/medication';
+import { toQuantity } from '../../domain/quantity/quantity';
+import { buildDoseTimeline } from '../../domain/schedules/buildDoseTimeline';
 import { createAlternatingRecurrence } from '../../domain/schedules/recurrence';
 import type { Recurrence } from '../../domain/schedules/schedule';
 
@@ -39,8 +42,8 @@ describe('formatDoses', () => {
     ['1 patch in the morning once a week', 'patch', { morning: 1 }, createInterval(7)],
     ['1 dose every 2 weeks', 'dose', { morning: 1 }, createInterval(14)],
     [
-      '1 dose every 6 months',
-      'dose',
+      '1 injection every 6 months',
+      'injection',
       { morning: 1 },
       { kind: 'monthly', everyNMonths: 6, firstDate: TODAY },
     ],
@@ -62,6 +65,34 @@ describe('formatDoses', () => {
 
     expect(formatDoses(doses, 'tablet')).toBe(
       '1 tablet at bedtime one day, then 2 tablets at bedtime the next',
+    );
+  });
+});
+
+describe('formatCurrentDoses', () => {
+  const regularDoses = createDoses({ morning: 2, bedtime: 2 });
+
+  it.each([
+    ['As needed', [], null],
+    ['2 tablets as needed', [], toQuantity(2)],
+    ['2 tablets morning and bedtime, and as needed', regularDoses, toQuantity(2)],
+    ['2 tablets morning and bedtime, and 1 tablet as needed', regularDoses, toQuantity(1)],
+  ])('writes "%s"', (expectedText, doses, asNeededAmount) => {
+    expect(formatCurrentDoses(createSchedule({ doses, asNeededAmount }), 'tablet', TODAY)).toBe(
+      expectedText,
+    );
+  });
+});
+
+describe('formatNextDose', () => {
+  it.each([
+    [14, 'Next dose Mon 25 Jan'],
+    [13, null],
+  ])('for a dose every %i days gives %s', (everyNDays, expectedText) => {
+    const doses = createDoses({ morning: 1 }, createInterval(everyNDays));
+
+    expect(formatNextDose(buildDoseTimeline([createSchedule({ doses })], []), getDay(1))).toBe(
+      expectedText,
     );
   });
 });

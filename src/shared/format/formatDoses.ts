@@ -2,9 +2,20 @@ import { formatDate } from './formatDate';
 import { formatQuantity } from './formatQuantity';
 import { formatList } from './formatText';
 import { formatWeekdays } from './formatWeekdays';
-import { type CalendarDate, DAYS_PER_WEEK, type Weekday } from '../../domain/calendar/calendarDate';
+import {
+  type CalendarDate,
+  DAYS_PER_WEEK,
+  fromEpochDay,
+  toEpochDay,
+  type Weekday,
+} from '../../domain/calendar/calendarDate';
 import { groupBy } from '../../domain/collections';
 import type { DoseUnit } from '../../domain/medications/medication';
+import {
+  type DoseTimeline,
+  findNextDoseDay,
+  findSpacingDays,
+} from '../../domain/schedules/doseTimeline';
 import {
   getIntervalLength,
   getSpacingDays,
@@ -90,15 +101,39 @@ export function formatDoses(doses: readonly Dose[], unit: DoseUnit): string {
   return groups.map(group => formatDoseGroup(group, unit)).join('; ') || t('none');
 }
 
-/** Today's doses, "As needed", or the start date of a course that has not begun. */
+/** Today's doses with any taken as needed, or the start date of a course that has not begun. */
 export function formatCurrentDoses(regimen: Regimen, unit: DoseUnit, today: CalendarDate): string {
-  if (regimen.doses.length > 0) {
-    return formatDoses(regimen.doses, unit);
+  const {
+    doses,
+    laterSteps: [nextStep],
+    asNeededAmount,
+  } = regimen;
+  const amount = asNeededAmount && formatQuantity(asNeededAmount, unit);
+  if (doses.length > 0) {
+    const text = formatDoses(doses, unit);
+    const isSameAmount = doses.every(dose => dose.amount === asNeededAmount);
+    return amount
+      ? t(isSameAmount ? 'andAsNeeded' : 'andAmountAsNeeded', { doses: text, amount })
+      : text;
   }
-  const [firstStep] = regimen.laterSteps;
-  return firstStep
-    ? t('startsOn', { date: formatDate(firstStep.startDate, today) })
-    : t('asNeeded');
+  if (nextStep) {
+    return t('startsOn', { date: formatDate(nextStep.startDate, today) });
+  }
+  return amount ? t('amountAsNeeded', { amount }) : t('asNeeded');
+}
+
+/** "Next dose Thu 15 Apr", for doses at least `minSpacingDays` apart. Null for any other. */
+export function formatNextDose(
+  timeline: DoseTimeline,
+  today: CalendarDate,
+  minSpacingDays = LONG_SPACING_DAYS,
+): string | null {
+  const day = findNextDoseDay(timeline, toEpochDay(today));
+  if (day === null || (findSpacingDays(timeline, day) ?? 0) < minSpacingDays) {
+    return null;
+  }
+  const date = fromEpochDay(day);
+  return date === today ? t('nextDoseToday') : t('nextDose', { date: formatDate(date, today) });
 }
 
 /** One line for each dose change to come, and one for the last day. */

@@ -20,6 +20,7 @@ export const FORM_ICONS: Record<MedicationForm, LucideIcon> = {
   tablet: Pill,
   liquid: Milk,
   pen: Syringe,
+  injection: Syringe,
   inhaler: Wind,
   drops: Droplet,
   cream: SoapDispenser,

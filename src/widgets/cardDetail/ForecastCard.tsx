@@ -53,7 +53,7 @@ export function ForecastCard({ summary, today, isEditable }: SegmentProps) {
         />
       )}
       {stats.length > 0 && <StatRow stats={stats} />}
-      {forecast.kind === 'asNeeded' && isEditable && <UsedOneButton summary={summary} />}
+      {isEditable && <UsedOneButton summary={summary} />}
     </Card>
   );
 }

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SupplyBar } from './SupplyBar';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
-import { formatCurrentDoses } from '../../shared/format/formatDoses';
+import { findAsNeededAmount } from '../../domain/schedules/regimen';
+import { formatCurrentDoses, formatNextDose } from '../../shared/format/formatDoses';
 import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
 import { spacing } from '../../shared/theme/scales';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';
@@ -33,7 +34,10 @@ type MedicationCardProps = {
 function MedicationCardView({ summary, today, onOpen }: MedicationCardProps) {
   const isLargeText = useIsLargeText();
   const { medication, forecast } = summary;
-  const doses = formatCurrentDoses(summary.regimen, medication.unit, today);
+  const doses = joinDetails(
+    formatCurrentDoses(summary.regimen, medication.unit, today),
+    formatNextDose(summary.usageModel.timeline, today),
+  );
   const headline = getHeadline(summary);
   const stats = [...listDateStats(summary, today), ...listScriptStats(summary, today)];
   const badges = listBadges(summary, today);
@@ -98,7 +102,7 @@ function MedicationCardView({ summary, today, onOpen }: MedicationCardProps) {
         ) : null}
         <BadgeList badges={badges} />
       </PressableScale>
-      {forecast.kind === 'asNeeded' && (
+      {findAsNeededAmount(summary.regimen) !== null && (
         <View style={styles.quickAction}>
           <UsedOneButton summary={summary} />
         </View>

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import { planMedicationSave } from '../../domain/medications/planMedicationSave';
 import { previewChanges } from '../../domain/medications/previewChanges';
+import { listOwnedRecords } from '../../domain/records/recordIndex';
 import { createReviewSchema, type ReviewContext } from '../../features/review/reviewSchema';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
 import { selectLeadDays } from '../../features/settings/settingsSelectors';
@@ -14,6 +15,9 @@ type ReviewForecastProps = { context: ReviewContext };
 export function ReviewForecast({ context }: ReviewForecastProps) {
   const { summary, today } = context;
   const leadDays = useAppSelector(selectLeadDays);
+  const pauses = useAppSelector(state =>
+    listOwnedRecords(state.records, 'pauses', context.profileId),
+  );
   const values = useWatch({
     control: useReviewFormContext().control,
     // The name and the script do not affect the forecast, so their errors must not hide it.
@@ -24,7 +28,7 @@ export function ReviewForecast({ context }: ReviewForecastProps) {
   const preview =
     draft &&
     previewChanges(
-      summary?.records ?? null,
+      summary?.records ?? { pauses },
       changeContext => planMedicationSave(draft, summary ? [summary] : [], changeContext),
       today,
       leadDays,

@@ -2,15 +2,21 @@ import Minus from 'lucide-react-native/icons/minus';
 import { useTranslation } from 'react-i18next';
 
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
-import { ONE_UNIT } from '../../domain/quantity/quantity';
+import { findAsNeededAmount } from '../../domain/schedules/regimen';
 import { useStockAdjustment } from '../../features/stock/useStockAdjustment';
 import { Button } from '../../shared/ui/Button';
 
 type UsedOneButtonProps = { summary: MedicationSummary };
 
-export function UsedOneButton({ summary: { medication, packQuantity } }: UsedOneButtonProps) {
+/** Removes one as-needed dose from the stock. Renders nothing for a regimen that has none. */
+export function UsedOneButton({ summary }: UsedOneButtonProps) {
+  const { medication, regimen, packQuantity } = summary;
   const { t } = useTranslation('cardDetail', { keyPrefix: 'stock' });
   const applyAdjustment = useStockAdjustment(medication);
+  const amount = findAsNeededAmount(regimen);
+  if (amount === null) {
+    return null;
+  }
   return (
     <Button
       isSmall
@@ -19,7 +25,7 @@ export function UsedOneButton({ summary: { medication, packQuantity } }: UsedOne
       label={t('usedOne')}
       accessibleName={t('usedOneOf', { name: medication.name })}
       isDisabled={packQuantity === 0}
-      onPress={() => applyAdjustment(-Math.min(ONE_UNIT, packQuantity))}
+      onPress={() => applyAdjustment(-Math.min(amount, packQuantity))}
     />
   );
 }
