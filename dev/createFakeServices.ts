@@ -13,6 +13,7 @@ import { FakeIncomingShareService } from './incomingShare.fake';
 import { FakeKeyStoreService } from './keyStore.fake';
 import { FakeLifecycleService } from './lifecycle.fake';
 import { FakeLinkingService } from './linking.fake';
+import { FakeLogFileService } from './logFile.fake';
 import { FakePdfService } from './pdf.fake';
 import { FakeRecognitionService } from './recognition.fake';
 import { FakeReminderService } from './reminder.fake';
@@ -41,6 +42,7 @@ export function createFakeServices(sqlJs: SqlJsStatic, persistentStorage?: FakeS
     keyStore: new FakeKeyStoreService(storage),
     lifecycle: new FakeLifecycleService(),
     linking: new FakeLinkingService(),
+    logFile: new FakeLogFileService(storage),
     pdf: new FakePdfService(files),
     random: {
       getRandomBytes: (byteCount: number) => crypto.getRandomValues(new Uint8Array(byteCount)),

@@ -4,12 +4,13 @@ import { StatusBar } from 'react-native';
 import { ErrorBoundary } from './ErrorBoundary';
 import { LockGate } from './LockGate';
 import { RootNavigator } from './RootNavigator';
+import { logError } from '../features/errorLog/logError';
 import { selectToday } from '../features/session/sessionSelectors';
 import type { Theme } from '../shared/theme/themes';
 import { useTheme } from '../shared/theme/useTheme';
 import { OverlayProvider } from '../shared/ui/Overlay';
 import { TodayContext } from '../shared/ui/TodayContext';
-import { useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { ToastHost } from '../widgets/toasts/ToastHost';
 
 function createNavigationTheme({ isDark, colors }: Theme) {
@@ -20,12 +21,13 @@ function createNavigationTheme({ isDark, colors }: Theme) {
 /** From back to front: the screens, sheets and dialogs, the toast, the lock. */
 export function AppContent() {
   const theme = useTheme();
+  const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   return (
     <TodayContext value={today}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <NavigationContainer theme={createNavigationTheme(theme)}>
-        <ErrorBoundary>
+        <ErrorBoundary onError={error => dispatch(logError('render', error))}>
           <LockGate>
             <OverlayProvider>
               <RootNavigator />

@@ -2,13 +2,17 @@ import { Component, type ReactNode } from 'react';
 
 import { CrashScreen } from '../screens/startup/CrashScreen';
 
-type ErrorBoundaryProps = { children: ReactNode };
+type ErrorBoundaryProps = { onError: (error: unknown) => void; children: ReactNode };
 
 export class ErrorBoundary extends Component<ErrorBoundaryProps> {
   override state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    this.props.onError(error);
   }
 
   override render() {

@@ -11,12 +11,17 @@ import { startSystemWidgetListeners } from '../features/systemWidgets/startSyste
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { Database } from '../storage/Database';
+import { ErrorLog } from '../storage/ErrorLog';
 import { rootReducer } from '../store/rootReducer';
 import type { AppDispatch, Dependencies, RootState } from '../store/types';
 
 export function createStore(services: Services) {
-  const extra: Dependencies = { ...services, database: new Database(services) };
-  const listeners = createListenerMiddleware<RootState, AppDispatch, Dependencies>({ extra });
+  const errorLog = new ErrorLog(services);
+  const extra: Dependencies = { ...services, database: new Database(services), errorLog };
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Dependencies>({
+    extra,
+    onError: error => errorLog.recordError('listener', error),
+  });
   const store = configureStore({
     reducer: rootReducer,
     middleware: getDefaultMiddleware =>

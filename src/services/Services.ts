@@ -10,6 +10,7 @@ import type { IncomingShareService } from './IncomingShareService';
 import type { KeyStoreService } from './KeyStoreService';
 import type { LifecycleService } from './LifecycleService';
 import type { LinkingService } from './LinkingService';
+import type { LogFileService } from './LogFileService';
 import type { PdfService } from './PdfService';
 import type { RandomService } from './RandomService';
 import type { RecognitionService } from './RecognitionService';
@@ -34,6 +35,7 @@ export type Services = {
   keyStore: KeyStoreService;
   lifecycle: LifecycleService;
   linking: LinkingService;
+  logFile: LogFileService;
   pdf: PdfService;
   random: RandomService;
   recognition: RecognitionService;

@@ -8,9 +8,10 @@ import type {
 import type { rootReducer } from './rootReducer';
 import type { Services } from '../services/Services';
 import type { Database } from '../storage/Database';
+import { type ErrorLog } from '../storage/ErrorLog';
 
 /** The extra argument of every thunk and listener. */
-export type Dependencies = Services & { database: Database };
+export type Dependencies = Services & { database: Database; errorLog: ErrorLog };
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Dependencies, UnknownAction>;

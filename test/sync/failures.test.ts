@@ -146,11 +146,9 @@ describe('a failing drive', () => {
 });
 
 describe('a failed local write', () => {
-  async function syncWithFailedWrite() {
+  async function syncWithFailedWrite(message = 'disk I/O error') {
     const { tablet } = await createPairWithUpload();
-    jest
-      .spyOn(tablet.services.sql, 'executeTransaction')
-      .mockRejectedValueOnce(new Error('disk full'));
+    jest.spyOn(tablet.services.sql, 'executeTransaction').mockRejectedValueOnce(new Error(message));
     await syncInOrder(tablet);
     return tablet;
   }
@@ -159,6 +157,12 @@ describe('a failed local write', () => {
     const tablet = await syncWithFailedWrite();
 
     expect(selectSyncFailure(tablet.getState())).toEqual({ problem: 'saveFailed' });
+  });
+
+  it('gives diskFull when the disk is full', async () => {
+    const tablet = await syncWithFailedWrite('database or disk is full');
+
+    expect(selectSyncFailure(tablet.getState())).toEqual({ problem: 'diskFull' });
   });
 
   it('is repeated by the next sync', async () => {

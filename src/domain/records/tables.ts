@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { boxSchema, fillSchema } from '../box/box';
 import { externalDeviceSchema } from '../household/externalDevice';
+import { damageReportSchema } from '../damage/damageReport';
 import { linkDraftSchema } from '../importing/linkDraft';
 import { medicationSchema } from '../medications/medication';
 import { profileSchema } from '../profiles/profile';
@@ -12,6 +13,7 @@ import { scriptSchema } from '../scripts/script';
 import { DEFAULT_SETTINGS, deviceSettingsSchema, settingsSchema } from '../settings/settings';
 import { owingSchema } from '../stock/owing';
 import { stockEventSchema } from '../stock/stockEvent';
+import { cloudCopySchema } from '../sync/cloudCopy';
 import { syncConfigurationSchema } from '../sync/syncConfiguration';
 import { appointmentSchema } from '../visit/appointment';
 
@@ -69,6 +71,8 @@ const SYNCED_TABLES = {
 
 /** The tables that sync does not carry. */
 const LOCAL_TABLES = {
+  cloudCopies: { schema: cloudCopySchema, owners: [] },
+  damageReports: { schema: damageReportSchema, owners: [] },
   deviceSettings: { schema: deviceSettingsSchema, owners: [] },
   linkDrafts: { schema: linkDraftSchema, owners: [PROFILE] },
   scheduledReminders: { schema: scheduledReminderSchema, owners: [] },

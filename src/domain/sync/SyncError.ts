@@ -1,3 +1,5 @@
+import { isDiskFullError } from '../errors/isDiskFullError';
+
 export type SyncProblem =
   | 'accessRevoked'
   | 'driveFull'
@@ -10,7 +12,8 @@ export type SyncProblem =
   /** This device's own file is no longer in the directory. */
   | 'cloudCopyMissing'
   | 'removalFailed'
-  /** The local database rejected a write. */
+  | 'diskFull'
+  /** The local database rejected a write for another reason. */
   | 'saveFailed';
 
 export class SyncError extends Error {
@@ -27,7 +30,10 @@ export class SyncError extends Error {
 
 /** Every failure of the drive or of a file is a `SyncError`, so any other error is the database's. */
 export function getSyncProblem(error: unknown): SyncProblem {
-  return error instanceof SyncError ? error.problem : 'saveFailed';
+  if (error instanceof SyncError) {
+    return error.problem;
+  }
+  return isDiskFullError(error) ? 'diskFull' : 'saveFailed';
 }
 
 /** A later sync may succeed unaided. A file reads as damaged while the drive is still copying it. */

@@ -1,3 +1,4 @@
+import { isDiskFullError } from '../../domain/errors/isDiskFullError';
 import { MAX_FREE_MEDICATIONS, MAX_PROFILES } from '../../domain/limits';
 import { MAX_QUANTITY } from '../../domain/quantity/quantity';
 import { RuleError } from '../../domain/RuleError';
@@ -13,6 +14,9 @@ export function getErrorMessage(error: unknown): string {
       maxProfiles: MAX_PROFILES,
       maxUnits: formatNumber(MAX_QUANTITY),
     });
+  }
+  if (isDiskFullError(error)) {
+    return i18n.t('errors.diskFull');
   }
   return i18n.t(error instanceof TimeoutError ? 'errors.timeout' : 'errors.saveFailed');
 }

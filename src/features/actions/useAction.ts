@@ -5,6 +5,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
 import { getPaywallReason, usePaywall } from '../billing/usePaywall';
+import { logError } from '../errorLog/logError';
 import type { CommitThunk } from '../records/commitChanges';
 
 type ActionHandlers<Result> = {
@@ -36,6 +37,7 @@ export function useAction() {
     await dispatch(thunk).then(onSuccess, async error => {
       const paywallReason = getPaywallReason(error);
       if (!paywallReason) {
+        dispatch(logError('userAction', error));
         onError(error);
       } else if (await openPaywall(paywallReason)) {
         await attemptAction(thunk, handlers);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/useServices';
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
+import { logError } from '../errorLog/logError';
 
 /** The share sheet stays open for as long as the user likes, so the call has no timeout or pending state. */
 export function useShareText(): (title: string, text: string) => void {
@@ -11,8 +12,9 @@ export function useShareText(): (title: string, text: string) => void {
   const dispatch = useAppDispatch();
 
   return (title, text) => {
-    shareSheet
-      .shareText(title, text)
-      .catch(() => dispatch(toastShown({ message: t('errors.shareFailed'), isError: true })));
+    shareSheet.shareText(title, text).catch(error => {
+      dispatch(logError('shareText', error));
+      dispatch(toastShown({ message: t('errors.shareFailed'), isError: true }));
+    });
   };
 }

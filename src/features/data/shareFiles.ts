@@ -1,12 +1,14 @@
 import { i18n } from '../../shared/i18n/i18n';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
+import { logError } from '../errorLog/logError';
 
 /** Does not wait for the share sheet to close, so a sheet that hangs never leaves a button busy. */
 export function shareFiles(title: string, paths: string[]): AppThunk<void> {
   return (dispatch, _getState, { shareSheet }) => {
-    shareSheet
-      .shareFiles(title, paths)
-      .catch(() => dispatch(toastShown({ message: i18n.t('errors.shareFailed'), isError: true })));
+    shareSheet.shareFiles(title, paths).catch(error => {
+      dispatch(logError('shareFiles', error));
+      dispatch(toastShown({ message: i18n.t('errors.shareFailed'), isError: true }));
+    });
   };
 }

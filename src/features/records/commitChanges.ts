@@ -15,6 +15,7 @@ import { createId } from '../../services/createId';
 import type { Database } from '../../storage/Database';
 import { transactionCommitted } from '../../store/recordsSlice';
 import type { AppThunk, RootState } from '../../store/types';
+import { logError } from '../errorLog/logError';
 import { selectToday } from '../session/sessionSelectors';
 import { refreshToday } from '../session/watchLifecycle';
 import { selectEntitlement } from '../settings/settingsSelectors';
@@ -51,7 +52,10 @@ function writeTransaction(name: string, records: StoredRecord[]): CommitThunk {
   return async (dispatch, _getState, { database }) => {
     const changes = records.map(record => addPreviousValue(database, record));
     if (changes.length > 0) {
-      await database.writeRecords(records);
+      await database.writeRecords(records).catch(error => {
+        dispatch(logError(name, error));
+        throw error;
+      });
       dispatch(transactionCommitted({ name, changes }));
     }
     return changes;

@@ -11,6 +11,7 @@ import {
 } from '../../store/remindersSlice';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk, RootState } from '../../store/types';
+import { logError } from '../errorLog/logError';
 import { selectActiveSummaries } from '../medications/medicationSelectors';
 import { commitChanges } from '../records/commitChanges';
 import { selectDatabaseStatus } from '../session/sessionSelectors';
@@ -53,10 +54,11 @@ export function rebuildReminders(): AppThunk {
   return async (dispatch, getState) => {
     try {
       await dispatch(scheduleReminders());
-    } catch {
+    } catch (error) {
       // Delete all closes the database under a rebuild, and another rebuild follows it.
       const isDatabaseOpen = selectDatabaseStatus(getState()) === 'ready';
       if (isDatabaseOpen && !selectReminderStatus(getState()).hasSchedulingFailed) {
+        dispatch(logError('scheduleReminders', error));
         dispatch(reminderSchedulingFailed());
         dispatch(toastShown({ message: i18n.t('reminders:failure.toast'), isError: true }));
       }

@@ -16,6 +16,7 @@ import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
 import { getSyncProblem } from '../../domain/sync/SyncError';
 import { type SyncFailure, syncFinished, syncStarted } from '../../store/syncSlice';
 import type { AppThunk } from '../../store/types';
+import { logError } from '../errorLog/logError';
 import { importRecords } from '../records/commitChanges';
 
 export const MERGE_TRANSACTION_NAME = 'recordsMerged';
@@ -70,9 +71,12 @@ export function runSync(): AppThunk {
         return;
       }
       dispatch(syncStarted());
-      const failure = await dispatch(exchangeRecords(configuration, session)).catch(error => ({
-        problem: getSyncProblem(error),
-      }));
+      const failure = await dispatch(exchangeRecords(configuration, session)).catch(error => {
+        if (!session.isStopped) {
+          dispatch(logError('sync', error));
+        }
+        return { problem: getSyncProblem(error) };
+      });
       if (!session.isStopped) {
         dispatch(syncFinished(failure));
       }

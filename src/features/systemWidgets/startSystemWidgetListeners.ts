@@ -3,6 +3,7 @@ import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk, StartListening } from '../../store/types';
+import { logError } from '../errorLog/logError';
 import { selectActiveSummaries } from '../medications/medicationSelectors';
 import { selectProfiles } from '../profiles/profileSelectors';
 import { startRebuildListener } from '../reminders/startRebuildListener';
@@ -34,7 +35,8 @@ export function startSystemWidgetListeners(startListening: StartListening): void
     try {
       await withTimeout(dispatch(publishSnapshot()));
       hasReportedFailure = false;
-    } catch {
+    } catch (error) {
+      dispatch(logError('publishSnapshot', error));
       if (!hasReportedFailure) {
         hasReportedFailure = true;
         dispatch(toastShown({ message: i18n.t('systemWidgets:failure'), isError: true }));

@@ -1,6 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 
-import type { Services } from '../Services';
 import { createBillingService } from './createBillingService';
 import { createBiometricsService } from './createBiometricsService';
 import { createBrightnessService } from './createBrightnessService';
@@ -11,6 +10,7 @@ import { createIncomingShareService } from './createIncomingShareService';
 import { createKeyStoreService } from './createKeyStoreService';
 import { createLifecycleService } from './createLifecycleService';
 import { createLinkingService } from './createLinkingService';
+import { createLogFileService } from './createLogFileService';
 import { createPdfService } from './createPdfService';
 import { createRecognitionService } from './createRecognitionService';
 import { createReminderService } from './createReminderService';
@@ -19,6 +19,7 @@ import { createShareSheetService } from './createShareSheetService';
 import { createSqlDriver } from './createSqlDriver';
 import { createSyncService } from './createSyncService';
 import { createSystemWidgetService } from './createSystemWidgetService';
+import type { Services } from '../Services';
 
 /**
  * Call this once, at the top level of the entry file: Android runs that file without mounting
@@ -39,6 +40,7 @@ export function createNativeServices(): Services {
     keyStore: createKeyStoreService(),
     lifecycle,
     linking: createLinkingService(),
+    logFile: createLogFileService(),
     pdf: createPdfService(),
     random: { getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)) },
     recognition: createRecognitionService(),

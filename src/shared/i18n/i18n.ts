@@ -5,9 +5,11 @@ import billing from './en/billing.json';
 import box from './en/box.json';
 import cardDetail from './en/cardDetail.json';
 import common from './en/common.json';
+import damage from './en/damage.json';
 import data from './en/data.json';
 import deletion from './en/deletion.json';
 import doses from './en/doses.json';
+import errorLog from './en/errorLog.json';
 import home from './en/home.json';
 import importing from './en/importing.json';
 import lock from './en/lock.json';
@@ -31,9 +33,11 @@ const en = {
   box,
   cardDetail,
   common,
+  damage,
   data,
   deletion,
   doses,
+  errorLog,
   home,
   importing,
   lock,

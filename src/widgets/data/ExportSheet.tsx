@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_BACKUP_MEGABYTES } from '../../domain/backup/backup';
+import { isDiskFullError } from '../../domain/errors/isDiskFullError';
 import { useAction } from '../../features/actions/useAction';
 import { exportAll } from '../../features/data/exportAll';
 import { Banner } from '../../shared/ui/Banner';
@@ -38,7 +39,7 @@ function ExportForm({ onExported }: ExportFormProps) {
         outcome === 'complete'
           ? onExported()
           : setErrorMessage(t(outcome, { maxMegabytes: MAX_BACKUP_MEGABYTES })),
-      onError: () => setErrorMessage(t('failed')),
+      onError: error => setErrorMessage(t(isDiskFullError(error) ? 'diskFull' : 'failed')),
     });
   }
 

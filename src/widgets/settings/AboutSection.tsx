@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorLogRow } from './ErrorLogRow';
 import { version } from '../../../package.json';
 import { Banner } from '../../shared/ui/Banner';
 import { ListRow } from '../../shared/ui/ListRow';
@@ -30,6 +31,7 @@ export function AboutSection() {
           title={t('terms')}
           onPress={() => navigation.navigate('Terms')}
         />
+        <ErrorLogRow />
         <ListRow icon={Smartphone} tone="neutral" title={t('version')} value={version} />
       </RowGroup>
       <Banner tone="neutral" title={t('disclaimerTitle')} message={t('common:notMedicalAdvice')} />

@@ -1,0 +1,21 @@
+import { BackupError } from '../../domain/backup/BackupError';
+import { RuleError } from '../../domain/RuleError';
+import { BillingError } from '../../services/BillingService';
+import type { AppThunk } from '../../store/types';
+
+/** These report the user's input or the app store's answer, and each has its own message. */
+const EXPECTED_ERROR_TYPES = [RuleError, BackupError, BillingError];
+
+/** An error that passes through several layers is recorded by the innermost, which knows most. */
+const loggedErrors = new WeakSet<object>();
+
+/** Records `error` in the error log if it is unexpected. `operation` must be a constant. */
+export function logError(operation: string, error: unknown): AppThunk<void> {
+  return (_dispatch, _getState, { errorLog }) => {
+    const isExpected = EXPECTED_ERROR_TYPES.some(type => error instanceof type);
+    if (!isExpected && !loggedErrors.has(Object(error))) {
+      loggedErrors.add(Object(error));
+      errorLog.recordError(operation, error);
+    }
+  };
+}
