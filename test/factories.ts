@@ -64,6 +64,7 @@ export function createScript(overrides: Partial<Script> = {}): Script {
     savedDate: TODAY,
     activatedAt: 0,
     supersededSupplyId: null,
+    locationSavedAt: 0,
     ...overrides,
   };
 }
@@ -150,6 +151,7 @@ export function createSummary({
     pauses = [],
     fills = [],
     box = null,
+    codeChecks = [],
   } = extraRecords;
   const records: MedicationRecords = {
     medication: createMedication({ ...details, id, profileId }),
@@ -163,6 +165,7 @@ export function createSummary({
     pauses,
     fills,
     box,
+    codeChecks,
   };
   return summarizeMedication(records, date, DEFAULT_SETTINGS.leadDays);
 }

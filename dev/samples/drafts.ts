@@ -61,6 +61,8 @@ export function createScriptDetails(
     repeatsLeft: 5,
     isFirstSupplyPending: false,
     quantity: toQuantity(30),
+    location: 'phone',
+    supplyIntervalDays: null,
     ...overrides,
   };
 }

@@ -8,6 +8,7 @@ import type { CalendarDate } from '../../src/domain/calendar/calendarDate';
 import type { Entitlement } from '../../src/domain/entitlement/entitlement';
 import { toQuantity } from '../../src/domain/quantity/quantity';
 import type { Hue } from '../../src/domain/records/fieldSchemas';
+import { chooseSaveMode, type SaveMode } from '../../src/domain/scripts/chooseSaveMode';
 import type { ScriptDetails } from '../../src/domain/scripts/script';
 import { findActiveScript } from '../../src/domain/scripts/scriptQueries';
 import type { PickupDraft } from '../../src/domain/stock/planPickup';
@@ -45,12 +46,14 @@ export function addSampleMedication(options: MedicationOptions = {}): AppThunk<P
 export function addSampleScript(
   medicationId: string,
   overrides: Partial<ScriptDetails>,
-  mode: 'replace' | 'keepBoth' = 'replace',
+  mode?: SaveMode,
 ): CommitThunk {
   return (dispatch, getState) => {
-    const { medication, regimen } = requireSummary(getState(), medicationId);
+    const summary = requireSummary(getState(), medicationId);
+    const today = selectToday(getState());
+    const { medication, regimen } = summary;
     const { profileId, prescriber } = medication;
-    const details = createScriptDetails(selectToday(getState()), { prescriber, ...overrides });
+    const details = createScriptDetails(today, { prescriber, ...overrides });
     return dispatch(
       saveMedication({
         medicationId,
@@ -59,7 +62,7 @@ export function addSampleScript(
         alias: null,
         regimen,
         count: null,
-        script: { mode, details },
+        script: { mode: mode ?? chooseSaveMode(summary, details, today).mode, details },
       }),
     );
   };

@@ -29,6 +29,7 @@ function listOwnMedications(today: CalendarDate): MedicationOptions[] {
         source: 'scan',
         code: createSampleCode(4),
         isPaperRepeat: true,
+        location: 'paper',
         repeatsLeft: 2,
         quantity: toQuantity(15),
       },

@@ -23,11 +23,11 @@ import { selectAllSummaries } from '../../src/features/medications/medicationSel
 import {
   archiveMedication,
   deleteMedication,
-  reactivateScript,
 } from '../../src/features/medications/medicationThunks';
 import { selectProfiles } from '../../src/features/profiles/profileSelectors';
 import { updateProfile } from '../../src/features/profiles/profileThunks';
 import { undoChanges } from '../../src/features/records/undoChanges';
+import { reactivateScript } from '../../src/features/scripts/scriptThunks';
 import { selectEntitlement, selectLeadDays } from '../../src/features/settings/settingsSelectors';
 import { updateSettings } from '../../src/features/settings/settingsThunks';
 import { adjustStock, collectOwing } from '../../src/features/stock/stockThunks';

@@ -1,8 +1,9 @@
 import type { Medication } from './medication';
 import type { Box, Fill } from '../box/box';
-import { listOwnedRecords, type RecordIndex } from '../records/recordIndex';
+import { listOwnedRecords, type RecordIndex, ROOT_OWNER_ID } from '../records/recordIndex';
 import type { Pause } from '../schedules/pause';
 import type { Schedule } from '../schedules/schedule';
+import type { CodeCheck } from '../scripts/codeCheck';
 import type { Script } from '../scripts/script';
 import type { Owing } from '../stock/owing';
 import type { StockEvent } from '../stock/stockEvent';
@@ -17,6 +18,8 @@ export type MedicationRecords = {
   pauses: readonly Pause[];
   fills: readonly Fill[];
   box: Box | null;
+  /** Those of every code, because a check has no owner. */
+  codeChecks: readonly CodeCheck[];
 };
 
 export function collectMedicationRecords(
@@ -33,5 +36,6 @@ export function collectMedicationRecords(
     pauses: listOwnedRecords(index, 'pauses', profileId),
     fills: listOwnedRecords(index, 'fills', profileId),
     box: listOwnedRecords(index, 'boxes', profileId)[0] ?? null,
+    codeChecks: listOwnedRecords(index, 'codeChecks', ROOT_OWNER_ID),
   };
 }

@@ -123,7 +123,8 @@ export function planMedicationSave(
   }
   if (script) {
     const validScript = validateScriptCode(script, summaries);
-    changes.push(...planScriptSave(medicationId, existing?.scripts ?? [], validScript, context));
+    const history = existing ?? { scripts: [], stockEvents: [] };
+    changes.push(...planScriptSave(medicationId, history, validScript, context));
   }
   return changes;
 }

@@ -56,6 +56,7 @@ export function previewChanges(
     pauses: records.pauses ?? [],
     box: records.box ?? null,
     fills: records.fills ?? [],
+    codeChecks: records.codeChecks ?? [],
   };
   return summarizeMedication(changedRecords, today, defaultLeadDays);
 }

@@ -81,7 +81,7 @@ export function summarizeMedication(
   const { forecast } = result;
   const boxStock = summarizeBoxStock(records, result, today);
 
-  const scripts = resolveScripts(records.scripts, stockEvents, today);
+  const scripts = resolveScripts(records.scripts, stockEvents, today, records.codeChecks);
   const currentScript = findCurrentScript(scripts);
   const isRenewable = medication.isPrescription && forecast.kind !== 'coversCourse';
   const renewalScript = isRenewable

@@ -1,14 +1,15 @@
 import type { z } from 'zod';
 
 import { boxSchema, fillSchema } from '../box/box';
-import { externalDeviceSchema } from '../household/externalDevice';
 import { damageReportSchema } from '../damage/damageReport';
+import { externalDeviceSchema } from '../household/externalDevice';
 import { linkDraftSchema } from '../importing/linkDraft';
 import { medicationSchema } from '../medications/medication';
 import { profileSchema } from '../profiles/profile';
 import { scheduledReminderSchema } from '../reminders/scheduledReminder';
 import { pauseSchema } from '../schedules/pause';
 import { scheduleSchema } from '../schedules/schedule';
+import { codeCheckSchema } from '../scripts/codeCheck';
 import { scriptSchema } from '../scripts/script';
 import { DEFAULT_SETTINGS, deviceSettingsSchema, settingsSchema } from '../settings/settings';
 import { owingSchema } from '../stock/owing';
@@ -52,6 +53,7 @@ const SYNCED_TABLES = {
   schedules: { schema: scheduleSchema, owners: [MEDICATION] },
   pauses: { schema: pauseSchema, owners: [PROFILE, MEDICATION] },
   scripts: { schema: scriptSchema, owners: [MEDICATION] },
+  codeChecks: { schema: codeCheckSchema, owners: [] },
   owings: { schema: owingSchema, owners: [MEDICATION] },
   stockEvents: { schema: stockEventSchema, owners: [MEDICATION] },
   boxes: {

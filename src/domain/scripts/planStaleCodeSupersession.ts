@@ -1,10 +1,11 @@
 import { resolveScripts } from './resolveScripts';
 import type { ResolvedScript } from './script';
+import { planSupersession } from './scriptChanges';
 import { listCollectableScripts } from './scriptQueries';
 import { getSupplyId } from './supply';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { groupBy } from '../collections';
-import { putRecord, type RecordChange } from '../records/recordChange';
+import type { RecordChange } from '../records/recordChange';
 import { listOwnedRecords, type RecordIndex } from '../records/recordIndex';
 import type { StoredRecord } from '../records/storedRecord';
 import { normalizeStock } from '../stock/normalizeStock';
@@ -31,6 +32,6 @@ export function planStaleCodeSupersession(
     const scripts = resolveScripts(listOwnedRecords(index, 'scripts', id), stockEvents, today);
     return listCollectableScripts(scripts)
       .filter(script => script.code !== null && isStale(script, tombstonesByOwnerId.get(id) ?? []))
-      .map(script => putRecord('scripts', { ...script, savedState: 'superseded' }));
+      .map(planSupersession);
   });
 }

@@ -1,7 +1,7 @@
 import { countRepeatsAfterPickup, type ResolvedScript, type ScriptDetails } from './script';
 
 /**
- * Returns what a card's next code most likely holds. A repeat keeps the dates of its script. The
+ * Returns what a medication's next code most likely holds. A repeat keeps the dates of its script. The
  * result is the same whether or not the last pickup has been recorded yet. If `knownFields`
  * describe another script, only the quantity is predicted.
  */
@@ -13,6 +13,7 @@ export function predictNextScript(
     return {};
   }
   const { state, code, quantity, scriptDate, expiryDate, repeatsTotal } = currentScript;
+  const { location, supplyIntervalDays } = currentScript;
   const isAwaitingCode = code === null;
   const isFirstSupplyPending = isAwaitingCode && currentScript.isFirstSupplyPending;
   const repeatsLeft = isAwaitingCode
@@ -25,6 +26,15 @@ export function predictNextScript(
   const isSameScript = state === 'active' && hasSameDates && (isFirstSupplyPending || isRepeat);
 
   return isSameScript
-    ? { quantity, scriptDate, expiryDate, repeatsTotal, repeatsLeft, isFirstSupplyPending }
+    ? {
+        quantity,
+        scriptDate,
+        expiryDate,
+        repeatsTotal,
+        repeatsLeft,
+        isFirstSupplyPending,
+        location,
+        supplyIntervalDays,
+      }
     : { quantity };
 }

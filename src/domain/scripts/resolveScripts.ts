@@ -1,78 +1,31 @@
+import { buildPrescription, type Prescription } from './buildPrescription';
+import { type CodeCheck, isUnusableStatus } from './codeCheck';
 import {
-  countRepeatsAfterPickup,
   countSupplies,
   type ResolvedScript,
   type Script,
   type ScriptState,
+  type ScriptSupply,
 } from './script';
-import { getNextSupply, getSupplyId } from './supply';
 import type { CalendarDate } from '../calendar/calendarDate';
-import { compareStrings } from '../collections';
-import { getUsedSupplyId, type Pickup, type StockEvent } from '../stock/stockEvent';
+import { compareStrings, groupBy } from '../collections';
+import type { StockEvent } from '../stock/stockEvent';
 
-type PickupsBySupplyId = ReadonlyMap<string | null, Pickup>;
-
-/** Returns the script, with no code yet, that `pickup` leaves behind, or null after the last supply. */
-function createSuccessor(script: Script, pickup: Pickup): Script | null {
-  const repeatsLeft = countRepeatsAfterPickup(script, pickup.supplyCount);
-  if (repeatsLeft === 0 || script.savedState === 'superseded') {
-    return null;
-  }
-  const supply = getNextSupply(script, pickup.supplyCount);
-  return {
-    ...script,
-    ...supply,
-    id: getSupplyId(supply),
-    code: null,
-    link: null,
-    repeatsLeft,
-    isFirstSupplyPending: false,
-    savedDate: pickup.date,
-    supersededSupplyId: null,
-  };
-}
-
-/** The user saved a later repeat, then went back to an earlier one. */
-function isSupersededByPredecessor(script: Script, predecessor: Script): boolean {
-  return script.savedState === 'superseded' && script.activatedAt < predecessor.activatedAt;
-}
-
-function addSuccessors(scripts: readonly Script[], pickups: PickupsBySupplyId): Script[] {
-  const oldestFirst = [...scripts].sort(compareNewestFirst).reverse();
-  const scriptsBySupplyId = new Map(oldestFirst.map(script => [getSupplyId(script), script]));
-  // `forEach` also visits the entries added here, so a successor gets its own successor.
-  scriptsBySupplyId.forEach(script => {
-    const pickup = pickups.get(getSupplyId(script));
-    const successor = pickup && createSuccessor(script, pickup);
-    if (!successor) {
-      return;
-    }
-    const savedSuccessor = scriptsBySupplyId.get(successor.id);
-    if (!savedSuccessor || isSupersededByPredecessor(savedSuccessor, script)) {
-      scriptsBySupplyId.set(successor.id, { ...successor, id: savedSuccessor?.id ?? successor.id });
-    }
-  });
-  return [...scriptsBySupplyId.values()];
-}
-
-function compareNewestFirst(left: Script, right: Script): number {
+function compareNewestFirst(left: Prescription, right: Prescription): number {
   return (
-    right.activatedAt - left.activatedAt ||
-    countSupplies(left) - countSupplies(right) ||
-    compareStrings(right.id, left.id)
+    right.currentSupply.activatedAt - left.currentSupply.activatedAt ||
+    compareStrings(right.currentSupply.id, left.currentSupply.id)
   );
 }
 
-/** A script stays superseded by a newer one, even once that is exhausted or expired. */
-function supersedeOlderScripts(scripts: ResolvedScript[]): ResolvedScript[] {
-  const newestScript = scripts.find(
-    script => script.savedState === 'active' && script.state !== 'dispensed',
-  );
-  return scripts.map(script =>
-    script.state === 'active' && script !== newestScript
-      ? { ...script, state: 'superseded' }
-      : script,
-  );
+function getCurrentSupplyState(supply: ScriptSupply, today: CalendarDate): ScriptState {
+  if (supply.isUsed || countSupplies(supply) === 0) {
+    return 'exhausted';
+  }
+  if (supply.expiryDate < today) {
+    return 'expired';
+  }
+  return isUnusableStatus(supply.check?.status) ? 'invalid' : supply.savedState;
 }
 
 /** If no script is active, activates the queued one that expires first. */
@@ -87,46 +40,46 @@ function activateQueuedScript(scripts: ResolvedScript[]): ResolvedScript[] {
 }
 
 /**
- * Returns one medication's scripts with their states on `today`, newest first.
+ * Returns the supplies of one medication's prescriptions with their states on `today`, newest first.
  *
- * Dispensed states and codeless successors are derived from the pickups and not stored. No edit or
- * sync conflict can therefore revive a dispensed code, and deleting a pickup is a complete undo.
+ * Used supplies and the repeats left are derived from the pickups and not stored. No edit or sync
+ * conflict can therefore revive a dispensed code, and deleting a pickup is a complete undo.
  */
 export function resolveScripts(
   scripts: readonly Script[],
   stockEvents: readonly StockEvent[],
   today: CalendarDate,
+  codeChecks: readonly CodeCheck[] = [],
 ): ResolvedScript[] {
-  const pickupEvents = stockEvents.filter(event => event.kind === 'pickup');
-  const pickups = new Map(pickupEvents.map(pickup => [getUsedSupplyId(pickup), pickup]));
-  const dispensedCodes = new Set(pickupEvents.map(pickup => pickup.code));
+  const pickups = stockEvents.filter(event => event.kind === 'pickup');
+  const pickupsByPrescriptionId = groupBy(pickups, pickup => pickup.supply?.prescriptionId);
+  const codeFacts = {
+    pickupsByCode: new Map(pickups.map(pickup => [pickup.code, pickup])),
+    codeChecks,
+  };
+  const prescriptions = [...groupBy(scripts, script => script.prescriptionId)]
+    .map(([id, savedScripts]) =>
+      buildPrescription(savedScripts, pickupsByPrescriptionId.get(id) ?? [], codeFacts),
+    )
+    .sort(compareNewestFirst);
 
-  function getState(script: Script): ScriptState {
-    const pickup = pickups.get(getSupplyId(script));
-    if (pickup) {
-      const isLastSupply = countRepeatsAfterPickup(script, pickup.supplyCount) === 0;
-      return isLastSupply && script.savedState !== 'superseded' ? 'exhausted' : 'dispensed';
+  // The newest supersedes all that are not queued, even once it is exhausted or expired.
+  const currentSupplies = prescriptions.map(prescription => prescription.currentSupply);
+  const retainedSupplies = new Set([
+    currentSupplies.find(supply => supply.savedState === 'active'),
+    ...currentSupplies.filter(supply => supply.savedState === 'queued'),
+  ]);
+
+  function getState(supply: ScriptSupply): ScriptState {
+    if (retainedSupplies.has(supply)) {
+      return getCurrentSupplyState(supply, today);
     }
-    if (script.code !== null && dispensedCodes.has(script.code)) {
-      return 'dispensed';
-    }
-    if (script.savedState === 'superseded') {
-      return 'superseded';
-    }
-    if (countSupplies(script) === 0) {
-      return 'exhausted';
-    }
-    return script.expiryDate < today ? 'expired' : script.savedState;
+    return supply.isUsed ? 'dispensed' : 'superseded';
   }
 
-  const resolvedScripts = addSuccessors(scripts, pickups)
-    .sort(compareNewestFirst)
-    .map(script => ({ state: getState(script), ...script }));
-  const savedIds = new Set(
-    scripts.flatMap(script => [getSupplyId(script), script.supersededSupplyId]),
-  );
-  // A superseded successor is part of the history only if a saved script has or names its supply.
-  return activateQueuedScript(supersedeOlderScripts(resolvedScripts)).filter(
-    script => script.state !== 'superseded' || savedIds.has(getSupplyId(script)),
+  return activateQueuedScript(
+    prescriptions
+      .flatMap(prescription => prescription.supplies)
+      .map(supply => ({ ...supply, state: getState(supply) })),
   );
 }

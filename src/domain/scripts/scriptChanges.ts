@@ -1,21 +1,33 @@
-import { chooseSupply } from './chooseSupply';
-import { countSupplies, type ResolvedScript, type Script, type ScriptDetails } from './script';
+import { pick } from 'es-toolkit/object';
+
+import { chooseSupply, type NewScriptDraft, type ScriptHistory } from './chooseSupply';
 import {
-  findActiveScript,
-  getScript,
-  getUndispensedScript,
-  listCollectableScripts,
-} from './scriptQueries';
-import { getSupplyId } from './supply';
+  countSupplies,
+  hasOwnRecord,
+  type ResolvedScript,
+  type Script,
+  type ScriptDetails,
+  scriptDetailsSchema,
+} from './script';
+import { findActiveScript, getScript, isCollectable } from './scriptQueries';
+import { getSupplyId, type Supply } from './supply';
+import { MAX_REPEATS } from '../limits';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
 import { getTimestampAfter } from '../records/recordVersion';
+import { RuleError } from '../RuleError';
 
 export type ScriptDraft =
-  | { mode: 'replace' | 'keepBoth'; details: ScriptDetails }
-  | { mode: 'edit'; scriptId: string; details: ScriptDetails };
+  NewScriptDraft | { mode: 'edit'; scriptId: string; details: ScriptDetails };
+
+/** The details that describe one supply. The others hold for its whole prescription. */
+const SUPPLY_FIELDS = ['source', 'code', 'link', 'isPaperRepeat', 'isFirstSupplyPending'] as const;
 
 function putScript(script: Script, overrides: Partial<Script> = {}): RecordChange {
   return putRecord('scripts', { ...script, ...overrides });
+}
+
+export function planSupersession({ savedScript }: ResolvedScript): RecordChange {
+  return putScript(savedScript, { savedState: 'superseded' });
 }
 
 function getActivationTimestamp(scripts: readonly Script[], { timestamp }: ChangeContext): number {
@@ -23,78 +35,110 @@ function getActivationTimestamp(scripts: readonly Script[], { timestamp }: Chang
   return getTimestampAfter(timestamp, earlierTimestamps);
 }
 
-/** A repeat with fewer supplies than `earlierScript` implies that a supply was collected in between. */
-function isLaterRepeat(newScript: Script, earlierScript: Script): boolean {
-  return !newScript.isFirstSupplyPending && countSupplies(newScript) < countSupplies(earlierScript);
-}
-
-function planReplacement(newScript: Script, activeScript: Script): RecordChange[] {
-  if (newScript.id === activeScript.id) {
-    return [putScript(newScript)];
-  }
-  const hasUnrecordedPickup =
-    activeScript.code !== null ||
-    (newScript.code !== null && isLaterRepeat(newScript, activeScript));
-  const replacement = putScript(newScript, {
-    supersededSupplyId: hasUnrecordedPickup ? getSupplyId(activeScript) : null,
-  });
-  // `resolveScripts` supersedes such a script. Writing it here could overwrite another device's code.
-  const isSupersededImplicitly = activeScript.code === null && activeScript.savedState === 'active';
-  return isSupersededImplicitly
-    ? [replacement]
-    : [replacement, putScript(activeScript, { savedState: 'superseded' })];
-}
-
-/** Queues the script that expires later. */
-function planQueueing(newScript: Script, activeScript: Script): RecordChange[] {
-  return newScript.expiryDate >= activeScript.expiryDate
-    ? [putScript(newScript, { savedState: 'queued' })]
-    : [putScript(newScript), putScript(activeScript, { savedState: 'queued' })];
-}
-
-/** Supersedes the queued script that `newScript` is a repeat of: the pharmacy dispensed it out of order. */
-function planQueuedScriptSupersession(
-  newScript: Script,
+/** Supersedes the saved scripts that follow `supply`, which would otherwise take precedence over it. */
+function planLaterSupersessions(
   scripts: readonly ResolvedScript[],
+  supply: Supply,
 ): RecordChange[] {
-  const predecessor = listCollectableScripts(scripts).find(
-    script => script.expiryDate === newScript.expiryDate,
-  );
-  return predecessor?.state === 'queued' && isLaterRepeat(newScript, predecessor)
-    ? [putScript(predecessor, { savedState: 'superseded' })]
-    : [];
+  return scripts
+    .filter(script => script.prescriptionId === supply.prescriptionId && hasOwnRecord(script))
+    .filter(script => script.supplyNumber < supply.supplyNumber)
+    .map(planSupersession);
+}
+
+function planActiveSupersession(scripts: readonly ResolvedScript[]): RecordChange[] {
+  const activeScript = findActiveScript(scripts);
+  // `resolveScripts` supersedes such a script. Writing it here could overwrite another device's code.
+  const isSupersededImplicitly =
+    activeScript?.code === null && activeScript.savedState === 'active';
+  return activeScript && !isSupersededImplicitly ? [planSupersession(activeScript)] : [];
+}
+
+/** A new code implies a pickup of the code before it, or of a supply that its count has skipped. */
+function impliesPickup(newScript: Script, activeScript: Script): boolean {
+  const isLaterRepeat =
+    !newScript.isFirstSupplyPending && countSupplies(newScript) < countSupplies(activeScript);
+  return activeScript.code !== null || (newScript.code !== null && isLaterRepeat);
+}
+
+/** Queues the script that expires later, but never a usable code behind a script that has none. */
+function planQueueing(newScript: Script, activeScript: ResolvedScript): RecordChange[] {
+  const wouldHideCode = newScript.code === null && activeScript.code !== null;
+  return wouldHideCode || newScript.expiryDate >= activeScript.expiryDate
+    ? [putScript(newScript, { savedState: 'queued' })]
+    : [putScript(newScript), putScript(activeScript.savedScript, { savedState: 'queued' })];
+}
+
+/**
+ * A derived supply gets a record of its own only to hold a code or link. Other edits correct the
+ * script that it derives from, so that removing a pickup still restores that script.
+ */
+function planScriptEdit(
+  script: ResolvedScript,
+  details: ScriptDetails,
+  { today, timestamp }: ChangeContext,
+): RecordChange {
+  const { savedScript } = script;
+  const locationSavedAt = details.location === script.location ? script.locationSavedAt : timestamp;
+  const edits = { ...details, locationSavedAt };
+  if (hasOwnRecord(script)) {
+    return putScript(savedScript, edits);
+  }
+  const repeatsLeft = savedScript.repeatsLeft + countSupplies(details) - countSupplies(script);
+  return details.code !== null || details.link !== null || repeatsLeft > MAX_REPEATS
+    ? putScript(script, { ...edits, savedDate: today })
+    : putScript(savedScript, { ...edits, ...pick(savedScript, SUPPLY_FIELDS), repeatsLeft });
 }
 
 export function planScriptSave(
   medicationId: string,
-  scripts: readonly ResolvedScript[],
+  history: ScriptHistory,
   draft: ScriptDraft,
   context: ChangeContext,
 ): RecordChange[] {
+  const { scripts } = history;
+  // A caller may pass a whole script, whose ids must not be copied.
+  const details = scriptDetailsSchema.parse(draft.details);
   if (draft.mode === 'edit') {
-    return [putScript(getScript(scripts, draft.scriptId), draft.details)];
+    return [planScriptEdit(getScript(scripts, draft.scriptId), details, context)];
   }
 
-  const activeScript = findActiveScript(scripts);
-  const supply = chooseSupply(medicationId, scripts, draft, context.createId);
+  const supply = chooseSupply(medicationId, history, draft, context.createId);
   const supplyId = getSupplyId(supply);
+  const sameSupply = scripts.find(script => getSupplyId(script) === supplyId);
+  if (sameSupply && isCollectable(sameSupply) && details.code === null) {
+    return [planScriptEdit(sameSupply, details, context)];
+  }
+
   const newScript: Script = {
-    ...draft.details,
+    ...details,
     ...supply,
-    id: scripts.find(script => getSupplyId(script) === supplyId)?.id ?? supplyId,
+    id: sameSupply?.id ?? supplyId,
     medicationId,
     savedState: 'active',
     savedDate: context.today,
     activatedAt: getActivationTimestamp(scripts, context),
     supersededSupplyId: null,
+    locationSavedAt: context.timestamp,
   };
-  if (!activeScript) {
-    return [putScript(newScript)];
+  if (draft.mode === 'keepCurrent') {
+    return [putScript(newScript, { savedState: 'superseded', activatedAt: 0 })];
   }
-  const planChanges = draft.mode === 'keepBoth' ? planQueueing : planReplacement;
+  const activeScript = findActiveScript(scripts);
+  const supersessions = planLaterSupersessions(scripts, supply);
+  if (!activeScript || activeScript === sameSupply) {
+    return [...supersessions, putScript(newScript)];
+  }
+  if (draft.mode === 'keepBoth') {
+    return [...supersessions, ...planQueueing(newScript, activeScript)];
+  }
+  const supersededSupplyId = impliesPickup(newScript, activeScript)
+    ? getSupplyId(activeScript)
+    : null;
   return [
-    ...planQueuedScriptSupersession(newScript, scripts),
-    ...planChanges(newScript, activeScript),
+    ...supersessions,
+    ...planActiveSupersession(scripts),
+    putScript(newScript, { supersededSupplyId }),
   ];
 }
 
@@ -104,14 +148,17 @@ export function planScriptReactivation(
   scriptId: string,
   context: ChangeContext,
 ): RecordChange[] {
-  const script = getUndispensedScript(scripts, scriptId);
-  const activeScript = findActiveScript(scripts);
-  const reactivation = putScript(script, {
-    savedState: 'active',
-    activatedAt: getActivationTimestamp(scripts, context),
-    supersededSupplyId: null,
-  });
-  return activeScript && activeScript.id !== scriptId
-    ? [reactivation, putScript(activeScript, { savedState: 'superseded' })]
-    : [reactivation];
+  const script = getScript(scripts, scriptId);
+  if (script.isUsed) {
+    throw new RuleError('scriptAlreadyDispensed', `script ${scriptId} has state ${script.state}`);
+  }
+  return [
+    ...planLaterSupersessions(scripts, script),
+    ...planActiveSupersession(scripts),
+    putScript(script.savedScript, {
+      savedState: 'active',
+      activatedAt: getActivationTimestamp(scripts, context),
+      supersededSupplyId: null,
+    }),
+  ];
 }

@@ -1,9 +1,26 @@
-import type { ResolvedScript } from './script';
-import { getSupplyId } from './supply';
+import { isUnusableStatus } from './codeCheck';
+import { countSupplies, type ResolvedScript, type ScriptState } from './script';
+import { getNextSupply, getSupplyId } from './supply';
+import type { CalendarDate } from '../calendar/calendarDate';
 import { compareStrings } from '../collections';
 import { RuleError } from '../RuleError';
 
 export type UsableScript = ResolvedScript & { code: string };
+
+const ENDED_STATES: readonly ScriptState[] = ['expired', 'exhausted', 'invalid'];
+
+export function isCollectable({ state }: ResolvedScript): boolean {
+  return state === 'active' || state === 'queued';
+}
+
+export function isReactivatable(script: ResolvedScript, today: CalendarDate): boolean {
+  return (
+    script.state === 'superseded' &&
+    script.expiryDate >= today &&
+    countSupplies(script) > 0 &&
+    !isUnusableStatus(script.check?.status)
+  );
+}
 
 export function findActiveScript(scripts: readonly ResolvedScript[]): ResolvedScript | null {
   return scripts.find(script => script.state === 'active') ?? null;
@@ -18,15 +35,13 @@ export function findUsableScript(scripts: readonly ResolvedScript[]): UsableScri
 /** Returns the script that a card describes: the active one, or else the last one to end. */
 export function findCurrentScript(scripts: readonly ResolvedScript[]): ResolvedScript | null {
   return (
-    findActiveScript(scripts) ??
-    scripts.find(script => script.state === 'expired' || script.state === 'exhausted') ??
-    null
+    findActiveScript(scripts) ?? scripts.find(script => ENDED_STATES.includes(script.state)) ?? null
   );
 }
 
-/** An exhausted script's `repeatsLeft` field still holds the count from before its last pickup. */
+/** The `repeatsLeft` field of an exhausted or invalid script holds the count from before it ended. */
 export function getRepeatsLeft(script: ResolvedScript): number {
-  return script.state === 'exhausted' ? 0 : script.repeatsLeft;
+  return script.state === 'exhausted' || script.state === 'invalid' ? 0 : script.repeatsLeft;
 }
 
 /** Returns the scripts that still have supplies, in the order that they will be used. */
@@ -38,13 +53,19 @@ export function listCollectableScripts(scripts: readonly ResolvedScript[]): Reso
   return activeScript ? [activeScript, ...queuedScripts] : [];
 }
 
-/** Returns the script that the active one replaced, if no pickup was recorded for it. */
+/** Returns the supply that a newer code or eRx shows to be collected, if its pickup is not recorded. */
 export function findUnrecordedScript(scripts: readonly ResolvedScript[]): ResolvedScript | null {
-  const supplyId = findActiveScript(scripts)?.supersededSupplyId;
-  return (
-    scripts.find(script => script.state === 'superseded' && getSupplyId(script) === supplyId) ??
-    null
-  );
+  const currentScript = findCurrentScript(scripts);
+  if (currentScript?.state !== 'active') {
+    return currentScript?.check?.status === 'dispensed' ? currentScript : null;
+  }
+  const previousScript =
+    scripts.find(script => getSupplyId(script) === currentScript.supersededSupplyId) ??
+    scripts.find(
+      script =>
+        script.isUsed && getSupplyId(getNextSupply(script, 1)) === getSupplyId(currentScript),
+    );
+  return previousScript?.pickupDate === null ? previousScript : null;
 }
 
 export function getScript(scripts: readonly ResolvedScript[], scriptId: string): ResolvedScript {
@@ -55,12 +76,13 @@ export function getScript(scripts: readonly ResolvedScript[], scriptId: string):
   return script;
 }
 
+/** Throws unless a pickup can still be recorded for the script. */
 export function getUndispensedScript(
   scripts: readonly ResolvedScript[],
   scriptId: string,
 ): ResolvedScript {
   const script = getScript(scripts, scriptId);
-  if (script.state === 'dispensed' || script.state === 'exhausted') {
+  if (script.pickupDate !== null || countSupplies(script) === 0) {
     throw new RuleError('scriptAlreadyDispensed', `script ${scriptId} has state ${script.state}`);
   }
   return script;

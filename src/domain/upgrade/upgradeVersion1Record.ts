@@ -37,6 +37,7 @@ const ADDED_FIELDS: Partial<Record<TableName, OutdatedValue>> = {
   },
   pauses: { resumedAt: null },
   schedules: { asNeededAmount: null, standbyIds: [] },
+  scripts: { supplyIntervalDays: null, locationSavedAt: 0 },
 };
 
 /** The changes that depend on a record's contents. */
@@ -45,6 +46,7 @@ const CONVERSIONS: Partial<
 > = {
   pauses: (pause, { updatedAt }) => ({ ...pause, recordedAt: updatedAt }),
   scripts: ({ supersededScriptId, ...script }, { id }) => ({
+    location: script.isPaperRepeat ? 'paper' : 'phone',
     ...script,
     ...parseSupply(id),
     supersededSupplyId: supersededScriptId && getSupplyId(parseSupply(String(supersededScriptId))),

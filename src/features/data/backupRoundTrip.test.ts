@@ -22,6 +22,7 @@ import { createTestDevice, type TestDevice } from '../../../test/createTestDevic
 import { getDay } from '../../../test/dates';
 import type { StoredRecord } from '../../domain/records/storedRecord';
 import { getRecordKey, isSyncedTable, SYNCED_TABLE_NAMES } from '../../domain/records/tables';
+import { recordCodeCheck } from '../scripts/scriptThunks';
 import { setAppointmentDate } from '../visit/visitThunks';
 
 const nameArbitrary = fc.string({ unit: 'grapheme', minLength: 1, maxLength: 10 });
@@ -106,6 +107,7 @@ describe('a backup', () => {
     const device = await createTestDevice();
     await device.dispatch(setEntitlement(device.services, 'subscribed'));
     await restoreBackupText(device, VERSION_1_BACKUP);
+    await device.dispatch(recordCodeCheck(createSampleCode(1), 'dispensed'));
 
     const records: StoredRecord[] = JSON.parse(await exportBackupText(device)).records;
 

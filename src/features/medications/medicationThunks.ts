@@ -7,7 +7,6 @@ import {
 import { deleteRecord, putRecord } from '../../domain/records/recordChange';
 import type { TableName } from '../../domain/records/tables';
 import { RuleError } from '../../domain/RuleError';
-import { planScriptReactivation } from '../../domain/scripts/scriptChanges';
 import { planRecount, type StockCount } from '../../domain/stock/stockChanges';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 
@@ -55,10 +54,4 @@ export function unarchiveMedication(medicationId: string, count: StockCount): Co
 
 export function deleteMedication(medicationId: string): CommitThunk {
   return commitChanges('medicationDeleted', () => [deleteRecord('medications', medicationId)]);
-}
-
-export function reactivateScript(medicationId: string, scriptId: string): CommitThunk {
-  return commitChanges('scriptReactivated', (state, context) =>
-    planScriptReactivation(requireSummary(state, medicationId).scripts, scriptId, context),
-  );
 }

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { reactivateScript } from './medicationThunks';
 import { createSampleCode } from '../../../dev/samples/createSampleCode';
 import {
   addSampleMedication,
@@ -21,6 +20,7 @@ import {
 } from '../../domain/scripts/scriptQueries';
 import type { PickupDraft } from '../../domain/stock/planPickup';
 import { undoChanges } from '../records/undoChanges';
+import { reactivateScript } from '../scripts/scriptThunks';
 
 const FIRST_CODE = createSampleCode(0);
 const NEXT_CODE = createSampleCode(1);

@@ -21,6 +21,8 @@ import { findSavedCode } from '../../domain/medications/findSavedCode';
 import { isActiveMedication, isContainerForm } from '../../domain/medications/medication';
 import type { MedicationDraft } from '../../domain/medications/planMedicationSave';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { chooseSaveMode } from '../../domain/scripts/chooseSaveMode';
+import { getDefaultLocation } from '../../domain/scripts/getDefaultLocation';
 import type { ScriptDetails } from '../../domain/scripts/script';
 import type { ScriptDraft } from '../../domain/scripts/scriptChanges';
 import {
@@ -67,10 +69,12 @@ function isRecountNeeded(values: ReviewValues, sources: ReviewSources): boolean 
 function createScriptDraft(
   details: ScriptDetails,
   values: ReviewValues,
-  sources: ReviewSources,
+  sources: ReviewContext,
 ): ScriptDraft | null {
   if (!sources.editedScript) {
-    return { mode: values.shouldKeepBothScripts ? 'keepBoth' : 'replace', details };
+    const mode =
+      values.script.saveMode ?? chooseSaveMode(sources.summary, details, sources.today).mode;
+    return { mode, details };
   }
   return isAnyFieldEdited(['script', 'prescriber'], values, sources)
     ? { mode: 'edit', scriptId: sources.editedScript.id, details }
@@ -128,7 +132,13 @@ export function createReviewSchema(values: ReviewValues, context: ReviewContext)
       count: createCountSchema(values.count, rules, today),
       script: ignoreUnless(
         hasScript(values, context),
-        createScriptSchema({ baseScript: getBaseScript(context), rules, today, findOtherScript }),
+        createScriptSchema({
+          baseScript: getBaseScript(context),
+          rules,
+          today,
+          findOtherScript,
+          profileLocation: getDefaultLocation(context.allSummaries, context.profileId),
+        }),
       ),
     })
     .transform(({ dose, count, script, ...fields }): MedicationDraft => {

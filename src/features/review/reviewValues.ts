@@ -30,7 +30,6 @@ export type ReviewValues = {
   dose: DoseValues;
   count: CountValues;
   script: ScriptValues;
-  shouldKeepBothScripts: boolean;
 };
 
 /** What Review prefills from. */
@@ -84,7 +83,6 @@ export function createReviewValues(sources: ReviewSources): ReviewValues {
     dose: createDoseValues(summary?.regimen ?? null, unit),
     count: createCountValues(summary),
     script: createScriptValues(getBaseScript(sources)),
-    shouldKeepBothScripts: false,
   };
 }
 

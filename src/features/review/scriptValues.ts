@@ -1,13 +1,23 @@
 import { z } from 'zod';
 
-import { type CalendarDate, getEarlierDate } from '../../domain/calendar/calendarDate';
+import { addMonths, type CalendarDate, getEarlierDate } from '../../domain/calendar/calendarDate';
+import type { ScriptLink } from '../../domain/importing/linkDraft';
 import { parseScriptLinks } from '../../domain/importing/parseScriptLinks';
-import { MAX_CODE_LENGTH, MAX_LINK_LENGTH, MAX_REPEATS } from '../../domain/limits';
+import {
+  MAX_CODE_LENGTH,
+  MAX_INTERVAL_DAYS,
+  MAX_LINK_LENGTH,
+  MAX_REPEATS,
+} from '../../domain/limits';
 import type { SavedCode } from '../../domain/medications/findSavedCode';
+import type { SaveMode } from '../../domain/scripts/chooseSaveMode';
 import {
   getDefaultExpiryDate,
   normalizeCode,
+  SCRIPT_LOCATIONS,
   type ScriptDetails,
+  type ScriptLocation,
+  VALIDITY_MONTHS,
 } from '../../domain/scripts/script';
 import { formatDateInput } from '../../shared/format/formatDate';
 import { formatQuantityInput } from '../../shared/format/formatQuantity';
@@ -33,7 +43,20 @@ export type ScriptValues = {
   isFirstSupplyPending: boolean;
   scriptDate: string;
   expiryDate: string;
+  /** The months by which `expiryDate` follows `scriptDate`, or null for a date of its own. */
+  validityMonths: number | null;
+  supplyIntervalDays: string;
+  /** Null until the user chooses, because the default depends on the other fields. */
+  location: ScriptLocation | null;
+  saveMode: SaveMode | null;
 };
+
+function findValidityMonths({ scriptDate, expiryDate }: Partial<ScriptDetails>): number | null {
+  return (
+    VALIDITY_MONTHS.find(months => scriptDate && addMonths(scriptDate, months) === expiryDate) ??
+    null
+  );
+}
 
 export function createScriptValues(script: Partial<ScriptDetails>): ScriptValues {
   return {
@@ -43,21 +66,46 @@ export function createScriptValues(script: Partial<ScriptDetails>): ScriptValues
     isFirstSupplyPending: script.isFirstSupplyPending ?? false,
     scriptDate: formatDateInput(script.scriptDate),
     expiryDate: formatDateInput(script.expiryDate),
+    validityMonths: findValidityMonths(script),
+    supplyIntervalDays: String(script.supplyIntervalDays ?? ''),
+    location: null,
+    saveMode: null,
   };
 }
 
-export function hasScriptValues({ isFirstSupplyPending, ...texts }: ScriptValues): boolean {
-  return isFirstSupplyPending || Object.values(texts).some(text => text.trim() !== '');
+export function hasScriptValues(values: ScriptValues): boolean {
+  const hasText = Object.values(values).some(
+    value => typeof value === 'string' && value.trim() !== '',
+  );
+  return hasText || values.isFirstSupplyPending;
 }
 
 /** Reads the Code field, into which the user may also paste a link or a whole message. */
-export function parseCodeField(text: string): string | null {
-  return parseScriptLinks(text.slice(0, MAX_LINK_LENGTH))[0]?.code ?? (normalizeCode(text) || null);
+export function parseCodeField(text: string): ScriptLink {
+  return (
+    parseScriptLinks(text.slice(0, MAX_LINK_LENGTH))[0] ?? {
+      link: null,
+      code: normalizeCode(text) || null,
+    }
+  );
+}
+
+/** Returns the chosen location, or else the one that the import, the prescription or the profile gives. */
+export function getScriptLocation(
+  values: Pick<ScriptValues, 'location'>,
+  baseScript: Partial<ScriptDetails>,
+  profileLocation: ScriptLocation,
+): ScriptLocation {
+  const { source, isPaperRepeat, location } = baseScript;
+  const importedLocation = isPaperRepeat ? 'paper' : 'phone';
+  const isImported = source === 'link' || source === 'scan';
+  return values.location ?? location ?? (isImported ? importedLocation : profileLocation);
 }
 
 type ScriptSchemaOptions = {
   /** The script that the section was prefilled from. It supplies the fields that have no input. */
   baseScript: Partial<ScriptDetails>;
+  profileLocation: ScriptLocation;
   rules: CountingRules;
   today: CalendarDate;
   findOtherScript: (code: string) => SavedCode | null;
@@ -65,7 +113,7 @@ type ScriptSchemaOptions = {
 
 function createCodeInput(findOtherScript: ScriptSchemaOptions['findOtherScript']) {
   return z.string().transform((text, context) => {
-    const code = parseCodeField(text);
+    const { code, link } = parseCodeField(text);
     const savedCode = code === null ? null : findOtherScript(code);
     if (savedCode) {
       const state = i18n.t(`scriptStates.${savedCode.state}`).toLowerCase();
@@ -74,16 +122,20 @@ function createCodeInput(findOtherScript: ScriptSchemaOptions['findOtherScript']
     if (code !== null && code.length > MAX_CODE_LENGTH) {
       context.addIssue(i18n.t('validation.textTooLong', { max: MAX_CODE_LENGTH }));
     }
-    return code;
+    return { code, link };
   });
 }
 
 export function createScriptSchema({
   baseScript,
+  profileLocation,
   rules,
   today,
   findOtherScript,
-}: ScriptSchemaOptions): z.ZodType<Omit<ScriptDetails, 'prescriber'>, ScriptValues> {
+}: ScriptSchemaOptions): z.ZodType<
+  Omit<ScriptDetails, 'prescriber'>,
+  Omit<ScriptValues, 'validityMonths' | 'saveMode'>
+> {
   return z
     .object({
       code: createCodeInput(findOtherScript),
@@ -92,6 +144,8 @@ export function createScriptSchema({
       isFirstSupplyPending: z.boolean(),
       scriptDate: allowBlank(createPastDateInput(today)),
       expiryDate: allowBlank(dateInput),
+      supplyIntervalDays: allowBlank(createIntegerInput(1, MAX_INTERVAL_DAYS)),
+      location: z.enum(SCRIPT_LOCATIONS).nullable(),
     })
     .transform((fields, context) => {
       const scriptDate = fields.scriptDate ?? today;
@@ -100,16 +154,19 @@ export function createScriptSchema({
       if (fields.scriptDate && expiryDate < fields.scriptDate) {
         context.addIssue({ code: 'custom', path: ['expiryDate'], message: t('expiryTooEarly') });
       }
-      const isSameCode = fields.code === (baseScript.code ?? null);
+      const { code, link } = fields.code;
+      const isSameCode = code === (baseScript.code ?? null);
       return {
         ...fields,
+        code,
         scriptDate: getEarlierDate(scriptDate, expiryDate),
         expiryDate,
         repeatsLeft,
         repeatsTotal: Math.max(repeatsLeft, baseScript.repeatsTotal ?? 0),
-        source: baseScript.source ?? 'manual',
-        link: isSameCode || !baseScript.code ? (baseScript.link ?? null) : null,
-        isPaperRepeat: baseScript.isPaperRepeat ?? false,
+        source: link ? 'link' : (baseScript.source ?? 'manual'),
+        link: link ?? (isSameCode || !baseScript.code ? (baseScript.link ?? null) : null),
+        isPaperRepeat: link === null && (baseScript.isPaperRepeat ?? false),
+        location: getScriptLocation(fields, baseScript, profileLocation),
       };
     });
 }

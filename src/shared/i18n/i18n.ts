@@ -20,6 +20,7 @@ import profiles from './en/profiles.json';
 import recovery from './en/recovery.json';
 import reminders from './en/reminders.json';
 import review from './en/review.json';
+import scripts from './en/scripts.json';
 import settings from './en/settings.json';
 import showCode from './en/showCode.json';
 import sync from './en/sync.json';
@@ -48,6 +49,7 @@ const en = {
   recovery,
   reminders,
   review,
+  scripts,
   settings,
   showCode,
   sync,

@@ -6,7 +6,7 @@ import type { SegmentProps } from './SegmentProps';
 import type { ResolvedScript } from '../../domain/scripts/script';
 import { findSupplyPickup } from '../../domain/stock/stockEvent';
 import { useAction } from '../../features/actions/useAction';
-import { reactivateScript } from '../../features/medications/medicationThunks';
+import { reactivateScript } from '../../features/scripts/scriptThunks';
 import { formatShortDate } from '../../shared/format/formatDate';
 import { Dialog } from '../../shared/ui/Dialog';
 import { ListRow } from '../../shared/ui/ListRow';

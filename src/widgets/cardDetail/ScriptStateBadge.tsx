@@ -4,6 +4,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Clock from 'lucide-react-native/icons/clock';
 import Replace from 'lucide-react-native/icons/replace';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useTranslation } from 'react-i18next';
 
 import type { ScriptState } from '../../domain/scripts/script';
@@ -15,6 +16,7 @@ const APPEARANCES: Record<ScriptState, Omit<BadgeProps, 'label'>> = {
   superseded: { icon: Replace, tone: 'neutral' },
   dispensed: { icon: ShoppingBag, tone: 'neutral' },
   exhausted: { icon: CircleSlash, tone: 'warning' },
+  invalid: { icon: TicketX, tone: 'danger' },
   expired: { icon: CalendarX, tone: 'danger' },
 };
 

@@ -21,7 +21,7 @@ export function CodeField({ context }: CodeFieldProps) {
   const { t } = useTranslation('review', { keyPrefix: 'script' });
   const { control, getFieldState, getValues, setValue } = useReviewFormContext();
   const { field, fieldState } = useController({ control, name: 'script.code' });
-  const code = parseCodeField(field.value);
+  const { code } = parseCodeField(field.value);
 
   /** An original is a new script, so the values predicted for the medication's next repeat do not apply. */
   function markAsOriginal() {
@@ -35,7 +35,7 @@ export function CodeField({ context }: CodeFieldProps) {
 
   function changeCode(text: string) {
     field.onChange(text);
-    const nextCode = parseCodeField(text);
+    const nextCode = parseCodeField(text).code;
     if (nextCode && nextCode !== code && isScriptToken(nextCode) && isPrescriberToken(nextCode)) {
       markAsOriginal();
     }

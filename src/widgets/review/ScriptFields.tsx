@@ -29,7 +29,7 @@ export function ScriptFields({ context }: ScriptFieldsProps) {
   });
   const rules = getTypedCountingRules({ dosageForm, usesPerUnit, discardAfterDays });
   const supplyCount = countSupplies({
-    code: parseCodeField(script.code),
+    code: parseCodeField(script.code).code,
     repeatsLeft: createIntegerInput(0, MAX_REPEATS).safeParse(script.repeatsLeft).data ?? 0,
     isFirstSupplyPending: script.isFirstSupplyPending,
   });

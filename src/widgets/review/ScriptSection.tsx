@@ -1,14 +1,13 @@
-import { useController, useFormState, useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SaveModeChoice } from './SaveModeChoice';
 import { ScriptFields } from './ScriptFields';
 import { SectionCard } from './SectionCard';
 import { hasScript, type ReviewContext } from '../../features/review/reviewSchema';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
 import { FormSwitch } from '../../shared/forms/FormField';
 import { Disclosure } from '../../shared/ui/Disclosure';
-import { OptionRow } from '../../shared/ui/OptionRow';
-import { RowGroup } from '../../shared/ui/RowGroup';
 
 type ScriptSectionProps = { context: ReviewContext };
 
@@ -17,11 +16,8 @@ export function ScriptSection({ context }: ScriptSectionProps) {
   const { control } = useReviewFormContext();
   const { errors } = useFormState({ control });
   const [isPrescription, script] = useWatch({ control, name: ['isPrescription', 'script'] });
-  const { isScriptExpected, editedScript, summary } = context;
-  const isSecondScript =
-    !editedScript &&
-    summary?.currentScript?.state === 'active' &&
-    hasScript({ isPrescription, script }, context);
+  const { isScriptExpected, editedScript } = context;
+  const isNewScript = !editedScript && hasScript({ isPrescription, script }, context);
   const isFolded = !isScriptExpected && !editedScript;
 
   return (
@@ -40,33 +36,7 @@ export function ScriptSection({ context }: ScriptSectionProps) {
           <ScriptFields context={context} />
         </Disclosure>
       )}
-      {isSecondScript && <SecondScriptChoice />}
+      {isNewScript && <SaveModeChoice context={context} />}
     </SectionCard>
-  );
-}
-
-function SecondScriptChoice() {
-  const { t } = useTranslation('review', { keyPrefix: 'script' });
-  const { field } = useController({
-    control: useReviewFormContext().control,
-    name: 'shouldKeepBothScripts',
-  });
-  return (
-    <RowGroup isPlain>
-      <OptionRow
-        role="radio"
-        title={t('replace')}
-        subtitle={t('replaceDetail')}
-        isSelected={!field.value}
-        onPress={() => field.onChange(false)}
-      />
-      <OptionRow
-        role="radio"
-        title={t('keepBoth')}
-        subtitle={t('keepBothDetail')}
-        isSelected={field.value}
-        onPress={() => field.onChange(true)}
-      />
-    </RowGroup>
   );
 }
