@@ -21,6 +21,7 @@ import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { ShowCodeScreen } from '../screens/showCode/ShowCodeScreen';
 import { LoadingScreen } from '../screens/startup/LoadingScreen';
 import { RecoveryScreen } from '../screens/startup/RecoveryScreen';
+import { CountAllScreen } from '../screens/stock/CountAllScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { TripScreen } from '../screens/trip/TripScreen';
 import type { RootStackParamList } from '../shared/navigation/routes';
@@ -51,6 +52,7 @@ export function RootNavigator() {
           <Stack.Screen name="CardDetail" component={CardDetailScreen} />
           <Stack.Screen name="ShowCode" component={ShowCodeScreen} />
           <Stack.Screen name="RecordPickup" component={RecordPickupScreen} />
+          <Stack.Screen name="CountAll" component={CountAllScreen} />
           <Stack.Screen name="Archive" component={ArchiveScreen} />
           <Stack.Screen name="PharmacyRun" component={PharmacyRunScreen} />
           <Stack.Screen name="PharmacyCounter" component={PharmacyCounterScreen} />

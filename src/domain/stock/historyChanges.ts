@@ -1,6 +1,8 @@
+import { difference } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 
 import { listKnownPickupIds } from './groupPickups';
+import { findLatestRecount } from './pickupQueries';
 import { assertCollectionWithinOwing, createOrderFields } from './stockChanges';
 import type { Recount, StockEvent } from './stockEvent';
 import type { CalendarDate } from '../calendar/calendarDate';
@@ -55,12 +57,13 @@ export function getMaxCorrectedQuantity(
 }
 
 function moveEvent(
-  { records, balance: { recount } }: MedicationSummary,
+  summary: MedicationSummary,
   copies: readonly StockEvent[],
   { date, isInRecount }: StockEventCorrection,
   context: ChangeContext,
 ): StockEvent[] {
-  const otherEvents = records.stockEvents.filter(event => !copies.includes(event));
+  const recount = findLatestRecount(summary, context.today);
+  const otherEvents = summary.records.stockEvents.filter(event => !copies.includes(event));
   const isAlreadyCounted = isInRecount === true && date === recount?.date;
   const isExcluded = isInRecount === false && recount !== null && date < recount.date;
   const fields = {
@@ -75,6 +78,22 @@ function moveEvent(
     ...fields,
     ...(event.kind === 'pickup' && pickupFields),
   }));
+}
+
+/** A date that the user chose replaces the one that later events imposed on `copies`. */
+function planPrecedenceRemoval(
+  { records }: MedicationSummary,
+  copies: readonly StockEvent[],
+): RecordChange[] {
+  const copyIds = copies.map(copy => copy.id);
+  return records.stockEvents.flatMap(({ precedingEventIds = [], ...event }) =>
+    precedingEventIds.some(id => copyIds.includes(id))
+      ? putRecord('stockEvents', {
+          ...event,
+          precedingEventIds: difference(precedingEventIds, copyIds),
+        })
+      : [],
+  );
 }
 
 /** The owing that a pickup created takes the pickup's corrected date. */
@@ -95,6 +114,7 @@ export function planStockEventCorrection(
     ...(isMoved ? moveEvent(summary, copies, correction, context) : copies).map(copy =>
       putRecord('stockEvents', { ...copy, ...fields }),
     ),
+    ...(isMoved ? planPrecedenceRemoval(summary, copies) : []),
     ...listCreatedOwings(summary, copies).map(owing =>
       putRecord('owings', { ...owing, date: fields.date }),
     ),

@@ -1,7 +1,12 @@
 import { inRange } from 'es-toolkit/math';
 
-import type { Pickup } from './stockEvent';
-import { addDays, type CalendarDate, toLocalInstant } from '../calendar/calendarDate';
+import type { Pickup, Recount } from './stockEvent';
+import {
+  addDays,
+  type CalendarDate,
+  getEarlierDate,
+  toLocalInstant,
+} from '../calendar/calendarDate';
 import { getRunOutDate } from '../forecast/forecastMedication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 
@@ -33,4 +38,12 @@ export function findRecentPickup(
         date >= firstDate || inRange(recordedAt, firstTimestamp, endTimestamp),
     )
     .at(-1);
+}
+
+/** Returns the recount that the stock is derived from. One dated after `today` applies today. */
+export function findLatestRecount(
+  { balance: { recount } }: MedicationSummary,
+  today: CalendarDate,
+): Recount | null {
+  return recount && { ...recount, date: getEarlierDate(recount.date, today) };
 }

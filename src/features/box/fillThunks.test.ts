@@ -1,7 +1,11 @@
 import { selectFills } from './boxSelectors';
-import { confirmFillStep, recountPacks } from './fillThunks';
+import { confirmFillStep } from './fillThunks';
 import { createDoses } from '../../../dev/samples/drafts';
-import { addSampleMedication, recordSamplePickup } from '../../../dev/samples/sampleThunks';
+import {
+  addSampleMedication,
+  recordSamplePickup,
+  recountSampleStock,
+} from '../../../dev/samples/sampleThunks';
 import { getNextStep } from '../../../test/boxFactories';
 import { createBoxDevice, createFilledBoxDevice } from '../../../test/createBoxDevice';
 import { getDay, TODAY } from '../../../test/dates';
@@ -170,11 +174,11 @@ describe('a fill in progress', () => {
   });
 });
 
-describe('recountPacks', () => {
+describe('a recount after a fill', () => {
   it('sets the pack stock and keeps the boxed stock', async () => {
     const { dispatch, medicationId, getStock } = await createFilledBoxDevice();
 
-    await dispatch(recountPacks([{ medicationId, packQuantity: toQuantity(20) }]));
+    await dispatch(recountSampleStock(medicationId, 20));
 
     expect(getStock()).toEqual({ packs: 20, box: 7 });
   });

@@ -6,9 +6,6 @@ import {
   planStepConfirmation,
 } from '../../domain/box/fillChanges';
 import type { FillStep } from '../../domain/box/listFillSteps';
-import type { Quantity } from '../../domain/quantity/quantity';
-import { planRecount } from '../../domain/stock/stockChanges';
-import { requireSummary } from '../medications/medicationSelectors';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 
 /** Confirming the last step completes the fill. */
@@ -22,20 +19,5 @@ export function confirmFillStep(fill: Fill, step: FillStep): CommitThunk {
 export function completeFill(fill: Fill): CommitThunk {
   return commitChanges('fillCompleted', (state, { timestamp }) =>
     planFillCompletion(requireBoxModel(state, fill.profileId), fill, timestamp),
-  );
-}
-
-type PackCount = { medicationId: string; packQuantity: Quantity };
-
-export function recountPacks(counts: readonly PackCount[]): CommitThunk {
-  return commitChanges('packsRecounted', (state, context) =>
-    counts.map(({ medicationId, packQuantity }) => {
-      const summary = requireSummary(state, medicationId);
-      return planRecount(
-        summary,
-        { packQuantity, takenSlots: [], openedDate: null, useByDate: null },
-        context,
-      );
-    }),
   );
 }

@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
+import { createPickupDateInput } from './createPickupDateInput';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { getSupplyQuantity } from '../../domain/medications/getSupplyQuantity';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { countSupplies, type ResolvedScript } from '../../domain/scripts/script';
 import { findActiveScript, findUnrecordedScript } from '../../domain/scripts/scriptQueries';
+import { findLatestRecount, isPickupDateRequired } from '../../domain/stock/pickupQueries';
 import type { PickupDraft } from '../../domain/stock/planPickup';
 import { formatDateInput } from '../../shared/format/formatDate';
 import { formatQuantityInput } from '../../shared/format/formatQuantity';
@@ -14,21 +16,24 @@ import { createDependentResolver, useRevalidation } from '../../shared/forms/dep
 import {
   allowBlank,
   createIntegerInput,
-  createPastDateInput,
   createSupplyInput,
+  optionalUseByInput,
   quantityInput,
 } from '../../shared/forms/inputSchemas';
 import { i18n } from '../../shared/i18n/i18n';
 
 /** Record Pickup, as typed. */
-type PickupValues = {
+export type PickupValues = {
   scriptId: string;
   isWithoutScript: boolean;
   received: string;
   owed: string;
   date: string;
   supplyCount: string;
+  useByDate: string;
+  /** The answer for a recount on `date`, and the answer for one after it. */
   isAlreadyCounted: boolean;
+  isInLaterRecount: boolean;
 };
 
 /** Two candidates mean that a new code arrived before the last pickup was recorded, so the user chooses. */
@@ -47,10 +52,13 @@ export function usePickupForm(
   summary: MedicationSummary,
   scriptId: string | undefined,
   today: CalendarDate,
+  initialValues: Partial<PickupValues> = {},
 ) {
   const { medication } = summary;
+  const recount = findLatestRecount(summary, today);
   // A snapshot, so that a sync cannot move the form on to the next repeat while it is open.
   const [candidates] = useState(() => listCandidateScripts(summary, scriptId));
+  const [isDateRequired] = useState(() => isPickupDateRequired(summary, today));
   const findScript = (values: PickupValues) =>
     values.isWithoutScript ? null : (candidates.find(({ id }) => id === values.scriptId) ?? null);
 
@@ -66,26 +74,32 @@ export function usePickupForm(
         isWithoutScript: z.boolean(),
         received: supplyInput,
         owed: allowBlank(supplyInput),
-        date: createPastDateInput(today),
+        date: createPickupDateInput(today),
         supplyCount: script
           ? createIntegerInput(1, countSupplies(script))
           : z.string().transform(() => 1),
+        useByDate: optionalUseByInput,
         isAlreadyCounted: z.boolean(),
+        isInLaterRecount: z.boolean(),
       })
       .refine(({ received, owed }) => received || owed, {
         path: ['received'],
         message: i18n.t('pickup:nothingEntered'),
       })
-      .transform(({ received, owed, date, supplyCount, isAlreadyCounted }) => ({
-        medicationId: medication.id,
-        scriptId: script?.id ?? null,
-        date,
-        receivedQuantity: received,
-        owedQuantity: owed ?? 0,
-        supplyCount,
-        isAlreadyCounted: isAlreadyCounted && date === summary.balance.recount?.date,
-        useByDate: null,
-      }));
+      .transform(
+        ({ received, owed, date, supplyCount, useByDate, isAlreadyCounted, isInLaterRecount }) => ({
+          medicationId: medication.id,
+          scriptId: script?.id ?? null,
+          date,
+          receivedQuantity: received,
+          owedQuantity: owed ?? 0,
+          supplyCount,
+          useByDate,
+          isAlreadyCounted: isAlreadyCounted && date === recount?.date,
+          excludedFromRecountId:
+            recount && date < recount.date && !isInLaterRecount ? recount.id : undefined,
+        }),
+      );
   }
 
   const [firstCandidate] = candidates;
@@ -98,9 +112,12 @@ export function usePickupForm(
         medication.unit,
       ),
       owed: '',
-      date: formatDateInput(today),
+      date: isDateRequired ? '' : formatDateInput(today),
       supplyCount: '1',
+      useByDate: '',
       isAlreadyCounted: false,
+      isInLaterRecount: true,
+      ...initialValues,
     },
     resolver: createDependentResolver(createSchema),
   });
@@ -111,6 +128,8 @@ export function usePickupForm(
     form,
     values,
     candidates,
+    recount,
+    isDateRequired,
     script: findScript(values),
     /** Null while a field is invalid. */
     draft: createSchema(values).safeParse(values).data ?? null,

@@ -1,19 +1,29 @@
+import { intersection, union } from 'es-toolkit/array';
 import { z } from 'zod';
 
-import { type CalendarDate, fromEpochDay } from '../../domain/calendar/calendarDate';
+import { type CalendarDate, fromEpochDay, toEpochDay } from '../../domain/calendar/calendarDate';
 import { MAX_UNITS } from '../../domain/limits';
 import { isContainerForm, type Medication } from '../../domain/medications/medication';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { parseQuantity } from '../../domain/quantity/parseQuantity';
 import { MAX_QUANTITY } from '../../domain/quantity/quantity';
+import { type Slot, slotSchema } from '../../domain/schedules/schedule';
+import { listPackSlots } from '../../domain/stock/listPackSlots';
 import type { StockCount } from '../../domain/stock/stockChanges';
-import { formatDateInput } from '../../shared/format/formatDate';
-import { formatNumber, formatQuantityInput } from '../../shared/format/formatQuantity';
+import { formatDateInput, formatUseByInput } from '../../shared/format/formatDate';
+import {
+  formatContainer,
+  formatNumber,
+  formatQuantityInput,
+  type SupplyUnits,
+} from '../../shared/format/formatQuantity';
 import {
   allowBlank,
+  allowContainers,
   createIntegerInput,
   createPastDateInput,
   ignoreUnless,
+  optionalUseByInput,
   quantityInput,
 } from '../../shared/forms/inputSchemas';
 import { i18n } from '../../shared/i18n/i18n';
@@ -24,9 +34,13 @@ export type CountValues = {
   unopenedCount: string;
   openQuantity: string;
   openedDate: string;
+  takenSlots: Slot[];
+  useByDate: string;
 };
 
-export type CountingRules = Pick<Medication, 'form' | 'unit' | 'usesPerUnit'> & {
+const BLANK_QUANTITIES = { total: '', unopenedCount: '', openQuantity: '' };
+
+export type CountingRules = SupplyUnits & {
   isDiscardedAfterOpening: boolean;
 };
 
@@ -34,10 +48,18 @@ export function getCountingRules(medication: Medication): CountingRules {
   return { ...medication, isDiscardedAfterOpening: medication.discardAfterDays !== null };
 }
 
+/** Returns the slots that an earlier count of today marked as taken. */
+function listKnownTakenSlots(summary: MedicationSummary): Slot[] {
+  const { recount, level } = summary.balance;
+  return recount && toEpochDay(recount.date) === level.day
+    ? intersection(recount.takenSlots, listPackSlots(summary, recount.date))
+    : [];
+}
+
 /** Prefills the count with the pack stock that the app has derived. */
 export function createCountValues(summary: MedicationSummary | null): CountValues {
   if (!summary) {
-    return { total: '', unopenedCount: '', openQuantity: '', openedDate: '' };
+    return { ...BLANK_QUANTITIES, openedDate: '', takenSlots: [], useByDate: '' };
   }
   const { packQuantity, usageModel, balance } = summary;
   const { unit, usesPerUnit } = summary.medication;
@@ -48,7 +70,22 @@ export function createCountValues(summary: MedicationSummary | null): CountValue
     unopenedCount: usesPerUnit ? String(Math.floor(packQuantity / usesPerUnit)) : '',
     openQuantity: formatQuantityInput(openQuantity, unit),
     openedDate: hasOpenedDate ? formatDateInput(fromEpochDay(balance.level.openedDay)) : '',
+    takenSlots: listKnownTakenSlots(summary),
+    useByDate: formatUseByInput(balance.recount?.useByDate ?? null),
   };
+}
+
+/** As `createCountValues`, for a form that states the expected quantity instead of prefilling it. */
+export function createBlankCountValues(
+  summary: MedicationSummary,
+  takenSlots: readonly Slot[],
+): CountValues {
+  const values = createCountValues(summary);
+  return { ...values, ...BLANK_QUANTITIES, takenSlots: union(values.takenSlots, takenSlots) };
+}
+
+export function hasCountedQuantity({ total, unopenedCount, openQuantity }: CountValues): boolean {
+  return `${total}${unopenedCount}${openQuantity}`.trim() !== '';
 }
 
 /** True when the count includes a part-used container that has a discard date. */
@@ -66,27 +103,29 @@ export function createCountSchema(
   const hasContainers = isContainerForm(rules.form);
   const containerSize = rules.usesPerUnit ?? 0;
   const unopenedInput = createIntegerInput(0, MAX_UNITS);
-  const container = i18n.t(`containers.${rules.form}`, { count: 1 });
+  const container = formatContainer(rules.form, 1);
   const openInput = quantityInput.pipe(
-    z.number().max(containerSize || Infinity, i18n.t('review:stock.openTooLarge', { container })),
+    z.number().max(containerSize || Infinity, i18n.t('stock:count.openTooLarge', { container })),
   );
 
   return z
     .object({
-      total: ignoreUnless(!hasContainers, quantityInput),
+      total: ignoreUnless(!hasContainers, allowContainers(quantityInput, rules)),
       unopenedCount: ignoreUnless(
         hasContainers,
         values.openQuantity.trim() ? allowBlank(unopenedInput) : unopenedInput,
       ),
       openQuantity: ignoreUnless(hasContainers, allowBlank(openInput)),
       openedDate: ignoreUnless(isOpenedDateNeeded(values, rules), createPastDateInput(today)),
+      takenSlots: z.array(slotSchema),
+      useByDate: optionalUseByInput,
     })
-    .transform(({ total, unopenedCount, openQuantity, openedDate }, context) => {
+    .transform(({ total, unopenedCount, openQuantity, ...fields }, context) => {
       const packQuantity = total ?? (unopenedCount ?? 0) * containerSize + (openQuantity ?? 0);
       if (packQuantity > MAX_QUANTITY) {
         const message = i18n.t('errors.stockAboveLimit', { maxUnits: formatNumber(MAX_QUANTITY) });
         context.addIssue({ code: 'custom', path: ['unopenedCount'], message });
       }
-      return { packQuantity, takenSlots: [], openedDate, useByDate: null };
+      return { packQuantity, ...fields };
     });
 }

@@ -37,6 +37,14 @@ export function recountStock(medicationId: string, count: StockCount): CommitThu
   ]);
 }
 
+export type MedicationCount = StockCount & { medicationId: string };
+
+export function recountMedications(counts: readonly MedicationCount[]): CommitThunk {
+  return commitChanges('medicationsRecounted', (state, context) =>
+    counts.map(count => planRecount(requireSummary(state, count.medicationId), count, context)),
+  );
+}
+
 export function addOwing(medicationId: string, quantity: Quantity): CommitThunk {
   return commitChanges('owingAdded', (_state, { createId, today }) => [
     putRecord('owings', { id: createId(), medicationId, quantity, date: today, pickupId: null }),

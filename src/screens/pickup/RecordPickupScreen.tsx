@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { previewChanges } from '../../domain/medications/previewChanges';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { planPickup } from '../../domain/stock/planPickup';
-import { useAction } from '../../features/actions/useAction';
 import { useRouteSummary } from '../../features/medications/useRouteSummary';
 import { usePickupForm } from '../../features/pickup/usePickupForm';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { recordPickup } from '../../features/stock/stockThunks';
+import { useStockAction } from '../../features/stock/useStockAction';
 import { formatQuantity } from '../../shared/format/formatQuantity';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
 import { FormSwitch } from '../../shared/forms/FormField';
@@ -24,6 +24,7 @@ import { useAppSelector } from '../../store/hooks';
 import { ForecastLine } from '../../widgets/medication/ForecastLine';
 import { PickupDateFields } from '../../widgets/pickup/PickupDateFields';
 import { PickupQuantityFields } from '../../widgets/pickup/PickupQuantityFields';
+import { RecentPickupBanner } from '../../widgets/pickup/RecentPickupBanner';
 import { RepeatsBanner } from '../../widgets/pickup/RepeatsBanner';
 import { ScriptChoice } from '../../widgets/pickup/ScriptChoice';
 
@@ -38,7 +39,7 @@ function RecordPickup({ summary, scriptId }: RecordPickupProps) {
   const { t } = useTranslation('pickup');
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
-  const { runUndoableAction, isPending } = useAction();
+  const { runStockAction, isPending } = useStockAction(summary.medication.id);
   const [isSaved, setIsSaved] = useState(false);
   const pickup = usePickupForm(summary, scriptId, today);
   const { form, values, candidates, script, draft } = pickup;
@@ -52,7 +53,7 @@ function RecordPickup({ summary, scriptId }: RecordPickupProps) {
   }, [isSaved, navigation]);
 
   const savePickup = form.handleSubmit(validDraft =>
-    runUndoableAction(recordPickup(validDraft), t('saved'), () => setIsSaved(true)),
+    runStockAction(recordPickup(validDraft), t('saved'), () => setIsSaved(true)),
   );
   const isBusy = isPending || isSaved;
   const preview =
@@ -64,6 +65,11 @@ function RecordPickup({ summary, scriptId }: RecordPickupProps) {
       today,
       summary.leadDays,
     );
+  const dateCard = (
+    <Card>
+      <PickupDateFields pickup={pickup} unit={medication.unit} today={today} />
+    </Card>
+  );
 
   return (
     <Screen
@@ -76,6 +82,7 @@ function RecordPickup({ summary, scriptId }: RecordPickupProps) {
         </>
       }
     >
+      {!isBusy && <RecentPickupBanner summary={summary} today={today} />}
       <Card>
         <MedicationHeading
           medication={medication}
@@ -91,20 +98,21 @@ function RecordPickup({ summary, scriptId }: RecordPickupProps) {
           <Banner tone="accent" message={t('noScript')} />
         )}
       </Card>
+      {pickup.isDateRequired && dateCard}
       <Card>
         <PickupQuantityFields pickup={pickup} medication={medication} />
       </Card>
-      <Card>
-        <PickupDateFields pickup={pickup} summary={summary} today={today} />
-        {candidates.length > 0 && (
+      {!pickup.isDateRequired && dateCard}
+      {candidates.length > 0 && (
+        <Card>
           <FormSwitch
             control={form.control}
             name="isWithoutScript"
             title={t('withoutScript')}
             subtitle={t('withoutScriptDetail')}
           />
-        )}
-      </Card>
+        </Card>
+      )}
       <DiscardEditsGuard hasUnsavedEdits={form.formState.isDirty && !isSaved} />
     </Screen>
   );

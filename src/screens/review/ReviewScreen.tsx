@@ -138,7 +138,7 @@ export function ReviewScreen({ navigation, route: { params } }: StackScreenProps
           <MedicationPicker medications={candidates} onPick={target.pickCandidate} />
         )}
         <DoseSection key={summary?.medication.id} context={context} />
-        <StockSection hasBoxedStock={(summary?.boxedQuantity ?? 0) > 0} />
+        <StockSection context={context} />
         {!isScriptFirst && <ScriptSection context={context} />}
       </Screen>
       <DiscardEditsGuard hasUnsavedEdits={isDirty && !saveResult} />

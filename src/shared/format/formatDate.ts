@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 
 import {
+  addDays,
   type CalendarDate,
   countDaysBetween,
   toLocalInstant,
@@ -35,6 +36,13 @@ export function formatDateWithYear(date: CalendarDate): string {
 /** The text of a date field: "28/01/2027". */
 export function formatDateInput(date: CalendarDate | null | undefined): string {
   return date ? formatDatePattern(date, 'dd/MM/yyyy') : '';
+}
+
+/** The text of a use-by field: "05/2027" for a month's last day, as a pack prints it. */
+export function formatUseByInput(date: CalendarDate | null): string {
+  return date && addDays(date, 1).endsWith('-01')
+    ? formatDatePattern(date, 'MM/yyyy')
+    : formatDateInput(date);
 }
 
 /** "Today", "Tomorrow", "In 5 days" or "3 days ago". */

@@ -1,4 +1,4 @@
-import type { DoseUnit, Medication } from '../../domain/medications/medication';
+import type { DoseUnit, Medication, MedicationForm } from '../../domain/medications/medication';
 import { parseQuantity } from '../../domain/quantity/parseQuantity';
 import { ONE_UNIT, type Quantity, toUnits } from '../../domain/quantity/quantity';
 import { i18n } from '../i18n/i18n';
@@ -38,27 +38,59 @@ export function formatQuantity(quantity: Quantity, unit: DoseUnit): string {
   return `${formatNumber(quantity, unit)} ${formatUnit(unit, quantity)}`;
 }
 
-export type SupplyUnits = Pick<Medication, 'form' | 'unit' | 'usesPerUnit'>;
+export type SupplyUnits = Pick<Medication, 'form' | 'unit' | 'usesPerUnit'> &
+  Partial<Pick<Medication, 'unitsPerPack'>>;
+
+/** Returns the dose units in one pen, inhaler, bottle or tube. A liquid's pack is its bottle. */
+export function getContainerSize({
+  form,
+  usesPerUnit,
+  unitsPerPack = null,
+}: SupplyUnits): Quantity | null {
+  return usesPerUnit ?? (form === 'liquid' ? unitsPerPack : null);
+}
+
+/** "pens", or "pen" for a `count` of 1. */
+export function formatContainer(form: MedicationForm, count = 2): string {
+  return i18n.t(`containers.${form}`, { count });
+}
 
 /** "1 inhaler = 200 puffs" for whole containers, and otherwise as `formatQuantity`. */
-export function formatSupply(quantity: Quantity, { form, unit, usesPerUnit }: SupplyUnits): string {
-  const text = formatQuantity(quantity, unit);
-  if (!usesPerUnit || quantity === 0 || quantity % usesPerUnit !== 0) {
+export function formatSupply(quantity: Quantity, medication: SupplyUnits): string {
+  const text = formatQuantity(quantity, medication.unit);
+  const containerSize = getContainerSize(medication);
+  if (!containerSize || quantity === 0 || quantity % containerSize !== 0) {
     return text;
   }
-  const count = quantity / usesPerUnit;
-  return `${count} ${i18n.t(`containers.${form}`, { count })} = ${text}`;
+  const count = quantity / containerSize;
+  return `${count} ${formatContainer(medication.form, count)} = ${text}`;
+}
+
+/** Parses a quantity in dose units, "7,500" or "7,500 units", or in containers, "25 pens". */
+export function parseSupply(text: string, medication: SupplyUnits): Quantity | null {
+  const { form, unit } = medication;
+  const wordIndex = text.search(/[a-z]|$/i);
+  const amount = parseQuantity(text.slice(0, wordIndex));
+  const word = text.slice(wordIndex).trim().toLowerCase();
+  const isNamed = (...names: string[]) => names.some(name => name.toLowerCase() === word);
+  if (amount === null || isNamed('', formatUnit(unit), formatUnit(unit, ONE_UNIT))) {
+    return amount;
+  }
+  const containerSize = getContainerSize(medication);
+  return containerSize && isNamed(formatContainer(form), formatContainer(form, 1))
+    ? Math.round(toUnits(amount) * containerSize)
+    : null;
 }
 
 /** Reads a typed supply back in containers, or gives the size of one. Undefined without containers. */
 export function formatSupplyHint(text: string, medication: SupplyUnits): string | undefined {
-  const { usesPerUnit } = medication;
-  if (!usesPerUnit) {
+  const containerSize = getContainerSize(medication);
+  if (!containerSize) {
     return undefined;
   }
-  const quantity = parseQuantity(text);
+  const quantity = parseSupply(text, medication);
   return formatSupply(
-    quantity && quantity % usesPerUnit === 0 ? quantity : usesPerUnit,
+    quantity && quantity % containerSize === 0 ? quantity : containerSize,
     medication,
   );
 }

@@ -14,14 +14,14 @@ import { TextField, type TextFieldProps } from '../ui/TextField';
 
 // The kit's inputs, bound to one field of a react-hook-form form.
 
-type Binding<Values extends FieldValues, Output, FieldValue> = {
+export type Binding<Values extends FieldValues, Output, FieldValue> = {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, FieldValue>;
 };
 
 type Unbound<Props> = Omit<Props, 'value' | 'onChangeText' | 'errorMessage' | 'ref'>;
 
-function useTextBinding<Values extends FieldValues, Output>(
+export function useTextBinding<Values extends FieldValues, Output>(
   binding: Binding<Values, Output, string>,
 ) {
   const { field, fieldState } = useController(binding);

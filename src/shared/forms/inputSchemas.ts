@@ -2,11 +2,19 @@ import { z } from 'zod';
 
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
+import { parseUseByDate } from '../../domain/calendar/parseUseByDate';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { isContainerForm } from '../../domain/medications/medication';
 import { parseQuantity } from '../../domain/quantity/parseQuantity';
 import { MAX_QUANTITY, type Quantity, toUnits } from '../../domain/quantity/quantity';
-import { formatNumber, formatSupply, formatUnit, type SupplyUnits } from '../format/formatQuantity';
+import {
+  formatNumber,
+  formatQuantityInput,
+  formatSupply,
+  formatUnit,
+  parseSupply,
+  type SupplyUnits,
+} from '../format/formatQuantity';
 import { i18n } from '../i18n/i18n';
 
 // Each schema takes a field's text and gives its domain value, or the message shown beside the field.
@@ -77,12 +85,28 @@ export function allowBlank<Value>(schema: z.ZodType<Value, string>) {
     .pipe(schema.nullable());
 }
 
+export const optionalUseByInput = allowBlank(
+  createParsedInput(
+    parseUseByDate,
+    i18n.t('validation.dateRequired'),
+    i18n.t('stock:useBy.invalid'),
+  ),
+);
+
 /** A field that the form hides gives null, whatever it holds. */
 export function ignoreUnless<Output, Input>(
   isVisible: boolean,
   schema: z.ZodType<Output, Input>,
 ): z.ZodType<Output | null, Input> {
   return isVisible ? schema : z.transform(() => null);
+}
+
+/** Converts text such as "25 pens" to dose units before `input` reads it. */
+export function allowContainers(input: z.ZodType<Quantity, string>, medication: SupplyUnits) {
+  return z
+    .string()
+    .overwrite(text => formatQuantityInput(parseSupply(text, medication)) || text)
+    .pipe(input);
 }
 
 /** Rejects less than one container: a script's "quantity 1" means one inhaler, not one puff. */
@@ -92,7 +116,7 @@ export function createSupplyInput(input: z.ZodType<Quantity, string>, medication
     unit: formatUnit(medication.unit),
     supply: formatSupply(containerSize, medication),
   });
-  return input.pipe(
+  return allowContainers(input, medication).pipe(
     z.number().refine(quantity => quantity === 0 || quantity >= containerSize, message),
   );
 }

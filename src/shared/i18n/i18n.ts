@@ -23,6 +23,7 @@ import review from './en/review.json';
 import scripts from './en/scripts.json';
 import settings from './en/settings.json';
 import showCode from './en/showCode.json';
+import stock from './en/stock.json';
 import sync from './en/sync.json';
 import systemWidgets from './en/systemWidgets.json';
 import transfer from './en/transfer.json';
@@ -52,6 +53,7 @@ const en = {
   scripts,
   settings,
   showCode,
+  stock,
   sync,
   systemWidgets,
   transfer,

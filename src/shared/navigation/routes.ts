@@ -36,6 +36,7 @@ export type RootStackParamList = {
   CardDetail: { medicationId: string };
   ShowCode: { medicationId: string };
   RecordPickup: { medicationId: string; scriptId?: string };
+  CountAll: undefined;
   Archive: undefined;
   PharmacyRun: undefined;
   PharmacyCounter: { itemIds: string[] };

@@ -14,7 +14,7 @@ import type { Quantity } from '../../domain/quantity/quantity';
 import { useAction } from '../../features/actions/useAction';
 import { archiveMedication, deleteMedication } from '../../features/medications/medicationThunks';
 import { addOwing } from '../../features/stock/stockThunks';
-import { formatQuantity, formatSupplyHint } from '../../shared/format/formatQuantity';
+import { formatQuantity } from '../../shared/format/formatQuantity';
 import { Dialog } from '../../shared/ui/Dialog';
 import { IconButton } from '../../shared/ui/IconButton';
 import { ListRow } from '../../shared/ui/ListRow';
@@ -127,8 +127,8 @@ export function CardActions({ summary: { medication }, today, isEditable }: Segm
       >
         <QuantityForm
           label={t('owing.quantity')}
-          hint={formatSupplyHint('', medication)}
-          unit={unit}
+          medication={medication}
+          isSupply
           onSubmit={saveOwing}
         />
       </MedicationSheet>

@@ -2,32 +2,37 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SegmentProps } from './SegmentProps';
-import type { Quantity } from '../../domain/quantity/quantity';
 import type { Owing } from '../../domain/stock/owing';
+import { isPickupDateRequired } from '../../domain/stock/pickupQueries';
+import type { CollectionDraft } from '../../domain/stock/stockChanges';
 import { useAction } from '../../features/actions/useAction';
 import { collectOwing, removeOwing } from '../../features/stock/stockThunks';
+import { useStockAction } from '../../features/stock/useStockAction';
 import { formatShortDate } from '../../shared/format/formatDate';
 import { formatQuantity } from '../../shared/format/formatQuantity';
 import { Button } from '../../shared/ui/Button';
 import { ListRow } from '../../shared/ui/ListRow';
 import { MedicationSheet } from '../medication/MedicationSheet';
-import { QuantityForm } from '../stock/QuantityForm';
+import { CollectionForm } from '../pickup/CollectionForm';
 
 type OwingRowProps = SegmentProps & { owing: Owing };
 
-export function OwingRow({ summary: { medication }, owing, today, isEditable }: OwingRowProps) {
-  const { t } = useTranslation('cardDetail', { keyPrefix: 'owing' });
+export function OwingRow({ summary, owing, today, isEditable }: OwingRowProps) {
+  const { t, i18n } = useTranslation('cardDetail', { keyPrefix: 'owing' });
+  const { medication } = summary;
   const { runUndoableAction } = useAction();
+  const { runStockAction } = useStockAction(medication.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const quantity = formatQuantity(owing.quantity, medication.unit);
   const closeSheet = () => setIsSheetOpen(false);
-  const markCollected = () => collectQuantity(owing.quantity);
+  const markCollected = () =>
+    isPickupDateRequired(summary, today) ? setIsSheetOpen(true) : saveCollection();
 
-  function collectQuantity(collectedQuantity: Quantity) {
+  function saveCollection(draft?: CollectionDraft) {
     const message = t('collected', {
-      quantity: formatQuantity(collectedQuantity, medication.unit),
+      quantity: formatQuantity((draft ?? owing).quantity, medication.unit),
     });
-    runUndoableAction(collectOwing(owing, { quantity: collectedQuantity }), message, closeSheet);
+    runStockAction(collectOwing(owing, draft), message, closeSheet);
   }
 
   return (
@@ -53,11 +58,11 @@ export function OwingRow({ summary: { medication }, owing, today, isEditable }: 
         medication={medication}
         onClose={closeSheet}
       >
-        <QuantityForm
-          label={t('collectedQuantity')}
-          hint={t('collectedQuantityHint')}
-          unit={medication.unit}
-          onSubmit={collectQuantity}
+        <CollectionForm
+          summary={summary}
+          owing={owing}
+          submitLabel={i18n.t('actions.save')}
+          onSubmit={saveCollection}
         />
         <Button
           variant="danger"

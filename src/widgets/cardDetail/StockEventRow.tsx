@@ -8,8 +8,9 @@ import { useTranslation } from 'react-i18next';
 
 import { CorrectionForm } from './CorrectionForm';
 import type { SegmentProps } from './SegmentProps';
+import { getStoredDate } from '../../domain/stock/historyChanges';
 import type { StockEvent } from '../../domain/stock/stockEvent';
-import { formatDate } from '../../shared/format/formatDate';
+import { formatDate, formatDateWithYear } from '../../shared/format/formatDate';
 import { formatNumber } from '../../shared/format/formatQuantity';
 import { joinDetails } from '../../shared/format/formatText';
 import type { Tone } from '../../shared/theme/themes';
@@ -37,7 +38,8 @@ export function StockEventRow({ summary, event, today, isEditable }: StockEventR
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
   const title = t(`kinds.${event.kind}`);
-  const date = formatDate(event.date, today);
+  const date = formatDate(getStoredDate(summary, event), today);
+  const useByDate = event.kind === 'adjust' ? null : event.useByDate;
 
   return (
     <>
@@ -47,6 +49,8 @@ export function StockEventRow({ summary, event, today, isEditable }: StockEventR
         subtitle={joinDetails(
           date,
           event.kind === 'pickup' && event.isAlreadyCounted && t('alreadyCounted'),
+          event.excludedFromRecountId && t('notCounted'),
+          useByDate && t('useBy', { date: formatDateWithYear(useByDate) }),
         )}
         value={getSign(event) + formatNumber(Math.abs(event.quantity), summary.medication.unit)}
         onPress={isEditable ? () => setIsSheetOpen(true) : undefined}

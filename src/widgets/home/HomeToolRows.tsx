@@ -4,10 +4,12 @@ import Luggage from 'lucide-react-native/icons/luggage';
 import { useTranslation } from 'react-i18next';
 
 import { selectArchivedSummaries } from '../../features/medications/medicationSelectors';
+import { selectIsActiveProfileReadOnly } from '../../features/profiles/profileSelectors';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { useAppSelector } from '../../store/hooks';
 import { PauseProfileRow } from '../pauses/PauseProfileRow';
+import { CountAllRow } from '../stock/CountAllRow';
 
 type HomeToolRowsProps = { hasMedications: boolean };
 
@@ -16,12 +18,14 @@ export function HomeToolRows({ hasMedications }: HomeToolRowsProps) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const archivedCount = useAppSelector(state => selectArchivedSummaries(state).length);
+  const isReadOnly = useAppSelector(selectIsActiveProfileReadOnly);
   if (!hasMedications && archivedCount === 0) {
     return null;
   }
 
   return (
     <RowGroup>
+      {hasMedications && !isReadOnly && <CountAllRow />}
       {hasMedications && (
         <ListRow
           icon={Luggage}

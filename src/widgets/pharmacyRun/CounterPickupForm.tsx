@@ -1,13 +1,14 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CounterDraft } from '../../domain/pharmacyRun/counterDraft';
 import type { CounterLine } from '../../features/pharmacyRun/useCounterLines';
 import { usePickupForm } from '../../features/pickup/usePickupForm';
 import { selectToday } from '../../features/session/sessionSelectors';
+import { formatDateInput, formatUseByInput } from '../../shared/format/formatDate';
 import { formatQuantityInput } from '../../shared/format/formatQuantity';
 import { Button } from '../../shared/ui/Button';
 import { useAppSelector } from '../../store/hooks';
+import { PickupDateFields } from '../pickup/PickupDateFields';
 import { PickupQuantityFields } from '../pickup/PickupQuantityFields';
 import { ScriptChoice } from '../pickup/ScriptChoice';
 
@@ -20,29 +21,27 @@ type CounterPickupFormProps = {
 export function CounterPickupForm({ line: { draft, summary }, onSubmit }: CounterPickupFormProps) {
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);
-  const pickup = usePickupForm(summary, undefined, today);
-  const { reset: resetForm, handleSubmit } = pickup.form;
   const { unit } = summary.medication;
-
-  useEffect(() => {
-    resetForm(values => ({
-      ...values,
-      scriptId: draft.scriptId ?? values.scriptId,
-      received: formatQuantityInput(draft.receivedQuantity, unit),
-      owed: formatQuantityInput(draft.owedQuantity || null, unit),
-      supplyCount: String(draft.supplyCount),
-    }));
-  }, [draft, resetForm, unit]);
-
-  const submitForm = handleSubmit(({ scriptId, receivedQuantity, owedQuantity, supplyCount }) =>
-    onSubmit({ scriptId, receivedQuantity, owedQuantity, supplyCount }),
-  );
+  const pickup = usePickupForm(summary, undefined, today, {
+    ...(draft.scriptId && { scriptId: draft.scriptId }),
+    ...(draft.date && { date: formatDateInput(draft.date) }),
+    received: formatQuantityInput(draft.receivedQuantity, unit),
+    owed: formatQuantityInput(draft.owedQuantity || null, unit),
+    supplyCount: String(draft.supplyCount),
+    useByDate: formatUseByInput(draft.useByDate),
+    isAlreadyCounted: draft.isAlreadyCounted,
+    isInLaterRecount: !draft.excludedFromRecountId,
+  });
 
   return (
     <>
       {pickup.candidates.length > 1 && <ScriptChoice pickup={pickup} today={today} />}
+      {pickup.isDateRequired && <PickupDateFields pickup={pickup} unit={unit} today={today} />}
       <PickupQuantityFields pickup={pickup} medication={summary.medication} />
-      <Button label={t('actions.done')} onPress={submitForm} />
+      <Button
+        label={t('actions.done')}
+        onPress={pickup.form.handleSubmit(fields => onSubmit(fields))}
+      />
     </>
   );
 }

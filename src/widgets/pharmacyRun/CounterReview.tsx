@@ -9,11 +9,14 @@ import { useAction } from '../../features/actions/useAction';
 import { recordPharmacyRun } from '../../features/pharmacyRun/recordPharmacyRun';
 import type { CounterLine } from '../../features/pharmacyRun/useCounterLines';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
+import { selectToday } from '../../features/session/sessionSelectors';
 import { formatMedicationName } from '../../shared/format/formatText';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { Screen } from '../../shared/ui/Screen';
 import { Sheet } from '../../shared/ui/Sheet';
+import { useAppSelector } from '../../store/hooks';
+import { CollectionForm } from '../pickup/CollectionForm';
 
 type CounterReviewProps = {
   lines: readonly CounterLine[];
@@ -23,16 +26,22 @@ type CounterReviewProps = {
 };
 
 export function CounterReview({ lines, onDraftChange, onBack, onSaved }: CounterReviewProps) {
-  const { t } = useTranslation('pharmacyRun', { keyPrefix: 'review' });
+  const { t, i18n } = useTranslation('pharmacyRun', { keyPrefix: 'review' });
+  const today = useAppSelector(selectToday);
   const { runUndoableAction, isPending } = useAction();
   const [editedLine, setEditedLine] = useState<CounterLine | null>(null);
   const editedMedication = editedLine?.summary.medication;
+  const editedOwing = editedLine?.summary.openOwings.find(
+    ({ id }) => id === editedLine.draft.owingId,
+  );
   const ownerLabel = useOwnerLabel(editedMedication?.profileId ?? '');
   const includedLines = lines.filter(line => line.draft.isIncluded && !line.isRecorded);
   const count = includedLines.length;
 
   function recordLines() {
-    const incompleteLine = includedLines.find(line => findMissingInput(line.draft, line.summary));
+    const incompleteLine = includedLines.find(line =>
+      findMissingInput(line.draft, line.summary, today),
+    );
     if (incompleteLine) {
       setEditedLine(incompleteLine);
     } else {
@@ -42,6 +51,11 @@ export function CounterReview({ lines, onDraftChange, onBack, onSaved }: Counter
         onSaved,
       );
     }
+  }
+
+  function applyEdit({ draft }: CounterLine, fields: Partial<CounterDraft>) {
+    onDraftChange(draft.itemId, fields);
+    setEditedLine(null);
   }
 
   const renderRow = (line: CounterLine) => (
@@ -74,15 +88,23 @@ export function CounterReview({ lines, onDraftChange, onBack, onSaved }: Counter
         subtitle={ownerLabel}
         onClose={() => setEditedLine(null)}
       >
-        {editedLine && (
-          <CounterPickupForm
-            line={editedLine}
-            onSubmit={fields => {
-              onDraftChange(editedLine.draft.itemId, fields);
-              setEditedLine(null);
-            }}
-          />
-        )}
+        {editedLine &&
+          (editedOwing ? (
+            <CollectionForm
+              summary={editedLine.summary}
+              owing={editedOwing}
+              initialDraft={editedLine.draft}
+              submitLabel={i18n.t('actions.done')}
+              onSubmit={({ quantity, ...fields }) =>
+                applyEdit(editedLine, { ...fields, receivedQuantity: quantity })
+              }
+            />
+          ) : (
+            <CounterPickupForm
+              line={editedLine}
+              onSubmit={fields => applyEdit(editedLine, fields)}
+            />
+          ))}
       </Sheet>
     </Screen>
   );

@@ -5,10 +5,14 @@ import { MedicationCheckRow } from './MedicationCheckRow';
 import { type CounterDraft, findMissingInput } from '../../domain/pharmacyRun/counterDraft';
 import type { CounterLine } from '../../features/pharmacyRun/useCounterLines';
 import { selectIsProfileReadOnly } from '../../features/profiles/profileSelectors';
+import { selectToday } from '../../features/session/sessionSelectors';
+import { formatDate, formatDateWithYear } from '../../shared/format/formatDate';
 import { formatNumber, formatSupply } from '../../shared/format/formatQuantity';
 import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
 import { Button } from '../../shared/ui/Button';
+import { WrapRow } from '../../shared/ui/WrapRow';
 import { useAppSelector } from '../../store/hooks';
+import { RecentPickupBanner } from '../pickup/RecentPickupBanner';
 
 type CounterReviewRowProps = {
   line: CounterLine;
@@ -22,10 +26,10 @@ export function CounterReviewRow({ line, onChange, onEditQuantities }: CounterRe
   const { medication } = summary;
   const isReadOnly = useAppSelector(state => selectIsProfileReadOnly(state, medication.profileId));
   const isSelected = draft.isIncluded && !isRecorded;
-  const missingInput = findMissingInput(draft, summary);
-  const editLabel = t(
-    missingInput ? `review.missing.${missingInput}.action` : 'review.changeQuantity',
-  );
+  const today = useAppSelector(selectToday);
+  const missingInput = findMissingInput(draft, summary, today);
+  const changeKey = draft.owingId ? 'review.changeDetails' : 'review.changeQuantity';
+  const editLabel = t(missingInput ? `review.missing.${missingInput}.action` : changeKey);
 
   function formatOutcome(): string {
     if (isRecorded) {
@@ -40,6 +44,8 @@ export function CounterReviewRow({ line, onChange, onEditQuantities }: CounterRe
     return joinDetails(
       draft.receivedQuantity !== null && formatSupply(draft.receivedQuantity, medication),
       draft.owingId && t('review.owingCollected'),
+      draft.date && draft.date < today && formatDate(draft.date, today),
+      draft.useByDate && t('review.useBy', { date: formatDateWithYear(draft.useByDate) }),
       draft.supplyCount > 1 && t('review.supplies', { count: draft.supplyCount }),
       draft.owedQuantity > 0 &&
         t('review.stillOwed', { quantity: formatNumber(draft.owedQuantity, medication.unit) }),
@@ -54,15 +60,29 @@ export function CounterReviewRow({ line, onChange, onEditQuantities }: CounterRe
       isDisabled={isRecorded}
       onPress={() => onChange({ isIncluded: !draft.isIncluded })}
     >
-      {isSelected && !draft.owingId && (
-        <Button
-          isSmall
-          variant="secondary"
-          icon={Pencil}
-          label={editLabel}
-          accessibleName={`${editLabel}, ${formatMedicationName(medication)}`}
-          onPress={onEditQuantities}
-        />
+      {isSelected && (
+        <>
+          {!draft.owingId && <RecentPickupBanner summary={summary} today={today} />}
+          <WrapRow>
+            {missingInput === 'date' && (
+              <Button
+                isSmall
+                variant="secondary"
+                label={t('review.collectedToday')}
+                accessibleName={`${t('review.collectedToday')}, ${formatMedicationName(medication)}`}
+                onPress={() => onChange({ date: today })}
+              />
+            )}
+            <Button
+              isSmall
+              variant="secondary"
+              icon={missingInput === 'date' ? undefined : Pencil}
+              label={editLabel}
+              accessibleName={`${editLabel}, ${formatMedicationName(medication)}`}
+              onPress={onEditQuantities}
+            />
+          </WrapRow>
+        </>
       )}
     </MedicationCheckRow>
   );

@@ -1,47 +1,48 @@
 import { useTranslation } from 'react-i18next';
 
+import { PickupDateField } from './PickupDateField';
+import { RecountQuestion } from './RecountQuestion';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
-import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import type { DoseUnit } from '../../domain/medications/medication';
 import type { PickupForm } from '../../features/pickup/usePickupForm';
-import { formatDate } from '../../shared/format/formatDate';
 import { formatQuantity } from '../../shared/format/formatQuantity';
-import { FormDateField, FormSwitch } from '../../shared/forms/FormField';
-import { Banner } from '../../shared/ui/Banner';
+import { FormSwitch } from '../../shared/forms/FormField';
 
-type PickupDateFieldsProps = {
-  pickup: PickupForm;
-  summary: MedicationSummary;
-  today: CalendarDate;
-};
+type PickupDateFieldsProps = { pickup: PickupForm; unit: DoseUnit; today: CalendarDate };
 
 /** The pickup's date, and how it relates to the latest recount. */
 export function PickupDateFields({
-  pickup: { form, values },
-  summary,
+  pickup: { form, values, recount, isDateRequired },
+  unit,
   today,
 }: PickupDateFieldsProps) {
   const { t } = useTranslation('pickup');
-  const { recount } = summary.balance;
-  const date = parseCalendarDate(values.date) ?? today;
+  const date = parseCalendarDate(values.date);
 
   return (
     <>
-      <FormDateField control={form.control} name="date" label={t('date')} maxDate={today} />
-      {recount && date === recount.date && (
+      <PickupDateField
+        control={form.control}
+        name="date"
+        today={today}
+        isRequired={isDateRequired}
+      />
+      {recount && date === recount.date && recount.quantity > 0 && (
         <FormSwitch
           control={form.control}
           name="isAlreadyCounted"
           title={t('alreadyCounted')}
-          subtitle={t('alreadyCountedDetail', {
-            quantity: formatQuantity(recount.quantity, summary.medication.unit),
-          })}
+          subtitle={t('alreadyCountedDetail', { quantity: formatQuantity(recount.quantity, unit) })}
         />
       )}
-      {recount && date < recount.date && (
-        <Banner
-          tone="accent"
-          message={t('beforeRecount', { date: formatDate(recount.date, today) })}
+      {recount && date && date < recount.date && (
+        <RecountQuestion
+          recount={recount}
+          unit={unit}
+          today={today}
+          isIncluded={values.isInLaterRecount}
+          onChange={isIncluded => form.setValue('isInLaterRecount', isIncluded)}
         />
       )}
     </>

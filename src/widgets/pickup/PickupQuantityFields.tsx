@@ -5,13 +5,9 @@ import type { Medication } from '../../domain/medications/medication';
 import type { Quantity } from '../../domain/quantity/quantity';
 import { countSupplies } from '../../domain/scripts/script';
 import type { PickupForm } from '../../features/pickup/usePickupForm';
-import {
-  formatNumber,
-  formatQuantity,
-  formatSupplyHint,
-  formatUnit,
-} from '../../shared/format/formatQuantity';
-import { FormTextField } from '../../shared/forms/FormField';
+import { formatNumber, formatQuantity } from '../../shared/format/formatQuantity';
+import { FormQuantityField } from '../../shared/forms/FormQuantityField';
+import { FormUseByField } from '../../shared/forms/FormUseByField';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { Disclosure } from '../../shared/ui/Disclosure';
@@ -45,23 +41,19 @@ export function PickupQuantityFields({
 
   return (
     <>
-      <FormTextField
+      <FormQuantityField
         control={control}
         name="received"
+        medication={medication}
         label={t('received')}
-        hint={formatSupplyHint(values.received, medication)}
-        inputMode="decimal"
-        selectTextOnFocus
-        suffix={formatUnit(unit)}
       />
-      <FormTextField
+      <FormQuantityField
         control={control}
         name="owed"
+        medication={medication}
         label={t('owed')}
         hint={t('owedHint')}
-        inputMode="decimal"
         placeholder="0"
-        suffix={formatUnit(unit)}
       />
       {enteredQuantity > prescribedQuantity && (
         <>
@@ -82,6 +74,7 @@ export function PickupQuantityFields({
           )}
         </>
       )}
+      <FormUseByField control={control} name="useByDate" />
       {script?.state === 'active' && countSupplies(script) > 1 && (
         <Disclosure label={t('more')} hasError={fieldState.invalid}>
           <FieldFrame hint={t('supplyCountHint')}>

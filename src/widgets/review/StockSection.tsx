@@ -1,23 +1,36 @@
-import { useFormState, useWatch } from 'react-hook-form';
+import { get, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SectionCard } from './SectionCard';
 import { isApproximateForm, isContainerForm } from '../../domain/medications/medication';
+import { listPackSlots } from '../../domain/stock/listPackSlots';
+import type { ReviewContext } from '../../features/review/reviewSchema';
 import { getTypedCountingRules } from '../../features/review/reviewValues';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
+import { useReviewPreview } from '../../features/review/useReviewPreview';
 import { selectLeadDays } from '../../features/settings/settingsSelectors';
-import { formatUnit } from '../../shared/format/formatQuantity';
+import { type CountValues, createCountValues } from '../../features/stock/countValues';
+import { formatContainer, formatUnit } from '../../shared/format/formatQuantity';
 import { FormTextField } from '../../shared/forms/FormField';
+import { FormUseByField } from '../../shared/forms/FormUseByField';
 import { Disclosure } from '../../shared/ui/Disclosure';
 import { useAppSelector } from '../../store/hooks';
 import { CountFields } from '../stock/CountFields';
 
-const FOLDED_FIELDS = ['discardAfterDays', 'unitsPerPack', 'leadDays', 'note'] as const;
+const FOLDED_FIELDS = [
+  'count.useByDate',
+  'discardAfterDays',
+  'unitsPerPack',
+  'leadDays',
+  'note',
+] as const;
 
-type StockSectionProps = { hasBoxedStock: boolean };
+const ZERO_COUNT: CountValues = { ...createCountValues(null), total: '0', unopenedCount: '0' };
 
-export function StockSection({ hasBoxedStock }: StockSectionProps) {
-  const { t } = useTranslation(['review', 'common']);
+type StockSectionProps = { context: ReviewContext };
+
+export function StockSection({ context }: StockSectionProps) {
+  const { t } = useTranslation(['review', 'stock']);
   const defaultLeadDays = useAppSelector(selectLeadDays);
   const { control, getValues } = useReviewFormContext();
   const { errors } = useFormState({ control });
@@ -25,6 +38,9 @@ export function StockSection({ hasBoxedStock }: StockSectionProps) {
     control,
     name: ['dosageForm', 'usesPerUnit', 'discardAfterDays'],
   });
+  // The chips depend on the typed dose alone, so they appear before the count is valid.
+  const preview = useReviewPreview(context, { count: ZERO_COUNT });
+  const packSlots = preview ? listPackSlots(preview, context.today) : [];
   const rules = getTypedCountingRules({ dosageForm, usesPerUnit, discardAfterDays });
   const hasContainers = isContainerForm(rules.form);
   const unit = formatUnit(rules.unit);
@@ -34,7 +50,7 @@ export function StockSection({ hasBoxedStock }: StockSectionProps) {
       control={control}
       name="usesPerUnit"
       label={t('stock.usesPerUnit', {
-        container: t(`common:containers.${rules.form}`, { count: 1 }),
+        container: formatContainer(rules.form, 1),
       })}
       hint={isApproximateForm(rules.form) ? t('stock.usesPerUnitEstimate') : undefined}
       inputMode="decimal"
@@ -45,15 +61,20 @@ export function StockSection({ hasBoxedStock }: StockSectionProps) {
   return (
     <SectionCard title={t('sections.stock')}>
       {hasContainers && containerSizeField}
-      <CountFields rules={rules} hasBoxedStock={hasBoxedStock} />
+      <CountFields
+        rules={rules}
+        packSlots={packSlots}
+        hint={t(context.summary?.boxedQuantity ? 'stock:count.hintWithBox' : 'stock:count.hint')}
+      />
       <Disclosure
         label={t('stock.more')}
         isInitiallyOpen={FOLDED_FIELDS.some(name => getValues(name) !== '')}
         hasError={
-          FOLDED_FIELDS.some(name => errors[name]) ||
+          FOLDED_FIELDS.some(name => get(errors, name)) ||
           (!hasContainers && Boolean(errors.usesPerUnit))
         }
       >
+        <FormUseByField control={control} name="count.useByDate" />
         <FormTextField
           control={control}
           name="discardAfterDays"

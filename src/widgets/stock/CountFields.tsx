@@ -1,29 +1,56 @@
-import { useFormContext, useWatch } from 'react-hook-form';
+import { xor } from 'es-toolkit/array';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { TakenSlotChips } from './TakenSlotChips';
 import { isContainerForm } from '../../domain/medications/medication';
+import type { Slot } from '../../domain/schedules/schedule';
 import { selectToday } from '../../features/session/sessionSelectors';
 import {
   type CountingRules,
   type CountValues,
   isOpenedDateNeeded,
 } from '../../features/stock/countValues';
-import { formatUnit } from '../../shared/format/formatQuantity';
+import type { BatchCountValues } from '../../features/stock/useBatchCountForm';
+import { formatContainer, formatUnit } from '../../shared/format/formatQuantity';
 import { FormDateField, FormTextField } from '../../shared/forms/FormField';
+import { FormQuantityField } from '../../shared/forms/FormQuantityField';
 import { Columns } from '../../shared/ui/Columns';
 import { FieldFrame } from '../../shared/ui/FieldFrame';
 import { useAppSelector } from '../../store/hooks';
 
-type CountFieldsProps = { rules: CountingRules; hasBoxedStock: boolean };
+export type CountFieldsProps = {
+  /** The path of the `CountValues` in the surrounding `FormProvider`. */
+  name?: 'count' | `counts.${number}`;
+  rules: CountingRules;
+  packSlots: readonly Slot[];
+  label?: string;
+  hint?: string;
+  placeholder?: string;
+  /** Names the inputs for a screen reader, in a form that counts several medications. */
+  medicationName?: string;
+};
 
-/** The inputs of a stock count. The surrounding `FormProvider` must have a `count` field. */
-export function CountFields({ rules, hasBoxedStock }: CountFieldsProps) {
-  const { t } = useTranslation(['review', 'common']);
+/** What is in the packs now, and which of today's doses have already left them. */
+export function CountFields({
+  name = 'count',
+  rules,
+  packSlots,
+  label,
+  hint,
+  placeholder,
+  medicationName,
+}: CountFieldsProps) {
+  const { t } = useTranslation('stock', { keyPrefix: 'count' });
   const today = useAppSelector(selectToday);
-  const { control } = useFormContext<{ count: CountValues }>();
-  const count = useWatch({ control, name: 'count' });
-  const unit = formatUnit(rules.unit);
-  const hint = t(hasBoxedStock ? 'stock.currentHintWithBox' : 'stock.currentHint');
+  const { control } = useFormContext<{ count: CountValues } & BatchCountValues>();
+  const count = useWatch({ control, name });
+  const { field: takenSlots } = useController({ control, name: `${name}.takenSlots` });
+  const totalLabel = label ?? t('current');
+  const getLabelProps = (text: string) => ({
+    label: text,
+    'aria-label': medicationName ? t('fieldOf', { label: text, name: medicationName }) : text,
+  });
 
   return (
     <>
@@ -32,39 +59,45 @@ export function CountFields({ rules, hasBoxedStock }: CountFieldsProps) {
           <Columns>
             <FormTextField
               control={control}
-              name="count.unopenedCount"
-              label={t('stock.unopened')}
+              name={`${name}.unopenedCount`}
+              {...getLabelProps(t('unopened'))}
               inputMode="numeric"
-              suffix={t(`common:containers.${rules.form}`, { count: 2 })}
+              suffix={formatContainer(rules.form)}
             />
             <FormTextField
               control={control}
-              name="count.openQuantity"
-              label={t('stock.open')}
+              name={`${name}.openQuantity`}
+              {...getLabelProps(t('open'))}
               inputMode="decimal"
-              suffix={unit}
+              suffix={formatUnit(rules.unit)}
             />
           </Columns>
         </FieldFrame>
       ) : (
-        <FormTextField
+        <FormQuantityField
           control={control}
-          name="count.total"
-          label={t('stock.current')}
+          name={`${name}.total`}
+          medication={rules}
+          label={totalLabel}
+          aria-label={medicationName ?? totalLabel}
           hint={hint}
-          inputMode="decimal"
-          selectTextOnFocus
-          suffix={unit}
+          placeholder={placeholder}
         />
       )}
       {isOpenedDateNeeded(count, rules) && (
         <FormDateField
           control={control}
-          name="count.openedDate"
-          label={t('stock.openedDate')}
+          name={`${name}.openedDate`}
+          {...getLabelProps(t('openedDate'))}
           maxDate={today}
         />
       )}
+      <TakenSlotChips
+        medicationName={medicationName}
+        slots={packSlots}
+        takenSlots={count.takenSlots}
+        onToggle={slot => takenSlots.onChange(xor(count.takenSlots, [slot]))}
+      />
     </>
   );
 }

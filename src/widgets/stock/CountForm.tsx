@@ -1,8 +1,12 @@
+import { difference, intersection } from 'es-toolkit/array';
 import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { CountFields } from './CountFields';
+import { CountFields, type CountFieldsProps } from './CountFields';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import type { Slot } from '../../domain/schedules/schedule';
+import { listPackSlots } from '../../domain/stock/listPackSlots';
 import type { StockCount } from '../../domain/stock/stockChanges';
 import { selectToday } from '../../features/session/sessionSelectors';
 import {
@@ -12,30 +16,54 @@ import {
   getCountingRules,
 } from '../../features/stock/countValues';
 import { createDependentResolver, useRevalidation } from '../../shared/forms/dependentFields';
+import { FormUseByField } from '../../shared/forms/FormUseByField';
 import { Button } from '../../shared/ui/Button';
 import { useAppSelector } from '../../store/hooks';
 
-type CountFormProps = {
+type CountFormProps = Pick<CountFieldsProps, 'label' | 'hint'> & {
   summary: MedicationSummary;
+  initialValues?: CountValues;
+  /** Slots that the caller has already asked about. */
+  answeredSlots?: readonly Slot[];
   submitLabel: string;
+  isPending?: boolean;
   onSubmit: (count: StockCount) => void;
 };
 
-export function CountForm({ summary, submitLabel, onSubmit }: CountFormProps) {
+export function CountForm({
+  summary,
+  initialValues,
+  answeredSlots = [],
+  submitLabel,
+  isPending,
+  onSubmit,
+  ...fieldProps
+}: CountFormProps) {
+  const { t } = useTranslation('stock', { keyPrefix: 'count' });
   const today = useAppSelector(selectToday);
   const rules = getCountingRules(summary.medication);
+  const packSlots = difference(listPackSlots(summary, today), answeredSlots);
   const form = useForm({
-    defaultValues: { count: createCountValues(summary) },
+    defaultValues: { count: initialValues ?? createCountValues(summary) },
     resolver: createDependentResolver(({ count }: { count: CountValues }) =>
       z.object({ count: createCountSchema(count, rules, today) }),
     ),
   });
   useRevalidation(form);
+  const submitForm = form.handleSubmit(({ count }) =>
+    onSubmit({ ...count, takenSlots: intersection(count.takenSlots, packSlots) }),
+  );
 
   return (
     <FormProvider {...form}>
-      <CountFields rules={rules} hasBoxedStock={summary.boxedQuantity > 0} />
-      <Button label={submitLabel} onPress={form.handleSubmit(({ count }) => onSubmit(count))} />
+      <CountFields
+        rules={rules}
+        packSlots={packSlots}
+        hint={t(summary.boxedQuantity > 0 ? 'hintWithBox' : 'hint')}
+        {...fieldProps}
+      />
+      <FormUseByField control={form.control} name="count.useByDate" />
+      <Button label={submitLabel} isLoading={isPending} onPress={submitForm} />
     </FormProvider>
   );
 }

@@ -3,38 +3,41 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import type { DoseUnit } from '../../domain/medications/medication';
+import type { Medication } from '../../domain/medications/medication';
 import type { Quantity } from '../../domain/quantity/quantity';
-import { formatUnit } from '../../shared/format/formatQuantity';
-import { FormTextField } from '../../shared/forms/FormField';
-import { positiveQuantityInput } from '../../shared/forms/inputSchemas';
+import { FormQuantityField } from '../../shared/forms/FormQuantityField';
+import {
+  allowContainers,
+  createSupplyInput,
+  positiveQuantityInput,
+} from '../../shared/forms/inputSchemas';
 import { Button } from '../../shared/ui/Button';
-
-const quantityFormSchema = z.object({ quantity: positiveQuantityInput });
 
 type QuantityFormProps = {
   label: string;
   hint?: string;
-  unit: DoseUnit;
+  medication: Medication;
+  /** The quantity comes from a pharmacy, so it has the checks of a pickup. */
+  isSupply?: boolean;
   onSubmit: (quantity: Quantity) => void;
 };
 
 /** One positive quantity and a Save button. */
-export function QuantityForm({ label, hint, unit, onSubmit }: QuantityFormProps) {
+export function QuantityForm({ label, hint, medication, isSupply, onSubmit }: QuantityFormProps) {
   const { t } = useTranslation();
+  const createInput = isSupply ? createSupplyInput : allowContainers;
   const { control, handleSubmit } = useForm({
     defaultValues: { quantity: '' },
-    resolver: zodResolver(quantityFormSchema),
+    resolver: zodResolver(z.object({ quantity: createInput(positiveQuantityInput, medication) })),
   });
   return (
     <>
-      <FormTextField
+      <FormQuantityField
         control={control}
         name="quantity"
+        medication={medication}
         label={label}
         hint={hint}
-        inputMode="decimal"
-        suffix={formatUnit(unit)}
       />
       <Button
         label={t('actions.save')}

@@ -5,10 +5,10 @@ import { CountForm } from './CountForm';
 import { QuantityForm } from './QuantityForm';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { StockCount } from '../../domain/stock/stockChanges';
-import { useAction } from '../../features/actions/useAction';
+import { describeCountResult } from '../../features/stock/describeStock';
 import { recountStock } from '../../features/stock/stockThunks';
+import { useStockAction } from '../../features/stock/useStockAction';
 import { useStockAdjustment } from '../../features/stock/useStockAdjustment';
-import { formatQuantity } from '../../shared/format/formatQuantity';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { MedicationSheet } from '../medication/MedicationSheet';
 
@@ -32,17 +32,13 @@ export function StockSheet({ isOpen, summary, onClose }: StockFormProps & { isOp
 
 function StockForm({ summary, onClose }: StockFormProps) {
   const { t } = useTranslation(['cardDetail', 'common']);
-  const { id, unit } = summary.medication;
-  const { runUndoableAction } = useAction();
+  const { id } = summary.medication;
+  const { runStockAction, isPending } = useStockAction(id);
   const applyAdjustment = useStockAdjustment(summary.medication);
   const [mode, setMode] = useState<(typeof MODES)[number]>('set');
 
   function saveCount(count: StockCount) {
-    runUndoableAction(
-      recountStock(id, count),
-      t('stock.counted', { quantity: formatQuantity(count.packQuantity, unit) }),
-      onClose,
-    );
+    runStockAction(recountStock(id, count), result => describeCountResult(count, result), onClose);
   }
 
   return (
@@ -53,12 +49,17 @@ function StockForm({ summary, onClose }: StockFormProps) {
         onChange={setMode}
       />
       {mode === 'set' ? (
-        <CountForm summary={summary} submitLabel={t('common:actions.save')} onSubmit={saveCount} />
+        <CountForm
+          summary={summary}
+          submitLabel={t('common:actions.save')}
+          isPending={isPending}
+          onSubmit={saveCount}
+        />
       ) : (
         <QuantityForm
           label={t(`stock.amounts.${mode}`)}
           hint={mode === 'add' ? t('stock.addHint') : undefined}
-          unit={unit}
+          medication={summary.medication}
           onSubmit={quantity => applyAdjustment(mode === 'add' ? quantity : -quantity, onClose)}
         />
       )}

@@ -1,53 +1,47 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { FillFrame } from './FillFrame';
 import type { Fill } from '../../../domain/box/box';
 import type { BoxEntry } from '../../../domain/box/boxModel';
+import type { Slot } from '../../../domain/schedules/schedule';
 import { useAction } from '../../../features/actions/useAction';
-import { recountPacks } from '../../../features/box/fillThunks';
-import { formatNumber, formatUnit } from '../../../shared/format/formatQuantity';
-import { formatMedicationName } from '../../../shared/format/formatText';
+import { selectSummary } from '../../../features/medications/medicationSelectors';
+import { recountMedications } from '../../../features/stock/stockThunks';
+import { useBatchCountForm } from '../../../features/stock/useBatchCountForm';
 import { DiscardEditsGuard } from '../../../shared/forms/DiscardEditsGuard';
-import { FormTextField } from '../../../shared/forms/FormField';
-import { allowBlank, quantityInput } from '../../../shared/forms/inputSchemas';
-import { Card } from '../../../shared/ui/Card';
+import { useAppStore } from '../../../store/hooks';
+import { BatchCountFields } from '../../stock/BatchCountFields';
 import { PageHeading } from '../PageHeading';
 import { WizardButtons } from '../WizardButtons';
-
-const recountSchema = z.object({
-  counts: z.array(z.object({ medicationId: z.string(), packQuantity: allowBlank(quantityInput) })),
-});
 
 type FillRecountProps = {
   fill: Fill;
   initialEntries: readonly BoxEntry[];
+  initialTakenSlots: readonly Slot[];
   onBack?: () => void;
   onDone: () => void;
 };
 
-export function FillRecount({ fill, initialEntries, onBack, onDone }: FillRecountProps) {
+export function FillRecount({
+  fill,
+  initialEntries,
+  initialTakenSlots,
+  onBack,
+  onDone,
+}: FillRecountProps) {
   const { t } = useTranslation('box', { keyPrefix: 'recount' });
+  const store = useAppStore();
   const { runAction, isPending } = useAction();
-  // The fields are bound by index, so the list must not change while the form is open.
-  const [entries] = useState(initialEntries);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(recountSchema),
-    defaultValues: {
-      counts: entries.map(entry => ({ medicationId: entry.medication.id, packQuantity: '' })),
-    },
-  });
-  const { isDirty } = formState;
-
-  const saveCounts = handleSubmit(({ counts }) => {
-    const enteredCounts = counts.flatMap(({ medicationId, packQuantity }) =>
-      packQuantity === null ? [] : { medicationId, packQuantity },
-    );
-    runAction(recountPacks(enteredCounts), { onSuccess: onDone });
-  });
+  const batch = useBatchCountForm(
+    initialEntries.flatMap(
+      ({ medication }) => selectSummary(store.getState(), medication.id) ?? [],
+    ),
+    initialTakenSlots,
+  );
+  const hasCounts = batch.countedRowCount > 0;
+  const saveCounts = batch.form.handleSubmit(counts =>
+    runAction(recountMedications(counts), { onSuccess: onDone }),
+  );
 
   return (
     <FillFrame
@@ -55,29 +49,17 @@ export function FillRecount({ fill, initialEntries, onBack, onDone }: FillRecoun
       title={t('title')}
       footer={
         <WizardButtons
-          nextLabel={t(isDirty ? 'save' : 'skip')}
+          nextLabel={t(hasCounts ? 'save' : 'skip')}
           isPending={isPending}
           // Going back would discard the typed counts.
-          onBack={isDirty ? undefined : onBack}
+          onBack={hasCounts ? undefined : onBack}
           onNext={saveCounts}
         />
       }
     >
       <PageHeading title={t('heading')} message={t('message')} />
-      <Card>
-        {entries.map(({ medication, packQuantity }, index) => (
-          <FormTextField
-            key={medication.id}
-            control={control}
-            name={`counts.${index}.packQuantity`}
-            label={formatMedicationName(medication)}
-            hint={t('expected', { quantity: formatNumber(packQuantity) })}
-            suffix={formatUnit(medication.unit)}
-            inputMode="decimal"
-          />
-        ))}
-      </Card>
-      <DiscardEditsGuard hasUnsavedEdits={isDirty} />
+      <BatchCountFields batch={batch} />
+      <DiscardEditsGuard hasUnsavedEdits={hasCounts} />
     </FillFrame>
   );
 }

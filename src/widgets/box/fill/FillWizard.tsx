@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit/array';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import type { Fill } from '../../../domain/box/box';
 import type { BoxModel } from '../../../domain/box/boxModel';
 import { isFillInProgress, resolveFill } from '../../../domain/box/fillSession';
 import { listFillSteps } from '../../../domain/box/listFillSteps';
+import type { Slot } from '../../../domain/schedules/schedule';
 import { useAction } from '../../../features/actions/useAction';
 import { completeFill, confirmFillStep } from '../../../features/box/fillThunks';
 import { Banner } from '../../../shared/ui/Banner';
@@ -31,6 +33,7 @@ export function FillWizard({ model, initialFill }: FillWizardProps) {
   // How many steps the user has gone back from the first unconfirmed one.
   const [backCount, setBackCount] = useState(0);
   const [isRecountDone, setIsRecountDone] = useState(false);
+  const [takenSlots, setTakenSlots] = useState<Slot[]>([]);
 
   const fill = resolveFill(model, initialFill);
   const steps = listFillSteps(model, fill);
@@ -64,7 +67,13 @@ export function FillWizard({ model, initialFill }: FillWizardProps) {
         {!step.isConfirmed && isResumed && <Banner tone="accent" message={t('step.resumed')} />}
         <StepCard step={step} fill={fill} today={model.today} />
         <StepGrids step={step} fill={fill} model={model} />
-        {!step.isConfirmed && !step.entry.isDeleted && <PackCountButton step={step} />}
+        {!step.isConfirmed && !step.entry.isDeleted && (
+          <PackCountButton
+            step={step}
+            takenSlots={takenSlots}
+            onCounted={slots => setTakenSlots(union(takenSlots, slots))}
+          />
+        )}
       </FillFrame>
     );
   }
@@ -99,6 +108,7 @@ export function FillWizard({ model, initialFill }: FillWizardProps) {
     <FillRecount
       fill={fill}
       initialEntries={countableEntries}
+      initialTakenSlots={takenSlots}
       onBack={showPreviousStep}
       onDone={() => setIsRecountDone(true)}
     />

@@ -1,68 +1,50 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import type { FillStep } from '../../../domain/box/listFillSteps';
-import type { Quantity } from '../../../domain/quantity/quantity';
+import { toEpochDay } from '../../../domain/calendar/calendarDate';
+import type { Slot } from '../../../domain/schedules/schedule';
+import type { StockCount } from '../../../domain/stock/stockChanges';
 import { useAction } from '../../../features/actions/useAction';
-import { recountPacks } from '../../../features/box/fillThunks';
-import { formatNumber, formatUnit } from '../../../shared/format/formatQuantity';
+import { selectSummary } from '../../../features/medications/medicationSelectors';
+import { selectToday } from '../../../features/session/sessionSelectors';
+import { createBlankCountValues } from '../../../features/stock/countValues';
+import { recountStock } from '../../../features/stock/stockThunks';
+import { formatNumber } from '../../../shared/format/formatQuantity';
 import { formatMedicationName } from '../../../shared/format/formatText';
-import { FormTextField } from '../../../shared/forms/FormField';
-import { quantityInput } from '../../../shared/forms/inputSchemas';
 import { Button } from '../../../shared/ui/Button';
 import { Sheet } from '../../../shared/ui/Sheet';
+import { useAppSelector } from '../../../store/hooks';
+import { CountForm } from '../../stock/CountForm';
 
-const packCountSchema = z.object({ quantity: quantityInput });
-
-type PackCountFormProps = {
+type PackCountButtonProps = {
   step: FillStep;
-  isPending: boolean;
-  onSave: (quantity: Quantity) => void;
+  /** The answer from an earlier count of this fill. */
+  takenSlots: readonly Slot[];
+  onCounted: (takenSlots: Slot[]) => void;
 };
 
-function PackCountForm({ step: { entry, takenQuantity }, isPending, onSave }: PackCountFormProps) {
-  const { t } = useTranslation(['box', 'common']);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(packCountSchema),
-    defaultValues: { quantity: '' },
-  });
-  const expectedQuantity = Math.max(0, entry.packQuantity - takenQuantity);
-  return (
-    <>
-      <FormTextField
-        control={control}
-        name="quantity"
-        label={t('packCount.label')}
-        hint={t('packCount.hint', { quantity: formatNumber(expectedQuantity) })}
-        suffix={formatUnit(entry.medication.unit)}
-        inputMode="decimal"
-      />
-      <Button
-        label={t('common:actions.save')}
-        isLoading={isPending}
-        onPress={handleSubmit(({ quantity }) => onSave(quantity))}
-      />
-    </>
-  );
-}
-
-type PackCountButtonProps = { step: FillStep };
-
 /** Corrects the pack stock in the middle of a step, which recalculates the step's cells. */
-export function PackCountButton({ step }: PackCountButtonProps) {
-  const { t } = useTranslation('box');
+export function PackCountButton({ step, takenSlots, onCounted }: PackCountButtonProps) {
+  const { t } = useTranslation(['box', 'common']);
+  const { medication } = step.entry;
+  const today = useAppSelector(selectToday);
+  const summary = useAppSelector(state => selectSummary(state, medication.id));
   const { runAction, isPending } = useAction();
   const [isOpen, setIsOpen] = useState(false);
-  const { medication } = step.entry;
-  const closeSheet = () => setIsOpen(false);
+  const expectedQuantity = Math.max(0, step.entry.packQuantity - step.takenQuantity);
+  // The fill began by asking about today's cells, and `step.takenQuantity` is that answer.
+  const answeredSlots = step.cells
+    .filter(cell => cell.day === toEpochDay(today) && cell.scheduledAmount > 0)
+    .map(cell => cell.slot);
 
-  function saveCount(countedQuantity: Quantity) {
-    const packQuantity = countedQuantity + step.takenQuantity;
-    runAction(recountPacks([{ medicationId: medication.id, packQuantity }]), {
-      onSuccess: closeSheet,
+  function saveCount(count: StockCount) {
+    const packQuantity = count.packQuantity + step.takenQuantity;
+    runAction(recountStock(medication.id, { ...count, packQuantity }), {
+      onSuccess: () => {
+        onCounted(count.takenSlots);
+        setIsOpen(false);
+      },
     });
   }
 
@@ -78,9 +60,20 @@ export function PackCountButton({ step }: PackCountButtonProps) {
         isOpen={isOpen}
         title={t('packCount.title')}
         subtitle={formatMedicationName(medication)}
-        onClose={closeSheet}
+        onClose={() => setIsOpen(false)}
       >
-        <PackCountForm step={step} isPending={isPending} onSave={saveCount} />
+        {summary && (
+          <CountForm
+            summary={summary}
+            initialValues={createBlankCountValues(summary, takenSlots)}
+            answeredSlots={answeredSlots}
+            label={t('packCount.label')}
+            hint={t('packCount.hint', { quantity: formatNumber(expectedQuantity) })}
+            submitLabel={t('common:actions.save')}
+            isPending={isPending}
+            onSubmit={saveCount}
+          />
+        )}
       </Sheet>
     </>
   );

@@ -1,0 +1,26 @@
+import { buildBoxContents, getFilledAmount } from '../box/boxContents';
+import { type CalendarDate, toEpochDay } from '../calendar/calendarDate';
+import { isActiveMedication } from '../medications/medication';
+import { type MedicationSummary, summarizeMedication } from '../medications/summarizeMedication';
+import { getDoseAmount } from '../schedules/doseTimeline';
+import { type Slot, SLOTS } from '../schedules/schedule';
+
+/** Returns the slots whose dose on `date` comes from the packs, because the box does not hold it. */
+export function listPackSlots(summary: MedicationSummary, date: CalendarDate): Slot[] {
+  const { medication, records, leadDays } = summary;
+  // A count restores an archived medication, whose doses then resume.
+  const { timeline } = isActiveMedication(medication)
+    ? summary.usageModel
+    : summarizeMedication(
+        { ...records, medication: { ...medication, archivedDate: null } },
+        date,
+        leadDays,
+      ).usageModel;
+  const day = toEpochDay(date);
+  const contents = buildBoxContents(records.fills, date);
+  return SLOTS.filter(
+    slot =>
+      getDoseAmount(timeline, day, slot) > 0 &&
+      getFilledAmount(contents, medication.id, day, slot) === 0,
+  );
+}

@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { compareByName } from '../../domain/box/boxModel';
+import { useAction } from '../../features/actions/useAction';
+import {
+  requireSummary,
+  selectProfileSummaries,
+} from '../../features/medications/medicationSelectors';
+import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
+import { getUnusableQuantity } from '../../features/stock/describeStock';
+import { type MedicationCount, recountMedications } from '../../features/stock/stockThunks';
+import { useBatchCountForm } from '../../features/stock/useBatchCountForm';
+import { formatList, joinDetails } from '../../shared/format/formatText';
+import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
+import type { StackScreenProps } from '../../shared/navigation/routes';
+import { Button } from '../../shared/ui/Button';
+import { Screen } from '../../shared/ui/Screen';
+import { useAppSelector, useAppStore } from '../../store/hooks';
+import { toastShown } from '../../store/toastSlice';
+import { PageHeading } from '../../widgets/box/PageHeading';
+import { BatchCountFields } from '../../widgets/stock/BatchCountFields';
+
+export function CountAllScreen({ navigation }: StackScreenProps<'CountAll'>) {
+  const { t } = useTranslation('stock', { keyPrefix: 'countAll' });
+  const store = useAppStore();
+  const summaries = useAppSelector(selectProfileSummaries);
+  const { runAction, isPending } = useAction();
+  const [isSaved, setIsSaved] = useState(false);
+  const batch = useBatchCountForm([...summaries].sort(compareByName));
+  const { form, rows, countedRowCount } = batch;
+  const ownerLabel = useOwnerLabel(rows[0]?.summary.medication.profileId ?? '');
+
+  // The screen closes in an effect, after `DiscardEditsGuard` has rendered without unsaved edits.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  function describeResult(counts: readonly MedicationCount[]): string {
+    const names = counts.flatMap(count => {
+      const summary = requireSummary(store.getState(), count.medicationId);
+      return getUnusableQuantity(count, summary) > 0 ? summary.medication.name : [];
+    });
+    return joinDetails(
+      t('saved', { count: counts.length }),
+      names.length > 0 && t('pastDate', { names: formatList(names) }),
+    );
+  }
+
+  const saveCounts = form.handleSubmit(counts =>
+    runAction(recountMedications(counts), {
+      onSuccess: undoableChanges => {
+        store.dispatch(toastShown({ message: describeResult(counts), undoableChanges }));
+        setIsSaved(true);
+      },
+    }),
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={ownerLabel}
+      footer={
+        <Button
+          label={t('save', { count: countedRowCount })}
+          isDisabled={countedRowCount === 0}
+          isLoading={isPending || isSaved}
+          onPress={saveCounts}
+        />
+      }
+    >
+      <PageHeading
+        title={t(rows.some(row => row.summary.boxedQuantity > 0) ? 'headingWithBox' : 'heading')}
+        message={t('message')}
+      />
+      <BatchCountFields batch={batch} />
+      <DiscardEditsGuard hasUnsavedEdits={countedRowCount > 0 && !isSaved} />
+    </Screen>
+  );
+}
