@@ -3,4 +3,6 @@ module.exports = {
   printWidth: 100,
   singleQuote: true,
   trailingComma: 'all',
+  // Keeps each product on one line.
+  overrides: [{ files: 'catalog.json', options: { printWidth: 200 } }],
 };
