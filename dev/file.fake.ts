@@ -1,18 +1,25 @@
+import { Buffer } from 'buffer';
+
 import type { FileService, PickedFile } from '../src/services/FileService';
 
 /** False in Jest, where there is no file chooser and nothing to download to. */
 export const IS_BROWSER = typeof document !== 'undefined';
 
-type TextFile = { name: string; text: string };
+type TextFile = { name: string; text: string; encoding?: BufferEncoding };
+type BinaryFile = { name: string; bytes: Uint8Array };
 
-function openFileChooser(): Promise<TextFile | null> {
+function encodeFile({ name, text, encoding }: TextFile): BinaryFile {
+  return { name, bytes: Buffer.from(text, encoding) };
+}
+
+function openFileChooser(): Promise<BinaryFile | null> {
   return new Promise(resolve => {
     const input = document.createElement('input');
     input.type = 'file';
     input.oncancel = () => resolve(null);
     input.onchange = async () => {
       const file = input.files?.[0];
-      resolve(file ? { name: file.name, text: await file.text() } : null);
+      resolve(file ? { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) } : null);
     };
     input.click();
   });
@@ -24,7 +31,7 @@ export class FakeFileService implements FileService {
   readonly exportedFiles = new Map<string, string>();
   /** What the user picks outside a browser. Null cancels the picker. */
   fileToPick: TextFile | null = null;
-  private readonly pickedFiles = new Map<string, string>();
+  private readonly pickedFiles = new Map<string, Uint8Array>();
 
   /** In a browser the path is an object URL, which the fake share sheet downloads. */
   async writeExportFile(fileName: string, text: string) {
@@ -38,21 +45,23 @@ export class FakeFileService implements FileService {
   }
 
   async pickFile(): Promise<PickedFile | null> {
-    const file = IS_BROWSER ? await openFileChooser() : this.fileToPick;
+    const file = IS_BROWSER
+      ? await openFileChooser()
+      : this.fileToPick && encodeFile(this.fileToPick);
     if (!file) {
       return null;
     }
     const path = `picked/${file.name}`;
-    this.pickedFiles.set(path, file.text);
-    return { path, name: file.name, sizeBytes: new Blob([file.text]).size };
+    this.pickedFiles.set(path, file.bytes);
+    return { path, name: file.name, sizeBytes: file.bytes.length };
   }
 
-  async readTextFile(path: string) {
-    const text = this.pickedFiles.get(path);
-    if (text === undefined) {
+  async readFile(path: string) {
+    const bytes = this.pickedFiles.get(path);
+    if (!bytes) {
       throw new Error(`no file exists at path ${path}`);
     }
-    return text;
+    return bytes;
   }
 
   async deleteFile(path: string) {

@@ -24,5 +24,6 @@ export class FakeShareSheetService implements ShareSheetService {
     if (IS_BROWSER) {
       paths.forEach(downloadFile);
     }
+    return true;
   }
 }

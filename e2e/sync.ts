@@ -21,9 +21,16 @@ export async function openJoinStep(
   await expectText(page, 'Your other device syncs here');
 }
 
-export async function joinSampleDevice(page: Page): Promise<void> {
+export async function openPeopleStep(page: Page): Promise<void> {
   await openJoinStep(page);
   await fillField(page, 'Sync key', SAMPLE_SYNC_KEY);
+  await pressButton(page, 'Join');
+  await expectText(page, 'Who is “Me”?');
+}
+
+export async function joinSampleDevice(page: Page): Promise<void> {
+  await openPeopleStep(page);
+  await page.getByRole('radio', { name: /The same person/ }).click();
   await pressButton(page, 'Join');
   await expectText(page, /^1 other device$/);
 }

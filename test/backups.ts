@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import type { TestDevice } from './createTestDevice';
 import { parseBackup } from '../src/domain/backup/parseBackup';
+import type { PersonAnswer } from '../src/domain/household/peopleQuestions';
 import { exportAll } from '../src/features/data/exportAll';
 import { restoreBackup } from '../src/features/data/restoreThunks';
 import { Database } from '../src/storage/Database';
@@ -22,8 +23,12 @@ export async function exportBackupText({ dispatch, services }: TestDevice): Prom
   return services.files.exportedFiles.get(path)!;
 }
 
-export function restoreBackupText({ dispatch }: TestDevice, text: string) {
-  return dispatch(restoreBackup(parseBackup(text)));
+export function restoreBackupText(
+  { dispatch }: TestDevice,
+  text: string,
+  answers?: PersonAnswer[],
+) {
+  return dispatch(restoreBackup(parseBackup(text), answers));
 }
 
 /** Reads every record and tombstone from SQLite, bypassing the store. */

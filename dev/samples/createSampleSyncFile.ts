@@ -2,6 +2,9 @@ import { createMedicationDraft } from './drafts';
 import { SAMPLE_SYNC_KEY } from './sampleSyncKey';
 import type { CalendarDate } from '../../src/domain/calendar/calendarDate';
 import { planMedicationSave } from '../../src/domain/medications/planMedicationSave';
+import { PRIMARY_PROFILE_ID, type Profile } from '../../src/domain/profiles/profile';
+import { putRecord } from '../../src/domain/records/recordChange';
+import { DEFAULT_VERSION } from '../../src/domain/records/recordVersion';
 import { createStoredRecord } from '../../src/domain/records/storedRecord';
 import { getSyncFileName } from '../../src/domain/sync/syncFileNames';
 import { SyncFileCodec, VERSION_OFFSET } from '../../src/features/sync/SyncFileCodec';
@@ -19,9 +22,11 @@ export function createSampleSyncFile(state: SampleSyncFileState, today: Calendar
     strength: '10 mg',
   });
   const context = { today, timestamp: VERSION.updatedAt, createId: () => 'sample-recount' };
-  const records = planMedicationSave(draft, [], context).map(change =>
-    createStoredRecord(change, VERSION),
-  );
+  const profile: Profile = { id: PRIMARY_PROFILE_ID, name: 'Me', hue: 'violet', createdAt: 0 };
+  const records = [
+    createStoredRecord(putRecord('profiles', profile), DEFAULT_VERSION),
+    ...planMedicationSave(draft, [], context).map(change => createStoredRecord(change, VERSION)),
+  ];
 
   const codec = new SyncFileCodec(SAMPLE_SYNC_KEY, {
     getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),

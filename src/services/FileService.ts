@@ -7,6 +7,6 @@ export interface FileService {
   deleteExportFiles(): Promise<void>;
   /** Resolves with a temporary copy, which the caller deletes, or null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
-  readTextFile(path: string): Promise<string>;
+  readFile(path: string): Promise<Uint8Array>;
   deleteFile(path: string): Promise<void>;
 }

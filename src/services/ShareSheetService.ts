@@ -1,5 +1,6 @@
 /** Both methods resolve when the sheet closes, whether the user shared or cancelled. */
 export interface ShareSheetService {
   shareText(title: string, text: string): Promise<void>;
-  shareFiles(title: string, paths: string[]): Promise<void>;
+  /** Resolves with false if the user chose no destination. */
+  shareFiles(title: string, paths: string[]): Promise<boolean>;
 }

@@ -76,6 +76,25 @@ describe('Restore from a backup', () => {
     expect(files.deletedPaths).toEqual(['picked/backup.json']);
   });
 
+  it('says when a file is not UTF-8', async () => {
+    const { files } = await openSettings();
+    const text = VERSION_1_BACKUP.replace('"Me"', '"Renée"');
+    files.fileToPick = { name: 'backup.json', text, encoding: 'latin1' };
+
+    await chooseFile();
+
+    expect(screen.getByText(/isn’t UTF-8 text/)).toBeOnTheScreen();
+  });
+
+  it('shows no field path for an invalid record', async () => {
+    const { files } = await openSettings();
+    files.fileToPick = { name: 'backup.json', text: VERSION_1_BACKUP.replace('"Me"', '5') };
+
+    await chooseFile();
+
+    expect(screen.getByText(/That backup is damaged/)).not.toHaveTextContent(/records/);
+  });
+
   it('names the limit for an oversized file', async () => {
     const { files } = await openSettings();
     jest

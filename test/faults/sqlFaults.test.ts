@@ -88,7 +88,11 @@ const WRITES: Record<string, (fixture: Fixture) => AppThunk<Promise<unknown>>> =
   'changing the settings': () => updateSettings({ leadDays: 10 }),
   'adding a profile': () => addSampleProfile('Dad'),
   'deleting a profile': ({ profileId }) => deleteProfile(profileId),
-  'restoring a backup': () => restoreBackup(smallBackup),
+  'restoring a backup': () =>
+    restoreBackup(
+      smallBackup,
+      smallBackup.records.map(({ id }) => ({ incomingId: id, kind: 'new', name: id })),
+    ),
   'merging synced records': () =>
     importRecords('recordsMerged', database =>
       mergeRecords(database.listRecords(), smallBackup.records),

@@ -1,14 +1,14 @@
 import { countBy } from 'es-toolkit/array';
 
 import { listMedicationFigures, readFrozenFormat } from './frozenFormat';
-import { type FakeDrive } from '../../dev/FakeDrive';
+import type { FakeDrive } from '../../dev/FakeDrive';
 import { FAKE_SYNC_DIRECTORY } from '../../dev/sync.fake';
 import { createRecordSchema } from '../../src/domain/records/storedRecord';
 import { TABLE_NAMES } from '../../src/domain/records/tables';
 import { RECORD_VERSION } from '../../src/domain/upgrade/upgradeRecord';
 import { selectSettings } from '../../src/features/settings/settingsSelectors';
+import { joinSync } from '../../src/features/sync/joinSync';
 import { SyncFileCodec } from '../../src/features/sync/SyncFileCodec';
-import { joinSync } from '../../src/features/sync/syncSetupThunks';
 import { readDatabaseRecords, restoreBackupText } from '../backups';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { listSyncedRecords, syncInOrder } from '../sync/syncDevices';

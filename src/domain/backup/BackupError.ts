@@ -1,10 +1,13 @@
 export type BackupErrorCode =
   | 'empty'
+  | 'notUtf8'
   | 'notBackup'
   /** It starts as a backup but is not valid JSON. */
   | 'truncated'
   /** It is valid JSON, but a field fails validation. */
   | 'invalidField'
+  /** A record names a profile or medication that the backup lacks. */
+  | 'missingOwner'
   | 'newerVersion'
   | 'tooLarge';
 
@@ -14,7 +17,7 @@ export class BackupError extends Error {
 
   constructor(
     readonly code: BackupErrorCode,
-    /** For `invalidField`, its location, such as `records[3].value.name`. */
+    /** Where the problem is, such as `records[3]`. The user never sees it. */
     readonly fieldPath = '',
   ) {
     super(`backup was rejected with code "${code}" ${fieldPath}`.trim());

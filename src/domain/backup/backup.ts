@@ -1,11 +1,18 @@
 import { z } from 'zod';
 
+import { type CalendarDate, getLocalDate } from '../calendar/calendarDate';
 import { MAX_BACKUP_BYTES } from '../limits';
-import type { StoredRecord } from '../records/storedRecord';
+import { createRecordSchema, type StoredRecord } from '../records/storedRecord';
+import { SYNCED_TABLE_NAMES, type TableName } from '../records/tables';
 
 export const BACKUP_FORMAT = 'daysworth-backup';
 
 export const MAX_BACKUP_MEGABYTES = MAX_BACKUP_BYTES / 1024 / 1024;
+
+/** A waiting link stays on its device under sync, but it may be the only copy of a script. */
+export const BACKUP_TABLE_NAMES: readonly TableName[] = [...SYNCED_TABLE_NAMES, 'linkDrafts'];
+
+export const backupRecordSchema = createRecordSchema(BACKUP_TABLE_NAMES);
 
 export const backupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
@@ -17,3 +24,7 @@ export const backupSchema = z.object({
 
 /** A backup whose records are valid and upgraded. */
 export type Backup = Omit<z.infer<typeof backupSchema>, 'records'> & { records: StoredRecord[] };
+
+export function getExportDate({ exportedAt }: Pick<Backup, 'exportedAt'>): CalendarDate {
+  return getLocalDate(new Date(exportedAt));
+}

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { BackupError } from './BackupError';
 import { parseBackup } from './parseBackup';
+import { serializeBackup } from './serializeBackup';
 import { VERSION_1_BACKUP } from '../../../test/backups';
 import { RECORD_VERSION } from '../upgrade/upgradeRecord';
 
@@ -57,6 +58,52 @@ describe('parseBackup', () => {
     const records = [{ ...CONTENT.records[0], updatedAt: Number.MAX_SAFE_INTEGER }];
 
     expectRejection(JSON.stringify({ ...CONTENT, records }), { fieldPath: 'records[0]' });
+  });
+
+  it.each(['medicationId', 'profileId'])('rejects a %s that names no record', field => {
+    const text = COMPACT_TEXT.replace(new RegExp(`"${field}":"[^"]+"`), `"${field}":"missing"`);
+
+    expectRejection(text, { code: 'missingOwner' });
+  });
+
+  it('accepts an export of a database that has lost a medication', () => {
+    const { records } = parseBackup(COMPACT_TEXT);
+    const lostRecord = records.find(record => record.table === 'medications');
+
+    const text = serializeBackup(
+      records.filter(record => record !== lostRecord),
+      new Date(),
+    );
+
+    expect(() => parseBackup(text)).not.toThrow();
+  });
+
+  it('stops at the first record of 15 MB of empty objects', () => {
+    const text = COMPACT_TEXT.replace('"records":[', `"records":[${'{},'.repeat(5_000_000)}`);
+
+    expectRejection(text, { fieldPath: 'records[0]' });
+  });
+
+  it.each([
+    ['startDate', '0001-01-01'],
+    ['expiryDate', '9999-12-31'],
+    ['exportedAt', '9999-12-31T23:00:00Z'],
+    ['prescriptionId', 'a'.repeat(200)],
+  ])('rejects an out-of-range %s', (field, value) => {
+    const text = serializeBackup(parseBackup(COMPACT_TEXT).records, new Date());
+
+    expectRejection(
+      text.replaceAll(new RegExp(`"${field}":"[^"]+"`, 'g'), `"${field}":"${value}"`),
+      { code: 'invalidField' },
+    );
+  });
+
+  it('rejects an unknown field that is too deeply nested to be stored', () => {
+    const nestedArrays = `${'['.repeat(1000)}${']'.repeat(1000)}`;
+
+    expectRejection(COMPACT_TEXT.replace('"name":"Me"', `"name":"Me","extra":${nestedArrays}`), {
+      code: 'invalidField',
+    });
   });
 
   it('rejects two versions of one record', () => {

@@ -1,8 +1,17 @@
 import { z } from 'zod';
 
-import { type Backup, BACKUP_FORMAT, backupSchema } from './backup';
+import {
+  type Backup,
+  BACKUP_FORMAT,
+  backupRecordSchema,
+  backupSchema,
+  getExportDate,
+} from './backup';
 import { BackupError } from './BackupError';
-import { indexByKey, type StoredRecord, syncedRecordSchema } from '../records/storedRecord';
+import { capIntegers, hasBoundedDepth, hasBoundedIds } from './backupLimits';
+import { omitOrphans } from './omitOrphans';
+import { calendarDateSchema } from '../calendar/calendarDate';
+import { indexByKey, type StoredRecord } from '../records/storedRecord';
 import { type InvalidRecordError, parseRecords } from '../upgrade/parseRecords';
 import { RECORD_VERSION } from '../upgrade/upgradeRecord';
 
@@ -20,14 +29,25 @@ function parseJson(json: string): unknown {
 function parseBackupRecords(contents: readonly unknown[], version: number): StoredRecord[] {
   let records: StoredRecord[];
   try {
-    records = parseRecords(contents, version, syncedRecordSchema);
+    records = parseRecords(contents, version, backupRecordSchema);
   } catch (error) {
     throw new BackupError('invalidField', `records[${(error as InvalidRecordError).recordIndex}]`);
   }
   if (indexByKey(records).size < records.length) {
     throw new BackupError('invalidField', 'records');
   }
-  return records;
+  const unboundedIndex = records.findIndex(
+    record => !hasBoundedIds(record) || !hasBoundedDepth(record),
+  );
+  if (unboundedIndex >= 0) {
+    throw new BackupError('invalidField', `records[${unboundedIndex}]`);
+  }
+  const liveRecords = records.filter(record => record.value);
+  if (omitOrphans(liveRecords).length < liveRecords.length) {
+    throw new BackupError('missingOwner');
+  }
+  liveRecords.forEach(capIntegers);
+  return liveRecords;
 }
 
 /** Validates the whole of a backup file's text. Throws a `BackupError` at the first problem. */
@@ -50,6 +70,9 @@ export function parseBackup(text: string): Backup {
   const backup = backupSchema.safeParse(content);
   if (!backup.success) {
     throw new BackupError('invalidField', z.core.toDotPath(backup.error.issues[0]?.path ?? []));
+  }
+  if (!calendarDateSchema.safeParse(getExportDate(backup.data)).success) {
+    throw new BackupError('invalidField', 'exportedAt');
   }
   return { ...backup.data, records: parseBackupRecords(backup.data.records, backup.data.version) };
 }

@@ -1,5 +1,5 @@
-import type { Backup } from './backup';
-import { type CalendarDate, getLocalDate } from '../calendar/calendarDate';
+import { type Backup, getExportDate } from './backup';
+import type { CalendarDate } from '../calendar/calendarDate';
 import { sumBy } from '../collections';
 import type { Profile } from '../profiles/profile';
 import {
@@ -33,7 +33,7 @@ export function summarizeBackup(backup: Backup, localIndex: RecordIndex): Backup
   const backupIndex = buildRecordIndex(backup.records);
   const localIds = new Set(listAllRecords(localIndex, 'medications').map(({ id }) => id));
   return {
-    exportDate: getLocalDate(new Date(backup.exportedAt)),
+    exportDate: getExportDate(backup),
     profiles: listAllRecords(backupIndex, 'profiles')
       .sort((left, right) => left.createdAt - right.createdAt)
       .map(profile => countProfileContents(backupIndex, profile)),

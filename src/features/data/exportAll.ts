@@ -1,11 +1,15 @@
+import { Buffer } from 'buffer';
+
 import { shareFiles } from './shareFiles';
 import { serializeBackup } from '../../domain/backup/serializeBackup';
 import { MAX_BACKUP_BYTES } from '../../domain/limits';
 import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
 import type { AppThunk } from '../../store/types';
+import { logError } from '../errorLog/logError';
 import { selectProfiles } from '../profiles/profileSelectors';
 import { selectToday } from '../session/sessionSelectors';
+import { updateDeviceSettings } from '../settings/settingsThunks';
 import { selectVisit } from '../visit/visitSelectors';
 import { createSummaryPdf } from '../visit/visitThunks';
 
@@ -26,6 +30,17 @@ function createSummaryPdfs(): AppThunk<Promise<string[]>> {
   };
 }
 
+/** A file that never left the device, or that cannot be restored, does not count as a backup. */
+function shareBackup(paths: string[], isRestorable: boolean): AppThunk {
+  return async (dispatch, getState) => {
+    const lastBackupDate = selectToday(getState());
+    const isShared = await dispatch(shareFiles(i18n.t('data:export.shareTitle'), paths));
+    if (isShared && isRestorable) {
+      await dispatch(updateDeviceSettings({ lastBackupDate }));
+    }
+  };
+}
+
 /** Shares the backup and the GP summaries. It rejects only if the backup cannot be written. */
 export function exportAll(): AppThunk<Promise<ExportOutcome>> {
   return async (dispatch, getState, { clock, database, files }) => {
@@ -34,9 +49,12 @@ export function exportAll(): AppThunk<Promise<ExportOutcome>> {
     const backupPath = await withTimeout(files.writeExportFile(fileName, json));
     const pdfPaths = await dispatch(createSummaryPdfs()).catch(() => null);
 
-    dispatch(shareFiles(i18n.t('data:export.shareTitle'), [backupPath, ...(pdfPaths ?? [])]));
+    const isRestorable = Buffer.byteLength(json) <= MAX_BACKUP_BYTES;
+    dispatch(shareBackup([backupPath, ...(pdfPaths ?? [])], isRestorable)).catch(error =>
+      dispatch(logError('shareBackup', error)),
+    );
 
-    if (json.length > MAX_BACKUP_BYTES) {
+    if (!isRestorable) {
       return 'tooLargeToRestore';
     }
     return pdfPaths ? 'complete' : 'pdfFailed';

@@ -1,3 +1,4 @@
+import { getRestoreQuestions } from './restoreThunks';
 import { createSampleCode } from '../../../dev/samples/createSampleCode';
 import {
   addSampleMedication,
@@ -15,6 +16,7 @@ import {
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { getDay } from '../../../test/dates';
 import { createPause } from '../../../test/factories';
+import { parseBackup } from '../../domain/backup/parseBackup';
 import { toQuantity } from '../../domain/quantity/quantity';
 import { putRecord } from '../../domain/records/recordChange';
 import { findUsableScript } from '../../domain/scripts/scriptQueries';
@@ -46,9 +48,18 @@ async function deleteAndRestore(backupText: string) {
   await restoreBackupText(device, backupText);
 }
 
+function restoreVersion1Backup() {
+  const { people } = device.dispatch(getRestoreQuestions(parseBackup(VERSION_1_BACKUP)))!;
+  return restoreBackupText(
+    device,
+    VERSION_1_BACKUP,
+    people.map(({ profile }) => ({ incomingId: profile.id, kind: 'new', name: profile.id })),
+  );
+}
+
 describe('restoreBackup', () => {
   it('is not limited by the free tier', async () => {
-    await restoreBackupText(device, VERSION_1_BACKUP);
+    await restoreVersion1Backup();
 
     expect(selectAllSummaries(device.getState())).toHaveLength(5);
   });
@@ -60,7 +71,7 @@ describe('restoreBackup', () => {
       }
     };
 
-    await expect(restoreBackupText(device, VERSION_1_BACKUP)).rejects.toThrow('disk is full');
+    await expect(restoreVersion1Backup()).rejects.toThrow('disk is full');
 
     const restartedDevice = await createTestDevice(device.services);
     expect(selectAllSummaries(restartedDevice.getState())).toHaveLength(1);

@@ -1,11 +1,18 @@
-import type { Backup } from '../../domain/backup/backup';
+import { type Backup, getExportDate } from '../../domain/backup/backup';
 import { BackupError } from '../../domain/backup/BackupError';
+import { decodeBackup } from '../../domain/backup/decodeBackup';
 import { parseBackup } from '../../domain/backup/parseBackup';
-import { planRestore } from '../../domain/backup/planRestore';
+import { findRestoreQuestions, planBackupRestore } from '../../domain/backup/planBackupRestore';
+import { getEarlierDate } from '../../domain/calendar/calendarDate';
+import { buildHousehold } from '../../domain/household/household';
+import { matchHouseholds } from '../../domain/household/matchHouseholds';
+import type { PeopleQuestions, PersonAnswer } from '../../domain/household/peopleQuestions';
 import { MAX_BACKUP_BYTES } from '../../domain/limits';
+import { planImportSettings } from '../../domain/settings/planImportSettings';
 import { withTimeout } from '../../services/withTimeout';
 import type { AppThunk } from '../../store/types';
 import { type CommitThunk, importRecords } from '../records/commitChanges';
+import { readLocalHousehold } from '../records/readLocalHousehold';
 
 /** Resolves with the validated backup that the user picks, or null if they cancel. It changes no data. */
 export function pickBackup(): AppThunk<Promise<Backup | null>> {
@@ -18,7 +25,7 @@ export function pickBackup(): AppThunk<Promise<Backup | null>> {
       if (file.sizeBytes > MAX_BACKUP_BYTES) {
         throw new BackupError('tooLarge');
       }
-      return parseBackup(await withTimeout(files.readTextFile(file.path)));
+      return parseBackup(decodeBackup(await withTimeout(files.readFile(file.path))));
     } finally {
       // The copy is in the app's private cache, so a failed deletion must not block the restore.
       files.deleteFile(file.path).catch(() => {});
@@ -26,8 +33,28 @@ export function pickBackup(): AppThunk<Promise<Backup | null>> {
   };
 }
 
-export function restoreBackup(backup: Backup): CommitThunk {
-  return importRecords('backupRestored', (database, context) =>
-    planRestore(backup.records, database.listRecords(), context),
-  );
+/** Returns who the user must identify before `backup` is restored, or null if there is nobody. */
+export function getRestoreQuestions(backup: Backup): AppThunk<PeopleQuestions | null> {
+  return (_dispatch, _getState, { database }) => {
+    const questions = findRestoreQuestions(
+      buildHousehold(backup.records),
+      readLocalHousehold(database),
+    );
+    return questions?.people.length ? questions : null;
+  };
+}
+
+/** Rejects, and writes nothing, unless `answers` answer `getRestoreQuestions`. */
+export function restoreBackup(backup: Backup, answers: readonly PersonAnswer[] = []): CommitThunk {
+  return importRecords('backupRestored', (database, context) => {
+    const incoming = buildHousehold(backup.records);
+    const local = readLocalHousehold(database);
+    const records = planBackupRestore(incoming, local, answers, context);
+    if (records.length === 0) {
+      return [];
+    }
+    const isOwnData = matchHouseholds(incoming, local).relation !== 'other';
+    const backupDate = getEarlierDate(getExportDate(backup), context.today);
+    return [...records, planImportSettings(local, context, isOwnData ? { backupDate } : {})];
+  });
 }

@@ -62,7 +62,7 @@ export function setLockEnabled(isLockEnabled: boolean): AppThunk {
       dispatch(toastShown({ message: t('errors.passcodeRequired'), isError: true }));
     } else if (result !== 'cancelled') {
       dispatch(userAuthenticated());
-      await dispatch(updateDeviceSettings({ isLockEnabled }));
+      await dispatch(updateDeviceSettings({ isLockEnabled, shouldOfferLock: false }));
     }
   };
 }

@@ -3,13 +3,19 @@ import { releaseUnusedDirectory, updateSyncConfiguration } from './syncConfigura
 import { SyncDirectoryClient } from './SyncDirectoryClient';
 import { SyncFileCodec } from './SyncFileCodec';
 import { putRecord } from '../../domain/records/recordChange';
+import {
+  createStoredRecord,
+  type ImportContext,
+  type StoredRecord,
+} from '../../domain/records/storedRecord';
 import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
 import { SyncError } from '../../domain/sync/SyncError';
 import { isSyncFileOrCopy } from '../../domain/sync/syncFileNames';
 import { createSyncKey, SYNC_KEY_RANDOM_LENGTH } from '../../domain/sync/syncKey';
 import type { SyncDirectory } from '../../services/SyncService';
+import { Database } from '../../storage/Database';
 import type { AppThunk, Dependencies } from '../../store/types';
-import { commitChanges } from '../records/commitChanges';
+import { importRecords } from '../records/commitChanges';
 
 export type SyncSetupResult =
   | { status: 'cancelled' | 'enabled' | 'directoryEmpty' }
@@ -32,21 +38,30 @@ function createOwnFile(
   return client.writeOwnFile(codec.encodeFile(client.ownFileName, []));
 }
 
-/** Resolves once sync is on. The first sync continues in the background. */
-function enableSync(directory: SyncDirectory, syncKey: string): AppThunk {
+/**
+ * Turns sync on, in one transaction with the records of `planRecords`. The first sync continues in
+ * the background.
+ */
+export function enableSync(
+  directory: SyncDirectory,
+  syncKey: string,
+  planRecords: (database: Database, context: ImportContext) => StoredRecord[] = () => [],
+): AppThunk {
   return async (dispatch, _getState, dependencies) => {
     await createOwnFile(dependencies, directory, syncKey);
+    const change = putRecord('syncConfigurations', {
+      id: 'sync',
+      directory,
+      syncKey,
+      lastSyncedAt: null,
+      otherDeviceCount: 0,
+      mergedChunkIds: [],
+      uploadedFingerprint: null,
+    });
     await dispatch(
-      commitChanges('syncEnabled', () => [
-        putRecord('syncConfigurations', {
-          id: 'sync',
-          directory,
-          syncKey,
-          lastSyncedAt: null,
-          otherDeviceCount: 0,
-          mergedChunkIds: [],
-          uploadedFingerprint: null,
-        }),
+      importRecords('syncEnabled', (database, context) => [
+        ...planRecords(database, context),
+        createStoredRecord(change, context.version, database.findRecord(change)),
       ]),
     );
     void dispatch(runFullSync());
@@ -83,28 +98,6 @@ export function beginSyncSetup(intent: 'create' | 'join'): AppThunk<Promise<Sync
     }
     dispatch(releaseUnusedDirectory(directory));
     return { status: 'directoryEmpty' };
-  };
-}
-
-/** Turns sync on if `syncKey` opens any other device's file. Otherwise it rejects and writes nothing. */
-export function joinSync(directory: SyncDirectory, syncKey: string): AppThunk {
-  return async (dispatch, _getState, dependencies) => {
-    const client = new SyncDirectoryClient(dependencies, directory);
-    const codec = new SyncFileCodec(syncKey, dependencies.random);
-    let lastError: unknown = new SyncError(
-      'unavailable',
-      'directory has no file of another device',
-    );
-    for (const fileName of await client.listOtherDeviceFileNames()) {
-      try {
-        codec.decodeFile(fileName, await client.readFile(fileName));
-      } catch (error) {
-        lastError = error;
-        continue;
-      }
-      return dispatch(enableSync(directory, syncKey));
-    }
-    throw lastError;
   };
 }
 

@@ -40,6 +40,6 @@ export function createSummaryPdf(profile: Profile): AppThunk<Promise<string>> {
 export function shareSummaryPdf(profile: Profile): AppThunk {
   return async dispatch => {
     const path = await dispatch(createSummaryPdf(profile));
-    dispatch(shareFiles(i18n.t('visit:summary.title'), [path]));
+    void dispatch(shareFiles(i18n.t('visit:summary.title'), [path]));
   };
 }

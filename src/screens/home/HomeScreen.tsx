@@ -11,6 +11,8 @@ import { BrandHeader } from '../../shared/ui/BrandHeader';
 import { Headline } from '../../shared/ui/Headline';
 import { useAppSelector } from '../../store/hooks';
 import { BoxNotices } from '../../widgets/box/BoxNotices';
+import { DataOffers } from '../../widgets/data/DataOffers';
+import { NewPhoneRow } from '../../widgets/data/NewPhoneRow';
 import { ADD_BUTTON_SIZE, AddMedicationButton } from '../../widgets/home/AddMedicationButton';
 import { CoverageTiles } from '../../widgets/home/CoverageTiles';
 import { HomeScrollView } from '../../widgets/home/HomeScrollView';
@@ -47,6 +49,7 @@ export function HomeScreen() {
           <ReadOnlyBanner />
           <SyncProblemBanner />
           <LinkDraftBanner />
+          <DataOffers />
           {hasMedications ? (
             <>
               <ProfilePauseCard />
@@ -63,6 +66,7 @@ export function HomeScreen() {
                 style={styles.welcome}
               />
               <AddOptions />
+              <NewPhoneRow />
             </>
           )}
           <HomeToolRows hasMedications={hasMedications} />

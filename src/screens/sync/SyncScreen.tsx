@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { selectSyncConfiguration } from '../../features/sync/syncSelectors';
 import type { SyncDirectory } from '../../services/SyncService';
+import type { StackScreenProps } from '../../shared/navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { SyncIntroStep } from '../../widgets/sync/SyncIntroStep';
 import { SyncJoinStep } from '../../widgets/sync/SyncJoinStep';
@@ -10,7 +11,7 @@ import { SyncStatusStep } from '../../widgets/sync/SyncStatusStep';
 
 type Step = { name: 'overview' | 'key' } | { name: 'join'; directory: SyncDirectory };
 
-export function SyncScreen() {
+export function SyncScreen({ route }: StackScreenProps<'Sync'>) {
   const configuration = useAppSelector(selectSyncConfiguration);
   const [step, setStep] = useState<Step>({ name: 'overview' });
   const showOverview = () => setStep({ name: 'overview' });
@@ -22,6 +23,7 @@ export function SyncScreen() {
   if (!configuration) {
     return (
       <SyncIntroStep
+        isJoining={route.params?.isJoining ?? false}
         onEnabled={showKey}
         onKeyRequired={directory => setStep({ name: 'join', directory })}
       />

@@ -32,10 +32,10 @@ it('keeps a file name with a slash inside the export directory', async () => {
   await expect(files.writeExportFile('../a.json', '')).resolves.toBe('/cache/exports/..-a.json');
 });
 
-it('reads a file as UTF-8', async () => {
+it('reads the bytes of a file', async () => {
   fileSystem.readFile.mockResolvedValue('wr0=');
 
-  await expect(files.readTextFile('/cache/a')).resolves.toBe('½');
+  expect([...(await files.readFile('/cache/a'))]).toEqual([0xc2, 0xbd]);
 });
 
 it('deletes the whole export directory', async () => {

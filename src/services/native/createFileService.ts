@@ -28,7 +28,7 @@ async function pickFile(): Promise<PickedFile | null> {
   return { path, name: name ?? COPY_FILE_NAME, sizeBytes: (await stat(path)).size };
 }
 
-// Text crosses as base64: the UTF-8 codec of react-native-fs throws on malformed input.
+// Text crosses as base64: the UTF-8 codec of react-native-fs throws on a lone surrogate.
 export function createFileService(): FileService {
   return {
     async writeExportFile(fileName, text) {
@@ -38,7 +38,7 @@ export function createFileService(): FileService {
     },
     deleteExportFiles: () => deleteIfExists(EXPORT_DIRECTORY),
     pickFile,
-    readTextFile: async path => Buffer.from(await readFile(path, 'base64'), 'base64').toString(),
+    readFile: async path => Buffer.from(await readFile(path, 'base64'), 'base64'),
     deleteFile: deleteIfExists,
   };
 }

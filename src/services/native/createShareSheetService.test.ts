@@ -2,7 +2,7 @@ import Share from 'react-native-share';
 
 import { createShareSheetService } from './createShareSheetService';
 
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
 
 const shareSheet = createShareSheetService();
 
@@ -31,4 +31,10 @@ it('shares several files as urls', async () => {
   expect(Share.open).toHaveBeenLastCalledWith(
     expect.objectContaining({ urls: ['file:///cache/a.json', 'file:///cache/b.pdf'] }),
   );
+});
+
+it('resolves shareFiles with false when the user cancels', async () => {
+  jest.mocked(Share.open).mockResolvedValueOnce({ success: false, message: '' });
+
+  await expect(shareSheet.shareFiles('Title', ['/a.json'])).resolves.toBe(false);
 });

@@ -3,13 +3,16 @@ import Share, { type ShareOptions } from 'react-native-share';
 import type { ShareSheetService } from '../ShareSheetService';
 import { toFileUrl } from './toFileUrl';
 
-async function openShareSheet(title: string, content: ShareOptions): Promise<void> {
-  await Share.open({ ...content, title, subject: title, failOnCancel: false });
+async function openShareSheet(title: string, content: ShareOptions): Promise<boolean> {
+  const { success } = await Share.open({ ...content, title, subject: title, failOnCancel: false });
+  return success;
 }
 
 export function createShareSheetService(): ShareSheetService {
   return {
-    shareText: (title, text) => openShareSheet(title, { message: text }),
+    async shareText(title, text) {
+      await openShareSheet(title, { message: text });
+    },
     shareFiles(title, paths) {
       const urls = paths.map(toFileUrl);
       // On Android `urls` sends ACTION_SEND_MULTIPLE, which fewer apps accept.

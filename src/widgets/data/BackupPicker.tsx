@@ -24,10 +24,7 @@ export function BackupPicker({ onPick }: BackupPickerProps) {
   function showError(error: unknown) {
     setErrorMessage(
       error instanceof BackupError
-        ? t(`errors.${error.code}`, {
-            fieldPath: error.fieldPath,
-            maxMegabytes: MAX_BACKUP_MEGABYTES,
-          })
+        ? t(`errors.${error.code}`, { maxMegabytes: MAX_BACKUP_MEGABYTES })
         : t('errors.unreadable'),
     );
   }

@@ -7,14 +7,23 @@ import { useTranslation } from 'react-i18next';
 import { DeleteAllDialog } from './DeleteAllDialog';
 import { ExportSheet } from './ExportSheet';
 import { RestoreSheet } from './RestoreSheet';
+import { selectLastBackupDate } from '../../features/data/backupSelectors';
+import { selectToday } from '../../features/session/sessionSelectors';
+import { formatDateWithDistance } from '../../shared/format/formatDateWithDistance';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
+import { useAppSelector } from '../../store/hooks';
 
 export function DataSettingsSection() {
-  const { t } = useTranslation(['data', 'deletion']);
+  const { t } = useTranslation(['data', 'transfer', 'deletion']);
   const [openOverlay, setOpenOverlay] = useState<'export' | 'restore' | 'delete' | null>(null);
   const closeOverlay = () => setOpenOverlay(null);
+  const today = useAppSelector(selectToday);
+  const lastBackupDate = useAppSelector(selectLastBackupDate);
+  const lastBackupText = lastBackupDate
+    ? t('transfer:lastBackup.made', { date: formatDateWithDistance(lastBackupDate, today) })
+    : t('transfer:lastBackup.never');
 
   return (
     <>
@@ -23,7 +32,7 @@ export function DataSettingsSection() {
         <ListRow
           icon={Share}
           title={t('export.title')}
-          subtitle={t('export.subtitle')}
+          subtitle={`${t('export.subtitle')}\n${lastBackupText}`}
           onPress={() => setOpenOverlay('export')}
         />
         <ListRow

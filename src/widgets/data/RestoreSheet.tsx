@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupContents } from './BackupContents';
 import { BackupPicker } from './BackupPicker';
+import { RestorePeopleForm } from './RestorePeopleForm';
 import type { Backup } from '../../domain/backup/backup';
+import type { PeopleQuestions, PersonAnswer } from '../../domain/household/peopleQuestions';
 import { useAction } from '../../features/actions/useAction';
 import { recoverFromBackup } from '../../features/data/recoveryThunks';
-import { restoreBackup } from '../../features/data/restoreThunks';
+import { getRestoreQuestions, restoreBackup } from '../../features/data/restoreThunks';
 import { Button } from '../../shared/ui/Button';
 import { Sheet } from '../../shared/ui/Sheet';
 import { useAppDispatch } from '../../store/hooks';
@@ -35,18 +37,27 @@ function RestoreForm({ isRecovery, onRestored }: RestoreFormProps) {
   const dispatch = useAppDispatch();
   const { runAction, isPending } = useAction();
   const [backup, setBackup] = useState<Backup | null>(null);
+  const [questions, setQuestions] = useState<PeopleQuestions | null>(null);
   if (!backup) {
     return <BackupPicker onPick={setBackup} />;
   }
 
-  const confirmRestore = () =>
-    runAction(isRecovery ? recoverFromBackup(backup) : restoreBackup(backup), {
+  const runRestore = (answers?: readonly PersonAnswer[]) =>
+    runAction(isRecovery ? recoverFromBackup(backup) : restoreBackup(backup, answers), {
       onSuccess: changes => {
         dispatch(toastShown({ message: t(changes.length > 0 ? 'restored' : 'unchanged') }));
         onRestored();
       },
     });
 
+  const confirmRestore = () => {
+    const openQuestions = isRecovery ? null : dispatch(getRestoreQuestions(backup));
+    return openQuestions ? setQuestions(openQuestions) : runRestore();
+  };
+
+  if (questions) {
+    return <RestorePeopleForm questions={questions} isPending={isPending} onSubmit={runRestore} />;
+  }
   return (
     <>
       <BackupContents backup={backup} isRecovery={isRecovery} />

@@ -27,11 +27,13 @@ const TOPICS = [
 ] as const;
 
 type SyncIntroStepProps = {
+  /** Omits the button that creates a new cloud copy. */
+  isJoining: boolean;
   onEnabled: () => void;
   onKeyRequired: (directory: SyncDirectory) => void;
 };
 
-export function SyncIntroStep({ onEnabled, onKeyRequired }: SyncIntroStepProps) {
+export function SyncIntroStep({ isJoining, onEnabled, onKeyRequired }: SyncIntroStepProps) {
   const { t } = useTranslation('sync');
   const { runAction, isPending } = useAction();
   const isLargeText = useIsLargeText();
@@ -59,7 +61,7 @@ export function SyncIntroStep({ onEnabled, onKeyRequired }: SyncIntroStepProps) 
 
   const joinButton = (
     <Button
-      variant="secondary"
+      variant={isJoining ? 'primary' : 'secondary'}
       label={t('intro.join')}
       isLoading={isPending && intent === 'join'}
       onPress={() => beginSetup('join')}
@@ -71,15 +73,19 @@ export function SyncIntroStep({ onEnabled, onKeyRequired }: SyncIntroStepProps) 
       title={t('title')}
       contentKey={errorMessage}
       footer={
-        <>
-          <Button
-            icon={FolderOpen}
-            label={t('intro.create')}
-            isLoading={isPending && intent === 'create'}
-            onPress={() => beginSetup('create')}
-          />
-          {!isLargeText && joinButton}
-        </>
+        isJoining ? (
+          joinButton
+        ) : (
+          <>
+            <Button
+              icon={FolderOpen}
+              label={t('intro.create')}
+              isLoading={isPending && intent === 'create'}
+              onPress={() => beginSetup('create')}
+            />
+            {!isLargeText && joinButton}
+          </>
+        )
       }
     >
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : <SyncArtwork />}
@@ -95,7 +101,7 @@ export function SyncIntroStep({ onEnabled, onKeyRequired }: SyncIntroStepProps) 
           />
         ))}
       </RowGroup>
-      {isLargeText && joinButton}
+      {isLargeText && !isJoining && joinButton}
     </Screen>
   );
 }

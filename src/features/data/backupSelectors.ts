@@ -1,0 +1,29 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { isBackupOverdue } from '../../domain/backup/isBackupOverdue';
+import type { RootState } from '../../store/types';
+import { selectToday } from '../session/sessionSelectors';
+import { selectDeviceSettings } from '../settings/settingsSelectors';
+import { selectSyncConfiguration } from '../sync/syncSelectors';
+
+export const selectHasAnyMedication = (state: RootState) =>
+  Object.keys(state.records.medications).length > 0;
+
+export const selectShouldOfferLock = (state: RootState) =>
+  selectDeviceSettings(state).shouldOfferLock;
+
+export const selectLastBackupDate = (state: RootState) =>
+  selectDeviceSettings(state).lastBackupDate;
+
+export const selectShouldOfferBackup = createSelector(
+  [
+    selectDeviceSettings,
+    selectSyncConfiguration,
+    (state: RootState) => state.records.medications,
+    selectToday,
+  ],
+  (settings, syncConfiguration, medicationsByProfileId, today) =>
+    !syncConfiguration &&
+    !settings.hasDismissedBackupOffer &&
+    isBackupOverdue(settings, Object.values(medicationsByProfileId).flat(), today),
+);
