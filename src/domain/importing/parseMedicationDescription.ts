@@ -1,5 +1,6 @@
 import { abbreviateReleaseForm, buildMedicationName } from './description/buildMedicationName';
 import { findForm } from './description/formKeywords';
+import { removeSaltNotes } from './description/removeSaltNotes';
 import { resolveQuantity } from './description/resolveQuantity';
 import { splitAtStrength } from './description/splitAtStrength';
 import { MAX_LINE_LENGTH, QUANTITY_FIELD_PATTERN } from './fields/fieldLabels';
@@ -26,7 +27,9 @@ export function parseMedicationDescription(text: string): MedicationDescription 
     return {};
   }
   const quantityField = QUANTITY_FIELD_PATTERN.exec(line);
-  const product = abbreviateReleaseForm(line.slice(0, quantityField?.index).trim());
+  const product = abbreviateReleaseForm(
+    removeSaltNotes(line.slice(0, quantityField?.index).trim()),
+  );
   const form = findForm(product);
   // The weight of a tube would otherwise read as a strength.
   const description = form === 'cream' ? product.replace(TUBE_WEIGHT_PATTERN, '') : product;

@@ -1,14 +1,16 @@
+import { sortBy } from 'es-toolkit/array';
+
+import { compareWithMedication } from './matching/compareWithMedication';
+import { listWords } from './matching/parseNameTerms';
+import { parseProduct, type ProductFields } from './matching/parseProduct';
 import type { Medication } from './medication';
 
-type MatchFields = Pick<Medication, 'name' | 'strength' | 'prescriber'>;
+export type MatchFields = ProductFields & Pick<Medication, 'prescriber'>;
 
 /** With the same prescriber, updating the medication is the default; otherwise the user chooses. */
 export type MedicationMatch = { medication: Medication; isSamePrescriber: boolean };
 
-const RELEASE_FORM_PATTERN = /\b(XR|SR|MR|CR|ER|XL|LA|CD|[a-z]+[ -]release)\b/i;
-const BRACKETED_NAME_PATTERN = /^([^()]+)\(([^()]+)\)\s*$/;
-
-/** Ignores case and spacing. A release form such as XR is part of the name, so it must match. */
+/** Ignores case and spacing. */
 export function normalizeForMatching(text: string): string {
   return text.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
 }
@@ -18,14 +20,8 @@ export function normalizePrescriber(prescriber: string): string {
   return normalizeForMatching(prescriber.replace(/^\s*(dr|doctor)\b|[.,'’]/gi, ''));
 }
 
-/** Also ignores notation: `100 micrograms` equals `100 µg`, and `875 mg + 125 mg` equals `875/125 mg`. */
-export function normalizeStrength(strength: string): string {
-  return normalizeForMatching(strength)
-    .replace(/micrograms?|[μu]g/g, 'mcg')
-    .replace(/milligrams?/g, 'mg')
-    .replace(/,(?=\d{3})/g, '')
-    .replace(/\+/g, '/')
-    .replace(/(mg|mcg)(?=\/[\d.]+\1)/g, '');
+export function hasPrescriber(medication: Medication, prescriber: string): boolean {
+  return normalizePrescriber(medication.prescriber) === normalizePrescriber(prescriber);
 }
 
 export function hasName(medication: Pick<Medication, 'name' | 'aliases'>, name: string): boolean {
@@ -34,47 +30,37 @@ export function hasName(medication: Pick<Medication, 'name' | 'aliases'>, name: 
     .includes(normalizeForMatching(name));
 }
 
-/** Splits `Diabex XR (metformin)` into `Diabex XR` and `metformin XR`, both normalized. */
-function listNameParts(name: string): string[] {
-  const releaseForm = RELEASE_FORM_PATTERN.exec(name)?.[0] ?? '';
-  const parts = BRACKETED_NAME_PATTERN.exec(name.replace(RELEASE_FORM_PATTERN, ''))?.slice(1) ?? [];
-  return parts.map(part => normalizeForMatching(part + releaseForm));
-}
-
-/** A part must equal a whole name: `Coumadin (warfarin)` and `Marevan (warfarin)` are different products. */
-function hasNamePart(medication: Medication, name: string): boolean {
-  return [medication.name, ...medication.aliases].some(
-    savedName =>
-      listNameParts(name).includes(normalizeForMatching(savedName)) ||
-      listNameParts(savedName).includes(normalizeForMatching(name)),
-  );
-}
-
-/** Returns the medication, among those of one profile, that a script with `fields` is a repeat of. */
+/**
+ * Returns the medication that is certainly the same product as a script with `fields`. Of several,
+ * it prefers the one with the script's prescriber, and then the one with its exact name.
+ */
 export function matchMedication(
   medications: readonly Medication[],
   fields: MatchFields,
 ): MedicationMatch | null {
-  const strength = normalizeStrength(fields.strength);
-  const prescriber = normalizePrescriber(fields.prescriber);
-  const candidates = medications.filter(
-    medication => normalizeStrength(medication.strength) === strength,
-  );
-  const exactMatches = candidates.filter(medication => hasName(medication, fields.name));
-  const partialMatches = candidates.filter(medication => hasNamePart(medication, fields.name));
-  const matches = (exactMatches.length > 0 ? exactMatches : partialMatches).map(medication => ({
-    medication,
-    isSamePrescriber: normalizePrescriber(medication.prescriber) === prescriber,
-  }));
-  return matches.find(match => match.isSamePrescriber) ?? matches[0] ?? null;
+  const product = parseProduct(fields);
+  const matches = medications
+    .filter(medication => compareWithMedication(medication, product).differences.length === 0)
+    .map(medication => ({
+      medication,
+      isSamePrescriber: hasPrescriber(medication, fields.prescriber),
+    }));
+  const [bestMatch = null] = sortBy(matches, [
+    match => !match.isSamePrescriber,
+    match => !hasName(match.medication, fields.name),
+  ]);
+  return bestMatch;
 }
 
+/** A whole former name in `query`, such as frusemide, also finds the current one. */
 export function matchesSearch(
   { name, ingredient, strength, aliases }: Medication,
   query: string,
 ): boolean {
-  const normalizedQuery = normalizeForMatching(query);
+  const normalizeSpelling = (text: string) => listWords(text).join('');
   return [name, ingredient, ...aliases].some(candidate =>
-    normalizeForMatching(candidate + strength).includes(normalizedQuery),
+    [normalizeForMatching, normalizeSpelling].some(normalize =>
+      normalize(`${candidate} ${strength}`).includes(normalize(query)),
+    ),
   );
 }

@@ -9,7 +9,7 @@ const RELEASE_ABBREVIATIONS: [RegExp, string][] = [
 ];
 export const RELEASE_FORM_PATTERN = /\b(XR|SR|MR|CR|ER|XL|LA|CD)\b/i;
 const FORM_QUALIFIER_PATTERN =
-  /^(oral|eye|ear|nasal|topical|transdermal|chewable|film|enteric|coated|(film|enteric)-coated|[-,:(]*)$/i;
+  /^\(?(oral|eye|ear|nasal|topical|transdermal|chewable|for|film|enteric|coated|(film|enteric)-coated|[-,:(]*)\)?$/i;
 const INGREDIENT_PATTERN = /\((?!as |blister|bottle|pack|r?pbs)[a-z][a-z /+&,-]{3,}\)/i;
 const NAME_PATTERN = /^[a-zà-ÿ][a-zà-ÿ\d ()+&/'.,-]+$/i;
 const ACRONYM_PATTERN = /^(CFC|HCT|ODT)$/;
@@ -21,10 +21,18 @@ function isFormWord(word: string): boolean {
 function trimFormWords(head: string): string {
   const words = head.split(' ');
   const isNameWord = (word: string) =>
-    !isFormWord(word) &&
-    !FORM_QUALIFIER_PATTERN.test(word) &&
-    word.replace(RELEASE_FORM_PATTERN, '') !== '';
+    !isFormWord(word) && !FORM_QUALIFIER_PATTERN.test(word.replace(RELEASE_FORM_PATTERN, ''));
   return words.slice(0, words.map(isNameWord).lastIndexOf(true) + 1).join(' ');
+}
+
+/** Shortens "Metformin tablet containing metformin hydrochloride" to its last two words. */
+function removeFormPhrase(head: string): string {
+  const [product = '', contents] = head.split(/ containing /i).map(trimFormWords);
+  if (!contents) {
+    return product;
+  }
+  const [firstWord = ''] = product.toLowerCase().split(' ');
+  return contents.toLowerCase().includes(firstWord) ? contents : `${product} (${contents})`;
 }
 
 /** A name that is printed in capitals becomes "Lipitor (atorvastatin)". */
@@ -48,10 +56,10 @@ export function abbreviateReleaseForm(description: string): string {
 
 /**
  * Builds the name from the text on each side of the strength. It keeps the release form, because
- * a modified-release product must never match the card of the plain one.
+ * a modified-release product must never match the plain one.
  */
 export function buildMedicationName(head: string, tail: string): string | undefined {
-  const baseName = trimFormWords(head)
+  const baseName = removeFormPhrase(head)
     .replace(/[,:-]$/, '')
     .replace(/\([^()]+$/, '$&)');
   if (!NAME_PATTERN.test(baseName)) {

@@ -12,6 +12,7 @@ const FORM_PATTERNS: [MedicationForm, RegExp][] = [
   ['cream', /\b(crm|cream|oint|ointment|gel|lotion)\b/i],
   ['other', /\b(inj|injection|syringes?|vials?|sachets?|suppositor(y|ies)|pessar(y|ies))\b/i],
   ['liquid', /\b(liq|liquid|soln|solution|susp|suspension|syrup|mixture|elixir)\b/i],
+  ['other', /\b(granules|powder|lozenges?|enemas?|foam|implants?)\b/i],
 ];
 
 export function findForm(text: string): MedicationForm | undefined {

@@ -1,0 +1,71 @@
+import { sortBy } from 'es-toolkit/array';
+
+import { inferIngredient } from './inferIngredient';
+import { type Difference, listDifferences } from './listDifferences';
+import { BRAND_SPECIFIC_INGREDIENTS } from './nameVocabulary';
+import { isSameTerm, type NameTerm } from './parseNameTerms';
+import { parseProduct, type Product } from './parseProduct';
+import { splitAtStrength } from '../../importing/description/splitAtStrength';
+import type { Medication } from '../medication';
+
+export type MedicationComparison = {
+  /** Most significant first. Empty when the script is for the medication. */
+  differences: Difference[];
+  /** The script's brand, unless the medication is named after it. */
+  otherBrand: string | null;
+  /** The medication has been saved under other brands only. */
+  isBrandChanged: boolean;
+};
+
+/** Without `ingredient`, only a manufacturer marks a term as a brand. */
+function findBrand(terms: readonly NameTerm[], ingredient: NameTerm | null): NameTerm | null {
+  const isBrand = (term: NameTerm) =>
+    term.manufacturers.length > 0 || (ingredient !== null && !isSameTerm(term, ingredient));
+  return terms.find(isBrand) ?? null;
+}
+
+function isSameBrand(left: NameTerm, right: NameTerm): boolean {
+  return isSameTerm(left, right) && left.manufacturers.join() === right.manufacturers.join();
+}
+
+/** An alias states a strength only if its script wrote that in other units than the medication. */
+function parseAlias({ strength, form }: Medication, alias: string): Product {
+  return parseProduct({
+    name: alias,
+    ingredient: inferIngredient(alias),
+    strength: splitAtStrength(alias) ? '' : strength,
+    form,
+  });
+}
+
+/** Compares `product` with the closest of the medication's name and aliases. */
+export function compareWithMedication(
+  medication: Medication,
+  product: Product,
+): MedicationComparison {
+  const namedProduct = parseProduct(medication);
+  const savedProducts = [
+    namedProduct,
+    ...medication.aliases.map(alias => parseAlias(medication, alias)),
+  ];
+  const [differences = []] = sortBy(
+    savedProducts.map(savedProduct => listDifferences(savedProduct, product)),
+    [list => list.includes('name'), list => list.length],
+  );
+
+  const brand = findBrand(product.terms, product.ingredient);
+  const savedBrands = savedProducts.flatMap(
+    ({ terms, ingredient }) => findBrand(terms, ingredient ?? product.ingredient) ?? [],
+  );
+  const isBrandChanged =
+    brand !== null &&
+    savedBrands.length > 0 &&
+    !savedBrands.some(savedBrand => isSameBrand(brand, savedBrand));
+  const isBrandSpecific = product.words.some(word => BRAND_SPECIFIC_INGREDIENTS.has(word));
+  return {
+    differences: isBrandChanged && isBrandSpecific ? [...differences, 'brand'] : differences,
+    otherBrand:
+      brand && !namedProduct.terms.some(term => isSameBrand(brand, term)) ? brand.text : null,
+    isBrandChanged,
+  };
+}
