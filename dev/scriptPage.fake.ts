@@ -13,6 +13,8 @@ import {
 export class FakeScriptPageService implements ScriptPageService {
   page: 'active' | UnusableStatus | 'unreadable' = 'active';
   failure: 'none' | ScriptPageErrorCode = 'none';
+  /** Replaces the sample script's description, unless it is empty. */
+  description = '';
   readonly requestedLinks: string[] = [];
 
   constructor(private readonly clock: ClockService) {}
@@ -28,6 +30,11 @@ export class FakeScriptPageService implements ScriptPageService {
     const script =
       Object.values(SAMPLE_SCRIPTS).find(({ code }) => link.includes(code)) ??
       SAMPLE_SCRIPTS.atorvastatinRepeat;
-    return createSamplePage(script, getLocalDate(this.clock.getNow()), this.page);
+    const description = this.description || script.description;
+    return createSamplePage(
+      { ...script, description },
+      getLocalDate(this.clock.getNow()),
+      this.page,
+    );
   }
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { applyFakeOption } from '../../dev/preview/fakeOptions';
 import { SAMPLE_SCRIPTS, SAMPLE_TEXTS } from '../../dev/samples/sampleLinks';
@@ -12,7 +12,7 @@ import { selectLinkDrafts } from '../../src/features/importing/linkDraftSelector
 import { updateDeviceSettings } from '../../src/features/settings/settingsThunks';
 import { SERVICE_TIMEOUT_MS } from '../../src/services/withTimeout';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
-import { pressButton, pressControl, renderApp } from '../renderApp';
+import { flushPromises, pressButton, pressControl, renderApp } from '../renderApp';
 
 let device: TestDevice;
 
@@ -22,7 +22,7 @@ async function launchWithShare(text: string): Promise<void> {
 }
 
 async function listStoredDrafts() {
-  return selectLinkDrafts((await createTestDevice(device.services)).getState(), PRIMARY_PROFILE_ID);
+  return selectLinkDrafts((await createTestDevice(device.services)).getState());
 }
 
 beforeEach(async () => {
@@ -75,7 +75,19 @@ describe('a shared link', () => {
 
     await pressControl('radio', 'Me');
 
-    expect(await listStoredDrafts()).toHaveLength(1);
+    expect(await listStoredDrafts()).toMatchObject([{ profileId: PRIMARY_PROFILE_ID }]);
+  });
+
+  it('keeps its profile when another is reassigned', async () => {
+    await device.dispatch(setEntitlement(device.services, 'subscribed'));
+    const mumId = await device.dispatch(addSampleProfile('Mum'));
+    await launchWithShare(SAMPLE_TEXTS.severalMessages);
+
+    fireEvent.press((await screen.findAllByRole('radio', { name: 'Me' }))[1]!);
+    await flushPromises();
+
+    const profileIds = (await listStoredDrafts()).map(draft => draft.profileId);
+    expect(profileIds).toEqual([mumId, PRIMARY_PROFILE_ID, mumId]);
   });
 
   it('can be removed', async () => {

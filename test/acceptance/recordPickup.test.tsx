@@ -89,6 +89,7 @@ describe('a new code that arrives before the pickup is recorded', () => {
 
     await pressButton('Record pickup');
     await pressButton('Save pickup');
+    await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: /^Metformin/ })).toHaveAccessibleName(
       / 60 days left.*Repeats 4/,

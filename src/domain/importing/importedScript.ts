@@ -5,7 +5,6 @@ import type { Quantity } from '../quantity/quantity';
 /** The fields that an importer recognised. An uncertain field is absent. */
 export type ImportedFields = {
   name?: string;
-  ingredient?: string;
   strength?: string;
   form?: MedicationForm;
   /** Dose units per supply. Absent when the source counts packs or devices. */

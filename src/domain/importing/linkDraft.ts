@@ -7,6 +7,8 @@ import { codeSchema, linkSchema } from '../scripts/script';
 export const linkDraftSchema = z.object({
   id: idSchema,
   profileId: idSchema,
+  /** Otherwise `profileId` is only the profile that was active, and any other may match. */
+  isProfileChosen: z.boolean().optional(),
   /** The medication from which the link was added. */
   medicationId: idSchema.optional(),
   link: linkSchema.nullable(),
@@ -18,7 +20,7 @@ export type LinkDraft = z.infer<typeof linkDraftSchema>;
 
 /** `link` is null for a bare token, and `code` for an eRx link that holds no token. */
 export type ScriptLink = Pick<LinkDraft, 'link' | 'code'>;
-export type DraftTarget = Pick<LinkDraft, 'profileId' | 'medicationId'>;
+export type DraftTarget = Pick<LinkDraft, 'profileId' | 'isProfileChosen' | 'medicationId'>;
 
 export function isSameScript(left: ScriptLink, right: ScriptLink): boolean {
   return (

@@ -1,12 +1,14 @@
 import { sortBy } from 'es-toolkit/array';
 
 import { compareWithMedication, type MedicationComparison } from './matching/compareWithMedication';
+import { filterByPreference } from './matching/filterByPreference';
 import type { Difference } from './matching/listDifferences';
 import { parseProduct } from './matching/parseProduct';
-import { hasName, hasPrescriber, type MatchFields } from './matchMedication';
+import { type MatchFields, matchMedication } from './matchMedication';
 import { isActiveMedication } from './medication';
 import type { MedicationSummary } from './summarizeMedication';
 import type { ImportedFields } from '../importing/importedScript';
+import type { DraftTarget } from '../importing/linkDraft';
 import { findUsableScript } from '../scripts/scriptQueries';
 
 /** Whether a script updates a medication or creates one. `undecided` means that the user must say. */
@@ -29,21 +31,26 @@ export type RepeatTarget = {
   candidates: RepeatCandidate[];
 };
 
-/** Where the script was added: a profile, and possibly one of its medications. */
-type ScriptOrigin = { profileId: string; medicationId?: string };
+export function isMatch({ differences }: RepeatCandidate): boolean {
+  return differences.length === 0;
+}
+
+export function countProfiles(candidates: readonly RepeatCandidate[]): number {
+  return new Set(candidates.map(({ summary }) => summary.medication.profileId)).size;
+}
 
 function hasNoDifference({ differences }: MedicationComparison, ...kinds: Difference[]): boolean {
   return !differences.some(difference => kinds.includes(difference));
 }
 
-function isAwaitingCode({ medication, scripts }: MedicationSummary): boolean {
+export function isAwaitingCode({ medication, scripts }: MedicationSummary): boolean {
   return medication.isPrescription && scripts.length > 0 && findUsableScript(scripts) === null;
 }
 
 function rankCandidates(
   summaries: readonly MedicationSummary[],
   script: IncomingScript,
-  origin: ScriptOrigin,
+  origin: DraftTarget,
 ): RepeatCandidate[] {
   const product = parseProduct(script);
   const hasSameName = (comparison: MedicationComparison) => hasNoDifference(comparison, 'name');
@@ -66,49 +73,41 @@ function rankCandidates(
   ]);
 }
 
-/** Keeps the candidates that satisfy `predicate`, or all of them if none does. */
-function narrowCandidates(
-  candidates: RepeatCandidate[],
-  predicate: (summary: MedicationSummary) => boolean,
-): RepeatCandidate[] {
-  const remaining = candidates.filter(({ summary }) => predicate(summary));
-  return remaining.length > 0 ? remaining : candidates;
-}
-
 /** A name or a prescriber cannot tell two people's medications apart, but a script's dates can. */
 function listBestMatches(candidates: RepeatCandidate[], script: IncomingScript): RepeatCandidate[] {
-  const allMatches = candidates.filter(({ differences }) => differences.length === 0);
-  const matches = narrowCandidates(
-    narrowCandidates(allMatches, ({ medication }) => isActiveMedication(medication)),
-    ({ scripts }) => scripts.some(({ expiryDate }) => expiryDate === script.expiryDate),
-  );
-  if (new Set(matches.map(({ summary }) => summary.medication.profileId)).size > 1) {
-    return matches;
-  }
-  return narrowCandidates(
-    narrowCandidates(matches, ({ medication }) => hasPrescriber(medication, script.prescriber)),
-    ({ medication }) => hasName(medication, script.name),
-  );
+  return filterByPreference(candidates.filter(isMatch), [
+    ({ summary }) => isActiveMedication(summary.medication),
+    ({ summary }) => summary.scripts.some(({ expiryDate }) => expiryDate === script.expiryDate),
+  ]);
 }
 
-/** A new script for a medication that someone else takes may be this person's first. */
-function isCertainMatch(
-  { medication }: MedicationSummary,
+function chooseMatch(
+  matches: RepeatCandidate[],
   script: IncomingScript,
-  origin: ScriptOrigin,
-): boolean {
-  return (
-    hasPrescriber(medication, script.prescriber) &&
-    (medication.profileId === origin.profileId || !script.isFirstSupplyPending)
-  );
+  origin: DraftTarget,
+): RepeatCandidate | undefined {
+  const medications = matches.map(({ summary }) => summary.medication);
+  const match = countProfiles(matches) === 1 ? matchMedication(medications, script) : null;
+  // An original for what someone else takes may be this person's first script for it.
+  const isOwnerCertain =
+    match?.medication.profileId === origin.profileId || !script.isFirstSupplyPending;
+  return match?.isSamePrescriber && isOwnerCertain
+    ? matches.find(({ summary }) => summary.medication === match.medication)
+    : undefined;
 }
 
-/** Decides which of `summaries`, from any profiles, `script` updates by default. */
+/**
+ * Decides which medication `script` updates by default. It looks in every profile, unless the user
+ * chose that of `origin`.
+ */
 export function findRepeatTarget(
-  summaries: readonly MedicationSummary[],
+  allSummaries: readonly MedicationSummary[],
   script: IncomingScript,
-  origin: ScriptOrigin,
+  origin: DraftTarget,
 ): RepeatTarget {
+  const summaries = allSummaries.filter(
+    ({ medication }) => !origin.isProfileChosen || medication.profileId === origin.profileId,
+  );
   const candidates = rankCandidates(summaries, script, origin);
 
   const opened = candidates.find(({ summary }) => summary.medication.id === origin.medicationId);
@@ -117,11 +116,14 @@ export function findRepeatTarget(
     return { candidates, candidate: opened, decision: isSameProduct ? 'update' : 'undecided' };
   }
 
-  const [match, ...otherMatches] = listBestMatches(candidates, script);
-  if (match) {
-    const isCertain = otherMatches.length === 0 && isCertainMatch(match.summary, script, origin);
-    return { candidates, candidate: match, decision: isCertain ? 'update' : 'undecided' };
+  const matches = listBestMatches(candidates, script);
+  const certainMatch = chooseMatch(matches, script, origin);
+  if (certainMatch) {
+    return { candidates, candidate: certainMatch, decision: 'update' };
   }
-  const similar = candidates.find(other => hasNoDifference(other, 'name', 'strength', 'form'));
-  return { candidates, candidate: similar ?? null, decision: similar ? 'undecided' : 'create' };
+  const candidate =
+    matches[0] ??
+    candidates.find(other => hasNoDifference(other, 'name', 'strength', 'form')) ??
+    null;
+  return { candidates, candidate, decision: candidate ? 'undecided' : 'create' };
 }

@@ -163,7 +163,7 @@ const DIFFERENT_PRODUCTS: Record<string, Case[]> = {
   ],
 };
 
-function isMatch([name, strength, description, form = 'tablet']: Case): boolean {
+function hasMatch([name, strength, description, form = 'tablet']: Case): boolean {
   const fields = parseMedicationDescription(description);
   expect(fields.name).toBeDefined();
   const medication = createMedication({ name, strength, form });
@@ -172,10 +172,10 @@ function isMatch([name, strength, description, form = 'tablet']: Case): boolean 
 
 describe('matching a parsed description', () => {
   it.each(Object.entries(SAME_PRODUCTS))('accepts another way to write %s', (_kind, cases) => {
-    expect(cases.filter(testCase => !isMatch(testCase))).toEqual([]);
+    expect(cases.filter(testCase => !hasMatch(testCase))).toEqual([]);
   });
 
   it.each(Object.entries(DIFFERENT_PRODUCTS))('rejects a different %s', (_kind, cases) => {
-    expect(cases.filter(isMatch)).toEqual([]);
+    expect(cases.filter(hasMatch)).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import { matchMedication } from './matchMedication';
+import { matchesSearch, matchMedication } from './matchMedication';
 import { createMedication } from '../../../test/factories';
 
 const fields = { name: 'Metformin', strength: '500 mg', prescriber: 'Dr Example' };
@@ -73,4 +73,16 @@ describe('matchMedication', () => {
       expect(matchMedication([medication], { ...fields, ...overrides })).toBeNull();
     },
   );
+});
+
+describe('matchesSearch', () => {
+  const saved = createMedication({ name: 'Urex', ingredient: 'furosemide', strength: '40 mg' });
+
+  it.each(['ure', 'Furo', 'furosemide 40mg', 'frusemide'])('finds %j', query => {
+    expect(matchesSearch(saved, query)).toBe(true);
+  });
+
+  it('does not find another strength', () => {
+    expect(matchesSearch(saved, 'furosemide 20')).toBe(false);
+  });
 });

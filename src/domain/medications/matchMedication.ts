@@ -1,6 +1,5 @@
-import { sortBy } from 'es-toolkit/array';
-
 import { compareWithMedication } from './matching/compareWithMedication';
+import { filterByPreference } from './matching/filterByPreference';
 import { listWords } from './matching/parseNameTerms';
 import { parseProduct, type ProductFields } from './matching/parseProduct';
 import type { Medication } from './medication';
@@ -20,10 +19,6 @@ export function normalizePrescriber(prescriber: string): string {
   return normalizeForMatching(prescriber.replace(/^\s*(dr|doctor)\b|[.,'’]/gi, ''));
 }
 
-export function hasPrescriber(medication: Medication, prescriber: string): boolean {
-  return normalizePrescriber(medication.prescriber) === normalizePrescriber(prescriber);
-}
-
 export function hasName(medication: Pick<Medication, 'name' | 'aliases'>, name: string): boolean {
   return [medication.name, ...medication.aliases]
     .map(normalizeForMatching)
@@ -32,24 +27,23 @@ export function hasName(medication: Pick<Medication, 'name' | 'aliases'>, name: 
 
 /**
  * Returns the medication that is certainly the same product as a script with `fields`. Of several,
- * it prefers the one with the script's prescriber, and then the one with its exact name.
+ * it prefers the one with the script's prescriber, and then the one with its exact name. A tie is
+ * no match.
  */
 export function matchMedication(
   medications: readonly Medication[],
   fields: MatchFields,
 ): MedicationMatch | null {
   const product = parseProduct(fields);
-  const matches = medications
-    .filter(medication => compareWithMedication(medication, product).differences.length === 0)
-    .map(medication => ({
-      medication,
-      isSamePrescriber: hasPrescriber(medication, fields.prescriber),
-    }));
-  const [bestMatch = null] = sortBy(matches, [
-    match => !match.isSamePrescriber,
-    match => !hasName(match.medication, fields.name),
-  ]);
-  return bestMatch;
+  const isSamePrescriber = ({ prescriber }: Medication) =>
+    normalizePrescriber(prescriber) === normalizePrescriber(fields.prescriber);
+  const [medication, ...equalMatches] = filterByPreference(
+    medications.filter(saved => compareWithMedication(saved, product).differences.length === 0),
+    [isSamePrescriber, saved => hasName(saved, fields.name)],
+  );
+  return medication && equalMatches.length === 0
+    ? { medication, isSamePrescriber: isSamePrescriber(medication) }
+    : null;
 }
 
 /** A whole former name in `query`, such as frusemide, also finds the current one. */

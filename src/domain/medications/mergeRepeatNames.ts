@@ -3,7 +3,7 @@ import { parseProduct, type ProductFields } from './matching/parseProduct';
 import type { Medication } from './medication';
 import { MAX_NAME_LENGTH } from '../limits';
 
-type RepeatNames = Pick<Medication, 'name' | 'ingredient' | 'strength'> & { alias: string };
+type RepeatNames = { names: Pick<Medication, 'name' | 'ingredient' | 'strength'>; alias: string };
 
 /**
  * Returns how `medication` is named after a repeat for `fields`. It keeps its own name and only
@@ -16,9 +16,11 @@ export function mergeRepeatNames(medication: Medication, fields: ProductFields):
   // Under another name, only the alias links the two, so that removing it undoes a wrong choice.
   const ingredient = differences.includes('name') ? '' : (fields.ingredient ?? '');
   return {
-    name: medication.name,
-    ingredient: medication.ingredient || ingredient,
-    strength: savedProduct.strength.text ? medication.strength : fields.strength,
+    names: {
+      name: medication.name,
+      ingredient: medication.ingredient || ingredient,
+      strength: savedProduct.strength.text ? medication.strength : fields.strength,
+    },
     alias: (hasOtherUnits ? `${fields.name} ${fields.strength}` : fields.name)
       .slice(0, MAX_NAME_LENGTH)
       .trim(),

@@ -14,7 +14,7 @@ const REQUEST = { link, code, profileId: PRIMARY_PROFILE_ID };
 let device: TestDevice;
 
 function listDrafts({ getState }: TestDevice) {
-  return selectLinkDrafts(getState(), PRIMARY_PROFILE_ID);
+  return selectLinkDrafts(getState());
 }
 
 async function importUntilTimeout() {

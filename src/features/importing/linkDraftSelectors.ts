@@ -1,14 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { sortBy } from 'es-toolkit/array';
+import { shallowEqual } from 'react-redux';
 
 import { findSavedCode, type SavedCode } from '../../domain/medications/findSavedCode';
-import { listOwnedRecords } from '../../domain/records/recordIndex';
+import { listAllRecords } from '../../domain/records/recordIndex';
 import type { RootState } from '../../store/types';
 import { selectAllSummaries } from '../medications/medicationSelectors';
 
-/** One profile's drafts, oldest first. */
+/** The drafts of every profile, oldest first. */
 export const selectLinkDrafts = createSelector(
-  (state: RootState, profileId: string) => listOwnedRecords(state.records, 'linkDrafts', profileId),
-  drafts => [...drafts].sort((left, right) => left.createdAt - right.createdAt),
+  (state: RootState) => state.records,
+  index => sortBy(listAllRecords(index, 'linkDrafts'), ['createdAt']),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 export function selectSavedCode(

@@ -9,7 +9,6 @@ import { i18n } from '../../shared/i18n/i18n';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
-import { selectDeviceSettings } from '../settings/settingsSelectors';
 
 function describeSkippedCodes({ medication, state }: SavedCode, count: number): string {
   return i18n.t('importing:drafts.skipped', {
@@ -47,10 +46,8 @@ export function removeLinkDraft(scriptLink: ScriptLink): CommitThunk {
   );
 }
 
-/** Also makes `profileId` the active profile, to which Review saves. */
-export function moveLinkDrafts(drafts: readonly LinkDraft[], profileId: string): CommitThunk {
-  return commitChanges('linkDraftsMoved', (state, context) => [
-    ...planLinkDrafts(state.records, drafts, { profileId }, context),
-    putRecord('deviceSettings', { ...selectDeviceSettings(state), activeProfileId: profileId }),
+export function assignLinkDraft(draft: LinkDraft, profileId: string): CommitThunk {
+  return commitChanges('linkDraftAssigned', () => [
+    putRecord('linkDrafts', { ...draft, profileId, isProfileChosen: true }),
   ]);
 }

@@ -1,8 +1,9 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
 import { queueScriptLinks } from './linkDraftThunks';
 import { scriptLinksInput } from './scriptLinksInput';
+import { createId } from '../../services/createId';
 import { useServices } from '../../services/useServices';
 import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
@@ -35,7 +36,7 @@ function queueSharedTexts(unsavedTexts: Set<string>): AppThunk<Promise<number>> 
 
 /** Opens the Link screen for text that another app shared, once the app is unlocked. */
 export function useIncomingShares(): void {
-  const { incomingShares } = useServices();
+  const { incomingShares, random } = useServices();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isLocked = useAppSelector(selectIsLocked);
@@ -48,10 +49,9 @@ export function useIncomingShares(): void {
 
     function showDrafts(draftCount: number) {
       if (draftCount > 0) {
-        // An open Link screen may be showing an earlier result, so a new one replaces it.
-        const isLinkOpen = navigation.getState()?.routes.at(-1)?.name === 'Link';
-        const action = isLinkOpen ? StackActions.replace('Link') : StackActions.push('Link');
-        navigation.dispatch(action);
+        // A Link screen on top stays, with its typed text, and lists the drafts of every medication.
+        const params = { medicationId: undefined, shareId: createId(random) };
+        navigation.navigate('Link', params, { merge: true });
       }
     }
 
@@ -64,5 +64,5 @@ export function useIncomingShares(): void {
 
     collectShares();
     return incomingShares.subscribeToShares(collectShares);
-  }, [dispatch, incomingShares, isLocked, navigation]);
+  }, [dispatch, incomingShares, isLocked, navigation, random]);
 }

@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { importScriptLink, type LinkProblem, type LinkRequest } from './importScriptLink';
 import { selectLinkDrafts } from './linkDraftSelectors';
 import type { ImportedScript } from '../../domain/importing/importedScript';
-import { isSameScript } from '../../domain/importing/linkDraft';
+import { isSameScript, type LinkDraft } from '../../domain/importing/linkDraft';
+import type { RootStackParamList } from '../../shared/navigation/routes';
 import { useAppStore } from '../../store/hooks';
 import { useAction } from '../actions/useAction';
 import { selectSummary } from '../medications/medicationSelectors';
 
 /** Imports one link per tap, and then opens Review or reports why it did not. */
-export function useLinkImport() {
+export function useLinkImport(
+  waitingDrafts: readonly LinkDraft[],
+  { earlierStepCount = 0, shareId }: RootStackParamList['Link'] = {},
+) {
   const navigation = useNavigation();
   const store = useAppStore();
   const { runAction, isPending } = useAction();
@@ -18,21 +22,27 @@ export function useLinkImport() {
     null,
   );
 
+  // An earlier failure would hide the drafts of a new share.
+  useEffect(() => setFailure(null), [shareId]);
+
   function clearFailure() {
     setFailure(null);
   }
 
   function openReview(request: LinkRequest, imported: ImportedScript) {
     const state = store.getState();
+    const { profileId, isProfileChosen } =
+      selectLinkDrafts(state).find(draft => isSameScript(draft, request)) ?? request;
+    const hasOtherDrafts = waitingDrafts.some(draft => !isSameScript(draft, request));
     clearFailure();
     navigation.navigate('Review', {
       mode: 'add',
       imported,
+      profileId,
+      isProfileChosen,
       // The medication may have been deleted since the draft was saved.
       medicationId: selectSummary(state, request.medicationId ?? null)?.medication.id,
-      shouldGoBack:
-        request.medicationId === undefined &&
-        selectLinkDrafts(state, request.profileId).some(draft => !isSameScript(draft, request)),
+      earlierStepCount: hasOtherDrafts ? 0 : earlierStepCount + 1,
     });
   }
 

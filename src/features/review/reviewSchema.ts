@@ -6,6 +6,7 @@ import {
   createReviewValues,
   getBaseScript,
   getTypedCountingRules,
+  isCountRequired,
   type ReviewSources,
   type ReviewValues,
 } from './reviewValues';
@@ -18,7 +19,8 @@ import {
   MIN_LEAD_DAYS,
 } from '../../domain/limits';
 import { findSavedCode } from '../../domain/medications/findSavedCode';
-import { isActiveMedication, isContainerForm } from '../../domain/medications/medication';
+import { isContainerForm } from '../../domain/medications/medication';
+import { mergeRepeatNames } from '../../domain/medications/mergeRepeatNames';
 import type { MedicationDraft } from '../../domain/medications/planMedicationSave';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { chooseSaveMode } from '../../domain/scripts/chooseSaveMode';
@@ -57,12 +59,7 @@ function isAnyFieldEdited(
 }
 
 function isRecountNeeded(values: ReviewValues, sources: ReviewSources): boolean {
-  const { summary } = sources;
-  return (
-    !summary ||
-    (sources.mode === 'add' && !isActiveMedication(summary.medication)) ||
-    isAnyFieldEdited(COUNTED_FIELDS, values, sources)
-  );
+  return isCountRequired(sources) || isAnyFieldEdited(COUNTED_FIELDS, values, sources);
 }
 
 /** Returns null for an unedited script: writing it could overwrite a code that another device saved. */
@@ -142,8 +139,8 @@ export function createReviewSchema(values: ReviewValues, context: ReviewContext)
       ),
     })
     .transform(({ dose, count, script, ...fields }): MedicationDraft => {
-      // A repeat keeps its medication's name and strength. The script's own name becomes an alias.
       const updatedMedication = context.mode === 'add' ? summary?.medication : undefined;
+      const repeat = updatedMedication && mergeRepeatNames(updatedMedication, fields);
       const prescriber = fields.prescriber || (updatedMedication?.prescriber ?? '');
       return {
         medicationId: summary?.medication.id ?? context.newMedicationId,
@@ -151,14 +148,12 @@ export function createReviewSchema(values: ReviewValues, context: ReviewContext)
         details: {
           ...fields,
           ...values.dosageForm,
-          name: updatedMedication?.name ?? fields.name,
-          ingredient: updatedMedication?.ingredient || fields.ingredient,
-          strength: updatedMedication?.strength || fields.strength,
+          ...repeat?.names,
           prescriber,
           isPrescription: values.isPrescription,
         },
         initialDetails: summary?.medication,
-        alias: updatedMedication ? fields.name : null,
+        alias: repeat?.alias ?? null,
         regimen: dose,
         count: isRecountNeeded(values, context) ? count : null,
         script: script && createScriptDraft({ ...script, prescriber }, values, context),

@@ -1,8 +1,10 @@
 import { createDoseValues, type DoseValues } from './doseValues';
 import { createScriptValues, type ScriptValues } from './scriptValues';
 import type { ImportedScript } from '../../domain/importing/importedScript';
+import { inferIngredient } from '../../domain/medications/matching/inferIngredient';
 import {
   type DoseUnit,
+  isActiveMedication,
   type MedicationForm,
   UNITS_BY_FORM,
 } from '../../domain/medications/medication';
@@ -60,16 +62,25 @@ export function getBaseScript({
   };
 }
 
+/** A new medication has no count, and the app cannot know what an archived one has left. */
+export function isCountRequired({ mode, summary }: ReviewSources): boolean {
+  return !summary || (mode === 'add' && !isActiveMedication(summary.medication));
+}
+
 export function createReviewValues(sources: ReviewSources): ReviewValues {
   const { summary } = sources;
   const fields = sources.imported?.fields;
   const medication = summary?.medication;
+  // A new script may be for another product, which the ingredient or strength of `medication` would hide.
+  const product = fields?.name ? fields : medication;
+  const ingredient =
+    sources.mode === 'edit' ? medication?.ingredient : inferIngredient(fields?.name ?? '');
   const form = medication?.form ?? fields?.form ?? 'tablet';
   const unit = medication?.unit ?? UNITS_BY_FORM[form][0];
   return {
-    name: fields?.name ?? medication?.name ?? '',
-    ingredient: fields?.ingredient ?? medication?.ingredient ?? '',
-    strength: fields?.strength ?? medication?.strength ?? '',
+    name: product?.name ?? '',
+    ingredient: ingredient ?? '',
+    strength: fields?.strength ?? product?.strength ?? '',
     prescriber:
       fields?.prescriber ?? sources.editedScript?.prescriber ?? medication?.prescriber ?? '',
     dosageForm: { form, unit },
@@ -81,7 +92,7 @@ export function createReviewValues(sources: ReviewSources): ReviewValues {
     leadDays: String(medication?.leadDays ?? ''),
     note: medication?.note ?? '',
     dose: createDoseValues(summary?.regimen ?? null, unit),
-    count: createCountValues(summary),
+    count: createCountValues(isCountRequired(sources) ? null : summary),
     script: createScriptValues(getBaseScript(sources)),
   };
 }

@@ -1,51 +1,52 @@
 import { useState } from 'react';
 
-import { matchMedication } from '../../domain/medications/matchMedication';
-import { isActiveMedication, type Medication } from '../../domain/medications/medication';
+import type { DraftTarget } from '../../domain/importing/linkDraft';
+import {
+  findRepeatTarget,
+  type IncomingScript,
+  type RepeatDecision,
+  type RepeatTarget,
+} from '../../domain/medications/findRepeatTarget';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 
-/** Whether a script updates an existing medication or creates one. `undecided` blocks saving. */
-export type RepeatDecision = 'update' | 'create' | 'undecided';
-
-export type RepeatTarget = {
-  /** The medication that the user picked, or else the one that matches the typed name and strength. */
-  candidate: Medication | null;
-  decision: RepeatDecision;
+export type RepeatChoice = RepeatTarget & {
+  /** The profile that the script is saved to. */
+  profileId: string;
   chooseDecision: (decision: RepeatDecision) => void;
-  pickCandidate: (medicationId: string) => void;
+  chooseMedication: (medicationId: string) => void;
+  chooseProfile: (profileId: string) => void;
 };
 
-type TypedFields = Pick<Medication, 'name' | 'strength' | 'prescriber'>;
+type Answer = { medicationId: string | undefined; decision: RepeatDecision };
 
+/** Combines `findRepeatTarget` with what the user has chosen. */
 export function useRepeatTarget(
-  medications: readonly Medication[],
-  fields: TypedFields,
-  initialMedicationId: string | undefined,
-): RepeatTarget {
-  const [pickedId, setPickedId] = useState(initialMedicationId);
-  const [choice, setChoice] = useState<{ medicationId?: string; decision: RepeatDecision } | null>(
-    null,
-  );
+  allSummaries: readonly MedicationSummary[],
+  script: IncomingScript,
+  initialOrigin: DraftTarget,
+): RepeatChoice {
+  const [origin, setOrigin] = useState(initialOrigin);
+  const [chosenId, setChosenId] = useState<string>();
+  const [answer, setAnswer] = useState<Answer | null>(null);
 
-  const pickedMedication = medications.find(medication => medication.id === pickedId);
-  const match =
-    matchMedication(medications.filter(isActiveMedication), fields) ??
-    matchMedication(medications, fields);
-  const candidate = pickedMedication ?? match?.medication ?? null;
+  const { candidates, ...suggestion } = findRepeatTarget(allSummaries, script, origin);
+  const candidate =
+    candidates.find(({ summary }) => summary.medication.id === chosenId) ?? suggestion.candidate;
+  const medication = candidate?.summary.medication;
+  const { decision } = answer && answer.medicationId === medication?.id ? answer : suggestion;
 
-  function getDecision(): RepeatDecision {
-    if (!candidate) {
-      return 'create';
-    }
-    if (choice?.medicationId === candidate.id) {
-      return choice.decision;
-    }
-    return pickedMedication || match?.isSamePrescriber ? 'update' : 'undecided';
+  function chooseMedication(medicationId: string) {
+    setChosenId(medicationId);
+    setAnswer({ medicationId, decision: 'update' });
   }
 
   return {
+    candidates,
     candidate,
-    decision: getDecision(),
-    chooseDecision: decision => setChoice({ medicationId: candidate?.id, decision }),
-    pickCandidate: setPickedId,
+    decision,
+    profileId: medication && decision === 'update' ? medication.profileId : origin.profileId,
+    chooseDecision: chosen => setAnswer({ medicationId: medication?.id, decision: chosen }),
+    chooseMedication,
+    chooseProfile: profileId => setOrigin({ ...origin, profileId, isProfileChosen: true }),
   };
 }

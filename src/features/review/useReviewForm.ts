@@ -1,14 +1,13 @@
+import { cloneDeep } from 'es-toolkit/object';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useFormContext, useWatch } from 'react-hook-form';
 
+import { MATCHING_FIELDS, pickEditedValues, refillValues } from './refillValues';
 import { createReviewSchema, type ReviewContext } from './reviewSchema';
-import {
-  areValuesEqual,
-  createReviewValues,
-  type ReviewSources,
-  type ReviewValues,
-} from './reviewValues';
+import { createReviewValues, type ReviewSources, type ReviewValues } from './reviewValues';
 import { useRepeatTarget } from './useRepeatTarget';
+import { pickChangedFields } from '../../domain/collections';
+import type { DraftTarget } from '../../domain/importing/linkDraft';
 import type { MedicationDraft } from '../../domain/medications/planMedicationSave';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { findActiveScript } from '../../domain/scripts/scriptQueries';
@@ -20,9 +19,6 @@ import { useAppSelector } from '../../store/hooks';
 import { selectAllSummaries } from '../medications/medicationSelectors';
 import { selectActiveProfileId } from '../profiles/profileSelectors';
 import { selectToday } from '../session/sessionSelectors';
-
-/** These fields decide which medication matches, so prefilling from that medication must not change them. */
-const MATCHING_FIELDS = ['name', 'strength', 'prescriber', 'ingredient'] as const;
 
 function createInitialSources(
   params: ReviewParams,
@@ -44,11 +40,25 @@ function createInitialSources(
   return { mode: 'edit', summary, imported: null, editedScript, isScriptExpected: false };
 }
 
-/** `isSaving` suspends prefilling, so that the form does not react to its own write. */
+/** What is typed is for the profile on screen, but an imported script may be for any profile. */
+function getOrigin(params: ReviewParams, profileId: string): DraftTarget {
+  return params.mode === 'add' && params.imported
+    ? {
+        profileId: params.profileId ?? profileId,
+        medicationId: params.medicationId,
+        isProfileChosen: params.isProfileChosen,
+      }
+    : { profileId, medicationId: params.medicationId, isProfileChosen: true };
+}
+
+/** `isSaving` suspends matching and prefilling, so that the form does not react to its own write. */
 export function useReviewForm(params: ReviewParams, isSaving: boolean) {
   const { random } = useServices();
   const today = useAppSelector(selectToday);
-  const allSummaries = useAppSelector(selectAllSummaries);
+  const allSummaries = useAppSelector(
+    selectAllSummaries,
+    (previous, next) => isSaving || previous === next,
+  );
   const activeProfileId = useAppSelector(selectActiveProfileId);
   const findSummary = (medicationId: string | undefined) =>
     allSummaries.find(summary => summary.medication.id === medicationId) ?? null;
@@ -57,11 +67,10 @@ export function useReviewForm(params: ReviewParams, isSaving: boolean) {
   const [sources, setSources] = useState(() =>
     createInitialSources(params, findSummary(params.medicationId)),
   );
-  const [profileId] = useState(sources.summary?.medication.profileId ?? activeProfileId);
+  const [newMedicationValues, setNewMedicationValues] = useState<Partial<ReviewValues>>({});
   const [newMedicationId] = useState(() => createId(random));
-  const context: ReviewContext = { ...sources, newMedicationId, profileId, today, allSummaries };
 
-  const form = useForm({
+  const form = useForm<ReviewValues, unknown, MedicationDraft>({
     defaultValues: createReviewValues(sources),
     resolver: createDependentResolver((values: ReviewValues) =>
       createReviewSchema(values, context),
@@ -69,46 +78,51 @@ export function useReviewForm(params: ReviewParams, isSaving: boolean) {
   });
   useRevalidation(form);
 
-  const [name, strength, prescriber] = useWatch({ control: form.control, name: MATCHING_FIELDS });
-  const candidates =
-    params.mode === 'add'
-      ? allSummaries
-          .map(summary => summary.medication)
-          .filter(medication => medication.profileId === profileId)
-      : [];
-  const target = useRepeatTarget(candidates, { name, strength, prescriber }, params.medicationId);
+  const [name, ingredient, strength, prescriber, dosageForm] = useWatch({
+    control: form.control,
+    name: [...MATCHING_FIELDS, 'dosageForm'],
+  });
+  // Tablet is preselected, so it does not show that the user means tablets.
+  const typedForm = dosageForm.form === 'tablet' ? undefined : dosageForm.form;
+  const target = useRepeatTarget(
+    params.mode === 'add' ? allSummaries : [],
+    { form: typedForm, ...sources.imported?.fields, name, ingredient, strength, prescriber },
+    getOrigin(params, sources.summary?.medication.profileId ?? activeProfileId),
+  );
+  const { profileId } = target;
+  const context: ReviewContext = { ...sources, newMedicationId, profileId, today, allSummaries };
 
-  /** Prefills from `summary` each field or section that the user has not edited. */
   const prefillFromSummary = useEffectEvent((summary: MedicationSummary | null) => {
-    const isEdit = sources.mode === 'edit';
-    if (summary === sources.summary || (isEdit && !summary)) {
+    if (summary === sources.summary || (sources.mode === 'edit' && !summary)) {
       return;
     }
+    // The form changes its values in place.
+    const values = cloneDeep(form.getValues());
+    const edits = pickEditedValues(values, sources);
+    // Edits of a script stay with it. Otherwise the form moves on to a script that replaced it.
     const editedScript =
-      summary?.scripts.find(script => script.id === sources.editedScript?.id) ??
-      sources.editedScript;
+      params.mode === 'edit' && !edits.script
+        ? createInitialSources(params, summary).editedScript
+        : (summary?.scripts.find(({ id }) => id === sources.editedScript?.id) ??
+          sources.editedScript);
     const nextSources = { ...sources, summary, editedScript };
-    const previousValues = createReviewValues(sources);
-    const nextValues = createReviewValues(nextSources);
-    for (const field of Object.keys(nextValues) as (keyof ReviewValues)[]) {
-      const isMatchingField =
-        !isEdit && MATCHING_FIELDS.some(matchingField => matchingField === field);
-      if (!isMatchingField && areValuesEqual(form.getValues(field), previousValues[field])) {
-        form.setValue(field, nextValues[field]);
-      }
+    const nextValues = refillValues(values, sources, nextSources, newMedicationValues);
+    for (const [field, value] of Object.entries(pickChangedFields(nextValues, values))) {
+      form.setValue(field as keyof ReviewValues, value);
+    }
+    if (!sources.summary) {
+      setNewMedicationValues(edits);
     }
     setSources(nextSources);
   });
-  const updatedId = target.decision === 'update' ? target.candidate?.id : undefined;
+  const updatedSummary = target.decision === 'update' ? (target.candidate?.summary ?? null) : null;
   // The summary also changes at midnight and after a sync, whose edits saving must not revert.
-  const currentSummary = findSummary(params.mode === 'edit' ? params.medicationId : updatedId);
+  const currentSummary = params.mode === 'edit' ? findSummary(params.medicationId) : updatedSummary;
   useEffect(() => {
-    if (!isSaving) {
-      prefillFromSummary(currentSummary);
-    }
-  }, [currentSummary, isSaving]);
+    prefillFromSummary(currentSummary);
+  }, [currentSummary]);
 
-  return { form, context, target, candidates };
+  return { form, context, target, newMedicationValues };
 }
 
 /** For the sections of Review, which render inside its `FormProvider`. */

@@ -23,7 +23,7 @@ export function AddScreen({ route }: StackScreenProps<'Add'>) {
         </Card>
       )}
       {!medication && !isLargeText && <AddIntroduction />}
-      <AddOptions medicationId={medication?.id} />
+      <AddOptions medicationId={medication?.id} earlierStepCount={1} />
       <Banner tone="neutral" message={t('noCodeHint')} />
     </Screen>
   );

@@ -4,18 +4,16 @@ import { Keyboard } from 'react-native';
 
 import type { ScriptLink } from '../../domain/importing/linkDraft';
 import { useAction } from '../../features/actions/useAction';
-import { selectLinkDrafts } from '../../features/importing/linkDraftSelectors';
 import { queueScriptLinks } from '../../features/importing/linkDraftThunks';
 import { useImportTarget } from '../../features/importing/useImportTarget';
 import { useLinkForm } from '../../features/importing/useLinkForm';
 import { useLinkImport } from '../../features/importing/useLinkImport';
+import { useWaitingDrafts } from '../../features/importing/useWaitingDrafts';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/Button';
 import { Screen } from '../../shared/ui/Screen';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
-import { useAppSelector } from '../../store/hooks';
-import { DraftProfileCard } from '../../widgets/importing/DraftProfileCard';
 import { LinkDraftList } from '../../widgets/importing/LinkDraftList';
 import { LinkFieldCard } from '../../widgets/importing/LinkFieldCard';
 import { LinkInstructions } from '../../widgets/importing/LinkInstructions';
@@ -26,10 +24,11 @@ export function LinkScreen({ route }: StackScreenProps<'Link'>) {
   const { t } = useTranslation('importing', { keyPrefix: 'link' });
   const isFocused = useIsFocused();
   const { medication, profileId, ownerLabel } = useImportTarget(route.params?.medicationId);
-  const drafts = useAppSelector(state => selectLinkDrafts(state, profileId)).filter(
-    draft => !medication || draft.medicationId === medication.id,
+  const drafts = useWaitingDrafts(medication?.id);
+  const { importLink, openReview, isImporting, failure, clearFailure } = useLinkImport(
+    drafts,
+    route.params,
   );
-  const { importLink, openReview, isImporting, failure, clearFailure } = useLinkImport();
   const { runAction } = useAction();
   const form = useLinkForm(submitLinks);
   const header = { title: t('title'), subtitle: ownerLabel };
@@ -79,7 +78,6 @@ export function LinkScreen({ route }: StackScreenProps<'Link'>) {
     >
       {drafts.length > 0 && (
         <>
-          <DraftProfileCard drafts={drafts} />
           <LinkDraftList drafts={drafts} onSelect={importLink} />
           <SectionTitle title={t('addAnother')} />
         </>

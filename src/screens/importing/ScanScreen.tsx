@@ -19,7 +19,11 @@ export function ScanScreen({ navigation, route }: StackScreenProps<'Scan'>) {
   const store = useAppStore();
   const { medication, ownerLabel } = useImportTarget(route.params?.medicationId);
   const [savedCode, setSavedCode] = useState<SavedCode | null>(null);
-  const reviewParams = { mode: 'add', medicationId: medication?.id } as const;
+  const reviewParams = {
+    mode: 'add',
+    medicationId: medication?.id,
+    earlierStepCount: (route.params?.earlierStepCount ?? 0) + 1,
+  } as const;
 
   function importScan(scan: Scan): boolean {
     const fields = parseScannedScript(scan);

@@ -14,7 +14,7 @@ import { useStockAction } from '../../features/stock/useStockAction';
 import { formatQuantity } from '../../shared/format/formatQuantity';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
 import { FormSwitch } from '../../shared/forms/FormField';
-import type { StackScreenProps } from '../../shared/navigation/routes';
+import type { RootStackParamList, StackScreenProps } from '../../shared/navigation/routes';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
@@ -30,18 +30,18 @@ import { ScriptChoice } from '../../widgets/pickup/ScriptChoice';
 
 export function RecordPickupScreen({ route: { params } }: StackScreenProps<'RecordPickup'>) {
   const summary = useRouteSummary(params.medicationId);
-  return summary && <RecordPickup summary={summary} scriptId={params.scriptId} />;
+  return summary && <RecordPickup summary={summary} {...params} />;
 }
 
-type RecordPickupProps = { summary: MedicationSummary; scriptId: string | undefined };
+type RecordPickupProps = RootStackParamList['RecordPickup'] & { summary: MedicationSummary };
 
-function RecordPickup({ summary, scriptId }: RecordPickupProps) {
+function RecordPickup({ summary, scriptId, isAlreadyCounted = false }: RecordPickupProps) {
   const { t } = useTranslation('pickup');
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const { runStockAction, isPending } = useStockAction(summary.medication.id);
   const [isSaved, setIsSaved] = useState(false);
-  const pickup = usePickupForm(summary, scriptId, today);
+  const pickup = usePickupForm(summary, scriptId, today, { isAlreadyCounted });
   const { form, values, candidates, script, draft } = pickup;
   const { medication } = summary;
 

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +8,15 @@ import { findUnrecordedScript } from '../../domain/scripts/scriptQueries';
 import { useAction } from '../../features/actions/useAction';
 import { requireSummary } from '../../features/medications/medicationSelectors';
 import { saveMedication } from '../../features/medications/medicationThunks';
+import { selectActiveProfileId, selectProfile } from '../../features/profiles/profileSelectors';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { useReviewForm } from '../../features/review/useReviewForm';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
-import type { ReviewParams, StackScreenProps } from '../../shared/navigation/routes';
+import type {
+  ReviewParams,
+  RootStackParamList,
+  StackScreenProps,
+} from '../../shared/navigation/routes';
 import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
@@ -20,15 +26,15 @@ import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 import { useAppStore } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import { DoseSection } from '../../widgets/review/DoseSection';
-import { MedicationPicker } from '../../widgets/review/MedicationPicker';
 import { MedicationSection } from '../../widgets/review/MedicationSection';
-import { RepeatChoiceCard } from '../../widgets/review/RepeatChoiceCard';
+import { ProfileChoiceCard } from '../../widgets/review/ProfileChoiceCard';
+import { RepeatSection } from '../../widgets/review/RepeatSection';
 import { ReviewForecast } from '../../widgets/review/ReviewForecast';
 import { ScriptSection } from '../../widgets/review/ScriptSection';
 import { StockSection } from '../../widgets/review/StockSection';
 
 /** `scriptId` is the script that the saved code superseded, whose pickup the app offers to record. */
-type SaveResult = { medicationId: string; scriptId?: string };
+type SaveResult = RootStackParamList['RecordPickup'];
 
 function getTitleKey(params: ReviewParams) {
   if (params.mode === 'edit') {
@@ -40,17 +46,24 @@ function getTitleKey(params: ReviewParams) {
   return params.medicationId ? 'addScript' : 'add';
 }
 
-export function ReviewScreen({ navigation, route: { params } }: StackScreenProps<'Review'>) {
+export function ReviewScreen({ navigation, route: { key, params } }: StackScreenProps<'Review'>) {
   const { t } = useTranslation(['review', 'common']);
   const store = useAppStore();
   const { runAction, isPending } = useAction();
   const [saveResult, setSaveResult] = useState<SaveResult | null>(null);
   const isSaving = isPending || saveResult !== null;
-  const { form, context, target, candidates } = useReviewForm(params, isSaving);
+  const { form, context, target, newMedicationValues } = useReviewForm(params, isSaving);
   const { isDirty, isSubmitted, errors } = form.formState;
   const { imported, summary } = context;
   const titleKey = getTitleKey(params);
   const isScriptFirst = titleKey === 'addScript' || titleKey === 'editScript';
+
+  function describeSave({ details: { name }, profileId }: MedicationDraft) {
+    const state = store.getState();
+    return profileId === selectActiveProfileId(state)
+      ? t('saved', { name })
+      : t('savedToProfile', { name, profile: selectProfile(state, profileId)?.name });
+  }
 
   function saveDraft(draft: MedicationDraft) {
     if (saveResult || target.decision === 'undecided') {
@@ -63,24 +76,28 @@ export function ReviewScreen({ navigation, route: { params } }: StackScreenProps
         const supersededScript =
           draft.script?.mode === 'replace' ? findUnrecordedScript(scripts) : null;
         if (!supersededScript) {
-          store.dispatch(toastShown({ message: t('saved', { name: draft.details.name }) }));
+          store.dispatch(toastShown({ message: describeSave(draft) }));
         }
-        setSaveResult({ medicationId, scriptId: supersededScript?.id });
+        // The pharmacy issues the new code at the pickup, so a count saved with it includes that.
+        const isAlreadyCounted = draft.count !== null;
+        setSaveResult({ medicationId, scriptId: supersededScript?.id, isAlreadyCounted });
       },
     });
   }
 
+  /** Names its own route, because a share may have opened a screen above it during the save. */
   function closeScreen() {
-    if (params.mode === 'edit' || params.shouldGoBack) {
-      navigation.goBack();
-    } else {
-      navigation.popTo('Tabs', { screen: 'Home' });
-    }
+    const earlierStepCount = params.mode === 'add' ? (params.earlierStepCount ?? 0) : 0;
+    navigation.dispatch({
+      ...StackActions.pop(earlierStepCount + 1),
+      source: key,
+      target: navigation.getState().key,
+    });
   }
 
-  function openPickup({ medicationId, scriptId }: SaveResult) {
+  function openPickup(pickupParams: SaveResult) {
     closeScreen();
-    navigation.navigate('RecordPickup', { medicationId, scriptId });
+    navigation.push('RecordPickup', pickupParams);
   }
 
   // The screen closes in an effect, after `DiscardEditsGuard` has rendered without unsaved edits.
@@ -113,6 +130,10 @@ export function ReviewScreen({ navigation, route: { params } }: StackScreenProps
     </>
   );
 
+  const repeatSection = (
+    <RepeatSection target={target} context={context} newMedicationValues={newMedicationValues} />
+  );
+
   return (
     <FormProvider {...form}>
       <Screen
@@ -126,27 +147,24 @@ export function ReviewScreen({ navigation, route: { params } }: StackScreenProps
             message={t(imported.hasParseFailed ? 'parseFailed' : 'checkPrefilled')}
           />
         )}
+        {imported && <ProfileChoiceCard target={target} />}
+        {imported && repeatSection}
         {isScriptFirst && <ScriptSection context={context} />}
-        {imported && target.candidate && (
-          <RepeatChoiceCard candidate={target.candidate} target={target} />
-        )}
-        <MedicationSection imported={imported} />
-        {!imported && target.candidate && (
-          <RepeatChoiceCard candidate={target.candidate} target={target} />
-        )}
-        {imported && !target.candidate && (
-          <MedicationPicker medications={candidates} onPick={target.pickCandidate} />
-        )}
+        <MedicationSection context={context} />
+        {!imported && repeatSection}
         <DoseSection key={summary?.medication.id} context={context} />
         <StockSection context={context} />
         {!isScriptFirst && <ScriptSection context={context} />}
+        {titleKey === 'add' && <ProfileChoiceCard target={target} />}
       </Screen>
       <DiscardEditsGuard hasUnsavedEdits={isDirty && !saveResult} />
       {saveResult && (
         <Dialog
           isOpen={!shouldClose}
           title={t('pickupOffer.title')}
-          message={t('pickupOffer.message')}
+          message={t(
+            saveResult.isAlreadyCounted ? 'pickupOffer.countedMessage' : 'pickupOffer.message',
+          )}
           confirmLabel={t('common:actions.recordPickup')}
           cancelLabel={t('pickupOffer.decline')}
           onConfirm={() => openPickup(saveResult)}

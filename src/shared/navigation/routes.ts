@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ImportedScript } from '../../domain/importing/importedScript';
+import type { DraftTarget } from '../../domain/importing/linkDraft';
 
 export const PAYWALL_REASONS = [
   'medicationLimit',
@@ -17,25 +18,29 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-/** `medicationId` adds the script to that medication instead of matching or creating one. */
-type AddScriptParams = { medicationId?: string };
+export type AddScriptParams = {
+  /** The medication that the script is added from. */
+  medicationId?: string;
+  /** How many screens beneath this one are earlier steps of adding it. Saving closes them too. */
+  earlierStepCount?: number;
+};
 
 export type ReviewParams =
-  /** With `shouldGoBack`, saving returns to the previous screen instead of Home. */
-  | (AddScriptParams & { mode: 'add'; imported?: ImportedScript; shouldGoBack?: boolean })
+  | (AddScriptParams & Partial<DraftTarget> & { mode: 'add'; imported?: ImportedScript })
   | { mode: 'edit'; medicationId: string; scriptId?: string };
 
 export type RootStackParamList = {
   Loading: undefined;
   Recovery: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Add: AddScriptParams | undefined;
-  Link: AddScriptParams | undefined;
+  Add: Pick<AddScriptParams, 'medicationId'> | undefined;
+  /** `shareId` changes when a share arrives while the screen is open. */
+  Link: (AddScriptParams & { shareId?: string }) | undefined;
   Scan: AddScriptParams | undefined;
   Review: ReviewParams;
   CardDetail: { medicationId: string };
   ShowCode: { medicationId: string };
-  RecordPickup: { medicationId: string; scriptId?: string };
+  RecordPickup: { medicationId: string; scriptId?: string; isAlreadyCounted?: boolean };
   CountAll: undefined;
   Archive: undefined;
   PharmacyRun: undefined;

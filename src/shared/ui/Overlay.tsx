@@ -43,12 +43,14 @@ type OverlayProps = {
   label: string;
   /** False while it animates out, when it no longer takes touches or the back button. */
   isOpen: boolean;
+  /** Keeps it laid out, but invisible and behind the screens. */
+  isHidden?: boolean;
   onClose: () => void;
   children: ReactNode;
 };
 
 /** The modal layer of a sheet or dialog. Android's back button and the escape gesture close it. */
-export function Overlay({ role, label, isOpen, onClose, children }: OverlayProps) {
+export function Overlay({ role, label, isOpen, isHidden, onClose, children }: OverlayProps) {
   const overlayId = useId();
   const setOpenOverlayIds = useContext(SetOpenOverlayIdsContext);
   const isTopmost = useContext(OpenOverlayIdsContext).at(-1) === overlayId;
@@ -78,7 +80,7 @@ export function Overlay({ role, label, isOpen, onClose, children }: OverlayProps
         collapsable={false}
         onAccessibilityEscape={onClose}
         pointerEvents={isOpen ? 'auto' : 'none'}
-        style={styles.overlay}
+        style={[styles.overlay, isHidden && styles.hidden]}
       >
         {children}
       </View>
@@ -89,4 +91,5 @@ export function Overlay({ role, label, isOpen, onClose, children }: OverlayProps
 const styles = StyleSheet.create({
   content: { flex: 1 },
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  hidden: { opacity: 0, zIndex: -1 },
 });

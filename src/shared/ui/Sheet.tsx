@@ -28,9 +28,10 @@ type SheetProps = {
   children: ReactNode;
 };
 
-/** A bottom sheet as tall as its content. It hides while another screen covers its own. */
-export function Sheet(props: SheetProps) {
-  const isOpen = useIsFocused() && props.isOpen;
+/** A bottom sheet as tall as its content. It hides, and keeps its state, while its screen is covered. */
+export function Sheet(sheetProps: SheetProps) {
+  const props = { ...sheetProps, isCovered: !useIsFocused() };
+  const { isOpen } = props;
   const [opening, setOpening] = useState({ index: 0, wasOpen: false, isMounted: false });
   if (isOpen !== opening.wasOpen) {
     setOpening({ index: opening.index + (isOpen ? 1 : 0), wasOpen: isOpen, isMounted: true });
@@ -62,7 +63,16 @@ export function Sheet(props: SheetProps) {
   ) : null;
 }
 
-function MountedSheet({ isOpen, title, subtitle, onClose, children }: SheetProps) {
+type MountedSheetProps = SheetProps & { isCovered: boolean };
+
+function MountedSheet({
+  isOpen,
+  isCovered,
+  title,
+  subtitle,
+  onClose,
+  children,
+}: MountedSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -79,7 +89,13 @@ function MountedSheet({ isOpen, title, subtitle, onClose, children }: SheetProps
   }, [isOpen]);
 
   return (
-    <Overlay role="dialog" label={title} isOpen={isOpen} onClose={onClose}>
+    <Overlay
+      role="dialog"
+      label={title}
+      isOpen={isOpen && !isCovered}
+      isHidden={isCovered}
+      onClose={onClose}
+    >
       <BottomSheet
         ref={sheetRef}
         // By default the library makes the whole sheet one accessibility element.

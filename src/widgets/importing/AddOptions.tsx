@@ -4,15 +4,11 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
 
+import type { AddScriptParams } from '../../shared/navigation/routes';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 
-type AddOptionsProps = {
-  /** The card that the script is added to. */
-  medicationId?: string;
-};
-
-export function AddOptions({ medicationId }: AddOptionsProps) {
+export function AddOptions(params: AddScriptParams) {
   const { t } = useTranslation('importing', { keyPrefix: 'options' });
   const navigation = useNavigation();
   return (
@@ -21,19 +17,19 @@ export function AddOptions({ medicationId }: AddOptionsProps) {
         icon={Link}
         title={t('link.title')}
         subtitle={t('link.subtitle')}
-        onPress={() => navigation.navigate('Link', { medicationId })}
+        onPress={() => navigation.navigate('Link', params)}
       />
       <ListRow
         icon={ScanLine}
         title={t('scan.title')}
         subtitle={t('scan.subtitle')}
-        onPress={() => navigation.navigate('Scan', { medicationId })}
+        onPress={() => navigation.navigate('Scan', params)}
       />
       <ListRow
         icon={SquarePen}
         title={t('manual.title')}
-        subtitle={t(medicationId ? 'manual.scriptSubtitle' : 'manual.subtitle')}
-        onPress={() => navigation.navigate('Review', { mode: 'add', medicationId })}
+        subtitle={t(params.medicationId ? 'manual.scriptSubtitle' : 'manual.subtitle')}
+        onPress={() => navigation.navigate('Review', { mode: 'add', ...params })}
       />
     </RowGroup>
   );

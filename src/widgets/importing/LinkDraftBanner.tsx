@@ -3,16 +3,13 @@ import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
 
 import { selectLinkDrafts } from '../../features/importing/linkDraftSelectors';
-import { selectActiveProfileId } from '../../features/profiles/profileSelectors';
 import { Banner } from '../../shared/ui/Banner';
 import { useAppSelector } from '../../store/hooks';
 
 export function LinkDraftBanner() {
   const { t } = useTranslation('importing', { keyPrefix: 'drafts' });
   const navigation = useNavigation();
-  const count = useAppSelector(
-    state => selectLinkDrafts(state, selectActiveProfileId(state)).length,
-  );
+  const count = useAppSelector(state => selectLinkDrafts(state).length);
   if (count === 0) {
     return null;
   }

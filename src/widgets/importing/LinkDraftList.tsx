@@ -1,15 +1,18 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { getLocalDate } from '../../domain/calendar/calendarDate';
 import type { LinkDraft } from '../../domain/importing/linkDraft';
 import { useAction } from '../../features/actions/useAction';
-import { removeLinkDraft } from '../../features/importing/linkDraftThunks';
+import { assignLinkDraft, removeLinkDraft } from '../../features/importing/linkDraftThunks';
 import { useImportTarget } from '../../features/importing/useImportTarget';
+import { selectHasSeveralProfiles } from '../../features/profiles/profileSelectors';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { formatDate } from '../../shared/format/formatDate';
 import { joinDetails } from '../../shared/format/formatText';
+import { spacing } from '../../shared/theme/scales';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { Button } from '../../shared/ui/Button';
 import { IconButton } from '../../shared/ui/IconButton';
@@ -17,6 +20,7 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
 import { useAppSelector } from '../../store/hooks';
+import { ProfileChips } from '../profiles/ProfileChips';
 
 const ENDING_LENGTH = 4;
 
@@ -24,12 +28,16 @@ type LinkDraftListProps = { drafts: readonly LinkDraft[]; onSelect: (draft: Link
 
 export function LinkDraftList({ drafts, onSelect }: LinkDraftListProps) {
   const { t } = useTranslation('importing', { keyPrefix: 'drafts' });
+  const hasSeveralProfiles = useAppSelector(selectHasSeveralProfiles);
   return (
     <>
       <SectionTitle title={t('waiting', { count: drafts.length })} />
       <RowGroup>
         {drafts.map(draft => (
-          <LinkDraftRow key={draft.id} draft={draft} onPress={() => onSelect(draft)} />
+          <View key={draft.id}>
+            <LinkDraftRow draft={draft} onPress={() => onSelect(draft)} />
+            {hasSeveralProfiles && !draft.medicationId && <DraftProfileChips draft={draft} />}
+          </View>
         ))}
       </RowGroup>
     </>
@@ -71,3 +79,19 @@ function LinkDraftRow({ draft, onPress }: LinkDraftRowProps) {
     />
   );
 }
+
+function DraftProfileChips({ draft }: Pick<LinkDraftRowProps, 'draft'>) {
+  const { t } = useTranslation('importing', { keyPrefix: 'drafts' });
+  const { runAction } = useAction();
+  return (
+    <View style={styles.profiles}>
+      <ProfileChips
+        label={t('owner')}
+        value={draft.profileId}
+        onChange={profileId => runAction(assignLinkDraft(draft, profileId))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ profiles: { paddingBottom: spacing.lg } });

@@ -1,19 +1,20 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AliasList } from './AliasList';
 import { SectionCard } from './SectionCard';
 import { useFieldStatus } from './useFieldStatus';
-import type { ImportedScript } from '../../domain/importing/importedScript';
 import { MEDICATION_FORMS, UNITS_BY_FORM } from '../../domain/medications/medication';
+import type { ReviewContext } from '../../features/review/reviewSchema';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
 import { formatUnit } from '../../shared/format/formatQuantity';
 import { FormTextField } from '../../shared/forms/FormField';
 import { ChipGroup } from '../../shared/ui/ChipGroup';
 import { FORM_ICONS } from '../../shared/ui/domainIcons';
 
-type MedicationSectionProps = { imported: ImportedScript | null };
+type MedicationSectionProps = { context: ReviewContext };
 
-export function MedicationSection({ imported }: MedicationSectionProps) {
+export function MedicationSection({ context: { imported, summary } }: MedicationSectionProps) {
   const { t } = useTranslation(['review', 'common']);
   const { control } = useReviewFormContext();
   const { field: dosageForm } = useController({ control, name: 'dosageForm' });
@@ -66,6 +67,7 @@ export function MedicationSection({ imported }: MedicationSectionProps) {
         placeholder={t('medication.ingredientPlaceholder')}
         autoCapitalize="none"
       />
+      {summary && <AliasList medication={summary.medication} />}
     </SectionCard>
   );
 }
