@@ -7,6 +7,7 @@ const STORAGE_KEY = 'database';
 
 /** Real SQLite, compiled to WebAssembly. Without `storage` the file lives only in this object. */
 export class FakeSqlDriver implements SqlDriver {
+  isDiskFull = false;
   /** Called before each statement of a transaction, `COMMIT` included. Throw to fail it. */
   onStatement: (sql: string) => void = () => {};
   private database: Database | null = null;
@@ -17,17 +18,22 @@ export class FakeSqlDriver implements SqlDriver {
   ) {}
 
   async selectRows(sql: string): Promise<SqlRow[]> {
-    const statement = this.getDatabase().prepare(sql);
     const rows: SqlRow[] = [];
-    while (statement.step()) {
-      rows.push(statement.getAsObject());
-    }
-    statement.free();
+    this.getDatabase().each(
+      sql,
+      row => rows.push(row),
+      () => {},
+    );
     return rows;
   }
 
-  async executeTransaction(statements: SqlStatement[]): Promise<void> {
-    const database = this.getDatabase();
+  async executeTransaction(
+    statements: SqlStatement[],
+    database = this.getDatabase(),
+  ): Promise<void> {
+    if (this.isDiskFull) {
+      throw new Error('database or disk is full');
+    }
     database.run('BEGIN');
     try {
       for (const { sql, parameters } of [...statements, { sql: 'COMMIT' }]) {
@@ -39,8 +45,15 @@ export class FakeSqlDriver implements SqlDriver {
       throw error;
     }
     if (this.storage) {
-      writeBytes(this.storage, STORAGE_KEY, this.exportFile());
+      writeBytes(this.storage, STORAGE_KEY, database.export());
     }
+  }
+
+  async replaceDatabase(statements: SqlStatement[]): Promise<void> {
+    const newDatabase = new this.sqlJs.Database();
+    await this.executeTransaction(statements, newDatabase);
+    this.database?.close();
+    this.database = newDatabase;
   }
 
   async deleteDatabase(): Promise<void> {

@@ -16,5 +16,6 @@ export const PANEL_OPTIONS = {
   'biometrics.method': ['biometrics', 'passcode', 'none'],
   'biometrics.result': ['success', 'cancelled', 'failed'],
   'reminders.permissionState': ['undetermined', 'granted', 'denied'],
+  'sql.isDiskFull': BOOLEANS,
   'sync.driveState': ['available', 'unavailable', 'accessRevoked', 'driveFull'],
 };

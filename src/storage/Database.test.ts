@@ -99,11 +99,24 @@ describe('loadRecords', () => {
     await expect(loadTestDatabase(services)).rejects.toMatchObject({ failure: 'undecryptable' });
   });
 
-  it('rejects with undecryptable when a payload was moved to another id', async () => {
-    const { services } = await createDatabaseWithRecord();
+  it('lists a row whose payload was moved to another id as damaged', async () => {
+    const { services, database } = await createDatabaseWithRecord();
     await services.sql.executeTransaction([{ sql: "UPDATE medications SET id = 'medication-2'" }]);
+    await database.writeRecords([createRecord('medication-3')]);
 
-    await expect(loadTestDatabase(services)).rejects.toMatchObject({ failure: 'undecryptable' });
+    expect((await loadTestDatabase(services)).listDamagedRecords()).toMatchObject([
+      { recordId: 'medication-2' },
+    ]);
+  });
+
+  it('keeps the key when the version number has been zeroed', async () => {
+    const { services } = await createDatabaseWithRecord();
+    const key = await services.keyStore.readKey();
+    await services.sql.executeTransaction([{ sql: 'PRAGMA user_version = 0' }]);
+
+    await expect(loadTestDatabase(services)).rejects.toThrow('user_version');
+
+    expect(await services.keyStore.readKey()).toEqual(key);
   });
 
   it('succeeds on a retry after keychainUnavailable', async () => {
@@ -154,6 +167,16 @@ describe('getDeviceId', () => {
     const { services, database } = await createDatabaseWithRecord();
 
     expect((await loadTestDatabase(services)).getDeviceId()).toBe(database.getDeviceId());
+  });
+
+  it('is replaced for good when its row is damaged', async () => {
+    const { services } = await createDatabaseWithRecord();
+    await services.sql.executeTransaction([{ sql: "UPDATE device SET id = '#'" }]);
+
+    const deviceId = (await loadTestDatabase(services)).getDeviceId();
+
+    expect(deviceId).toMatch(/^[0-9a-f]{20}$/);
+    expect((await loadTestDatabase(services)).getDeviceId()).toBe(deviceId);
   });
 
   it('differs after the database is deleted', async () => {

@@ -1,6 +1,13 @@
-import { loadDatabase, type LoadedDatabase, type StorageServices } from './loadDatabase';
-import { createUpsertStatements } from './recordRepository';
-import type { StoredRecord } from '../domain/records/storedRecord';
+import {
+  loadDatabase,
+  type LoadedDatabase,
+  REWRITE_TIMEOUT_MS,
+  type StorageServices,
+} from './loadDatabase';
+import { createRenameStatement, createUpsertStatements } from './recordRepository';
+import { replaceDatabase } from './replaceDatabase';
+import type { DamagedRecord } from '../domain/damage/damagedRecord';
+import { indexByKey, type StoredRecord } from '../domain/records/storedRecord';
 import { getRecordKey, type RecordReference } from '../domain/records/tables';
 import { createTaskQueue } from '../services/createTaskQueue';
 import { withTimeout } from '../services/withTimeout';
@@ -29,6 +36,11 @@ export class Database {
     return this.getLoaded().recordsByKey.get(getRecordKey(reference));
   }
 
+  /** The rows that could not be read when the database was loaded. No other method returns them. */
+  listDamagedRecords(): readonly DamagedRecord[] {
+    return this.getLoaded().damagedRecords;
+  }
+
   /**
    * Runs `task` after every earlier task has settled. Every read-then-write sequence goes through
    * here. A task whose timeout elapses before its turn never runs.
@@ -47,11 +59,30 @@ export class Database {
 
   /** Writes `records` in one transaction. Call it inside `runExclusively`. */
   async writeRecords(records: readonly StoredRecord[]): Promise<void> {
-    const { cipher, recordsByKey } = this.getLoaded();
-    await this.services.sql.executeTransaction(await createUpsertStatements(cipher, records));
-    for (const record of records) {
-      recordsByKey.set(getRecordKey(record), record);
-    }
+    const { cipher, damagedRecords, recordsByKey } = this.getLoaded();
+    const writtenRecords = indexByKey(records);
+    const displacedRecords = damagedRecords.filter(
+      ({ table, recordId }) =>
+        recordId && writtenRecords.has(getRecordKey({ table, id: recordId })),
+    );
+    await this.services.sql.executeTransaction([
+      ...displacedRecords.map(createRenameStatement),
+      ...(await createUpsertStatements(cipher, records)),
+    ]);
+    writtenRecords.forEach((record, key) => recordsByKey.set(key, record));
+  }
+
+  /** Adds `records` to the cache only, so they last until the next load. */
+  cacheRecords(records: readonly StoredRecord[]): void {
+    const { recordsByKey } = this.getLoaded();
+    records.forEach(record => recordsByKey.set(getRecordKey(record), record));
+  }
+
+  /** Needs no loaded database. A rejection other than a timeout leaves the old file and key intact. */
+  replaceFileAndKey(deviceId: string, records: readonly StoredRecord[]): Promise<void> {
+    return this.runExclusively(async () => {
+      this.loaded = await replaceDatabase(this.services, deviceId, records);
+    }, REWRITE_TIMEOUT_MS);
   }
 
   /** Deletes the file before its key, so that no failure leaves a database without a key. */
@@ -59,6 +90,7 @@ export class Database {
     await this.services.sql.deleteDatabase();
     this.loaded = null;
     await this.services.keyStore.deleteKey();
+    await this.services.keyStore.deleteKey('staged');
   }
 
   private getLoaded(): LoadedDatabase {

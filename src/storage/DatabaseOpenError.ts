@@ -1,9 +1,10 @@
 export type DatabaseOpenFailure =
   /** The database exists but the keychain has no key for it. */
   | 'keyMissing'
-  /** A row does not decrypt with the key. */
+  /** No row decrypts with the key. */
   | 'undecryptable'
   | 'keychainUnavailable'
+  | 'diskFull'
   | 'storageUnavailable'
   | 'newerVersion';
 

@@ -1,14 +1,15 @@
-import { type Cipher, createCipher, KEY_BYTE_COUNT } from './cipher';
+import { type Cipher, createCipher } from './cipher';
+import { createKey, findDatabaseKey } from './databaseKeys';
 import { DatabaseOpenError } from './DatabaseOpenError';
-import { listMigrationStatements, readSchema } from './migrations';
-import { createUpsertStatements, decryptRow, selectTableRows } from './recordRepository';
+import { EMPTY_SCHEMA, listMigrationStatements, readDeviceId, readSchema } from './migrations';
+import { createCopyStatements, createUpsertStatements, selectAllRows } from './recordRepository';
+import { decodeRow, describeDamagedRow, isEncryptedRow, type SelectedRow } from './recordRow';
+import type { DamagedRecord } from '../domain/damage/damagedRecord';
 import { indexByKey, type StoredRecord } from '../domain/records/storedRecord';
-import type { TableName } from '../domain/records/tables';
-import { createUpgradeContext, type OutdatedRecord } from '../domain/upgrade/outdatedRecord';
+import { createUpgradeContext } from '../domain/upgrade/outdatedRecord';
 import { RECORD_VERSION, upgradeRecord } from '../domain/upgrade/upgradeRecord';
 import { createId } from '../services/createId';
 import type { Services } from '../services/Services';
-import type { SqlDriver } from '../services/SqlDriver';
 import { withTimeout } from '../services/withTimeout';
 
 export type StorageServices = Pick<Services, 'clock' | 'keyStore' | 'random' | 'sql'>;
@@ -17,67 +18,68 @@ export type LoadedDatabase = {
   cipher: Cipher;
   deviceId: string;
   recordsByKey: Map<string, StoredRecord>;
+  damagedRecords: DamagedRecord[];
 };
 
-const UPGRADE_TIMEOUT_MS = 120_000;
+/** For a transaction that writes every row. */
+export const REWRITE_TIMEOUT_MS = 120_000;
 
-async function createKey({ keyStore, random }: StorageServices): Promise<Uint8Array> {
-  const key = random.getRandomBytes(KEY_BYTE_COUNT);
-  await keyStore.writeKey(key);
-  return key;
-}
-
-async function obtainKey(services: StorageServices, isNewDatabase: boolean): Promise<Uint8Array> {
-  const key = await withTimeout(
-    isNewDatabase ? createKey(services) : services.keyStore.readKey(),
-  ).catch(cause => {
-    throw new DatabaseOpenError('keychainUnavailable', { cause });
+/** A key is the database's if it decrypts any row. The rows that it does not decrypt are damaged. */
+function obtainKey(
+  services: StorageServices,
+  version: number,
+  rows: readonly SelectedRow[],
+): Promise<Uint8Array> {
+  if (version === 0) {
+    // The key is stored before the first table exists, so no crash leaves tables without a key.
+    return createKey(services, 'current');
+  }
+  const encryptedRows = rows.filter(isEncryptedRow);
+  return findDatabaseKey(services, key => {
+    const cipher = createCipher(key, services.random);
+    return encryptedRows.length === 0 || encryptedRows.some(row => decodeRow(cipher, row, version));
   });
-  if (!key) {
-    throw new DatabaseOpenError('keyMissing');
-  }
-  return key;
 }
 
-async function readRecords(
-  driver: SqlDriver,
-  cipher: Cipher,
-  tables: readonly TableName[],
-): Promise<OutdatedRecord[]> {
-  const records: OutdatedRecord[] = [];
-  for (const table of tables) {
-    const rows = await withTimeout(selectTableRows(driver, table));
-    try {
-      rows.forEach(row => records.push(decryptRow(cipher, table, row)));
-    } catch (cause) {
-      throw new DatabaseOpenError('undecryptable', { cause });
-    }
-  }
-  return records;
+function decodeRows(cipher: Cipher, version: number, rows: readonly SelectedRow[]) {
+  const results = rows.map(row => decodeRow(cipher, row, version));
+  const storedRecords = results.filter(record => record !== null);
+  const context = createUpgradeContext(storedRecords);
+  return {
+    records: storedRecords.map(record => upgradeRecord(record, version, context)),
+    damagedRows: rows.filter((_row, index) => results[index] === null),
+  };
 }
 
-/** Creates or upgrades the database and reads every record. No failure deletes anything. */
+/** Creates or upgrades the database and reads every record. A damaged row stays in its table. */
 export async function loadDatabase(services: StorageServices): Promise<LoadedDatabase> {
   const { sql: driver, random } = services;
   const schema = await withTimeout(readSchema(driver));
   if (schema.version > RECORD_VERSION) {
     throw new DatabaseOpenError('newerVersion');
   }
-  // The key is stored before the first table exists, so no crash leaves tables without a key.
-  const cipher = createCipher(await obtainKey(services, schema.version === 0), random);
+  const { rows, isMalformed } = await selectAllRows(driver, schema.tables);
+  const cipher = createCipher(await obtainKey(services, schema.version, rows), random);
+  const { records, damagedRows } = decodeRows(cipher, schema.version, rows);
+  const storedDeviceId = schema.version === 0 ? null : await withTimeout(readDeviceId(driver));
+  const deviceId = storedDeviceId ?? createId(random);
 
-  const storedRecords = await readRecords(driver, cipher, schema.tables);
-  const context = createUpgradeContext(storedRecords);
-  const records = storedRecords.map(record => upgradeRecord(record, schema.version, context));
-  if (schema.version < RECORD_VERSION) {
-    // One transaction holds the rows and the version number, so an interrupted upgrade runs again.
+  if (isMalformed) {
     const statements = [
-      ...listMigrationStatements(schema, () => createId(random)),
+      ...listMigrationStatements(EMPTY_SCHEMA, deviceId),
+      ...damagedRows.flatMap(createCopyStatements),
       ...(await createUpsertStatements(cipher, records)),
     ];
-    await withTimeout(driver.executeTransaction(statements), UPGRADE_TIMEOUT_MS);
+    await withTimeout(driver.replaceDatabase(statements), REWRITE_TIMEOUT_MS);
+  } else if (schema.version < RECORD_VERSION || deviceId !== storedDeviceId) {
+    // One transaction holds the rows and the version number, so an interrupted upgrade runs again.
+    const statements = [
+      ...listMigrationStatements(schema, deviceId),
+      ...(await createUpsertStatements(cipher, records)),
+    ];
+    await withTimeout(driver.executeTransaction(statements), REWRITE_TIMEOUT_MS);
   }
 
-  const [device] = await withTimeout(driver.selectRows('SELECT id FROM device'));
-  return { cipher, deviceId: String(device?.id), recordsByKey: indexByKey(records) };
+  const damagedRecords = damagedRows.map(describeDamagedRow);
+  return { cipher, deviceId, recordsByKey: indexByKey(records), damagedRecords };
 }

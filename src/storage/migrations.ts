@@ -5,13 +5,28 @@ import type { SqlDriver, SqlStatement } from '../services/SqlDriver';
 /** `version` is the `RECORD_VERSION` of every row, or 0 for a database that was just created. */
 export type DatabaseSchema = { version: number; tables: TableName[] };
 
+export const EMPTY_SCHEMA: DatabaseSchema = { version: 0, tables: [] };
+
+const DEVICE_ID_PATTERN = /^[0-9a-f]+$/;
+
 export async function readSchema(driver: SqlDriver): Promise<DatabaseSchema> {
   const [versionRow] = await driver.selectRows('PRAGMA user_version');
   const tableRows = await driver.selectRows("SELECT name FROM sqlite_master WHERE type = 'table'");
+  const version = Number(versionRow?.user_version);
+  // Treating such a file as new would overwrite its key.
+  if (version < 1 && tableRows.length > 0) {
+    throw new RangeError(`user_version must be at least 1 once tables exist, received ${version}`);
+  }
   return {
-    version: Number(versionRow?.user_version),
+    version,
     tables: TABLE_NAMES.filter(table => tableRows.some(row => row.name === table)),
   };
+}
+
+/** Resolves null if the row is damaged. */
+export async function readDeviceId(driver: SqlDriver): Promise<string | null> {
+  const [device] = await driver.selectRows('SELECT id FROM device');
+  return DEVICE_ID_PATTERN.exec(String(device?.id))?.[0] ?? null;
 }
 
 function createTableStatement(table: TableName): SqlStatement {
@@ -24,27 +39,31 @@ function createTableStatement(table: TableName): SqlStatement {
       is_deleted INTEGER NOT NULL,
       payload BLOB,
       merge_metadata BLOB,
+      owner_id TEXT,
       CHECK (is_deleted = (payload IS NULL))
     )`,
   };
 }
 
-/** Returns the statements that give a database this release's tables, columns and version number. */
+/** Returns the statements that give a database this release's tables, columns and version, and `deviceId`. */
 export function listMigrationStatements(
   { version, tables }: DatabaseSchema,
-  createDeviceId: () => string,
+  deviceId: string,
 ): SqlStatement[] {
   const statements = TABLE_NAMES.filter(table => !tables.includes(table)).map(createTableStatement);
   if (version < 1) {
-    statements.push(
-      { sql: 'CREATE TABLE device (id TEXT NOT NULL)' },
-      { sql: 'INSERT INTO device (id) VALUES (?)', parameters: [createDeviceId()] },
-    );
+    statements.push({ sql: 'CREATE TABLE device (id TEXT NOT NULL)' });
   }
   if (version < 2) {
     statements.push(
       ...tables.map(table => ({ sql: `ALTER TABLE ${table} ADD COLUMN merge_metadata BLOB` })),
+      ...tables.map(table => ({ sql: `ALTER TABLE ${table} ADD COLUMN owner_id TEXT` })),
     );
   }
-  return [...statements, { sql: `PRAGMA user_version = ${RECORD_VERSION}` }];
+  return [
+    ...statements,
+    { sql: 'DELETE FROM device' },
+    { sql: 'INSERT INTO device (id) VALUES (?)', parameters: [deviceId] },
+    { sql: `PRAGMA user_version = ${RECORD_VERSION}` },
+  ];
 }

@@ -1,58 +1,91 @@
 import type { Cipher } from './cipher';
 import { mapWithYield } from './mapWithYield';
+import { encodeRow, type RecordRow, type SelectedRow } from './recordRow';
 import { splitIntoBatches } from './splitIntoBatches';
+import type { DamagedRecord } from '../domain/damage/damagedRecord';
 import type { StoredRecord } from '../domain/records/storedRecord';
-import { getRecordKey, type RecordReference, type TableName } from '../domain/records/tables';
-import type { OutdatedRecord } from '../domain/upgrade/outdatedRecord';
-import type { SqlDriver, SqlStatement } from '../services/SqlDriver';
+import type { TableName } from '../domain/records/tables';
+import type { SqlDriver, SqlRow, SqlStatement } from '../services/SqlDriver';
+import { withTimeout } from '../services/withTimeout';
 
-type RecordRow = {
-  id: string;
-  updated_at: number;
-  device_id: string;
-  causal_lengths: string;
-  payload: Uint8Array | null;
-  /** Absent from a version 1 table. It is encrypted because a field version can hold an alias. */
-  merge_metadata?: Uint8Array | null;
+/** SQLite's message for `SQLITE_CORRUPT`. */
+const MALFORMED_MESSAGE = 'database disk image is malformed';
+
+/** Stands for the columns of a row that SQLite cannot read. It satisfies the table's constraints. */
+const UNREADABLE_COLUMNS = {
+  updated_at: -1,
+  device_id: '',
+  causal_lengths: '',
+  is_deleted: 0,
+  payload: Uint8Array.of(0),
 };
 
-function getMetadataKey(reference: RecordReference): string {
-  return `${getRecordKey(reference)}/mergeMetadata`;
+export type SelectedRows = {
+  rows: SelectedRow[];
+  /** SQLite could not read some rows, and would reject a write to their pages. */
+  isMalformed: boolean;
+};
+
+/** Resolves null if the query reaches a corrupt page or cell. */
+function selectIfIntact(
+  driver: SqlDriver,
+  table: TableName,
+  condition = 'TRUE',
+): Promise<SelectedRow[] | null> {
+  const sql = `SELECT '${table}' AS "table", rowid AS rowid, * FROM ${table} WHERE ${condition}`;
+  return withTimeout(driver.selectRows(sql) as Promise<SelectedRow[]>).catch(error =>
+    String(error).includes(MALFORMED_MESSAGE) ? null : Promise.reject(error),
+  );
 }
 
-export async function selectTableRows(driver: SqlDriver, table: TableName): Promise<RecordRow[]> {
-  return (await driver.selectRows(`SELECT * FROM ${table}`)) as RecordRow[];
+/** Bisects `indexEntries`, so that one unreadable row costs a logarithmic number of queries. */
+async function salvageRows(
+  driver: SqlDriver,
+  table: TableName,
+  indexEntries: readonly SqlRow[],
+): Promise<SelectedRow[]> {
+  const rowIds = indexEntries.map(entry => Number(entry.rowid));
+  const rows = await selectIfIntact(driver, table, `rowid IN (${rowIds.join()})`);
+  if (rows?.length === rowIds.length) {
+    return rows;
+  }
+  if (rowIds.length === 1) {
+    return [{ ...UNREADABLE_COLUMNS, ...indexEntries[0], table } as SelectedRow];
+  }
+  const middleIndex = Math.floor(rowIds.length / 2);
+  return [
+    ...(await salvageRows(driver, table, indexEntries.slice(0, middleIndex))),
+    ...(await salvageRows(driver, table, indexEntries.slice(middleIndex))),
+  ];
 }
 
-/** Needs no schema validation: the value was validated when written, and decryption authenticates it. */
-export function decryptRow(cipher: Cipher, table: TableName, row: RecordRow): OutdatedRecord {
-  const { id, payload, merge_metadata: metadata } = row;
+export async function selectAllRows(
+  driver: SqlDriver,
+  tables: readonly TableName[],
+): Promise<SelectedRows> {
+  const result: SelectedRows = { rows: [], isMalformed: false };
+  for (const table of tables) {
+    let rows = await selectIfIntact(driver, table);
+    if (!rows) {
+      result.isMalformed = true;
+      // The primary key's index covers this query, so it reads no page of the table.
+      const sql = `SELECT rowid AS rowid, id FROM ${table} ORDER BY id`;
+      rows = await salvageRows(driver, table, await withTimeout(driver.selectRows(sql)));
+    }
+    result.rows = result.rows.concat(rows);
+  }
+  return result;
+}
+
+function createInsertStatement(
+  conflictResolution: 'REPLACE' | 'IGNORE',
+  table: TableName,
+  row: RecordRow,
+): SqlStatement {
+  const columns = Object.keys(row);
   return {
-    table,
-    id,
-    value: payload && JSON.parse(cipher.decryptText(payload, getRecordKey({ table, id }))),
-    updatedAt: row.updated_at,
-    deviceId: row.device_id,
-    causalLengths: JSON.parse(row.causal_lengths),
-    ...(metadata && JSON.parse(cipher.decryptText(metadata, getMetadataKey({ table, id })))),
-  };
-}
-
-function createUpsertStatement(cipher: Cipher, record: StoredRecord): SqlStatement {
-  const { fieldVersions, cascade } = record;
-  return {
-    sql: `INSERT OR REPLACE INTO ${record.table} (id, updated_at, device_id, causal_lengths, is_deleted, payload, merge_metadata) VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    parameters: [
-      record.id,
-      record.updatedAt,
-      record.deviceId,
-      JSON.stringify(record.causalLengths),
-      record.value ? 0 : 1,
-      record.value && cipher.encryptText(JSON.stringify(record.value), getRecordKey(record)),
-      fieldVersions || cascade
-        ? cipher.encryptText(JSON.stringify({ fieldVersions, cascade }), getMetadataKey(record))
-        : null,
-    ],
+    sql: `INSERT OR ${conflictResolution} INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
+    parameters: Object.values(row),
   };
 }
 
@@ -61,7 +94,21 @@ export async function createUpsertStatements(
   records: readonly StoredRecord[],
 ): Promise<SqlStatement[]> {
   const statementBatches = await mapWithYield(splitIntoBatches(records), batch =>
-    batch.map(record => createUpsertStatement(cipher, record)),
+    batch.map(record => createInsertStatement('REPLACE', record.table, encodeRow(cipher, record))),
   );
   return statementBatches.flat();
+}
+
+/** Copies a damaged row to a new file. The second statement applies if the row violates a constraint. */
+export function createCopyStatements({ table, ...row }: SelectedRow): SqlStatement[] {
+  const substituteRow = { ...UNREADABLE_COLUMNS, rowid: row.rowid, id: `damaged/${row.rowid}` };
+  return [row, substituteRow].map(columns => createInsertStatement('IGNORE', table, columns));
+}
+
+/** Frees the id of a damaged row, so that a record can take it without overwriting the row. */
+export function createRenameStatement({ table, rowId }: DamagedRecord): SqlStatement {
+  return {
+    sql: `UPDATE ${table} SET id = 'damaged/' || rowid WHERE rowid = ?`,
+    parameters: [rowId],
+  };
 }

@@ -9,12 +9,15 @@ export type DatabaseStatus = 'loading' | 'ready' | DatabaseOpenFailure;
 
 type SessionState = {
   databaseStatus: DatabaseStatus;
+  /** Delete all has run since the database last opened. */
+  isDatabaseDeleted: boolean;
   today: CalendarDate;
   lifecycleState: LifecycleState;
 };
 
 const initialState: SessionState = {
   databaseStatus: 'loading',
+  isDatabaseDeleted: false,
   // Start-up sets the date before any record is loaded.
   today: fromEpochDay(0),
   lifecycleState: 'active',
@@ -24,6 +27,10 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
+    databaseDeletionStarted(state) {
+      state.databaseStatus = 'loading';
+      state.isDatabaseDeleted = true;
+    },
     databaseLoadStarted(state) {
       state.databaseStatus = 'loading';
     },
@@ -40,9 +47,15 @@ export const sessionSlice = createSlice({
   extraReducers: builder => {
     builder.addCase(databaseLoaded, state => {
       state.databaseStatus = 'ready';
+      state.isDatabaseDeleted = false;
     });
   },
 });
 
-export const { databaseLoadStarted, databaseLoadFailed, dateChanged, lifecycleStateChanged } =
-  sessionSlice.actions;
+export const {
+  databaseDeletionStarted,
+  databaseLoadStarted,
+  databaseLoadFailed,
+  dateChanged,
+  lifecycleStateChanged,
+} = sessionSlice.actions;

@@ -34,19 +34,19 @@ describe('recovery from a missing key', () => {
   });
 
   it('erases nothing when the backup is invalid', async () => {
-    const deleteDatabase = jest.spyOn(services.sql, 'deleteDatabase');
+    const replaceDatabase = jest.spyOn(services.sql, 'replaceDatabase');
 
     await chooseFile('Shopping list');
 
     expect(screen.getByText(/isn’t a Daysworth backup/)).toBeOnTheScreen();
-    expect(deleteDatabase).not.toHaveBeenCalled();
+    expect(replaceDatabase).not.toHaveBeenCalled();
   });
 
   it('starts again only after a confirmation', async () => {
-    const deleteDatabase = jest.spyOn(services.sql, 'deleteDatabase');
+    const replaceDatabase = jest.spyOn(services.sql, 'replaceDatabase');
 
     await pressButton('Start again');
-    expect(deleteDatabase).not.toHaveBeenCalled();
+    expect(replaceDatabase).not.toHaveBeenCalled();
     await pressButton('Erase and start again');
 
     expect(await screen.findByText('Add your first medicine')).toBeOnTheScreen();
@@ -61,6 +61,22 @@ describe('recovery from a keychain error', () => {
     await pressButton('Try again');
 
     expect(await screen.findByText('Warfarin')).toBeOnTheScreen();
+  });
+
+  it('still has the data after Start again has failed', async () => {
+    const spies = (['readKey', 'writeKey'] as const).map(methodName =>
+      jest.spyOn(services.keyStore, methodName).mockRejectedValue(new Error('keychain is locked')),
+    );
+    await renderApp(services);
+    await pressButton('Still not opening?');
+    await pressButton('Start again');
+    await pressButton('Erase and start again');
+    await pressButton('Cancel');
+    spies.forEach(spy => spy.mockRestore());
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText(/^Warfarin/)).toBeOnTheScreen();
   });
 });
 

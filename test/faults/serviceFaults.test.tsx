@@ -40,13 +40,30 @@ describe('the SQL driver', () => {
 });
 
 describe('an error while rendering', () => {
-  it('shows a screen that leads back to Home with the data intact', async () => {
-    await launchWithCard({});
+  async function crashWhileRendering() {
+    const services = await launchWithCard({});
     jest.spyOn(console, 'error').mockImplementation(() => {});
     jest.spyOn(history, 'listHistory').mockImplementation(() => {
-      throw new Error('render failed');
+      throw new RangeError('Metformin has no history');
     });
     await pressControl('tab', 'History');
+    return services;
+  }
+
+  it('can be shared from the error log without its message', async () => {
+    const shareText = jest.spyOn((await crashWhileRendering()).shareSheet, 'shareText');
+    await pressButton('Try again');
+    await pressControl('tab', 'Settings');
+    await pressButton('Error log');
+
+    await pressButton('Share the log');
+
+    expect(shareText.mock.lastCall?.[1]).toContain('render (1)\nRangeError');
+    expect(shareText.mock.lastCall?.[1]).not.toContain('Metformin');
+  });
+
+  it('shows a screen that leads back to Home with the data intact', async () => {
+    await crashWhileRendering();
 
     await pressButton('Try again');
 

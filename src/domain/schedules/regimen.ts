@@ -11,6 +11,9 @@ export const AS_NEEDED_REGIMEN: Regimen = {
   asNeededAmount: null,
 };
 
+/** The regimen of a medication that has no readable schedule. Compare it by identity. */
+export const UNKNOWN_REGIMEN: Regimen = { ...AS_NEEDED_REGIMEN };
+
 export function sortByStartDate<Item extends { startDate: CalendarDate }>(
   items: readonly Item[],
 ): readonly Item[] {
@@ -27,7 +30,7 @@ export function findLatestSchedule(schedules: readonly Schedule[]): Schedule | n
 export function getCurrentRegimen(schedules: readonly Schedule[], today: CalendarDate): Regimen {
   const schedule = findLatestSchedule(schedules);
   if (!schedule) {
-    return AS_NEEDED_REGIMEN;
+    return UNKNOWN_REGIMEN;
   }
   const steps = sortByStartDate(schedule.laterSteps);
   const currentStep = steps.filter(step => step.startDate <= today).at(-1) ?? schedule;

@@ -1,12 +1,16 @@
 import { deleteAll } from './deleteThunks';
 import { exportAll } from './exportAll';
-import { addSampleMedication } from '../../../dev/samples/sampleThunks';
+import { addSampleMedication, setEntitlement } from '../../../dev/samples/sampleThunks';
 import { readDatabaseRecords } from '../../../test/backups';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
-import { enableTestSync } from '../../../test/sync/syncDevices';
+import { enableTestSync, syncInOrder } from '../../../test/sync/syncDevices';
 import { getRecordKey } from '../../domain/records/tables';
 import { SERVICE_TIMEOUT_MS } from '../../services/withTimeout';
+import { loadErrorLog } from '../errorLog/loadErrorLog';
+import { logError } from '../errorLog/logError';
 import { selectAllSummaries } from '../medications/medicationSelectors';
+import { selectEntitlement } from '../settings/settingsSelectors';
+import { disableSync } from '../sync/syncConfigurationThunks';
 
 let device: TestDevice;
 
@@ -54,6 +58,57 @@ describe('deleteAll', () => {
     await device.dispatch(deleteAll());
 
     expect(await device.services.sync.listFileNames()).toEqual([]);
+  });
+
+  it('removes a cloud copy that was kept when sync was turned off', async () => {
+    await enableTestSync(device);
+    await device.dispatch(disableSync());
+
+    await (await createTestDevice(device.services)).dispatch(deleteAll());
+
+    expect(await device.services.sync.listFileNames()).toEqual([]);
+  });
+
+  it('releases the directory of a kept cloud copy only after emptying it', async () => {
+    const releaseDirectory = jest.spyOn(device.services.sync, 'releaseDirectory');
+    await enableTestSync(device);
+
+    await device.dispatch(disableSync());
+    expect(releaseDirectory).not.toHaveBeenCalled();
+    await device.dispatch(deleteAll());
+
+    expect(releaseDirectory).toHaveBeenCalledTimes(1);
+  });
+
+  it('deletes nothing when it is cancelled during the wait for the drive', async () => {
+    await enableTestSync(device);
+    const abortController = new AbortController();
+
+    const deletion = device.dispatch(deleteAll(abortController.signal));
+    abortController.abort();
+
+    expect(await deletion).toBe('cancelled');
+    await syncInOrder(device);
+    expect(await device.services.sync.listFileNames()).toHaveLength(1);
+    expect(selectAllSummaries(device.getState())).toHaveLength(1);
+  });
+
+  it('keeps the last known entitlement', async () => {
+    await device.dispatch(setEntitlement(device.services, 'subscribed'));
+
+    await device.dispatch(deleteAll());
+
+    expect(selectEntitlement((await createTestDevice(device.services)).getState())).toBe(
+      'subscribed',
+    );
+  });
+
+  it('deletes the error log', async () => {
+    device.dispatch(logError('sync', new Error('failed')));
+
+    await device.dispatch(deleteAll());
+
+    expect(await (await createTestDevice(device.services)).dispatch(loadErrorLog())).toEqual([]);
   });
 
   it('reports a cloud copy that cannot be removed, and still deletes the database', async () => {

@@ -1,12 +1,33 @@
-import { eraseDevice } from './deleteThunks';
-import { restoreBackup } from './restoreThunks';
 import type { Backup } from '../../domain/backup/backup';
+import { planRestore } from '../../domain/backup/planRestore';
+import { buildRecordIndex } from '../../domain/records/recordIndex';
+import type { ImportContext, StoredRecord } from '../../domain/records/storedRecord';
+import { createId } from '../../services/createId';
+import { databaseLoaded } from '../../store/recordsSlice';
 import type { CommitThunk } from '../records/commitChanges';
+import { createPrimaryProfile } from '../session/createPrimaryProfile';
+import { selectToday } from '../session/sessionSelectors';
 
-/** Erases a database that cannot be decrypted, and restores `backup` into a new one. */
-export function recoverFromBackup(backup: Backup): CommitThunk {
-  return async dispatch => {
-    await dispatch(eraseDevice());
-    return dispatch(restoreBackup(backup));
+type PlanRecords = (initialRecords: StoredRecord[], context: ImportContext) => StoredRecord[];
+
+/** Replaces a database that cannot be opened. After a rejection, that database and its key remain. */
+function resetDatabase(planRecords: PlanRecords): CommitThunk {
+  return async (dispatch, getState, { clock, database, random }) => {
+    const version = { updatedAt: clock.getNow().getTime(), deviceId: createId(random) };
+    const initialRecords = [createPrimaryProfile()];
+    const records = planRecords(initialRecords, { version, today: selectToday(getState()) });
+    await database.replaceFileAndKey(version.deviceId, [...initialRecords, ...records]);
+    dispatch(databaseLoaded(buildRecordIndex(database.listRecords())));
+    return records.map(record => ({ ...record, previousValue: null }));
   };
+}
+
+export function recoverFromBackup(backup: Backup): CommitThunk {
+  return resetDatabase((initialRecords, context) =>
+    planRestore(backup.records, initialRecords, context),
+  );
+}
+
+export function recoverWithEmptyDatabase(): CommitThunk {
+  return resetDatabase(() => []);
 }

@@ -1,5 +1,11 @@
+import { unionBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
+import {
+  findCompletedCheck,
+  planCheckCompletion,
+  planRepairedReportDeletion,
+} from '../../domain/damage/damageChanges';
 import { assertChangesAllowed } from '../../domain/entitlement/assertChangesAllowed';
 import { isOwnerTombstone, listCascadeTombstones } from '../../domain/records/cascadeDeletions';
 import { keepUnknownFields } from '../../domain/records/keepUnknownFields';
@@ -15,6 +21,7 @@ import { createId } from '../../services/createId';
 import type { Database } from '../../storage/Database';
 import { transactionCommitted } from '../../store/recordsSlice';
 import type { AppThunk, RootState } from '../../store/types';
+import { selectDamageReports } from '../damage/damageSelectors';
 import { logError } from '../errorLog/logError';
 import { selectToday } from '../session/sessionSelectors';
 import { refreshToday } from '../session/watchLifecycle';
@@ -37,6 +44,17 @@ function listEffectiveChanges(database: Database, changes: RecordChange[]): Appl
     .map(change => keepUnknownFields(change, database.findRecord(change)?.value ?? null))
     .map(change => addPreviousValue(database, change))
     .filter(change => !isEqual(change.value, change.previousValue));
+}
+
+/** A count, a dose or a name also answers the check that a damaged record asked for. */
+function addCheckCompletions(
+  database: Database,
+  state: RootState,
+  edits: AppliedChange[],
+): AppliedChange[] {
+  const checks = edits.flatMap(edit => findCompletedCheck(edit) ?? []);
+  const completions = planCheckCompletion(selectDamageReports(state), checks);
+  return unionBy(edits, listEffectiveChanges(database, completions), getRecordKey);
 }
 
 /** Deleting a profile or a medication also deletes the records that it owns. */
@@ -76,7 +94,8 @@ export function commitChanges(
       const state = getState();
       const timestamp = clock.getNow().getTime();
       const context = { today: selectToday(state), timestamp, createId: () => createId(random) };
-      const changes = listEffectiveChanges(database, planChanges(state, context));
+      const edits = listEffectiveChanges(database, planChanges(state, context));
+      const changes = addCheckCompletions(database, state, edits);
       assertChangesAllowed(state.records, changes, selectEntitlement(state));
 
       const version = { updatedAt: timestamp, deviceId: database.getDeviceId() };
@@ -96,6 +115,11 @@ export function importRecords(
     database.runExclusively(async () => {
       const version = { updatedAt: clock.getNow().getTime(), deviceId: database.getDeviceId() };
       const context = { version, today: selectToday(getState()) };
-      return dispatch(writeTransaction(name, planRecords(database, context)));
+      const records = planRecords(database, context);
+      const reportTombstones = planRepairedReportDeletion(
+        selectDamageReports(getState()),
+        records,
+      ).map(change => createStoredRecord(change, version, database.findRecord(change)));
+      return dispatch(writeTransaction(name, [...records, ...reportTombstones]));
     }, IMPORT_TIMEOUT_MS);
 }

@@ -1,48 +1,44 @@
+import { createPrimaryProfile } from './createPrimaryProfile';
 import { refreshToday } from './watchLifecycle';
-import { PRIMARY_PROFILE_ID, type Profile } from '../../domain/profiles/profile';
-import { putRecord } from '../../domain/records/recordChange';
+import { isDiskFullError } from '../../domain/errors/isDiskFullError';
 import { buildRecordIndex } from '../../domain/records/recordIndex';
-import { DEFAULT_VERSION } from '../../domain/records/recordVersion';
-import { createStoredRecord } from '../../domain/records/storedRecord';
+import type { StoredRecord } from '../../domain/records/storedRecord';
 import { withTimeout } from '../../services/withTimeout';
-import { i18n } from '../../shared/i18n/i18n';
-import type { Database } from '../../storage/Database';
-import { DatabaseOpenError } from '../../storage/DatabaseOpenError';
+import { DatabaseOpenError, type DatabaseOpenFailure } from '../../storage/DatabaseOpenError';
 import { databaseLoaded } from '../../store/recordsSlice';
 import { databaseLoadFailed, databaseLoadStarted } from '../../store/sessionSlice';
 import type { AppThunk } from '../../store/types';
+import { reportDamage } from '../damage/reportDamage';
+import { logError } from '../errorLog/logError';
 
-async function ensurePrimaryProfile(database: Database): Promise<void> {
-  if (database.findRecord({ table: 'profiles', id: PRIMARY_PROFILE_ID })) {
-    return;
+function getOpenFailure(error: unknown): DatabaseOpenFailure {
+  if (isDiskFullError(error)) {
+    return 'diskFull';
   }
-  const profile: Profile = {
-    id: PRIMARY_PROFILE_ID,
-    name: i18n.t('primaryProfileName'),
-    hue: 'violet',
-    createdAt: 0,
-  };
-  // With `DEFAULT_VERSION`, a fresh install never overwrites a synced or restored name.
-  await database.writeRecords([
-    createStoredRecord(putRecord('profiles', profile), DEFAULT_VERSION),
-  ]);
+  return error instanceof DatabaseOpenError ? error.failure : 'storageUnavailable';
 }
 
-/** Loads the database into the store. A failure sets `databaseStatus` instead of rejecting. */
-export function openDatabase(): AppThunk {
+/**
+ * Loads the database into the store, first adding those of `initialRecords` that it lacks. A failure
+ * sets `databaseStatus` instead of rejecting.
+ */
+export function openDatabase(initialRecords: readonly StoredRecord[] = []): AppThunk {
   return async (dispatch, _getState, { database }) => {
     dispatch(refreshToday());
     dispatch(databaseLoadStarted());
     try {
       await database.loadRecords();
-      await withTimeout(ensurePrimaryProfile(database));
+      await dispatch(reportDamage());
+      const missingRecords = [createPrimaryProfile(), ...initialRecords].filter(
+        record => !database.findRecord(record),
+      );
+      if (missingRecords.length > 0) {
+        await withTimeout(database.writeRecords(missingRecords));
+      }
       dispatch(databaseLoaded(buildRecordIndex(database.listRecords())));
     } catch (error) {
-      dispatch(
-        databaseLoadFailed(
-          error instanceof DatabaseOpenError ? error.failure : 'storageUnavailable',
-        ),
-      );
+      dispatch(logError('openDatabase', error));
+      dispatch(databaseLoadFailed(getOpenFailure(error)));
     }
   };
 }

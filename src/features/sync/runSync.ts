@@ -1,3 +1,4 @@
+import { downloadOwnRecords } from './downloadOwnRecords';
 import { downloadRecords } from './downloadRecords';
 import { updateSyncConfiguration } from './syncConfigurationThunks';
 import { SyncDirectoryClient } from './SyncDirectoryClient';
@@ -33,6 +34,9 @@ function exchangeRecords(
     await client.assertOwnFileExists();
 
     const download = await downloadRecords(context, new Set(mergedChunkIds));
+    if (uploadedFingerprint === null && database.listDamagedRecords().length > 0) {
+      download.records = download.records.concat(await downloadOwnRecords(context));
+    }
     if (download.records.length > 0) {
       await dispatch(
         importRecords(MERGE_TRANSACTION_NAME, (_database, importContext) => {

@@ -1,4 +1,8 @@
-import { selectSyncConfiguration } from './syncSelectors';
+import {
+  selectCloudCopies,
+  selectCloudDirectories,
+  selectSyncConfiguration,
+} from './syncSelectors';
 import { stopSyncSession } from './syncSession';
 import { deleteRecord, putRecord } from '../../domain/records/recordChange';
 import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
@@ -15,28 +19,39 @@ export function updateSyncConfiguration(fields: Partial<SyncConfiguration>): Com
   });
 }
 
-/** Gives up the access that the picker granted to `directory`, unless sync uses it. */
+/** Gives up the access that the picker granted to `directory`, unless it holds a cloud copy. */
 export function releaseUnusedDirectory(directory: SyncDirectory): AppThunk<void> {
   return (_dispatch, getState, { sync }) => {
-    if (selectSyncConfiguration(getState())?.directory.handle !== directory.handle) {
+    if (!selectCloudDirectories(getState()).some(({ handle }) => handle === directory.handle)) {
       // A failure leaves only an unused grant, which needs nothing from the user.
       sync.releaseDirectory(directory).catch(() => {});
     }
   };
 }
 
-/** Forgets the directory and the key. The cloud copy and the local records remain. */
-export function disableSync(): AppThunk {
+/** Forgets the key. With `hasCloudCopy` it keeps the directory, so that Delete all can empty it. */
+export function disableSync({ hasCloudCopy = true } = {}): AppThunk {
   return async (dispatch, getState, { database }) => {
     const configuration = selectSyncConfiguration(getState());
     if (!configuration) {
       return;
     }
+    const { directory } = configuration;
     await dispatch(
-      commitChanges('syncDisabled', () => [deleteRecord('syncConfigurations', configuration.id)]),
+      commitChanges('syncDisabled', (state, { createId }) => {
+        const id =
+          selectCloudCopies(state).find(copy => copy.directory.handle === directory.handle)?.id ??
+          createId();
+        return [
+          deleteRecord('syncConfigurations', configuration.id),
+          hasCloudCopy
+            ? putRecord('cloudCopies', { id, directory, isRemovalPending: false })
+            : deleteRecord('cloudCopies', id),
+        ];
+      }),
     );
     stopSyncSession(database);
     dispatch(syncFinished(null));
-    dispatch(releaseUnusedDirectory(configuration.directory));
+    dispatch(releaseUnusedDirectory(directory));
   };
 }

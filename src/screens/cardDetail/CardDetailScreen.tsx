@@ -23,6 +23,7 @@ import { ForecastSegment } from '../../widgets/cardDetail/ForecastSegment';
 import { HistorySegment } from '../../widgets/cardDetail/HistorySegment';
 import { ScriptsSegment } from '../../widgets/cardDetail/ScriptsSegment';
 import { UnarchiveButton } from '../../widgets/cardDetail/UnarchiveButton';
+import { MedicationCheckCard } from '../../widgets/damage/MedicationCheckCard';
 import { ReadOnlyBanner } from '../../widgets/profiles/ReadOnlyBanner';
 
 const SEGMENTS = ['forecast', 'scripts', 'history'] as const;
@@ -70,6 +71,7 @@ function CardDetail({ summary }: CardDetailProps) {
     >
       <CardHeading summary={summary} />
       {isReadOnly && <ReadOnlyBanner profileId={profileId} />}
+      <MedicationCheckCard summary={summary} />
       {archivedDate !== null && (
         <Banner
           tone="accent"

@@ -13,6 +13,8 @@ import { useAppSelector } from '../../store/hooks';
 import { BoxNotices } from '../../widgets/box/BoxNotices';
 import { DataOffers } from '../../widgets/data/DataOffers';
 import { NewPhoneRow } from '../../widgets/data/NewPhoneRow';
+import { DamageBanner } from '../../widgets/damage/DamageBanner';
+import { CloudCopyNotice } from '../../widgets/data/CloudCopyNotice';
 import { ADD_BUTTON_SIZE, AddMedicationButton } from '../../widgets/home/AddMedicationButton';
 import { CoverageTiles } from '../../widgets/home/CoverageTiles';
 import { HomeScrollView } from '../../widgets/home/HomeScrollView';
@@ -47,6 +49,8 @@ export function HomeScreen() {
         </BrandHeader>
         <View style={[styles.content, hasMedications && styles.aboveAddButton]}>
           <ReadOnlyBanner />
+          <DamageBanner />
+          <CloudCopyNotice />
           <SyncProblemBanner />
           <LinkDraftBanner />
           <DataOffers />

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../features/actions/useAction';
 import { openDatabase } from '../../features/session/openDatabase';
-import { selectDatabaseStatus } from '../../features/session/sessionSelectors';
+import {
+  selectDatabaseStatus,
+  selectIsDatabaseDeleted,
+} from '../../features/session/sessionSelectors';
 import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
@@ -17,6 +20,7 @@ export function RecoveryScreen() {
   const { t } = useTranslation(['recovery', 'common']);
   const { runAction } = useAction();
   const status = useAppSelector(selectDatabaseStatus);
+  const isDeleted = useAppSelector(selectIsDatabaseDeleted);
   if (status === 'loading' || status === 'ready') {
     return null;
   }
@@ -35,7 +39,7 @@ export function RecoveryScreen() {
   }
   return (
     <HeroScreen title={title} message={message}>
-      <Banner tone="success" icon={ShieldCheck} message={t('nothingDeleted')} />
+      {!isDeleted && <Banner tone="success" icon={ShieldCheck} message={t('nothingDeleted')} />}
       <AppText color="textSecondary" align="center">
         {t(`${status}.advice`)}
       </AppText>

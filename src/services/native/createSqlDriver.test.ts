@@ -1,20 +1,39 @@
-import { mkdir } from 'react-native-fs';
+import { mkdir, moveFile } from 'react-native-fs';
 import { open } from 'react-native-nitro-sqlite';
 
 import { createSqlDriver } from './createSqlDriver';
 
 const mockConnection = {
-  delete: jest.fn(),
+  close: jest.fn(),
   execute: jest.fn(),
   executeAsync: jest.fn(),
   executeBatchAsync: jest.fn(),
 };
 
-jest.mock('react-native-fs', () => ({ LibraryDirectoryPath: '/Library', mkdir: jest.fn() }));
+const DATABASE_PATH = '/Library/Application Support/database';
+/** The path at which each existing directory was created, by its current path. */
+const mockDirectories = new Map<string, string | undefined>();
+
+jest.mock('react-native-fs', () => ({
+  LibraryDirectoryPath: '/Library',
+  exists: async (path: string) => mockDirectories.has(path),
+  mkdir: jest.fn(async (path: string) =>
+    mockDirectories.set(path, mockDirectories.get(path) ?? path),
+  ),
+  moveFile: jest.fn(async (sourcePath: string, destinationPath: string) => {
+    if (mockDirectories.has(destinationPath)) {
+      throw new Error(`${destinationPath} exists`);
+    }
+    mockDirectories.set(destinationPath, mockDirectories.get(sourcePath));
+    mockDirectories.delete(sourcePath);
+  }),
+  unlink: async (path: string) => mockDirectories.delete(path),
+}));
 jest.mock('react-native-nitro-sqlite', () => ({ open: jest.fn(() => mockConnection) }));
 
 beforeEach(() => {
   jest.clearAllMocks();
+  mockDirectories.clear();
   mockConnection.executeAsync.mockResolvedValue({ rows: { _array: [] } });
 });
 
@@ -52,12 +71,58 @@ describe('the connection', () => {
 
   it('opens again after deleteDatabase', async () => {
     const driver = createSqlDriver();
+    await driver.selectRows('SELECT 1');
     await driver.deleteDatabase();
 
     await driver.selectRows('SELECT 1');
 
-    expect(mockConnection.delete).toHaveBeenCalledTimes(1);
+    expect(mockConnection.close).toHaveBeenCalledTimes(1);
     expect(open).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('replaceDatabase', () => {
+  const STATEMENTS = [{ sql: 'CREATE TABLE device (id TEXT)' }];
+  const REPLACED_DIRECTORIES = new Map([[DATABASE_PATH, `${DATABASE_PATH}-partial`]]);
+  const relaunchDriver = () => createSqlDriver().selectRows('SELECT 1');
+
+  beforeEach(relaunchDriver);
+
+  it('leaves only the new file', async () => {
+    await createSqlDriver().replaceDatabase(STATEMENTS);
+    await relaunchDriver();
+
+    expect(mockDirectories).toEqual(REPLACED_DIRECTORIES);
+  });
+
+  it.each([
+    ['the transaction', mockConnection.executeBatchAsync],
+    ['the rename', moveFile as jest.Mock],
+  ])('keeps the old file when %s fails', async (_step, mockStep) => {
+    mockStep.mockRejectedValueOnce(new Error('ENOSPC'));
+
+    await expect(createSqlDriver().replaceDatabase(STATEMENTS)).rejects.toThrow('ENOSPC');
+    await relaunchDriver();
+
+    expect(mockDirectories.get(DATABASE_PATH)).toBe(DATABASE_PATH);
+  });
+
+  it('completes after a kill that followed the deletion of the old file', async () => {
+    await createSqlDriver().replaceDatabase(STATEMENTS);
+    mockDirectories.delete(DATABASE_PATH);
+
+    await relaunchDriver();
+
+    expect(mockDirectories).toEqual(REPLACED_DIRECTORIES);
+  });
+
+  it('leaves no file after deleteDatabase', async () => {
+    const driver = createSqlDriver();
+    await driver.replaceDatabase(STATEMENTS);
+
+    await driver.deleteDatabase();
+
+    expect(mockDirectories.size).toBe(0);
   });
 });
 

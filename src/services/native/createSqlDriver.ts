@@ -1,5 +1,11 @@
 import { Platform } from 'react-native';
-import { LibraryDirectoryPath, mkdir } from 'react-native-fs';
+import {
+  DocumentDirectoryPath,
+  exists,
+  LibraryDirectoryPath,
+  mkdir,
+  moveFile,
+} from 'react-native-fs';
 import {
   type BatchQueryCommand,
   type NitroSQLiteConnection,
@@ -8,12 +14,23 @@ import {
   type SQLiteValue,
 } from 'react-native-nitro-sqlite';
 
+import { deleteIfExists } from './exportDirectory';
 import { createTaskQueue } from '../createTaskQueue';
 import type { SqlDriver, SqlRow, SqlStatement, SqlValue } from '../SqlDriver';
 
 const DATABASE_NAME = 'daysworth.sqlite';
-/** Relative to Application Support on iOS (see Info.plist) and to the files directory on Android. */
 const DATABASE_DIRECTORY = 'database';
+/** Holds a replacement while it is written. */
+const PARTIAL_DIRECTORY = 'database-partial';
+/** Holds a committed replacement. iOS cannot rename onto an existing path, so it moves in two steps. */
+const COMMITTED_DIRECTORY = 'database-committed';
+
+/** The library resolves a `location` against these directories; Info.plist selects the one for iOS. */
+function getPath(location: string): string {
+  return Platform.OS === 'ios'
+    ? `${LibraryDirectoryPath}/Application Support/${location}`
+    : `${DocumentDirectoryPath}/${location}`;
+}
 
 function toNativeValue(value: SqlValue): SQLiteValue {
   // A view can cover only part of its ArrayBuffer, so its bytes are copied.
@@ -35,27 +52,54 @@ function toRow(nativeRow: QueryResultRow): SqlRow {
   return row;
 }
 
-async function openConnection(): Promise<NitroSQLiteConnection> {
+async function openConnection(location: string): Promise<NitroSQLiteConnection> {
   // An OS backup would restore the file without its key. Android excludes it in the manifest.
-  if (Platform.OS === 'ios') {
-    await mkdir(`${LibraryDirectoryPath}/Application Support/${DATABASE_DIRECTORY}`, {
-      NSURLIsExcludedFromBackupKey: true,
-    });
+  await mkdir(getPath(location), { NSURLIsExcludedFromBackupKey: true });
+  return open({ name: DATABASE_NAME, location });
+}
+
+/** Runs before each opening, so it also completes a replacement that a kill interrupted. */
+async function installCommittedReplacement(): Promise<void> {
+  if (await exists(getPath(COMMITTED_DIRECTORY))) {
+    await deleteIfExists(getPath(DATABASE_DIRECTORY));
+    await moveFile(getPath(COMMITTED_DIRECTORY), getPath(DATABASE_DIRECTORY));
   }
-  const connection = open({ name: DATABASE_NAME, location: DATABASE_DIRECTORY });
-  connection.execute('PRAGMA secure_delete = ON');
-  return connection;
+}
+
+async function commitReplacement(statements: SqlStatement[]): Promise<void> {
+  await installCommittedReplacement();
+  await deleteIfExists(getPath(PARTIAL_DIRECTORY));
+  const connection = await openConnection(PARTIAL_DIRECTORY);
+  try {
+    await connection.executeBatchAsync(statements.map(toCommand));
+  } finally {
+    connection.close();
+  }
+  // This rename is the commit point.
+  await moveFile(getPath(PARTIAL_DIRECTORY), getPath(COMMITTED_DIRECTORY));
 }
 
 export function createSqlDriver(): SqlDriver {
+  // The library throws on a second `open` of one name, and on `close` while a query is running.
   const enqueueTask = createTaskQueue();
   let currentConnection: NitroSQLiteConnection | null = null;
 
-  // The library throws on a second `open`, and on `delete` while a query is running.
   function runWithConnection<Result>(task: (connection: NitroSQLiteConnection) => Promise<Result>) {
     return enqueueTask(async () => {
-      currentConnection ??= await openConnection();
+      if (!currentConnection) {
+        await installCommittedReplacement();
+        currentConnection = await openConnection(DATABASE_DIRECTORY);
+        currentConnection.execute('PRAGMA secure_delete = ON');
+      }
       return task(currentConnection);
+    });
+  }
+
+  function runWithoutConnection(task: () => Promise<void>) {
+    return enqueueTask(async () => {
+      currentConnection?.close();
+      currentConnection = null;
+      await task();
     });
   }
 
@@ -72,10 +116,12 @@ export function createSqlDriver(): SqlDriver {
           await connection.executeBatchAsync(statements.map(toCommand));
         }
       }),
+    replaceDatabase: statements => runWithoutConnection(() => commitReplacement(statements)),
     deleteDatabase: () =>
-      runWithConnection(async connection => {
-        connection.delete();
-        currentConnection = null;
+      runWithoutConnection(async () => {
+        for (const location of [PARTIAL_DIRECTORY, DATABASE_DIRECTORY, COMMITTED_DIRECTORY]) {
+          await deleteIfExists(getPath(location));
+        }
       }),
   };
 }

@@ -22,7 +22,11 @@ import {
   type IntervalRecurrence,
   LONG_SPACING_DAYS,
 } from '../../domain/schedules/recurrence';
-import { type DoseGroup, groupDosesByRecurrence } from '../../domain/schedules/regimen';
+import {
+  type DoseGroup,
+  groupDosesByRecurrence,
+  UNKNOWN_REGIMEN,
+} from '../../domain/schedules/regimen';
 import type { Dose, Regimen } from '../../domain/schedules/schedule';
 import { i18n } from '../i18n/i18n';
 
@@ -103,6 +107,9 @@ export function formatDoses(doses: readonly Dose[], unit: DoseUnit): string {
 
 /** Today's doses with any taken as needed, or the start date of a course that has not begun. */
 export function formatCurrentDoses(regimen: Regimen, unit: DoseUnit, today: CalendarDate): string {
+  if (regimen === UNKNOWN_REGIMEN) {
+    return i18n.t('damage:unknownDose');
+  }
   const {
     doses,
     laterSteps: [nextStep],

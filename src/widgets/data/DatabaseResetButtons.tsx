@@ -5,32 +5,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { RestoreSheet } from './RestoreSheet';
 import { useAction } from '../../features/actions/useAction';
-import { eraseDevice } from '../../features/data/deleteThunks';
+import { recoverWithEmptyDatabase } from '../../features/data/recoveryThunks';
 import { spacing } from '../../shared/theme/scales';
 import { Button } from '../../shared/ui/Button';
 import { Dialog } from '../../shared/ui/Dialog';
-import { useAppDispatch } from '../../store/hooks';
-import { toastShown } from '../../store/toastSlice';
 
 type DatabaseResetButtonsProps = { restoreVariant: 'primary' | 'secondary' };
 
 /** The two ways to replace a database that cannot be opened. Each asks before it erases anything. */
 export function DatabaseResetButtons({ restoreVariant }: DatabaseResetButtonsProps) {
-  const { t } = useTranslation(['recovery', 'data', 'deletion']);
-  const dispatch = useAppDispatch();
+  const { t } = useTranslation(['recovery', 'data']);
   const { runAction, isPending } = useAction();
   const [openOverlay, setOpenOverlay] = useState<'restore' | 'erase' | null>(null);
   const closeOverlay = () => setOpenOverlay(null);
-
-  function confirmErasure() {
-    runAction(eraseDevice(), {
-      onSuccess: isErased => {
-        if (!isErased) {
-          dispatch(toastShown({ message: t('deletion:deviceDataRemains'), isError: true }));
-        }
-      },
-    });
-  }
 
   return (
     <View style={styles.buttons}>
@@ -53,7 +40,7 @@ export function DatabaseResetButtons({ restoreVariant }: DatabaseResetButtonsPro
         confirmLabel={t('startAgain.confirm')}
         isDestructive
         isPending={isPending}
-        onConfirm={confirmErasure}
+        onConfirm={() => runAction(recoverWithEmptyDatabase())}
         onClose={closeOverlay}
       />
     </View>

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -30,14 +31,18 @@ export function DeleteAllDialog({ onClose }: DeleteAllDialogProps) {
   const dispatch = useAppDispatch();
   const hasSubscription = useAppSelector(selectEntitlement) !== 'free';
   const { runAction, isPending } = useAction();
+  const [abortController] = useState(() => new AbortController());
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(confirmationSchema),
     defaultValues: { keyword: '' },
   });
 
   const confirmDeletion = handleSubmit(() =>
-    runAction(deleteAll(), {
+    runAction(deleteAll(abortController.signal), {
       onSuccess: failures => {
+        if (failures === 'cancelled') {
+          return;
+        }
         const isError = failures.length > 0;
         const message = isError ? failures.map(failure => t(failure)).join(' ') : t('deleted');
         dispatch(toastShown({ message, isError }));
@@ -47,17 +52,22 @@ export function DeleteAllDialog({ onClose }: DeleteAllDialogProps) {
     }),
   );
 
+  // The dialog is pending only while it waits for the drive: erasing the device unmounts it.
+  function cancelDeletion() {
+    abortController.abort();
+    onClose();
+  }
+
   return (
     <Dialog
       isOpen
       title={t('question')}
       message={t('message')}
-      confirmLabel={t('confirm')}
+      confirmLabel={t(isPending ? 'removingCloudCopy' : 'confirm')}
       isDestructive
       isPending={isPending}
       onConfirm={confirmDeletion}
-      // A deletion that has started cannot be cancelled.
-      onClose={() => !isPending && onClose()}
+      onClose={cancelDeletion}
     >
       {hasSubscription && (
         <AppText variant="secondaryStrong" align="center">

@@ -3,6 +3,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CodeGate } from './CodeGate';
 import { Ticket } from './Ticket';
 import type { Medication } from '../../domain/medications/medication';
 import type { UsableScript } from '../../domain/scripts/scriptQueries';
@@ -20,6 +21,7 @@ import { Icon } from '../../shared/ui/Icon';
 import { QrCode } from '../../shared/ui/QrCode';
 import { StatRow } from '../../shared/ui/StatRow';
 import { useAppSelector } from '../../store/hooks';
+import { CodeSyncWarning } from '../sync/CodeSyncWarning';
 
 type CodeTicketProps = { medication: Medication; script: UsableScript };
 
@@ -43,13 +45,16 @@ export function CodeTicket({ medication, script }: CodeTicketProps) {
         {script.isPaperRepeat && (
           <Banner tone="warning" icon={FileText} message={t('paperRepeat')} />
         )}
-        <QrCode
-          value={script.code}
-          label={t('qrLabel', { name: formatMedicationName(medication) })}
-        />
-        <AppText selectable variant="code" align="center">
-          {script.code}
-        </AppText>
+        <CodeSyncWarning />
+        <CodeGate medicationId={medication.id}>
+          <QrCode
+            value={script.code}
+            label={t('qrLabel', { name: formatMedicationName(medication) })}
+          />
+          <AppText selectable variant="code" align="center">
+            {script.code}
+          </AppText>
+        </CodeGate>
         <View style={styles.stats}>
           <StatRow
             stats={[

@@ -1,0 +1,32 @@
+import { selectDamageReports } from './damageSelectors';
+import { planCheckCompletion } from '../../domain/damage/damageChanges';
+import { deleteRecord } from '../../domain/records/recordChange';
+import { AS_NEEDED_REGIMEN } from '../../domain/schedules/regimen';
+import { planDoseChange } from '../../domain/schedules/scheduleChanges';
+import { requireSummary } from '../medications/medicationSelectors';
+import { commitChanges, type CommitThunk } from '../records/commitChanges';
+
+export function confirmCode(medicationId: string): CommitThunk {
+  return commitChanges('codeConfirmed', state =>
+    planCheckCompletion(selectDamageReports(state), [{ medicationId, kind: 'code' }]),
+  );
+}
+
+/** Accepts the regimen that is shown. With no readable schedule, that stores "as needed". */
+export function confirmDose(medicationId: string): CommitThunk {
+  return commitChanges('doseConfirmed', (state, { today }) => {
+    const { records } = requireSummary(state, medicationId);
+    if (records.schedules.length > 0) {
+      return planCheckCompletion(selectDamageReports(state), [{ medicationId, kind: 'dose' }]);
+    }
+    return planDoseChange(medicationId, records, { ...AS_NEEDED_REGIMEN, startDate: today }, today);
+  });
+}
+
+export function dismissDamageNotice(table: string): CommitThunk {
+  return commitChanges('damageNoticeDismissed', state =>
+    selectDamageReports(state)
+      .filter(report => report.table === table && report.pendingChecks.length === 0)
+      .map(report => deleteRecord('damageReports', report.id)),
+  );
+}

@@ -1,0 +1,59 @@
+import { deleteSyncFiles } from './deleteSyncFiles';
+import { releaseUnusedDirectory } from './syncConfigurationThunks';
+import { SyncDirectoryClient } from './SyncDirectoryClient';
+import { deleteRecord } from '../../domain/records/recordChange';
+import type { CloudCopy } from '../../domain/sync/cloudCopy';
+import { SyncError } from '../../domain/sync/SyncError';
+import { i18n } from '../../shared/i18n/i18n';
+import { toastShown } from '../../store/toastSlice';
+import type { AppThunk } from '../../store/types';
+import { commitChanges } from '../records/commitChanges';
+
+/** Drops the record of `cloudCopy` and the access to its directory. It deletes no file. */
+export function forgetCloudCopy({ id, directory }: CloudCopy): AppThunk {
+  return async dispatch => {
+    await dispatch(commitChanges('cloudCopyForgotten', () => [deleteRecord('cloudCopies', id)]));
+    dispatch(releaseUnusedDirectory(directory));
+  };
+}
+
+/** Completes a removal that Delete all could not, through `directory` if access was granted anew. */
+export function retryCloudCopyRemoval(
+  cloudCopy: CloudCopy,
+  directory = cloudCopy.directory,
+): AppThunk {
+  return async (dispatch, _getState, dependencies) => {
+    const client = new SyncDirectoryClient(dependencies, directory);
+    // Delete all changed the device id, so this file means that sync was turned on there since.
+    const isInUse = (await client.listFileNames()).includes(client.ownFileName);
+    if (!isInUse) {
+      await dispatch(deleteSyncFiles(directory));
+    }
+    await dispatch(forgetCloudCopy(cloudCopy));
+    dispatch(
+      toastShown({ message: i18n.t(`deletion:cloudCopy.${isInUse ? 'inUse' : 'removed'}`) }),
+    );
+  };
+}
+
+/** Asks for the directory again after access to it was revoked, then removes the cloud copy. */
+export function reauthorizeCloudCopyRemoval(cloudCopy: CloudCopy): AppThunk {
+  return async (dispatch, _getState, { sync }) => {
+    const directory = await sync.pickDirectory();
+    if (!directory) {
+      return;
+    }
+    try {
+      // Another directory would hold no sync files, which would pass for a successful removal.
+      if (directory.name !== cloudCopy.directory.name) {
+        throw new SyncError(
+          'accessRevoked',
+          'the picked directory has another name than cloudCopy',
+        );
+      }
+      await dispatch(retryCloudCopyRemoval(cloudCopy, directory));
+    } finally {
+      dispatch(releaseUnusedDirectory(directory));
+    }
+  };
+}

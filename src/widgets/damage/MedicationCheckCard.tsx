@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Hash from 'lucide-react-native/icons/hash';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { listForecastChecks } from '../../domain/damage/damageReport';
+import { isActiveMedication } from '../../domain/medications/medication';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { useAction } from '../../features/actions/useAction';
+import { selectDamageReports } from '../../features/damage/damageSelectors';
+import { confirmDose } from '../../features/damage/damageThunks';
+import { selectToday } from '../../features/session/sessionSelectors';
+import { formatCurrentDoses } from '../../shared/format/formatDoses';
+import { spacing } from '../../shared/theme/scales';
+import { Banner } from '../../shared/ui/Banner';
+import { Button } from '../../shared/ui/Button';
+import { Card } from '../../shared/ui/Card';
+import { ListRow } from '../../shared/ui/ListRow';
+import { RowGroup } from '../../shared/ui/RowGroup';
+import { useAppSelector } from '../../store/hooks';
+import { StockSheet } from '../stock/StockSheet';
+
+const CHECK_ICONS = { details: Pencil, dose: Clock, count: Hash };
+
+type MedicationCheckCardProps = { summary: MedicationSummary };
+
+/** What the user must check before a medication that may have lost a record can be trusted. */
+export function MedicationCheckCard({ summary }: MedicationCheckCardProps) {
+  const { t } = useTranslation('damage');
+  const navigation = useNavigation();
+  const today = useAppSelector(selectToday);
+  const { runAction } = useAction();
+  const [isCounting, setIsCounting] = useState(false);
+  const { medication, records, regimen } = summary;
+  const checkKinds = listForecastChecks(useAppSelector(selectDamageReports), medication.id);
+  const openReview = () =>
+    navigation.navigate('Review', { mode: 'edit', medicationId: medication.id });
+
+  return (
+    <>
+      {checkKinds.length > 0 && isActiveMedication(medication) && (
+        <Card style={styles.card}>
+          <Banner tone="warning" title={t('card.title')} message={t('card.message')} />
+          <RowGroup isPlain>
+            {checkKinds.map(kind => (
+              <ListRow
+                key={kind}
+                icon={CHECK_ICONS[kind]}
+                title={t(`checks.${kind}`)}
+                subtitle={
+                  kind === 'dose' ? formatCurrentDoses(regimen, medication.unit, today) : undefined
+                }
+                onPress={kind === 'count' ? () => setIsCounting(true) : openReview}
+              />
+            ))}
+          </RowGroup>
+          {checkKinds.includes('dose') && (
+            <Button
+              variant="secondary"
+              label={t(records.schedules.length > 0 ? 'confirmDose' : 'confirmAsNeeded')}
+              onPress={() => runAction(confirmDose(medication.id))}
+            />
+          )}
+        </Card>
+      )}
+      <StockSheet isOpen={isCounting} summary={summary} onClose={() => setIsCounting(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.sm } });

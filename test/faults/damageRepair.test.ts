@@ -1,0 +1,169 @@
+import { damageRows, getChecksByName } from './damageRows';
+import { addSampleMedication } from '../../dev/samples/sampleThunks';
+import { PRIMARY_PROFILE_ID } from '../../src/domain/profiles/profile';
+import { selectDamageReports } from '../../src/features/damage/damageSelectors';
+import { selectAllSummaries } from '../../src/features/medications/medicationSelectors';
+import {
+  archiveMedication,
+  deleteMedication,
+} from '../../src/features/medications/medicationThunks';
+import { updateProfile } from '../../src/features/profiles/profileThunks';
+import { exportBackupText, restoreBackupText } from '../backups';
+import { createTestDevice, type TestDevice } from '../createTestDevice';
+import { listMedicationFigures, readFrozenFormat } from '../formats/frozenFormat';
+import {
+  createSyncedPair,
+  enableTestSync,
+  listSyncedRecords,
+  syncInOrder,
+} from '../sync/syncDevices';
+
+const TABLES_WITH_ROWS = [
+  'profiles',
+  'medications',
+  'schedules',
+  'scripts',
+  'stockEvents',
+] as const;
+
+const listReports = ({ getState }: TestDevice) => selectDamageReports(getState());
+
+async function addRecords({ dispatch }: TestDevice): Promise<string> {
+  await dispatch(updateProfile(PRIMARY_PROFILE_ID, { name: 'Margaret' }));
+  return dispatch(addSampleMedication({ script: {} }));
+}
+
+describe('sync', () => {
+  async function createFilledPair() {
+    const { phone, tablet } = await createSyncedPair();
+    const medicationId = await addRecords(tablet);
+    await syncInOrder(tablet, phone);
+    return { phone, tablet, medicationId, records: listSyncedRecords(phone) };
+  }
+
+  it.each(TABLES_WITH_ROWS)(
+    'repairs damaged %s and changes nothing on the other device',
+    async table => {
+      const { phone, tablet, records } = await createFilledPair();
+      const restarted = await damageRows(phone.services, table);
+
+      await syncInOrder(restarted, tablet);
+
+      expect([restarted, tablet].map(listSyncedRecords)).toEqual([records, records]);
+    },
+  );
+
+  it('ends the checks when it repairs the record', async () => {
+    const restarted = await damageRows((await createFilledPair()).phone.services, 'scripts');
+
+    await syncInOrder(restarted);
+
+    expect(listReports(restarted)).toEqual([]);
+  });
+
+  it('does not upload a row that has lost its payload as a deletion', async () => {
+    const { phone, tablet, records } = await createFilledPair();
+    const restarted = await damageRows(phone.services, 'medications', {
+      assignment:
+        "payload = NULL, is_deleted = 1, causal_lengths = replace(causal_lengths, ':1', ':2')",
+    });
+
+    await syncInOrder(restarted, tablet);
+
+    expect(listSyncedRecords(tablet)).toEqual(records);
+  });
+
+  it('deletes the placeholder of a medication that the other device deleted', async () => {
+    const { phone, tablet, medicationId } = await createFilledPair();
+    await tablet.dispatch(deleteMedication(medicationId));
+    const restarted = await damageRows(phone.services, 'medications');
+
+    await syncInOrder(tablet, restarted);
+
+    expect(selectAllSummaries(restarted.getState())).toEqual([]);
+  });
+
+  describe('with one device', () => {
+    async function damageSyncedDevice() {
+      const device = await createTestDevice();
+      await addRecords(device);
+      await enableTestSync(device);
+      return {
+        records: listSyncedRecords(device),
+        restarted: await damageRows(device.services, 'scripts'),
+      };
+    }
+
+    it('repairs the record from the own file', async () => {
+      const { records, restarted } = await damageSyncedDevice();
+
+      await syncInOrder(restarted);
+
+      expect(listSyncedRecords(restarted)).toEqual(records);
+    });
+
+    it('does not overwrite an own file that it could not read', async () => {
+      const { records, restarted } = await damageSyncedDevice();
+      jest.spyOn(restarted.services.sync, 'readFile').mockRejectedValueOnce(new Error('offline'));
+
+      await syncInOrder(restarted, restarted);
+
+      expect(listSyncedRecords(restarted)).toEqual(records);
+    });
+  });
+});
+
+describe('a restore', () => {
+  it.each(TABLES_WITH_ROWS)('repairs damaged %s', async table => {
+    const device = await createTestDevice();
+    await addRecords(device);
+    const backupText = await exportBackupText(device);
+    const restarted = await damageRows(device.services, table);
+
+    await restoreBackupText(restarted, backupText);
+
+    expect(listSyncedRecords(await createTestDevice(device.services))).toEqual(
+      listSyncedRecords(device),
+    );
+    expect(listReports(restarted)).toEqual([]);
+  });
+
+  it('keeps the checks when the backup holds an older version of the record', async () => {
+    const device = await createTestDevice();
+    const medicationId = await addRecords(device);
+    const backupText = await exportBackupText(device);
+    await device.dispatch(archiveMedication(medicationId));
+    const restarted = await damageRows(device.services, 'medications');
+
+    await restoreBackupText(restarted, backupText);
+
+    expect(listReports(restarted)).toHaveLength(1);
+  });
+});
+
+describe.each([
+  "payload = x'00'",
+  'payload = NULL, is_deleted = 1',
+  "causal_lengths = '['",
+  "updated_at = 'text'",
+  "device_id = ''",
+])('a version 1 script with %s', assignment => {
+  const { manifest, createServices } = readFrozenFormat(1);
+  const condition = 'rowid = (SELECT min(rowid) FROM scripts WHERE NOT is_deleted)';
+  const upgradeDevice = async () =>
+    damageRows(await createServices(), 'scripts', { assignment, condition });
+
+  it('makes every medication ask, because its owner is unknown', async () => {
+    const restarted = await createTestDevice((await upgradeDevice()).services);
+
+    expect(Object.keys(getChecksByName(restarted))).toHaveLength(manifest.medications.length);
+  });
+
+  it('is repaired from the version 1 sync file', async () => {
+    const device = await upgradeDevice();
+
+    await syncInOrder(device);
+
+    expect(listMedicationFigures(device)).toEqual(manifest.medications);
+  });
+});
