@@ -25,7 +25,7 @@ export async function openPeopleStep(page: Page): Promise<void> {
   await openJoinStep(page);
   await fillField(page, 'Sync key', SAMPLE_SYNC_KEY);
   await pressButton(page, 'Join');
-  await expectText(page, 'Who is “Me”?');
+  await expectText(page, 'Whose medicines are these?');
 }
 
 export async function joinSampleDevice(page: Page): Promise<void> {

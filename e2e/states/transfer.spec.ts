@@ -15,7 +15,7 @@ async function openRestoreQuestions(page: Page) {
   await openTab(page, 'Settings');
   await pickBackupFile(page, FIXTURE_BACKUP_PATH);
   await pressButton(page, 'Restore backup');
-  await expectText(page, 'Who is “Me”?');
+  await expectText(page, 'Whose medicines are these?');
 }
 
 function chooseNewPerson(page: Page): Promise<void> {

@@ -10,7 +10,7 @@ import {
   type PersonAnswer,
   resolveAnswers,
 } from '../household/peopleQuestions';
-import { planExternalDevices } from '../household/planExternalDevices';
+import { planAdoption, planExternalDevices } from '../household/planExternalDevices';
 import { isSameScript, type LinkDraft } from '../importing/linkDraft';
 import { isOwnerTombstone } from '../records/cascadeDeletions';
 import { listAllRecords, listOwnedRecords } from '../records/recordIndex';
@@ -68,6 +68,9 @@ function translateRecords(
     names: new Map(newPeople.map(person => [person.incomingId, person.name])),
     version,
   };
+  if (move.profileIds.size === 0) {
+    return [];
+  }
   const householdRecords =
     relation === 'other'
       ? planExternalDevices(move, { isJoining: false }).map(change =>
@@ -107,11 +110,9 @@ export function planBackupRestore(
       )
     : local.records;
   const localDrafts = listAllRecords(local.index, 'linkDrafts');
-  return planRestore(
-    translateRecords(backup, local, answers, context.version).filter(
-      record => !isDuplicateDraft(record, localDrafts),
-    ),
-    localRecords,
-    context,
-  );
+  const records = [
+    ...(isAdopted ? planAdoption(backup, local, context.version) : []),
+    ...translateRecords(backup, local, answers, context.version),
+  ].filter(record => !isDuplicateDraft(record, localDrafts));
+  return planRestore(records, localRecords, context);
 }

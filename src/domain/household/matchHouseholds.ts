@@ -45,10 +45,8 @@ function pairById(incoming: Household, local: Household): ProfilePair[] {
 
 /** Every record and tombstone names its devices, so this needs nothing that version 1 lacks. */
 function getRelation(incoming: Household, local: Household): HouseholdMatch['relation'] {
-  if (
-    incoming.deviceIds.length === 0 ||
-    intersection(incoming.deviceIds, local.deviceIds).length > 0
-  ) {
+  const isUnused = incoming.records.every(record => !isNewerVersion(record, DEFAULT_VERSION));
+  if (isUnused || intersection(incoming.deviceIds, local.deviceIds).length > 0) {
     return 'same';
   }
   const hasMedications = listAllRecords(local.index, 'medications').length > 0;

@@ -18,7 +18,7 @@ import {
   type PersonAnswer,
   resolveAnswers,
 } from '../household/peopleQuestions';
-import { planExternalDevices } from '../household/planExternalDevices';
+import { planAdoption, planExternalDevices } from '../household/planExternalDevices';
 import { PRIMARY_PROFILE_ID, type Profile } from '../profiles/profile';
 import { keepUnknownFields } from '../records/keepUnknownFields';
 import { deleteRecord, putRecord, type RecordChange } from '../records/recordChange';
@@ -52,8 +52,9 @@ function planMerge(remote: Household, local: Household, context: ImportContext):
   const localRecords = isAdopted
     ? local.records.filter(record => !isReplacedBy(remote, record))
     : local.records;
+  const adoptionRecords = isAdopted ? planAdoption(remote, local, context.version) : [];
   const records = reconcileRecords(
-    mergeRecords(localRecords, remote.records),
+    mergeRecords(localRecords, [...remote.records, ...adoptionRecords]),
     localRecords,
     context,
   );

@@ -23,7 +23,7 @@ const fieldsSchema = z.object({
 export type PeopleFormValues = z.input<typeof fieldsSchema>;
 export type PeopleFormMode = 'restore' | 'join';
 
-function isDefaultName({ name }: Profile): boolean {
+export function isDefaultName({ name }: Profile): boolean {
   return name === i18n.t('primaryProfileName');
 }
 

@@ -29,7 +29,6 @@ import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
 import { listAllRecords } from '../../domain/records/recordIndex';
 import { RuleError } from '../../domain/RuleError';
 import { queueScriptLinks } from '../importing/linkDraftThunks';
-import { selectAllSummaries } from '../medications/medicationSelectors';
 import { deleteMedication } from '../medications/medicationThunks';
 import { deleteProfile, switchProfile, updateProfile } from '../profiles/profileThunks';
 import { selectLeadDays, selectSettings } from '../settings/settingsSelectors';
@@ -123,9 +122,9 @@ describe('restoreBackup of another household', () => {
   });
 
   it('restores nothing of a person who is left out', async () => {
-    await restoreFrom(mum, carer, [{ incomingId: PRIMARY_PROFILE_ID, kind: 'omitted' }]);
+    const answer: PersonAnswer = { incomingId: PRIMARY_PROFILE_ID, kind: 'omitted' };
 
-    expect(selectAllSummaries(carer.getState())).toHaveLength(1);
+    expect(await restoreFrom(mum, carer, [answer])).toEqual([]);
   });
 
   it('rejects a sixth profile', async () => {
@@ -198,6 +197,15 @@ describe('restoreBackup on a device without medications', () => {
     await restoreFrom(carer, device);
 
     expect(describePeople(device)).toEqual([SAM]);
+  });
+
+  it('asks about an own backup from before it took another household', async () => {
+    const backupText = await exportBackupText(carer);
+    await carer.dispatch(deleteMedication(carer.medicationId));
+
+    await restoreFrom(mum, carer);
+
+    expect(listAskedNames(carer, backupText)).toEqual(['Sam']);
   });
 
   it('keeps a setting that was changed first, and takes the others', async () => {

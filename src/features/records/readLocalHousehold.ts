@@ -1,5 +1,5 @@
 import { buildHousehold, type Household } from '../../domain/household/household';
-import { Database } from '../../storage/Database';
+import { type Database } from '../../storage/Database';
 
 export function readLocalHousehold(database: Database): Household {
   return buildHousehold(database.listRecords(), database.getDeviceId());

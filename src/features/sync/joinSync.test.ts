@@ -115,6 +115,16 @@ describe('joinSync with another household', () => {
     await expect(attemptJoin(NEW_MUM)).rejects.toMatchObject({ code: 'profileLimit' });
   });
 
+  it('waits for confirmation even if it knows every person', async () => {
+    await restoreBackupText(carer, await exportBackupText(mum), NEW_MUM);
+
+    const questions = await carer.dispatch(
+      joinSync(FAKE_SYNC_DIRECTORY, getConfiguration(mum).syncKey),
+    );
+
+    expect(questions?.people).toEqual([]);
+  });
+
   it('duplicates nothing of a person whose backup was restored first', async () => {
     await restoreBackupText(carer, await exportBackupText(mum), NEW_MUM);
 

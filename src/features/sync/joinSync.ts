@@ -38,23 +38,23 @@ async function downloadHousehold(
 }
 
 /**
- * Merges with the other devices in one transaction, turns sync on and resolves with null. While
- * `answers` leave someone unidentified, it writes nothing and resolves with the questions instead.
+ * Merges with the other devices in one transaction, turns sync on and resolves with null. For
+ * another household without complete `answers`, it writes nothing and resolves with the questions.
  */
 export function joinSync(
   directory: SyncDirectory,
   syncKey: string,
-  answers: JoinAnswers = { people: [] },
+  answers?: JoinAnswers,
 ): AppThunk<Promise<PeopleQuestions | null>> {
   return async (dispatch, _getState, dependencies) => {
     const remote = await downloadHousehold(dependencies, directory, syncKey);
     const questions = findJoinQuestions(remote, readLocalHousehold(dependencies.database));
-    if (questions && !findAnswers(questions, answers.people)) {
+    if (questions && !(answers && findAnswers(questions, answers.people))) {
       return questions;
     }
     await dispatch(
       enableSync(directory, syncKey, (database, context) =>
-        planJoin(remote, readLocalHousehold(database), answers, context),
+        planJoin(remote, readLocalHousehold(database), answers ?? { people: [] }, context),
       ),
     );
     return null;

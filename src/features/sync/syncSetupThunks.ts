@@ -13,7 +13,7 @@ import { SyncError } from '../../domain/sync/SyncError';
 import { isSyncFileOrCopy } from '../../domain/sync/syncFileNames';
 import { createSyncKey, SYNC_KEY_RANDOM_LENGTH } from '../../domain/sync/syncKey';
 import type { SyncDirectory } from '../../services/SyncService';
-import { Database } from '../../storage/Database';
+import { type Database } from '../../storage/Database';
 import type { AppThunk, Dependencies } from '../../store/types';
 import { importRecords } from '../records/commitChanges';
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { UnknownPerson } from '../../domain/household/peopleQuestions';
+import { isDefaultName } from '../../features/data/createPeopleFormSchema';
 import type { PeopleForm } from '../../features/data/usePeopleForm';
 import { formatList } from '../../shared/format/formatText';
 import { FormTextField } from '../../shared/forms/FormField';
@@ -19,7 +20,7 @@ const MAX_NAMED_MEDICATIONS = 3;
 
 type PersonQuestionProps = { form: PeopleForm; person: UnknownPerson; index: number };
 
-/** Asks who one incoming profile is. Its medications identify it, since its name is often "Me". */
+/** Asks who one incoming profile is. */
 export function PersonQuestion({
   form: { control, mode, questions },
   person: { profile, medicationNames },
@@ -32,7 +33,11 @@ export function PersonQuestion({
     isSelected: field.value === choice,
     onPress: () => field.onChange(choice),
   });
-  const question = t('question', { name: profile.name });
+  // Asking who "Me" is would invite the answer "Me".
+  const question =
+    isDefaultName(profile) && medicationNames.length > 0
+      ? t('unnamedQuestion')
+      : t('question', { name: profile.name });
   const hiddenCount = medicationNames.length - MAX_NAMED_MEDICATIONS;
   const medicationLabels =
     hiddenCount > 0
@@ -43,7 +48,7 @@ export function PersonQuestion({
       : medicationNames;
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, mode === 'restore' && index > 0 && styles.separated]}>
       <View>
         <AppText role="heading" variant="subheading">
           {question}
@@ -94,4 +99,7 @@ export function PersonQuestion({
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: spacing.xs } });
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+  separated: { marginTop: spacing.md },
+});

@@ -45,7 +45,9 @@ function RestoreForm({ isRecovery, onRestored }: RestoreFormProps) {
   const runRestore = (answers?: readonly PersonAnswer[]) =>
     runAction(isRecovery ? recoverFromBackup(backup) : restoreBackup(backup, answers), {
       onSuccess: changes => {
-        dispatch(toastShown({ message: t(changes.length > 0 ? 'restored' : 'unchanged') }));
+        // With answers, nothing changes only if everyone was left out.
+        const unchangedKey = answers ? 'errors.title' : 'unchanged';
+        dispatch(toastShown({ message: t(changes.length > 0 ? 'restored' : unchangedKey) }));
         onRestored();
       },
     });
