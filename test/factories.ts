@@ -13,6 +13,7 @@ import {
   type MedicationSummary,
   summarizeMedication,
 } from '../src/domain/medications/summarizeMedication';
+import type { DoseOutcome } from '../src/domain/missedDoses/doseOutcome';
 import { PRIMARY_PROFILE_ID } from '../src/domain/profiles/profile';
 import { toQuantity } from '../src/domain/quantity/quantity';
 import type { Pause } from '../src/domain/schedules/pause';
@@ -114,6 +115,17 @@ export function createOwing(overrides: Partial<Owing> = {}): Owing {
   };
 }
 
+export function createDoseOutcome(overrides: Partial<DoseOutcome> = {}): DoseOutcome {
+  return {
+    id: 'outcome-1',
+    medicationId: MEDICATION_ID,
+    dueDate: TODAY,
+    takenDate: null,
+    recordedDate: TODAY,
+    ...overrides,
+  };
+}
+
 export function createPause(overrides: Partial<Pause> = {}): Pause {
   return {
     id: 'pause-1',
@@ -148,6 +160,7 @@ export function createSummary({
     scripts = [],
     stockEvents = [],
     owings = [],
+    doseOutcomes = [],
     pauses = [],
     fills = [],
     box = null,
@@ -162,6 +175,7 @@ export function createSummary({
       ...stockEvents,
     ],
     owings,
+    doseOutcomes,
     pauses,
     fills,
     box,

@@ -109,7 +109,6 @@ export function createMedicationDraft(
   };
 }
 
-/** 30 units, with no script and nothing owed. */
 export function createStockCount(units: number, overrides: Partial<StockCount> = {}): StockCount {
   return {
     packQuantity: toQuantity(units),
@@ -120,6 +119,7 @@ export function createStockCount(units: number, overrides: Partial<StockCount> =
   };
 }
 
+/** 30 units, with no script and nothing owed. */
 export function createPickupDraft(
   medicationId: string,
   date: CalendarDate,

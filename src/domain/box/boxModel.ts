@@ -17,6 +17,7 @@ export type BoxEntry = {
   isDeleted: boolean;
   timeline: DoseTimeline;
   boxedSlots: readonly Slot[];
+  /** Includes the doses of today that come from the packs, taken or not. */
   packQuantity: Quantity;
   unitsPerPack: Quantity | null;
 };
@@ -33,13 +34,13 @@ export type BoxModel = {
 };
 
 function toEntry(box: Box, summary: MedicationSummary): BoxEntry {
-  const { medication, usageModel, packQuantity, currentScript } = summary;
+  const { medication, timeline, packQuantity, takenPackQuantity, currentScript } = summary;
   return {
     medication,
     isDeleted: false,
-    timeline: usageModel.timeline,
+    timeline,
     boxedSlots: listBoxedSlots(box, medication),
-    packQuantity,
+    packQuantity: packQuantity + takenPackQuantity,
     unitsPerPack: medication.unitsPerPack ?? currentScript?.quantity ?? null,
   };
 }

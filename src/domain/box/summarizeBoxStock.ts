@@ -1,8 +1,14 @@
 import type { Box, Fill } from './box';
-import { buildBoxContents, getBoxedQuantities, sumBoxedQuantities } from './boxContents';
+import {
+  buildBoxContents,
+  getBoxedQuantities,
+  getFilledAmount,
+  sumBoxedQuantities,
+} from './boxContents';
 import { getFillForDate, getNextFill, listRemainingDays } from './boxCycle';
 import { listBoxedSlots } from './listBoxedSlots';
 import { addDays, type CalendarDate, getLaterDate } from '../calendar/calendarDate';
+import { sumBy } from '../collections';
 import { type ForecastResult, getRunOutDate } from '../forecast/forecastMedication';
 import type { Medication } from '../medications/medication';
 import type { Quantity } from '../quantity/quantity';
@@ -18,6 +24,8 @@ export type BoxStock = {
   boxedQuantities: BoxedQuantities;
   /** The stock that the user sees, adjusts and recounts. */
   packQuantity: Quantity;
+  /** The doses of today that a recount found already taken from the packs. */
+  takenPackQuantity: Quantity;
   collectBy: CollectBy | null;
 };
 
@@ -25,7 +33,7 @@ type BoxStockInput = { medication: Medication; box: Box | null; fills: readonly 
 
 function findCollectBy(
   { medication, box }: BoxStockInput,
-  { forecast, usageModel, leadDays }: ForecastResult,
+  { forecast, timeline, leadDays }: ForecastResult,
   today: CalendarDate,
 ): CollectBy | null {
   const runOutDate = getRunOutDate(forecast);
@@ -35,7 +43,7 @@ function findCollectBy(
   const fill = getFillForDate(box, getLaterDate(runOutDate, getNextFill(box, today).dueDate));
   const slots = listBoxedSlots(box, medication);
   const hasUnsuppliedCell = listRemainingDays(fill, runOutDate).some(day =>
-    slots.some(slot => getDoseAmount(usageModel.timeline, day, slot) > 0),
+    slots.some(slot => getDoseAmount(timeline, day, slot) > 0),
   );
   return hasUnsuppliedCell
     ? { date: addDays(fill.dueDate, -leadDays), fillDate: fill.dueDate }
@@ -50,11 +58,20 @@ export function summarizeBoxStock(
 ): BoxStock {
   const contents = buildBoxContents(input.fills, today);
   const boxedQuantities = getBoxedQuantities(contents, input.medication.id);
-  const boxedQuantity = sumBoxedQuantities(boxedQuantities);
+  const { level, recount } = result.balance;
+  // A fill records a dose that was taken earlier that day as a filled cell.
+  const takenCellQuantity = Math.min(
+    level.takenQuantity,
+    sumBy(recount?.takenSlots ?? [], slot =>
+      getFilledAmount(contents, input.medication.id, level.day, slot),
+    ),
+  );
+  const boxedQuantity = sumBoxedQuantities(boxedQuantities) - takenCellQuantity;
   return {
     boxedQuantity,
     boxedQuantities,
-    packQuantity: Math.max(0, result.balance.level.quantity - boxedQuantity),
+    packQuantity: Math.max(0, level.quantity - boxedQuantity),
+    takenPackQuantity: level.takenQuantity - takenCellQuantity,
     collectBy: findCollectBy(input, result, today),
   };
 }

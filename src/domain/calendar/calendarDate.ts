@@ -61,6 +61,13 @@ export function getEarlierDate(left: CalendarDate, right: CalendarDate): Calenda
   return left < right ? left : right;
 }
 
+export function findEarliestDate(dates: readonly (CalendarDate | null)[]): CalendarDate | null {
+  return dates.reduce(
+    (earliest, date) => (earliest && date ? getEarlierDate(earliest, date) : (earliest ?? date)),
+    null,
+  );
+}
+
 export function getLaterDate(left: CalendarDate, right: CalendarDate): CalendarDate {
   return left > right ? left : right;
 }

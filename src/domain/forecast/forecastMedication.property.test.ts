@@ -104,7 +104,8 @@ describe('forecastMedication', () => {
         dayArbitrary.map(getDay),
         (card, container, date) => {
           const options = { ...toOptions(card), ...container };
-          const runOutDate = getRunOutDate(createSummary(options).forecast);
+          const { runOutDate, nextMissedDoseDate } = createSummary(options);
+          fc.pre(nextMissedDoseDate === null || date < nextMissedDoseDate);
           fc.pre(runOutDate !== null && date <= runOutDate);
 
           expect(getRunOutDate(createSummary({ ...options, date }).forecast)).toBe(runOutDate);

@@ -1,8 +1,9 @@
 import { FORECAST_HORIZON_DAYS, type ForecastResult } from './forecastMedication';
 import { type CalendarDate, fromEpochDay, toEpochDay } from '../calendar/calendarDate';
+import type { Quantity } from '../quantity/quantity';
 import { countSupplies, type ResolvedScript } from '../scripts/script';
 import { listCollectableScripts } from '../scripts/scriptQueries';
-import { advanceStock, changeStock, findRunOutDay } from '../stock/stockLevel';
+import { addSupply, advanceStock, findRunOutDay } from '../stock/stockLevel';
 
 export type ProjectedPickup = {
   date: CalendarDate;
@@ -13,25 +14,27 @@ export type ProjectedPickup = {
 
 /**
  * Collects each remaining supply on its reorder date, or today if that has passed, provided that
- * its script has not expired by then. A script without a quantity projects nothing.
+ * its script has not expired by then. A script without a quantity supplies `packSize`.
  */
 export function projectPickups(
-  { usageModel, balance, leadDays }: ForecastResult,
+  { usageModel, balance, leadDays, forecast }: ForecastResult,
   scripts: readonly ResolvedScript[],
+  packSize: Quantity | null,
 ): ProjectedPickup[] {
   const horizonDay = balance.level.day + FORECAST_HORIZON_DAYS;
   const pickups: ProjectedPickup[] = [];
   let { level } = balance;
-  let runOutDay = findRunOutDay(usageModel, level, horizonDay);
+  let runOutDay = forecast.kind === 'runsOut' ? level.day + forecast.daysLeft : null;
 
   for (const script of listCollectableScripts(scripts)) {
     const expiryDay = toEpochDay(script.expiryDate);
+    const quantity = script.quantity ?? packSize;
     for (let index = 0; index < countSupplies(script) && runOutDay !== null; index++) {
       const pickupDay = Math.max(level.day, runOutDay - leadDays);
-      if (script.quantity === null || pickupDay > expiryDay) {
+      if (quantity === null || pickupDay > expiryDay) {
         break;
       }
-      level = changeStock(usageModel, advanceStock(usageModel, level, pickupDay), script.quantity);
+      level = addSupply(advanceStock(usageModel, level, pickupDay), quantity);
       runOutDay = findRunOutDay(usageModel, level, horizonDay);
       pickups.push({
         date: fromEpochDay(pickupDay),

@@ -1,17 +1,17 @@
 import type { CalendarDate } from '../calendar/calendarDate';
-import type { Medication } from '../medications/medication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 
-export type NextRunOut = { medication: Medication; date: CalendarDate; daysLeft: number };
+export type NextRunOut = { summary: MedicationSummary; date: CalendarDate };
 
 /** Always displayed together: `latestDate` alone would hide a medication that ends sooner. */
 export type Coverage = { earliestDate: CalendarDate; latestDate: CalendarDate };
 
 export function findNextRunOut(summaries: readonly MedicationSummary[]): NextRunOut | null {
   let nextRunOut: NextRunOut | null = null;
-  for (const { medication, forecast } of summaries) {
-    if (forecast.kind === 'runsOut' && (!nextRunOut || forecast.runOutDate < nextRunOut.date)) {
-      nextRunOut = { medication, date: forecast.runOutDate, daysLeft: forecast.daysLeft };
+  for (const summary of summaries) {
+    const date = summary.runOutDate;
+    if (date && (!nextRunOut || date < nextRunOut.date)) {
+      nextRunOut = { summary, date };
     }
   }
   return nextRunOut;

@@ -1,7 +1,7 @@
+import type { Medication } from './medication';
 import { type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
 import { compareStrings } from '../collections';
-import type { Medication } from './medication';
-import { type Forecast, FORECAST_HORIZON_DAYS } from '../forecast/forecastMedication';
+import type { MissedDose } from '../missedDoses/findMissedDose';
 import type { ResolvedScript } from '../scripts/script';
 import { getRepeatsLeft } from '../scripts/scriptQueries';
 import type { Owing } from '../stock/owing';
@@ -9,20 +9,31 @@ import type { Owing } from '../stock/owing';
 export const EXPIRY_WARNING_DAYS = 30;
 
 /** In descending priority. */
-const ATTENTION_REASONS = ['reorder', 'owing', 'expiry', 'repeatsOut'] as const;
+const ATTENTION_REASONS = [
+  'unsupplied',
+  'missedDose',
+  'reorder',
+  'owing',
+  'expiry',
+  'repeatsOut',
+] as const;
 export type AttentionReason = (typeof ATTENTION_REASONS)[number];
 
 type AttentionInput = {
+  runOutDate: CalendarDate | null;
+  missedDose: MissedDose | null;
   dueDate: CalendarDate | null;
   openOwings: readonly Owing[];
   renewalScript: ResolvedScript | null;
 };
 
 export function listAttentionReasons(
-  { dueDate, openOwings, renewalScript }: AttentionInput,
+  { runOutDate, missedDose, dueDate, openOwings, renewalScript }: AttentionInput,
   today: CalendarDate,
 ): AttentionReason[] {
   const conditions: Record<AttentionReason, boolean> = {
+    unsupplied: runOutDate !== null && runOutDate <= today,
+    missedDose: missedDose !== null,
     reorder: dueDate !== null && dueDate <= today,
     owing: openOwings.length > 0,
     expiry:
@@ -36,7 +47,7 @@ export function listAttentionReasons(
 
 type SortableSummary = {
   medication: Medication;
-  forecast: Forecast;
+  runOutDate: CalendarDate | null;
   attentionReasons: readonly AttentionReason[];
 };
 
@@ -44,14 +55,15 @@ function getAttentionRank({ attentionReasons: [reason] }: SortableSummary): numb
   return reason ? ATTENTION_REASONS.indexOf(reason) : ATTENTION_REASONS.length;
 }
 
-function getDaysLeft({ forecast }: SortableSummary): number {
-  return forecast.kind === 'runsOut' ? forecast.daysLeft : FORECAST_HORIZON_DAYS;
+/** A medication that does not run out sorts last. */
+function compareRunOutDates(left: CalendarDate | null, right: CalendarDate | null): number {
+  return left && right ? compareStrings(left, right) : Number(!left) - Number(!right);
 }
 
 export function compareByAttention(left: SortableSummary, right: SortableSummary): number {
   return (
     getAttentionRank(left) - getAttentionRank(right) ||
-    getDaysLeft(left) - getDaysLeft(right) ||
+    compareRunOutDates(left.runOutDate, right.runOutDate) ||
     compareStrings(left.medication.name.toLowerCase(), right.medication.name.toLowerCase())
   );
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar/calendarDate';
 import { MAX_DISCARD_DAYS, MAX_NOTE_LENGTH } from '../limits';
-import { positiveQuantitySchema, quantitySchema } from '../quantity/quantity';
+import { positiveQuantitySchema, type Quantity, quantitySchema } from '../quantity/quantity';
 import {
   hueSchema,
   idSchema,
@@ -105,6 +105,10 @@ export type Medication = z.infer<typeof medicationSchema>;
 
 export function isActiveMedication(medication: Medication): boolean {
   return medication.archivedDate === null;
+}
+
+export function getPackSize({ unitsPerPack, usesPerUnit }: Medication): Quantity | null {
+  return unitsPerPack ?? usesPerUnit;
 }
 
 /** A drop or an application has no exact size, so these forecasts are estimates. */

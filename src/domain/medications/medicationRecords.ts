@@ -1,5 +1,6 @@
 import type { Medication } from './medication';
 import type { Box, Fill } from '../box/box';
+import type { DoseOutcome } from '../missedDoses/doseOutcome';
 import { listOwnedRecords, type RecordIndex, ROOT_OWNER_ID } from '../records/recordIndex';
 import type { Pause } from '../schedules/pause';
 import type { Schedule } from '../schedules/schedule';
@@ -15,6 +16,7 @@ export type MedicationRecords = {
   scripts: readonly Script[];
   owings: readonly Owing[];
   stockEvents: readonly StockEvent[];
+  doseOutcomes: readonly DoseOutcome[];
   pauses: readonly Pause[];
   fills: readonly Fill[];
   box: Box | null;
@@ -33,6 +35,7 @@ export function collectMedicationRecords(
     scripts: listOwnedRecords(index, 'scripts', id),
     owings: listOwnedRecords(index, 'owings', id),
     stockEvents: listOwnedRecords(index, 'stockEvents', id),
+    doseOutcomes: listOwnedRecords(index, 'doseOutcomes', id),
     pauses: listOwnedRecords(index, 'pauses', profileId),
     fills: listOwnedRecords(index, 'fills', profileId),
     box: listOwnedRecords(index, 'boxes', profileId)[0] ?? null,

@@ -53,6 +53,7 @@ export function previewChanges(
     scripts: mergeEntities('scripts', records.scripts, changes),
     owings: mergeEntities('owings', records.owings, changes),
     stockEvents: mergeEntities('stockEvents', records.stockEvents, changes),
+    doseOutcomes: mergeEntities('doseOutcomes', records.doseOutcomes, changes),
     pauses: records.pauses ?? [],
     box: records.box ?? null,
     fills: records.fills ?? [],

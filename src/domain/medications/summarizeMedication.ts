@@ -1,14 +1,15 @@
 import { type AttentionReason, listAttentionReasons } from './attention';
-import type { Medication } from './medication';
+import { getPackSize, type Medication } from './medication';
 import type { MedicationRecords } from './medicationRecords';
-import { type BoxStock, type CollectBy, summarizeBoxStock } from '../box/summarizeBoxStock';
-import { type CalendarDate, getEarlierDate } from '../calendar/calendarDate';
+import { type BoxStock, summarizeBoxStock } from '../box/summarizeBoxStock';
+import { type CalendarDate, findEarliestDate } from '../calendar/calendarDate';
 import {
-  type Forecast,
   forecastMedication,
   type ForecastResult,
+  getReorderDate,
   getRunOutDate,
 } from '../forecast/forecastMedication';
+import { getStockStatus, type StockStatus } from '../forecast/getStockStatus';
 import { type ProjectedPickup, projectPickups } from '../forecast/projectPickups';
 import type { Quantity } from '../quantity/quantity';
 import { resolveFutureSchedules } from '../schedules/futureSchedules';
@@ -43,23 +44,16 @@ export type MedicationSummary = ForecastResult &
     renewalScript: ResolvedScript | null;
     openOwings: OpenOwing[];
     projectedPickups: ProjectedPickup[];
+    stockStatus: StockStatus;
+    /** The forecast's, which may have passed; today for an as-needed item that is out of stock. */
+    runOutDate: CalendarDate | null;
     /** The run-out date counting repeats. */
     coveredUntilDate: CalendarDate | null;
     /** The earlier of the reorder and collect-by dates; today for an as-needed item that is low. */
     dueDate: CalendarDate | null;
+    /** Empty only if the medication is on track. */
     attentionReasons: AttentionReason[];
   };
-
-function getDueDate(
-  forecast: Forecast,
-  collectBy: CollectBy | null,
-  today: CalendarDate,
-): CalendarDate | null {
-  if (forecast.kind === 'runsOut') {
-    return getEarlierDate(forecast.reorderDate, collectBy?.date ?? forecast.reorderDate);
-  }
-  return forecast.kind === 'asNeeded' && forecast.isLow ? today : null;
-}
 
 export function summarizeMedication(
   records: MedicationRecords,
@@ -74,7 +68,7 @@ export function summarizeMedication(
   const stock = normalizeStock(records.stockEvents, records.owings);
   const { stockEvents, copyIds } = stock;
   const result = forecastMedication(
-    { medication, schedules, pauses, stockEvents },
+    { medication, schedules, pauses, stockEvents, doseOutcomes: records.doseOutcomes },
     today,
     defaultLeadDays,
   );
@@ -87,11 +81,18 @@ export function summarizeMedication(
   const renewalScript = isRenewable
     ? (listCollectableScripts(scripts).at(-1) ?? currentScript)
     : null;
-  const projectedPickups = medication.isPrescription ? projectPickups(result, scripts) : [];
+  const projectedPickups = medication.isPrescription
+    ? projectPickups(result, scripts, getPackSize(medication))
+    : [];
   const lastPickup = projectedPickups.at(-1);
 
   const openOwings = listOpenOwings(stock);
-  const dueDate = getDueDate(forecast, boxStock.collectBy, today);
+  const dueDate = findEarliestDate([
+    getReorderDate(forecast, today),
+    boxStock.collectBy?.date ?? null,
+  ]);
+  const stockStatus = getStockStatus(result, today);
+  const runOutDate = getRunOutDate(forecast) ?? (stockStatus === 'outOfStock' ? today : null);
 
   return {
     medication,
@@ -107,9 +108,14 @@ export function summarizeMedication(
     renewalScript,
     openOwings,
     projectedPickups,
+    stockStatus,
+    runOutDate,
     coveredUntilDate: lastPickup ? lastPickup.runOutDate : getRunOutDate(forecast),
     dueDate,
-    attentionReasons: listAttentionReasons({ dueDate, openOwings, renewalScript }, today),
+    attentionReasons: listAttentionReasons(
+      { runOutDate, missedDose: result.missedDose, dueDate, openOwings, renewalScript },
+      today,
+    ),
     ...result,
     ...boxStock,
   };

@@ -12,6 +12,10 @@ export function getPrescriptionId(medicationId: string, expiryDate: CalendarDate
   return `script:${medicationId}:${expiryDate}`;
 }
 
+export function getDoseOutcomeId(medicationId: string, dueDate: CalendarDate): string {
+  return `dose:${medicationId}:${dueDate}`;
+}
+
 export function getBoxId(profileId: string): string {
   return `box:${profileId}`;
 }

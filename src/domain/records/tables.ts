@@ -5,6 +5,7 @@ import { damageReportSchema } from '../damage/damageReport';
 import { externalDeviceSchema } from '../household/externalDevice';
 import { linkDraftSchema } from '../importing/linkDraft';
 import { medicationSchema } from '../medications/medication';
+import { doseOutcomeSchema } from '../missedDoses/doseOutcome';
 import { profileSchema } from '../profiles/profile';
 import { scheduledReminderSchema } from '../reminders/scheduledReminder';
 import { pauseSchema } from '../schedules/pause';
@@ -51,6 +52,7 @@ const SYNCED_TABLES = {
     fieldMerge: { setFields: ['aliases'], coupledFields: ['form', 'unit', 'usesPerUnit'] },
   },
   schedules: { schema: scheduleSchema, owners: [MEDICATION] },
+  doseOutcomes: { schema: doseOutcomeSchema, owners: [MEDICATION] },
   pauses: { schema: pauseSchema, owners: [PROFILE, MEDICATION] },
   scripts: { schema: scriptSchema, owners: [MEDICATION] },
   codeChecks: { schema: codeCheckSchema, owners: [] },

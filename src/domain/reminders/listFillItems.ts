@@ -15,9 +15,9 @@ function hasDosesToFill(
   summaries: readonly MedicationSummary[],
 ): boolean {
   const days = listRemainingDays(fill, fill.dueDate);
-  return summaries.some(({ medication, usageModel }) =>
+  return summaries.some(({ medication, timeline }) =>
     listBoxedSlots(box, medication).some(slot =>
-      days.some(day => getDoseAmount(usageModel.timeline, day, slot) > 0),
+      days.some(day => getDoseAmount(timeline, day, slot) > 0),
     ),
   );
 }

@@ -12,11 +12,21 @@ const EXPIRY_NOTICE_DAYS = [EXPIRY_WARNING_DAYS, 7];
 const REPEATS_NOTICE_DAYS = 21;
 
 /** An item before it is given its medication. `key` is unique within the medication. */
-type Occurrence = Pick<ReminderItem, 'type' | 'key' | 'date'>;
+type Occurrence = Pick<ReminderItem, 'type' | 'key' | 'date' | 'isMissedDose'>;
 
-function listReorders({ dueDate }: MedicationSummary): Occurrence[] {
-  // The key omits `dueDate`, which moves every day once the stock is out or low.
-  return dueDate ? [{ type: 'reorder', key: 'reorder', date: dueDate }] : [];
+function listReorders({ dueDate, pendingPauseDate }: MedicationSummary): Occurrence[] {
+  if (!dueDate || (pendingPauseDate && pendingPauseDate <= dueDate)) {
+    return [];
+  }
+  // The key omits `dueDate`, which moves every day while an as-needed medication is low.
+  return [{ type: 'reorder', key: 'reorder', date: dueDate }];
+}
+
+/** A missed dose that the stock cannot supply is covered by its reorder. */
+function listMissedDoses(summary: MedicationSummary, today: CalendarDate): Occurrence[] {
+  const { missedDose, stockStatus, nextMissedDoseDate } = summary;
+  const date = missedDose && stockStatus !== 'doseOverdue' ? today : nextMissedDoseDate;
+  return date ? [{ type: 'reorder', key: 'missedDose', date, isMissedDose: true }] : [];
 }
 
 function listOwings({ openOwings }: MedicationSummary): Occurrence[] {
@@ -56,12 +66,11 @@ function listRepeatsOut(summary: MedicationSummary, today: CalendarDate): Occurr
 
 function listMedicationItems(summary: MedicationSummary, today: CalendarDate): ReminderItem[] {
   const { id: medicationId, profileId } = summary.medication;
-  return [listReorders, listOwings, listExpiries, listRepeatsOut]
+  return [listReorders, listMissedDoses, listOwings, listExpiries, listRepeatsOut]
     .flatMap(listOccurrences => listOccurrences(summary, today))
-    .map(({ type, key, date }) => ({
-      type,
-      key: `${medicationId}/${key}`,
-      date,
+    .map(occurrence => ({
+      ...occurrence,
+      key: `${medicationId}/${occurrence.key}`,
       profileId,
       medicationId,
     }));

@@ -15,6 +15,8 @@ export type ReminderItem = {
   medicationId?: string;
   /** Present only for type `fill`. */
   fillDate?: CalendarDate;
+  /** Asks what became of a dose. It has the type `reorder`, whose setting and follow-ups it shares. */
+  isMissedDose?: boolean;
 };
 
 /** The one notification of `date`. */

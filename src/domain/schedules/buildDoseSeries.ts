@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit/array';
+
 import { countDoses, type DosePeriod, type DoseSeries } from './doseSeries';
 import { isInterval } from './recurrence';
 import type { Dose } from './schedule';
@@ -53,30 +55,42 @@ function listPlannedSeries(dose: Dose): DoseSeries[] {
   }
 }
 
-function applyMoves(
+function applyMove(
   dose: Dose,
-  plannedSeries: DoseSeries,
-  sortedMoves: readonly DoseMove[],
+  allSeries: DoseSeries[],
+  { dueDate, takenDate }: DoseMove,
 ): DoseSeries[] {
-  const endedSeries: DoseSeries[] = [];
-  let series = plannedSeries;
-  for (const { dueDate, takenDate } of sortedMoves) {
-    const dueDay = toEpochDay(dueDate);
-    if (takenDate === dueDate || countDoses(series, dueDay, dueDay + 1) === 0) {
-      continue;
-    }
-    endedSeries.push({ ...series, endDay: dueDay });
-    series = { ...series, startDay: dueDay + 1 };
-    if (takenDate !== null) {
-      const movedSeries = createSeries(dose, toEpochDay(takenDate), series.period);
-      if (isInterval(dose.recurrence)) {
-        series = movedSeries;
-      } else {
-        endedSeries.push({ ...movedSeries, endDay: movedSeries.firstDay + 1 });
-      }
-    }
+  const findSeries = (day: EpochDay) =>
+    allSeries.find(series => countDoses(series, day, day + 1) > 0);
+  const dueDay = toEpochDay(dueDate);
+  const dueSeries = findSeries(dueDay);
+  if (!dueSeries || takenDate === dueDate) {
+    return allSeries;
   }
-  return [...endedSeries, series];
+  const keptSeries = allSeries.map(series =>
+    series === dueSeries ? { ...series, endDay: dueDay } : series,
+  );
+  const laterSeries = { ...dueSeries, startDay: dueDay + 1 };
+  const movedSeries = takenDate && createSeries(dose, toEpochDay(takenDate), dueSeries.period);
+  if (movedSeries && isInterval(dose.recurrence)) {
+    return [...keptSeries, movedSeries];
+  }
+  // A dose that moves to another of its own days merges with that day's, so no cell is filled twice.
+  return movedSeries && !findSeries(movedSeries.firstDay)
+    ? [...keptSeries, { ...movedSeries, endDay: movedSeries.firstDay + 1 }, laterSeries]
+    : [...keptSeries, laterSeries];
+}
+
+function listMovedSeries(dose: Dose, sortedMoves: readonly DoseMove[]): DoseSeries[] {
+  const endedSeries: DoseSeries[] = [];
+  let currentSeries = listPlannedSeries(dose);
+  for (const move of sortedMoves) {
+    const dueDay = toEpochDay(move.dueDate);
+    const [ended, current] = partition(currentSeries, series => series.endDay <= dueDay);
+    endedSeries.push(...ended);
+    currentSeries = applyMove(dose, current, move);
+  }
+  return endedSeries.concat(currentSeries);
 }
 
 /** Returns the series that give `doses` on the days [startDay, endDay). */
@@ -88,9 +102,7 @@ export function buildDoseSeries(
 ): DoseSeries[] {
   const allSeries: DoseSeries[] = [];
   for (const dose of doses) {
-    for (const plannedSeries of listPlannedSeries(dose)) {
-      allSeries.push(...applyMoves(dose, plannedSeries, sortedMoves));
-    }
+    allSeries.push(...listMovedSeries(dose, sortedMoves));
   }
   return allSeries.filter(series => series.startDay < endDay && series.endDay > startDay);
 }

@@ -52,6 +52,14 @@ export function getDoseAmount(timeline: DoseTimeline, day: EpochDay, slot: Slot)
   );
 }
 
+/** Returns the stock that `slot` consumes on `day`, priming included. */
+export function getSlotUsage(timeline: DoseTimeline, day: EpochDay, slot: Slot): Quantity {
+  const { series: allSeries = [], primingAmount = 0 } = findSegment(timeline, day) ?? {};
+  return sumBy(allSeries, series =>
+    series.slot === slot ? countDoses(series, day, day + 1) * (series.amount + primingAmount) : 0,
+  );
+}
+
 /** Returns the first day on or after `day` on which a dose is due, or null. */
 export function findNextDoseDay(timeline: DoseTimeline, day: EpochDay): EpochDay | null {
   let index = findSegmentIndex(timeline, day);

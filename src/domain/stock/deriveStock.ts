@@ -1,65 +1,136 @@
+import { applyStockEvent } from './applyStockEvent';
 import type { Recount, StockEvent } from './stockEvent';
-import { advanceStock, changeStock, type StockLevel, type UsageModel } from './stockLevel';
+import {
+  advanceStock,
+  createStockLevel,
+  findRunOutDay,
+  type StockLevel,
+  type UsageModel,
+} from './stockLevel';
 import { type EpochDay, toEpochDay } from '../calendar/calendarDate';
 import type { Quantity } from '../quantity/quantity';
+import { type DoseTimeline, findPreviousDoseDay, findSpacingDays } from '../schedules/doseTimeline';
 
-/** Today's stock and its terms: recount + received + adjusted − used − discarded. */
+/** Consecutive dose days, `firstDay` to `lastDay` inclusive, whose doses were not supplied in full. */
+export type SupplyGap = { firstDay: EpochDay; lastDay: EpochDay };
+
+/** Today's stock and its terms: recount + received + adjusted − used − discarded − expired. */
 export type StockBalance = {
   level: StockLevel;
   recount: Recount | null;
   receivedQuantity: Quantity;
   adjustedQuantity: Quantity;
   usedQuantity: Quantity;
+  /** The latest one before today that no recount has settled. */
+  supplyGap: SupplyGap | null;
 };
+
+function createBalance(
+  level: StockLevel,
+  recount: Recount | null,
+  supplyGap: SupplyGap | null,
+): StockBalance {
+  return { level, recount, receivedQuantity: 0, adjustedQuantity: 0, usedQuantity: 0, supplyGap };
+}
+
+/** A daily dose that is missed is lost. Any other may be taken late. */
+export function canBeTakenLate(timeline: DoseTimeline, doseDay: EpochDay): boolean {
+  return (findSpacingDays(timeline, doseDay) ?? 1) > 1;
+}
+
+/** A recount on `day` settles every earlier dose, except the last if that can still be taken late. */
+function findUnsettledDoseDay(timeline: DoseTimeline, day: EpochDay): EpochDay | null {
+  const doseDay = findPreviousDoseDay(timeline, day);
+  return doseDay !== null && canBeTakenLate(timeline, doseDay) ? doseDay : null;
+}
+
+/** Returns the first day of the gap that includes `runOutDay`, which may continue `previousGap`. */
+export function getGapStartDay(
+  timeline: DoseTimeline,
+  previousGap: SupplyGap | null,
+  runOutDay: EpochDay,
+): EpochDay {
+  return previousGap && previousGap.lastDay === findPreviousDoseDay(timeline, runOutDay)
+    ? previousGap.firstDay
+    : runOutDay;
+}
+
+function sumUnusedQuantity(level: StockLevel): Quantity {
+  return level.quantity + level.discardedQuantity + level.expiredQuantity;
+}
+
+function advanceBalance(model: UsageModel, balance: StockBalance, endDay: EpochDay): StockBalance {
+  const level = advanceStock(model, balance.level, endDay);
+  if (level === balance.level) {
+    return balance;
+  }
+  const runOutDay = level.quantity === 0 ? findRunOutDay(model, balance.level, endDay) : null;
+  return {
+    ...balance,
+    level,
+    usedQuantity:
+      balance.usedQuantity + sumUnusedQuantity(balance.level) - sumUnusedQuantity(level),
+    supplyGap:
+      runOutDay === null
+        ? balance.supplyGap
+        : {
+            firstDay: getGapStartDay(model.timeline, balance.supplyGap, runOutDay),
+            lastDay: findPreviousDoseDay(model.timeline, endDay) ?? runOutDay,
+          },
+  };
+}
+
+function addToBalance(model: UsageModel, balance: StockBalance, event: StockEvent): StockBalance {
+  const level = applyStockEvent(model, balance.level, event);
+  if (event.kind === 'recount') {
+    const { supplyGap } = balance;
+    const isUnsettled =
+      supplyGap && supplyGap.lastDay === findUnsettledDoseDay(model.timeline, level.day);
+    return createBalance(level, event, isUnsettled ? supplyGap : null);
+  }
+  const term = event.kind === 'adjust' ? 'adjustedQuantity' : 'receivedQuantity';
+  return { ...balance, level, [term]: balance[term] + level.quantity - balance.level.quantity };
+}
 
 function isIncludedInRecount(event: StockEvent, recount: Recount | null): boolean {
   return event.kind === 'pickup' && event.isAlreadyCounted && event.date === recount?.date;
 }
 
-/** Replays `sortedEvents` from the latest recount to the start of `today`. */
+/** An event is dated after `today` if its device was in a later time zone, or had a wrong clock. */
+function getEventDay(event: StockEvent, today: EpochDay): EpochDay {
+  return Math.min(toEpochDay(event.date), today);
+}
+
+/** Only a use-by date or an unsettled dose outlasts a recount, so earlier events rarely matter. */
+function listRelevantEvents(
+  timeline: DoseTimeline,
+  events: readonly StockEvent[],
+  today: EpochDay,
+): readonly StockEvent[] {
+  const recountIndex = events.map(event => event.kind).lastIndexOf('recount');
+  const recount = events[recountIndex];
+  const isHistoryNeeded =
+    !recount ||
+    recountIndex === 0 ||
+    events.some(event => event.kind !== 'adjust' && event.useByDate !== null) ||
+    findUnsettledDoseDay(timeline, getEventDay(recount, today)) !== null;
+  return isHistoryNeeded ? events : events.slice(recountIndex);
+}
+
+/** Replays `orderedEvents`, in the order given, up to the doses of `today`. */
 export function deriveStock(
   model: UsageModel,
-  sortedEvents: readonly StockEvent[],
+  orderedEvents: readonly StockEvent[],
   today: EpochDay,
 ): StockBalance {
-  // An event is dated after today when the device that recorded it was in a later time zone.
-  const getEventDay = (event: StockEvent) => Math.min(toEpochDay(event.date), today);
-
-  const recount = sortedEvents.filter(event => event.kind === 'recount').at(-1) ?? null;
-  const laterEvents = recount
-    ? sortedEvents.slice(sortedEvents.lastIndexOf(recount) + 1)
-    : sortedEvents;
-  const firstEvent = recount ?? sortedEvents[0];
-  const startDay = firstEvent ? getEventDay(firstEvent) : today;
-  const countedQuantity = recount?.quantity ?? 0;
-
-  let level: StockLevel = {
-    day: startDay,
-    quantity: countedQuantity,
-    openedDay: recount?.openedDate ? toEpochDay(recount.openedDate) : startDay,
-    discardedQuantity: 0,
-  };
-  let receivedQuantity = 0;
-  let adjustedQuantity = 0;
-  for (const event of laterEvents) {
-    if (isIncludedInRecount(event, recount)) {
-      continue;
-    }
-    const levelBeforeEvent = advanceStock(model, level, getEventDay(event));
-    level = changeStock(model, levelBeforeEvent, event.quantity);
-    if (event.kind === 'adjust') {
-      adjustedQuantity += level.quantity - levelBeforeEvent.quantity;
-    } else {
-      receivedQuantity += event.quantity;
+  const events = listRelevantEvents(model.timeline, orderedEvents, today);
+  const startDay = events[0] ? getEventDay(events[0], today) : today;
+  let balance = createBalance(createStockLevel(startDay, []), null, null);
+  for (const event of events) {
+    if (!isIncludedInRecount(event, balance.recount)) {
+      balance = advanceBalance(model, balance, getEventDay(event, today));
+      balance = addToBalance(model, balance, event);
     }
   }
-  level = advanceStock(model, level, today);
-
-  const usedQuantity =
-    countedQuantity +
-    receivedQuantity +
-    adjustedQuantity -
-    level.discardedQuantity -
-    level.quantity;
-  return { level, recount, receivedQuantity, adjustedQuantity, usedQuantity };
+  return advanceBalance(model, balance, today);
 }

@@ -1,5 +1,6 @@
+import { orderStockEvents } from './orderStockEvents';
 import type { Pickup, StockEvent } from './stockEvent';
-import { addDays, type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
+import { addDays, type CalendarDate, getEarlierDate } from '../calendar/calendarDate';
 import { findLowerBound } from '../collections';
 import { getNextSupply, getSupplyId, type Supply } from '../scripts/supply';
 
@@ -9,12 +10,17 @@ const SAME_PICKUP_MAX_DAYS = 20;
 /** One visit to the pharmacy, with each device's record of it, earliest first. */
 export type PickupGroup = { copies: [Pickup, ...Pickup[]]; supply: Supply | null };
 
-/** Returns the `knownPickupIds` of a pickup that is recorded for `date`. */
+/**
+ * Returns the `knownPickupIds` of a pickup that is recorded for `date`. They include the latest
+ * pickups however old, because `date` falls back to theirs if it came from a clock that was ahead.
+ */
 export function listKnownPickupIds(events: readonly StockEvent[], date: CalendarDate): string[] {
-  return events
-    .filter(event => event.kind === 'pickup')
-    .filter(pickup => Math.abs(countDaysBetween(pickup.date, date)) <= SAME_PICKUP_MAX_DAYS)
-    .map(pickup => pickup.id);
+  const pickups = orderStockEvents(events).filter(event => event.kind === 'pickup');
+  const firstDate = getEarlierDate(
+    addDays(date, -SAME_PICKUP_MAX_DAYS),
+    pickups.at(-1)?.date ?? date,
+  );
+  return pickups.filter(pickup => pickup.date >= firstDate).map(pickup => pickup.id);
 }
 
 /** The user could see one when they recorded the other, so they meant a second pickup. */

@@ -1,5 +1,6 @@
+import { addBatch, getOpenQuantity, removeQuantity, type StockBatch } from './stockBatch';
 import type { EpochDay } from '../calendar/calendarDate';
-import { findLowerBound } from '../collections';
+import { findLowerBound, sumBy } from '../collections';
 import type { Quantity } from '../quantity/quantity';
 import { type DoseTimeline, sumUsage } from '../schedules/doseTimeline';
 
@@ -8,61 +9,132 @@ export type DiscardRule = { containerSize: Quantity; discardAfterDays: number };
 /** Everything that makes stock fall with time. */
 export type UsageModel = { timeline: DoseTimeline; discardRule: DiscardRule | null };
 
-/** The stock on `day`, before that day's doses. */
+/** The usable stock on `day`, before the doses that are still to be taken on that day. */
 export type StockLevel = {
   day: EpochDay;
+  /** The sum of `batches`. */
   quantity: Quantity;
-  /** When the part-used container, which holds `quantity % containerSize`, was opened. */
+  batches: readonly StockBatch[];
+  /** When the open batch was opened. */
   openedDay: EpochDay;
+  /** The part of the usage of `day` that has already left `quantity`. */
+  takenQuantity: Quantity;
+  /** The part of `quantity` that is reserved for a missed dose. It is never deducted. */
+  reservedQuantity: Quantity;
   /** The running total that the discard rule has removed. */
   discardedQuantity: Quantity;
+  /** The running total that has passed its use-by day. */
+  expiredQuantity: Quantity;
 };
 
-function discardExpiredContainer(rule: DiscardRule, level: StockLevel): StockLevel {
-  if (level.day < level.openedDay + rule.discardAfterDays) {
-    return level;
-  }
-  const openQuantity = level.quantity % rule.containerSize;
+export function createStockLevel(day: EpochDay, batches: readonly StockBatch[]): StockLevel {
   return {
-    ...level,
-    quantity: level.quantity - openQuantity,
-    discardedQuantity: level.discardedQuantity + openQuantity,
+    day,
+    quantity: sumBy(batches, batch => batch.quantity),
+    batches,
+    openedDay: day,
+    takenQuantity: 0,
+    reservedQuantity: 0,
+    discardedQuantity: 0,
+    expiredQuantity: 0,
   };
 }
 
-/** Adds `delta`, which may be negative, on `level.day`. Stock never falls below zero. */
-export function changeStock(
+export function replaceBatches(level: StockLevel, batches: readonly StockBatch[]): StockLevel {
+  return { ...level, quantity: sumBy(batches, batch => batch.quantity), batches };
+}
+
+/** Adds unopened stock on `level.day`. */
+export function addSupply(level: StockLevel, quantity: Quantity, useByDay = Infinity): StockLevel {
+  return replaceBatches(level, addBatch(level.batches, { quantity, useByDay, isOpen: false }));
+}
+
+/** Removes up to `quantity`. A container that this opens is opened on `day`. */
+export function removeStock(
   { discardRule }: UsageModel,
   level: StockLevel,
-  delta: Quantity,
+  quantity: Quantity,
+  day: EpochDay,
 ): StockLevel {
-  const openQuantity = discardRule ? level.quantity % discardRule.containerSize : 0;
-  const isSameContainer = openQuantity > 0 && openQuantity + delta >= 0;
-  return {
-    day: level.day,
-    quantity: Math.max(0, level.quantity + delta),
-    openedDay: isSameContainer ? level.openedDay : level.day,
-    discardedQuantity: level.discardedQuantity,
-  };
-}
-
-function takeDoses(model: UsageModel, level: StockLevel, endDay: EpochDay): StockLevel {
-  const nextLevel = changeStock(model, level, -sumUsage(model.timeline, level.day, endDay));
-  nextLevel.day = endDay;
+  const { batches, openedDay } = level;
+  const nextLevel = replaceBatches(
+    level,
+    removeQuantity(batches, quantity, discardRule?.containerSize),
+  );
+  nextLevel.openedDay = quantity > getOpenQuantity(batches) ? day : openedDay;
   return nextLevel;
 }
 
-/** Returns the stock on `endDay`, which must not be before `level.day`. */
-export function advanceStock(model: UsageModel, level: StockLevel, endDay: EpochDay): StockLevel {
-  const { discardRule } = model;
-  if (!discardRule) {
-    return takeDoses(model, level, endDay);
+/** Returns the last day on which `batch` of `level` can be used, or Infinity. */
+export function getLastUsableDay(
+  { discardRule }: UsageModel,
+  level: StockLevel,
+  batch: StockBatch,
+): EpochDay {
+  return discardRule && batch.isOpen
+    ? Math.min(batch.useByDay, level.openedDay + discardRule.discardAfterDays - 1)
+    : batch.useByDay;
+}
+
+function removeUnusableBatches(model: UsageModel, level: StockLevel): StockLevel {
+  let nextLevel = level;
+  for (const batch of level.batches) {
+    if (getLastUsableDay(model, level, batch) < level.day) {
+      nextLevel = replaceBatches(
+        nextLevel,
+        nextLevel.batches.filter(other => other !== batch),
+      );
+      nextLevel[batch.useByDay < level.day ? 'expiredQuantity' : 'discardedQuantity'] +=
+        batch.quantity;
+    }
   }
-  // A container's discard date depends on the day that it was opened, so this goes day by day.
-  let currentLevel = discardExpiredContainer(discardRule, level);
+  return nextLevel;
+}
+
+/** Returns what `level` has to supply before `endDay`, which must be after `level.day`. */
+export function sumDemand(model: UsageModel, level: StockLevel, endDay: EpochDay): Quantity {
+  return sumUsage(model.timeline, level.day, endDay) - level.takenQuantity + level.reservedQuantity;
+}
+
+/** Returns the first day by whose end the demand exceeds `quantity`, or `endDay` if none is before it. */
+function findDayExceeding(
+  model: UsageModel,
+  level: StockLevel,
+  quantity: Quantity,
+  endDay: EpochDay,
+): EpochDay {
+  const isExceeded = (day: EpochDay) => sumDemand(model, level, day + 1) > quantity;
+  return isExceeded(endDay - 1) ? findLowerBound(level.day, endDay, isExceeded) : endDay;
+}
+
+/**
+ * A step is a range of days that one subtraction covers. It ends with the last usable day of a
+ * batch, or with the day on which a container is opened, because that sets its discard day.
+ */
+function findStepEndDay(model: UsageModel, level: StockLevel, endDay: EpochDay): EpochDay {
+  let stepEndDay = endDay;
+  for (const batch of level.batches) {
+    stepEndDay = Math.min(stepEndDay, getLastUsableDay(model, level, batch) + 1);
+  }
+  const openQuantity = getOpenQuantity(level.batches);
+  return model.discardRule && level.quantity > openQuantity
+    ? Math.min(stepEndDay, findDayExceeding(model, level, openQuantity, stepEndDay) + 1)
+    : stepEndDay;
+}
+
+function applyStep(model: UsageModel, level: StockLevel, endDay: EpochDay): StockLevel {
+  const usage = sumDemand(model, level, endDay) - level.reservedQuantity;
+  const nextLevel = removeStock(model, level, usage, endDay - 1);
+  nextLevel.day = endDay;
+  nextLevel.takenQuantity = 0;
+  return removeUnusableBatches(model, nextLevel);
+}
+
+/** Returns the stock on `endDay`, or on `level.day` if that is later. */
+export function advanceStock(model: UsageModel, level: StockLevel, endDay: EpochDay): StockLevel {
+  let currentLevel = removeUnusableBatches(model, level);
   while (currentLevel.day < endDay) {
-    const nextLevel = takeDoses(model, currentLevel, currentLevel.day + 1);
-    currentLevel = discardExpiredContainer(discardRule, nextLevel);
+    currentLevel = applyStep(model, currentLevel, findStepEndDay(model, currentLevel, endDay));
   }
   return currentLevel;
 }
@@ -73,19 +145,27 @@ export function findRunOutDay(
   level: StockLevel,
   endDay: EpochDay,
 ): EpochDay | null {
-  const isShortBy = (start: StockLevel, day: EpochDay) =>
-    sumUsage(model.timeline, start.day, day + 1) > start.quantity;
-
-  if (!model.discardRule) {
-    const runOutDay = findLowerBound(level.day, endDay, day => isShortBy(level, day));
-    return runOutDay < endDay ? runOutDay : null;
-  }
-  let currentLevel = level;
-  while (sumUsage(model.timeline, currentLevel.day, endDay) > 0) {
-    if (isShortBy(currentLevel, currentLevel.day)) {
-      return currentLevel.day;
+  let currentLevel = removeUnusableBatches(model, level);
+  while (currentLevel.day < endDay) {
+    const stepEndDay = findStepEndDay(model, currentLevel, endDay);
+    const runOutDay = findDayExceeding(model, currentLevel, currentLevel.quantity, stepEndDay);
+    if (runOutDay < stepEndDay) {
+      return runOutDay;
     }
-    currentLevel = advanceStock(model, currentLevel, currentLevel.day + 1);
+    currentLevel = applyStep(model, currentLevel, stepEndDay);
   }
   return null;
+}
+
+/** Returns the first day before `endDay` on which an expiry or discard leaves at most `quantity`. */
+export function findExpiryDay(
+  model: UsageModel,
+  level: StockLevel,
+  quantity: Quantity,
+  endDay: EpochDay,
+): EpochDay | null {
+  const expiryDays = level.batches
+    .map(batch => getLastUsableDay(model, level, batch) + 1)
+    .filter(day => day < endDay && advanceStock(model, level, day).quantity <= quantity);
+  return expiryDays.length > 0 ? Math.min(...expiryDays) : null;
 }

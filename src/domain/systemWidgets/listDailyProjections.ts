@@ -1,7 +1,6 @@
 import type { Box } from '../box/box';
-import { addDays, type CalendarDate } from '../calendar/calendarDate';
-import { compareStrings, groupBy } from '../collections';
-import { getRunOutDate } from '../forecast/forecastMedication';
+import { addDays, type CalendarDate, findEarliestDate } from '../calendar/calendarDate';
+import { compareStrings } from '../collections';
 import { type Coverage, summarizeCoverage } from '../forecast/summarizeCoverage';
 import type { Medication } from '../medications/medication';
 import { type MedicationSummary, summarizeMedication } from '../medications/summarizeMedication';
@@ -34,47 +33,47 @@ function listByDate(
     .sort((left, right) => compareStrings(left.date, right.date));
 }
 
-function projectRepeats(summaries: readonly MedicationSummary[]) {
+function projectStock(summaries: readonly MedicationSummary[]) {
   return {
+    runOuts: listByDate(summaries, summary => summary.runOutDate),
     finalRunOuts: listByDate(summaries, summary => summary.coveredUntilDate),
     coverage: summarizeCoverage(summaries),
+    pharmacyRunItems: listPharmacyRunItems(summaries),
   };
 }
 
-/** Lists the first date on which each script that still has supplies is unusable. */
-function listExpiries(summary: MedicationSummary, index: number) {
-  return listCollectableScripts(summary.scripts).map(script => ({
-    summary,
-    index,
-    date: addDays(script.expiryDate, 1),
-  }));
+/** Returns the next date on which a script's expiry, or a pause's start or end, changes the forecast. */
+function findNextChangeDate(summary: MedicationSummary): CalendarDate | null {
+  return findEarliestDate([
+    summary.pendingPauseDate,
+    summary.nextMissedDoseDate,
+    ...listCollectableScripts(summary.scripts).map(script => addDays(script.expiryDate, 1)),
+  ]);
 }
 
 /**
  * Returns the projection of `dayCount` dates from `today`, if nothing more is recorded. Run-out and due
- * dates then stay fixed, so a medication is summarized again only when an expiry voids its repeats.
+ * dates then stay fixed, so a medication is summarized again only on its change dates.
  */
 export function listDailyProjections(
   summaries: readonly MedicationSummary[],
   today: CalendarDate,
   dayCount: number,
 ): Projection[] {
-  const runOuts = listByDate(summaries, summary => getRunOutDate(summary.forecast));
-  const pharmacyRunItems = listPharmacyRunItems(summaries);
   const boxes = [...new Set(summaries.flatMap(summary => summary.records.box ?? []))];
-  const expiriesByDate = groupBy(summaries.flatMap(listExpiries), expiry => expiry.date);
-  const currentSummaries = [...summaries];
-  let repeatForecast = projectRepeats(summaries);
+  const entries = summaries.map(summary => ({ summary, changeDate: findNextChangeDate(summary) }));
+  let stockProjection = projectStock(summaries);
 
   return Array.from({ length: dayCount }, (_, dayOffset) => {
     const date = addDays(today, dayOffset);
-    const expiries = expiriesByDate.get(date);
-    if (expiries) {
-      for (const { summary, index } of expiries) {
-        currentSummaries[index] = summarizeMedication(summary.records, date, summary.leadDays);
-      }
-      repeatForecast = projectRepeats(currentSummaries);
+    const changedEntries = entries.filter(entry => entry.changeDate === date);
+    for (const entry of changedEntries) {
+      entry.summary = summarizeMedication(entry.summary.records, date, entry.summary.leadDays);
+      entry.changeDate = findNextChangeDate(entry.summary);
     }
-    return { date, runOuts, pharmacyRunItems, boxes, ...repeatForecast };
+    if (changedEntries.length > 0) {
+      stockProjection = projectStock(entries.map(entry => entry.summary));
+    }
+    return { date, boxes, ...stockProjection };
   });
 }

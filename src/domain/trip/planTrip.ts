@@ -9,11 +9,12 @@ import {
 import { findLowerBound } from '../collections';
 import { getSupplyQuantity } from '../medications/getSupplyQuantity';
 import type { MedicationSummary } from '../medications/summarizeMedication';
-import type { Quantity } from '../quantity/quantity';
+import { ONE_UNIT, type Quantity } from '../quantity/quantity';
 import { sumUsage } from '../schedules/doseTimeline';
+import { isAsNeeded } from '../schedules/regimen';
 import { countSupplies } from '../scripts/script';
 import { listCollectableScripts } from '../scripts/scriptQueries';
-import { advanceStock, changeStock, findRunOutDay } from '../stock/stockLevel';
+import { addSupply, advanceStock, findRunOutDay, sumDemand } from '../stock/stockLevel';
 
 /** Both dates are days away. `startDate` is not before today. */
 export type TripDates = { startDate: CalendarDate; endDate: CalendarDate };
@@ -43,11 +44,18 @@ function findShortQuantity(
 ): Quantity {
   const step = medication.usesPerUnit ?? 1;
   // Discards waste at most one container a day.
-  const maxStepCount =
-    Math.ceil(sumUsage(usageModel.timeline, level.day, endDay) / step) + endDay - level.day;
+  const maxStepCount = Math.ceil(sumDemand(usageModel, level, endDay) / step) + endDay - level.day;
   const isEnough = (stepCount: number) =>
-    findRunOutDay(usageModel, changeStock(usageModel, level, stepCount * step), endDay) === null;
+    findRunOutDay(usageModel, addSupply(level, stepCount * step), endDay) === null;
   return findLowerBound(0, maxStepCount, isEnough) * step;
+}
+
+/** An as-needed medication that is out of stock, or expires by `endDate`, is short by one supply. */
+function getReplacementQuantity(summary: MedicationSummary, endDate: CalendarDate): Quantity {
+  const { regimen, runOutDate, totalQuantity } = summary;
+  return isAsNeeded(regimen) && runOutDate !== null && runOutDate <= endDate
+    ? (getSupplyQuantity(summary) ?? Math.max(totalQuantity, ONE_UNIT))
+    : 0;
 }
 
 function planShortage(
@@ -90,11 +98,14 @@ function planTripItem(summary: MedicationSummary, { startDate, endDate }: TripDa
   const startDay = toEpochDay(startDate);
   const endDay = toEpochDay(endDate) + 1;
   const packQuantity = sumUsage(usageModel.timeline, startDay, endDay);
-  const shortQuantity = packQuantity > 0 ? findShortQuantity(summary, endDay) : 0;
+  const shortQuantity =
+    packQuantity > 0 || summary.missedDose
+      ? findShortQuantity(summary, endDay)
+      : getReplacementQuantity(summary, endDate);
 
   const departureLevel = advanceStock(
     usageModel,
-    changeStock(usageModel, summary.balance.level, shortQuantity),
+    addSupply(summary.balance.level, shortQuantity),
     startDay,
   );
   const returnLevel = advanceStock(usageModel, departureLevel, endDay);

@@ -3,6 +3,7 @@ import { getRunOutDate } from '../forecast/forecastMedication';
 import { EXPIRY_WARNING_DAYS } from '../medications/attention';
 import type { Medication } from '../medications/medication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
+import { isAsNeeded } from '../schedules/regimen';
 import type { Regimen } from '../schedules/schedule';
 import { countRepeatsAfterPickup, type ResolvedScript } from '../scripts/script';
 import { findActiveScript, getRepeatsLeft } from '../scripts/scriptQueries';
@@ -80,8 +81,8 @@ function getBookByDate(
   summary: MedicationSummary,
   runOutDate: CalendarDate | null,
 ): CalendarDate | null {
-  const { forecast, renewalScript, scripts, dueDate, leadDays } = summary;
-  if (forecast.kind === 'asNeeded' && forecast.isLow && !findActiveScript(scripts)) {
+  const { regimen, renewalScript, scripts, dueDate, leadDays } = summary;
+  if (isAsNeeded(regimen) && dueDate && !findActiveScript(scripts)) {
     return dueDate;
   }
   const expiryDate = renewalScript?.expiryDate ?? null;

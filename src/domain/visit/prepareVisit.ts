@@ -1,6 +1,7 @@
 import { assessRenewal, type Renewal } from './assessRenewal';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { compareStrings, groupBy } from '../collections';
+import { isSupplyQuantityMissing } from '../medications/getSupplyQuantity';
 import { normalizePrescriber } from '../medications/matchMedication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 
@@ -16,6 +17,8 @@ export type Visit = {
   renewalCount: number;
   /** Every medication except finished courses, ordered by name. */
   currentSummaries: MedicationSummary[];
+  /** Those with no renewal that may need one, because their repeats cannot be projected. */
+  unassessedSummaries: MedicationSummary[];
 };
 
 function compareByName(left: MedicationSummary, right: MedicationSummary): number {
@@ -36,11 +39,12 @@ export function prepareVisit(
   today: CalendarDate,
 ): Visit {
   const appointmentDate = savedDate && savedDate >= today ? savedDate : null;
+  const visitDate = appointmentDate ?? today;
   const currentSummaries = summaries
     .filter(({ regimen }) => regimen.endDate === null || regimen.endDate >= today)
     .sort(compareByName);
   const renewals = currentSummaries
-    .flatMap(summary => assessRenewal(summary, appointmentDate ?? today) ?? [])
+    .flatMap(summary => assessRenewal(summary, visitDate) ?? [])
     .sort(compareByBookByDate);
   const renewalsByPrescriber = groupBy(renewals, renewal =>
     normalizePrescriber(renewal.prescriber),
@@ -55,6 +59,9 @@ export function prepareVisit(
     })),
     renewalCount: renewals.length,
     currentSummaries,
+    unassessedSummaries: currentSummaries.filter(
+      summary => isSupplyQuantityMissing(summary) && !assessRenewal(summary, visitDate),
+    ),
   };
 }
 

@@ -8,6 +8,7 @@ import type { PharmacyRunItem } from '../../domain/pharmacyRun/planPharmacyRun';
 import type { Profile } from '../../domain/profiles/profile';
 import { formatDate, formatShortDate } from '../../shared/format/formatDate';
 import { formatSupply } from '../../shared/format/formatQuantity';
+import { formatShortage } from '../../shared/format/formatShortage';
 import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
 
@@ -33,8 +34,8 @@ function formatItemReason(
   if (owing) {
     return t('reasons.owing', { date: formatShortDate(owing.date, today) });
   }
-  if (forecast.kind !== 'runsOut') {
-    return t('reasons.low');
+  if (forecast.kind !== 'runsOut' || forecast.runOutDate < today) {
+    return formatShortage(summary, today) ?? t('reasons.low');
   }
   if (forecast.daysLeft === 0) {
     return t('reasons.neededToday');

@@ -23,7 +23,10 @@ function sortByUrgency(items: readonly ReminderItem[]): ReminderItem[] {
   return [...items].sort((left, right) => TYPE_RULES[left.type].rank - TYPE_RULES[right.type].rank);
 }
 
-function getReason({ type, fillDate }: ReminderItem, date: CalendarDate) {
+function getReason({ type, fillDate, isMissedDose }: ReminderItem, date: CalendarDate) {
+  if (isMissedDose) {
+    return 'missedDose';
+  }
   return fillDate && fillDate > date ? 'fillTomorrow' : type;
 }
 

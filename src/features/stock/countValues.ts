@@ -9,6 +9,7 @@ import { parseQuantity } from '../../domain/quantity/parseQuantity';
 import { MAX_QUANTITY } from '../../domain/quantity/quantity';
 import { type Slot, slotSchema } from '../../domain/schedules/schedule';
 import { listPackSlots } from '../../domain/stock/listPackSlots';
+import { listUseByDates } from '../../domain/stock/stockBatch';
 import type { StockCount } from '../../domain/stock/stockChanges';
 import { formatDateInput, formatUseByInput } from '../../shared/format/formatDate';
 import {
@@ -71,7 +72,7 @@ export function createCountValues(summary: MedicationSummary | null): CountValue
     openQuantity: formatQuantityInput(openQuantity, unit),
     openedDate: hasOpenedDate ? formatDateInput(fromEpochDay(balance.level.openedDay)) : '',
     takenSlots: listKnownTakenSlots(summary),
-    useByDate: formatUseByInput(balance.recount?.useByDate ?? null),
+    useByDate: formatUseByInput(listUseByDates(balance.level.batches)[0]?.useByDate ?? null),
   };
 }
 

@@ -1,8 +1,11 @@
-import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { addDays, type CalendarDate } from '../../domain/calendar/calendarDate';
 import type { Medication } from '../../domain/medications/medication';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { isAsNeeded } from '../../domain/schedules/regimen';
 import type { TripItem, TripShortage } from '../../domain/trip/planTrip';
 import { formatDate } from '../../shared/format/formatDate';
 import { formatQuantity, formatSupply } from '../../shared/format/formatQuantity';
+import { formatShortage } from '../../shared/format/formatShortage';
 import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
 
@@ -13,23 +16,36 @@ export type TripSection = {
   rows: { medication: Medication; instruction: string; detail?: string }[];
 };
 
-function describeShortage(medication: Medication, shortage: TripShortage, today: CalendarDate) {
+/** An as-needed medication has no amount to be short by. */
+function formatShortageDetail(
+  summary: MedicationSummary,
+  { quantity }: TripShortage,
+  today: CalendarDate,
+): string {
+  const { medication, regimen, runOutDate } = summary;
+  return isAsNeeded(regimen) && runOutDate
+    ? (formatShortage(summary, today) ??
+        t('useBy', { date: formatDate(addDays(runOutDate, -1), today) }))
+    : t('shortBy', { quantity: formatSupply(quantity, medication) });
+}
+
+function describeShortage(summary: MedicationSummary, shortage: TripShortage, today: CalendarDate) {
   const { supplyCount, collectByDate } = shortage;
   const action =
     supplyCount === null ? t('collectMore') : t('collectSupplies', { count: supplyCount });
   return {
-    medication,
+    medication: summary.medication,
     instruction: t(collectByDate === today ? 'byToday' : 'byDate', {
       action,
       date: formatDate(collectByDate, today),
     }),
-    detail: t('shortBy', { quantity: formatSupply(shortage.quantity, medication) }),
+    detail: formatShortageDetail(summary, shortage, today),
   };
 }
 
 function formatPackInstruction({ summary, packQuantity, containerCount }: TripItem): string {
   const { form, unit } = summary.medication;
-  if (summary.forecast.kind === 'asNeeded') {
+  if (isAsNeeded(summary.regimen)) {
     return t('asNeeded', { quantity: formatQuantity(summary.totalQuantity, unit) });
   }
   if (packQuantity === 0) {
@@ -50,7 +66,7 @@ export function describeTrip(items: readonly TripItem[], today: CalendarDate): T
   const listShortages = (isNewScriptNeeded: boolean) =>
     items.flatMap(({ summary, shortage }) =>
       shortage?.isNewScriptNeeded === isNewScriptNeeded
-        ? describeShortage(summary.medication, shortage, today)
+        ? describeShortage(summary, shortage, today)
         : [],
     );
 

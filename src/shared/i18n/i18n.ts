@@ -22,6 +22,7 @@ import reminders from './en/reminders.json';
 import review from './en/review.json';
 import scripts from './en/scripts.json';
 import settings from './en/settings.json';
+import shortage from './en/shortage.json';
 import showCode from './en/showCode.json';
 import stock from './en/stock.json';
 import sync from './en/sync.json';
@@ -52,6 +53,7 @@ const en = {
   review,
   scripts,
   settings,
+  shortage,
   showCode,
   stock,
   sync,

@@ -8,9 +8,11 @@ import { StockRow } from './StockRow';
 import { fromEpochDay } from '../../domain/calendar/calendarDate';
 import { isActiveMedication } from '../../domain/medications/medication';
 import { hasPauseEnded } from '../../domain/schedules/pause';
+import { listUseByDates } from '../../domain/stock/stockBatch';
+import { getLastUsableDay } from '../../domain/stock/stockLevel';
 import { formatDate, formatShortDate } from '../../shared/format/formatDate';
 import { formatCurrentDoses, listCourseLines } from '../../shared/format/formatDoses';
-import { formatQuantity } from '../../shared/format/formatQuantity';
+import { formatQuantity, formatSupply } from '../../shared/format/formatQuantity';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { PauseRow } from '../pauses/PauseRow';
@@ -20,8 +22,8 @@ export function ForecastSegment(props: SegmentProps) {
   const navigation = useNavigation();
   const { summary, today, isEditable } = props;
   const { medication, regimen, coveredUntilDate } = summary;
-  const { discardRule } = summary.usageModel;
-  const { openedDay, quantity } = summary.balance.level;
+  const { level } = summary.balance;
+  const openBatch = level.batches.find(batch => batch.isOpen);
   const pauses = summary.pauses.filter(pause => !hasPauseEnded(pause, today));
 
   const doseLines = listCourseLines(regimen, medication.unit, today);
@@ -56,14 +58,24 @@ export function ForecastSegment(props: SegmentProps) {
         {summary.openOwings.map(owing => (
           <OwingRow key={owing.id} owing={owing} {...props} />
         ))}
-        {discardRule && quantity % discardRule.containerSize > 0 && (
+        {openBatch && (
           <ListRow
-            label={t('opened', { date: formatShortDate(fromEpochDay(openedDay), today) })}
-            title={t('useBy', {
-              date: formatDate(fromEpochDay(openedDay + discardRule.discardAfterDays - 1), today),
+            label={t('opened', { date: formatShortDate(fromEpochDay(level.openedDay), today) })}
+            title={t('useUntil', {
+              date: formatDate(
+                fromEpochDay(getLastUsableDay(summary.usageModel, level, openBatch)),
+                today,
+              ),
             })}
           />
         )}
+        {listUseByDates(level.batches).map(({ useByDate, quantity }) => (
+          <ListRow
+            key={useByDate}
+            label={formatSupply(quantity, medication)}
+            title={t('useBy', { date: formatDate(useByDate, today) })}
+          />
+        ))}
         {coveredUntilDate !== null && summary.projectedPickups.length > 0 && (
           <ListRow
             label={t('covered')}

@@ -14,7 +14,7 @@ export function formatBalance(
 ): string {
   const { recount, level, adjustedQuantity } = balance;
   const formatTerm = (
-    key: 'received' | 'added' | 'removed' | 'used' | 'discarded',
+    key: 'received' | 'added' | 'removed' | 'used' | 'discarded' | 'expired',
     quantity: Quantity,
   ) => (quantity > 0 ? t(key, { quantity: formatNumber(quantity, unit) }) : null);
 
@@ -29,6 +29,7 @@ export function formatBalance(
     formatTerm('removed', -adjustedQuantity),
     formatTerm('used', balance.usedQuantity),
     formatTerm('discarded', level.discardedQuantity),
+    formatTerm('expired', level.expiredQuantity),
   ];
   return t('total', {
     terms: terms.filter(Boolean).join(', '),

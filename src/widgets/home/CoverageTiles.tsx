@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { findNextRunOut, summarizeCoverage } from '../../domain/forecast/summarizeCoverage';
+import {
+  findNextRunOut,
+  type NextRunOut,
+  summarizeCoverage,
+} from '../../domain/forecast/summarizeCoverage';
 import { selectProfileSummaries } from '../../features/medications/medicationSelectors';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { formatDate, formatRelativeDate, formatShortDate } from '../../shared/format/formatDate';
@@ -20,14 +24,19 @@ export function CoverageTiles() {
   const nextRunOut = findNextRunOut(summaries);
   const coverage = summarizeCoverage(summaries);
 
+  function describeRunOut({ date }: NextRunOut) {
+    return date < today
+      ? {
+          value: t('nextRunOut.now'),
+          caption: t('nextRunOut.since', { date: formatShortDate(date, today) }),
+        }
+      : { value: formatRelativeDate(date, today), caption: formatDate(date, today) };
+  }
+
   return (
     <Columns>
       {nextRunOut ? (
-        <Tile
-          label={t('nextRunOut.label')}
-          value={formatRelativeDate(nextRunOut.date, today)}
-          caption={formatDate(nextRunOut.date, today)}
-        />
+        <Tile label={t('nextRunOut.label')} {...describeRunOut(nextRunOut)} />
       ) : (
         <Tile
           label={t('nextRunOut.label')}

@@ -18,6 +18,7 @@ import { BadgeList } from '../medication/BadgeList';
 import {
   formatBoxSplit,
   formatHeadline,
+  formatUseBy,
   getHeadline,
   listDateStats,
   listScriptStats,
@@ -36,12 +37,12 @@ function MedicationCardView({ summary, today, onOpen }: MedicationCardProps) {
   const { medication, forecast } = summary;
   const doses = joinDetails(
     formatCurrentDoses(summary.regimen, medication.unit, today),
-    formatNextDose(summary.usageModel.timeline, today),
+    formatNextDose(summary.timeline, today),
   );
   const headline = getHeadline(summary);
   const stats = [...listDateStats(summary, today), ...listScriptStats(summary, today)];
   const badges = listBadges(summary, today);
-  const boxSplit = formatBoxSplit(summary);
+  const stockDetails = joinDetails(formatUseBy(summary, today), formatBoxSplit(summary));
   const tone = summary.attentionReasons.includes('reorder') ? 'danger' : 'accent';
 
   const sentence = [
@@ -50,7 +51,7 @@ function MedicationCardView({ summary, today, onOpen }: MedicationCardProps) {
     ...badges.map(badge => badge.label),
     ...stats.map(stat => `${stat.label} ${stat.value}`),
     doses,
-    boxSplit,
+    stockDetails,
   ]
     .filter(Boolean)
     .join(', ');
@@ -95,9 +96,9 @@ function MedicationCardView({ summary, today, onOpen }: MedicationCardProps) {
         <View aria-hidden>
           <StatRow stats={stats} />
         </View>
-        {boxSplit ? (
+        {stockDetails ? (
           <AppText variant="caption" color="textSecondary">
-            {boxSplit}
+            {stockDetails}
           </AppText>
         ) : null}
         <BadgeList badges={badges} />

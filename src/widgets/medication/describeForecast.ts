@@ -3,6 +3,7 @@ import { type DoseUnit, isApproximateForm } from '../../domain/medications/medic
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Quantity } from '../../domain/quantity/quantity';
 import { getRepeatsLeft } from '../../domain/scripts/scriptQueries';
+import { listUseByDates } from '../../domain/stock/stockBatch';
 import { formatDate, formatShortDate } from '../../shared/format/formatDate';
 import { formatNumber, formatQuantity, formatUnit } from '../../shared/format/formatQuantity';
 import { i18n } from '../../shared/i18n/i18n';
@@ -37,10 +38,17 @@ export function formatHeadline({ qualifier = '', figure, caption }: Headline): s
   return `${qualifier} ${figure} ${caption}`.trim();
 }
 
+function getRunOutLabel(runOutDate: CalendarDate, today: CalendarDate): string {
+  return t(runOutDate < today ? 'ranOut' : 'runsOut');
+}
+
 export function listDateStats({ forecast }: MedicationSummary, today: CalendarDate): StatProps[] {
   if (forecast.kind === 'runsOut') {
     return [
-      { label: t('runsOut'), value: formatShortDate(forecast.runOutDate, today) },
+      {
+        label: getRunOutLabel(forecast.runOutDate, today),
+        value: formatShortDate(forecast.runOutDate, today),
+      },
       { label: t('reorder'), value: formatShortDate(forecast.reorderDate, today) },
     ];
   }
@@ -66,7 +74,11 @@ export function listChartStats(summary: MedicationSummary, today: CalendarDate):
     return [
       todayStat,
       { label: t('reorder'), value: formatDate(forecast.reorderDate, today), color: 'warning' },
-      { label: t('runsOut'), value: formatDate(forecast.runOutDate, today), color: 'danger' },
+      {
+        label: getRunOutLabel(forecast.runOutDate, today),
+        value: formatDate(forecast.runOutDate, today),
+        color: 'danger',
+      },
     ];
   }
   return forecast.kind === 'coversCourse' ? [todayStat, ...listDateStats(summary, today)] : [];
@@ -96,6 +108,20 @@ export function formatBoxSplit({ packQuantity, boxedQuantity }: MedicationSummar
   return boxedQuantity === 0
     ? null
     : t('boxSplit', { packs: formatNumber(packQuantity), box: formatNumber(boxedQuantity) });
+}
+
+/** "Use by 31 May", or "Use 2 by 31 May" when the rest lasts longer. Null without a use-by date. */
+export function formatUseBy(
+  { balance: { level }, medication }: MedicationSummary,
+  today: CalendarDate,
+): string | null {
+  const [first] = listUseByDates(level.batches);
+  return first
+    ? t(first.quantity === level.quantity ? 'useBy' : 'partUseBy', {
+        quantity: formatNumber(first.quantity, medication.unit),
+        date: formatShortDate(first.useByDate, today),
+      })
+    : null;
 }
 
 /** "Enough to finish, 10 spare" */

@@ -13,6 +13,7 @@ import { sumBy } from '../../domain/collections';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { formatShortDate } from '../../shared/format/formatDate';
 import { formatNumber } from '../../shared/format/formatQuantity';
+import { formatMissedDose, formatShortage } from '../../shared/format/formatShortage';
 import { i18n } from '../../shared/i18n/i18n';
 import type { BadgeProps } from '../../shared/ui/Badge';
 
@@ -20,20 +21,24 @@ const t = i18n.getFixedT(null, 'home', 'badges');
 
 type BadgeRule = (summary: MedicationSummary, today: CalendarDate) => BadgeProps | null;
 
-const getStockBadge: BadgeRule = ({ forecast, totalQuantity }, today) => {
-  const isLow = forecast.kind === 'asNeeded' && forecast.isLow;
-  const isShortToday = forecast.kind === 'runsOut' && forecast.daysLeft === 0;
-  if (totalQuantity === 0 && (forecast.kind === 'runsOut' || isLow)) {
-    return { label: t('outOfStock'), icon: CircleAlert, tone: 'danger' };
+const getStockBadge: BadgeRule = (summary, today) => {
+  const shortage = formatShortage(summary, today);
+  if (shortage) {
+    return { label: shortage, icon: CircleAlert, tone: 'danger' };
   }
-  if (isShortToday) {
-    return { label: t('notEnoughToday'), icon: CircleAlert, tone: 'danger' };
-  }
-  if (forecast.kind === 'runsOut' && forecast.reorderDate <= today) {
-    return { label: t('reorderNow'), icon: Bell, tone: 'danger' };
-  }
-  return isLow ? { label: t('low'), icon: Bell, tone: 'danger' } : null;
+  return summary.stockStatus === 'sufficient'
+    ? null
+    : {
+        label: t(summary.stockStatus === 'low' ? 'low' : 'reorderNow'),
+        icon: Bell,
+        tone: 'danger',
+      };
 };
+
+const getMissedDoseBadge: BadgeRule = ({ missedDose, stockStatus }, today) =>
+  missedDose && stockStatus !== 'doseOverdue'
+    ? { label: formatMissedDose(missedDose, today), icon: CircleAlert, tone: 'warning' }
+    : null;
 
 /** Shown only when the fill needs the stock sooner than the reorder date would bring it. */
 const getCollectBadge: BadgeRule = ({ forecast, collectBy }, today) => {
@@ -84,9 +89,10 @@ const getRepeatsBadge: BadgeRule = ({ attentionReasons }) =>
     ? { label: t('noRepeats'), icon: Stethoscope, tone: 'warning' }
     : null;
 
-const getPauseBadge: BadgeRule = ({ currentPause }, today) => {
+const getPauseBadge: BadgeRule = ({ currentPause, pendingPauseDate }, today) => {
   if (!currentPause) {
-    return null;
+    const date = pendingPauseDate && formatShortDate(pendingPauseDate, today);
+    return date ? { label: t('pausedFrom', { date }), icon: CirclePause, tone: 'neutral' } : null;
   }
   const label = currentPause.endDate
     ? t('pausedUntil', { date: formatShortDate(currentPause.endDate, today) })
@@ -109,6 +115,7 @@ const getCourseBadge: BadgeRule = ({ medication, forecast }, today) => {
 };
 
 const BADGE_RULES = [
+  getMissedDoseBadge,
   getStockBadge,
   getCollectBadge,
   getOwingBadge,
