@@ -4,11 +4,12 @@ import Hash from 'lucide-react-native/icons/hash';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { listForecastChecks } from '../../domain/damage/damageReport';
 import { isActiveMedication } from '../../domain/medications/medication';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { UNKNOWN_REGIMEN } from '../../domain/schedules/regimen';
 import { useAction } from '../../features/actions/useAction';
 import { selectDamageReports } from '../../features/damage/damageSelectors';
 import { confirmDose } from '../../features/damage/damageThunks';
@@ -32,9 +33,9 @@ export function MedicationCheckCard({ summary }: MedicationCheckCardProps) {
   const { t } = useTranslation('damage');
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
-  const { runAction } = useAction();
+  const { runUndoableAction } = useAction();
   const [isCounting, setIsCounting] = useState(false);
-  const { medication, records, regimen } = summary;
+  const { medication, regimen } = summary;
   const checkKinds = listForecastChecks(useAppSelector(selectDamageReports), medication.id);
   const openReview = () =>
     navigation.navigate('Review', { mode: 'edit', medicationId: medication.id });
@@ -46,24 +47,30 @@ export function MedicationCheckCard({ summary }: MedicationCheckCardProps) {
           <Banner tone="warning" title={t('card.title')} message={t('card.message')} />
           <RowGroup isPlain>
             {checkKinds.map(kind => (
-              <ListRow
-                key={kind}
-                icon={CHECK_ICONS[kind]}
-                title={t(`checks.${kind}`)}
-                subtitle={
-                  kind === 'dose' ? formatCurrentDoses(regimen, medication.unit, today) : undefined
-                }
-                onPress={kind === 'count' ? () => setIsCounting(true) : openReview}
-              />
+              <View key={kind}>
+                <ListRow
+                  icon={CHECK_ICONS[kind]}
+                  title={t(`checks.${kind}`)}
+                  subtitle={
+                    kind === 'dose'
+                      ? formatCurrentDoses(regimen, medication.unit, today)
+                      : undefined
+                  }
+                  onPress={kind === 'count' ? () => setIsCounting(true) : openReview}
+                />
+                {kind === 'dose' && (
+                  <Button
+                    isSmall
+                    variant="plain"
+                    label={t(regimen === UNKNOWN_REGIMEN ? 'confirmAsNeeded' : 'confirmDose')}
+                    onPress={() =>
+                      runUndoableAction(confirmDose(medication.id), t('doseConfirmed'))
+                    }
+                  />
+                )}
+              </View>
             ))}
           </RowGroup>
-          {checkKinds.includes('dose') && (
-            <Button
-              variant="secondary"
-              label={t(records.schedules.length > 0 ? 'confirmDose' : 'confirmAsNeeded')}
-              onPress={() => runAction(confirmDose(medication.id))}
-            />
-          )}
         </Card>
       )}
       <StockSheet isOpen={isCounting} summary={summary} onClose={() => setIsCounting(false)} />

@@ -34,6 +34,7 @@ function RemovalCard({ cloudCopy }: RemovalCardProps) {
   const { runAction, isPending } = useAction();
   const [error, setError] = useState<unknown>(null);
   const isAccessRevoked = getSyncProblem(error) === 'accessRevoked';
+  const directoryName = cloudCopy.directory.name;
 
   function retryRemoval() {
     const createThunk = isAccessRevoked ? reauthorizeCloudCopyRemoval : retryCloudCopyRemoval;
@@ -46,9 +47,18 @@ function RemovalCard({ cloudCopy }: RemovalCardProps) {
         tone="warning"
         icon={CloudAlert}
         title={t('cloudCopy.title')}
-        message={t('cloudCopy.message', { directoryName: cloudCopy.directory.name })}
+        message={t('cloudCopy.message', { directoryName })}
       />
-      {error !== null && !isPending && <Banner tone="danger" message={describeSetupError(error)} />}
+      {error !== null && !isPending && (
+        <Banner
+          tone="danger"
+          message={
+            isAccessRevoked
+              ? t('cloudCopy.accessRevoked', { directoryName })
+              : describeSetupError(error)
+          }
+        />
+      )}
       <View style={styles.buttons}>
         <Button
           icon={isAccessRevoked ? FolderOpen : RotateCw}

@@ -14,6 +14,7 @@ import { formatErrorChain, formatErrorLog } from '../../features/errorLog/format
 import { loadErrorLog } from '../../features/errorLog/loadErrorLog';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { formatDate } from '../../shared/format/formatDate';
+import { joinDetails } from '../../shared/format/formatText';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { EmptyState } from '../../shared/ui/EmptyState';
@@ -70,13 +71,12 @@ function ErrorList({ entries }: ErrorListProps) {
         {entries.map((entry, index) => (
           <ListRow
             key={index}
-            label={t('occurrences', {
+            title={t('occurrences', {
               count: entry.occurrenceCount,
               date: formatDate(getLocalDate(new Date(entry.timestamp)), today),
               time: format(entry.timestamp, 'h:mm aaa'),
             })}
-            title={entry.operation}
-            subtitle={formatErrorChain(entry)}
+            subtitle={joinDetails(entry.operation, formatErrorChain(entry))}
           />
         ))}
       </RowGroup>

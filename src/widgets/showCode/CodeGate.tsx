@@ -1,12 +1,11 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../features/actions/useAction';
 import { selectIsCodeUnconfirmed } from '../../features/damage/damageSelectors';
 import { confirmCode } from '../../features/damage/damageThunks';
+import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
-import { EmptyState } from '../../shared/ui/EmptyState';
 import { useAppSelector } from '../../store/hooks';
 
 type CodeGateProps = { medicationId: string; children: ReactNode };
@@ -29,7 +28,7 @@ export function CodeGate({ medicationId, children }: CodeGateProps) {
 
   return (
     <>
-      <EmptyState icon={TriangleAlert} hue="amber" title={t('title')} message={t('message')} />
+      <Banner tone="warning" title={t('title')} message={t('message')} />
       <Button variant="secondary" label={t('confirm')} onPress={showCode} />
     </>
   );

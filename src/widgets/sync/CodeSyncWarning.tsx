@@ -1,26 +1,17 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
 
-import { describeLastSync } from './describeSync';
-import { selectToday } from '../../features/session/sessionSelectors';
-import { selectSyncConfiguration, selectSyncStaleness } from '../../features/sync/syncSelectors';
+import { selectSyncStaleness } from '../../features/sync/syncSelectors';
 import { Banner } from '../../shared/ui/Banner';
 import { useAppSelector } from '../../store/hooks';
 
 /** Shown with a code while this device may not know of another device's pickup. */
 export function CodeSyncWarning() {
   const { t } = useTranslation('sync', { keyPrefix: 'codeWarning' });
-  const today = useAppSelector(selectToday);
   const staleness = useAppSelector(selectSyncStaleness);
-  const lastSyncedAt = useAppSelector(selectSyncConfiguration)?.lastSyncedAt ?? null;
   return (
     staleness && (
-      <Banner
-        tone="warning"
-        icon={CloudAlert}
-        title={t(staleness)}
-        message={t('message', { lastSync: describeLastSync(lastSyncedAt, today) })}
-      />
+      <Banner tone="warning" icon={CloudAlert} title={t(staleness)} message={t('message')} />
     )
   );
 }
