@@ -2,11 +2,12 @@ import type { Box } from './box';
 import { compareByName } from './boxModel';
 import type { Medication } from '../medications/medication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
-import { isAsNeeded } from '../schedules/regimen';
+import { isAsNeeded, UNKNOWN_REGIMEN } from '../schedules/regimen';
 import { type Slot, SLOTS } from '../schedules/schedule';
 
 export type UnboxedMedication = { medication: Medication } & (
-  { reason: 'form' | 'asNeeded' | 'excluded' } | { reason: 'missingSlots'; slots: Slot[] }
+  | { reason: 'form' | 'unknownDose' | 'asNeeded' | 'excluded' }
+  | { reason: 'missingSlots'; slots: Slot[] }
 );
 
 function findUnboxedDoses(
@@ -17,7 +18,7 @@ function findUnboxedDoses(
     return { medication, reason: 'form' };
   }
   if (isAsNeeded(regimen)) {
-    return { medication, reason: 'asNeeded' };
+    return { medication, reason: regimen === UNKNOWN_REGIMEN ? 'unknownDose' : 'asNeeded' };
   }
   if (medication.isExcludedFromBox) {
     return { medication, reason: 'excluded' };

@@ -17,6 +17,8 @@ function formatReason(item: UnboxedMedication): string {
   switch (item.reason) {
     case 'form':
       return i18n.t(`forms.${item.medication.form}`);
+    case 'unknownDose':
+      return i18n.t('damage:unknownDose');
     case 'asNeeded':
       return i18n.t('doses:phrase.asNeeded');
     case 'excluded':
