@@ -1,3 +1,4 @@
+import { SAMPLE_TEXTS } from '../../dev/samples/sampleLinks';
 import { PAPER_REPEAT_CODE } from '../../dev/samples/sampleScans';
 import { expectText, fillField, openPreview, openTab, pressButton, test } from '../preview';
 
@@ -31,4 +32,22 @@ test('a scanned repeat becomes a card with its code', async ({ page }) => {
   await pressButton(page, 'Show code');
 
   await expectText(page, PAPER_REPEAT_CODE);
+});
+
+test('a link shared over a sheet returns to that sheet', async ({ page }) => {
+  await openPreview(page, { scenario: 'freeLimit' });
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Lead days/);
+  await fillField(page, 'Days before', '11');
+
+  await page.evaluate(
+    text => window.preview.services.incomingShares.shareText(text),
+    SAMPLE_TEXTS.repeatMessage,
+  );
+  await pressButton(page, 'Read script');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Not now');
+  await pressButton(page, 'Save');
+
+  await expectText(page, '11 days');
 });

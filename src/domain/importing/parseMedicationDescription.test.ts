@@ -82,6 +82,7 @@ describe('parseMedicationDescription', () => {
     ['Colecalciferol 50 000 units capsule', '50000 units'],
     ['Digoxin 0,125 mg tablet', '0.125 mg'],
     ['Digoxin 62.5 µg tablet', '62.5 mcg'],
+    ['Escitalopram oral solution 20 mg (as oxalate) per mL', '20 mg/mL'],
     ['Lactulose solution 500 mL', undefined],
     ['Sorbolene cream 100 g', undefined],
   ])('reads the strength of %j as %j', (text, strength) => {
@@ -96,7 +97,8 @@ describe('parseMedicationDescription', () => {
     ['OINT', 'cream'],
     ['CRM', 'cream'],
     ['INHAL', 'inhaler'],
-    ['INJ', 'other'],
+    ['INJ', 'injection'],
+    ['granules', 'other'],
     ['injection, 5 x 3 mL pen devices', 'pen'],
     ['eye drops solution', 'drops'],
     ['powder for inhalation, 30 capsules', 'inhaler'],

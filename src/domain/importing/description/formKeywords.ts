@@ -10,7 +10,8 @@ const FORM_PATTERNS: [MedicationForm, RegExp][] = [
   ['pen', /\b(pens?|flexpen|flextouch|kwikpen|penfill|solostar|cartridges?)\b/i],
   ['drops', /\b(drop|drp)s?\b/i],
   ['cream', /\b(crm|cream|oint|ointment|gel|lotion)\b/i],
-  ['other', /\b(inj|injection|syringes?|vials?|sachets?|suppositor(y|ies)|pessar(y|ies))\b/i],
+  ['injection', /\b(inj|injection|syringes?|vials?)\b/i],
+  ['other', /\b(sachets?|suppositor(y|ies)|pessar(y|ies))\b/i],
   ['liquid', /\b(liq|liquid|soln|solution|susp|suspension|syrup|mixture|elixir)\b/i],
   ['other', /\b(granules|powder|lozenges?|enemas?|foam|implants?)\b/i],
 ];

@@ -17,6 +17,9 @@ export type MedicationComparison = {
   isBrandChanged: boolean;
 };
 
+/** Review compares every medication on each keystroke. */
+const productCache = new WeakMap<Medication, [Product, ...Product[]]>();
+
 /** Without `ingredient`, only a manufacturer marks a term as a brand. */
 function findBrand(terms: readonly NameTerm[], ingredient: NameTerm | null): NameTerm | null {
   const isBrand = (term: NameTerm) =>
@@ -38,16 +41,23 @@ function parseAlias({ strength, form }: Medication, alias: string): Product {
   });
 }
 
+/** Returns the product of the medication's name, then that of each alias. */
+function listSavedProducts(medication: Medication): [Product, ...Product[]] {
+  const products = productCache.get(medication) ?? [
+    parseProduct(medication),
+    ...medication.aliases.map(alias => parseAlias(medication, alias)),
+  ];
+  productCache.set(medication, products);
+  return products;
+}
+
 /** Compares `product` with the closest of the medication's name and aliases. */
 export function compareWithMedication(
   medication: Medication,
   product: Product,
 ): MedicationComparison {
-  const namedProduct = parseProduct(medication);
-  const savedProducts = [
-    namedProduct,
-    ...medication.aliases.map(alias => parseAlias(medication, alias)),
-  ];
+  const savedProducts = listSavedProducts(medication);
+  const [namedProduct] = savedProducts;
   const [differences = []] = sortBy(
     savedProducts.map(savedProduct => listDifferences(savedProduct, product)),
     [list => list.includes('name'), list => list.length],

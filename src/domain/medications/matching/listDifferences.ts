@@ -11,7 +11,10 @@ export type Difference =
   'name' | 'form' | 'strength' | 'releaseForm' | 'salt' | 'unknownStrength' | 'brand';
 
 /** A script may call a pen an injection, and an injection may have been saved as `other`. */
-const COMPATIBLE_FORMS: readonly (readonly MedicationForm[])[] = [['pen', 'other']];
+const COMPATIBLE_FORMS: readonly (readonly MedicationForm[])[] = [
+  ['pen', 'injection'],
+  ['injection', 'other'],
+];
 
 /** Returns the term that both products are known by, as each of them writes it. */
 function findSharedTerm(left: Product, right: Product): [NameTerm, NameTerm] | undefined {

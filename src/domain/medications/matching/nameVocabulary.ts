@@ -42,11 +42,6 @@ export const FILLER_WORDS = createWordSet(`
   trihydrate coated ec enteric fc film oral blister bottle generic pack and as the with
 `);
 
-/** Brands that are modified release although their name has no suffix such as XR. */
-export const MODIFIED_RELEASE_BRANDS = createWordSet(`
-  circadin concerta contin kapanol oros osteo osteomol oxycontin retard targin
-`);
-
 /**
  * Ingredients whose brands can differ in absorption, release or how often they are taken, so the
  * same ingredient and strength do not make two brands one medication.
@@ -58,6 +53,7 @@ export const BRAND_SPECIFIC_INGREDIENTS = createWordSet(`
 
 /** Former Australian names and common abbreviations, each with its current name. */
 export const CURRENT_NAMES = new Map([
+  ['acyclovir', 'aciclovir'],
   ['alendronic acid', 'alendronate'],
   ['amoxycillin', 'amoxicillin'],
   ['beclomethasone', 'beclometasone'],
@@ -91,6 +87,7 @@ export const CURRENT_NAMES = new Map([
   ['oestriol', 'estriol'],
   ['pericyazine', 'periciazine'],
   ['phenobarbitone', 'phenobarbital'],
+  ['risedronic acid', 'risedronate'],
   ['sulphasalazine', 'sulfasalazine'],
   ['sulphate', 'sulfate'],
   ['terry white', 'terrywhite'],

@@ -1,5 +1,5 @@
 import { parseStrength, type Strength } from './compareStrengths';
-import { MODIFIED_RELEASE_BRANDS } from './nameVocabulary';
+import { findCatalogProduct } from './findCatalogProduct';
 import { listWords, type NameTerm, parseNameTerm, parseNameTerms } from './parseNameTerms';
 import { RELEASE_FORM_PATTERN } from '../../importing/description/buildMedicationName';
 import { splitAtStrength } from '../../importing/description/splitAtStrength';
@@ -30,12 +30,9 @@ function separateStrength({ name, strength }: ProductFields): ProductFields {
     : { name, strength: strength.trim() || (TRAILING_NUMBER_PATTERN.exec(name.trim())?.[0] ?? '') };
 }
 
-function findReleaseForm(words: readonly string[]): string | null {
+function findReleaseSuffix(words: readonly string[]): string | undefined {
   const suffix = words.find(word => RELEASE_FORM_PATTERN.test(word));
-  if (suffix) {
-    return suffix === 'er' || suffix === 'xl' ? 'xr' : suffix;
-  }
-  return words.some(word => MODIFIED_RELEASE_BRANDS.has(word)) ? 'mr' : null;
+  return suffix === 'er' || suffix === 'xl' ? 'xr' : suffix;
 }
 
 export function parseProduct(fields: ProductFields): Product {
@@ -45,13 +42,17 @@ export function parseProduct(fields: ProductFields): Product {
     name,
     strength.amounts.flatMap(({ number, value }) => [number, value]),
   );
-  const ingredientText = fields.ingredient?.trim() ?? '';
+  // A number may belong to the brand, as in Microgynon 30.
+  const knownProduct = findCatalogProduct(parseNameTerms(name)) ?? findCatalogProduct(terms);
+  const ingredientText = fields.ingredient?.trim() || (knownProduct?.ingredient ?? '');
   const words = listWords(`${name} ${ingredientText}`);
   return {
     terms,
     ingredient: ingredientText ? parseNameTerm(ingredientText) : null,
     words,
-    releaseForm: findReleaseForm([...words, ...listWords(strengthText)]),
+    releaseForm:
+      findReleaseSuffix([...words, ...listWords(strengthText)]) ??
+      (knownProduct?.isModifiedRelease ? 'mr' : null),
     strength,
     form: fields.form,
   };

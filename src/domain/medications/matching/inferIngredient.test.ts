@@ -1,0 +1,17 @@
+import { inferIngredient } from './inferIngredient';
+
+describe('inferIngredient', () => {
+  it.each([
+    ['Metformin hydrochloride MR', 'metformin'],
+    ['Apo-Atorvastatin', 'atorvastatin'],
+    ['Metoprolol succinate MR', 'metoprolol succinate'],
+    ['Zoloft', 'sertraline'],
+    ['Atorvastatin (lipitor)', 'atorvastatin'],
+    ['Atorvastatin (new pack)', 'atorvastatin'],
+    ['Samplex (samplamine)', 'samplamine'],
+    ['Samplamine (Samplex)', ''],
+    ['Samplex (sandoz)', ''],
+  ])('reads %j as %j', (name, ingredient) => {
+    expect(inferIngredient(name)).toBe(ingredient);
+  });
+});
