@@ -81,6 +81,36 @@ describe('parseScannedScript', () => {
     });
   });
 
+  it.each([
+    'BICOR TABLETS 2.5MG **Qty 28%*',
+    'BICOR TABLETS 2.5MG + +Qty 28+ +',
+    'BICOR TABLETS 2.5MG *kQty 28ee',
+    'BICOR TABLETS 2.5MG **Q%Y 28%',
+    'BICOR TABLE TS 2.5MG **Qty 28**',
+    '| BICOR ~~ TABLETS 2.5MG » *Qty 28+»',
+  ])('corrects the recognition errors in %j', text => {
+    expect(parseLines([text])).toEqual({
+      name: 'Bicor',
+      strength: '2.5 mg',
+      form: 'tablet',
+      quantity: toQuantity(28),
+    });
+  });
+
+  it.each([
+    ['LEVLEN ED TABLETS **Qty 84**', 84],
+    ['REDIPRED ORAL LIQUID 5MG/ML **Qty 30mL**', 30],
+  ])('reads the quantity of %j', (text, units) => {
+    expect(parseLines([text]).quantity).toBe(toQuantity(units));
+  });
+
+  it.each([
+    ['2 Repeats Let', { repeatsLeft: 2, isFirstSupplyPending: false }],
+    ['Vaid t0 14/09/2027', { expiryDate: '2027-09-14' }],
+  ])('corrects the label in %j', (text, expectedFields) => {
+    expect(parseLines([text])).toMatchObject(expectedFields);
+  });
+
   it('reads two copies that were recognised as one line', () => {
     const fields = parseLines(['Mr John Citizen', 'Dr Alex Sample Dr Alex Sample']);
 
@@ -107,6 +137,10 @@ describe('parseScannedScript', () => {
   it.each([
     [['MR JOHN CITIZEN', 'SAMPLE CHEMIST SERTRALINE TAB 50MG'], 'Sample Chemist Sertraline'],
     [['GLICLAZIDE MR SAMPLE TABLETS 30MG'], 'Gliclazide MR Sample'],
+    [['EXAMPLEX TABLETS 5MG (EXAMPLAZOLE)'], 'Examplex (examplazole)'],
+    [['EXAMPLEX TABLETS 40MG (ATORVASTATIN)'], 'Examplex (atorvastatin)'],
+    [['examplazole 5 mg + metformin 500 mg tablet'], 'Examplazole + metformin'],
+    [['PANADOL OSTEO TABLETS 665MG'], 'Panadol Osteo'],
     [['Fosamax Once Weekly 70mg tablet'], 'Fosamax Once Weekly'],
     [['Prednisolone 5mg tablet', 'then reduce by 5mg'], 'Prednisolone'],
   ])('reads the name in %j as %j', (texts, name) => {
@@ -115,6 +149,7 @@ describe('parseScannedScript', () => {
 
   it.each([
     ['MS CONTIN TABLETS 10MG', 'MS Contin'],
+    ['ESTRADERM MX PATCHES 50MCG', 'Estraderm MX'],
     ['DIAMICRON MR TABLETS 60MG', 'Diamicron MR'],
   ])('does not mistake %j for a name with a title', (text, name) => {
     expect(parseLines([text]).name).toBe(name);
@@ -148,6 +183,10 @@ describe('parseScannedScript', () => {
     ['strength', 'its first digit is read as a letter', ['ZOLOFT TABLETS I50MG **Qty 30**']],
     ['strength', 'the two copies differ', ['Zoloft 50 mg tablet', 'Zoloft 60 mg tablet']],
     ['quantity', 'its digits are split', ['DIABEX TABLETS 500MG **Qty 12 0**']],
+    ['quantity', 'its last digit may be an asterisk', ['DIABEX TABLETS 500MG **Qty 304+']],
+    ['quantity', 'the count of packs is unread', ['Asmol inhaler 100mcg, 200 doses **Qty Thx']],
+    ['name', 'one letter is misread', ['Saibutamol inhaler 100mcg']],
+    ['name', 'its first letter is unread', ['ATANOPROST EYE DROPS 0.005%']],
     ['name', 'there are two items', ['Zoloft 50 mg tablet', 'Lipitor 10 mg tablet']],
     ['repeatsLeft', 'there are two items', ['Zoloft 50 mg tab', 'Lipitor 10 mg tab', '5 repeats']],
     ['name', 'an untitled name precedes it', ['MARGARET CITIZEN LIPITOR TABLETS 40MG']],

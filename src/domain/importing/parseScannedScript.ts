@@ -8,6 +8,7 @@ import { parseScriptLinks } from './parseScriptLinks';
 import type { Scan } from './scan';
 import { attachLabels } from './scanning/attachLabels';
 import { correctScannedText } from './scanning/correctScannedText';
+import { isMisreadName } from './scanning/isMisreadName';
 import { isPrescriberToken } from './scriptToken';
 
 const REPEAT_FORM_PATTERN =
@@ -45,6 +46,7 @@ export function parseScannedScript({ lines: scannedLines, barcodes }: Scan): Imp
 
   return omitAbsentFields({
     ...fields,
+    name: fields.name && isMisreadName(fields.name) ? undefined : fields.name,
     isFirstSupplyPending: hasScript ? fields.isFirstSupplyPending : undefined,
     code,
     // The pharmacy needs the paper for every barcode except that of a printed token.

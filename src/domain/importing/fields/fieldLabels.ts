@@ -18,7 +18,7 @@ export const LABELS = {
   expiryDate: /valid (?:to|until)|expir(?:y|es|ation)(?: date| on)?/,
   status: /(?:script |prescription |token )?status/,
   patientName:
-    /(?:patient|pt)(?:'?s)?(?: full)?(?: name| details)?|(?:full |given |family |sur)?name(?: of patient)?|(?:prescription |script )?for/,
+    /(?:patient|pt)(?:'?s)?(?: full)?(?: name| details)?|(?:full |given |first |family |last |sur)?names?(?: of patient)?|(?:prescription |script )?for/,
 };
 
 export const DOCTOR_TITLE = /(?:dr|prof)(?:\. ?| )/;

@@ -1,6 +1,7 @@
 import { LABELS, QUANTITY_FIELD_PATTERN } from './fieldLabels';
 import type { RedactedText } from './redactLines';
 import { normalizeForMatching } from '../../medications/matchMedication';
+import type { Quantity } from '../../quantity/quantity';
 import { RELEASE_FORM_PATTERN } from '../description/buildMedicationName';
 import { findUniqueValue } from '../findUniqueValue';
 import {
@@ -15,6 +16,7 @@ const FORM_FIELD_PATTERN = composePattern`^${LABELS.form} ?: ?(.+)`;
 /** Directions, sentences and labelled strengths also hold a strength or a form, but are not the item. */
 const NON_ITEM_PATTERN =
   /^(strength|directions?|dose|dosage|instructions?|notes?|sig|each|contains)\b|\b(take|give|apply|use|inhale|inject|instil|insert|swallow|chew|dissolve|then|reduce|increase|max|maximum|daily|weekly(?! \d+ ?mg| tab)|twice|morning|night|every|your)\b/i;
+const QUANTITY_LABEL_PATTERN = composePattern`\b${LABELS.quantity}`;
 const MASS_STRENGTH_PATTERN = /mg|mcg|microgram|IU/;
 /** Two capitalised words before a third, as in "Margaret Citizen Lipitor", or a possessive. */
 const MERGED_NAME_PATTERN = /[A-ZÀ-Þ]\S* [A-ZÀ-Þ]\S+ (- )?[A-Za-z]{3}|'s /;
@@ -61,6 +63,14 @@ function parseLine(line: string): MedicationDescription {
   return parseMedicationDescription(line.replace(DESCRIPTION_LABEL_PATTERN, ''));
 }
 
+function readQuantity(line: string, quantityText: string | undefined): Quantity | undefined {
+  if (quantityText) {
+    return parseLine(`${line} ; Qty ${quantityText}`).quantity;
+  }
+  // An unread count may be of several packs, so the pack size is not the quantity.
+  return QUANTITY_LABEL_PATTERN.test(line) ? undefined : parseLine(line).quantity;
+}
+
 type MedicationReading = { description: MedicationDescription; hasSeveralItems: boolean };
 
 /**
@@ -80,9 +90,7 @@ export function readMedication({ lines, isPatientIdentified }: RedactedText): Me
   const quantityTexts = listCaptures(lines, QUANTITY_FIELD_PATTERN);
   const quantityText = findUniqueValue(quantityTexts);
   const hasQuantityConflict = quantityTexts.length > 0 && quantityText === undefined;
-  const quantities = items.map(({ line, quantity }) =>
-    quantityText ? parseLine(`${line} ; Qty ${quantityText}`).quantity : quantity,
-  );
+  const quantities = items.map(({ line }) => readQuantity(line, quantityText));
   const isNameUncertain = !isPatientIdentified && items.every(mayIncludePersonName);
   return {
     description: {

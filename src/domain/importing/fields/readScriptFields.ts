@@ -1,3 +1,6 @@
+import { omitBy } from 'es-toolkit/object';
+
+import { hasPatientWord } from './patientWords';
 import { readDates } from './readDates';
 import { readMedication } from './readMedication';
 import { readPrescriber } from './readPrescriber';
@@ -5,17 +8,21 @@ import { readRepeats } from './readRepeats';
 import type { RedactedText } from './redactLines';
 import type { ImportedFields } from '../importedScript';
 
-/** Reads the fields that pages and scans share. */
+/** Reads the fields that pages and scans share, and omits any with a word of the patient's name. */
 export function readScriptFields(
   text: RedactedText,
   isFirstSupplyPending: boolean | undefined,
 ): ImportedFields {
   const { description, hasSeveralItems } = readMedication(text);
-  return {
+  const fields = {
     ...description,
     // Nothing says which item a count belongs to.
     ...readRepeats(hasSeveralItems ? [] : text.lines, isFirstSupplyPending),
     ...readDates(text.lines, isFirstSupplyPending === false),
     prescriber: readPrescriber(text),
   };
+  return omitBy(
+    fields,
+    value => typeof value === 'string' && hasPatientWord(value, text.patientWords),
+  );
 }
