@@ -121,12 +121,14 @@ describe('searchCatalog', () => {
     expect(searchCatalog(query)[0]).toMatchObject(expectedEntry);
   });
 
-  it.each(['perindopril arginine', 'Perindopril Sandoz'])(
-    'ignores the salt or manufacturer in %j',
-    query => {
-      expect(searchNames(query)[0]).toBe('Perindopril');
-    },
-  );
+  it.each([
+    'perindopril arginine',
+    'Perindopril Sandoz',
+    'APO-Perindopril',
+    'Blooms the Chemist Perindopril',
+  ])('ignores the salt or manufacturer in %j', query => {
+    expect(searchNames(query)[0]).toBe('Perindopril');
+  });
 
   it.each(['', '  ', '+', 'zzz', 'constructor', '薬', 'x'.repeat(100_000)])(
     'returns nothing for unknown query %#',

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { dropWhile, uniq } from 'es-toolkit/array';
 
 import { hasApproximatePrefix } from './hasApproximatePrefix';
 import type { CatalogEntry } from './listCatalogEntries';
@@ -6,11 +6,22 @@ import { type IndexedEntry, loadCatalogIndex } from './loadCatalogIndex';
 import { splitWords } from './splitWords';
 import { normalizeText } from '../importing/normalizeText';
 import { MAX_NAME_LENGTH } from '../limits';
+import { FILLER_WORDS, MANUFACTURERS } from '../medications/matching/nameVocabulary';
 
 const MAX_RESULT_COUNT = 20;
 /** A shorter term is within that many edits of unrelated names. */
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
+
+/** Drops a manufacturer's prefix, as in "APO-Atorvastatin". The last term may still be incomplete. */
+function parseQuery(query: string): string[] {
+  const terms = splitWords(normalizeText(query).slice(0, MAX_NAME_LENGTH));
+  return dropWhile(
+    terms,
+    (term, index) =>
+      index < terms.length - 1 && (MANUFACTURERS.has(term) || FILLER_WORDS.has(term)),
+  );
+}
 
 /** Returns the catalog's words that start with `term`, allowing no more edits than it needs. */
 function listCompletions(term: string): string[] {
@@ -53,7 +64,7 @@ function compareSortKeys(left: IndexedEntry, right: IndexedEntry): number {
  * by name, ingredient or former spelling, and each later term narrows the selection.
  */
 export function searchCatalog(query: string): CatalogEntry[] {
-  const terms = splitWords(normalizeText(query).slice(0, MAX_NAME_LENGTH));
+  const terms = parseQuery(query);
   const [firstTerm, ...otherTerms] = terms;
   if (!firstTerm) {
     return [];
