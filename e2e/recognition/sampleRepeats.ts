@@ -89,6 +89,7 @@ export const SAMPLE_REPEATS: SampleRepeat[] = [
       strength: '100 mcg',
       form: 'inhaler',
       quantity: toQuantity(400),
+      usesPerUnit: toQuantity(200),
     },
   },
 ];

@@ -9,6 +9,8 @@ export type ImportedFields = {
   form?: MedicationForm;
   /** Dose units per supply. Absent when the source counts packs or devices. */
   quantity?: Quantity;
+  /** Actuations in one inhaler. */
+  usesPerUnit?: Quantity;
   repeatsTotal?: number;
   repeatsLeft?: number;
   isFirstSupplyPending?: boolean;

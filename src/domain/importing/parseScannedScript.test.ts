@@ -111,6 +111,12 @@ describe('parseScannedScript', () => {
     expect(parseLines([text])).toMatchObject(expectedFields);
   });
 
+  it("reads an inhaler's actuations apart from the quantity", () => {
+    const fields = parseLines(['Salbutamol inhaler 100mcg, 200 actuations **Qty 2**']);
+
+    expect(fields).toMatchObject({ usesPerUnit: toQuantity(200), quantity: toQuantity(400) });
+  });
+
   it('reads two copies that were recognised as one line', () => {
     const fields = parseLines(['Mr John Citizen', 'Dr Alex Sample Dr Alex Sample']);
 

@@ -1,9 +1,11 @@
 import { LABELS, QUANTITY_FIELD_PATTERN } from './fieldLabels';
+import { readActuationCount } from './readActuationCount';
 import type { RedactedText } from './redactLines';
 import { normalizeForMatching } from '../../medications/matchMedication';
 import type { Quantity } from '../../quantity/quantity';
 import { RELEASE_FORM_PATTERN } from '../description/buildMedicationName';
 import { findUniqueValue } from '../findUniqueValue';
+import type { ImportedFields } from '../importedScript';
 import {
   type MedicationDescription,
   parseMedicationDescription,
@@ -71,7 +73,10 @@ function readQuantity(line: string, quantityText: string | undefined): Quantity 
   return QUANTITY_LABEL_PATTERN.test(line) ? undefined : parseLine(line).quantity;
 }
 
-type MedicationReading = { description: MedicationDescription; hasSeveralItems: boolean };
+type MedicationReading = {
+  description: MedicationDescription & Pick<ImportedFields, 'usesPerUnit'>;
+  hasSeveralItems: boolean;
+};
 
 /**
  * Reads the script's item. With several different names, `description` is empty. Different
@@ -91,13 +96,16 @@ export function readMedication({ lines, isPatientIdentified }: RedactedText): Me
   const quantityText = findUniqueValue(quantityTexts);
   const hasQuantityConflict = quantityTexts.length > 0 && quantityText === undefined;
   const quantities = items.map(({ line }) => readQuantity(line, quantityText));
+  const form = findUniqueValue(items.map(item => item.form));
   const isNameUncertain = !isPatientIdentified && items.every(mayIncludePersonName);
   return {
     description: {
       name: isNameUncertain ? undefined : items[0]?.name,
       strength: findUniqueValue(items.map(item => item.strength)),
-      form: findUniqueValue(items.map(item => item.form)),
+      form,
       quantity: hasQuantityConflict ? undefined : findUniqueValue(quantities),
+      usesPerUnit:
+        form === 'inhaler' ? readActuationCount(items.map(item => item.line)) : undefined,
     },
     hasSeveralItems: hasQuantityConflict,
   };
