@@ -15,6 +15,9 @@ function listCheckKinds(table: TableName): CheckKind[] | null {
   if (table === 'schedules') {
     return ['dose', 'count', 'code'];
   }
+  if (table === 'codeChecks') {
+    return ['code'];
+  }
   const isMedicationOwned = TABLES[table].owners.some(owner => owner.table === 'medications');
   return isMedicationOwned || table === 'fills' ? ['count', 'code'] : null;
 }

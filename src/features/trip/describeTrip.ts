@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate } from '../../domain/calendar/calendarDate';
 import type { Medication } from '../../domain/medications/medication';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
-import { isAsNeeded } from '../../domain/schedules/regimen';
+import { isAsNeeded, UNKNOWN_REGIMEN } from '../../domain/schedules/regimen';
 import type { TripItem, TripShortage } from '../../domain/trip/planTrip';
 import { formatDate } from '../../shared/format/formatDate';
 import { formatQuantity, formatSupply } from '../../shared/format/formatQuantity';
@@ -45,6 +45,9 @@ function describeShortage(summary: MedicationSummary, shortage: TripShortage, to
 
 function formatPackInstruction({ summary, packQuantity, containerCount }: TripItem): string {
   const { form, unit } = summary.medication;
+  if (summary.regimen === UNKNOWN_REGIMEN) {
+    return i18n.t('damage:unknownDose');
+  }
   if (isAsNeeded(summary.regimen)) {
     return t('asNeeded', { quantity: formatQuantity(summary.totalQuantity, unit) });
   }
