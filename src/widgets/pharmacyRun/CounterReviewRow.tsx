@@ -39,7 +39,10 @@ export function CounterReviewRow({ line, onChange, onEditQuantities }: CounterRe
       return t(isReadOnly ? 'review.readOnly' : 'review.leftOut');
     }
     if (missingInput) {
-      return t(`review.missing.${missingInput}.question`);
+      return joinDetails(
+        draft.owingId && t('review.owing'),
+        t(`review.missing.${missingInput}.question`),
+      );
     }
     return joinDetails(
       draft.receivedQuantity !== null && formatSupply(draft.receivedQuantity, medication),

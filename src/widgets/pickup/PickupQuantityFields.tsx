@@ -17,7 +17,7 @@ import { QuantityStepper } from '../../shared/ui/QuantityStepper';
 type PickupQuantityFieldsProps = { pickup: PickupForm; medication: Medication };
 
 export function PickupQuantityFields({
-  pickup: { form, values, script, draft },
+  pickup: { form, script, draft },
   medication,
 }: PickupQuantityFieldsProps) {
   const { t } = useTranslation('pickup');

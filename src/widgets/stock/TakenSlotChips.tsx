@@ -1,9 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import type { Slot } from '../../domain/schedules/schedule';
 import { Chip } from '../../shared/ui/Chip';
-import { SLOT_APPEARANCES } from '../../shared/ui/domainIcons';
 import { FieldFrame } from '../../shared/ui/FieldFrame';
 import { WrapRow } from '../../shared/ui/WrapRow';
 
@@ -35,7 +33,6 @@ export function TakenSlotChips({
       <WrapRow role="group" aria-label={question}>
         {slots.map(slot => {
           const slotName = t(`common:slots.${slot}`);
-          const isTaken = takenSlots.includes(slot);
           return (
             <Chip
               key={slot}
@@ -44,8 +41,8 @@ export function TakenSlotChips({
               accessibleName={
                 medicationName && t('count.fieldOf', { label: slotName, name: medicationName })
               }
-              icon={isTaken ? Check : SLOT_APPEARANCES[slot].icon}
-              isSelected={isTaken}
+              isStretched={slots.length > 2}
+              isSelected={takenSlots.includes(slot)}
               onPress={() => onToggle(slot)}
             />
           );
