@@ -85,3 +85,15 @@ defineState('pickup-moved-before-count', async page => {
   await fillField(page, 'Date', '28/12/2026');
   await chooseOption(page, 'No, it didn’t');
 });
+
+defineState('home-future-entries', async page => {
+  await openPreview(page, { scenario: 'freeLimit' });
+  await openPreview(page, { today: '2028-01-10' });
+  await pressButton(page, /^Count all medicines/);
+  await fillField(page, 'Atorvastatin 40 mg', '30');
+  await fillField(page, 'Metformin 500 mg', '27');
+  await pressButton(page, 'Save 2 counts');
+  await expectText(page, '2 medicines counted');
+  await openPreview(page);
+  await expectText(page, '2 entries are dated after today');
+});

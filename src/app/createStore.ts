@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { startBillingListeners } from '../features/billing/startBillingListeners';
 import { startDataListeners } from '../features/data/startDataListeners';
+import { startFutureEntryListener } from '../features/futureEntries/startFutureEntryListener';
 import { startLockListeners } from '../features/lock/startLockListeners';
 import { startReminderListeners } from '../features/reminders/startReminderListeners';
 import { openDatabase } from '../features/session/openDatabase';
@@ -37,6 +38,7 @@ export function createStore(services: Services) {
   function startApp(): Unsubscribe {
     startBillingListeners(listeners.startListening);
     startDataListeners(listeners.startListening);
+    startFutureEntryListener(listeners.startListening);
     startLockListeners(listeners.startListening);
     startReminderListeners(listeners.startListening);
     startSyncListeners(listeners.startListening);

@@ -7,6 +7,7 @@ import type { MedicationSummary } from '../../src/domain/medications/summarizeMe
 import { toQuantity } from '../../src/domain/quantity/quantity';
 import { selectAllSummaries } from '../../src/features/medications/medicationSelectors';
 import { formatDateInput } from '../../src/shared/format/formatDate';
+import { createBoxDevice } from '../createBoxDevice';
 import { createTestDevice, createTestServices } from '../createTestDevice';
 import { getDay } from '../dates';
 import { launchWithCard } from '../launchWithCard';
@@ -57,6 +58,35 @@ describe('the count form of a medication', () => {
     expect(
       screen.getByText('Counted 30 drops, with 30 past the date · 0 drops in stock'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('the recount after a fill on the day before the box starts', () => {
+  let services: FakeServices;
+
+  beforeEach(async () => {
+    ({ services } = await createBoxDevice({ doses, stockUnits: 40 }, { startDate: getDay(1) }));
+    await renderApp(services);
+    await pressControl('tab', 'Box');
+    await pressButton('Start guided fill');
+    await pressButton('Start');
+    await screen.findByRole('button', { name: 'Next', disabled: false });
+    await pressButton('Next');
+    await pressControl('checkbox', 'Morning');
+    await pressControl('checkbox', 'Evening');
+  });
+
+  it('expects the packs without the doses already taken', () => {
+    expect(screen.getByText('Daysworth expects 28 tablets')).toBeOnTheScreen();
+  });
+
+  it('keeps a count of 28 on the next day', async () => {
+    await fillField('Metformin 500 mg', '28');
+    await pressButton('Save counts');
+
+    services.clock.setDate(getDay(1));
+
+    expect((await loadSummary(services)).packQuantity).toBe(toQuantity(28));
   });
 });
 

@@ -7,6 +7,9 @@ import { slotSchema } from '../schedules/schedule';
 
 export const BOX_LENGTHS = [7, 14, 28] as const;
 
+/** Rejects a mistyped month or year, which would shift the box's first weekday. */
+export const MAX_START_OFFSET_DAYS = 60;
+
 const cycleSchema = z.object({
   startDate: calendarDateSchema,
   lengthDays: z.literal(BOX_LENGTHS),

@@ -1,5 +1,6 @@
 import type { Medication } from './medication';
 import type { Box, Fill } from '../box/box';
+import type { CalendarDate } from '../calendar/calendarDate';
 import type { DoseOutcome } from '../missedDoses/doseOutcome';
 import { listOwnedRecords, type RecordIndex, ROOT_OWNER_ID } from '../records/recordIndex';
 import type { Pause } from '../schedules/pause';
@@ -20,6 +21,8 @@ export type MedicationRecords = {
   pauses: readonly Pause[];
   fills: readonly Fill[];
   box: Box | null;
+  /** From the device's settings. A stock event dated after today is counted down from this date. */
+  futureEntriesFoundDate?: CalendarDate | null;
   /** Those of every code, because a check has no owner. */
   codeChecks: readonly CodeCheck[];
 };
@@ -39,6 +42,8 @@ export function collectMedicationRecords(
     pauses: listOwnedRecords(index, 'pauses', profileId),
     fills: listOwnedRecords(index, 'fills', profileId),
     box: listOwnedRecords(index, 'boxes', profileId)[0] ?? null,
+    futureEntriesFoundDate:
+      listOwnedRecords(index, 'deviceSettings', ROOT_OWNER_ID)[0]?.futureEntriesFoundDate ?? null,
     codeChecks: listOwnedRecords(index, 'codeChecks', ROOT_OWNER_ID),
   };
 }

@@ -57,6 +57,7 @@ export function previewChanges(
     pauses: records.pauses ?? [],
     box: records.box ?? null,
     fills: records.fills ?? [],
+    futureEntriesFoundDate: records.futureEntriesFoundDate,
     codeChecks: records.codeChecks ?? [],
   };
   return summarizeMedication(changedRecords, today, defaultLeadDays);

@@ -21,6 +21,7 @@ import type { ResolvedScript } from '../scripts/script';
 import { findCurrentScript, listCollectableScripts } from '../scripts/scriptQueries';
 import { type NormalizedStock, normalizeStock } from '../stock/normalizeStock';
 import { listOpenOwings, type OpenOwing } from '../stock/owing';
+import { redateFutureEvents } from '../stock/redateFutureEvents';
 import type { StockEvent } from '../stock/stockEvent';
 
 /** Everything derived for one medication on one date. Every screen, reminder and export reads it. */
@@ -60,12 +61,18 @@ export function summarizeMedication(
   today: CalendarDate,
   defaultLeadDays: number,
 ): MedicationSummary {
-  const { medication } = records;
-  const schedules = resolveFutureSchedules(records, today);
+  const { medication, futureEntriesFoundDate } = records;
+  const events = futureEntriesFoundDate
+    ? redateFutureEvents(records.stockEvents, today, futureEntriesFoundDate)
+    : records.stockEvents;
+  const schedules = resolveFutureSchedules(
+    { schedules: records.schedules, stockEvents: events },
+    today,
+  );
   const pauses = records.pauses.filter(
     pause => pause.medicationId === null || pause.medicationId === medication.id,
   );
-  const stock = normalizeStock(records.stockEvents, records.owings);
+  const stock = normalizeStock(events, records.owings);
   const { stockEvents, copyIds } = stock;
   const result = forecastMedication(
     { medication, schedules, pauses, stockEvents, doseOutcomes: records.doseOutcomes },

@@ -1,12 +1,8 @@
 import { planScheduleReplacement } from './planScheduleReplacement';
 import { findLatestSchedule } from './regimen';
 import type { Dose, Recurrence, Schedule } from './schedule';
-import {
-  addDays,
-  type CalendarDate,
-  countDaysBetween,
-  getEarlierDate,
-} from '../calendar/calendarDate';
+import { type CalendarDate, countDaysBetween, getEarlierDate } from '../calendar/calendarDate';
+import { correctTypedDate } from '../calendar/clockError';
 import type { MedicationRecords } from '../medications/medicationRecords';
 import { getScheduleId } from '../records/derivedIds';
 import type { RecordChange } from '../records/recordChange';
@@ -19,9 +15,7 @@ export function isFutureSchedule(schedule: Schedule, today: CalendarDate): boole
 /** Starts `schedule` on `startDate`, and moves the dates that came from the wrong clock with it. */
 function redateSchedule(schedule: Schedule, startDate: CalendarDate): Schedule {
   const errorDays = countDaysBetween(startDate, schedule.startDate);
-  // A date nearer to the true date than to the clock's was typed as it really is.
-  const correctDate = (date: CalendarDate) =>
-    countDaysBetween(startDate, date) > errorDays / 2 ? addDays(date, -errorDays) : date;
+  const correctDate = (date: CalendarDate) => correctTypedDate(date, startDate, errorDays);
   const correctRecurrence = (recurrence: Recurrence): Recurrence => {
     if (recurrence.kind === 'alternating') {
       return { ...recurrence, dayParity: (recurrence.dayParity + errorDays) % 2 };

@@ -32,6 +32,8 @@ export const deviceSettingsSchema = z.object({
   firstUseDate: calendarDateSchema.nullable(),
   lastBackupDate: calendarDateSchema.nullable(),
   hasDismissedBackupOffer: z.boolean(),
+  /** When this device first had entries dated after today. Null while it has none. */
+  futureEntriesFoundDate: calendarDateSchema.nullable(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -54,4 +56,5 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   firstUseDate: null,
   lastBackupDate: null,
   hasDismissedBackupOffer: false,
+  futureEntriesFoundDate: null,
 };

@@ -1,5 +1,6 @@
 import { orderStockEvents } from './orderStockEvents';
 import type { OpenOwing } from './owing';
+import { getOpenQuantity } from './stockBatch';
 import type { Collection, Recount, StockEvent } from './stockEvent';
 import { sumBoxedQuantities } from '../box/boxContents';
 import type { CalendarDate } from '../calendar/calendarDate';
@@ -77,16 +78,16 @@ export function planRecount(
   });
 }
 
-/** A full container counts as unopened, so filling the open one would restart its discard period. */
+/** A recount takes a full container as unopened, so filling the open one would lose its discard date. */
 function assertOpenContainerNotFilled(
-  { usageModel, totalQuantity }: MedicationSummary,
+  { usageModel, balance }: MedicationSummary,
   delta: Quantity,
 ): void {
   if (!usageModel.discardRule) {
     return;
   }
   const { containerSize } = usageModel.discardRule;
-  if ((totalQuantity % containerSize) + (delta % containerSize) >= containerSize) {
+  if (getOpenQuantity(balance.level.batches) + (delta % containerSize) >= containerSize) {
     throw new RuleError(
       'openContainerFull',
       `delta ${delta} fills the open container of containerSize ${containerSize}`,

@@ -33,6 +33,7 @@ const ADDED_FIELDS: Partial<Record<TableName, OutdatedValue>> = {
     shouldOfferLock: false,
     firstUseDate: null,
     lastBackupDate: null,
+    futureEntriesFoundDate: null,
     hasDismissedBackupOffer: false,
   },
   pauses: { resumedAt: null },

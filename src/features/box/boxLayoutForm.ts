@@ -1,15 +1,12 @@
 import { z } from 'zod';
 
-import { type Box, type BoxLayout, boxSchema } from '../../domain/box/box';
+import { type Box, type BoxLayout, boxSchema, MAX_START_OFFSET_DAYS } from '../../domain/box/box';
 import { getCurrentStartDate } from '../../domain/box/boxCycle';
 import { type CalendarDate, countDaysBetween } from '../../domain/calendar/calendarDate';
 import { pickChangedFields } from '../../domain/collections';
 import { SLOTS, slotSchema } from '../../domain/schedules/schedule';
 import { dateInput } from '../../shared/forms/inputSchemas';
 import { i18n } from '../../shared/i18n/i18n';
-
-/** Rejects a mistyped month or year, which would shift the box's first weekday. */
-export const MAX_START_OFFSET_DAYS = 60;
 
 export function createBoxLayoutSchema(today: CalendarDate) {
   const nearbyDate = z

@@ -5,17 +5,17 @@ import { type CalendarDate, fromEpochDay, toEpochDay } from '../../domain/calend
 import { MAX_UNITS } from '../../domain/limits';
 import { isContainerForm, type Medication } from '../../domain/medications/medication';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
-import { parseQuantity } from '../../domain/quantity/parseQuantity';
 import { MAX_QUANTITY } from '../../domain/quantity/quantity';
 import { type Slot, slotSchema } from '../../domain/schedules/schedule';
 import { listPackSlots } from '../../domain/stock/listPackSlots';
-import { listUseByDates } from '../../domain/stock/stockBatch';
+import { getOpenQuantity, listUseByDates } from '../../domain/stock/stockBatch';
 import type { StockCount } from '../../domain/stock/stockChanges';
 import { formatDateInput, formatUseByInput } from '../../shared/format/formatDate';
 import {
   formatContainer,
   formatNumber,
   formatQuantityInput,
+  parseSupply,
   type SupplyUnits,
 } from '../../shared/format/formatQuantity';
 import {
@@ -64,11 +64,15 @@ export function createCountValues(summary: MedicationSummary | null): CountValue
   }
   const { packQuantity, usageModel, balance } = summary;
   const { unit, usesPerUnit } = summary.medication;
-  const openQuantity = usesPerUnit ? packQuantity % usesPerUnit : null;
+  // After a pickup of part of a container, the remainder is no longer what the open one holds.
+  const openQuantity =
+    getOpenQuantity(balance.level.batches) || (usesPerUnit && packQuantity % usesPerUnit);
   const hasOpenedDate = usageModel.discardRule && openQuantity;
   return {
     total: formatQuantityInput(packQuantity, unit),
-    unopenedCount: usesPerUnit ? String(Math.floor(packQuantity / usesPerUnit)) : '',
+    unopenedCount: usesPerUnit
+      ? String(Math.floor(Math.max(0, packQuantity - (openQuantity ?? 0)) / usesPerUnit))
+      : '',
     openQuantity: formatQuantityInput(openQuantity, unit),
     openedDate: hasOpenedDate ? formatDateInput(fromEpochDay(balance.level.openedDay)) : '',
     takenSlots: listKnownTakenSlots(summary),
@@ -92,7 +96,7 @@ export function hasCountedQuantity({ total, unopenedCount, openQuantity }: Count
 /** True when the count includes a part-used container that has a discard date. */
 export function isOpenedDateNeeded(values: CountValues, rules: CountingRules): boolean {
   const quantity =
-    parseQuantity(isContainerForm(rules.form) ? values.openQuantity : values.total) ?? 0;
+    parseSupply(isContainerForm(rules.form) ? values.openQuantity : values.total, rules) ?? 0;
   return rules.isDiscardedAfterOpening && quantity % (rules.usesPerUnit || Infinity) > 0;
 }
 

@@ -93,6 +93,25 @@ describe.each([
   });
 });
 
+describe('a pickup with the clock a year ahead, followed by a recount of 10', () => {
+  it('applies after the recount once its date is corrected to a later day', async () => {
+    device = await createTestDevice();
+    id = await device.dispatch(addSampleMedication());
+    device.setDate(getDay(365));
+    await recordPickupUnits(60);
+    const pickup = getLastEvent();
+    device.setDate(TODAY);
+    await device.dispatch(recountSampleStock(id, 10));
+    device.setDate(getDay(2));
+
+    await device.dispatch(
+      correctStockEvent(pickup, { quantity: pickup.quantity, date: getDay(1) }),
+    );
+
+    expect(getStockUnits()).toBe(68);
+  });
+});
+
 describe('a clock that is set back twice', () => {
   it('applies the recounts in the order that they were entered', async () => {
     device = await createTestDevice();

@@ -11,10 +11,10 @@ import { BrandHeader } from '../../shared/ui/BrandHeader';
 import { Headline } from '../../shared/ui/Headline';
 import { useAppSelector } from '../../store/hooks';
 import { BoxNotices } from '../../widgets/box/BoxNotices';
-import { DataOffers } from '../../widgets/data/DataOffers';
-import { NewPhoneRow } from '../../widgets/data/NewPhoneRow';
 import { DamageBanner } from '../../widgets/damage/DamageBanner';
 import { CloudCopyNotice } from '../../widgets/data/CloudCopyNotice';
+import { DataOffers } from '../../widgets/data/DataOffers';
+import { NewPhoneRow } from '../../widgets/data/NewPhoneRow';
 import { ADD_BUTTON_SIZE, AddMedicationButton } from '../../widgets/home/AddMedicationButton';
 import { CoverageTiles } from '../../widgets/home/CoverageTiles';
 import { HomeScrollView } from '../../widgets/home/HomeScrollView';
@@ -29,6 +29,7 @@ import { PharmacyRunTile } from '../../widgets/pharmacyRun/PharmacyRunTile';
 import { ProfileSwitcher } from '../../widgets/profiles/ProfileSwitcher';
 import { ReadOnlyBanner } from '../../widgets/profiles/ReadOnlyBanner';
 import { ReminderPromptCard } from '../../widgets/reminders/ReminderPromptCard';
+import { FutureEntriesCard } from '../../widgets/stock/FutureEntriesCard';
 import { SyncProblemBanner } from '../../widgets/sync/SyncProblemBanner';
 
 export function HomeScreen() {
@@ -49,6 +50,7 @@ export function HomeScreen() {
         </BrandHeader>
         <View style={[styles.content, hasMedications && styles.aboveAddButton]}>
           <ReadOnlyBanner />
+          <FutureEntriesCard />
           <DamageBanner />
           <CloudCopyNotice />
           <SyncProblemBanner />

@@ -2,12 +2,12 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SlotCheckboxes } from './SlotCheckboxes';
-import { BOX_LENGTHS, type BoxLayout } from '../../domain/box/box';
+import { BOX_LENGTHS, type BoxLayout, MAX_START_OFFSET_DAYS } from '../../domain/box/box';
 import { listWeekDates } from '../../domain/box/boxCycle';
 import { addDays, type CalendarDate } from '../../domain/calendar/calendarDate';
 import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
 import { SLOTS } from '../../domain/schedules/schedule';
-import { type BoxLayoutValues, MAX_START_OFFSET_DAYS } from '../../features/box/boxLayoutForm';
+import type { BoxLayoutValues } from '../../features/box/boxLayoutForm';
 import { formatDateInput, formatDatePattern } from '../../shared/format/formatDate';
 import { FormDateField, FormSwitch } from '../../shared/forms/FormField';
 import { Card } from '../../shared/ui/Card';

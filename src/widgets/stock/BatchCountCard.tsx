@@ -1,7 +1,9 @@
+import { intersection } from 'es-toolkit/array';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CountFields } from './CountFields';
+import { getExpectedCount } from '../../domain/stock/getExpectedCount';
 import { getCountingRules, hasCountedQuantity } from '../../features/stock/countValues';
 import type { BatchCountRow, BatchCountValues } from '../../features/stock/useBatchCountForm';
 import { formatQuantity } from '../../shared/format/formatQuantity';
@@ -24,7 +26,8 @@ export function BatchCountCard({
   const name = `counts.${index}` as const;
   const count = useWatch({ control, name });
   const { errors } = useFormState({ control, name });
-  const { medication, packQuantity } = summary;
+  const { medication } = summary;
+  const expectedQuantity = getExpectedCount(summary, intersection(count.takenSlots, packSlots));
   const medicationName = formatMedicationName(medication);
   const isCounted = hasCountedQuantity(count);
 
@@ -32,7 +35,9 @@ export function BatchCountCard({
     <Card>
       <MedicationHeading
         medication={medication}
-        subtitle={t('count.expected', { quantity: formatQuantity(packQuantity, medication.unit) })}
+        subtitle={t('count.expected', {
+          quantity: formatQuantity(expectedQuantity, medication.unit),
+        })}
       />
       <CountFields
         name={name}

@@ -1,0 +1,16 @@
+import { selectTrueEntryDate, selectWritableProfileIds } from './futureEntrySelectors';
+import { planRedating } from '../../domain/futureEntries/planRedating';
+import { putRecord } from '../../domain/records/recordChange';
+import { commitChanges, type CommitThunk } from '../records/commitChanges';
+import { selectDeviceSettings } from '../settings/settingsSelectors';
+
+/** It also clears `futureEntriesFoundDate`, so that Undo restores that date with the entries. */
+export function redateFutureEntries(): CommitThunk {
+  return commitChanges('futureEntriesRedated', (state, { today }) => {
+    const dates = { today, trueDate: selectTrueEntryDate(state) };
+    return [
+      ...selectWritableProfileIds(state).flatMap(id => planRedating(state.records, id, dates)),
+      putRecord('deviceSettings', { ...selectDeviceSettings(state), futureEntriesFoundDate: null }),
+    ];
+  });
+}

@@ -1,0 +1,32 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { selectExpectedFoundDate } from './futureEntrySelectors';
+import { databaseLoaded, transactionCommitted } from '../../store/recordsSlice';
+import { dateChanged } from '../../store/sessionSlice';
+import type { StartListening } from '../../store/types';
+import { logError } from '../errorLog/logError';
+import { selectDatabaseStatus } from '../session/sessionSelectors';
+import { selectDeviceSettings } from '../settings/settingsSelectors';
+import { updateDeviceSettings } from '../settings/settingsThunks';
+
+/**
+ * Records when entries dated after today first appeared, so that their stock is counted down. The
+ * date stays on this device, because it may be this device's clock that is behind.
+ */
+export function startFutureEntryListener(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(databaseLoaded, dateChanged, transactionCommitted),
+    effect: async (_action, { dispatch, getState }) => {
+      const state = getState();
+      const futureEntriesFoundDate = selectExpectedFoundDate(state);
+      const isOutdated =
+        futureEntriesFoundDate !== selectDeviceSettings(state).futureEntriesFoundDate;
+      if (isOutdated && selectDatabaseStatus(state) === 'ready') {
+        // After a failure the next transaction or launch tries again.
+        await dispatch(updateDeviceSettings({ futureEntriesFoundDate })).catch(error =>
+          dispatch(logError('recordFutureEntries', error)),
+        );
+      }
+    },
+  });
+}
