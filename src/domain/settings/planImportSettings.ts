@@ -1,6 +1,6 @@
 import { DEFAULT_DEVICE_SETTINGS } from './settings';
 import { getFirstUseDate } from '../backup/isBackupOverdue';
-import { type CalendarDate, getLaterDate } from '../calendar/calendarDate';
+import { type CalendarDate, getEarlierDate, getLaterDate } from '../calendar/calendarDate';
 import type { Household } from '../household/household';
 import { putRecord } from '../records/recordChange';
 import { listAllRecords } from '../records/recordIndex';
@@ -8,8 +8,8 @@ import { createStoredRecord, type ImportContext, type StoredRecord } from '../re
 import { getRecordKey } from '../records/tables';
 
 type ImportDetails = {
-  /** The export date of a restored backup that holds this household's own data. */
-  backupDate?: CalendarDate;
+  /** Only for a restored backup that holds this household's own data. */
+  exportDate?: CalendarDate;
   /** The new id of each local profile, if a join moved them. */
   profileIds?: ReadonlyMap<string, string>;
 };
@@ -18,11 +18,12 @@ type ImportDetails = {
 export function planImportSettings(
   local: Household,
   { version, today }: ImportContext,
-  { backupDate, profileIds }: ImportDetails = {},
+  { exportDate, profileIds }: ImportDetails = {},
 ): StoredRecord {
   const [settings = DEFAULT_DEVICE_SETTINGS] = listAllRecords(local.index, 'deviceSettings');
   const medications = listAllRecords(local.index, 'medications');
   const { activeProfileId, lastBackupDate } = settings;
+  const backupDate = exportDate && getEarlierDate(exportDate, today);
   const change = putRecord('deviceSettings', {
     ...settings,
     activeProfileId: profileIds?.get(activeProfileId) ?? activeProfileId,

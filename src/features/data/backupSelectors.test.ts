@@ -1,11 +1,17 @@
-import { selectLastBackupDate, selectShouldOfferBackup } from './backupSelectors';
+import {
+  selectLastBackupDate,
+  selectShouldOfferBackup,
+  selectShouldOfferLock,
+} from './backupSelectors';
 import { exportAll } from './exportAll';
+import { recoverFromBackup } from './recoveryThunks';
 import { addSampleMedication } from '../../../dev/samples/sampleThunks';
 import { exportBackupText, restoreBackupText, VERSION_1_BACKUP } from '../../../test/backups';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { getDay, TODAY } from '../../../test/dates';
 import { createMumDevice, NEW_MUM } from '../../../test/households';
 import { enableTestSync } from '../../../test/sync/syncDevices';
+import { parseBackup } from '../../domain/backup/parseBackup';
 import { commitChanges } from '../records/commitChanges';
 
 let device: TestDevice;
@@ -82,5 +88,19 @@ describe('selectShouldOfferBackup', () => {
     await enableTestSync(device);
 
     expect(shouldOfferBackupOn(90)).toBe(false);
+  });
+});
+
+describe('selectShouldOfferLock', () => {
+  it('is true after a recovery, which turns the lock off', async () => {
+    await device.dispatch(recoverFromBackup(parseBackup(VERSION_1_BACKUP)));
+
+    expect(selectShouldOfferLock(device.getState())).toBe(true);
+  });
+
+  it('is false after a restore on a device that had medications', async () => {
+    await restoreBackupText(device, await exportBackupText(await createMumDevice()), NEW_MUM);
+
+    expect(selectShouldOfferLock(device.getState())).toBe(false);
   });
 });

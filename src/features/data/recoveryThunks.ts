@@ -1,7 +1,9 @@
-import type { Backup } from '../../domain/backup/backup';
+import { type Backup, getExportDate } from '../../domain/backup/backup';
 import { planRestore } from '../../domain/backup/planRestore';
+import { buildHousehold } from '../../domain/household/household';
 import { buildRecordIndex } from '../../domain/records/recordIndex';
 import type { ImportContext, StoredRecord } from '../../domain/records/storedRecord';
+import { planImportSettings } from '../../domain/settings/planImportSettings';
 import { createId } from '../../services/createId';
 import { databaseLoaded } from '../../store/recordsSlice';
 import type { CommitThunk } from '../records/commitChanges';
@@ -23,9 +25,12 @@ function resetDatabase(planRecords: PlanRecords): CommitThunk {
 }
 
 export function recoverFromBackup(backup: Backup): CommitThunk {
-  return resetDatabase((initialRecords, context) =>
-    planRestore(backup.records, initialRecords, context),
-  );
+  return resetDatabase((initialRecords, context) => [
+    ...planRestore(backup.records, initialRecords, context),
+    planImportSettings(buildHousehold(initialRecords), context, {
+      exportDate: getExportDate(backup),
+    }),
+  ]);
 }
 
 export function recoverWithEmptyDatabase(): CommitThunk {

@@ -3,7 +3,6 @@ import { BackupError } from '../../domain/backup/BackupError';
 import { decodeBackup } from '../../domain/backup/decodeBackup';
 import { parseBackup } from '../../domain/backup/parseBackup';
 import { findRestoreQuestions, planBackupRestore } from '../../domain/backup/planBackupRestore';
-import { getEarlierDate } from '../../domain/calendar/calendarDate';
 import { buildHousehold } from '../../domain/household/household';
 import { matchHouseholds } from '../../domain/household/matchHouseholds';
 import type { PeopleQuestions, PersonAnswer } from '../../domain/household/peopleQuestions';
@@ -54,7 +53,7 @@ export function restoreBackup(backup: Backup, answers: readonly PersonAnswer[] =
       return [];
     }
     const isOwnData = matchHouseholds(incoming, local).relation !== 'other';
-    const backupDate = getEarlierDate(getExportDate(backup), context.today);
-    return [...records, planImportSettings(local, context, isOwnData ? { backupDate } : {})];
+    const exportDate = isOwnData ? getExportDate(backup) : undefined;
+    return [...records, planImportSettings(local, context, { exportDate })];
   });
 }
