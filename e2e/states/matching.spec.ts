@@ -27,7 +27,7 @@ defineState('match-other-profile-and-brand', async page => {
 
 defineState('match-likely', async page => {
   await addRepeat(page, 'subscribedCarer', 'SAMPLEX TABLETS 5MG');
-  await scrollToHeading(page, 'Is it one of these?');
+  await scrollToHeading(page, 'Is Samplex one of these?');
 });
 
 defineState('match-names-differ', async page => {

@@ -70,6 +70,14 @@ describe('a pasted repeat', () => {
     expect(packQuantity).toBe(toQuantity(48));
   });
 
+  it('loses its match when its name is corrected', async () => {
+    await launchAndPasteRepeat();
+
+    await fillField('Name', 'Simvastatin');
+
+    expect(screen.queryByRole('radio', { name: /^Update existing/ })).toBeNull();
+  });
+
   it('needs a count for an archived medication', async () => {
     await device.dispatch(archiveMedication(medicationId));
     await renderApp(device.services);

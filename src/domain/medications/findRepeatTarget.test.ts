@@ -131,6 +131,12 @@ describe('a script with no match', () => {
     expect(findTarget([saved], 'atorvastatin 80 mg tablet').decision).toBe('create');
   });
 
+  it('does not suggest a medication that has another ingredient', () => {
+    const saved = createSaved('saved', { name: 'Zoloft', strength: '50 mg' });
+
+    expect(findTarget([saved], 'atenolol 50 mg tablet').likelyIds).toEqual([]);
+  });
+
   it('ranks the same strength and form first, and then a medication that awaits a code', () => {
     const saved = [
       createSaved('unrelated', { script: { code: createSampleCode(1) } }),

@@ -19,7 +19,7 @@ export type IncomingScript = MatchFields &
 
 export type RepeatCandidate = MedicationComparison & {
   summary: MedicationSummary;
-  /** It has the script's name, has its strength and form, or is waiting for a code. */
+  /** It could have the script's ingredient, and has its name, its strength and form, or no code. */
   isLikely: boolean;
 };
 
@@ -60,12 +60,14 @@ function rankCandidates(
     const comparison = compareWithMedication(summary.medication, product);
     const isLikely =
       isActiveMedication(summary.medication) &&
+      !comparison.hasOtherIngredient &&
       (hasSameName(comparison) || hasSameStrengthAndForm(comparison) || isAwaitingCode(summary));
     return { ...comparison, summary, isLikely };
   });
   return sortBy(candidates, [
     ({ summary }) => !isActiveMedication(summary.medication),
     candidate => !hasSameName(candidate),
+    ({ isLikely }) => !isLikely,
     candidate => !hasSameStrengthAndForm(candidate),
     ({ differences }) => differences.length > 0,
     ({ summary }) => !isAwaitingCode(summary),

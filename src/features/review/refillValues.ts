@@ -1,4 +1,4 @@
-import { omit, pick, pickBy } from 'es-toolkit/object';
+import { omit, pick } from 'es-toolkit/object';
 
 import { createReviewValues, type ReviewSources, type ReviewValues } from './reviewValues';
 import { pickChangedFields } from '../../domain/collections';
@@ -32,12 +32,14 @@ export function refillValues(
       ...matchingValues,
     };
   }
+  const hasOwnName =
+    !sources.isScriptExpected || Boolean(edits.name ?? sources.imported?.fields.name);
   const isSameTarget = summary.medication.id === sources.summary?.medication.id;
   return {
     ...prefilledValues,
     ...(isSameTarget ? edits : pick(edits, ['script'])),
-    // A script whose name could not be read takes that of the medication that the user chose.
-    ...(values.name ? matchingValues : pickBy(matchingValues, Boolean)),
+    // A script without a name of its own takes that of the medication that the user chose.
+    ...(hasOwnName ? matchingValues : pick(edits, MATCHING_FIELDS)),
   };
 }
 

@@ -34,6 +34,12 @@ export function useRepeatTarget(
     candidates.find(({ summary }) => summary.medication.id === chosenId) ?? suggestion.candidate;
   const medication = candidate?.summary.medication;
   const { decision } = answer && answer.medicationId === medication?.id ? answer : suggestion;
+  const { profileId } = medication && decision === 'update' ? medication : origin;
+
+  function chooseDecision(chosenDecision: RepeatDecision) {
+    setOrigin({ ...origin, profileId });
+    setAnswer({ medicationId: medication?.id, decision: chosenDecision });
+  }
 
   function chooseMedication(medicationId: string) {
     setChosenId(medicationId);
@@ -44,9 +50,9 @@ export function useRepeatTarget(
     candidates,
     candidate,
     decision,
-    profileId: medication && decision === 'update' ? medication.profileId : origin.profileId,
-    chooseDecision: chosen => setAnswer({ medicationId: medication?.id, decision: chosen }),
+    profileId,
+    chooseDecision,
     chooseMedication,
-    chooseProfile: profileId => setOrigin({ ...origin, profileId, isProfileChosen: true }),
+    chooseProfile: id => setOrigin({ ...origin, profileId: id, isProfileChosen: true }),
   };
 }

@@ -31,7 +31,8 @@ export function LinkScreen({ route }: StackScreenProps<'Link'>) {
   );
   const { runAction } = useAction();
   const form = useLinkForm(submitLinks);
-  const header = { title: t('title'), subtitle: ownerLabel };
+  // Without a medication, each script has its own profile.
+  const header = { title: t('title'), subtitle: medication ? ownerLabel : undefined };
 
   function submitLinks(scriptLinks: ScriptLink[], clearField: () => void) {
     const [firstLink, ...otherLinks] = scriptLinks;

@@ -1,5 +1,6 @@
 import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { isAwaitingCode, type RepeatCandidate } from '../../domain/medications/findRepeatTarget';
@@ -7,6 +8,7 @@ import { isActiveMedication } from '../../domain/medications/medication';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import type { RepeatChoice } from '../../features/review/useRepeatTarget';
+import { useReviewFormContext } from '../../features/review/useReviewForm';
 import { joinDetails } from '../../shared/format/formatText';
 import { ListRow } from '../../shared/ui/ListRow';
 import { MedicationRow } from '../../shared/ui/MedicationRow';
@@ -24,6 +26,7 @@ export function MedicationPicker({
 }: MedicationPickerProps) {
   const { t } = useTranslation('review', { keyPrefix: 'target' });
   const [isOpen, setIsOpen] = useState(false);
+  const name = useWatch({ control: useReviewFormContext().control, name: 'name' }).trim();
   const otherCandidates = candidates.filter(other => other !== candidate);
   const likelyCandidates =
     decision === 'update'
@@ -44,7 +47,7 @@ export function MedicationPicker({
   return (
     <>
       {likelyCandidates.length > 0 && (
-        <SectionTitle title={t(candidate ? 'likelyOthers' : 'likely')} />
+        <SectionTitle title={name ? t('likely', { name }) : t('pickTitle')} />
       )}
       <RowGroup>
         {likelyCandidates.map(renderRow)}

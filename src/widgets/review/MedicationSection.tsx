@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AliasList } from './AliasList';
+import { NameField } from './NameField';
 import { SectionCard } from './SectionCard';
 import { useFieldStatus } from './useFieldStatus';
 import { MEDICATION_FORMS, UNITS_BY_FORM } from '../../domain/medications/medication';
@@ -22,13 +23,7 @@ export function MedicationSection({ context: { imported, summary } }: Medication
 
   return (
     <SectionCard title={t('sections.medication')}>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('medication.name')}
-        placeholder={t('medication.namePlaceholder')}
-        status={useFieldStatus(imported, 'name', 'name')}
-      />
+      <NameField imported={imported} />
       <FormTextField
         control={control}
         name="strength"

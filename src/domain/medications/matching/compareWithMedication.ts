@@ -11,6 +11,8 @@ import type { Medication } from '../medication';
 export type MedicationComparison = {
   /** Most significant first. Empty when the script is for the medication. */
   differences: Difference[];
+  /** Both ingredients are known, and they have no word in common. */
+  hasOtherIngredient: boolean;
   /** The script's brand, unless the medication is named after it. */
   otherBrand: string | null;
   /** The medication has been saved under other brands only. */
@@ -29,6 +31,10 @@ function findBrand(terms: readonly NameTerm[], ingredient: NameTerm | null): Nam
 
 function isSameBrand(left: NameTerm, right: NameTerm): boolean {
   return isSameTerm(left, right) && left.manufacturers.join() === right.manufacturers.join();
+}
+
+function areUnrelated(left: NameTerm | null, right: NameTerm | null): boolean {
+  return left !== null && right !== null && !left.words.some(word => right.words.includes(word));
 }
 
 /** An alias states a strength only if its script wrote that in other units than the medication. */
@@ -74,6 +80,7 @@ export function compareWithMedication(
   const isBrandSpecific = product.words.some(word => BRAND_SPECIFIC_INGREDIENTS.has(word));
   return {
     differences: isBrandChanged && isBrandSpecific ? [...differences, 'brand'] : differences,
+    hasOtherIngredient: areUnrelated(namedProduct.ingredient, product.ingredient),
     otherBrand:
       brand && !namedProduct.terms.some(term => isSameBrand(brand, term)) ? brand.text : null,
     isBrandChanged,
