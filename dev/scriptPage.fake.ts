@@ -1,7 +1,7 @@
 import { createSamplePage, JAVASCRIPT_SHELL_PAGE } from './samples/createSamplePage';
 import { SAMPLE_SCRIPTS } from './samples/sampleLinks';
 import { getLocalDate } from '../src/domain/calendar/calendarDate';
-import type { UnusableStatus } from '../src/domain/importing/page/findUnusableStatus';
+import type { UnusableStatus } from '../src/domain/scripts/codeCheck';
 import type { ClockService } from '../src/services/ClockService';
 import {
   ScriptPageError,
@@ -11,7 +11,7 @@ import {
 
 /** Serves the page of each sample script, and the atorvastatin repeat's for any other link. */
 export class FakeScriptPageService implements ScriptPageService {
-  page: 'active' | UnusableStatus | 'unreadable' = 'active';
+  page: 'active' | 'pending' | UnusableStatus | 'unreadable' = 'active';
   failure: 'none' | ScriptPageErrorCode = 'none';
   /** Replaces the sample script's description, unless it is empty. */
   description = '';

@@ -5,7 +5,16 @@ const BOOLEANS = ['true', 'false'];
 /** The fakes' fields that the panel offers, with their values. Each is also a query parameter. */
 export const PANEL_OPTIONS = {
   'connectivity.isConnected': BOOLEANS,
-  'scriptPages.page': ['active', 'dispensed', 'cancelled', 'ceased', 'expired', 'unreadable'],
+  'scriptPages.page': [
+    'active',
+    'pending',
+    'inactive',
+    'dispensed',
+    'cancelled',
+    'ceased',
+    'expired',
+    'unreadable',
+  ],
   'scriptPages.failure': ['none', 'network', 'timeout', 'httpStatus', 'pageTooLarge'],
   'camera.permission': ['undetermined', 'granted', 'denied'],
   'camera.hasCamera': BOOLEANS,

@@ -6,6 +6,7 @@ export type RuleErrorCode =
   | 'recordMissing'
   | 'recordChanged'
   | 'codeAlreadySaved'
+  | 'codeUnusable'
   | 'scriptAlreadyDispensed'
   | 'stockBelowZero'
   | 'stockAboveLimit'

@@ -6,6 +6,7 @@ import { resolveScripts } from './resolveScripts';
 import { hasOwnRecord, type ResolvedScript } from './script';
 import { planScriptReactivation, planScriptSave, planSupersession } from './scriptChanges';
 import {
+  findCurrentScript,
   getScript,
   getUndispensedScript,
   isReactivatable,
@@ -23,6 +24,16 @@ import {
 /** A supply that was saved and never collected can be removed without the rest of its prescription. */
 function isRemovableAlone(script: ResolvedScript): boolean {
   return hasOwnRecord(script) && script.pickupDate === null;
+}
+
+/** A derived supply has no record to remove, unless it is the latest and stands for its prescription. */
+export function isRemovable(scripts: readonly ResolvedScript[], script: ResolvedScript): boolean {
+  const latestSupply = scripts.find(
+    ({ prescriptionId }) => prescriptionId === script.prescriptionId,
+  );
+  return (
+    isRemovableAlone(script) || script === latestSupply || script === findCurrentScript(scripts)
+  );
 }
 
 /** Returns true if removing `script` leaves other saved supplies of its prescription. */

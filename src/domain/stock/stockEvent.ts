@@ -6,7 +6,7 @@ import { MAX_QUANTITY, quantitySchema } from '../quantity/quantity';
 import { idSchema, timestampSchema } from '../records/fieldSchemas';
 import { slotSchema } from '../schedules/schedule';
 import { codeSchema } from '../scripts/script';
-import { getSupplyId, type Supply, supplySchema } from '../scripts/supply';
+import { getSupplyId, supplySchema } from '../scripts/supply';
 
 const baseEventSchema = z.object({
   id: idSchema,
@@ -90,11 +90,4 @@ export function isPickupOrCollection(event: StockEvent): event is Pickup | Colle
 /** Returns null unless `event` is a pickup on a script. */
 export function getUsedSupplyId(event: StockEvent): string | null {
   return event.kind === 'pickup' && event.supply ? getSupplyId(event.supply) : null;
-}
-
-export function findSupplyPickup(
-  stockEvents: readonly StockEvent[],
-  supply: Supply,
-): StockEvent | undefined {
-  return stockEvents.find(event => getUsedSupplyId(event) === getSupplyId(supply));
 }

@@ -51,12 +51,12 @@ describe('importScriptLink', () => {
     expect(device.services.scriptPages.requestedLinks).toEqual([]);
   });
 
-  it('fetches nothing for a code that is already saved', async () => {
+  it('fetches the page of a code that is already saved', async () => {
     await device.dispatch(addSampleMedication({ script: { code } }));
 
     await device.dispatch(importScriptLink(REQUEST));
 
-    expect(device.services.scriptPages.requestedLinks).toEqual([]);
+    expect(device.services.scriptPages.requestedLinks).toEqual([link]);
   });
 
   it('reports that a saved code was dispensed', async () => {

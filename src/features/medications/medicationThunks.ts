@@ -7,8 +7,20 @@ import {
 import { deleteRecord, putRecord } from '../../domain/records/recordChange';
 import type { TableName } from '../../domain/records/tables';
 import { RuleError } from '../../domain/RuleError';
+import { isUnusableStatus } from '../../domain/scripts/codeCheck';
 import { planRecount, type StockCount } from '../../domain/stock/stockChanges';
+import type { RootState } from '../../store/types';
+import { selectSavedCode } from '../importing/linkDraftSelectors';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
+import { selectCodeCheck } from '../scripts/codeCheckSelectors';
+
+/** A script that already has an unusable code can still be edited. */
+function assertNewCodeUsable(state: RootState, code: string | null): void {
+  const status = selectCodeCheck(state, code)?.status;
+  if (isUnusableStatus(status) && !selectSavedCode(state, code)) {
+    throw new RuleError('codeUnusable', `code has status ${status}`);
+  }
+}
 
 /** Rejects if the medication or its profile was deleted, for example by a sync, while Review was open. */
 export function saveMedication(draft: MedicationDraft): CommitThunk {
@@ -24,6 +36,7 @@ export function saveMedication(draft: MedicationDraft): CommitThunk {
             `medication ${medicationId} or profile ${profileId} is deleted`,
           );
         }
+        assertNewCodeUsable(state, script?.details.code ?? null);
         return [
           ...planMedicationSave(draft, selectAllSummaries(state), context),
           ...(script ? planLinkDraftRemoval(state.records, script.details) : []),

@@ -162,7 +162,9 @@ export function createScriptSchema({
         scriptDate: getEarlierDate(scriptDate, expiryDate),
         expiryDate,
         repeatsLeft,
-        repeatsTotal: Math.max(repeatsLeft, baseScript.repeatsTotal ?? 0),
+        repeatsTotal: fields.isFirstSupplyPending
+          ? repeatsLeft
+          : Math.max(repeatsLeft, baseScript.repeatsTotal ?? 0),
         source: link ? 'link' : (baseScript.source ?? 'manual'),
         link: link ?? (isSameCode || !baseScript.code ? (baseScript.link ?? null) : null),
         isPaperRepeat: link === null && (baseScript.isPaperRepeat ?? false),

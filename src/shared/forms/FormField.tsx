@@ -61,11 +61,13 @@ export function FormSwitch<Values extends FieldValues, Output>({
   control,
   name,
   ...props
-}: Binding<Values, Output, boolean> & Omit<SwitchRowProps, 'isOn' | 'onChange'>) {
+}: Binding<Values, Output, boolean> &
+  Omit<SwitchRowProps, 'isOn' | 'onChange'> &
+  Partial<Pick<SwitchRowProps, 'onChange'>>) {
   const { field } = useController({ control, name });
   return (
     <View style={styles.switchRow}>
-      <SwitchRow {...props} isOn={field.value} onChange={field.onChange} />
+      <SwitchRow onChange={field.onChange} {...props} isOn={field.value} />
     </View>
   );
 }

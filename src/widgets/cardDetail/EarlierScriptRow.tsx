@@ -1,46 +1,48 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScriptActionsSheet } from './ScriptActionsSheet';
 import { ScriptStateBadge } from './ScriptStateBadge';
 import type { SegmentProps } from './SegmentProps';
+import { isUnusableStatus } from '../../domain/scripts/codeCheck';
 import type { ResolvedScript } from '../../domain/scripts/script';
-import { findSupplyPickup } from '../../domain/stock/stockEvent';
-import { useAction } from '../../features/actions/useAction';
-import { reactivateScript } from '../../features/scripts/scriptThunks';
+import { isReactivatable } from '../../domain/scripts/scriptQueries';
 import { formatShortDate } from '../../shared/format/formatDate';
-import { Dialog } from '../../shared/ui/Dialog';
 import { ListRow } from '../../shared/ui/ListRow';
 
 type EarlierScriptRowProps = SegmentProps & { script: ResolvedScript };
 
 export function EarlierScriptRow({ summary, script, today, isEditable }: EarlierScriptRowProps) {
   const { t } = useTranslation('cardDetail', { keyPrefix: 'scripts' });
-  const { runUndoableAction } = useAction();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const pickup = findSupplyPickup(summary.stockEvents, script);
-  const isReactivatable = isEditable && script.state === 'superseded' && script.expiryDate >= today;
+  const { t: tScripts } = useTranslation('scripts');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { pickupDate, check } = script;
+  const isInvalid = !script.isUsed && isUnusableStatus(check?.status);
+  const hasActions = isEditable && pickupDate === null;
 
   return (
     <>
       <ListRow
-        title={t(pickup ? 'pickedUpOn' : 'savedOn', {
-          date: formatShortDate(pickup?.date ?? script.savedDate, today),
+        title={t(pickupDate ? 'pickedUpOn' : 'savedOn', {
+          date: formatShortDate(pickupDate ?? script.savedDate, today),
         })}
         subtitle={script.prescriber}
-        trailing={<ScriptStateBadge state={script.state} />}
-        actionHint={isReactivatable ? t('reactivate') : undefined}
-        onPress={isReactivatable ? () => setIsConfirming(true) : undefined}
-      />
-      <Dialog
-        isOpen={isConfirming}
-        title={t('reactivateTitle')}
-        message={t('reactivateMessage')}
-        confirmLabel={t('reactivateConfirm')}
-        onConfirm={() =>
-          runUndoableAction(reactivateScript(script.medicationId, script.id), t('reactivated'))
+        trailing={<ScriptStateBadge state={isInvalid ? 'invalid' : script.state} />}
+        actionHint={
+          hasActions
+            ? tScripts(isReactivatable(script, today) ? 'actions.openEarlier' : 'actions.open')
+            : undefined
         }
-        onClose={() => setIsConfirming(false)}
+        onPress={hasActions ? () => setIsSheetOpen(true) : undefined}
       />
+      {hasActions && (
+        <ScriptActionsSheet
+          isOpen={isSheetOpen}
+          summary={summary}
+          script={script}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,28 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ScriptActionsSheet } from './ScriptActionsSheet';
 import { ScriptStateBadge } from './ScriptStateBadge';
 import type { SegmentProps } from './SegmentProps';
 import type { ResolvedScript } from '../../domain/scripts/script';
-import { getRepeatsLeft } from '../../domain/scripts/scriptQueries';
-import { findSupplyPickup } from '../../domain/stock/stockEvent';
+import { getRepeatsLeft, isCollectable } from '../../domain/scripts/scriptQueries';
 import { formatDateWithYear } from '../../shared/format/formatDate';
 import { formatSupply } from '../../shared/format/formatQuantity';
 import { joinDetails } from '../../shared/format/formatText';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
+import { Columns } from '../../shared/ui/Columns';
 import { StatRow } from '../../shared/ui/StatRow';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { CodeCheckBanner } from '../codeCheck/CodeCheckBanner';
+import { CodeCheckRow } from '../codeCheck/CodeCheckRow';
 
 type ScriptCardProps = SegmentProps & { script: ResolvedScript };
 
 export function ScriptCard({ summary, script, isEditable }: ScriptCardProps) {
   const { t } = useTranslation('cardDetail', { keyPrefix: 'scripts' });
+  const { t: tScripts } = useTranslation('scripts');
   const navigation = useNavigation();
-  const { id: scriptId, medicationId, quantity, state } = script;
-  const isCollectable = state === 'active' || state === 'queued';
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { id: scriptId, medicationId, quantity, state, check, supplyIntervalDays } = script;
 
   return (
     <Card>
@@ -37,7 +42,8 @@ export function ScriptCard({ summary, script, isEditable }: ScriptCardProps) {
           {joinDetails(
             script.prescriber,
             t(`sources.${script.source}`),
-            isCollectable && t(script.code ? 'hasCode' : 'noCode'),
+            isCollectable(script) && t(script.code ? 'hasCode' : 'noCode'),
+            script.location !== 'phone' && tScripts(`location.summaries.${script.location}`),
           )}
         </AppText>
       </View>
@@ -48,16 +54,39 @@ export function ScriptCard({ summary, script, isEditable }: ScriptCardProps) {
             ? [{ label: t('quantity'), value: formatSupply(quantity, summary.medication) }]
             : []),
           { label: t('expires'), value: formatDateWithYear(script.expiryDate) },
+          ...(supplyIntervalDays
+            ? [{ label: tScripts('supplyInterval.label'), value: String(supplyIntervalDays) }]
+            : []),
         ]}
       />
-      {isEditable && !findSupplyPickup(summary.stockEvents, script) && (
-        <Button
-          isSmall
-          variant="secondary"
-          label={t('edit')}
-          onPress={() => navigation.navigate('Review', { mode: 'edit', medicationId, scriptId })}
-        />
+      {state === 'invalid' && <CodeCheckBanner check={check} />}
+      {isCollectable(script) && <CodeCheckRow script={script} />}
+      {isEditable && (
+        <Columns>
+          {!script.isUsed && (
+            <Button
+              isSmall
+              variant="secondary"
+              label={t('edit')}
+              onPress={() =>
+                navigation.navigate('Review', { mode: 'edit', medicationId, scriptId })
+              }
+            />
+          )}
+          <Button
+            isSmall
+            variant="neutral"
+            label={tScripts(script.isUsed ? 'actions.delete' : 'actions.open')}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </Columns>
       )}
+      <ScriptActionsSheet
+        isOpen={isSheetOpen}
+        summary={summary}
+        script={script}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </Card>
   );
 }

@@ -12,6 +12,7 @@ import { listCollectableScripts } from '../../domain/scripts/scriptQueries';
 import { Button } from '../../shared/ui/Button';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
+import { DispensedCodeBanner } from '../codeCheck/DispensedCodeBanner';
 
 export function ScriptsSegment(props: SegmentProps) {
   const { t } = useTranslation('cardDetail');
@@ -52,6 +53,7 @@ export function ScriptsSegment(props: SegmentProps) {
 
   return (
     <>
+      {props.isEditable && <DispensedCodeBanner scripts={scripts} />}
       {currentScripts.map(script => (
         <ScriptCard key={script.id} script={script} {...props} />
       ))}

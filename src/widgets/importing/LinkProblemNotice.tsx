@@ -8,6 +8,7 @@ import { SavedCodeNotice } from './SavedCodeNotice';
 import type { ImportedScript } from '../../domain/importing/importedScript';
 import { MAX_PAGE_BYTES } from '../../domain/limits';
 import type { LinkProblem, LinkRequest } from '../../features/importing/importScriptLink';
+import type { ScriptPageErrorCode } from '../../services/ScriptPageService';
 import { Button } from '../../shared/ui/Button';
 
 const MAX_PAGE_MEGABYTES = MAX_PAGE_BYTES / 1024 ** 2;
@@ -19,6 +20,13 @@ type LinkProblemNoticeProps = {
   onOpenReview: (request: LinkRequest, imported: ImportedScript) => void;
   onDismiss: () => void;
 };
+
+function getFailureMessageKey({ code }: LinkRequest, errorCode: ScriptPageErrorCode) {
+  if (errorCode === 'httpStatus') {
+    return 'refusedMessage';
+  }
+  return code ? 'messageWithCode' : 'message';
+}
 
 /** Says why a link did not open Review, and offers the ways on. */
 export function LinkProblemNotice({
@@ -33,7 +41,11 @@ export function LinkProblemNotice({
 
   switch (problem.kind) {
     case 'alreadySaved':
-      return <SavedCodeNotice savedCode={problem.savedCode}>{dismissButton}</SavedCodeNotice>;
+      return (
+        <SavedCodeNotice savedCode={problem.savedCode} errorCode={problem.errorCode}>
+          {dismissButton}
+        </SavedCodeNotice>
+      );
     case 'unusable': {
       const { status, imported } = problem;
       return (
@@ -60,7 +72,7 @@ export function LinkProblemNotice({
           icon={problem.errorCode === 'network' ? WifiOff : CloudAlert}
           hue="amber"
           title={t(`fetchFailed.titles.${problem.errorCode}`, { max: MAX_PAGE_MEGABYTES })}
-          message={t(request.code ? 'fetchFailed.messageWithCode' : 'fetchFailed.message')}
+          message={t(`fetchFailed.${getFailureMessageKey(request, problem.errorCode)}`)}
         >
           <Button label={t('common:actions.retry')} onPress={() => onRetry(request)} />
           <Button

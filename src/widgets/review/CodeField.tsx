@@ -1,61 +1,64 @@
+import Link from 'lucide-react-native/icons/link';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFieldStatus } from './useFieldStatus';
-import {
-  hasValidCheckCharacter,
-  isPrescriberToken,
-  isScriptToken,
-} from '../../domain/importing/scriptToken';
+import { hasValidCheckCharacter } from '../../domain/importing/scriptToken';
+import { isConfirmedStatus, isUnusableStatus } from '../../domain/scripts/codeCheck';
 import type { ReviewContext } from '../../features/review/reviewSchema';
 import { parseCodeField } from '../../features/review/scriptValues';
+import { useCodeInput } from '../../features/review/useCodeInput';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
+import { selectCodeCheck } from '../../features/scripts/codeCheckSelectors';
+import { formatMedicationName } from '../../shared/format/formatText';
 import { Banner } from '../../shared/ui/Banner';
 import { TextField } from '../../shared/ui/TextField';
-
-const PREDICTED_FIELDS = ['script.repeatsLeft', 'script.scriptDate', 'script.expiryDate'] as const;
+import { useAppSelector } from '../../store/hooks';
+import { CodeCheckBanner } from '../codeCheck/CodeCheckBanner';
 
 type CodeFieldProps = { context: ReviewContext };
 
 export function CodeField({ context }: CodeFieldProps) {
-  const { t } = useTranslation('review', { keyPrefix: 'script' });
-  const { control, getFieldState, getValues, setValue } = useReviewFormContext();
-  const { field, fieldState } = useController({ control, name: 'script.code' });
+  const { t } = useTranslation(['review', 'scripts']);
+  const { field, fieldState } = useController({
+    control: useReviewFormContext().control,
+    name: 'script.code',
+  });
+  const { changeText, reading } = useCodeInput(context);
   const { code } = parseCodeField(field.value);
-
-  /** An original is a new script, so the values predicted for the medication's next repeat do not apply. */
-  function markAsOriginal() {
-    if (context.mode === 'add' && !context.imported && !getValues('script.isFirstSupplyPending')) {
-      PREDICTED_FIELDS.filter(name => !getFieldState(name).isDirty).forEach(name =>
-        setValue(name, ''),
-      );
-    }
-    setValue('script.isFirstSupplyPending', true);
-  }
-
-  function changeCode(text: string) {
-    field.onChange(text);
-    const nextCode = parseCodeField(text).code;
-    if (nextCode && nextCode !== code && isScriptToken(nextCode) && isPrescriberToken(nextCode)) {
-      markAsOriginal();
-    }
-  }
+  const check = useAppSelector(state => selectCodeCheck(state, code));
+  const { fields, errorCode } = (reading !== 'pending' && reading) || {};
+  const isInDoubt = Boolean(errorCode) || (check !== null && !isConfirmedStatus(check.status));
 
   return (
     <>
       <TextField
         ref={field.ref}
         value={field.value}
-        onChangeText={changeCode}
+        onChangeText={changeText}
         errorMessage={fieldState.error?.message}
-        label={t('code')}
-        placeholder={t('codePlaceholder')}
-        hint={code ? undefined : t('codeHint')}
+        label={t('script.code')}
+        placeholder={t('script.codePlaceholder')}
+        hint={field.value.trim() ? undefined : t('script.codeHint')}
         autoCapitalize="characters"
         status={useFieldStatus(context.imported, 'script.code', 'code')}
       />
+      {reading === 'pending' ? (
+        <Banner tone="neutral" icon={Link} message={t('scripts:codeField.reading')} />
+      ) : (
+        isInDoubt && <CodeCheckBanner check={check} errorCode={errorCode} />
+      )}
+      {fields?.name && !isUnusableStatus(check?.status) && (
+        <Banner
+          tone="accent"
+          icon={Link}
+          message={t('scripts:codeField.read', {
+            name: formatMedicationName({ name: fields.name, strength: fields.strength ?? '' }),
+          })}
+        />
+      )}
       {code !== null && !hasValidCheckCharacter(code) && (
-        <Banner tone="warning" message={t('codeSuspect')} />
+        <Banner tone="warning" message={t('script.codeSuspect')} />
       )}
     </>
   );

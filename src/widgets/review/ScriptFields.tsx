@@ -3,24 +3,27 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CodeField } from './CodeField';
+import { ScriptDateFields } from './ScriptDateFields';
 import { useFieldStatus } from './useFieldStatus';
-import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
-import { MAX_REPEATS } from '../../domain/limits';
-import { countSupplies, getDefaultExpiryDate } from '../../domain/scripts/script';
+import { getDefaultLocation } from '../../domain/scripts/getDefaultLocation';
+import { countSupplies, SCRIPT_LOCATIONS } from '../../domain/scripts/script';
+import { readScriptIdentity } from '../../features/review/readScriptIdentity';
 import { hasScript, type ReviewContext } from '../../features/review/reviewSchema';
-import { getTypedCountingRules } from '../../features/review/reviewValues';
-import { parseCodeField } from '../../features/review/scriptValues';
+import { getBaseScript, getTypedCountingRules } from '../../features/review/reviewValues';
+import { changeFirstSupply } from '../../features/review/scriptEdits';
+import { getScriptLocation } from '../../features/review/scriptValues';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
-import { formatDateWithYear } from '../../shared/format/formatDate';
+import { useScriptUpdate } from '../../features/review/useScriptUpdate';
 import { formatSupplyHint, formatUnit } from '../../shared/format/formatQuantity';
-import { FormDateField, FormSwitch, FormTextField } from '../../shared/forms/FormField';
-import { createIntegerInput } from '../../shared/forms/inputSchemas';
+import { FormSwitch, FormTextField } from '../../shared/forms/FormField';
 import { Banner } from '../../shared/ui/Banner';
+import { ChipGroup } from '../../shared/ui/ChipGroup';
 
 type ScriptFieldsProps = { context: ReviewContext };
 
 export function ScriptFields({ context }: ScriptFieldsProps) {
   const { t } = useTranslation('review', { keyPrefix: 'script' });
+  const { t: tScripts } = useTranslation('scripts');
   const { imported, today } = context;
   const { control } = useReviewFormContext();
   const [script, dosageForm, usesPerUnit, discardAfterDays] = useWatch({
@@ -28,12 +31,10 @@ export function ScriptFields({ context }: ScriptFieldsProps) {
     name: ['script', 'dosageForm', 'usesPerUnit', 'discardAfterDays'],
   });
   const rules = getTypedCountingRules({ dosageForm, usesPerUnit, discardAfterDays });
-  const supplyCount = countSupplies({
-    code: parseCodeField(script.code).code,
-    repeatsLeft: createIntegerInput(0, MAX_REPEATS).safeParse(script.repeatsLeft).data ?? 0,
-    isFirstSupplyPending: script.isFirstSupplyPending,
-  });
-  const defaultExpiryDate = getDefaultExpiryDate(parseCalendarDate(script.scriptDate) ?? today);
+  const baseScript = getBaseScript(context);
+  const supplyCount = countSupplies(readScriptIdentity(script, baseScript, today));
+  const profileLocation = getDefaultLocation(context.allSummaries, context.profileId);
+  const updateScript = useScriptUpdate();
 
   return (
     <>
@@ -66,6 +67,7 @@ export function ScriptFields({ context }: ScriptFieldsProps) {
         control={control}
         name="script.isFirstSupplyPending"
         title={t('isFirstSupplyPending')}
+        onChange={isOn => updateScript(values => changeFirstSupply(values, isOn, context))}
       />
       {hasScript({ isPrescription: true, script }, context) && (
         <Banner
@@ -74,24 +76,22 @@ export function ScriptFields({ context }: ScriptFieldsProps) {
           message={t('supplyCount', { count: supplyCount })}
         />
       )}
-      <FormDateField
-        control={control}
-        name="script.scriptDate"
-        label={t('scriptDate')}
-        hint={script.scriptDate ? undefined : t('scriptDateHint')}
-        maxDate={today}
-        status={useFieldStatus(imported, 'script.scriptDate', 'scriptDate')}
+      <ScriptDateFields context={context} />
+      <ChipGroup
+        label={tScripts('location.label')}
+        options={SCRIPT_LOCATIONS.map(value => ({
+          value,
+          label: tScripts(`location.options.${value}`),
+        }))}
+        value={getScriptLocation(script, baseScript, profileLocation)}
+        onChange={location => updateScript(values => ({ ...values, location }))}
       />
-      <FormDateField
+      <FormTextField
         control={control}
-        name="script.expiryDate"
-        label={t('expiryDate')}
-        hint={
-          script.expiryDate
-            ? undefined
-            : t('expiryHint', { date: formatDateWithYear(defaultExpiryDate) })
-        }
-        status={useFieldStatus(imported, 'script.expiryDate', 'expiryDate')}
+        name="script.supplyIntervalDays"
+        label={tScripts('supplyInterval.label')}
+        hint={tScripts('supplyInterval.hint')}
+        inputMode="numeric"
       />
     </>
   );

@@ -22,6 +22,7 @@ import { QrCode } from '../../shared/ui/QrCode';
 import { StatRow } from '../../shared/ui/StatRow';
 import { useAppSelector } from '../../store/hooks';
 import { CodeSyncWarning } from '../sync/CodeSyncWarning';
+import { CodeCheckRow } from '../codeCheck/CodeCheckRow';
 
 type CodeTicketProps = { medication: Medication; script: UsableScript };
 
@@ -64,6 +65,7 @@ export function CodeTicket({ medication, script }: CodeTicketProps) {
             ]}
           />
         </View>
+        <CodeCheckRow script={script} />
       </Ticket>
       {isBrightened && (
         <View style={styles.caption}>

@@ -5,6 +5,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useTranslation } from 'react-i18next';
 
 import { Ticket } from './Ticket';
@@ -12,15 +13,21 @@ import type { MedicationSummary } from '../../domain/medications/summarizeMedica
 import type { ResolvedScript } from '../../domain/scripts/script';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { formatDateWithYear } from '../../shared/format/formatDate';
+import { i18n } from '../../shared/i18n/i18n';
 import { Button } from '../../shared/ui/Button';
 import { EmptyState } from '../../shared/ui/EmptyState';
+import { DispensedCodeBanner } from '../codeCheck/DispensedCodeBanner';
+import { formatCodeCheck } from '../codeCheck/formatCodeCheck';
 
 type NoCodeTicketProps = { summary: MedicationSummary };
 
 /** Says why there is no code to show, and offers the way to get one. */
-export function NoCodeTicket({ summary: { medication, currentScript } }: NoCodeTicketProps) {
+export function NoCodeTicket({
+  summary: { medication, currentScript, scripts },
+}: NoCodeTicketProps) {
   return (
     <Ticket medication={medication} subtitle={useOwnerLabel(medication.profileId)}>
+      <DispensedCodeBanner scripts={scripts} />
       {currentScript?.state === 'active' ? (
         <AwaitingCode script={currentScript} />
       ) : (
@@ -62,6 +69,22 @@ function AwaitingCode({ script }: AwaitingCodeProps) {
   );
 }
 
+function describeEndedScript(script: ResolvedScript | null) {
+  const t = i18n.getFixedT(null, 'showCode', 'unavailable');
+  if (script?.state === 'invalid' && script.check) {
+    return { icon: TicketX, hue: 'red', message: formatCodeCheck(script.check) } as const;
+  }
+  if (script?.state === 'expired') {
+    const message = t('expired', { date: formatDateWithYear(script.expiryDate) });
+    return { icon: CalendarX, hue: 'red', message } as const;
+  }
+  return {
+    icon: Stethoscope,
+    hue: 'orange',
+    message: t(script ? 'exhausted' : 'missing'),
+  } as const;
+}
+
 type ScriptNeededProps = { medicationId: string; lastScript: ResolvedScript | null };
 
 function ScriptNeeded({ medicationId, lastScript }: ScriptNeededProps) {
@@ -69,21 +92,7 @@ function ScriptNeeded({ medicationId, lastScript }: ScriptNeededProps) {
   const navigation = useNavigation();
   return (
     <>
-      {lastScript?.state === 'expired' ? (
-        <EmptyState
-          icon={CalendarX}
-          hue="red"
-          title={t('title')}
-          message={t('expired', { date: formatDateWithYear(lastScript.expiryDate) })}
-        />
-      ) : (
-        <EmptyState
-          icon={Stethoscope}
-          hue="orange"
-          title={t('title')}
-          message={t(lastScript ? 'exhausted' : 'missing')}
-        />
-      )}
+      <EmptyState title={t('title')} {...describeEndedScript(lastScript)} />
       <Button
         icon={Plus}
         label={t('addScript')}

@@ -1,0 +1,123 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MoveTargetList } from './MoveTargetList';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { chooseSaveMode } from '../../domain/scripts/chooseSaveMode';
+import type { ResolvedScript } from '../../domain/scripts/script';
+import { isReactivatable } from '../../domain/scripts/scriptQueries';
+import { isPartialRemoval, isRemovable } from '../../domain/scripts/scriptRemoval';
+import { useAction } from '../../features/actions/useAction';
+import { selectActiveSummaries } from '../../features/medications/medicationSelectors';
+import { deleteScript, moveScript, reactivateScript } from '../../features/scripts/scriptThunks';
+import { selectToday } from '../../features/session/sessionSelectors';
+import { formatDateWithYear } from '../../shared/format/formatDate';
+import { formatMedicationName } from '../../shared/format/formatText';
+import { Dialog } from '../../shared/ui/Dialog';
+import { ListRow } from '../../shared/ui/ListRow';
+import { RowGroup } from '../../shared/ui/RowGroup';
+import { Sheet } from '../../shared/ui/Sheet';
+import { useAppSelector } from '../../store/hooks';
+import { MedicationSheet } from '../medication/MedicationSheet';
+
+type ScriptActionsSheetProps = {
+  isOpen: boolean;
+  summary: MedicationSummary;
+  script: ResolvedScript;
+  onClose: () => void;
+};
+
+/** Reactivates, moves or deletes a script, each with Undo. */
+export function ScriptActionsSheet({ isOpen, summary, script, onClose }: ScriptActionsSheetProps) {
+  const { t } = useTranslation(['scripts', 'cardDetail']);
+  const { runUndoableAction } = useAction();
+  const today = useAppSelector(selectToday);
+  const [step, setStep] = useState<'menu' | 'move' | 'reactivation'>('menu');
+  const { medication } = summary;
+  const otherSummaries = useAppSelector(selectActiveSummaries).filter(
+    other => other.medication.id !== medication.id,
+  );
+  const canRemove = isRemovable(summary.scripts, script);
+  const canMove = canRemove && script.state !== 'exhausted' && otherSummaries.length > 0;
+
+  function closeSheet() {
+    setStep('menu');
+    onClose();
+  }
+
+  function moveToMedication(target: MedicationSummary) {
+    const isSuperseded = chooseSaveMode(target, script, today).mode === 'keepCurrent';
+    const message = t(isSuperseded ? 'actions.movedToEarlier' : 'actions.moved', {
+      name: formatMedicationName(target.medication),
+    });
+    runUndoableAction(moveScript(script, target.medication.id), message, closeSheet);
+  }
+
+  return (
+    <>
+      <MedicationSheet
+        isOpen={isOpen && step === 'menu'}
+        title={t('cardDetail:scripts.title', { date: formatDateWithYear(script.scriptDate) })}
+        medication={medication}
+        onClose={closeSheet}
+      >
+        <RowGroup isPlain>
+          {isReactivatable(script, today) && (
+            <ListRow
+              icon={RotateCcw}
+              title={t('cardDetail:scripts.reactivate')}
+              onPress={() => setStep('reactivation')}
+            />
+          )}
+          {canMove && (
+            <ListRow
+              icon={ArrowRightLeft}
+              title={t('actions.move')}
+              subtitle={t('actions.moveDetail')}
+              onPress={() => setStep('move')}
+            />
+          )}
+          {canRemove && (
+            <ListRow
+              icon={Trash}
+              tone="danger"
+              title={t('actions.delete')}
+              subtitle={t(
+                isPartialRemoval(summary, script)
+                  ? 'actions.partialDeleteDetail'
+                  : 'actions.deleteDetail',
+              )}
+              onPress={() =>
+                runUndoableAction(deleteScript(script), t('actions.deleted'), closeSheet)
+              }
+            />
+          )}
+        </RowGroup>
+      </MedicationSheet>
+      <Sheet isOpen={isOpen && step === 'move'} title={t('actions.moveTitle')} onClose={closeSheet}>
+        <MoveTargetList
+          summaries={otherSummaries}
+          profileId={medication.profileId}
+          onSelect={moveToMedication}
+        />
+      </Sheet>
+      <Dialog
+        isOpen={isOpen && step === 'reactivation'}
+        title={t('cardDetail:scripts.reactivateTitle')}
+        message={t('cardDetail:scripts.reactivateMessage')}
+        confirmLabel={t('cardDetail:scripts.reactivateConfirm')}
+        onConfirm={() =>
+          runUndoableAction(
+            reactivateScript(medication.id, script.id),
+            t('cardDetail:scripts.reactivated'),
+            closeSheet,
+          )
+        }
+        onClose={closeSheet}
+      />
+    </>
+  );
+}
