@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createSampleCode } from '../../dev/samples/createSampleCode';
 import { createSampleLink, SAMPLE_SCRIPTS, SAMPLE_TEXTS } from '../../dev/samples/sampleLinks';
-import { addSampleMedication } from '../../dev/samples/sampleThunks';
+import { addSampleMedication, addSampleScript } from '../../dev/samples/sampleThunks';
 import { recordCodeCheck } from '../../src/features/scripts/scriptThunks';
 import { launchWithCard } from '../launchWithCard';
 import { fillField, pressButton, pressControl } from '../renderApp';
@@ -26,7 +26,7 @@ describe('Check with eRx', () => {
   it('is offered for a code that was never checked', async () => {
     await showCode();
 
-    expect(screen.getByText('This code hasn’t been checked with eRx')).toBeVisible();
+    expect(screen.getByText('This code hasn’t been checked')).toBeVisible();
   });
 
   it('fetches once per tap', async () => {
@@ -49,12 +49,13 @@ describe('Check with eRx', () => {
 
 describe('the Code field', () => {
   it('reads a pasted message', async () => {
-    await launchWithCard({});
-    await openScriptForm();
+    await launchWithCard({ script: {} });
+    await pressControl('tab', 'Scripts');
+    await pressButton('Edit script');
 
     await fillField('Code', SAMPLE_TEXTS.repeatMessage);
 
-    await screen.findByText(/^This link is for Atorvastatin 40 mg/);
+    await screen.findByText(/^This link is for Atorvastatin 40 mg, not Metformin/);
     expect(screen.getByLabelText('Repeats left')).toHaveDisplayValue('2');
   });
 
@@ -65,6 +66,21 @@ describe('the Code field', () => {
     await fillField('Code', REPEAT_CODE);
 
     expect(screen.getByText(/^eRx says this script was cancelled/)).toBeVisible();
+  });
+});
+
+describe('the Scripts segment', () => {
+  it('reactivates a superseded script after a confirmation', async () => {
+    await launchWithCard({ script: { code } }, ({ dispatch }, id) =>
+      dispatch(addSampleScript(id, { code: REPEAT_CODE, repeatsLeft: 4 })),
+    );
+    await pressControl('tab', 'Scripts');
+    await pressButton(/^Saved /);
+    await pressButton('Use this script again');
+
+    await pressButton('Make it active');
+
+    expect(await screen.findByText(/5 repeats left/)).toBeVisible();
   });
 });
 

@@ -3,7 +3,7 @@ import { type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
 import { compareStrings } from '../collections';
 import type { MissedDose } from '../missedDoses/findMissedDose';
 import type { ResolvedScript } from '../scripts/script';
-import { getRepeatsLeft } from '../scripts/scriptQueries';
+import { getRepeatsLeft, hasEndedEarly } from '../scripts/scriptQueries';
 import type { Owing } from '../stock/owing';
 
 export const EXPIRY_WARNING_DAYS = 30;
@@ -38,7 +38,7 @@ export function listAttentionReasons(
     owing: openOwings.length > 0,
     expiry:
       renewalScript !== null &&
-      renewalScript.state !== 'exhausted' &&
+      !hasEndedEarly(renewalScript) &&
       countDaysBetween(today, renewalScript.expiryDate) <= EXPIRY_WARNING_DAYS,
     repeatsOut: renewalScript !== null && getRepeatsLeft(renewalScript) === 0,
   };

@@ -5,6 +5,7 @@ import { groupBy } from '../collections';
 import { getRunOutDate } from '../forecast/forecastMedication';
 import { EXPIRY_WARNING_DAYS } from '../medications/attention';
 import type { MedicationSummary } from '../medications/summarizeMedication';
+import { hasEndedEarly } from '../scripts/scriptQueries';
 import { assessRenewal } from '../visit/assessRenewal';
 
 const OWING_DELAY_DAYS = 3;
@@ -38,7 +39,7 @@ function listOwings({ openOwings }: MedicationSummary): Occurrence[] {
 }
 
 function listExpiries({ renewalScript }: MedicationSummary): Occurrence[] {
-  if (!renewalScript || renewalScript.state === 'exhausted') {
+  if (!renewalScript || hasEndedEarly(renewalScript)) {
     return [];
   }
   // The key omits the script's id, which changes with each repeat.

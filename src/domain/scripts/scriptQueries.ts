@@ -39,9 +39,14 @@ export function findCurrentScript(scripts: readonly ResolvedScript[]): ResolvedS
   );
 }
 
-/** The `repeatsLeft` field of an exhausted or invalid script holds the count from before it ended. */
+/** True for a script that ended before its expiry date, which therefore no longer matters. */
+export function hasEndedEarly({ state }: ResolvedScript): boolean {
+  return state === 'exhausted' || state === 'invalid';
+}
+
+/** The `repeatsLeft` field of a script that has ended still holds the count from before. */
 export function getRepeatsLeft(script: ResolvedScript): number {
-  return script.state === 'exhausted' || script.state === 'invalid' ? 0 : script.repeatsLeft;
+  return hasEndedEarly(script) ? 0 : script.repeatsLeft;
 }
 
 /** Returns the scripts that still have supplies, in the order that they will be used. */

@@ -2,7 +2,7 @@ import { importScriptLink, type LinkRequest } from './importScriptLink';
 import { readScriptLink } from './readScriptLink';
 import { createSampleLink, SAMPLE_SCRIPTS } from '../../../dev/samples/sampleLinks';
 import { addSampleMedication } from '../../../dev/samples/sampleThunks';
-import { FakeScriptPageService } from '../../../dev/scriptPage.fake';
+import { type FakeScriptPageService } from '../../../dev/scriptPage.fake';
 import { exportBackupText, restoreBackupText } from '../../../test/backups';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { createSyncedPair, syncInOrder } from '../../../test/sync/syncDevices';

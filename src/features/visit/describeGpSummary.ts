@@ -3,7 +3,11 @@ import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Pause } from '../../domain/schedules/pause';
 import type { ResolvedScript } from '../../domain/scripts/script';
-import { getRepeatsLeft, listCollectableScripts } from '../../domain/scripts/scriptQueries';
+import {
+  getRepeatsLeft,
+  hasEndedEarly,
+  listCollectableScripts,
+} from '../../domain/scripts/scriptQueries';
 import type { Renewal } from '../../domain/visit/assessRenewal';
 import type { Visit } from '../../domain/visit/prepareVisit';
 import { formatDateWithYear, formatShortDate } from '../../shared/format/formatDate';
@@ -62,7 +66,7 @@ function listDoseNotes(summary: MedicationSummary, today: CalendarDate): string[
 }
 
 function describeScript(script: ResolvedScript, today: CalendarDate): ScriptEntry {
-  const isUnused = script.isFirstSupplyPending && script.state !== 'exhausted';
+  const isUnused = script.isFirstSupplyPending && !hasEndedEarly(script);
   const count = getRepeatsLeft(script);
   const repeats = t(isUnused ? 'firstSupplyAndRepeats' : 'repeatsLeft', { count });
   const date = formatDateWithYear(script.expiryDate);

@@ -14,7 +14,6 @@ import { joinDetails } from '../../shared/format/formatText';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
-import { Columns } from '../../shared/ui/Columns';
 import { StatRow } from '../../shared/ui/StatRow';
 import { WrapRow } from '../../shared/ui/WrapRow';
 import { CodeCheckBanner } from '../codeCheck/CodeCheckBanner';
@@ -38,7 +37,7 @@ export function ScriptCard({ summary, script, isEditable }: ScriptCardProps) {
           </AppText>
           <ScriptStateBadge state={state} />
         </WrapRow>
-        <AppText variant="secondary" color="textSecondary">
+        <AppText variant="secondary" style={styles.action} color="textSecondary">
           {joinDetails(
             script.prescriber,
             t(`sources.${script.source}`),
@@ -62,7 +61,7 @@ export function ScriptCard({ summary, script, isEditable }: ScriptCardProps) {
       {state === 'invalid' && <CodeCheckBanner check={check} />}
       {isCollectable(script) && <CodeCheckRow script={script} />}
       {isEditable && (
-        <Columns>
+        <WrapRow>
           {!script.isUsed && (
             <Button
               isSmall
@@ -76,10 +75,11 @@ export function ScriptCard({ summary, script, isEditable }: ScriptCardProps) {
           <Button
             isSmall
             variant="neutral"
+            style={styles.action}
             label={tScripts(script.isUsed ? 'actions.delete' : 'actions.open')}
             onPress={() => setIsSheetOpen(true)}
           />
-        </Columns>
+        </WrapRow>
       )}
       <ScriptActionsSheet
         isOpen={isSheetOpen}
@@ -91,4 +91,7 @@ export function ScriptCard({ summary, script, isEditable }: ScriptCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ header: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  header: { justifyContent: 'space-between' },
+  action: { flexGrow: 1 },
+});

@@ -2,6 +2,7 @@ import Link from 'lucide-react-native/icons/link';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { LinkMedicationBanner } from './LinkMedicationBanner';
 import { useFieldStatus } from './useFieldStatus';
 import { hasValidCheckCharacter } from '../../domain/importing/scriptToken';
 import { isConfirmedStatus, isUnusableStatus } from '../../domain/scripts/codeCheck';
@@ -10,7 +11,6 @@ import { parseCodeField } from '../../features/review/scriptValues';
 import { useCodeInput } from '../../features/review/useCodeInput';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
 import { selectCodeCheck } from '../../features/scripts/codeCheckSelectors';
-import { formatMedicationName } from '../../shared/format/formatText';
 import { Banner } from '../../shared/ui/Banner';
 import { TextField } from '../../shared/ui/TextField';
 import { useAppSelector } from '../../store/hooks';
@@ -49,13 +49,7 @@ export function CodeField({ context }: CodeFieldProps) {
         isInDoubt && <CodeCheckBanner check={check} errorCode={errorCode} />
       )}
       {fields?.name && !isUnusableStatus(check?.status) && (
-        <Banner
-          tone="accent"
-          icon={Link}
-          message={t('scripts:codeField.read', {
-            name: formatMedicationName({ name: fields.name, strength: fields.strength ?? '' }),
-          })}
-        />
+        <LinkMedicationBanner fields={fields} medication={context.summary?.medication} />
       )}
       {code !== null && !hasValidCheckCharacter(code) && (
         <Banner tone="warning" message={t('script.codeSuspect')} />

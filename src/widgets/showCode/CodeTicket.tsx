@@ -21,8 +21,8 @@ import { Icon } from '../../shared/ui/Icon';
 import { QrCode } from '../../shared/ui/QrCode';
 import { StatRow } from '../../shared/ui/StatRow';
 import { useAppSelector } from '../../store/hooks';
-import { CodeSyncWarning } from '../sync/CodeSyncWarning';
 import { CodeCheckRow } from '../codeCheck/CodeCheckRow';
+import { CodeSyncWarning } from '../sync/CodeSyncWarning';
 
 type CodeTicketProps = { medication: Medication; script: UsableScript };
 
