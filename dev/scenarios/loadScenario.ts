@@ -1,18 +1,20 @@
+import { seedBoxShortfall } from './boxScenarios';
 import { seedLapsedSubscription, seedSubscribedCarer } from './carerScenarios';
 import type { Scenario } from './Scenario';
+import { seedFreeLimit } from './seedFreeLimit';
+import { seedShortages } from './seedShortages';
 import { createStore } from '../../src/app/createStore';
 import { getLocalDate } from '../../src/domain/calendar/calendarDate';
 import { openDatabase } from '../../src/features/session/openDatabase';
 import { updateDeviceSettings } from '../../src/features/settings/settingsThunks';
 import type { FakeServices } from '../createFakeServices';
-import { seedBoxShortfall } from './boxScenarios';
-import { seedFreeLimit } from './seedFreeLimit';
 
 const SCENARIOS = {
   empty: null,
   freeLimit: seedFreeLimit,
   subscribedCarer: seedSubscribedCarer,
   boxShortfall: seedBoxShortfall,
+  shortages: seedShortages,
   lapsedSubscription: seedLapsedSubscription,
 } satisfies Record<string, Scenario | null>;
 

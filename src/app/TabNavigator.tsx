@@ -8,6 +8,7 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { VisitPrepScreen } from '../screens/visit/VisitPrepScreen';
 import type { TabParamList } from '../shared/navigation/routes';
+import { DoseQuestionSheet } from '../widgets/missedDoses/DoseQuestionSheet';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -19,11 +20,14 @@ export function TabNavigator() {
   useIncomingShares();
 
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Box" component={BoxScreen} />
-      <Tab.Screen name="VisitPrep" component={VisitPrepScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Box" component={BoxScreen} />
+        <Tab.Screen name="VisitPrep" component={VisitPrepScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+      </Tab.Navigator>
+      <DoseQuestionSheet />
+    </>
   );
 }

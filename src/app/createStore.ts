@@ -4,6 +4,7 @@ import { startBillingListeners } from '../features/billing/startBillingListeners
 import { startDataListeners } from '../features/data/startDataListeners';
 import { startFutureEntryListener } from '../features/futureEntries/startFutureEntryListener';
 import { startLockListeners } from '../features/lock/startLockListeners';
+import { startDoseQuestionListener } from '../features/missedDoses/startDoseQuestionListener';
 import { startReminderListeners } from '../features/reminders/startReminderListeners';
 import { openDatabase } from '../features/session/openDatabase';
 import { watchLifecycle } from '../features/session/watchLifecycle';
@@ -39,6 +40,7 @@ export function createStore(services: Services) {
     startBillingListeners(listeners.startListening);
     startDataListeners(listeners.startListening);
     startFutureEntryListener(listeners.startListening);
+    startDoseQuestionListener(listeners.startListening);
     startLockListeners(listeners.startListening);
     startReminderListeners(listeners.startListening);
     startSyncListeners(listeners.startListening);

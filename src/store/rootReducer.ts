@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
+import { doseQuestionsSlice } from './doseQuestionsSlice';
 import { lockSlice } from './lockSlice';
 import { recordsSlice } from './recordsSlice';
 import { remindersSlice } from './remindersSlice';
@@ -8,6 +9,7 @@ import { syncSlice } from './syncSlice';
 import { toastSlice } from './toastSlice';
 
 export const rootReducer = combineSlices(
+  doseQuestionsSlice,
   lockSlice,
   recordsSlice,
   remindersSlice,

@@ -12,7 +12,7 @@ import {
 import { toEpochDay } from '../calendar/calendarDate';
 import { toQuantity } from '../quantity/quantity';
 import { listReminderItems } from '../reminders/listReminderItems';
-import { findNextDoseDay } from '../schedules/doseTimeline';
+import { findNextDoseDay, getDoseAmount } from '../schedules/doseTimeline';
 
 const FORTNIGHTLY = createDoses(
   { morning: 1 },
@@ -64,6 +64,18 @@ describe('a pickup of 2 on day 17, after the dose of day 14 was missed', () => {
 
   it('keeps the weekday of a weekly dose that is taken late', () => {
     expect(summarize([createOutcome(14, 17, 17)], 17, MONDAYS).runOutDate).toBe(getDay(28));
+  });
+
+  it('moves a weekly dose again after its planned date was missed', () => {
+    const outcomes = [createOutcome(14, 16, 15), createOutcome(16, 17, 17)];
+
+    expect(summarize(outcomes, 18, MONDAYS).totalQuantity).toBe(toQuantity(1));
+  });
+
+  it('does not double a weekly dose that moves to its next weekday', () => {
+    const { timeline } = summarize([createOutcome(14, 21, 17)], 17, MONDAYS);
+
+    expect(getDoseAmount(timeline, toEpochDay(getDay(21)), 'morning')).toBe(toQuantity(1));
   });
 
   it('ignores an answer that was given with the clock a year ahead', () => {

@@ -4,6 +4,7 @@ import {
   type MedicationDraft,
   planMedicationSave,
 } from '../../domain/medications/planMedicationSave';
+import type { Quantity } from '../../domain/quantity/quantity';
 import { deleteRecord, putRecord } from '../../domain/records/recordChange';
 import type { TableName } from '../../domain/records/tables';
 import { RuleError } from '../../domain/RuleError';
@@ -63,6 +64,12 @@ export function unarchiveMedication(medicationId: string, count: StockCount): Co
       planRecount(summary, count, context),
     ];
   });
+}
+
+export function setPackSize(medicationId: string, unitsPerPack: Quantity): CommitThunk {
+  return commitChanges('packSizeSet', state => [
+    putRecord('medications', { ...requireSummary(state, medicationId).medication, unitsPerPack }),
+  ]);
 }
 
 export function deleteMedication(medicationId: string): CommitThunk {

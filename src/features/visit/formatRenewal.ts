@@ -6,7 +6,7 @@ import { i18n } from '../../shared/i18n/i18n';
 
 const t = i18n.getFixedT(null, 'visit');
 
-/** "No repeats left" or "Expires 20 Feb". */
+/** "No repeats left" or "Script expires 20 Feb". */
 export function formatRenewalReason(reason: RenewalReason, today: CalendarDate): string {
   return 'expiryDate' in reason
     ? t(`reasons.${reason.kind}`, { date: formatShortDate(reason.expiryDate, today) })

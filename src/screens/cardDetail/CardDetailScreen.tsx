@@ -24,6 +24,7 @@ import { HistorySegment } from '../../widgets/cardDetail/HistorySegment';
 import { ScriptsSegment } from '../../widgets/cardDetail/ScriptsSegment';
 import { UnarchiveButton } from '../../widgets/cardDetail/UnarchiveButton';
 import { MedicationCheckCard } from '../../widgets/damage/MedicationCheckCard';
+import { DoseQuestionSheet } from '../../widgets/missedDoses/DoseQuestionSheet';
 import { ReadOnlyBanner } from '../../widgets/profiles/ReadOnlyBanner';
 
 const SEGMENTS = ['forecast', 'scripts', 'history'] as const;
@@ -70,6 +71,7 @@ function CardDetail({ summary }: CardDetailProps) {
       footer={archivedDate ? <UnarchiveButton summary={summary} /> : mainActions}
     >
       <CardHeading summary={summary} />
+      <DoseQuestionSheet />
       {isReadOnly && <ReadOnlyBanner profileId={profileId} />}
       <MedicationCheckCard summary={summary} />
       {archivedDate !== null && (

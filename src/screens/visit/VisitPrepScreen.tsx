@@ -14,6 +14,7 @@ import { EmptyState } from '../../shared/ui/EmptyState';
 import { Screen } from '../../shared/ui/Screen';
 import { useAppSelector } from '../../store/hooks';
 import { ProfileSwitcher } from '../../widgets/profiles/ProfileSwitcher';
+import { PackSizeBanner } from '../../widgets/stock/PackSizeBanner';
 import { AppointmentCard } from '../../widgets/visit/AppointmentCard';
 import { OtherMedicationList } from '../../widgets/visit/OtherMedicationList';
 import { RenewalList } from '../../widgets/visit/RenewalList';
@@ -41,6 +42,9 @@ export function VisitPrepScreen() {
         <>
           <AppointmentCard profileId={profile.id} visit={visit} />
           <RenewalList visit={visit} />
+          {visit.unassessedSummaries.map(summary => (
+            <PackSizeBanner key={summary.medication.id} summary={summary} />
+          ))}
           {!shouldPinButtons && exportButtons}
           <OtherMedicationList visit={visit} />
         </>

@@ -1,7 +1,10 @@
 import { formatDate, formatShortDate } from './formatDate';
-import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { formatQuantity } from './formatQuantity';
+import { type CalendarDate, fromEpochDay, toEpochDay } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { MissedDose } from '../../domain/missedDoses/findMissedDose';
+import type { DoseMove } from '../../domain/schedules/buildDoseSeries';
+import { findNextDoseDay } from '../../domain/schedules/doseTimeline';
 import { i18n } from '../i18n/i18n';
 
 const t = i18n.getFixedT(null, 'shortage');
@@ -14,6 +17,18 @@ export function formatMissedDose({ firstDueDate }: MissedDose, today: CalendarDa
 /** "The dose due Wed 17 Mar fell during a pause." */
 export function explainMissedDose({ cause, dueDate }: MissedDose, today: CalendarDate): string {
   return t(`explanations.${cause}`, { date: formatDate(dueDate, today) });
+}
+
+/** "The dose after it is due Sat 3 Apr" */
+export function formatFollowingDose(
+  { timeline }: MedicationSummary,
+  { dueDate, takenDate }: DoseMove,
+  today: CalendarDate,
+): string {
+  const day = findNextDoseDay(timeline, toEpochDay(takenDate ?? dueDate) + 1);
+  return day === null
+    ? t('question.noFollowingDose')
+    : t('question.followingDose', { date: formatDate(fromEpochDay(day), today) });
 }
 
 /** "Ran out 22 Mar, by our count". Null while the stock can supply today's doses. */
@@ -32,4 +47,19 @@ export function formatShortage(
     default:
       return null;
   }
+}
+
+/** Says why a medication is short, or what corrects its count. Null if its badges say enough. */
+export function explainShortage(summary: MedicationSummary, today: CalendarDate): string | null {
+  const { missedDose, stockStatus, medication } = summary;
+  const { expiredQuantity } = summary.balance.level;
+  if (missedDose) {
+    return explainMissedDose(missedDose, today);
+  }
+  if (stockStatus !== 'sufficient' && expiredQuantity > 0) {
+    return t('explanations.expired', {
+      quantity: formatQuantity(expiredQuantity, medication.unit),
+    });
+  }
+  return stockStatus === 'ranOut' ? t('explanations.ranOut') : null;
 }

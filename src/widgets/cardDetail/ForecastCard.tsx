@@ -6,6 +6,7 @@ import { StockChart } from './StockChart';
 import { addDays, type CalendarDate, countDaysBetween } from '../../domain/calendar/calendarDate';
 import type { Forecast } from '../../domain/forecast/forecastMedication';
 import { formatDate } from '../../shared/format/formatDate';
+import { explainShortage } from '../../shared/format/formatShortage';
 import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
@@ -14,6 +15,7 @@ import { WrapRow } from '../../shared/ui/WrapRow';
 import { BadgeList } from '../medication/BadgeList';
 import { getHeadline, listChartStats } from '../medication/describeForecast';
 import { listBadges } from '../medication/listBadges';
+import { ShortageActions } from '../stock/ShortageActions';
 import { UsedOneButton } from '../stock/UsedOneButton';
 
 function countChartDays(forecast: Forecast, today: CalendarDate): number {
@@ -29,6 +31,7 @@ export function ForecastCard({ summary, today, isEditable }: SegmentProps) {
   const { qualifier, figure, caption } = getHeadline(summary);
   const dayCount = countChartDays(forecast, today);
   const stats = listChartStats(summary, today);
+  const explanation = explainShortage(summary, today);
 
   return (
     <Card style={styles.card}>
@@ -53,7 +56,13 @@ export function ForecastCard({ summary, today, isEditable }: SegmentProps) {
         />
       )}
       {stats.length > 0 && <StatRow stats={stats} />}
-      {isEditable && <UsedOneButton summary={summary} />}
+      {explanation ? (
+        <AppText variant="secondary" color="textSecondary">
+          {explanation}
+        </AppText>
+      ) : null}
+      <ShortageActions summary={summary} isDetailView />
+      {isEditable && totalQuantity > 0 && <UsedOneButton summary={summary} />}
     </Card>
   );
 }

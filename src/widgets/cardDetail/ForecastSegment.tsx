@@ -6,6 +6,7 @@ import { OwingRow } from './OwingRow';
 import type { SegmentProps } from './SegmentProps';
 import { StockRow } from './StockRow';
 import { fromEpochDay } from '../../domain/calendar/calendarDate';
+import { isSupplyQuantityMissing } from '../../domain/medications/getSupplyQuantity';
 import { isActiveMedication } from '../../domain/medications/medication';
 import { hasPauseEnded } from '../../domain/schedules/pause';
 import { listUseByDates } from '../../domain/stock/stockBatch';
@@ -16,6 +17,7 @@ import { formatQuantity, formatSupply } from '../../shared/format/formatQuantity
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { PauseRow } from '../pauses/PauseRow';
+import { PackSizeBanner } from '../stock/PackSizeBanner';
 
 export function ForecastSegment(props: SegmentProps) {
   const { t } = useTranslation('cardDetail', { keyPrefix: 'rows' });
@@ -36,6 +38,7 @@ export function ForecastSegment(props: SegmentProps) {
   return (
     <>
       {isActiveMedication(medication) && <ForecastCard {...props} />}
+      {isEditable && isSupplyQuantityMissing(summary) && <PackSizeBanner summary={summary} />}
       {pauses.length > 0 && (
         <RowGroup>
           {pauses.map(pause => (

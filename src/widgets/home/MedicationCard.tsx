@@ -24,6 +24,7 @@ import {
   listScriptStats,
 } from '../medication/describeForecast';
 import { listBadges } from '../medication/listBadges';
+import { ShortageActions } from '../stock/ShortageActions';
 import { UsedOneButton } from '../stock/UsedOneButton';
 
 type MedicationCardProps = {
@@ -37,7 +38,7 @@ function MedicationCardView({ summary, today, onOpen }: MedicationCardProps) {
   const { medication, forecast } = summary;
   const doses = joinDetails(
     formatCurrentDoses(summary.regimen, medication.unit, today),
-    formatNextDose(summary.timeline, today),
+    !summary.missedDose && formatNextDose(summary.timeline, today),
   );
   const headline = getHeadline(summary);
   const stats = [...listDateStats(summary, today), ...listScriptStats(summary, today)];
@@ -103,7 +104,8 @@ function MedicationCardView({ summary, today, onOpen }: MedicationCardProps) {
         ) : null}
         <BadgeList badges={badges} />
       </PressableScale>
-      {findAsNeededAmount(summary.regimen) !== null && (
+      <ShortageActions summary={summary} style={styles.quickAction} />
+      {findAsNeededAmount(summary.regimen) !== null && summary.totalQuantity > 0 && (
         <View style={styles.quickAction}>
           <UsedOneButton summary={summary} />
         </View>

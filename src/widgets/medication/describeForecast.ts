@@ -38,15 +38,15 @@ export function formatHeadline({ qualifier = '', figure, caption }: Headline): s
   return `${qualifier} ${figure} ${caption}`.trim();
 }
 
-function getRunOutLabel(runOutDate: CalendarDate, today: CalendarDate): string {
-  return t(runOutDate < today ? 'ranOut' : 'runsOut');
-}
-
 export function listDateStats({ forecast }: MedicationSummary, today: CalendarDate): StatProps[] {
+  // A run-out date that has passed is in the badge.
+  if (forecast.kind === 'runsOut' && forecast.runOutDate < today) {
+    return [{ label: t('reorder'), value: t('now') }];
+  }
   if (forecast.kind === 'runsOut') {
     return [
       {
-        label: getRunOutLabel(forecast.runOutDate, today),
+        label: t('runsOut'),
         value: formatShortDate(forecast.runOutDate, today),
       },
       { label: t('reorder'), value: formatShortDate(forecast.reorderDate, today) },
@@ -70,12 +70,12 @@ export function listChartStats(summary: MedicationSummary, today: CalendarDate):
     label: i18n.t('dates.today'),
     value: formatQuantity(totalQuantity, medication.unit),
   };
-  if (forecast.kind === 'runsOut') {
+  if (forecast.kind === 'runsOut' && forecast.runOutDate >= today) {
     return [
       todayStat,
       { label: t('reorder'), value: formatDate(forecast.reorderDate, today), color: 'warning' },
       {
-        label: getRunOutLabel(forecast.runOutDate, today),
+        label: t('runsOut'),
         value: formatDate(forecast.runOutDate, today),
         color: 'danger',
       },

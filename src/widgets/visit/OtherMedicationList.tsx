@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Visit } from '../../domain/visit/prepareVisit';
 import { formatCurrentDoses } from '../../shared/format/formatDoses';
+import { formatShortage } from '../../shared/format/formatShortage';
+import { joinDetails } from '../../shared/format/formatText';
 import { MedicationRow } from '../../shared/ui/MedicationRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
@@ -23,19 +26,25 @@ export function OtherMedicationList({ visit }: OtherMedicationListProps) {
     return null;
   }
 
+  function renderRow(summary: MedicationSummary) {
+    const { medication, regimen } = summary;
+    return (
+      <MedicationRow
+        key={medication.id}
+        medication={medication}
+        subtitle={joinDetails(
+          formatCurrentDoses(regimen, medication.unit, visit.today),
+          formatShortage(summary, visit.today),
+        )}
+        onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}
+      />
+    );
+  }
+
   return (
     <>
       <SectionTitle title={t('otherMedications')} />
-      <RowGroup>
-        {summaries.map(({ medication, regimen }) => (
-          <MedicationRow
-            key={medication.id}
-            medication={medication}
-            subtitle={formatCurrentDoses(regimen, medication.unit, visit.today)}
-            onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}
-          />
-        ))}
-      </RowGroup>
+      <RowGroup>{summaries.map(renderRow)}</RowGroup>
     </>
   );
 }

@@ -12,10 +12,10 @@ type RenewalListProps = { visit: Visit };
 
 export function RenewalList({ visit }: RenewalListProps) {
   const { t } = useTranslation('visit');
-  const { appointmentDate, prescriberGroups, renewalCount } = visit;
+  const { appointmentDate, prescriberGroups, renewalCount, unassessedSummaries } = visit;
 
   if (renewalCount === 0) {
-    return (
+    return unassessedSummaries.length > 0 ? null : (
       <EmptyState
         icon={CircleCheck}
         hue="teal"
