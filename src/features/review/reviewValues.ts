@@ -85,7 +85,7 @@ export function createReviewValues(sources: ReviewSources): ReviewValues {
       fields?.prescriber ?? sources.editedScript?.prescriber ?? medication?.prescriber ?? '',
     dosageForm: { form, unit },
     isPrescription: sources.isScriptExpected || (medication?.isPrescription ?? true),
-    usesPerUnit: formatQuantityInput(medication?.usesPerUnit, unit),
+    usesPerUnit: formatQuantityInput((medication ?? fields)?.usesPerUnit, unit),
     unitsPerPack: formatQuantityInput(medication?.unitsPerPack, unit),
     discardAfterDays: String(medication?.discardAfterDays ?? ''),
     lowStockLevel: formatQuantityInput(medication?.lowStockLevel, unit),
