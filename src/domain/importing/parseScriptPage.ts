@@ -26,9 +26,10 @@ export function pickMedicationFields({
   name,
   strength,
   form,
+  usesPerUnit,
   prescriber,
 }: ImportedFields): ImportedFields {
-  return omitAbsentFields({ name, strength, form, prescriber });
+  return omitAbsentFields({ name, strength, form, usesPerUnit, prescriber });
 }
 
 /** Reads the page by its visible labels. `linkCode` is the token in the page's link, if it has one. */
