@@ -106,6 +106,25 @@ describe('the count in Review', () => {
   });
 });
 
+describe('the quantity per supply in Review', () => {
+  it('converts 25 pens to 7,500 units', async () => {
+    const services = await launchWithCard({
+      form: 'pen',
+      unit: 'unit',
+      usesPerUnit: toQuantity(300),
+      script: { quantity: null },
+    });
+    await pressButton('More actions');
+    await pressButton('Edit medicine');
+    await fillField('Quantity per supply', '25');
+    await pressButton(/Enter Quantity per supply in pens/);
+
+    await pressButton('Save');
+
+    expect((await loadSummary(services)).currentScript?.quantity).toBe(toQuantity(7500));
+  });
+});
+
 describe('counting all medications', () => {
   let services: FakeServices;
 

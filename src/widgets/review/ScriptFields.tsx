@@ -14,8 +14,8 @@ import { changeFirstSupply } from '../../features/review/scriptEdits';
 import { getScriptLocation } from '../../features/review/scriptValues';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
 import { useScriptUpdate } from '../../features/review/useScriptUpdate';
-import { formatSupplyHint, formatUnit } from '../../shared/format/formatQuantity';
 import { FormSwitch, FormTextField } from '../../shared/forms/FormField';
+import { FormQuantityField } from '../../shared/forms/FormQuantityField';
 import { Banner } from '../../shared/ui/Banner';
 import { ChipGroup } from '../../shared/ui/ChipGroup';
 
@@ -46,13 +46,11 @@ export function ScriptFields({ context }: ScriptFieldsProps) {
         status={useFieldStatus(imported, 'prescriber', 'prescriber')}
       />
       <CodeField context={context} />
-      <FormTextField
+      <FormQuantityField
         control={control}
         name="script.quantity"
+        medication={rules}
         label={t('quantity')}
-        hint={formatSupplyHint(script.quantity, rules)}
-        inputMode="decimal"
-        suffix={formatUnit(rules.unit)}
         status={useFieldStatus(imported, 'script.quantity', 'quantity')}
       />
       <FormTextField
