@@ -167,6 +167,7 @@ export function createSummary({
     codeChecks = [],
   } = extraRecords;
   const records: MedicationRecords = {
+    hasUncheckedDamage: false,
     medication: createMedication({ ...details, id, profileId }),
     schedules: [createSchedule({ ...regimen, medicationId: id }), ...schedules],
     scripts: script ? [createScript({ ...script.details, medicationId: id }), ...scripts] : scripts,

@@ -139,6 +139,10 @@ describe('a damaged schedule', () => {
     });
   });
 
+  it('takes its medication off track', async () => {
+    expect((await damageSchedule()).getSummary(warfarinId).attentionReasons).toContain('damage');
+  });
+
   it('no longer asks for the dose once it is confirmed', async () => {
     const restarted = await damageSchedule();
 

@@ -12,6 +12,7 @@ export const EXPIRY_WARNING_DAYS = 30;
 const ATTENTION_REASONS = [
   'unsupplied',
   'missedDose',
+  'damage',
   'reorder',
   'owing',
   'expiry',
@@ -20,6 +21,7 @@ const ATTENTION_REASONS = [
 export type AttentionReason = (typeof ATTENTION_REASONS)[number];
 
 type AttentionInput = {
+  hasUncheckedDamage: boolean;
   runOutDate: CalendarDate | null;
   missedDose: MissedDose | null;
   dueDate: CalendarDate | null;
@@ -28,12 +30,20 @@ type AttentionInput = {
 };
 
 export function listAttentionReasons(
-  { runOutDate, missedDose, dueDate, openOwings, renewalScript }: AttentionInput,
+  {
+    hasUncheckedDamage,
+    runOutDate,
+    missedDose,
+    dueDate,
+    openOwings,
+    renewalScript,
+  }: AttentionInput,
   today: CalendarDate,
 ): AttentionReason[] {
   const conditions: Record<AttentionReason, boolean> = {
     unsupplied: runOutDate !== null && runOutDate <= today,
     missedDose: missedDose !== null,
+    damage: hasUncheckedDamage,
     reorder: dueDate !== null && dueDate <= today,
     owing: openOwings.length > 0,
     expiry:

@@ -1,6 +1,7 @@
 import type { Medication } from './medication';
 import type { Box, Fill } from '../box/box';
 import type { CalendarDate } from '../calendar/calendarDate';
+import { listForecastChecks } from '../damage/damageReport';
 import type { DoseOutcome } from '../missedDoses/doseOutcome';
 import { listOwnedRecords, type RecordIndex, ROOT_OWNER_ID } from '../records/recordIndex';
 import type { Pause } from '../schedules/pause';
@@ -25,6 +26,8 @@ export type MedicationRecords = {
   futureEntriesFoundDate?: CalendarDate | null;
   /** Those of every code, because a check has no owner. */
   codeChecks: readonly CodeCheck[];
+  /** A record may be missing, and the user has not yet checked what that affects. */
+  hasUncheckedDamage: boolean;
 };
 
 export function collectMedicationRecords(
@@ -45,5 +48,7 @@ export function collectMedicationRecords(
     futureEntriesFoundDate:
       listOwnedRecords(index, 'deviceSettings', ROOT_OWNER_ID)[0]?.futureEntriesFoundDate ?? null,
     codeChecks: listOwnedRecords(index, 'codeChecks', ROOT_OWNER_ID),
+    hasUncheckedDamage:
+      listForecastChecks(listOwnedRecords(index, 'damageReports', ROOT_OWNER_ID), id).length > 0,
   };
 }

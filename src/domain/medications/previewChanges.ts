@@ -59,6 +59,7 @@ export function previewChanges(
     fills: records.fills ?? [],
     futureEntriesFoundDate: records.futureEntriesFoundDate,
     codeChecks: records.codeChecks ?? [],
+    hasUncheckedDamage: false,
   };
   return summarizeMedication(changedRecords, today, defaultLeadDays);
 }

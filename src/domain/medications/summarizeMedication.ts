@@ -120,7 +120,14 @@ export function summarizeMedication(
     coveredUntilDate: lastPickup ? lastPickup.runOutDate : getRunOutDate(forecast),
     dueDate,
     attentionReasons: listAttentionReasons(
-      { runOutDate, missedDose: result.missedDose, dueDate, openOwings, renewalScript },
+      {
+        hasUncheckedDamage: records.hasUncheckedDamage,
+        runOutDate,
+        missedDose: result.missedDose,
+        dueDate,
+        openOwings,
+        renewalScript,
+      },
       today,
     ),
     ...result,

@@ -114,7 +114,13 @@ const getCourseBadge: BadgeRule = ({ medication, forecast }, today) => {
   };
 };
 
+const getDamageBadge: BadgeRule = ({ attentionReasons }) =>
+  attentionReasons.includes('damage')
+    ? { label: i18n.t('damage:badge'), icon: CircleAlert, tone: 'warning' }
+    : null;
+
 const BADGE_RULES = [
+  getDamageBadge,
   getMissedDoseBadge,
   getStockBadge,
   getCollectBadge,
