@@ -84,7 +84,7 @@ export function applyStockEvent(
 ): StockLevel {
   switch (event.kind) {
     case 'recount':
-      return applyRecount(model, level, event);
+      return applyRecount(model, event.strengthChange ? replaceBatches(level, []) : level, event);
     case 'adjust':
       return event.quantity < 0
         ? removeStock(model, level, -event.quantity, level.day)

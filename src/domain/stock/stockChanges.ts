@@ -11,7 +11,10 @@ import { getTimestampAfter } from '../records/recordVersion';
 import { RuleError } from '../RuleError';
 
 /** What the user counted: what is in the packs now, without the box. */
-export type StockCount = Pick<Recount, 'takenSlots' | 'openedDate' | 'useByDate'> & {
+export type StockCount = Pick<
+  Recount,
+  'takenSlots' | 'openedDate' | 'useByDate' | 'strengthChange'
+> & {
   packQuantity: Quantity;
 };
 
@@ -64,7 +67,8 @@ export function planRecount(
   count: StockCount,
   context: ChangeContext,
 ): RecordChange {
-  const { boxedQuantities } = stock;
+  const { strengthChange } = count;
+  const boxedQuantities = strengthChange ? {} : stock.boxedQuantities;
   const quantity = count.packQuantity + sumBoxedQuantities(boxedQuantities);
   assertStockWithinLimit(quantity);
   return putRecord('stockEvents', {
@@ -75,6 +79,7 @@ export function planRecount(
     openedDate: count.openedDate,
     useByDate: count.useByDate,
     boxedQuantities,
+    ...(strengthChange && { strengthChange }),
   });
 }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { calendarDateSchema } from '../calendar/calendarDate';
 import { MAX_REPEATS } from '../limits';
 import { MAX_QUANTITY, quantitySchema } from '../quantity/quantity';
-import { idSchema, timestampSchema } from '../records/fieldSchemas';
+import { idSchema, optionalNameSchema, timestampSchema } from '../records/fieldSchemas';
 import { slotSchema } from '../schedules/schedule';
 import { codeSchema } from '../scripts/script';
 import { getSupplyId, supplySchema } from '../scripts/supply';
@@ -29,6 +29,11 @@ const datedStockSchema = baseEventSchema.extend({
 /** Keyed by fill id. */
 const boxedQuantitiesSchema = z.record(idSchema, z.int().min(0));
 
+const strengthChangeSchema = z.object({
+  previousStrength: optionalNameSchema,
+  strength: optionalNameSchema,
+});
+
 /** `quantity` is what was in the packs at the time of the count, plus the box. */
 const recountSchema = datedStockSchema.extend({
   kind: z.literal('recount'),
@@ -38,6 +43,8 @@ const recountSchema = datedStockSchema.extend({
   openedDate: calendarDateSchema.nullable(),
   /** The part of `quantity` that was in the box, or null if it was not stored. */
   boxedQuantities: boxedQuantitiesSchema.nullable(),
+  /** Present on the first count of a new strength. No earlier stock carries over. */
+  strengthChange: strengthChangeSchema.optional(),
 });
 
 const pickupSchema = datedStockSchema.extend({
