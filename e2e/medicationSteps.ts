@@ -30,6 +30,11 @@ export function chooseOption(page: Page, name: string): Promise<void> {
   return page.getByRole('radio', { name }).first().click();
 }
 
+export async function chooseFrequency(page: Page, name: string): Promise<void> {
+  await pressButton(page, /How often$/);
+  await chooseOption(page, name);
+}
+
 export function scrollToHeading(page: Page, name: string): Promise<void> {
   return page
     .getByRole('heading', { name, exact: true })

@@ -1,6 +1,7 @@
 import { SAMPLE_TEXTS } from '../../dev/samples/sampleLinks';
 import { defineState } from '../defineState';
 import {
+  chooseFrequency,
   chooseOption,
   fillTypicalMedication,
   openBlankReview,
@@ -25,7 +26,7 @@ defineState('review-field-errors', async page => {
 
 defineState('review-weekdays', async page => {
   await openBlankReview(page);
-  await chooseOption(page, 'Certain days');
+  await chooseFrequency(page, 'Certain days');
   await page.getByRole('checkbox', { name: 'Tuesday' }).click();
   await fillField(page, 'Morning', '2');
   await scrollToHeading(page, 'Dose');

@@ -8,6 +8,7 @@ import { BoxReadinessScreen } from '../screens/box/BoxReadinessScreen';
 import { BoxSetupScreen } from '../screens/box/BoxSetupScreen';
 import { GuidedFillScreen } from '../screens/box/GuidedFillScreen';
 import { CardDetailScreen } from '../screens/cardDetail/CardDetailScreen';
+import { DoseScreen } from '../screens/doses/DoseScreen';
 import { ArchiveScreen } from '../screens/home/ArchiveScreen';
 import { AddScreen } from '../screens/importing/AddScreen';
 import { LinkScreen } from '../screens/importing/LinkScreen';
@@ -50,6 +51,7 @@ export function RootNavigator() {
           <Stack.Screen name="Scan" component={ScanScreen} />
           <Stack.Screen name="Review" component={ReviewScreen} />
           <Stack.Screen name="CardDetail" component={CardDetailScreen} />
+          <Stack.Screen name="Dose" component={DoseScreen} />
           <Stack.Screen name="ShowCode" component={ShowCodeScreen} />
           <Stack.Screen name="RecordPickup" component={RecordPickupScreen} />
           <Stack.Screen name="CountAll" component={CountAllScreen} />

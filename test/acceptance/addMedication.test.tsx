@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../dev/createFakeServices';
 import { selectAllSummaries } from '../../src/features/medications/medicationSelectors';
+import { chooseFrequency } from '../chooseFrequency';
 import { createTestDevice, createTestServices } from '../createTestDevice';
 import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
 
@@ -62,7 +63,7 @@ describe('adding a medication by hand', () => {
   });
 
   it('saves different doses on different weekdays', async () => {
-    await pressControl('radio', 'Certain days');
+    await chooseFrequency('Certain days');
     await pressControl('checkbox', 'Monday');
     await fillField('Evening', '2');
     await pressButton('Different dose on other days');
@@ -76,7 +77,7 @@ describe('adding a medication by hand', () => {
   });
 
   it('saves a dose every few days', async () => {
-    await pressControl('radio', 'Every few days');
+    await chooseFrequency('Every few days');
     await fillField('Every', '3');
     await fillField('Date of a dose', '11/1/27');
     await fillField('Morning', '2');
@@ -86,7 +87,7 @@ describe('adding a medication by hand', () => {
   });
 
   it('shows no forecast for an as-needed medication', async () => {
-    await pressControl('radio', 'As needed');
+    await chooseFrequency('As needed');
     await fillField('Current stock', '20');
 
     await expectSavedCard(/^Metformin, 20 tablets left, Script Not added, As needed$/);
@@ -160,7 +161,7 @@ describe('an invalid field', () => {
 
   it('includes a non-daily dose without a day', async () => {
     await fillTypicalValues();
-    await pressControl('radio', 'Certain days');
+    await chooseFrequency('Certain days');
 
     await pressButton('Save');
 

@@ -121,6 +121,6 @@ export function isContainerForm(form: MedicationForm): boolean {
   return form === 'pen' || form === 'inhaler' || isApproximateForm(form);
 }
 
-export function canBePrimed(form: MedicationForm): boolean {
-  return form === 'pen' || form === 'inhaler' || form === 'other';
+export function canBePrimed(unit: DoseUnit): boolean {
+  return unit === 'unit' || unit === 'dose' || unit === 'puff' || unit === 'spray';
 }

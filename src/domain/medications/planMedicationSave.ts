@@ -7,7 +7,6 @@ import type { CalendarDate } from '../calendar/calendarDate';
 import { pickChangedFields } from '../collections';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
 import { RuleError } from '../RuleError';
-import { isSameRegimen } from '../schedules/regimen';
 import type { Regimen } from '../schedules/schedule';
 import { planDoseChange } from '../schedules/scheduleChanges';
 import { normalizeCode } from '../scripts/script';
@@ -71,12 +70,13 @@ function planRegimenChange(
   existing: MedicationSummary | undefined,
   context: ChangeContext,
 ): RecordChange[] {
-  const { startDate = context.today } = regimen;
-  if (existing && startDate === context.today && isSameRegimen(existing.regimen, regimen)) {
-    return [];
-  }
   const records = existing?.records ?? { schedules: [], stockEvents: [] };
-  return planDoseChange(medicationId, records, { ...regimen, startDate }, context.today);
+  return planDoseChange(
+    medicationId,
+    records,
+    { startDate: context.today, ...regimen },
+    context.today,
+  );
 }
 
 /** Returns `draft` with its code normalized. Throws if another script already has that code. */

@@ -11,7 +11,7 @@ import {
   sumUsage,
 } from './doseTimeline';
 import type { PauseRange } from './pause';
-import { createAlternatingRecurrence } from './recurrence';
+import { getDayParity } from './recurrence';
 import type { Recurrence } from './schedule';
 import { createDoses } from '../../../dev/samples/drafts';
 import { getDay, TODAY } from '../../../test/dates';
@@ -59,8 +59,8 @@ describe('recurrences', () => {
 
   it('gives 30 tablets 20 days at 1 and 2 on alternate days', () => {
     const doses = [
-      ...createDoses({ morning: 1 }, createAlternatingRecurrence(TODAY)),
-      ...createDoses({ morning: 2 }, createAlternatingRecurrence(getDay(1))),
+      ...createDoses({ morning: 1 }, { kind: 'alternating', dayParity: getDayParity(TODAY) }),
+      ...createDoses({ morning: 2 }, { kind: 'alternating', dayParity: getDayParity(getDay(1)) }),
     ];
 
     expect(createSummary({ stockUnits: 30, doses }).forecast).toMatchObject({ daysLeft: 20 });

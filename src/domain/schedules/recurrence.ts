@@ -1,5 +1,12 @@
 import type { Dose, Recurrence } from './schedule';
-import { type CalendarDate, DAYS_PER_WEEK, toEpochDay, WEEKDAYS } from '../calendar/calendarDate';
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  DAYS_PER_WEEK,
+  toEpochDay,
+  WEEKDAYS,
+} from '../calendar/calendarDate';
 
 const SHORTEST_MONTH_DAYS = 28;
 
@@ -58,7 +65,42 @@ export function getIntervalLength(recurrence: IntervalRecurrence): IntervalLengt
     : { count: recurrence.everyNDays, unit: 'days' };
 }
 
-/** Returns the recurrence of `date` and every second day before and after it. */
-export function createAlternatingRecurrence(date: CalendarDate): Recurrence {
-  return { kind: 'alternating', dayParity: toEpochDay(date) % 2 };
+export function createIntervalRecurrence(
+  { count, unit }: IntervalLength,
+  firstDate: CalendarDate,
+): IntervalRecurrence {
+  return unit === 'months'
+    ? { kind: 'monthly', everyNMonths: count, firstDate }
+    : { kind: 'interval', everyNDays: unit === 'weeks' ? count * DAYS_PER_WEEK : count, firstDate };
+}
+
+function getDoseDate(recurrence: IntervalRecurrence, doseIndex: number): CalendarDate {
+  return recurrence.kind === 'monthly'
+    ? addMonths(recurrence.firstDate, doseIndex * recurrence.everyNMonths)
+    : addDays(recurrence.firstDate, doseIndex * recurrence.everyNDays);
+}
+
+/**
+ * Returns a new interval that applies from `startDate` and runs on from `lastDoseDate`. No dose is
+ * dropped: one that the new length makes overdue falls on `startDate`, and a past-dated interval
+ * includes the doses before the last.
+ */
+export function continueInterval(
+  length: IntervalLength,
+  lastDoseDate: CalendarDate,
+  startDate: CalendarDate,
+): IntervalRecurrence {
+  const recurrence = createIntervalRecurrence(length, lastDoseDate);
+  if (getDoseDate(recurrence, 1) < startDate) {
+    return { ...recurrence, firstDate: startDate };
+  }
+  let doseIndex = 0;
+  while (getDoseDate(recurrence, doseIndex - 1) >= startDate) {
+    doseIndex--;
+  }
+  return { ...recurrence, firstDate: getDoseDate(recurrence, doseIndex) };
+}
+
+export function getDayParity(date: CalendarDate): number {
+  return toEpochDay(date) % 2;
 }

@@ -47,6 +47,11 @@ export function isAsNeeded(regimen: Regimen): boolean {
   return regimen.doses.length === 0 && regimen.laterSteps.length === 0;
 }
 
+/** Returns the recurrence of the first dose to come, or null for an as-needed regimen. */
+export function findFirstRecurrence({ doses, laterSteps }: Regimen): Recurrence | null {
+  return [...doses, ...laterSteps.flatMap(step => step.doses)][0]?.recurrence ?? null;
+}
+
 /** Returns what "Used one" removes, or null if the regimen has no doses as needed. */
 export function findAsNeededAmount(regimen: Regimen): Quantity | null {
   return regimen.asNeededAmount ?? (isAsNeeded(regimen) ? ONE_UNIT : null);

@@ -1,5 +1,6 @@
 import { type DatedRecords, resolveFutureSchedules } from './futureSchedules';
 import { planScheduleReplacement } from './planScheduleReplacement';
+import { getCurrentRegimen, isSameRegimen } from './regimen';
 import type { Regimen, Schedule } from './schedule';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { getScheduleId } from '../records/derivedIds';
@@ -15,6 +16,17 @@ function createStoredSchedule(medicationId: string, change: DoseChange): Schedul
     id: getScheduleId(medicationId, change.startDate),
     medicationId,
     standbyIds: [],
+  };
+}
+
+/** A schedule that starts after `today` would be taken for a wrong clock, so it waits with no doses. */
+function delayFirstStep(change: DoseChange, today: CalendarDate): DoseChange {
+  const { startDate, doses, laterSteps } = change;
+  return {
+    ...change,
+    startDate: today,
+    doses: [],
+    laterSteps: doses.length > 0 ? [{ startDate, doses }, ...laterSteps] : laterSteps,
   };
 }
 
@@ -36,11 +48,21 @@ export function planDoseChange(
   change: DoseChange,
   today: CalendarDate,
 ): RecordChange[] {
+  const schedules = resolveFutureSchedules(records, today);
+  const isUnchanged =
+    schedules.length > 0 &&
+    change.startDate === today &&
+    isSameRegimen(getCurrentRegimen(schedules, today), change);
+  if (isUnchanged) {
+    return [];
+  }
+  const newSchedule = createStoredSchedule(
+    medicationId,
+    change.startDate > today ? delayFirstStep(change, today) : change,
+  );
   return planScheduleReplacement(records.schedules, [
-    ...resolveFutureSchedules(records, today).filter(
-      schedule => schedule.startDate < change.startDate,
-    ),
-    createStoredSchedule(medicationId, change),
+    ...schedules.filter(schedule => schedule.startDate < newSchedule.startDate),
+    newSchedule,
   ]);
 }
 

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { createDoseSchema } from './doseSchema';
 import {
   areValuesEqual,
   createReviewValues,
@@ -33,9 +32,10 @@ import {
   createTextInput,
   ignoreUnless,
   positiveQuantityInput,
-  quantityInput,
 } from '../../shared/forms/inputSchemas';
 import { i18n } from '../../shared/i18n/i18n';
+import { createDoseContext } from '../doses/doseContext';
+import { createDoseSchema, createLowStockInput } from '../doses/doseSchema';
 import { createCountSchema } from '../stock/countValues';
 
 export type ReviewContext = ReviewSources & {
@@ -97,7 +97,6 @@ export function hasScript(
 export function createReviewSchema(values: ReviewValues, context: ReviewContext) {
   const { summary, today, editedScript } = context;
   const rules = getTypedCountingRules(values);
-  const { frequency } = values.dose;
 
   function findOtherScript(code: string) {
     const savedCode = findSavedCode(context.allSummaries, code);
@@ -116,16 +115,10 @@ export function createReviewSchema(values: ReviewValues, context: ReviewContext)
       ),
       unitsPerPack: allowBlank(positiveQuantityInput),
       discardAfterDays: allowBlank(createIntegerInput(1, MAX_DISCARD_DAYS)),
-      lowStockLevel: ignoreUnless(frequency === 'asNeeded', allowBlank(quantityInput)),
+      lowStockLevel: createLowStockInput(values.dose),
       leadDays: allowBlank(createIntegerInput(MIN_LEAD_DAYS, MAX_LEAD_DAYS)),
       note: createTextInput(MAX_NOTE_LENGTH),
-      dose: createDoseSchema({
-        frequency,
-        today,
-        savedEndDate:
-          summary && !isAnyFieldEdited(['dose'], values, context) ? summary.regimen.endDate : null,
-        form: rules.form,
-      }),
+      dose: createDoseSchema(values, createDoseContext(summary, today)),
       count: createCountSchema(values.count, rules, today),
       script: ignoreUnless(
         hasScript(values, context),

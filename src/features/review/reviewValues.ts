@@ -1,4 +1,3 @@
-import { createDoseValues, type DoseValues } from './doseValues';
 import { createScriptValues, type ScriptValues } from './scriptValues';
 import type { ImportedScript } from '../../domain/importing/importedScript';
 import { inferIngredient } from '../../domain/medications/matching/inferIngredient';
@@ -13,6 +12,7 @@ import { parseQuantity } from '../../domain/quantity/parseQuantity';
 import { predictNextScript } from '../../domain/scripts/predictNextScript';
 import type { ResolvedScript, ScriptDetails } from '../../domain/scripts/script';
 import { formatQuantityInput } from '../../shared/format/formatQuantity';
+import { createDoseValues, type DoseValues } from '../doses/doseValues';
 import { type CountingRules, type CountValues, createCountValues } from '../stock/countValues';
 
 /** Everything in Review, as typed. */

@@ -24,6 +24,7 @@ import { HistorySegment } from '../../widgets/cardDetail/HistorySegment';
 import { ScriptsSegment } from '../../widgets/cardDetail/ScriptsSegment';
 import { UnarchiveButton } from '../../widgets/cardDetail/UnarchiveButton';
 import { MedicationCheckCard } from '../../widgets/damage/MedicationCheckCard';
+import { NewCoursePrompt } from '../../widgets/doses/NewCoursePrompt';
 import { DoseQuestionSheet } from '../../widgets/missedDoses/DoseQuestionSheet';
 import { ReadOnlyBanner } from '../../widgets/profiles/ReadOnlyBanner';
 
@@ -90,6 +91,7 @@ function CardDetail({ summary }: CardDetailProps) {
       {segment === 'forecast' && <ForecastSegment {...segmentProps} />}
       {segment === 'scripts' && <ScriptsSegment {...segmentProps} />}
       {segment === 'history' && <HistorySegment {...segmentProps} />}
+      <NewCoursePrompt medicationId={medicationId} />
     </Screen>
   );
 }

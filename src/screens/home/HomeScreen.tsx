@@ -15,6 +15,7 @@ import { DamageBanner } from '../../widgets/damage/DamageBanner';
 import { CloudCopyNotice } from '../../widgets/data/CloudCopyNotice';
 import { DataOffers } from '../../widgets/data/DataOffers';
 import { NewPhoneRow } from '../../widgets/data/NewPhoneRow';
+import { NewCoursePrompt } from '../../widgets/doses/NewCoursePrompt';
 import { ADD_BUTTON_SIZE, AddMedicationButton } from '../../widgets/home/AddMedicationButton';
 import { CoverageTiles } from '../../widgets/home/CoverageTiles';
 import { HomeScrollView } from '../../widgets/home/HomeScrollView';
@@ -78,6 +79,7 @@ export function HomeScreen() {
           <HomeToolRows hasMedications={hasMedications} />
         </View>
       </HomeScrollView>
+      <NewCoursePrompt />
       {hasMedications && !isReadOnly && <AddMedicationButton />}
     </View>
   );

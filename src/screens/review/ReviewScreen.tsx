@@ -71,12 +71,13 @@ export function ReviewScreen({ navigation, route: { key, params } }: StackScreen
     }
     const { medicationId } = draft;
     runAction(saveMedication(draft), {
-      onSuccess: () => {
+      onSuccess: changes => {
         const { scripts } = requireSummary(store.getState(), medicationId);
         const supersededScript =
           draft.script?.mode === 'replace' ? findUnrecordedScript(scripts) : null;
         if (!supersededScript) {
-          store.dispatch(toastShown({ message: describeSave(draft) }));
+          const undoableChanges = params.mode === 'edit' ? changes : undefined;
+          store.dispatch(toastShown({ message: describeSave(draft), undoableChanges }));
         }
         // The pharmacy issues the new code at the pickup, so a count saved with it includes that.
         const isAlreadyCounted = draft.count !== null;

@@ -6,7 +6,7 @@ import { type Weekday, WEEKDAYS } from '../../domain/calendar/calendarDate';
 import type { DoseUnit } from '../../domain/medications/medication';
 import { toQuantity } from '../../domain/quantity/quantity';
 import { buildDoseTimeline } from '../../domain/schedules/buildDoseTimeline';
-import { createAlternatingRecurrence } from '../../domain/schedules/recurrence';
+import { getDayParity } from '../../domain/schedules/recurrence';
 import type { Recurrence } from '../../domain/schedules/schedule';
 
 const createWeekdays = (...weekdays: Weekday[]): Recurrence => ({ kind: 'weekdays', weekdays });
@@ -59,8 +59,8 @@ describe('formatDoses', () => {
 
   it('writes both days of alternating amounts', () => {
     const doses = [
-      ...createDoses({ bedtime: 1 }, createAlternatingRecurrence(TODAY)),
-      ...createDoses({ bedtime: 2 }, createAlternatingRecurrence(getDay(1))),
+      ...createDoses({ bedtime: 1 }, { kind: 'alternating', dayParity: getDayParity(TODAY) }),
+      ...createDoses({ bedtime: 2 }, { kind: 'alternating', dayParity: getDayParity(getDay(1)) }),
     ];
 
     expect(formatDoses(doses, 'tablet')).toBe(

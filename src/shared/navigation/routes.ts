@@ -39,6 +39,8 @@ export type RootStackParamList = {
   Scan: AddScriptParams | undefined;
   Review: ReviewParams;
   CardDetail: { medicationId: string };
+  /** With `scheduleId`, corrects that entry of History. */
+  Dose: { medicationId: string; scheduleId?: string };
   ShowCode: { medicationId: string };
   RecordPickup: { medicationId: string; scriptId?: string; isAlreadyCounted?: boolean };
   CountAll: undefined;

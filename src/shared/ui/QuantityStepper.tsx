@@ -14,7 +14,7 @@ import type { DoseUnit } from '../../domain/medications/medication';
 import { parseQuantity } from '../../domain/quantity/parseQuantity';
 import { ONE_UNIT, type Quantity } from '../../domain/quantity/quantity';
 import { formatNumber } from '../format/formatQuantity';
-import { spacing } from '../theme/scales';
+import { minHeight, spacing } from '../theme/scales';
 import type { Tone } from '../theme/themes';
 import { useIsLargeText } from '../theme/useIsLargeText';
 
@@ -43,6 +43,8 @@ export function QuantityStepper({
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const stepCount = (parseQuantity(inputProps.value) ?? 0) / step;
+  // The first press gives a whole unit: a half that nobody noticed would double the days left.
+  const firstStepCount = Math.ceil(ONE_UNIT / step);
   const setStepCount = (count: number) => inputProps.onChangeText(formatNumber(count * step, unit));
 
   return (
@@ -74,7 +76,9 @@ export function QuantityStepper({
             icon={Plus}
             variant="accent"
             label={t('actions.increase', { label })}
-            onPress={() => setStepCount(Math.floor(stepCount) + 1)}
+            onPress={() =>
+              setStepCount(stepCount === 0 ? firstStepCount : Math.floor(stepCount) + 1)
+            }
           />
         </View>
       </View>
@@ -88,5 +92,12 @@ const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   growing: { flex: 1 },
   inputContainer: { width: 58 },
-  input: { paddingLeft: 0, paddingRight: 0, textAlign: 'center', fontWeight: '600' },
+  input: {
+    minHeight: minHeight.touchTarget,
+    paddingVertical: spacing.sm,
+    paddingLeft: 0,
+    paddingRight: 0,
+    textAlign: 'center',
+    fontWeight: '600',
+  },
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ForecastCard } from './ForecastCard';
@@ -8,35 +7,33 @@ import { StockRow } from './StockRow';
 import { fromEpochDay } from '../../domain/calendar/calendarDate';
 import { isSupplyQuantityMissing } from '../../domain/medications/getSupplyQuantity';
 import { isActiveMedication } from '../../domain/medications/medication';
+import { findFinishedDate } from '../../domain/schedules/finishedCourse';
 import { hasPauseEnded } from '../../domain/schedules/pause';
 import { listUseByDates } from '../../domain/stock/stockBatch';
 import { getLastUsableDay } from '../../domain/stock/stockLevel';
 import { formatDate, formatShortDate } from '../../shared/format/formatDate';
-import { formatCurrentDoses, listCourseLines } from '../../shared/format/formatDoses';
-import { formatQuantity, formatSupply } from '../../shared/format/formatQuantity';
+import { formatSupply } from '../../shared/format/formatQuantity';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
+import { DoseRow } from '../doses/DoseRow';
+import { FinishedCourseCard } from '../doses/FinishedCourseCard';
 import { PauseRow } from '../pauses/PauseRow';
 import { PackSizeBanner } from '../stock/PackSizeBanner';
 
 export function ForecastSegment(props: SegmentProps) {
   const { t } = useTranslation('cardDetail', { keyPrefix: 'rows' });
-  const navigation = useNavigation();
   const { summary, today, isEditable } = props;
   const { medication, regimen, coveredUntilDate } = summary;
   const { level } = summary.balance;
   const openBatch = level.batches.find(batch => batch.isOpen);
   const pauses = summary.pauses.filter(pause => !hasPauseEnded(pause, today));
-
-  const doseLines = listCourseLines(regimen, medication.unit, today);
-  if (regimen.primingAmount > 0) {
-    doseLines.push(
-      t('priming', { quantity: formatQuantity(regimen.primingAmount, medication.unit) }),
-    );
-  }
+  const finishedDate = findFinishedDate(regimen, today);
 
   return (
     <>
+      {isEditable && finishedDate !== null && (
+        <FinishedCourseCard medication={medication} finishedDate={finishedDate} today={today} />
+      )}
       {isActiveMedication(medication) && <ForecastCard {...props} />}
       {isEditable && isSupplyQuantityMissing(summary) && <PackSizeBanner summary={summary} />}
       {pauses.length > 0 && (
@@ -48,16 +45,7 @@ export function ForecastSegment(props: SegmentProps) {
       )}
       <RowGroup>
         <StockRow {...props} />
-        <ListRow
-          label={t('dose')}
-          title={formatCurrentDoses(regimen, medication.unit, today)}
-          subtitle={doseLines.join('\n')}
-          onPress={
-            isEditable
-              ? () => navigation.navigate('Review', { mode: 'edit', medicationId: medication.id })
-              : undefined
-          }
-        />
+        <DoseRow {...props} />
         {summary.openOwings.map(owing => (
           <OwingRow key={owing.id} owing={owing} {...props} />
         ))}

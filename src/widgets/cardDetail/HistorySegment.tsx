@@ -1,4 +1,3 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
 
 import { formatBalance } from './formatBalance';
@@ -6,19 +5,20 @@ import { PagedRows } from './PagedRows';
 import type { SegmentProps } from './SegmentProps';
 import { StockEventRow } from './StockEventRow';
 import { type HistoryEntry, listHistory } from '../../domain/stock/listHistory';
-import { formatDate } from '../../shared/format/formatDate';
-import { formatCurrentDoses } from '../../shared/format/formatDoses';
-import { joinDetails } from '../../shared/format/formatText';
 import { Banner } from '../../shared/ui/Banner';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
+import { DoseStepRow } from '../doses/DoseStepRow';
 import { formatBoxSplit } from '../medication/describeForecast';
 import { PauseRow } from '../pauses/PauseRow';
+
+/** A new medication has a count and a dose. */
+const INITIAL_ENTRY_COUNT = 2;
 
 export function HistorySegment(props: SegmentProps) {
   const { t } = useTranslation('cardDetail', { keyPrefix: 'history' });
   const { summary, today, isEditable } = props;
-  const entries = listHistory(summary);
+  const entries = listHistory(summary, today);
 
   function renderEntry({ kind, date, record }: HistoryEntry) {
     switch (kind) {
@@ -26,19 +26,8 @@ export function HistorySegment(props: SegmentProps) {
         return <StockEventRow key={record.id} event={record} {...props} />;
       case 'pause':
         return <PauseRow key={record.id} pause={record} isEditable={isEditable} />;
-      case 'doseChange':
-        return (
-          <ListRow
-            key={record.id}
-            icon={CalendarCheck}
-            tone="neutral"
-            title={t('doseChanged')}
-            subtitle={joinDetails(
-              formatDate(date, today),
-              formatCurrentDoses(record, summary.medication.unit, today),
-            )}
-          />
-        );
+      case 'doseStep':
+        return <DoseStepRow key={date} step={record} {...props} />;
     }
   }
 
@@ -52,7 +41,7 @@ export function HistorySegment(props: SegmentProps) {
         />
       </RowGroup>
       <PagedRows items={entries} renderRow={renderEntry} />
-      {entries.length === 1 && <Banner tone="accent" message={t('onlyCount')} />}
+      {entries.length === INITIAL_ENTRY_COUNT && <Banner tone="accent" message={t('onlyCount')} />}
     </>
   );
 }

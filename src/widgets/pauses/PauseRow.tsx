@@ -5,22 +5,30 @@ import { useTranslation } from 'react-i18next';
 import { PauseSheet } from './PauseSheet';
 import { isPausedOn, type Pause } from '../../domain/schedules/pause';
 import { useAction } from '../../features/actions/useAction';
+import { selectActiveSummaries } from '../../features/medications/medicationSelectors';
+import { describeResumption } from '../../features/pauses/describeResumption';
 import { endPause } from '../../features/pauses/pauseThunks';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { formatShortDate } from '../../shared/format/formatDate';
 import { Button } from '../../shared/ui/Button';
 import { ListRow } from '../../shared/ui/ListRow';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useAppStore } from '../../store/hooks';
 
 type PauseRowProps = { pause: Pause; isEditable: boolean };
 
 /** A pause's dates. Tapping edits them, and a pause in effect can be resumed. */
 export function PauseRow({ pause, isEditable }: PauseRowProps) {
   const { t } = useTranslation('pauses');
+  const store = useAppStore();
   const today = useAppSelector(selectToday);
   const { runUndoableAction } = useAction();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const start = formatShortDate(pause.startDate, today);
+
+  function resumeDoses() {
+    const message = describeResumption(pause, selectActiveSummaries(store.getState()), today);
+    runUndoableAction(endPause(pause), message);
+  }
 
   return (
     <>
@@ -37,12 +45,7 @@ export function PauseRow({ pause, isEditable }: PauseRowProps) {
         actions={
           isEditable &&
           isPausedOn(pause, today) && (
-            <Button
-              isSmall
-              variant="secondary"
-              label={t('resume')}
-              onPress={() => runUndoableAction(endPause(pause), t('resumed'))}
-            />
+            <Button isSmall variant="secondary" label={t('resume')} onPress={resumeDoses} />
           )
         }
       />

@@ -81,7 +81,7 @@ export function StockSection({ context }: StockSectionProps) {
           label={t('stock.discardAfterDays')}
           hint={t('stock.discardHint')}
           inputMode="numeric"
-          suffix={t('dose.days')}
+          suffix={t('stock.days')}
         />
         {!hasContainers && rules.isDiscardedAfterOpening && containerSizeField}
         <FormTextField

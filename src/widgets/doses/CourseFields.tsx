@@ -7,8 +7,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { DoseGroupFields } from './DoseGroupFields';
 import { addDays, type CalendarDate } from '../../domain/calendar/calendarDate';
-import { createBlankGroup } from '../../features/review/doseValues';
-import { useReviewFormContext } from '../../features/review/useReviewForm';
+import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
+import { createBlankGroup } from '../../features/doses/doseValues';
+import { useDoseFormContext } from '../../features/doses/useDoseForm';
 import { FormDateField } from '../../shared/forms/FormField';
 import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
@@ -16,12 +17,12 @@ import { Button } from '../../shared/ui/Button';
 import { Divider } from '../../shared/ui/Divider';
 import { IconButton } from '../../shared/ui/IconButton';
 
-type CourseFieldsProps = { today: CalendarDate };
+type CourseFieldsProps = { startDate: CalendarDate; today: CalendarDate };
 
 /** The dated steps of a taper, and the last day of a course. */
-export function CourseFields({ today }: CourseFieldsProps) {
-  const { t } = useTranslation('review', { keyPrefix: 'dose' });
-  const { control, getValues, setValue } = useReviewFormContext();
+export function CourseFields({ startDate, today }: CourseFieldsProps) {
+  const { t } = useTranslation('doses', { keyPrefix: 'form' });
+  const { control, getValues, setValue } = useDoseFormContext();
   const steps = useWatch({ control, name: 'dose.laterSteps' });
   const setSteps = (nextSteps: typeof steps) =>
     setValue('dose.laterSteps', nextSteps, { shouldDirty: true });
@@ -50,9 +51,13 @@ export function CourseFields({ today }: CourseFieldsProps) {
             control={control}
             name={`dose.laterSteps.${index}.startDate`}
             label={t('stepStart', { number: index + 1 })}
-            minDate={addDays(today, 1)}
+            minDate={addDays(startDate, 1)}
           />
-          <DoseGroupFields name={`dose.laterSteps.${index}.groups`} />
+          <DoseGroupFields
+            name={`dose.laterSteps.${index}.groups`}
+            startDate={parseCalendarDate(step.startDate) ?? startDate}
+            today={today}
+          />
           <Divider />
         </Fragment>
       ))}
@@ -62,7 +67,7 @@ export function CourseFields({ today }: CourseFieldsProps) {
         name="dose.endDate"
         label={t('endDate')}
         hint={t('endDateHint')}
-        minDate={today}
+        minDate={startDate}
       />
     </>
   );
