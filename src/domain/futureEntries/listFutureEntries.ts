@@ -13,12 +13,13 @@ export type FutureEntryKind =
   | 'doseOutcome'
   | 'owing'
   | 'script'
+  | 'codeCheck'
   | 'archive'
   | 'pause'
   | 'fill'
   | 'box';
 
-/** A record that a wrong clock dated after today. `medication` is null for one of the whole profile. */
+/** A record that a wrong clock dated after today. `medication` is null unless one owns it. */
 export type FutureEntry = {
   kind: FutureEntryKind;
   date: CalendarDate;

@@ -3,7 +3,8 @@ import { shallowEqual } from 'react-redux';
 
 import { type CalendarDate, getEarlierDate } from '../../domain/calendar/calendarDate';
 import { isProfileReadOnly } from '../../domain/entitlement/entitlement';
-import { listFutureEntries } from '../../domain/futureEntries/listFutureEntries';
+import { listFutureCodeChecks } from '../../domain/futureEntries/listFutureCodeChecks';
+import { type FutureEntry, listFutureEntries } from '../../domain/futureEntries/listFutureEntries';
 import type { RootState } from '../../store/types';
 import { selectExternalDevices, selectProfiles } from '../profiles/profileSelectors';
 import { selectToday } from '../session/sessionSelectors';
@@ -18,7 +19,14 @@ export const selectWritableProfileIds = createSelector(
 
 export const selectFutureEntries = createSelector(
   [(state: RootState) => state.records, selectWritableProfileIds, selectToday],
-  (index, profileIds, today) => profileIds.flatMap(id => listFutureEntries(index, id, today)),
+  (index, profileIds, today): FutureEntry[] => [
+    ...profileIds.flatMap(id => listFutureEntries(index, id, today)),
+    ...listFutureCodeChecks(index, today).map(({ date }) => ({
+      kind: 'codeCheck' as const,
+      date,
+      medication: null,
+    })),
+  ],
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 

@@ -12,6 +12,8 @@ import { getDay, TODAY } from '../../../test/dates';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
 import { toQuantity } from '../../domain/quantity/quantity';
+import { putRecord } from '../../domain/records/recordChange';
+import { hashCode } from '../../domain/scripts/codeCheck';
 import { getDefaultExpiryDate } from '../../domain/scripts/script';
 import type { AppThunk } from '../../store/types';
 import { archiveMedication } from '../medications/medicationThunks';
@@ -92,9 +94,19 @@ describe('redateFutureEntries', () => {
       fillSampleBox(),
       pauseDoses(YEAR_AHEAD, null),
       archiveMedication(id),
+      commitChanges('codeChecked', (_state, { today, timestamp }) => [
+        putRecord('codeChecks', {
+          id: 'check-1',
+          codeHash: hashCode('CODE'),
+          status: 'active',
+          date: today,
+          checkedAt: timestamp,
+        }),
+      ]),
     );
     expect(listKinds().sort()).toEqual([
       'archive',
+      'codeCheck',
       'dose',
       'fill',
       'owing',

@@ -1,4 +1,5 @@
 import { selectTrueEntryDate, selectWritableProfileIds } from './futureEntrySelectors';
+import { listFutureCodeChecks } from '../../domain/futureEntries/listFutureCodeChecks';
 import { planRedating } from '../../domain/futureEntries/planRedating';
 import { putRecord } from '../../domain/records/recordChange';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
@@ -10,6 +11,9 @@ export function redateFutureEntries(): CommitThunk {
     const dates = { today, trueDate: selectTrueEntryDate(state) };
     return [
       ...selectWritableProfileIds(state).flatMap(id => planRedating(state.records, id, dates)),
+      ...listFutureCodeChecks(state.records, today).map(check =>
+        putRecord('codeChecks', { ...check, date: dates.trueDate }),
+      ),
       putRecord('deviceSettings', { ...selectDeviceSettings(state), futureEntriesFoundDate: null }),
     ];
   });
