@@ -1,4 +1,5 @@
 import { selectSavedCode } from './linkDraftSelectors';
+import { scriptLinksInput } from './scriptLinksInput';
 import type { LinkDraft, ScriptLink } from '../../domain/importing/linkDraft';
 import { planLinkDraftRemoval } from '../../domain/importing/planLinkDraftRemoval';
 import { planLinkDrafts } from '../../domain/importing/planLinkDrafts';
@@ -8,6 +9,7 @@ import { formatMedicationName } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
+import { selectActiveProfileId } from '../profiles/profileSelectors';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 
 function describeSkippedCodes({ medication, state }: SavedCode, count: number): string {
@@ -37,6 +39,28 @@ export function queueScriptLinks(
       dispatch(toastShown({ message: describeSkippedCodes(firstSavedCode, skippedCount) }));
     }
     return newLinks.length;
+  };
+}
+
+/** Queues the scripts of pasted or shared `text`, or says in a toast why it has none. */
+export function queueLinksInText(text: string): AppThunk<Promise<number>> {
+  return (dispatch, getState) => {
+    const { data: scriptLinks = [], error } = scriptLinksInput.safeParse(text);
+    error?.issues.forEach(({ message }) => dispatch(toastShown({ message, isError: true })));
+    return dispatch(queueScriptLinks(scriptLinks, selectActiveProfileId(getState())));
+  };
+}
+
+export function queueClipboardLinks(): AppThunk<Promise<number>> {
+  return async (dispatch, _getState, { clipboard }) => {
+    // iOS asks the user before it lets an app paste, so this call has no timeout.
+    const text = await clipboard.readText();
+    if (text.trim() === '') {
+      const message = i18n.t('importing:link.errors.clipboardEmpty');
+      dispatch(toastShown({ message, isError: true }));
+      return 0;
+    }
+    return dispatch(queueLinksInText(text));
   };
 }
 

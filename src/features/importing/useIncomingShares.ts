@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
-import { queueScriptLinks } from './linkDraftThunks';
-import { scriptLinksInput } from './scriptLinksInput';
+import { queueLinksInText } from './linkDraftThunks';
 import { createId } from '../../services/createId';
 import { useServices } from '../../services/useServices';
 import { withTimeout } from '../../services/withTimeout';
@@ -11,23 +10,18 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
 import { selectIsLocked } from '../lock/lockSelectors';
-import { selectActiveProfileId } from '../profiles/profileSelectors';
 
 /**
  * Moves the share inbox into drafts without fetching anything, and resolves with the draft count.
  * Reading the inbox empties it, so a text stays in `unsavedTexts` until its drafts are saved.
  */
 function queueSharedTexts(unsavedTexts: Set<string>): AppThunk<Promise<number>> {
-  return async (dispatch, getState, { incomingShares }) => {
+  return async (dispatch, _getState, { incomingShares }) => {
     const sharedTexts = await incomingShares.takeSharedTexts();
     sharedTexts.forEach(text => unsavedTexts.add(text));
     let draftCount = 0;
     for (const text of [...unsavedTexts]) {
-      const { data: scriptLinks = [], error } = scriptLinksInput.safeParse(text);
-      error?.issues.forEach(({ message }) => dispatch(toastShown({ message, isError: true })));
-      draftCount += await dispatch(
-        queueScriptLinks(scriptLinks, selectActiveProfileId(getState())),
-      );
+      draftCount += await dispatch(queueLinksInText(text));
       unsavedTexts.delete(text);
     }
     return draftCount;
