@@ -14,7 +14,11 @@ import {
   summarizeMedication,
 } from '../src/domain/medications/summarizeMedication';
 import type { DoseOutcome } from '../src/domain/missedDoses/doseOutcome';
-import { PRIMARY_PROFILE_ID } from '../src/domain/profiles/profile';
+import {
+  EMPTY_PERSON_DETAILS,
+  PRIMARY_PROFILE_ID,
+  type Profile,
+} from '../src/domain/profiles/profile';
 import { toQuantity } from '../src/domain/quantity/quantity';
 import type { Pause } from '../src/domain/schedules/pause';
 import { AS_NEEDED_REGIMEN } from '../src/domain/schedules/regimen';
@@ -28,6 +32,17 @@ import type { Pickup, Recount } from '../src/domain/stock/stockEvent';
 
 const MEDICATION_ID = 'medication-1';
 
+export function createProfile(overrides: Partial<Profile> = {}): Profile {
+  return {
+    ...EMPTY_PERSON_DETAILS,
+    id: PRIMARY_PROFILE_ID,
+    name: 'Me',
+    hue: 'violet',
+    createdAt: 0,
+    ...overrides,
+  };
+}
+
 export function createMedication(overrides: Partial<Medication> = {}): Medication {
   return {
     ...SAMPLE_DETAILS,
@@ -36,6 +51,8 @@ export function createMedication(overrides: Partial<Medication> = {}): Medicatio
     aliases: [],
     avatar: { shape: 'diamond', hue: 'blue' },
     isExcludedFromBox: false,
+    directions: '',
+    purpose: '',
     archivedDate: null,
     createdAt: 0,
     ...overrides,

@@ -2,7 +2,11 @@ import { createMedicationDraft } from './drafts';
 import { SAMPLE_SYNC_KEY } from './sampleSyncKey';
 import type { CalendarDate } from '../../src/domain/calendar/calendarDate';
 import { planMedicationSave } from '../../src/domain/medications/planMedicationSave';
-import { PRIMARY_PROFILE_ID, type Profile } from '../../src/domain/profiles/profile';
+import {
+  EMPTY_PERSON_DETAILS,
+  PRIMARY_PROFILE_ID,
+  type Profile,
+} from '../../src/domain/profiles/profile';
 import { putRecord } from '../../src/domain/records/recordChange';
 import { DEFAULT_VERSION } from '../../src/domain/records/recordVersion';
 import { createStoredRecord } from '../../src/domain/records/storedRecord';
@@ -22,7 +26,13 @@ export function createSampleSyncFile(state: SampleSyncFileState, today: Calendar
     strength: '10 mg',
   });
   const context = { today, timestamp: VERSION.updatedAt, createId: () => 'sample-recount' };
-  const profile: Profile = { id: PRIMARY_PROFILE_ID, name: 'Me', hue: 'violet', createdAt: 0 };
+  const profile: Profile = {
+    ...EMPTY_PERSON_DETAILS,
+    id: PRIMARY_PROFILE_ID,
+    name: 'Me',
+    hue: 'violet',
+    createdAt: 0,
+  };
   const records = [
     createStoredRecord(putRecord('profiles', profile), DEFAULT_VERSION),
     ...planMedicationSave(draft, [], context).map(change => createStoredRecord(change, VERSION)),

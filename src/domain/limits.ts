@@ -1,5 +1,7 @@
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 500;
+export const MAX_PHONE_LENGTH = 30;
+export const MAX_CONTACTS = 8;
 export const MAX_CODE_LENGTH = 120;
 export const MAX_LINK_LENGTH = 2000;
 export const MAX_UNITS = 100_000;

@@ -59,6 +59,8 @@ function createDeletedEntry(box: Box, id: string, { name, strength }: FillItem):
       avatar: { shape: 'squircle', hue: 'red' },
       aliases: [],
       note: '',
+      directions: '',
+      purpose: '',
       prescriber: '',
       isPrescription: false,
       isExcludedFromBox: true,

@@ -3,7 +3,7 @@ import { mapValues } from 'es-toolkit/object';
 
 import type { DamagedRecord } from './damagedRecord';
 import { chooseAvatar } from '../medications/chooseAvatar';
-import { PRIMARY_PROFILE_ID } from '../profiles/profile';
+import { EMPTY_PERSON_DETAILS, PRIMARY_PROFILE_ID } from '../profiles/profile';
 import { markCreated } from '../records/causalLengths';
 import { putRecord, type RecordChange } from '../records/recordChange';
 import { DEFAULT_VERSION } from '../records/recordVersion';
@@ -35,6 +35,8 @@ function createMedication(id: string, profileId: string, name: string): RecordCh
     aliases: [],
     avatar: chooseAvatar([]),
     isExcludedFromBox: false,
+    directions: '',
+    purpose: '',
     archivedDate: null,
     createdAt: 0,
   });
@@ -77,7 +79,15 @@ export function createPlaceholders(
     createMedication(id, findProfileId(id), names.medication),
   );
   for (const id of listMissingOwnerIds([...records, ...changes], 'profiles')) {
-    changes.push(putRecord('profiles', { id, name: names.profile, hue: 'amber', createdAt: 0 }));
+    changes.push(
+      putRecord('profiles', {
+        ...EMPTY_PERSON_DETAILS,
+        id,
+        name: names.profile,
+        hue: 'amber',
+        createdAt: 0,
+      }),
+    );
   }
   if (
     damagedRecords.some(damaged => damaged.table === 'deviceSettings') &&

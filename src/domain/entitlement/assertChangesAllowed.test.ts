@@ -3,14 +3,14 @@ import type { Entitlement } from './entitlement';
 import { TODAY } from '../../../test/dates';
 import { createMedication, createPause, createRecount } from '../../../test/factories';
 import type { Medication } from '../medications/medication';
-import { PRIMARY_PROFILE_ID, type Profile } from '../profiles/profile';
+import { EMPTY_PERSON_DETAILS, PRIMARY_PROFILE_ID, type Profile } from '../profiles/profile';
 import { type AppliedChange, putRecord } from '../records/recordChange';
 import { buildRecordIndex, type RecordIndex } from '../records/recordIndex';
 import type { Entity, TableName } from '../records/tables';
 import { RuleError } from '../RuleError';
 
 function createProfile(id: string): Profile {
-  return { id, name: id, hue: 'blue', createdAt: 0 };
+  return { ...EMPTY_PERSON_DETAILS, id, name: id, hue: 'blue', createdAt: 0 };
 }
 
 function createMedications(count: number, overrides: Partial<Medication> = {}): Medication[] {

@@ -94,6 +94,10 @@ export const medicationSchema = medicationDetailsSchema.extend({
   aliases: z.array(nameSchema),
   avatar: z.object({ shape: z.enum(AVATAR_SHAPES), hue: hueSchema }),
   isExcludedFromBox: z.boolean(),
+  /** Such as "with food". Typed by the user, and never read from a script. */
+  directions: optionalNameSchema,
+  /** What the medication is for, in the user's words. */
+  purpose: optionalNameSchema,
   /** Null while the medication is active. No doses are counted from this date on. */
   archivedDate: calendarDateSchema.nullable(),
   createdAt: timestampSchema,

@@ -45,6 +45,8 @@ function createMedication(
     aliases: [],
     avatar: chooseAvatar(existingAvatars),
     isExcludedFromBox: false,
+    directions: '',
+    purpose: '',
     archivedDate: null,
     createdAt: context.timestamp,
   };

@@ -1,5 +1,10 @@
 import { mergeRecords } from './mergeRecords';
-import { createMedication, createPause, createPickup } from '../../../test/factories';
+import {
+  createMedication,
+  createPause,
+  createPickup,
+  createProfile,
+} from '../../../test/factories';
 import { deleteRecord, putRecord, type RecordChange } from '../records/recordChange';
 import { isNewerVersion } from '../records/recordVersion';
 import { createStoredRecord, type StoredRecord } from '../records/storedRecord';
@@ -116,7 +121,7 @@ describe('mergeRecords', () => {
 
   it('deletes a medication that was added to a deleted profile, with its records', () => {
     const profile = createVersion(
-      putRecord('profiles', { id: 'mum', name: 'Mum', hue: 'teal', createdAt: 1 }),
+      putRecord('profiles', createProfile({ id: 'mum', name: 'Mum', createdAt: 1 })),
       'phone',
       1,
     );

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit/object';
 
 import type { OutdatedRecord, OutdatedValue, UpgradeContext } from './outdatedRecord';
+import { EMPTY_PERSON_DETAILS } from '../profiles/profile';
 import { writeFields } from '../records/fieldVersions';
 import type { Cascade } from '../records/storedRecord';
 import { type TableName, TABLES } from '../records/tables';
@@ -28,7 +29,8 @@ function parsePickupId(owingId: string): string | null {
 
 /** The fields that version 2 adds, with the values that a version 1 record gets. */
 const ADDED_FIELDS: Partial<Record<TableName, OutdatedValue>> = {
-  medications: { ingredient: '' },
+  profiles: EMPTY_PERSON_DETAILS,
+  medications: { ingredient: '', directions: '', purpose: '' },
   deviceSettings: {
     shouldOfferLock: false,
     firstUseDate: null,

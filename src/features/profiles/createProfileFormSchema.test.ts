@@ -1,7 +1,8 @@
 import { createProfileFormSchema } from './createProfileFormSchema';
+import { createProfile } from '../../../test/factories';
 
 describe('createProfileFormSchema', () => {
-  const schema = createProfileFormSchema([{ id: 'mum', name: 'Mum', hue: 'pink', createdAt: 0 }]);
+  const schema = createProfileFormSchema([createProfile({ id: 'mum', name: 'Mum' })]);
 
   it.each([
     { description: 'is blank', name: '   ', message: 'Enter a name' },

@@ -1,6 +1,10 @@
 import { selectProfile, selectProfiles } from './profileSelectors';
 import { assertProfileCanBeAdded } from '../../domain/entitlement/assertChangesAllowed';
-import { PRIMARY_PROFILE_ID, type Profile } from '../../domain/profiles/profile';
+import {
+  EMPTY_PERSON_DETAILS,
+  PRIMARY_PROFILE_ID,
+  type Profile,
+} from '../../domain/profiles/profile';
 import { deleteRecord, putRecord } from '../../domain/records/recordChange';
 import { getTimestampAfter } from '../../domain/records/recordVersion';
 import { RuleError } from '../../domain/RuleError';
@@ -24,7 +28,7 @@ export function addProfile(fields: ProfileFields): CommitThunk {
     const earlierTimestamps = selectProfiles(state).map(profile => profile.createdAt);
     const createdAt = getTimestampAfter(context.timestamp, earlierTimestamps);
     return [
-      putRecord('profiles', { ...fields, id, createdAt }),
+      putRecord('profiles', { ...EMPTY_PERSON_DETAILS, ...fields, id, createdAt }),
       putRecord('deviceSettings', { ...selectDeviceSettings(state), activeProfileId: id }),
     ];
   });

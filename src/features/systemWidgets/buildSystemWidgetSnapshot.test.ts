@@ -4,10 +4,10 @@ import { getDay, TODAY } from '../../../test/dates';
 import {
   createOwing,
   createPause,
+  createProfile,
   createSummary,
   type SummaryOptions,
 } from '../../../test/factories';
-import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
 import { toQuantity } from '../../domain/quantity/quantity';
 
 const WEEKLY_BOX = createBox({ lengthDays: 7, nextFillDate: getDay(7) });
@@ -17,7 +17,7 @@ function buildSnapshot(...medications: SummaryOptions[]) {
     summaries: medications.map((options, index) =>
       createSummary({ id: `medication-${index}`, ...options }),
     ),
-    profiles: [{ id: PRIMARY_PROFILE_ID, name: 'Me', hue: 'violet', createdAt: 0 }],
+    profiles: [createProfile()],
     today: TODAY,
     isLockEnabled: false,
   });
