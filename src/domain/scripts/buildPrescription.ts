@@ -66,11 +66,11 @@ export function buildPrescription(
 
   function createSupply(script: Script, savedScript: Script): ScriptSupply {
     return {
-      ...script,
       savedScript,
       isUsed: script.supplyNumber > nextNumber,
       pickupDate: findPickup(script)?.date ?? null,
       check: findCheck(script),
+      ...script,
     };
   }
 

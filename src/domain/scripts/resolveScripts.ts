@@ -80,6 +80,6 @@ export function resolveScripts(
   return activateQueuedScript(
     prescriptions
       .flatMap(prescription => prescription.supplies)
-      .map(supply => ({ ...supply, state: getState(supply) })),
+      .map(supply => ({ state: getState(supply), ...supply })),
   );
 }
