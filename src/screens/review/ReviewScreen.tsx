@@ -47,7 +47,7 @@ function getTitleKey(params: ReviewParams) {
 }
 
 export function ReviewScreen({ navigation, route: { key, params } }: StackScreenProps<'Review'>) {
-  const { t } = useTranslation(['review', 'common']);
+  const { t } = useTranslation(['review', 'common', 'scripts']);
   const store = useAppStore();
   const { runAction, isPending } = useAction();
   const [saveResult, setSaveResult] = useState<SaveResult | null>(null);
@@ -58,7 +58,10 @@ export function ReviewScreen({ navigation, route: { key, params } }: StackScreen
   const titleKey = getTitleKey(params);
   const isScriptFirst = titleKey === 'addScript' || titleKey === 'editScript';
 
-  function describeSave({ details: { name }, profileId }: MedicationDraft) {
+  function describeSave({ details: { name }, profileId, script }: MedicationDraft) {
+    if (script?.mode === 'keepCurrent') {
+      return t('scripts:saveMode.keepCurrent.saved', { name });
+    }
     const state = store.getState();
     return profileId === selectActiveProfileId(state)
       ? t('saved', { name })
