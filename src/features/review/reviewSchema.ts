@@ -28,6 +28,7 @@ import type { ScriptDetails } from '../../domain/scripts/script';
 import type { ScriptDraft } from '../../domain/scripts/scriptChanges';
 import {
   allowBlank,
+  allowContainers,
   createIntegerInput,
   createTextInput,
   ignoreUnless,
@@ -113,7 +114,7 @@ export function createReviewSchema(values: ReviewValues, context: ReviewContext)
         isContainerForm(rules.form) || rules.isDiscardedAfterOpening,
         positiveQuantityInput,
       ),
-      unitsPerPack: allowBlank(positiveQuantityInput),
+      unitsPerPack: allowBlank(allowContainers(positiveQuantityInput, rules)),
       discardAfterDays: allowBlank(createIntegerInput(1, MAX_DISCARD_DAYS)),
       lowStockLevel: createLowStockInput(values.dose),
       leadDays: allowBlank(createIntegerInput(MIN_LEAD_DAYS, MAX_LEAD_DAYS)),

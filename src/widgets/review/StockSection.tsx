@@ -12,6 +12,7 @@ import { selectLeadDays } from '../../features/settings/settingsSelectors';
 import { type CountValues, createCountValues } from '../../features/stock/countValues';
 import { formatContainer, formatUnit } from '../../shared/format/formatQuantity';
 import { FormTextField } from '../../shared/forms/FormField';
+import { FormQuantityField } from '../../shared/forms/FormQuantityField';
 import { FormUseByField } from '../../shared/forms/FormUseByField';
 import { Disclosure } from '../../shared/ui/Disclosure';
 import { useAppSelector } from '../../store/hooks';
@@ -84,13 +85,12 @@ export function StockSection({ context }: StockSectionProps) {
           suffix={t('stock.days')}
         />
         {!hasContainers && rules.isDiscardedAfterOpening && containerSizeField}
-        <FormTextField
+        <FormQuantityField
           control={control}
           name="unitsPerPack"
+          medication={rules}
           label={t('stock.unitsPerPack')}
           hint={t('stock.unitsPerPackHint')}
-          inputMode="decimal"
-          suffix={unit}
         />
         <FormTextField
           control={control}
