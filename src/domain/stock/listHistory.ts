@@ -1,3 +1,4 @@
+import { listStrengthChanges, type StrengthChange } from './listStrengthChanges';
 import type { StockEvent } from './stockEvent';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { compareStrings } from '../collections';
@@ -8,6 +9,7 @@ import type { Pause } from '../schedules/pause';
 export type HistoryEntry = { date: CalendarDate } & (
   | { kind: 'stockEvent'; record: StockEvent }
   | { kind: 'doseStep'; record: AppliedStep }
+  | { kind: 'strengthChange'; record: StrengthChange }
   | { kind: 'pause'; record: Pause }
 );
 
@@ -18,6 +20,11 @@ export function listHistory(
 ): HistoryEntry[] {
   const doseSteps = listAppliedSteps(records.schedules, today);
   const entries: HistoryEntry[] = [
+    ...listStrengthChanges(stockEvents).map(record => ({
+      kind: 'strengthChange' as const,
+      date: record.date,
+      record,
+    })),
     ...stockEvents.map(record => ({ kind: 'stockEvent' as const, date: record.date, record })),
     ...doseSteps.map(record => ({ kind: 'doseStep' as const, date: record.startDate, record })),
     ...pauses.map(record => ({ kind: 'pause' as const, date: record.startDate, record })),

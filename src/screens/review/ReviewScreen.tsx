@@ -32,6 +32,8 @@ import { RepeatSection } from '../../widgets/review/RepeatSection';
 import { ReviewForecast } from '../../widgets/review/ReviewForecast';
 import { ScriptSection } from '../../widgets/review/ScriptSection';
 import { StockSection } from '../../widgets/review/StockSection';
+import { StrengthSheet } from '../../widgets/strength/StrengthSheet';
+import { useStrengthQuestion } from '../../widgets/strength/useStrengthQuestion';
 
 /** `scriptId` is the script that the saved code superseded, whose pickup the app offers to record. */
 type SaveResult = RootStackParamList['RecordPickup'];
@@ -89,6 +91,8 @@ export function ReviewScreen({ navigation, route: { key, params } }: StackScreen
     });
   }
 
+  const strengthQuestion = useStrengthQuestion(saveDraft);
+
   /** Names its own route, because a share may have opened a screen above it during the save. */
   function closeScreen() {
     const earlierStepCount = params.mode === 'add' ? (params.earlierStepCount ?? 0) : 0;
@@ -129,7 +133,7 @@ export function ReviewScreen({ navigation, route: { key, params } }: StackScreen
       <Button
         label={t('common:actions.save')}
         isLoading={isPending}
-        onPress={form.handleSubmit(saveDraft)}
+        onPress={form.handleSubmit(strengthQuestion.submitDraft)}
       />
     </>
   );
@@ -161,6 +165,7 @@ export function ReviewScreen({ navigation, route: { key, params } }: StackScreen
         {!isScriptFirst && <ScriptSection context={context} />}
         {titleKey === 'add' && <ProfileChoiceCard target={target} />}
       </Screen>
+      <StrengthSheet {...strengthQuestion.sheetProps} />
       <DiscardEditsGuard hasUnsavedEdits={isDirty && !saveResult} />
       {saveResult && (
         <Dialog

@@ -25,6 +25,7 @@ import settings from './en/settings.json';
 import shortage from './en/shortage.json';
 import showCode from './en/showCode.json';
 import stock from './en/stock.json';
+import strength from './en/strength.json';
 import sync from './en/sync.json';
 import systemWidgets from './en/systemWidgets.json';
 import transfer from './en/transfer.json';
@@ -56,6 +57,7 @@ const en = {
   shortage,
   showCode,
   stock,
+  strength,
   sync,
   systemWidgets,
   transfer,

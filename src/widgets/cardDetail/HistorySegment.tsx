@@ -11,6 +11,7 @@ import { RowGroup } from '../../shared/ui/RowGroup';
 import { DoseStepRow } from '../doses/DoseStepRow';
 import { formatBoxSplit } from '../medication/describeForecast';
 import { PauseRow } from '../pauses/PauseRow';
+import { StrengthChangeRow } from '../strength/StrengthChangeRow';
 
 /** A new medication has a count and a dose. */
 const INITIAL_ENTRY_COUNT = 2;
@@ -24,6 +25,8 @@ export function HistorySegment(props: SegmentProps) {
     switch (kind) {
       case 'stockEvent':
         return <StockEventRow key={record.id} event={record} {...props} />;
+      case 'strengthChange':
+        return <StrengthChangeRow key={`${kind}:${record.id}`} change={record} today={today} />;
       case 'pause':
         return <PauseRow key={record.id} pause={record} isEditable={isEditable} />;
       case 'doseStep':

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillSampleBox, setUpSampleBox } from '../../dev/samples/boxThunks';
+import { launchWithCard } from '../launchWithCard';
+import { fillField, pressButton, pressControl } from '../renderApp';
+
+async function editStrength(strength: string, isBoxed = false): Promise<void> {
+  await launchWithCard({ strength: '5 mg' }, async device => {
+    if (isBoxed) {
+      await device.dispatch(setUpSampleBox());
+      await device.dispatch(fillSampleBox());
+    }
+  });
+  await pressButton('More actions');
+  await pressButton('Edit medicine');
+  await fillField('Strength', strength);
+  await pressButton('Save');
+}
+
+async function saveNewStrength(countText: string): Promise<void> {
+  await pressControl('radio', /^It’s a new strength/);
+  await fillField('Stock of 10 mg', countText);
+  await pressButton('Save new strength');
+}
+
+describe('editing a strength', () => {
+  it('asks nothing about another spelling', async () => {
+    await editStrength('5mg');
+
+    expect(await screen.findByRole('tab', { name: 'History' })).toBeOnTheScreen();
+  });
+
+  it('keeps the stock after a correction', async () => {
+    await editStrength('10 mg');
+
+    await pressControl('radio', /^It corrects a mistake/);
+    await pressButton('Save correction');
+    await pressControl('tab', 'History');
+
+    expect(screen.getByText('Counted 30 on 11 Jan = 30')).toBeOnTheScreen();
+    expect(screen.queryByText('Strength changed')).toBeNull();
+  });
+
+  it('requires a count of a new strength', async () => {
+    await editStrength('10 mg');
+
+    await saveNewStrength('');
+
+    expect(screen.getByRole('button', { name: 'Save new strength' })).toBeOnTheScreen();
+  });
+
+  it('shows a new strength in History', async () => {
+    await editStrength('10 mg');
+
+    await saveNewStrength('12');
+    await pressControl('tab', 'History');
+
+    expect(screen.getByText('Mon 11 Jan · 5 mg to 10 mg')).toBeOnTheScreen();
+  });
+
+  it('leaves the boxed tablets out of the count of a new strength', async () => {
+    await editStrength('10 mg', true);
+
+    await saveNewStrength('12');
+    await pressControl('tab', 'History');
+
+    expect(screen.getByText('Counted 12 on 11 Jan = 12')).toBeOnTheScreen();
+  });
+});
