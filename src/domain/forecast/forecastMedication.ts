@@ -8,7 +8,7 @@ import {
   getEarlierDate,
   toEpochDay,
 } from '../calendar/calendarDate';
-import type { Medication } from '../medications/medication';
+import { isActiveMedication, type Medication } from '../medications/medication';
 import { type DoseOutcome, isFutureOutcome } from '../missedDoses/doseOutcome';
 import {
   findMissedDose,
@@ -132,11 +132,14 @@ function createForecast(
   const regimen = getCurrentRegimen(schedules, today);
   const { endDate } = regimen;
   const courseEndDay = endDate ? toEpochDay(endDate) + 1 : Infinity;
+  const isStopped =
+    !isActiveMedication(medication) ||
+    pauses.some(pause => pause.endDate === null && pause.startDate <= today);
   const isOngoing = courseEndDay > level.day;
   if (isOngoing && isAsNeeded(regimen)) {
     return forecastAsNeeded(stock, medication.lowStockLevel ?? 0);
   }
-  if (isOngoing && pauses.some(pause => pause.endDate === null)) {
+  if (isOngoing && isStopped) {
     return { kind: 'pausedIndefinitely' };
   }
   if (endDate && courseEndDay <= level.day + FORECAST_HORIZON_DAYS) {
@@ -182,7 +185,7 @@ export function forecastMedication(
     timeline,
     usageModel,
     balance,
-    forecast: createForecast({ ...input, pauses }, stock, today),
+    forecast: createForecast(input, stock, today),
     missedDose,
     pendingPauseDate: findEarliestDate(pendingPauses.map(pause => pause.startDate)),
     nextMissedDoseDate: findEarliestDate(

@@ -54,11 +54,15 @@ function applyRecount(
   recount: Recount,
 ): StockLevel {
   const openQuantity = discardRule ? recount.quantity % discardRule.containerSize : 0;
-  return {
-    ...createStockLevel(level.day, openContainer(listCountedBatches(level, recount), openQuantity)),
-    openedDay: Math.min(level.day, recount.openedDate ? toEpochDay(recount.openedDate) : Infinity),
-    takenQuantity: sumBy(recount.takenSlots, slot => getSlotUsage(timeline, level.day, slot)),
-  };
+  const batches = openContainer(listCountedBatches(level, recount), openQuantity);
+  const countedLevel = createStockLevel(level.day, batches);
+  countedLevel.takenQuantity = sumBy(recount.takenSlots, slot =>
+    getSlotUsage(timeline, level.day, slot),
+  );
+  if (recount.openedDate) {
+    countedLevel.openedDay = Math.min(level.day, toEpochDay(recount.openedDate));
+  }
+  return countedLevel;
 }
 
 /** Less than a whole container goes into the open one. */

@@ -59,37 +59,35 @@ function sumUnusedQuantity(level: StockLevel): Quantity {
   return level.quantity + level.discardedQuantity + level.expiredQuantity;
 }
 
-function advanceBalance(model: UsageModel, balance: StockBalance, endDay: EpochDay): StockBalance {
-  const level = advanceStock(model, balance.level, endDay);
-  if (level === balance.level) {
-    return balance;
+/** Moves `balance` to `endDay`, in place. */
+function advanceBalance(model: UsageModel, balance: StockBalance, endDay: EpochDay): void {
+  const startLevel = balance.level;
+  const level = advanceStock(model, startLevel, endDay);
+  balance.level = level;
+  balance.usedQuantity += sumUnusedQuantity(startLevel) - sumUnusedQuantity(level);
+
+  const runOutDay = level.quantity === 0 ? findRunOutDay(model, startLevel, endDay) : null;
+  if (runOutDay !== null) {
+    balance.supplyGap = {
+      firstDay: getGapStartDay(model.timeline, balance.supplyGap, runOutDay),
+      lastDay: findPreviousDoseDay(model.timeline, endDay) ?? runOutDay,
+    };
   }
-  const runOutDay = level.quantity === 0 ? findRunOutDay(model, balance.level, endDay) : null;
-  return {
-    ...balance,
-    level,
-    usedQuantity:
-      balance.usedQuantity + sumUnusedQuantity(balance.level) - sumUnusedQuantity(level),
-    supplyGap:
-      runOutDay === null
-        ? balance.supplyGap
-        : {
-            firstDay: getGapStartDay(model.timeline, balance.supplyGap, runOutDay),
-            lastDay: findPreviousDoseDay(model.timeline, endDay) ?? runOutDay,
-          },
-  };
 }
 
-function addToBalance(model: UsageModel, balance: StockBalance, event: StockEvent): StockBalance {
+/** Applies `event` to `balance`, in place. */
+function addToBalance(model: UsageModel, balance: StockBalance, event: StockEvent): void {
   const level = applyStockEvent(model, balance.level, event);
   if (event.kind === 'recount') {
     const { supplyGap } = balance;
     const isUnsettled =
       supplyGap && supplyGap.lastDay === findUnsettledDoseDay(model.timeline, level.day);
-    return createBalance(level, event, isUnsettled ? supplyGap : null);
+    Object.assign(balance, createBalance(level, event, isUnsettled ? supplyGap : null));
+  } else {
+    const term = event.kind === 'adjust' ? 'adjustedQuantity' : 'receivedQuantity';
+    balance[term] += level.quantity - balance.level.quantity;
+    balance.level = level;
   }
-  const term = event.kind === 'adjust' ? 'adjustedQuantity' : 'receivedQuantity';
-  return { ...balance, level, [term]: balance[term] + level.quantity - balance.level.quantity };
 }
 
 function isIncludedInRecount(event: StockEvent, recount: Recount | null): boolean {
@@ -125,12 +123,13 @@ export function deriveStock(
 ): StockBalance {
   const events = listRelevantEvents(model.timeline, orderedEvents, today);
   const startDay = events[0] ? getEventDay(events[0], today) : today;
-  let balance = createBalance(createStockLevel(startDay, []), null, null);
+  const balance = createBalance(createStockLevel(startDay, []), null, null);
   for (const event of events) {
     if (!isIncludedInRecount(event, balance.recount)) {
-      balance = advanceBalance(model, balance, getEventDay(event, today));
-      balance = addToBalance(model, balance, event);
+      advanceBalance(model, balance, getEventDay(event, today));
+      addToBalance(model, balance, event);
     }
   }
-  return advanceBalance(model, balance, today);
+  advanceBalance(model, balance, today);
+  return balance;
 }

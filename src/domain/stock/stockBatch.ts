@@ -40,6 +40,17 @@ function compareBatches(left: StockBatch, right: StockBatch): number {
   return Number(right.isOpen) - Number(left.isOpen) || left.useByDay - right.useByDay;
 }
 
+function resizeBatch(
+  batches: readonly StockBatch[],
+  batch: StockBatch,
+  delta: Quantity,
+): StockBatch[] {
+  const { quantity, useByDay, isOpen } = batch;
+  return batches.map(other =>
+    other === batch ? { quantity: quantity + delta, useByDay, isOpen } : other,
+  );
+}
+
 export function addBatch(batches: readonly StockBatch[], batch: StockBatch): readonly StockBatch[] {
   if (batch.quantity === 0) {
     return batches;
@@ -48,9 +59,7 @@ export function addBatch(batches: readonly StockBatch[], batch: StockBatch): rea
     ({ useByDay, isOpen }) => isOpen === batch.isOpen && (isOpen || useByDay === batch.useByDay),
   );
   return match
-    ? batches.map(other =>
-        other === match ? { ...match, quantity: match.quantity + batch.quantity } : other,
-      )
+    ? resizeBatch(batches, match, batch.quantity)
     : [...batches, batch].sort(compareBatches);
 }
 
@@ -80,9 +89,7 @@ export function removeQuantity(
   if (quantity >= first.quantity) {
     return removeQuantity(batches.slice(1), quantity - first.quantity, containerSize);
   }
-  const remainingBatches = batches.map(batch =>
-    batch === first ? { ...first, quantity: first.quantity - quantity } : batch,
-  );
+  const remainingBatches = resizeBatch(batches, first, -quantity);
   return containerSize && !first.isOpen && quantity % containerSize > 0
     ? openContainer(remainingBatches, containerSize - (quantity % containerSize))
     : remainingBatches;

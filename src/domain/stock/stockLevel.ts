@@ -40,8 +40,18 @@ export function createStockLevel(day: EpochDay, batches: readonly StockBatch[]):
   };
 }
 
+/** Names each field, because a spread is several times slower and every step copies a level. */
 export function replaceBatches(level: StockLevel, batches: readonly StockBatch[]): StockLevel {
-  return { ...level, quantity: sumBy(batches, batch => batch.quantity), batches };
+  return {
+    day: level.day,
+    quantity: sumBy(batches, batch => batch.quantity),
+    batches,
+    openedDay: level.openedDay,
+    takenQuantity: level.takenQuantity,
+    reservedQuantity: level.reservedQuantity,
+    discardedQuantity: level.discardedQuantity,
+    expiredQuantity: level.expiredQuantity,
+  };
 }
 
 /** Adds unopened stock on `level.day`. */
@@ -103,8 +113,17 @@ function findDayExceeding(
   quantity: Quantity,
   endDay: EpochDay,
 ): EpochDay {
+  const demand = sumDemand(model, level, endDay);
+  if (demand <= quantity) {
+    return endDay;
+  }
   const isExceeded = (day: EpochDay) => sumDemand(model, level, day + 1) > quantity;
-  return isExceeded(endDay - 1) ? findLowerBound(level.day, endDay, isExceeded) : endDay;
+  // The average rate gives the exact day for constant daily doses, which then need no search.
+  const estimate = level.day + Math.floor((quantity * (endDay - level.day)) / demand);
+  if (!isExceeded(estimate)) {
+    return findLowerBound(estimate + 1, endDay, isExceeded);
+  }
+  return isExceeded(estimate - 1) ? findLowerBound(level.day, estimate, isExceeded) : estimate;
 }
 
 /**
