@@ -147,7 +147,7 @@ describe('an invalid field', () => {
     ['Current stock', 'lots', 'Enter a number, such as 28 or 1.5.'],
     ['Current stock', '100001', 'Enter 100,000 or less.'],
     ['Repeats left', '100', 'Enter a whole number from 0 to 99.'],
-    ['Expiry', '31/2/2027', 'Enter a date with the day first, such as 3/4/2027.'],
+    ['Script expires', '31/2/2027', 'Enter a date with the day first, such as 3/4/2027.'],
   ])('%s gets its own message and saves nothing (case %#)', async (label, text, message) => {
     await fillTypicalValues();
     await pressButton(/^Script details/);

@@ -13,6 +13,7 @@ import { listPharmacyRunItems, planPharmacyRun } from '../pharmacyRun/planPharma
 import { toQuantity } from '../quantity/quantity';
 import { listReminderItems } from '../reminders/listReminderItems';
 import { getDoseAmount } from '../schedules/doseTimeline';
+import { listDailyProjections } from '../systemWidgets/listDailyProjections';
 import { planTrip } from '../trip/planTrip';
 import { assessRenewal } from '../visit/assessRenewal';
 import { prepareVisit } from '../visit/prepareVisit';
@@ -110,6 +111,10 @@ describe('an as-needed medication at zero with no lowStockLevel', () => {
     const other = createSummary({ name: 'A', stockUnits: 1 });
 
     expect([other, summary].sort(compareByAttention)[0]).toBe(summary);
+  });
+
+  it('is the next run-out on the widgets', () => {
+    expect(listDailyProjections([summary], TODAY, 1)[0]?.runOuts).toMatchObject([{ date: TODAY }]);
   });
 
   it('is short for a trip', () => {

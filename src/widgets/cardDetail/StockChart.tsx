@@ -2,6 +2,7 @@ import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
+import { toEpochDay } from '../../domain/calendar/calendarDate';
 import type { ForecastResult } from '../../domain/forecast/forecastMedication';
 import {
   sampleStock,
@@ -31,10 +32,10 @@ export function StockChart({ result, dayCount, label }: StockChartProps) {
     .map(toPoint)
     .map(({ cx, cy }) => `${cx} ${cy}`)
     .join('L')}`;
-  const isRunOut = result.forecast.kind === 'runsOut';
-  const reorderOffset = dayCount - result.leadDays;
-  const reorderPoint =
-    isRunOut && reorderOffset > 0 ? toPoint(sampleStock(result, reorderOffset)) : null;
+  const { forecast, balance } = result;
+  const isRunOut = forecast.kind === 'runsOut';
+  const reorderOffset = isRunOut ? toEpochDay(forecast.reorderDate) - balance.level.day : 0;
+  const reorderPoint = reorderOffset > 0 ? toPoint(sampleStock(result, reorderOffset)) : null;
   const markerProps = { r: 5, strokeWidth: 2.5, fill: colors.surface };
 
   return (
