@@ -64,7 +64,7 @@ function planMedicationRedating(records: MedicationRecords, dates: RedatingDates
   const isArchivedInFuture = medication.archivedDate !== null && medication.archivedDate > lastDate;
   return [
     ...difference(stockEvents, records.stockEvents).map(event => putRecord('stockEvents', event)),
-    ...planScheduleRedating({ schedules, stockEvents }, today),
+    ...planScheduleRedating({ schedules, stockEvents, futureEntriesFoundDate: trueDate }, today),
     ...records.doseOutcomes
       .filter(outcome => isFutureOutcome(outcome, today))
       .flatMap(outcome => planDoseOutcomeRemoval(records, outcome.id)),

@@ -66,7 +66,7 @@ export function summarizeMedication(
     ? redateFutureEvents(records.stockEvents, today, futureEntriesFoundDate)
     : records.stockEvents;
   const schedules = resolveFutureSchedules(
-    { schedules: records.schedules, stockEvents: events },
+    { schedules: records.schedules, stockEvents: events, futureEntriesFoundDate },
     today,
   );
   const pauses = records.pauses.filter(

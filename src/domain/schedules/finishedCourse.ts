@@ -45,7 +45,7 @@ export function planCourseStandby(records: CourseRecords): RecordChange[] {
     : [];
 }
 
-/** Returns the doses that the latest course began with, without its dates. */
+/** Returns the doses that the latest course began with, without its later steps and last day. */
 export function getCourseTemplate(schedules: readonly Schedule[]): Regimen {
   const { doses, laterSteps, primingAmount, asNeededAmount } =
     findLatestSchedule(schedules) ?? AS_NEEDED_REGIMEN;

@@ -1,7 +1,13 @@
 import { planScheduleReplacement } from './planScheduleReplacement';
 import { findLatestSchedule } from './regimen';
 import type { Dose, Recurrence, Schedule } from './schedule';
-import { type CalendarDate, countDaysBetween, getEarlierDate } from '../calendar/calendarDate';
+import {
+  addDays,
+  type CalendarDate,
+  countDaysBetween,
+  getEarlierDate,
+  getLaterDate,
+} from '../calendar/calendarDate';
 import { correctTypedDate } from '../calendar/clockError';
 import type { MedicationRecords } from '../medications/medicationRecords';
 import { getScheduleId } from '../records/derivedIds';
@@ -38,26 +44,30 @@ function redateSchedule(schedule: Schedule, startDate: CalendarDate): Schedule {
   };
 }
 
-export type DatedRecords = Pick<MedicationRecords, 'schedules' | 'stockEvents'>;
+export type DatedRecords = Pick<
+  MedicationRecords,
+  'schedules' | 'stockEvents' | 'futureEntriesFoundDate'
+>;
 
 /**
  * Returns one medication's schedules as they apply on `today`. The last one that was saved with the
- * clock ahead is the user's latest dose. Its true date is unknown, so it starts today, or with the
- * earliest stock event if no other schedule would count the days since.
+ * clock ahead is the user's latest dose. It starts when it was found, but after every past schedule;
+ * with no past schedule, it starts with the earliest stock event.
  */
 export function resolveFutureSchedules(
-  { schedules, stockEvents }: DatedRecords,
+  { schedules, stockEvents, futureEntriesFoundDate }: DatedRecords,
   today: CalendarDate,
 ): readonly Schedule[] {
   const latestSchedule = findLatestSchedule(schedules);
   if (!latestSchedule || !isFutureSchedule(latestSchedule, today)) {
     return schedules;
   }
+  const foundDate = getEarlierDate(futureEntriesFoundDate ?? today, today);
   const earlierSchedules = schedules.filter(schedule => schedule.startDate < today);
-  const startDate =
-    earlierSchedules.length > 0
-      ? today
-      : stockEvents.map(event => event.date).reduce(getEarlierDate, today);
+  const previousSchedule = findLatestSchedule(earlierSchedules);
+  const startDate = previousSchedule
+    ? getLaterDate(foundDate, addDays(previousSchedule.startDate, 1))
+    : stockEvents.map(event => event.date).reduce(getEarlierDate, foundDate);
   return [...earlierSchedules, redateSchedule(latestSchedule, startDate)];
 }
 

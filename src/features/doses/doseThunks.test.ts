@@ -12,7 +12,8 @@ import {
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { getDay, TODAY } from '../../../test/dates';
 import { toEpochDay } from '../../domain/calendar/calendarDate';
-import { toUnits } from '../../domain/quantity/quantity';
+import { summarizeMedication } from '../../domain/medications/summarizeMedication';
+import { toQuantity, toUnits } from '../../domain/quantity/quantity';
 import { RuleError } from '../../domain/RuleError';
 import { getDoseAmount } from '../../domain/schedules/doseTimeline';
 import { isAwaitingCourseDates } from '../../domain/schedules/finishedCourse';
@@ -163,6 +164,13 @@ describe('a dose edited with the clock ahead', () => {
     await editWithClockAt(365);
 
     expect([-1, 0].map(getMorningUnits)).toEqual([1, 2]);
+  });
+
+  it('is counted from the date that it was found', async () => {
+    await editWithClockAt(365);
+    const records = { ...getSummary().records, futureEntriesFoundDate: TODAY };
+
+    expect(summarizeMedication(records, getDay(5), 7).totalQuantity).toBe(toQuantity(10));
   });
 
   it.each([1, 365])('by %i days never overrides the dose that is entered now', async dayOffset => {

@@ -42,9 +42,11 @@ function createFormValues(
   { form, unit, lowStockLevel }: Medication,
   context: DoseContext,
 ): DoseFormValues {
+  const dose = createDoseValues(context.savedRegimen, unit);
+  const firstDate = context.mode === 'newCourse' ? '' : dose.firstDate;
   const startDate = context.mode === 'change' ? '' : formatDateInput(context.defaultStartDate);
   return {
-    dose: { ...createDoseValues(context.savedRegimen, unit), startDate },
+    dose: { ...dose, startDate, firstDate },
     dosageForm: { form, unit },
     lowStockLevel: formatQuantityInput(lowStockLevel, unit),
   };

@@ -64,7 +64,7 @@ describe('formatDoses', () => {
     ];
 
     expect(formatDoses(doses, 'tablet')).toBe(
-      '1 tablet at bedtime one day, then 2 tablets at bedtime the next',
+      'One day 1 tablet at bedtime; the next day 2 tablets at bedtime',
     );
   });
 });

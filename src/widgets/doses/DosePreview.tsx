@@ -13,7 +13,7 @@ type DosePreviewProps = { summary: MedicationSummary; today: CalendarDate };
 
 /** Reads a typed dose back above its forecast. Large text leaves room only for the forecast. */
 export function DosePreview({ summary, today }: DosePreviewProps) {
-  const { medication, regimen, usageModel } = summary;
+  const { medication, regimen, timeline, missedDose } = summary;
   const isLargeText = useIsLargeText();
   return (
     <View>
@@ -21,7 +21,7 @@ export function DosePreview({ summary, today }: DosePreviewProps) {
         <AppText variant="secondary" color="textSecondary" align="center" numberOfLines={2}>
           {joinDetails(
             formatCurrentDoses(regimen, medication.unit, today),
-            formatNextDose(usageModel.timeline, today),
+            !missedDose && formatNextDose(timeline, today),
           )}
         </AppText>
       )}

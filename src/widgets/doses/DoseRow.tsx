@@ -16,10 +16,10 @@ const NON_DAILY_SPACING_DAYS = 2;
 export function DoseRow({ summary, today, isEditable }: SegmentProps) {
   const { t } = useTranslation('doses');
   const navigation = useNavigation();
-  const { regimen, usageModel } = summary;
+  const { regimen, timeline, missedDose } = summary;
   const { id: medicationId, unit } = summary.medication;
   const lines = [
-    formatNextDose(usageModel.timeline, today, NON_DAILY_SPACING_DAYS),
+    !missedDose && formatNextDose(timeline, today, NON_DAILY_SPACING_DAYS),
     ...listCourseLines(regimen, unit, today),
     regimen.primingAmount > 0 &&
       t('phrase.priming', { quantity: formatQuantity(regimen.primingAmount, unit) }),

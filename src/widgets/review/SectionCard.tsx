@@ -8,7 +8,7 @@ type SectionCardProps = { title: string; children: ReactNode };
 export function SectionCard({ title, children }: SectionCardProps) {
   return (
     <Card>
-      <AppText role="heading" variant="heading">
+      <AppText role="heading" variant="subheading">
         {title}
       </AppText>
       {children}
