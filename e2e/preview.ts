@@ -5,12 +5,24 @@ import type { ScenarioName } from '../dev/scenarios/loadScenario';
 /** The preview's date, unless a test passes `today`. It is a Sunday. */
 const TODAY = '2027-01-10';
 
+/** Dates each click a second after the last, so that only `dblclick` is a double tap and no test waits. */
+function separateClicks(): void {
+  let timeStamp = 0;
+  function setTimeStamp(event: MouseEvent) {
+    timeStamp += event.type === 'mousedown' && event.detail === 1 ? 1000 : 1;
+    Object.defineProperty(event, 'timeStamp', { value: timeStamp });
+  }
+  window.addEventListener('mousedown', setTimeStamp, { capture: true });
+  window.addEventListener('mouseup', setTimeStamp, { capture: true });
+}
+
 /** Fails on any uncaught error or `console.error`, which is how React reports text outside `<Text>`. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     const errorMessages: string[] = [];
     page.on('pageerror', error => errorMessages.push(error.message));
     page.on('console', message => message.type() === 'error' && errorMessages.push(message.text()));
+    await page.addInitScript(separateClicks);
     await runTest(page);
     expect(errorMessages).toEqual([]);
   },

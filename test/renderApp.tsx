@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { tapElement } from './tapElement';
 import type { FakeServices } from '../dev/createFakeServices';
 import { App } from '../src/app/App';
 
@@ -33,6 +34,14 @@ export async function pressControl(role: ControlRole, name: string | RegExp): Pr
 
 export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
+}
+
+/** The second tap hits `nextName`, the button that the first tap leaves at the same point. */
+export async function doubleTapButton(name: string | RegExp, nextName = name): Promise<void> {
+  tapElement((await screen.findAllByRole('button', { name }))[0]!);
+  await flushPromises();
+  tapElement((await screen.findAllByRole('button', { name: nextName }))[0]!, { delayMs: 150 });
+  await flushPromises();
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

@@ -41,6 +41,7 @@ export function Calendar({ value, minDate, maxDate, onSelect }: CalendarProps) {
     <>
       <View style={styles.row}>
         <IconButton
+          isRepeatable
           icon={ChevronLeft}
           variant="accent"
           label={t('dates.previousMonth')}
@@ -53,6 +54,7 @@ export function Calendar({ value, minDate, maxDate, onSelect }: CalendarProps) {
           </AppText>
         </View>
         <IconButton
+          isRepeatable
           icon={ChevronRight}
           variant="accent"
           label={t('dates.nextMonth')}

@@ -21,6 +21,8 @@ type IconButtonProps = {
   onPress: () => void;
   variant?: IconButtonVariant;
   isDisabled?: boolean;
+  /** Accepts quick repeated taps, as a stepper does. */
+  isRepeatable?: boolean;
 };
 
 export function IconButton({
@@ -29,12 +31,14 @@ export function IconButton({
   onPress,
   variant = 'plain',
   isDisabled,
+  isRepeatable,
 }: IconButtonProps) {
   const styles = useStyles();
   return (
     <PressableScale
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, styles[variant]]}
     >

@@ -56,6 +56,7 @@ export function QuantityStepper({
         </View>
         <View style={styles.row}>
           <IconButton
+            isRepeatable
             icon={Minus}
             variant="accent"
             label={t('actions.decrease', { label })}
@@ -73,6 +74,7 @@ export function QuantityStepper({
             style={styles.input}
           />
           <IconButton
+            isRepeatable
             icon={Plus}
             variant="accent"
             label={t('actions.increase', { label })}

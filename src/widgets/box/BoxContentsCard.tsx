@@ -55,6 +55,7 @@ export function BoxContentsCard({ model, isReadOnly }: BoxContentsCardProps) {
     const week = addDays(startDate, isNext ? DAYS_PER_WEEK : -DAYS_PER_WEEK);
     return (
       <IconButton
+        isRepeatable
         icon={isNext ? ChevronRight : ChevronLeft}
         label={t(`grid.${direction}`)}
         isDisabled={!weeks.includes(week)}

@@ -7,19 +7,12 @@ import { Button } from '../../shared/ui/Button';
 type WizardButtonsProps = {
   nextLabel?: string;
   isPending: boolean;
-  isNextDisabled?: boolean;
   /** Omitted on a step that has none before it. */
   onBack?: () => void;
   onNext: () => void;
 };
 
-export function WizardButtons({
-  nextLabel,
-  isPending,
-  isNextDisabled,
-  onBack,
-  onNext,
-}: WizardButtonsProps) {
+export function WizardButtons({ nextLabel, isPending, onBack, onNext }: WizardButtonsProps) {
   const { t } = useTranslation(['common', 'box']);
   return (
     <View style={styles.row}>
@@ -35,7 +28,6 @@ export function WizardButtons({
       <Button
         label={nextLabel ?? t('actions.next')}
         isLoading={isPending}
-        isDisabled={isNextDisabled}
         onPress={onNext}
         style={styles.next}
       />

@@ -45,6 +45,7 @@ export function StockRow({ summary, today, isEditable }: SegmentProps) {
           isEditable && (
             <>
               <IconButton
+                isRepeatable
                 icon={Minus}
                 variant="accent"
                 label={t('removeOne')}
@@ -52,6 +53,7 @@ export function StockRow({ summary, today, isEditable }: SegmentProps) {
                 onPress={() => applyAdjustment(-Math.min(ONE_UNIT, packQuantity))}
               />
               <IconButton
+                isRepeatable
                 icon={Plus}
                 variant="accent"
                 label={t('addOne')}

@@ -22,6 +22,7 @@ export function TimePartStepper({ label, stepValue, ...inputProps }: TimePartSte
   return (
     <View style={styles.column}>
       <IconButton
+        isRepeatable
         icon={ChevronUp}
         variant="accent"
         label={t('actions.increase', { label })}
@@ -38,6 +39,7 @@ export function TimePartStepper({ label, stepValue, ...inputProps }: TimePartSte
         style={styles.input}
       />
       <IconButton
+        isRepeatable
         icon={ChevronDown}
         variant="accent"
         label={t('actions.decrease', { label })}

@@ -9,7 +9,6 @@ import { FillSummary } from './FillSummary';
 import { PackCountButton } from './PackCountButton';
 import { StepCard } from './StepCard';
 import { StepGrids } from './StepGrids';
-import { useIsStable } from './useIsStable';
 import type { Fill } from '../../../domain/box/box';
 import type { BoxModel } from '../../../domain/box/boxModel';
 import { isFillInProgress, resolveFill } from '../../../domain/box/fillSession';
@@ -21,8 +20,6 @@ import { Banner } from '../../../shared/ui/Banner';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { StepProgress } from '../../../shared/ui/StepProgress';
 import { WizardButtons } from '../WizardButtons';
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 type FillWizardProps = { model: BoxModel; initialFill: Fill };
 
@@ -41,9 +38,6 @@ export function FillWizard({ model, initialFill }: FillWizardProps) {
   const step = steps[stepIndex];
   const showPreviousStep = stepIndex > 0 ? () => setBackCount(backCount + 1) : undefined;
 
-  // Without the delay, a double tap on Next would confirm a step that the user never saw.
-  const isStepSettled = useIsStable(stepIndex, DOUBLE_TAP_INTERVAL_MS);
-
   if (step) {
     const isResumed =
       isFillInProgress(initialFill) && stepIndex === initialFill.session.confirmedSteps.length;
@@ -54,12 +48,7 @@ export function FillWizard({ model, initialFill }: FillWizardProps) {
         fill={fill}
         contentKey={step.entry.medication.id}
         footer={
-          <WizardButtons
-            isPending={isPending}
-            onBack={showPreviousStep}
-            onNext={showNextStep}
-            isNextDisabled={!step.isConfirmed && !isStepSettled}
-          />
+          <WizardButtons isPending={isPending} onBack={showPreviousStep} onNext={showNextStep} />
         }
       >
         <StepProgress stepIndex={stepIndex} stepCount={steps.length} />
