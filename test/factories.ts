@@ -53,6 +53,7 @@ export function createMedication(overrides: Partial<Medication> = {}): Medicatio
     isExcludedFromBox: false,
     directions: '',
     purpose: '',
+    snoozes: [],
     archivedDate: null,
     createdAt: 0,
     ...overrides,

@@ -61,6 +61,7 @@ function createDeletedEntry(box: Box, id: string, { name, strength }: FillItem):
       note: '',
       directions: '',
       purpose: '',
+      snoozes: [],
       prescriber: '',
       isPrescription: false,
       isExcludedFromBox: true,

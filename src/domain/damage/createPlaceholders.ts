@@ -37,6 +37,7 @@ function createMedication(id: string, profileId: string, name: string): RecordCh
     isExcludedFromBox: false,
     directions: '',
     purpose: '',
+    snoozes: [],
     archivedDate: null,
     createdAt: 0,
   });

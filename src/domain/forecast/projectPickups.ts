@@ -3,6 +3,8 @@ import { type CalendarDate, fromEpochDay, toEpochDay } from '../calendar/calenda
 import type { Quantity } from '../quantity/quantity';
 import { countSupplies, type ResolvedScript } from '../scripts/script';
 import { listCollectableScripts } from '../scripts/scriptQueries';
+import { getEarliestSupplyDay } from '../scripts/supplyInterval';
+import type { Pickup } from '../stock/stockEvent';
 import { addSupply, advanceStock, findRunOutDay } from '../stock/stockLevel';
 
 export type ProjectedPickup = {
@@ -13,27 +15,31 @@ export type ProjectedPickup = {
 };
 
 /**
- * Collects each remaining supply on its reorder date, or today if that has passed, provided that
- * its script has not expired by then. A script without a quantity supplies `packSize`.
+ * Collects each remaining supply on its reorder date, or as soon after it as the days between
+ * supplies allow, unless its script has expired by then. A script without a quantity supplies `packSize`.
  */
 export function projectPickups(
   { usageModel, balance, leadDays, forecast }: ForecastResult,
   scripts: readonly ResolvedScript[],
   packSize: Quantity | null,
+  lastPickup: Pickup | null,
 ): ProjectedPickup[] {
   const horizonDay = balance.level.day + FORECAST_HORIZON_DAYS;
   const pickups: ProjectedPickup[] = [];
   let { level } = balance;
+  let previousSupplyDay = lastPickup ? toEpochDay(lastPickup.date) : -Infinity;
   let runOutDay = forecast.kind === 'runsOut' ? level.day + forecast.daysLeft : null;
 
   for (const script of listCollectableScripts(scripts)) {
     const expiryDay = toEpochDay(script.expiryDate);
     const quantity = script.quantity ?? packSize;
     for (let index = 0; index < countSupplies(script) && runOutDay !== null; index++) {
-      const pickupDay = Math.max(level.day, runOutDay - leadDays);
+      const earliestDay = getEarliestSupplyDay(script, index, previousSupplyDay);
+      const pickupDay = Math.max(level.day, runOutDay - leadDays, earliestDay);
       if (quantity === null || pickupDay > expiryDay) {
         break;
       }
+      previousSupplyDay = pickupDay;
       level = addSupply(advanceStock(usageModel, level, pickupDay), quantity);
       runOutDay = findRunOutDay(usageModel, level, horizonDay);
       pickups.push({

@@ -13,6 +13,7 @@ const ATTENTION_REASONS = [
   'unsupplied',
   'missedDose',
   'damage',
+  'supplyGap',
   'reorder',
   'owing',
   'expiry',
@@ -25,6 +26,7 @@ type AttentionInput = {
   runOutDate: CalendarDate | null;
   missedDose: MissedDose | null;
   dueDate: CalendarDate | null;
+  nextSupplyDate: CalendarDate | null;
   openOwings: readonly Owing[];
   renewalScript: ResolvedScript | null;
 };
@@ -35,6 +37,7 @@ export function listAttentionReasons(
     runOutDate,
     missedDose,
     dueDate,
+    nextSupplyDate,
     openOwings,
     renewalScript,
   }: AttentionInput,
@@ -44,6 +47,7 @@ export function listAttentionReasons(
     unsupplied: runOutDate !== null && runOutDate <= today,
     missedDose: missedDose !== null,
     damage: hasUncheckedDamage,
+    supplyGap: runOutDate !== null && nextSupplyDate !== null && runOutDate < nextSupplyDate,
     reorder: dueDate !== null && dueDate <= today,
     owing: openOwings.length > 0,
     expiry:

@@ -11,6 +11,7 @@ import {
   optionalNameSchema,
   timestampSchema,
 } from '../records/fieldSchemas';
+import { snoozeSchema } from '../reminders/snooze';
 
 export const MEDICATION_FORMS = [
   'tablet',
@@ -98,6 +99,7 @@ export const medicationSchema = medicationDetailsSchema.extend({
   directions: optionalNameSchema,
   /** What the medication is for, in the user's words. */
   purpose: optionalNameSchema,
+  snoozes: z.array(snoozeSchema),
   /** Null while the medication is active. No doses are counted from this date on. */
   archivedDate: calendarDateSchema.nullable(),
   createdAt: timestampSchema,

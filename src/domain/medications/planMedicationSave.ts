@@ -47,6 +47,7 @@ function createMedication(
     isExcludedFromBox: false,
     directions: '',
     purpose: '',
+    snoozes: [],
     archivedDate: null,
     createdAt: context.timestamp,
   };

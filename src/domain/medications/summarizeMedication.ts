@@ -1,17 +1,17 @@
 import { type AttentionReason, listAttentionReasons } from './attention';
 import { getPackSize, type Medication } from './medication';
 import type { MedicationRecords } from './medicationRecords';
+import { type ReorderDates, resolveReorderDates } from './resolveReorderDates';
 import { type BoxStock, summarizeBoxStock } from '../box/summarizeBoxStock';
-import { type CalendarDate, findEarliestDate } from '../calendar/calendarDate';
+import type { CalendarDate } from '../calendar/calendarDate';
 import {
   forecastMedication,
   type ForecastResult,
-  getReorderDate,
   getRunOutDate,
 } from '../forecast/forecastMedication';
-import { getStockStatus, type StockStatus } from '../forecast/getStockStatus';
 import { type ProjectedPickup, projectPickups } from '../forecast/projectPickups';
 import type { Quantity } from '../quantity/quantity';
+import { listActiveSnoozes, type Snooze } from '../reminders/snooze';
 import { resolveFutureSchedules } from '../schedules/futureSchedules';
 import { isPausedOn, type Pause } from '../schedules/pause';
 import { getCurrentRegimen } from '../schedules/regimen';
@@ -19,14 +19,17 @@ import type { Regimen } from '../schedules/schedule';
 import { resolveScripts } from '../scripts/resolveScripts';
 import type { ResolvedScript } from '../scripts/script';
 import { findCurrentScript, listCollectableScripts } from '../scripts/scriptQueries';
+import { findNextSupplyDate } from '../scripts/supplyInterval';
+import { findLastPickup } from '../stock/findLastPickup';
 import { type NormalizedStock, normalizeStock } from '../stock/normalizeStock';
 import { listOpenOwings, type OpenOwing } from '../stock/owing';
 import { redateFutureEvents } from '../stock/redateFutureEvents';
-import type { StockEvent } from '../stock/stockEvent';
+import type { Pickup, StockEvent } from '../stock/stockEvent';
 
 /** Everything derived for one medication on one date. Every screen, reminder and export reads it. */
 export type MedicationSummary = ForecastResult &
-  BoxStock & {
+  BoxStock &
+  ReorderDates & {
     medication: Medication;
     /** The input, so that the medication can be summarized on another date. */
     records: MedicationRecords;
@@ -45,13 +48,14 @@ export type MedicationSummary = ForecastResult &
     renewalScript: ResolvedScript | null;
     openOwings: OpenOwing[];
     projectedPickups: ProjectedPickup[];
-    stockStatus: StockStatus;
+    lastPickup: Pickup | null;
+    /** The future date before which the script's days between supplies allow no pickup. */
+    nextSupplyDate: CalendarDate | null;
+    activeSnoozes: Snooze[];
     /** The forecast's, which may have passed; today for an as-needed item that is out of stock. */
     runOutDate: CalendarDate | null;
     /** The run-out date counting repeats. */
     coveredUntilDate: CalendarDate | null;
-    /** The earlier of the reorder and collect-by dates; today for an as-needed item that is low. */
-    dueDate: CalendarDate | null;
     /** Empty only if the medication is on track. */
     attentionReasons: AttentionReason[];
   };
@@ -88,17 +92,18 @@ export function summarizeMedication(
   const renewalScript = isRenewable
     ? (listCollectableScripts(scripts).at(-1) ?? currentScript)
     : null;
+  const lastPickup = findLastPickup(events, stockEvents, today);
+  const nextSupplyDate = medication.isPrescription
+    ? findNextSupplyDate(scripts, lastPickup, today)
+    : null;
   const projectedPickups = medication.isPrescription
-    ? projectPickups(result, scripts, getPackSize(medication))
+    ? projectPickups(result, scripts, getPackSize(medication), lastPickup)
     : [];
-  const lastPickup = projectedPickups.at(-1);
+  const finalPickup = projectedPickups.at(-1);
 
   const openOwings = listOpenOwings(stock);
-  const dueDate = findEarliestDate([
-    getReorderDate(forecast, today),
-    boxStock.collectBy?.date ?? null,
-  ]);
-  const stockStatus = getStockStatus(result, today);
+  const reorderDates = resolveReorderDates(result, boxStock.collectBy, nextSupplyDate, today);
+  const { dueDate, stockStatus } = reorderDates;
   const runOutDate = getRunOutDate(forecast) ?? (stockStatus === 'outOfStock' ? today : null);
 
   return {
@@ -115,16 +120,18 @@ export function summarizeMedication(
     renewalScript,
     openOwings,
     projectedPickups,
-    stockStatus,
+    lastPickup,
+    nextSupplyDate,
+    activeSnoozes: listActiveSnoozes(medication.snoozes, lastPickup?.id ?? null, today),
     runOutDate,
-    coveredUntilDate: lastPickup ? lastPickup.runOutDate : getRunOutDate(forecast),
-    dueDate,
+    coveredUntilDate: finalPickup ? finalPickup.runOutDate : getRunOutDate(forecast),
     attentionReasons: listAttentionReasons(
       {
         hasUncheckedDamage: records.hasUncheckedDamage,
         runOutDate,
         missedDose: result.missedDose,
         dueDate,
+        nextSupplyDate,
         openOwings,
         renewalScript,
       },
@@ -132,5 +139,6 @@ export function summarizeMedication(
     ),
     ...result,
     ...boxStock,
+    ...reorderDates,
   };
 }

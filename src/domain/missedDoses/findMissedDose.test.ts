@@ -150,7 +150,7 @@ describe('a pause from day 10 to day 19', () => {
 
   it('has a reminder for the day after it ends', () => {
     expect(listReminderItems([summarize(0)], TODAY)).toContainEqual(
-      expect.objectContaining({ isMissedDose: true, date: getDay(20) }),
+      expect.objectContaining({ reason: 'missedDose', date: getDay(20) }),
     );
   });
 

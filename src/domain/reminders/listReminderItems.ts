@@ -1,6 +1,7 @@
 import { listFillItems } from './listFillItems';
 import type { ReminderItem } from './reminderItem';
-import { addDays, type CalendarDate } from '../calendar/calendarDate';
+import { findResumeDate } from './snooze';
+import { addDays, type CalendarDate, getLaterDate } from '../calendar/calendarDate';
 import { groupBy } from '../collections';
 import { getRunOutDate } from '../forecast/forecastMedication';
 import { EXPIRY_WARNING_DAYS } from '../medications/attention';
@@ -13,28 +14,56 @@ const EXPIRY_NOTICE_DAYS = [EXPIRY_WARNING_DAYS, 7];
 const REPEATS_NOTICE_DAYS = 21;
 
 /** An item before it is given its medication. `key` is unique within the medication. */
-type Occurrence = Pick<ReminderItem, 'type' | 'key' | 'date' | 'isMissedDose'>;
+type Occurrence = Pick<ReminderItem, 'type' | 'key' | 'date' | 'reason' | 'hasFollowUps'>;
 
-function listReorders({ dueDate, pendingPauseDate }: MedicationSummary): Occurrence[] {
+function listReorders({
+  dueDate,
+  pendingPauseDate,
+  activeSnoozes,
+}: MedicationSummary): Occurrence[] {
   if (!dueDate || (pendingPauseDate && pendingPauseDate <= dueDate)) {
     return [];
   }
+  const date = getLaterDate(dueDate, findResumeDate(activeSnoozes) ?? dueDate);
   // The key omits `dueDate`, which moves every day while an as-needed medication is low.
-  return [{ type: 'reorder', key: 'reorder', date: dueDate }];
+  return [{ type: 'reorder', key: 'reorder', date, hasFollowUps: true }];
+}
+
+/** A run-out that precedes a deferred reorder reminder is announced once. */
+function listEarlyRunOuts(summary: MedicationSummary, today: CalendarDate): Occurrence[] {
+  const { forecast, attentionReasons, activeSnoozes, pendingPauseDate, leadDays } = summary;
+  const runOutDate = getRunOutDate(forecast);
+  if (!runOutDate || (pendingPauseDate && pendingPauseDate <= runOutDate)) {
+    return [];
+  }
+  if (attentionReasons.includes('supplyGap')) {
+    const date = addDays(runOutDate, -leadDays);
+    return [{ type: 'reorder', key: 'supplyGap', date, reason: 'supplyGap' }];
+  }
+  const resumeDate = findResumeDate(activeSnoozes);
+  return resumeDate && runOutDate >= today && runOutDate < resumeDate
+    ? [{ type: 'reorder', key: 'runOut', date: runOutDate, reason: 'runOut' }]
+    : [];
 }
 
 /** A missed dose that the stock cannot supply is covered by its reorder. */
 function listMissedDoses(summary: MedicationSummary, today: CalendarDate): Occurrence[] {
   const { missedDose, stockStatus, nextMissedDoseDate } = summary;
   const date = missedDose && stockStatus !== 'doseOverdue' ? today : nextMissedDoseDate;
-  return date ? [{ type: 'reorder', key: 'missedDose', date, isMissedDose: true }] : [];
+  return date
+    ? [{ type: 'reorder', key: 'missedDose', date, reason: 'missedDose', hasFollowUps: true }]
+    : [];
 }
 
-function listOwings({ openOwings }: MedicationSummary): Occurrence[] {
+function listOwings({ openOwings, activeSnoozes }: MedicationSummary): Occurrence[] {
   return openOwings.map(owing => ({
     type: 'owing',
     key: `owing/${owing.id}`,
-    date: addDays(owing.date, OWING_DELAY_DAYS),
+    date: getLaterDate(
+      addDays(owing.date, OWING_DELAY_DAYS),
+      findResumeDate(activeSnoozes, owing.id) ?? owing.date,
+    ),
+    hasFollowUps: true,
   }));
 }
 
@@ -67,7 +96,7 @@ function listRepeatsOut(summary: MedicationSummary, today: CalendarDate): Occurr
 
 function listMedicationItems(summary: MedicationSummary, today: CalendarDate): ReminderItem[] {
   const { id: medicationId, profileId } = summary.medication;
-  return [listReorders, listMissedDoses, listOwings, listExpiries, listRepeatsOut]
+  return [listReorders, listEarlyRunOuts, listMissedDoses, listOwings, listExpiries, listRepeatsOut]
     .flatMap(listOccurrences => listOccurrences(summary, today))
     .map(occurrence => ({
       ...occurrence,

@@ -77,7 +77,7 @@ export function planReminders(input: ReminderPlanInput): ReminderPlan {
     item => getLaterDate(item.date, firstDate),
   );
   const dueDates = [...dueItemsByDate.keys()].sort();
-  const followUpItems = items.filter(item => item.type === 'reorder' || item.type === 'owing');
+  const followUpItems = items.filter(item => item.hasFollowUps);
   const listOpenItems = (date: CalendarDate) => followUpItems.filter(item => item.date <= date);
 
   function findNextDate(previousDate: CalendarDate): CalendarDate | undefined {

@@ -15,8 +15,10 @@ export type ReminderItem = {
   medicationId?: string;
   /** Present only for type `fill`. */
   fillDate?: CalendarDate;
-  /** Asks what became of a dose. It has the type `reorder`, whose setting and follow-ups it shares. */
-  isMissedDose?: boolean;
+  /** Replaces the text of the type `reorder`, whose setting the item shares. */
+  reason?: 'missedDose' | 'supplyGap' | 'runOut';
+  /** The item is repeated for as long as it is open. */
+  hasFollowUps?: boolean;
 };
 
 /** The one notification of `date`. */

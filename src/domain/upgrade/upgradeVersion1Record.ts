@@ -30,7 +30,7 @@ function parsePickupId(owingId: string): string | null {
 /** The fields that version 2 adds, with the values that a version 1 record gets. */
 const ADDED_FIELDS: Partial<Record<TableName, OutdatedValue>> = {
   profiles: EMPTY_PERSON_DETAILS,
-  medications: { ingredient: '', directions: '', purpose: '' },
+  medications: { ingredient: '', directions: '', purpose: '', snoozes: [] },
   deviceSettings: {
     shouldOfferLock: false,
     firstUseDate: null,

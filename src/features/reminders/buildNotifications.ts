@@ -23,11 +23,8 @@ function sortByUrgency(items: readonly ReminderItem[]): ReminderItem[] {
   return [...items].sort((left, right) => TYPE_RULES[left.type].rank - TYPE_RULES[right.type].rank);
 }
 
-function getReason({ type, fillDate, isMissedDose }: ReminderItem, date: CalendarDate) {
-  if (isMissedDose) {
-    return 'missedDose';
-  }
-  return fillDate && fillDate > date ? 'fillTomorrow' : type;
+function getReason({ type, fillDate, reason }: ReminderItem, date: CalendarDate) {
+  return reason ?? (fillDate && fillDate > date ? 'fillTomorrow' : type);
 }
 
 function buildNotification(

@@ -41,7 +41,9 @@ export function formatHeadline({ qualifier = '', figure, caption }: Headline): s
 export function listDateStats({ forecast }: MedicationSummary, today: CalendarDate): StatProps[] {
   // A run-out date that has passed is in the badge.
   if (forecast.kind === 'runsOut' && forecast.runOutDate < today) {
-    return [{ label: t('reorder'), value: t('now') }];
+    const { reorderDate } = forecast;
+    const value = reorderDate > today ? formatShortDate(reorderDate, today) : t('now');
+    return [{ label: t('reorder'), value }];
   }
   if (forecast.kind === 'runsOut') {
     return [

@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -11,6 +12,7 @@ import { formatCourseSurplus } from './describeForecast';
 import { type CalendarDate, countDaysBetween } from '../../domain/calendar/calendarDate';
 import { sumBy } from '../../domain/collections';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { findResumeDate } from '../../domain/reminders/snooze';
 import { formatShortDate } from '../../shared/format/formatDate';
 import { formatNumber } from '../../shared/format/formatQuantity';
 import { formatMissedDose, formatShortage } from '../../shared/format/formatShortage';
@@ -26,13 +28,34 @@ const getStockBadge: BadgeRule = (summary, today) => {
   if (shortage) {
     return { label: shortage, icon: CircleAlert, tone: 'danger' };
   }
-  return summary.stockStatus === 'sufficient'
+  const isOrdered = summary.stockStatus === 'reorderDue' && findResumeDate(summary.activeSnoozes);
+  return summary.stockStatus === 'sufficient' || isOrdered
     ? null
     : {
         label: t(summary.stockStatus === 'low' ? 'low' : 'reorderNow'),
         icon: Bell,
         tone: 'danger',
       };
+};
+
+const getSupplyGapBadge: BadgeRule = ({ attentionReasons, nextSupplyDate }, today) =>
+  nextSupplyDate && attentionReasons.includes('supplyGap')
+    ? {
+        label: i18n.t('pharmacyRun:supplyGap', { date: formatShortDate(nextSupplyDate, today) }),
+        icon: CalendarClock,
+        tone: 'danger',
+      }
+    : null;
+
+const getSnoozeBadge: BadgeRule = ({ activeSnoozes }, today) => {
+  const resumeDate = findResumeDate(activeSnoozes);
+  return (
+    resumeDate && {
+      label: i18n.t('pharmacyRun:snoozedBadge', { date: formatShortDate(resumeDate, today) }),
+      icon: BellOff,
+      tone: 'neutral',
+    }
+  );
 };
 
 const getMissedDoseBadge: BadgeRule = ({ missedDose, stockStatus }, today) =>
@@ -123,6 +146,8 @@ const BADGE_RULES = [
   getDamageBadge,
   getMissedDoseBadge,
   getStockBadge,
+  getSupplyGapBadge,
+  getSnoozeBadge,
   getCollectBadge,
   getOwingBadge,
   getExpiryBadge,

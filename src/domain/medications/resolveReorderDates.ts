@@ -1,0 +1,41 @@
+import type { CollectBy } from '../box/summarizeBoxStock';
+import { type CalendarDate, findEarliestDate, getLaterDate } from '../calendar/calendarDate';
+import { type Forecast, type ForecastResult, getReorderDate } from '../forecast/forecastMedication';
+import { getStockStatus, type StockStatus } from '../forecast/getStockStatus';
+
+export type ReorderDates = {
+  forecast: Forecast;
+  collectBy: CollectBy | null;
+  stockStatus: StockStatus;
+  /** The earlier of the reorder and collect-by dates; today for an as-needed item that is low. */
+  dueDate: CalendarDate | null;
+};
+
+/** Returns the dates that ask for a pickup, none of them before `nextSupplyDate`. */
+export function resolveReorderDates(
+  result: ForecastResult,
+  collectBy: CollectBy | null,
+  nextSupplyDate: CalendarDate | null,
+  today: CalendarDate,
+): ReorderDates {
+  const { forecast } = result;
+  const stockStatus = getStockStatus(result, today);
+  const dueDate = findEarliestDate([getReorderDate(forecast, today), collectBy?.date ?? null]);
+  if (!dueDate || !nextSupplyDate || nextSupplyDate <= dueDate) {
+    return { forecast, collectBy, stockStatus, dueDate };
+  }
+
+  const deferDate = (date: CalendarDate) => getLaterDate(date, nextSupplyDate);
+  return {
+    forecast:
+      'reorderDate' in forecast && forecast.reorderDate
+        ? { ...forecast, reorderDate: deferDate(forecast.reorderDate) }
+        : forecast,
+    collectBy:
+      collectBy && nextSupplyDate <= collectBy.fillDate
+        ? { ...collectBy, date: deferDate(collectBy.date) }
+        : null,
+    stockStatus: stockStatus === 'reorderDue' ? 'sufficient' : stockStatus,
+    dueDate: nextSupplyDate,
+  };
+}
