@@ -50,6 +50,16 @@ defineState('shortage-question-answered', async page => {
   await expectText(page, 'It came from this stock');
 });
 
+defineState('shortage-answer-in-history', async page => {
+  await openDoseQuestion(page);
+  await chooseOption(page, 'Today');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Dismiss');
+  await openTab(page, 'History');
+  await pressButton(page, /^Dose taken/);
+  await expectText(page, 'Remove this answer');
+});
+
 defineState('shortage-pack-size', async page => {
   await openPreview(page, { scenario: 'shortages' });
   await openTab(page, 'Visit Prep');

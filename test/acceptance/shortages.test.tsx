@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createDoses } from '../../dev/samples/drafts';
 import { toQuantity } from '../../src/domain/quantity/quantity';
+import { recordDoseOutcome } from '../../src/features/missedDoses/doseOutcomeThunks';
 import { getDay, TODAY } from '../dates';
 import { launchWithCard } from '../launchWithCard';
 import { fillField, pressButton, pressControl } from '../renderApp';
@@ -33,6 +34,27 @@ describe('a fortnightly dose that was due on 25 Jan', () => {
     expect(screen.queryByText('Was due 25 Jan')).toBeNull();
 
     await pressButton('Undo');
+
+    expect(screen.getByText('Was due 25 Jan')).toBeOnTheScreen();
+  });
+
+  it('is due again when the answer is removed in History', async () => {
+    await launchWithCard(FORTNIGHTLY, (device, medicationId) => {
+      device.setDate(getDay(15));
+      return device.dispatch(
+        recordDoseOutcome({
+          medicationId,
+          dueDate: getDay(14),
+          takenDate: null,
+          isFromStock: false,
+        }),
+      );
+    });
+
+    await pressControl('tab', 'History');
+    await pressButton(/^Dose skipped/);
+    await pressButton('Remove this answer');
+    await pressControl('tab', 'Forecast');
 
     expect(screen.getByText('Was due 25 Jan')).toBeOnTheScreen();
   });

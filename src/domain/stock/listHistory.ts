@@ -3,6 +3,7 @@ import type { StockEvent } from './stockEvent';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { compareStrings } from '../collections';
 import type { MedicationSummary } from '../medications/summarizeMedication';
+import type { DoseOutcome } from '../missedDoses/doseOutcome';
 import { type AppliedStep, listAppliedSteps } from '../schedules/listAppliedSteps';
 import type { Pause } from '../schedules/pause';
 
@@ -10,6 +11,7 @@ export type HistoryEntry = { date: CalendarDate } & (
   | { kind: 'stockEvent'; record: StockEvent }
   | { kind: 'doseStep'; record: AppliedStep }
   | { kind: 'strengthChange'; record: StrengthChange }
+  | { kind: 'doseOutcome'; record: DoseOutcome }
   | { kind: 'pause'; record: Pause }
 );
 
@@ -27,6 +29,11 @@ export function listHistory(
     })),
     ...stockEvents.map(record => ({ kind: 'stockEvent' as const, date: record.date, record })),
     ...doseSteps.map(record => ({ kind: 'doseStep' as const, date: record.startDate, record })),
+    ...records.doseOutcomes.map(record => ({
+      kind: 'doseOutcome' as const,
+      date: record.recordedDate,
+      record,
+    })),
     ...pauses.map(record => ({ kind: 'pause' as const, date: record.startDate, record })),
   ];
   return entries.sort((left, right) => compareStrings(left.date, right.date)).reverse();

@@ -10,6 +10,7 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { DoseStepRow } from '../doses/DoseStepRow';
 import { formatBoxSplit } from '../medication/describeForecast';
+import { DoseOutcomeRow } from '../missedDoses/DoseOutcomeRow';
 import { PauseRow } from '../pauses/PauseRow';
 import { StrengthChangeRow } from '../strength/StrengthChangeRow';
 
@@ -27,6 +28,8 @@ export function HistorySegment(props: SegmentProps) {
         return <StockEventRow key={record.id} event={record} {...props} />;
       case 'strengthChange':
         return <StrengthChangeRow key={`${kind}:${record.id}`} change={record} today={today} />;
+      case 'doseOutcome':
+        return <DoseOutcomeRow key={`${kind}/${record.id}`} outcome={record} {...props} />;
       case 'pause':
         return <PauseRow key={record.id} pause={record} isEditable={isEditable} />;
       case 'doseStep':
