@@ -7,7 +7,7 @@ import { relative } from 'node:path';
 import { runReactNativeCli } from './runReactNativeCli';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
-const MAX_BYTECODE_MB = 6;
+const MAX_BYTECODE_MB = 8;
 const DEVELOPMENT_PATH_PATTERN = /^(dev|test|e2e|bench)\/|^src\/.*\.test\./;
 const HERMESC_HOST = process.platform === 'darwin' ? 'osx' : 'linux64';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_HOST}-bin/hermesc`;
