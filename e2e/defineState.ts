@@ -1,13 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { emulatePhone, SMALL_PHONE, STANDARD_PHONE } from './emulatePhone';
 import { test } from './preview';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-];
+const PHONES = [STANDARD_PHONE, SMALL_PHONE];
 const FONT_SCALES = [1, 2];
 const MIN_TARGET_SIZE = 44;
 const LAYOUT_DELAY_MS = 250;
@@ -25,11 +23,11 @@ async function captureScreenshots(page: Page, name: string): Promise<void> {
     await setColorScheme(page, colorScheme);
     for (const fontScale of FONT_SCALES) {
       await page.evaluate(scale => window.preview.setFontScale(scale), fontScale);
-      for (const viewport of VIEWPORTS) {
-        await page.setViewportSize(viewport);
+      for (const phone of PHONES) {
+        await emulatePhone(page, phone);
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         await page.screenshot({
-          path: `screenshots/${name}.${viewport.width}.${fontScale * 100}.${colorScheme}.png`,
+          path: `screenshots/${name}.${phone.width}.${fontScale * 100}.${colorScheme}.png`,
         });
       }
     }

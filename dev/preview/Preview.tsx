@@ -1,5 +1,9 @@
 import { useWindowDimensions } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import {
+  SafeAreaInsetsContext,
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { App } from '../../src/app/App';
 import type { FakeServices } from '../createFakeServices';
@@ -8,7 +12,6 @@ import { Panel } from './Panel';
 const MIN_FRAMED_WINDOW_WIDTH = 800;
 const FRAME_SIZE = { width: 390, height: 844 };
 const FRAME_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
-const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 
 const isFramed = () => window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH;
 
@@ -25,11 +28,20 @@ export function Preview({ services }: PreviewProps) {
   return (
     <>
       <main className={isFramed() ? 'phone framed' : 'phone'}>
-        <SafeAreaInsetsContext value={isFramed() ? FRAME_INSETS : NO_INSETS}>
-          <App services={services} />
-        </SafeAreaInsetsContext>
+        <SafeAreaProvider>
+          <InsetApp services={services} />
+        </SafeAreaProvider>
       </main>
       {isFramed() && <Panel services={services} />}
     </>
+  );
+}
+
+function InsetApp({ services }: PreviewProps) {
+  const browserInsets = useSafeAreaInsets();
+  return (
+    <SafeAreaInsetsContext value={isFramed() ? FRAME_INSETS : browserInsets}>
+      <App services={services} />
+    </SafeAreaInsetsContext>
   );
 }
