@@ -2,7 +2,7 @@ import { TODAY } from './dates';
 import { createSummary, type SummaryOptions } from './factories';
 import type { Box } from '../src/domain/box/box';
 import { type BoxModel, buildBoxModel } from '../src/domain/box/boxModel';
-import { chooseFill } from '../src/domain/box/fillSession';
+import { chooseFill } from '../src/domain/box/fillOptions';
 import { type FillStep, listPendingSteps } from '../src/domain/box/listFillSteps';
 import { PRIMARY_PROFILE_ID } from '../src/domain/profiles/profile';
 import { getBoxId } from '../src/domain/records/derivedIds';

@@ -1,10 +1,10 @@
 import { getNextStep } from './boxFactories';
 import { createTestDevice } from './createTestDevice';
-import { fillSampleBox, setUpSampleBox } from '../dev/samples/boxThunks';
+import { fillSampleBox, type SessionAnswers, setUpSampleBox } from '../dev/samples/boxThunks';
 import { createMedicationDraft, type MedicationOptions } from '../dev/samples/drafts';
 import { addSampleMedication } from '../dev/samples/sampleThunks';
 import type { BoxLayout } from '../src/domain/box/box';
-import { chooseFill } from '../src/domain/box/fillSession';
+import { chooseFill } from '../src/domain/box/fillOptions';
 import { PRIMARY_PROFILE_ID } from '../src/domain/profiles/profile';
 import { toUnits } from '../src/domain/quantity/quantity';
 import type { Dose } from '../src/domain/schedules/schedule';
@@ -27,7 +27,7 @@ export async function createBoxDevice(
     ...device,
     medicationId,
     getModel,
-    fillBox: () => dispatch(fillSampleBox()),
+    fillBox: (answers?: SessionAnswers) => dispatch(fillSampleBox(answers)),
     confirmNextStep: () =>
       dispatch(confirmFillStep(chooseFill(getModel()), getNextStep(getModel()))),
     changeDoses: (doses: Dose[]) =>

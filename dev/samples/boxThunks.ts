@@ -1,7 +1,8 @@
 import type { BoxLayout } from '../../src/domain/box/box';
-import { chooseFill } from '../../src/domain/box/fillSession';
+import { chooseFill } from '../../src/domain/box/fillOptions';
+import { editSession } from '../../src/domain/box/fillSession';
 import { listPendingSteps } from '../../src/domain/box/listFillSteps';
-import { SLOTS } from '../../src/domain/schedules/schedule';
+import { type Slot, SLOTS } from '../../src/domain/schedules/schedule';
 import { requireBoxModel } from '../../src/features/box/boxSelectors';
 import { saveBox } from '../../src/features/box/boxThunks';
 import { completeFill, confirmFillStep } from '../../src/features/box/fillThunks';
@@ -24,11 +25,16 @@ export function setUpSampleBox(options: Partial<BoxLayout> = {}): CommitThunk {
     );
 }
 
+export type SessionAnswers = { takenSlots?: Slot[]; shouldMoveForward?: boolean };
+
 /** Confirms every remaining step that Guided Fill would show for the active profile. */
-export function fillSampleBox(): AppThunk {
+export function fillSampleBox({ takenSlots, ...fields }: SessionAnswers = {}): AppThunk {
   return async (dispatch, getState) => {
     const model = requireBoxModel(getState(), selectActiveProfileId(getState()));
-    const fill = chooseFill(model);
+    const fill = editSession(chooseFill(model), {
+      ...fields,
+      ...(takenSlots && { takenDoses: { date: model.today, slots: takenSlots } }),
+    });
     const steps = listPendingSteps(model, fill);
     for (const step of steps) {
       await dispatch(confirmFillStep(fill, step));

@@ -1,9 +1,10 @@
 import type { Scenario } from './Scenario';
 import { addDays } from '../../src/domain/calendar/calendarDate';
 import { toQuantity } from '../../src/domain/quantity/quantity';
+import { saveMedication } from '../../src/features/medications/medicationThunks';
 import { fillSampleBox, setUpSampleBox } from '../samples/boxThunks';
 import { createSampleCode } from '../samples/createSampleCode';
-import { createDoses, type MedicationOptions } from '../samples/drafts';
+import { createDoses, createMedicationDraft, type MedicationOptions } from '../samples/drafts';
 import { addSampleMedication, setToday } from '../samples/sampleThunks';
 
 const SHORTFALL_MEDICATIONS: MedicationOptions[] = [
@@ -45,4 +46,18 @@ export const seedFilledBox: Scenario = async ({ dispatch, services, today }) => 
   dispatch(setToday(services, addDays(today, -2)));
   await dispatch(setUpSampleBox());
   await dispatch(fillSampleBox());
+};
+
+/** All 28 tablets went into a 28-day box 12 days ago, and the dose doubled 5 days ago. */
+export const seedBoxDoseRaised: Scenario = async ({ dispatch, services, today }) => {
+  const options = { name: 'Perindopril', strength: '5 mg' };
+  dispatch(setToday(services, addDays(today, -12)));
+  const medicationId = await dispatch(addSampleMedication({ ...options, stockUnits: 28 }));
+  await dispatch(setUpSampleBox({ lengthDays: 28 }));
+  await dispatch(fillSampleBox());
+
+  const changeDate = addDays(today, -5);
+  const changedOptions = { ...options, stockUnits: null, doses: createDoses({ morning: 2 }) };
+  dispatch(setToday(services, changeDate));
+  await dispatch(saveMedication(createMedicationDraft(medicationId, changeDate, changedOptions)));
 };

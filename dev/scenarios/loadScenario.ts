@@ -1,4 +1,4 @@
-import { seedBoxShortfall } from './boxScenarios';
+import { seedBoxDoseRaised, seedBoxShortfall } from './boxScenarios';
 import { seedLapsedSubscription, seedSubscribedCarer } from './carerScenarios';
 import type { Scenario } from './Scenario';
 import { seedFreeLimit } from './seedFreeLimit';
@@ -13,6 +13,7 @@ const SCENARIOS = {
   empty: null,
   freeLimit: seedFreeLimit,
   subscribedCarer: seedSubscribedCarer,
+  boxDoseRaised: seedBoxDoseRaised,
   boxShortfall: seedBoxShortfall,
   shortages: seedShortages,
   lapsedSubscription: seedLapsedSubscription,

@@ -6,7 +6,7 @@ import {
   setEntitlement,
 } from '../../dev/samples/sampleThunks';
 import { buildInstructions } from '../../src/domain/box/buildInstructions';
-import { chooseFill } from '../../src/domain/box/fillSession';
+import { chooseFill } from '../../src/domain/box/fillOptions';
 import { listPendingSteps } from '../../src/domain/box/listFillSteps';
 import { toEpochDay, WEEKDAYS } from '../../src/domain/calendar/calendarDate';
 import { sumBy } from '../../src/domain/collections';

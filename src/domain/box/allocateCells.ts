@@ -1,7 +1,6 @@
-import type { Cycle } from './box';
-import { getFilledAmount } from './boxContents';
-import { listDays, listRemainingDays } from './boxCycle';
-import { type BoxEntry, type BoxModel, getScheduledAmount } from './boxModel';
+import type { Fill } from './box';
+import { buildBoxContents, getFilledAmount } from './boxContents';
+import { type BoxEntry, type BoxModel, getPackAmount, getScheduledAmount } from './boxModel';
 import { type EpochDay, toEpochDay } from '../calendar/calendarDate';
 import { sumBy } from '../collections';
 import type { Quantity } from '../quantity/quantity';
@@ -10,64 +9,104 @@ import { type Slot, SLOTS } from '../schedules/schedule';
 
 /** One medication in one cell, before (`previousAmount`) and after (`amount`) a step. */
 export type StepCell = {
+  fill: Fill;
   day: EpochDay;
-  /** Days since the start of the cycle. */
+  /** Days since the start of `fill`. */
   dayIndex: number;
   slot: Slot;
   previousAmount: Quantity;
   amount: Quantity;
   scheduledAmount: Quantity;
+  /** Its dose was taken earlier today, so no instruction names it. */
+  isTaken: boolean;
 };
 
 export function isChanged(cell: StepCell): boolean {
   return cell.amount !== cell.previousAmount;
 }
 
-/** Returns the cells of `cycle` from today on, unchanged and in the order that they are taken. */
-export function listCurrentCells(model: BoxModel, entry: BoxEntry, cycle: Cycle): StepCell[] {
-  const startDay = toEpochDay(cycle.startDate);
-  const cells: StepCell[] = [];
-  for (const day of listRemainingDays(cycle, model.today)) {
-    const dayIndex = day - startDay;
-    for (const slot of SLOTS) {
-      const amount = getFilledAmount(model.contents, entry.medication.id, day, slot);
-      const scheduledAmount = getScheduledAmount(entry, day, slot);
-      cells.push({ day, dayIndex, slot, previousAmount: amount, amount, scheduledAmount });
-    }
+/** Returns what the cell already holds of its own dose. */
+function getKeptAmount(cell: StepCell): Quantity {
+  return Math.min(cell.previousAmount, cell.scheduledAmount);
+}
+
+/** Returns what `cells` give up to earlier doses. */
+export function sumForwardedQuantity(cells: readonly StepCell[]): Quantity {
+  return sumBy(cells, cell => Math.max(0, getKeptAmount(cell) - cell.amount));
+}
+
+/** Returns the cells of `fills` from today on, unchanged and in the order that they are taken. */
+export function listCurrentCells(
+  model: BoxModel,
+  entry: BoxEntry,
+  fills: readonly Fill[],
+): StepCell[] {
+  const { medication, takenDoses } = entry;
+  return [...buildBoxContents(fills, model.today)]
+    .sort(([leftDay], [rightDay]) => leftDay - rightDay)
+    .flatMap(([day, { fill, dayIndex }]) =>
+      SLOTS.map(slot => {
+        const amount = getFilledAmount(model.contents, medication.id, day, slot);
+        const scheduledAmount = getScheduledAmount(entry, day, slot);
+        const isTaken = day === takenDoses.day && takenDoses.slots.includes(slot);
+        return {
+          fill,
+          day,
+          dayIndex,
+          slot,
+          previousAmount: amount,
+          amount,
+          scheduledAmount,
+          isTaken,
+        };
+      }),
+    );
+}
+
+/** Returns the doses of the days [startDay, endDay) that come out of the packs. */
+export function sumPackDoses(
+  model: BoxModel,
+  entry: BoxEntry,
+  startDay: EpochDay,
+  endDay: EpochDay,
+): Quantity {
+  let quantity = 0;
+  for (let day = startDay; day < endDay; day++) {
+    quantity += sumBy(SLOTS, slot => getPackAmount(model, entry, day, slot));
   }
-  return cells;
-}
-
-/** Returns what `cells` lack to match the schedule. */
-export function sumMissingQuantity(cells: readonly StepCell[]): Quantity {
-  return sumBy(cells, cell => Math.max(0, cell.scheduledAmount - cell.amount));
-}
-
-/** Returns the doses from today until `cycle` starts that must come out of the packs. */
-export function sumPackDosesBefore(model: BoxModel, entry: BoxEntry, cycle: Cycle): Quantity {
-  return sumBy(listDays(toEpochDay(model.today), toEpochDay(cycle.startDate)), day =>
-    sumBy(SLOTS, slot => {
-      const filledAmount = getFilledAmount(model.contents, entry.medication.id, day, slot);
-      return Math.max(0, getDoseAmount(entry.timeline, day, slot) - filledAmount);
-    }),
-  );
+  return quantity;
 }
 
 /**
- * Brings the cells of `cycle` to the schedule as far as the stock allows. Doses are supplied in
+ * Brings the cells of `fills` to the schedule as far as the stock allows. Doses are supplied in
  * chronological order, including those taken from the packs, so a short fill never boxes a tablet
- * that an earlier dose needs. A cell gets its whole dose or is left unchanged.
+ * that an earlier dose needs. Tablets are added to a cell only to complete its dose. With
+ * `shouldMoveForward`, the last cells give up their tablets once the packs are used.
  */
-export function allocateCells(model: BoxModel, entry: BoxEntry, cycle: Cycle): StepCell[] {
-  const cells = listCurrentCells(model, entry, cycle);
-  const surplusQuantity = sumBy(cells, cell => Math.max(0, cell.amount - cell.scheduledAmount));
+export function allocateCells(
+  model: BoxModel,
+  entry: BoxEntry,
+  fills: readonly Fill[],
+  shouldMoveForward = false,
+): StepCell[] {
+  const cells = listCurrentCells(model, entry, fills);
+  const getFixedAmount = (cell: StepCell) =>
+    shouldMoveForward && !cell.isTaken ? 0 : getKeptAmount(cell);
   let availableQuantity =
-    entry.packQuantity + surplusQuantity - sumPackDosesBefore(model, entry, cycle);
+    entry.packQuantity + sumBy(cells, cell => cell.previousAmount - getFixedAmount(cell));
+  let nextDay = toEpochDay(model.today);
+  let isSupplied = true;
 
   for (const cell of cells) {
-    const keptAmount = Math.min(cell.previousAmount, cell.scheduledAmount);
-    availableQuantity -= getDoseAmount(entry.timeline, cell.day, cell.slot) - keptAmount;
-    cell.amount = availableQuantity >= 0 ? cell.scheduledAmount : keptAmount;
+    availableQuantity -= sumPackDoses(model, entry, nextDay, cell.day);
+    nextDay = cell.day + 1;
+    const fixedAmount = getFixedAmount(cell);
+    const requiredQuantity = getDoseAmount(entry.timeline, cell.day, cell.slot) - fixedAmount;
+    isSupplied &&= requiredQuantity <= availableQuantity;
+    cell.amount = isSupplied
+      ? cell.scheduledAmount
+      : Math.min(getKeptAmount(cell), fixedAmount + Math.max(0, availableQuantity));
+    availableQuantity -= isSupplied ? requiredQuantity : cell.amount - fixedAmount;
   }
   return cells;
 }

@@ -39,14 +39,22 @@ const fillItemSchema = z.object({
   amounts: cellAmountsSchema,
   /** When the user last confirmed these cells. */
   recordedAt: timestampSchema,
+  /** The local date of `recordedAt`. Version 1 did not store it. */
+  recordedDate: calendarDateSchema.optional(),
+  /** The medication's latest strength change at `recordedAt`, if it had one. */
+  strengthChangeId: idSchema.optional(),
+  /** Set on the tablets of a previous strength, which are no longer that medication's stock. */
+  replacedMedicationId: idSchema.optional(),
 });
 
-/** One run of Guided Fill. An `update` corrects or tops up a cycle that is already filled. */
+/** One run of Guided Fill. An `update` covers every filled cycle, and is stored on each. */
 const fillSessionSchema = z.object({
   kind: z.enum(['fill', 'update']),
   sequenceNumber: z.int().min(1),
   /** The doses that were taken before the session started. No instruction names their cells. */
   takenDoses: z.object({ date: calendarDateSchema, slots: z.array(slotSchema) }),
+  /** The last cells supply the earlier doses that the packs cannot. */
+  shouldMoveForward: z.boolean().optional(),
   confirmedSteps: z.array(z.object({ medicationId: idSchema, previousAmounts: cellAmountsSchema })),
   isComplete: z.boolean(),
 });

@@ -1,6 +1,8 @@
 import type { Box, BoxLayout, Fill } from './box';
 import { buildBoxContents, findFirstUnfilledDate } from './boxContents';
-import { getCurrentStartDate, getNextFill } from './boxCycle';
+import { getCurrentStartDate } from './boxCycle';
+import { planHeldDays } from './boxDayChanges';
+import type { BoxModel } from './boxModel';
 import { isFillInProgress } from './fillSession';
 import { addDays, type CalendarDate, getLaterDate } from '../calendar/calendarDate';
 import { getBoxId } from '../records/derivedIds';
@@ -37,8 +39,8 @@ export function planBoxSave(
   ];
 }
 
-export function planFillSkip(box: Box, today: CalendarDate): RecordChange {
-  const { startDate, lengthDays } = getNextFill(box, today);
+export function planFillSkip({ box, nextFill }: BoxModel): RecordChange {
+  const { startDate, lengthDays } = nextFill;
   return putRecord('boxes', { ...box, nextFillDate: addDays(startDate, lengthDays) });
 }
 
@@ -47,15 +49,16 @@ function deleteFills(fills: readonly Fill[]): RecordChange[] {
 }
 
 /** The boxed tablets count as pack stock again, and the rest of the cycle is due to be filled. */
-export function planBoxEmptying(
-  box: Box,
-  fills: readonly Fill[],
-  today: CalendarDate,
-): RecordChange[] {
+export function planBoxEmptying(model: BoxModel, fills: readonly Fill[]): RecordChange[] {
+  const { box, today } = model;
   const nextFillDate = getLaterDate(box.startDate, today);
-  return [putRecord('boxes', { ...box, nextFillDate }), ...deleteFills(fills)];
+  return [
+    putRecord('boxes', { ...box, nextFillDate }),
+    ...deleteFills(fills),
+    ...planHeldDays(model),
+  ];
 }
 
-export function planBoxRemoval(box: Box, fills: readonly Fill[]): RecordChange[] {
-  return [deleteRecord('boxes', box.id), ...deleteFills(fills)];
+export function planBoxRemoval(model: BoxModel, fills: readonly Fill[]): RecordChange[] {
+  return [deleteRecord('boxes', model.box.id), ...deleteFills(fills), ...planHeldDays(model)];
 }

@@ -1,4 +1,4 @@
-import type { CellAmounts, Fill, FillItem } from './box';
+import type { CellAmounts, Cycle, Fill, FillItem } from './box';
 import { listRemainingDays } from './boxCycle';
 import {
   type CalendarDate,
@@ -8,18 +8,18 @@ import {
 } from '../calendar/calendarDate';
 import { getOwnValue, sumBy } from '../collections';
 import type { Quantity } from '../quantity/quantity';
-import { type Slot, SLOTS } from '../schedules/schedule';
+import type { Slot } from '../schedules/schedule';
 import type { BoxedQuantities } from '../stock/stockEvent';
 
-/** The one fill that describes each filled day from today on, and the day's index in it. */
+/** The one fill that describes each filled day, and the day's index in it. */
 export type BoxContents = ReadonlyMap<EpochDay, { fill: Fill; dayIndex: number }>;
 
-/** Where fills overlap, the later `recordedAt` wins, so no day is counted twice. */
-export function buildBoxContents(fills: readonly Fill[], today: CalendarDate): BoxContents {
+/** Omits the days before `firstDate`. Where fills overlap, the later `recordedAt` wins. */
+export function buildBoxContents(fills: readonly Fill[], firstDate?: CalendarDate): BoxContents {
   const contents = new Map<EpochDay, { fill: Fill; dayIndex: number }>();
   for (const fill of [...fills].sort((left, right) => left.recordedAt - right.recordedAt)) {
     const startDay = toEpochDay(fill.startDate);
-    for (const day of listRemainingDays(fill, today)) {
+    for (const day of listRemainingDays(fill, firstDate ?? fill.startDate)) {
       contents.set(day, { fill, dayIndex: day - startDay });
     }
   }
@@ -54,31 +54,21 @@ export function findFirstUnfilledDate(
   return fromEpochDay(day);
 }
 
-/** Converts `cells` to the form that a fill stores. */
+/** Converts those of `cells` that are in `cycle` to the form that a fill stores. */
 export function toCellAmounts(
-  cells: readonly { dayIndex: number; slot: Slot; amount: Quantity }[],
-  lengthDays: number,
+  cells: readonly { day: EpochDay; slot: Slot; amount: Quantity }[],
+  { startDate, lengthDays }: Cycle,
 ): CellAmounts {
+  const startDay = toEpochDay(startDate);
   const cellAmounts: CellAmounts = {};
-  for (const { dayIndex, slot, amount } of cells.filter(cell => cell.amount > 0)) {
-    const slotAmounts = cellAmounts[slot] ?? new Array<Quantity>(lengthDays).fill(0);
-    slotAmounts[dayIndex] = amount;
-    cellAmounts[slot] = slotAmounts;
-  }
-  return cellAmounts;
-}
-
-/** Returns how much of one medication each fill holds. A fill without it is omitted. */
-export function getBoxedQuantities(contents: BoxContents, medicationId: string): BoxedQuantities {
-  const quantities = new Map<string, Quantity>();
-  for (const { fill, dayIndex } of contents.values()) {
-    const amounts = findFillItem(fill, medicationId)?.amounts;
-    if (amounts) {
-      const dayQuantity = sumBy(SLOTS, slot => amounts[slot]?.[dayIndex] ?? 0);
-      quantities.set(fill.id, (quantities.get(fill.id) ?? 0) + dayQuantity);
+  for (const { day, slot, amount } of cells) {
+    if (amount > 0 && day >= startDay && day < startDay + lengthDays) {
+      const slotAmounts = cellAmounts[slot] ?? new Array<Quantity>(lengthDays).fill(0);
+      slotAmounts[day - startDay] = amount;
+      cellAmounts[slot] = slotAmounts;
     }
   }
-  return Object.fromEntries(quantities);
+  return cellAmounts;
 }
 
 export function sumBoxedQuantities(quantities: BoxedQuantities): Quantity {

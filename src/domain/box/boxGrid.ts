@@ -1,6 +1,6 @@
 import { getFilledAmount } from './boxContents';
-import { getLastDate, getNextFill, getWeekStartDate } from './boxCycle';
-import { type BoxModel, getScheduledAmount } from './boxModel';
+import { getLastDate, getWeekStartDate } from './boxCycle';
+import { type BoxEntry, type BoxModel, getScheduledAmount } from './boxModel';
 import { isFillInProgress } from './fillSession';
 import {
   addDays,
@@ -11,14 +11,16 @@ import {
   toEpochDay,
 } from '../calendar/calendarDate';
 import { sumBy } from '../collections';
-import type { Medication } from '../medications/medication';
 import type { Quantity } from '../quantity/quantity';
 import { type Slot, SLOTS } from '../schedules/schedule';
 
 /** A `planned` day belongs to the next fill. An `unused` day was skipped or precedes the box. */
 type DayStatus = 'past' | 'unused' | 'planned' | 'filling' | 'filled';
 
-export type CellItem = { medication: Medication; amount: Quantity; scheduledAmount: Quantity };
+export type CellItem = Pick<BoxEntry, 'medication' | 'removal'> & {
+  amount: Quantity;
+  scheduledAmount: Quantity;
+};
 
 export type BoxCell = {
   date: CalendarDate;
@@ -30,13 +32,16 @@ export type BoxCell = {
   isDifferent: boolean;
 };
 
-export function getDayStatus({ box, today, contents }: BoxModel, date: CalendarDate): DayStatus {
+export function getDayStatus(
+  { today, contents, nextFill }: BoxModel,
+  date: CalendarDate,
+): DayStatus {
   if (date < today) {
     return 'past';
   }
   const session = contents.get(toEpochDay(date))?.fill.session;
   if (!session) {
-    return date < getNextFill(box, today).dueDate ? 'unused' : 'planned';
+    return date < nextFill.dueDate ? 'unused' : 'planned';
   }
   return session.kind === 'fill' && !session.isComplete ? 'filling' : 'filled';
 }
@@ -45,12 +50,12 @@ function listCellItems(model: BoxModel, date: CalendarDate, slot: Slot): CellIte
   const day = toEpochDay(date);
   return model.entries
     .map(entry => {
-      const { medication } = entry;
+      const { medication, removal } = entry;
       const scheduledAmount = getScheduledAmount(entry, day, slot);
       const amount = model.contents.has(day)
         ? getFilledAmount(model.contents, medication.id, day, slot)
         : scheduledAmount;
-      return { medication, amount, scheduledAmount };
+      return { medication, removal, amount, scheduledAmount };
     })
     .filter(item => item.amount > 0 || item.scheduledAmount > 0);
 }
@@ -64,7 +69,7 @@ export function getBoxCell(model: BoxModel, date: CalendarDate, slot: Slot): Box
     status,
     items,
     quantity: sumBy(items, item => item.amount),
-    isDifferent: status === 'filled' && items.some(item => item.amount !== item.scheduledAmount),
+    isDifferent: items.some(item => item.amount !== item.scheduledAmount),
   };
 }
 
@@ -80,8 +85,8 @@ export function listGridSlots({ box, fills }: BoxModel): Slot[] {
 }
 
 /** Returns the start of each week from the first one still in use to the end of the next fill. */
-export function listGridWeeks({ box, today, fills }: BoxModel): CalendarDate[] {
-  const cycles = [...fills, getNextFill(box, today)];
+export function listGridWeeks({ box, today, fills, nextFill }: BoxModel): CalendarDate[] {
+  const cycles = [...fills, nextFill];
   const firstDate = cycles.map(cycle => cycle.startDate).reduce(getEarlierDate);
   const lastDate = cycles.map(getLastDate).reduce(getLaterDate);
   const startDates: CalendarDate[] = [];
@@ -93,8 +98,16 @@ export function listGridWeeks({ box, today, fills }: BoxModel): CalendarDate[] {
   return startDates;
 }
 
-/** Returns the start of the week that the grid opens on. */
-export function getInitialGridWeek({ box, today, fills }: BoxModel): CalendarDate {
-  const cycle = fills.find(isFillInProgress) ?? fills[0] ?? getNextFill(box, today);
+/** Opens on a fill that starts tomorrow, unless a cell of today is marked. */
+export function getInitialGridWeek(model: BoxModel): CalendarDate {
+  const { box, today, fills, nextFill } = model;
+  if (SLOTS.some(slot => getBoxCell(model, today, slot).isDifferent)) {
+    return getWeekStartDate(box, today);
+  }
+  const cycle =
+    fills.find(fill => fill.startDate === addDays(today, 1)) ??
+    fills.find(isFillInProgress) ??
+    fills[0] ??
+    nextFill;
   return getWeekStartDate(box, getLaterDate(cycle.startDate, today));
 }

@@ -1,4 +1,5 @@
 import { isChanged, type StepCell } from './allocateCells';
+import type { Cycle } from './box';
 import type { FillStep } from './listFillSteps';
 import { DAYS_PER_WEEK, type EpochDay } from '../calendar/calendarDate';
 import { groupBy } from '../collections';
@@ -13,8 +14,9 @@ export type Instruction = {
   days: EpochDay[];
 };
 
-/** Weeks whose cells change in the same way. The other fields describe the first of them. */
-type WeekInstructions = {
+/** Weeks of one cycle whose cells change in the same way. `startDay` is that of the first. */
+export type WeekInstructions = {
+  cycle: Cycle;
   /** Counted from 1. */
   weekNumbers: number[];
   startDay: EpochDay;
@@ -34,7 +36,9 @@ function getWeekIndex(cell: StepCell): number {
 }
 
 function getWeekKey(cells: readonly StepCell[]): string {
-  return cells.map(cell => `${cell.dayIndex % DAYS_PER_WEEK}:${getChangeKey(cell)}`).join();
+  return cells
+    .map(cell => `${cell.fill.startDate}:${cell.dayIndex % DAYS_PER_WEEK}:${getChangeKey(cell)}`)
+    .join();
 }
 
 /** Removals come first, because the tablets that they free may be needed for the other cells. */
@@ -57,14 +61,31 @@ function groupIntoInstructions(weekCells: readonly StepCell[]): Instruction[] {
 
 /** Omits the weeks in which `step` has neither a changed nor a short cell. */
 export function buildInstructions({ changedCells, shortCells }: FillStep): WeekInstructions[] {
-  const weeks = [...groupBy([...new Set([...changedCells, ...shortCells])], getWeekIndex).values()];
+  const allCells = [...new Set([...changedCells, ...shortCells])];
+  const weeks = [
+    ...groupBy(allCells, cell => `${cell.fill.startDate}:${getWeekIndex(cell)}`).values(),
+  ];
   return [...groupBy(weeks, getWeekKey).values()].map(identicalWeeks => {
     const [cells] = identicalWeeks;
-    const [{ day, dayIndex }] = cells;
+    const [{ fill, day, dayIndex }] = cells;
     return {
+      cycle: fill,
       weekNumbers: identicalWeeks.map(([cell]) => getWeekIndex(cell) + 1),
       startDay: day - (dayIndex % DAYS_PER_WEEK),
       instructions: groupIntoInstructions(cells),
     };
   });
+}
+
+/** Returns the weeks with instructions, split so that every removal precedes every addition. */
+export function orderInstructions(allWeeks: readonly WeekInstructions[]): WeekInstructions[] {
+  const hasInstructions = (week: WeekInstructions) => week.instructions.length > 0;
+  const weeks = allWeeks.filter(hasInstructions);
+  const filterWeeks = (predicate: (instruction: Instruction) => boolean) =>
+    weeks
+      .map(week => ({ ...week, instructions: week.instructions.filter(predicate) }))
+      .filter(hasInstructions);
+  return weeks.length > 1
+    ? [...filterWeeks(isRemoval), ...filterWeeks(instruction => !isRemoval(instruction))]
+    : weeks;
 }

@@ -4,7 +4,7 @@ import { BOX_LENGTHS } from './box';
 import { buildBoxModel } from './boxModel';
 import { buildInstructions } from './buildInstructions';
 import { planStepConfirmation } from './fillChanges';
-import { chooseFill } from './fillSession';
+import { chooseFill } from './fillOptions';
 import { listPendingSteps } from './listFillSteps';
 import { createBox } from '../../../test/boxFactories';
 import { getDay, TODAY } from '../../../test/dates';

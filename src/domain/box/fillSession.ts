@@ -1,24 +1,32 @@
+import { maxBy } from 'es-toolkit/array';
+
 import type { Cycle, Fill, FillSession } from './box';
-import { getNextFill, isFillDue } from './boxCycle';
 import type { BoxModel } from './boxModel';
-import { listPendingSteps } from './listFillSteps';
+import type { CalendarDate } from '../calendar/calendarDate';
 import { getFillId } from '../records/derivedIds';
+import type { Slot } from '../schedules/schedule';
+
+/** Returns the slots that the latest session of `today` recorded as already taken. */
+export function listTickedSlots(fills: readonly Fill[], today: CalendarDate): Slot[] {
+  const todayFills = fills.filter(({ session }) => session.takenDoses.date === today);
+  return maxBy(todayFills, fill => fill.recordedAt)?.session.takenDoses.slots ?? [];
+}
 
 /** A draft is stored only when its first step is confirmed, so opening Guided Fill changes nothing. */
-function createFillDraft(model: BoxModel, cycle: Cycle, kind: FillSession['kind']): Fill {
-  const id = getFillId(model.box.id, cycle.startDate);
-  const storedFill = model.fills.find(fill => fill.id === id);
+export function createFillDraft(model: BoxModel, cycle: Cycle, kind: FillSession['kind']): Fill {
+  const { box, fills, today } = model;
   return {
-    id,
-    profileId: model.box.profileId,
+    id: getFillId(box.id, cycle.startDate),
+    profileId: box.profileId,
     startDate: cycle.startDate,
     lengthDays: cycle.lengthDays,
     recordedAt: 0,
     items: {},
     session: {
       kind,
-      sequenceNumber: (storedFill?.session.sequenceNumber ?? 0) + 1,
-      takenDoses: { date: model.today, slots: [] },
+      sequenceNumber: Math.max(0, ...fills.map(fill => fill.session.sequenceNumber)) + 1,
+      takenDoses: { date: today, slots: listTickedSlots(fills, today) },
+      shouldMoveForward: kind === 'update',
       confirmedSteps: [],
       isComplete: false,
     },
@@ -29,49 +37,20 @@ export function isFillInProgress({ session }: Fill): boolean {
   return session.confirmedSteps.length > 0 && !session.isComplete;
 }
 
-function findUpdateDraft(model: BoxModel): Fill | undefined {
-  return model.fills
-    .map(fill => createFillDraft(model, fill, 'update'))
-    .find(draft => listPendingSteps(model, draft).length > 0);
-}
-
-/**
- * Returns what Guided Fill opens. In descending priority: the session in progress, the fill that is
- * due, an update of cells that differ from the schedule, and the next fill done early.
- */
-export function chooseFill(model: BoxModel): Fill {
-  const { box, today, fills } = model;
-  return (
-    fills.find(isFillInProgress) ??
-    (isFillDue(box, today) ? undefined : findUpdateDraft(model)) ??
-    createFillDraft(model, getNextFill(box, today), 'fill')
-  );
-}
-
-export type FillAction = 'continue' | 'start' | 'update' | 'startEarly';
-
-/** Returns what opening Guided Fill would do, or null if it would have no step. */
-export function getFillAction(model: BoxModel): FillAction | null {
-  const fill = chooseFill(model);
-  if (isFillInProgress(fill)) {
-    return 'continue';
-  }
-  if (fill.session.kind === 'update') {
-    return 'update';
-  }
-  if (listPendingSteps(model, fill).length === 0) {
-    return null;
-  }
-  return isFillDue(model.box, model.today) ? 'start' : 'startEarly';
+/** Returns the latest, because the next fill can start while an earlier one is unfinished. */
+export function findFillInProgress({ fills }: BoxModel): Fill | undefined {
+  return fills.filter(isFillInProgress).at(-1);
 }
 
 /** Returns the stored version of the session of `draft`, or `draft` if there is none yet. */
 export function resolveFill(model: BoxModel, draft: Fill): Fill {
-  const isSameSession = ({ id, session }: Fill) =>
-    id === draft.id && session.sequenceNumber >= draft.session.sequenceNumber;
-  return model.fills.find(isSameSession) ?? draft;
+  const { kind, sequenceNumber } = draft.session;
+  const fills = model.fills.filter(fill => fill.session.sequenceNumber >= sequenceNumber);
+  // An update outlasts its first cycle, which may end at midnight while it is open.
+  const laterFill = kind === 'update' ? fills[0] : undefined;
+  return fills.find(({ id }) => id === draft.id) ?? laterFill ?? draft;
 }
 
-export function setTakenDoses(draft: Fill, takenDoses: FillSession['takenDoses']): Fill {
-  return { ...draft, session: { ...draft.session, takenDoses } };
+export function editSession(draft: Fill, fields: Partial<FillSession>): Fill {
+  return { ...draft, session: { ...draft.session, ...fields } };
 }

@@ -1,30 +1,44 @@
 import { listCurrentCells } from './allocateCells';
+import type { Fill } from './box';
+import { findFillItem } from './boxContents';
 import type { BoxModel } from './boxModel';
+import { findConfirmedStep } from './listFillSteps';
 import { type CalendarDate, fromEpochDay } from '../calendar/calendarDate';
 import type { Medication } from '../medications/medication';
 
-type BoxDifference = {
+export type BoxDifference = {
   medication: Medication;
   firstDate: CalendarDate;
-  /** Some cell holds more than is scheduled. Otherwise the cells only lack tablets. */
-  hasSurplus: boolean;
+  /** With `missing`, the cells only lack tablets. `replaced` is a surplus of a previous strength. */
+  kind: 'missing' | 'surplus' | 'replaced';
 };
 
-/** Returns the medications whose cells differ from their schedule in a completed fill. */
+/** True unless an unfinished fill has yet to put `medicationId` in. */
+function hasBeenFilled(fill: Fill, medicationId: string): boolean {
+  const { kind, isComplete } = fill.session;
+  return (
+    isComplete ||
+    kind === 'update' ||
+    Boolean(findFillItem(fill, medicationId) ?? findConfirmedStep(fill, medicationId))
+  );
+}
+
+/** Returns the medications whose filled cells differ from their schedule. */
 export function listBoxDifferences(model: BoxModel): BoxDifference[] {
-  const completedFills = model.fills.filter(fill => fill.session.isComplete);
   return model.entries.flatMap(entry => {
-    const cells = completedFills
-      .flatMap(fill => listCurrentCells(model, entry, fill))
-      .filter(cell => cell.amount !== cell.scheduledAmount);
+    const { medication, removal, shortFromDate } = entry;
+    const cells = listCurrentCells(model, entry, model.fills).filter(
+      cell => cell.amount !== cell.scheduledAmount && hasBeenFilled(cell.fill, medication.id),
+    );
     const [firstCell] = cells;
     if (!firstCell) {
       return [];
     }
+    const surplusKind = removal === 'replaced' ? 'replaced' : 'surplus';
     return {
-      medication: entry.medication,
-      firstDate: fromEpochDay(firstCell.day),
-      hasSurplus: cells.some(cell => cell.amount > cell.scheduledAmount),
+      medication,
+      firstDate: shortFromDate ?? fromEpochDay(firstCell.day),
+      kind: cells.some(cell => cell.amount > cell.scheduledAmount) ? surplusKind : 'missing',
     };
   });
 }

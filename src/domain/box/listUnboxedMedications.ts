@@ -3,9 +3,9 @@ import { compareByName } from './boxModel';
 import type { Medication } from '../medications/medication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import { isAsNeeded, UNKNOWN_REGIMEN } from '../schedules/regimen';
-import { type Slot, SLOTS } from '../schedules/schedule';
+import { type Regimen, type Slot, SLOTS } from '../schedules/schedule';
 
-export type UnboxedMedication = { medication: Medication } & (
+export type UnboxedMedication = { medication: Medication; regimen: Regimen } & (
   | { reason: 'form' | 'unknownDose' | 'asNeeded' | 'excluded' }
   | { reason: 'missingSlots'; slots: Slot[] }
 );
@@ -15,19 +15,23 @@ function findUnboxedDoses(
   { medication, regimen }: MedicationSummary,
 ): UnboxedMedication | null {
   if (medication.form !== 'tablet') {
-    return { medication, reason: 'form' };
+    return { medication, regimen, reason: 'form' };
   }
   if (isAsNeeded(regimen)) {
-    return { medication, reason: regimen === UNKNOWN_REGIMEN ? 'unknownDose' : 'asNeeded' };
+    return {
+      medication,
+      regimen,
+      reason: regimen === UNKNOWN_REGIMEN ? 'unknownDose' : 'asNeeded',
+    };
   }
   if (medication.isExcludedFromBox) {
-    return { medication, reason: 'excluded' };
+    return { medication, regimen, reason: 'excluded' };
   }
   const doses = [regimen, ...regimen.laterSteps].flatMap(step => step.doses);
   const slots = SLOTS.filter(
     slot => !box.slots.includes(slot) && doses.some(dose => dose.slot === slot),
   );
-  return slots.length > 0 ? { medication, reason: 'missingSlots', slots } : null;
+  return slots.length > 0 ? { medication, regimen, reason: 'missingSlots', slots } : null;
 }
 
 /** Returns the medications with doses that are not taken from the box, in name order. */

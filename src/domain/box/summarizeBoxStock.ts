@@ -1,18 +1,20 @@
 import type { Box, Fill } from './box';
-import {
-  buildBoxContents,
-  getBoxedQuantities,
-  getFilledAmount,
-  sumBoxedQuantities,
-} from './boxContents';
 import { getFillForDate, getNextFill, listRemainingDays } from './boxCycle';
+import {
+  type FilledCell,
+  isCellFilled,
+  listRemainingCells,
+  sumCells,
+  toBoxedQuantities,
+} from './filledCells';
 import { listBoxedSlots } from './listBoxedSlots';
 import { addDays, type CalendarDate, getLaterDate } from '../calendar/calendarDate';
 import { sumBy } from '../collections';
 import { type ForecastResult, getRunOutDate } from '../forecast/forecastMedication';
 import type { Medication } from '../medications/medication';
 import type { Quantity } from '../quantity/quantity';
-import { getDoseAmount } from '../schedules/doseTimeline';
+import { getDoseAmount, getSlotUsage } from '../schedules/doseTimeline';
+import { listCountedSlots } from '../stock/deriveStock';
 import type { BoxedQuantities } from '../stock/stockEvent';
 
 /** `date` is the lead days before `fillDate`, the first fill that the stock cannot complete. */
@@ -53,25 +55,26 @@ function findCollectBy(
 /** Splits a medication's total stock between the packs and the box. */
 export function summarizeBoxStock(
   input: BoxStockInput,
+  allCells: readonly FilledCell[],
   result: ForecastResult,
   today: CalendarDate,
 ): BoxStock {
-  const contents = buildBoxContents(input.fills, today);
-  const boxedQuantities = getBoxedQuantities(contents, input.medication.id);
-  const { level, recount } = result.balance;
-  // A fill records a dose that was taken earlier that day as a filled cell.
-  const takenCellQuantity = Math.min(
-    level.takenQuantity,
-    sumBy(recount?.takenSlots ?? [], slot =>
-      getFilledAmount(contents, input.medication.id, level.day, slot),
-    ),
-  );
-  const boxedQuantity = sumBoxedQuantities(boxedQuantities) - takenCellQuantity;
+  const { level } = result.balance;
+  const cells = listRemainingCells(allCells, level.day);
+  // A fill records a dose that was taken from the packs earlier that day as a filled cell.
+  const countedSlots = listCountedSlots(result.balance);
+  const remainingCells = listRemainingCells(cells, level.day, countedSlots);
+  // Tablets past their use-by date are not stock, even in a cell.
+  const boxedQuantity = Math.min(level.quantity, sumCells(remainingCells));
   return {
     boxedQuantity,
-    boxedQuantities,
-    packQuantity: Math.max(0, level.quantity - boxedQuantity),
-    takenPackQuantity: level.takenQuantity - takenCellQuantity,
+    boxedQuantities: toBoxedQuantities(cells),
+    packQuantity: level.quantity - boxedQuantity,
+    takenPackQuantity: sumBy(countedSlots, slot =>
+      isCellFilled(cells, level.day, slot)
+        ? 0
+        : getSlotUsage(result.usageModel.timeline, level.day, slot),
+    ),
     collectBy: findCollectBy(input, result, today),
   };
 }

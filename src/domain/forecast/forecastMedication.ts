@@ -1,5 +1,6 @@
 import { partition } from 'es-toolkit/array';
 
+import { findShortFromDate } from '../box/findShortFromDate';
 import {
   type CalendarDate,
   type EpochDay,
@@ -19,10 +20,16 @@ import {
 import type { Quantity } from '../quantity/quantity';
 import { buildDoseTimeline } from '../schedules/buildDoseTimeline';
 import type { DoseTimeline } from '../schedules/doseTimeline';
+import { overrideDoses } from '../schedules/overrideDoses';
 import type { PauseRange } from '../schedules/pause';
 import { getCurrentRegimen, isAsNeeded } from '../schedules/regimen';
 import type { Schedule } from '../schedules/schedule';
-import { deriveStock, getGapStartDay, type StockBalance } from '../stock/deriveStock';
+import {
+  type BoxHistory,
+  deriveStock,
+  getGapStartDay,
+  type StockBalance,
+} from '../stock/deriveStock';
 import type { StockEvent } from '../stock/stockEvent';
 import {
   advanceStock,
@@ -44,7 +51,7 @@ export type Forecast =
   | { kind: 'pausedIndefinitely' }
   | { kind: 'beyondHorizon' };
 
-export type ForecastInput = {
+export type ForecastInput = Partial<BoxHistory> & {
   medication: Medication;
   schedules: readonly Schedule[];
   pauses: readonly PauseRange[];
@@ -62,6 +69,8 @@ export type ForecastResult = {
   balance: StockBalance;
   forecast: Forecast;
   missedDose: MissedDose | null;
+  /** The first of the dates, up to today, whose doses were short although the box held tablets. */
+  shortFromDate: CalendarDate | null;
   /** The start of a future pause that has no end. */
   pendingPauseDate: CalendarDate | null;
   /** When a pause that has not ended yet will leave a missed dose. */
@@ -155,7 +164,7 @@ export function forecastMedication(
   today: CalendarDate,
   defaultLeadDays: number,
 ): ForecastResult {
-  const { medication, schedules, stockEvents, doseOutcomes = [] } = input;
+  const { medication, schedules, stockEvents, doseOutcomes = [], cells = [], boxDays = [] } = input;
   const { archivedDate } = medication;
   const leadDays = medication.leadDays ?? defaultLeadDays;
   const outcomes = doseOutcomes.filter(outcome => !isFutureOutcome(outcome, today));
@@ -167,13 +176,20 @@ export function forecastMedication(
     allPauses,
     pause => pause.endDate === null && pause.startDate > today,
   );
-  const timeline = buildDoseTimeline(schedules, allPauses, outcomes);
+  const buildTimeline = (appliedPauses: readonly PauseRange[]) =>
+    boxDays
+      .filter(({ date }) => date <= today)
+      .reduce(
+        (doses, { date, takenAmounts }) => overrideDoses(doses, toEpochDay(date), takenAmounts),
+        buildDoseTimeline(schedules, appliedPauses, outcomes),
+      );
+  const timeline = buildTimeline(allPauses);
   const usageModel = {
-    timeline: pendingPauses.length > 0 ? buildDoseTimeline(schedules, pauses, outcomes) : timeline,
+    timeline: pendingPauses.length > 0 ? buildTimeline(pauses) : timeline,
     discardRule: getDiscardRule(medication),
   };
 
-  const balance = deriveStock(usageModel, stockEvents, toEpochDay(today));
+  const balance = deriveStock(usageModel, stockEvents, toEpochDay(today), input);
   balance.supplyGap = findUnansweredGap(timeline, balance.supplyGap, outcomes);
   const pausedDoses = listPausedDoses(schedules, allPauses, outcomes);
   const missedDose = archivedDate ? null : findMissedDose(timeline, balance, pausedDoses, today);
@@ -187,6 +203,7 @@ export function forecastMedication(
     balance,
     forecast: createForecast(input, stock, today),
     missedDose,
+    shortFromDate: missedDose ? null : findShortFromDate(usageModel, balance, cells),
     pendingPauseDate: findEarliestDate(pendingPauses.map(pause => pause.startDate)),
     nextMissedDoseDate: findEarliestDate(
       pausedDoses.map(dose => dose.askDate).filter(date => date > today),

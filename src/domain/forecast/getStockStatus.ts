@@ -5,6 +5,8 @@ import type { CalendarDate } from '../calendar/calendarDate';
 export type StockStatus =
   /** A non-daily dose was due before today, and the stock still cannot supply it. */
   | 'doseOverdue'
+  /** Today's cells and the packs cannot supply today's doses, although the box holds tablets. */
+  | 'shortInBox'
   /** Daily doses have gone unsupplied since the run-out date. */
   | 'ranOut'
   /** No dose has been missed yet, but nothing is left and a reorder is due. */
@@ -16,9 +18,12 @@ export type StockStatus =
   | 'sufficient';
 
 export function getStockStatus(
-  { forecast, balance, missedDose }: ForecastResult,
+  { forecast, balance, missedDose, shortFromDate }: ForecastResult,
   today: CalendarDate,
 ): StockStatus {
+  if (shortFromDate) {
+    return 'shortInBox';
+  }
   const reorderDate = getReorderDate(forecast, today);
   const runOutDate = getRunOutDate(forecast);
   if (reorderDate === null || reorderDate > today) {

@@ -68,6 +68,9 @@ function planMedicationRedating(records: MedicationRecords, dates: RedatingDates
     ...records.doseOutcomes
       .filter(outcome => isFutureOutcome(outcome, today))
       .flatMap(outcome => planDoseOutcomeRemoval(records, outcome.id)),
+    ...records.boxDays
+      .filter(boxDay => boxDay.date > lastDate)
+      .map(boxDay => deleteRecord('boxDays', boxDay.id)),
     ...records.owings
       .filter(owing => owing.date > lastDate)
       .map(owing => putRecord('owings', { ...owing, date: trueDate })),

@@ -1,5 +1,6 @@
 import type { Medication } from './medication';
 import type { Box, Fill } from '../box/box';
+import type { BoxDay } from '../box/boxDay';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { listForecastChecks } from '../damage/damageReport';
 import type { DoseOutcome } from '../missedDoses/doseOutcome';
@@ -19,6 +20,7 @@ export type MedicationRecords = {
   owings: readonly Owing[];
   stockEvents: readonly StockEvent[];
   doseOutcomes: readonly DoseOutcome[];
+  boxDays: readonly BoxDay[];
   pauses: readonly Pause[];
   fills: readonly Fill[];
   box: Box | null;
@@ -42,6 +44,7 @@ export function collectMedicationRecords(
     owings: listOwnedRecords(index, 'owings', id),
     stockEvents: listOwnedRecords(index, 'stockEvents', id),
     doseOutcomes: listOwnedRecords(index, 'doseOutcomes', id),
+    boxDays: listOwnedRecords(index, 'boxDays', id),
     pauses: listOwnedRecords(index, 'pauses', profileId),
     fills: listOwnedRecords(index, 'fills', profileId),
     box: listOwnedRecords(index, 'boxes', profileId)[0] ?? null,

@@ -54,6 +54,7 @@ export function previewChanges(
     owings: mergeEntities('owings', records.owings, changes),
     stockEvents: mergeEntities('stockEvents', records.stockEvents, changes),
     doseOutcomes: mergeEntities('doseOutcomes', records.doseOutcomes, changes),
+    boxDays: records.boxDays ?? [],
     pauses: records.pauses ?? [],
     box: records.box ?? null,
     fills: records.fills ?? [],

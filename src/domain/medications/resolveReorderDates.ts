@@ -20,7 +20,11 @@ export function resolveReorderDates(
 ): ReorderDates {
   const { forecast } = result;
   const stockStatus = getStockStatus(result, today);
-  const dueDate = findEarliestDate([getReorderDate(forecast, today), collectBy?.date ?? null]);
+  const dueDate = findEarliestDate([
+    getReorderDate(forecast, today),
+    collectBy?.date ?? null,
+    result.shortFromDate,
+  ]);
   if (!dueDate || !nextSupplyDate || nextSupplyDate <= dueDate) {
     return { forecast, collectBy, stockStatus, dueDate };
   }

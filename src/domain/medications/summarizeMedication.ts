@@ -2,6 +2,7 @@ import { type AttentionReason, listAttentionReasons } from './attention';
 import { getPackSize, type Medication } from './medication';
 import type { MedicationRecords } from './medicationRecords';
 import { type ReorderDates, resolveReorderDates } from './resolveReorderDates';
+import { listFilledCells } from '../box/filledCells';
 import { type BoxStock, summarizeBoxStock } from '../box/summarizeBoxStock';
 import type { CalendarDate } from '../calendar/calendarDate';
 import {
@@ -65,7 +66,7 @@ export function summarizeMedication(
   today: CalendarDate,
   defaultLeadDays: number,
 ): MedicationSummary {
-  const { medication, futureEntriesFoundDate } = records;
+  const { medication, doseOutcomes, boxDays, futureEntriesFoundDate } = records;
   const events = futureEntriesFoundDate
     ? redateFutureEvents(records.stockEvents, today, futureEntriesFoundDate)
     : records.stockEvents;
@@ -78,13 +79,14 @@ export function summarizeMedication(
   );
   const stock = normalizeStock(events, records.owings);
   const { stockEvents, copyIds } = stock;
+  const cells = listFilledCells(records.fills, medication.id, stockEvents);
   const result = forecastMedication(
-    { medication, schedules, pauses, stockEvents, doseOutcomes: records.doseOutcomes },
+    { medication, schedules, pauses, stockEvents, doseOutcomes, cells, boxDays },
     today,
     defaultLeadDays,
   );
   const { forecast } = result;
-  const boxStock = summarizeBoxStock(records, result, today);
+  const boxStock = summarizeBoxStock(records, cells, result, today);
 
   const scripts = resolveScripts(records.scripts, stockEvents, today, records.codeChecks);
   const currentScript = findCurrentScript(scripts);
@@ -128,7 +130,7 @@ export function summarizeMedication(
     attentionReasons: listAttentionReasons(
       {
         hasUncheckedDamage: records.hasUncheckedDamage,
-        runOutDate,
+        runOutDate: result.shortFromDate ?? runOutDate,
         missedDose: result.missedDose,
         dueDate,
         nextSupplyDate,

@@ -24,6 +24,14 @@ export function getFillId(boxId: string, startDate: CalendarDate): string {
   return `fill:${boxId}:${startDate}`;
 }
 
+export function getBoxDayId(medicationId: string, date: CalendarDate): string {
+  return `boxDay:${medicationId}:${date}`;
+}
+
+export function getReplacedItemId(medicationId: string, strengthChangeId = 'first'): string {
+  return `replaced:${medicationId}:${strengthChangeId}`;
+}
+
 export function getAppointmentId(profileId: string): string {
   return `appointment:${profileId}`;
 }

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { boxSchema, fillSchema } from '../box/box';
+import { boxDaySchema } from '../box/boxDay';
 import { damageReportSchema } from '../damage/damageReport';
 import { externalDeviceSchema } from '../household/externalDevice';
 import { linkDraftSchema } from '../importing/linkDraft';
@@ -64,6 +65,7 @@ const SYNCED_TABLES = {
     fieldMerge: { coupledFields: ['startDate', 'lengthDays'] },
   },
   fills: { schema: fillSchema, owners: [PROFILE] },
+  boxDays: { schema: boxDaySchema, owners: [MEDICATION] },
   appointments: { schema: appointmentSchema, owners: [PROFILE] },
   settings: {
     schema: settingsSchema,

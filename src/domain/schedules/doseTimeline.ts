@@ -40,7 +40,7 @@ export function sumUsage(timeline: DoseTimeline, startDay: EpochDay, endDay: Epo
   return usage;
 }
 
-function findSegment(timeline: DoseTimeline, day: EpochDay): DoseSegment | null {
+export function findSegment(timeline: DoseTimeline, day: EpochDay): DoseSegment | null {
   const segment = timeline[findSegmentIndex(timeline, day)];
   return segment && segment.startDay <= day ? segment : null;
 }

@@ -1,4 +1,4 @@
-import { buildBoxContents, getFilledAmount } from '../box/boxContents';
+import { isCellFilled, listFilledCells } from '../box/filledCells';
 import { type CalendarDate, toEpochDay } from '../calendar/calendarDate';
 import { isActiveMedication } from '../medications/medication';
 import { type MedicationSummary, summarizeMedication } from '../medications/summarizeMedication';
@@ -17,10 +17,8 @@ export function listPackSlots(summary: MedicationSummary, date: CalendarDate): S
         leadDays,
       ).usageModel;
   const day = toEpochDay(date);
-  const contents = buildBoxContents(records.fills, date);
+  const cells = listFilledCells(records.fills, medication.id, summary.stockEvents);
   return SLOTS.filter(
-    slot =>
-      getDoseAmount(timeline, day, slot) > 0 &&
-      getFilledAmount(contents, medication.id, day, slot) === 0,
+    slot => getDoseAmount(timeline, day, slot) > 0 && !isCellFilled(cells, day, slot),
   );
 }

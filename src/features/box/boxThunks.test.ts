@@ -7,7 +7,7 @@ import { createBoxDevice, createFilledBoxDevice } from '../../../test/createBoxD
 import { getDay, TODAY } from '../../../test/dates';
 import { createPause } from '../../../test/factories';
 import { getBoxCell, listGridSlots } from '../../domain/box/boxGrid';
-import { getFillAction } from '../../domain/box/fillSession';
+import { listFillActions } from '../../domain/box/fillOptions';
 import { listBoxDifferences } from '../../domain/box/listBoxDifferences';
 import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
 import { toQuantity } from '../../domain/quantity/quantity';
@@ -56,7 +56,7 @@ describe('editing a filled box', () => {
 
     await device.dispatch(setUpSampleBox({ lengthDays: 14 }));
 
-    expect(getFillAction(device.getModel())).toBe('update');
+    expect(listFillActions(device.getModel())).toContain('update');
   });
 });
 

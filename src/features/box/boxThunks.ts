@@ -27,20 +27,18 @@ export function updateBox(profileId: string, fields: Partial<BoxLayout>): Commit
 }
 
 export function skipFill(profileId: string): CommitThunk {
-  return commitChanges('fillSkipped', (state, { today }) => [
-    planFillSkip(requireBoxModel(state, profileId).box, today),
-  ]);
+  return commitChanges('fillSkipped', state => [planFillSkip(requireBoxModel(state, profileId))]);
 }
 
 export function emptyBox(profileId: string): CommitThunk {
-  return commitChanges('boxEmptied', (state, { today }) =>
-    planBoxEmptying(requireBoxModel(state, profileId).box, selectFills(state, profileId), today),
+  return commitChanges('boxEmptied', state =>
+    planBoxEmptying(requireBoxModel(state, profileId), selectFills(state, profileId)),
   );
 }
 
 export function removeBox(profileId: string): CommitThunk {
   return commitChanges('boxRemoved', state =>
-    planBoxRemoval(requireBoxModel(state, profileId).box, selectFills(state, profileId)),
+    planBoxRemoval(requireBoxModel(state, profileId), selectFills(state, profileId)),
   );
 }
 

@@ -3,9 +3,8 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
 import { assessReadiness, isShort } from '../../domain/box/assessReadiness';
-import { getNextFill } from '../../domain/box/boxCycle';
 import type { BoxModel } from '../../domain/box/boxModel';
-import { getFillAction } from '../../domain/box/fillSession';
+import { listFillActions } from '../../domain/box/fillOptions';
 import { useAction } from '../../features/actions/useAction';
 import { selectActiveBoxModel } from '../../features/box/boxSelectors';
 import { skipFill } from '../../features/box/boxThunks';
@@ -14,19 +13,15 @@ import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { ListRow } from '../../shared/ui/ListRow';
-import { MedicationRow } from '../../shared/ui/MedicationRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
 import { useAppSelector } from '../../store/hooks';
-import {
-  formatFillDueDate,
-  formatRemainingDates,
-  formatRequiredStock,
-} from '../../widgets/box/formatBoxText';
+import { formatFillDueDate, formatRemainingDates } from '../../widgets/box/formatBoxText';
 import { GuidedFillButton } from '../../widgets/box/GuidedFillButton';
 import { NoBoxState } from '../../widgets/box/NoBoxState';
 import { NothingToBoxState } from '../../widgets/box/NothingToBoxState';
+import { PackRow } from '../../widgets/box/PackRow';
 import { ShortfallCard } from '../../widgets/box/ShortfallCard';
 import { UnboxedSection } from '../../widgets/box/UnboxedSection';
 
@@ -36,13 +31,13 @@ function Readiness({ model }: ReadinessProps) {
   const { t } = useTranslation('box');
   const navigation = useNavigation();
   const { runUndoableAction } = useAction();
-  const { box, today } = model;
+  const { box, today, nextFill } = model;
   const ownerLabel = useOwnerLabel(box.profileId);
   const isReadOnly = useAppSelector(selectIsActiveProfileReadOnly);
-  const nextFill = getNextFill(box, today);
   const items = assessReadiness(model);
   const shortItems = items.filter(isShort);
-  const action = isReadOnly ? null : getFillAction(model);
+  const actions = isReadOnly ? [] : listFillActions(model);
+  const action = actions.find(name => name === 'start' || name === 'startEarly') ?? actions[0];
 
   return (
     <Screen
@@ -72,14 +67,7 @@ function Readiness({ model }: ReadinessProps) {
           <SectionTitle title={t('readiness.gather')} />
           <RowGroup>
             {items.map(item => (
-              <MedicationRow
-                key={item.entry.medication.id}
-                medication={item.entry.medication}
-                subtitle={formatRequiredStock(item)}
-                value={
-                  item.packCount ? t('readiness.packCount', { count: item.packCount }) : undefined
-                }
-              />
+              <PackRow key={item.entry.medication.id} item={item} isReadOnly={isReadOnly} />
             ))}
           </RowGroup>
         </>

@@ -1,15 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { without } from 'es-toolkit/array';
+import Hash from 'lucide-react-native/icons/hash';
 import { useTranslation } from 'react-i18next';
 
 import { assessReadiness } from '../../domain/box/assessReadiness';
 import type { BoxModel } from '../../domain/box/boxModel';
-import { getFillAction } from '../../domain/box/fillSession';
+import { type FillAction, listFillActions } from '../../domain/box/fillOptions';
 import { selectActiveBoxModel } from '../../features/box/boxSelectors';
 import { selectIsActiveProfileReadOnly } from '../../features/profiles/profileSelectors';
+import { ListRow } from '../../shared/ui/ListRow';
+import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
 import { useAppSelector } from '../../store/hooks';
 import { BoxContentsCard } from '../../widgets/box/BoxContentsCard';
 import { BoxDifferencesBanner } from '../../widgets/box/BoxDifferencesBanner';
 import { BoxOptionsButton } from '../../widgets/box/BoxOptionsButton';
+import { FillProgressBanner } from '../../widgets/box/FillProgressBanner';
 import { GuidedFillButton } from '../../widgets/box/GuidedFillButton';
 import { NextFillBanner } from '../../widgets/box/NextFillBanner';
 import { NoBoxState } from '../../widgets/box/NoBoxState';
@@ -18,17 +24,33 @@ import { UnboxedSection } from '../../widgets/box/UnboxedSection';
 import { ProfileSwitcher } from '../../widgets/profiles/ProfileSwitcher';
 import { ReadOnlyBanner } from '../../widgets/profiles/ReadOnlyBanner';
 
-type BoxOverviewProps = { model: BoxModel; isReadOnly: boolean };
+type BoxOverviewProps = { model: BoxModel; isReadOnly: boolean; otherActions: FillAction[] };
 
-function BoxOverview({ model, isReadOnly }: BoxOverviewProps) {
+function BoxOverview({ model, isReadOnly, otherActions }: BoxOverviewProps) {
+  const { t } = useTranslation('box', { keyPrefix: 'recount' });
+  const navigation = useNavigation();
   if (model.fills.length === 0 && assessReadiness(model).length === 0) {
     return <NothingToBoxState model={model} isReadOnly={isReadOnly} />;
   }
   return (
     <>
       <BoxDifferencesBanner model={model} />
+      <FillProgressBanner model={model} />
       <NextFillBanner model={model} />
+      {otherActions.map(action => (
+        <GuidedFillButton key={action} action={action} isSecondary />
+      ))}
       <BoxContentsCard model={model} isReadOnly={isReadOnly} />
+      {!isReadOnly && (
+        <RowGroup>
+          <ListRow
+            icon={Hash}
+            title={t('title')}
+            subtitle={t('rowHint')}
+            onPress={() => navigation.navigate('CountAll')}
+          />
+        </RowGroup>
+      )}
     </>
   );
 }
@@ -37,9 +59,11 @@ export function BoxScreen() {
   const { t } = useTranslation();
   const model = useAppSelector(selectActiveBoxModel);
   const isReadOnly = useAppSelector(selectIsActiveProfileReadOnly);
-  const action = model && !isReadOnly ? getFillAction(model) : null;
   // Readiness offers the early refill. Here it would invite a second fill straight after the first.
-  const isEarlyRefill = action === 'startEarly' && model?.fills.length !== 0;
+  const actions = (model && !isReadOnly ? listFillActions(model) : []).filter(
+    action => action !== 'startEarly' || model?.fills.length === 0,
+  );
+  const [action] = actions;
 
   return (
     <Screen
@@ -51,12 +75,16 @@ export function BoxScreen() {
           {model && !isReadOnly && <BoxOptionsButton model={model} />}
         </>
       }
-      footer={action && !isEarlyRefill && <GuidedFillButton action={action} />}
+      footer={action && <GuidedFillButton action={action} />}
     >
       <ReadOnlyBanner />
       {model ? (
         <>
-          <BoxOverview model={model} isReadOnly={isReadOnly} />
+          <BoxOverview
+            model={model}
+            isReadOnly={isReadOnly}
+            otherActions={without(actions.slice(1), 'startEarly')}
+          />
           <UnboxedSection box={model.box} />
         </>
       ) : (

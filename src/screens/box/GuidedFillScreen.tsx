@@ -2,19 +2,21 @@ import { useState } from 'react';
 
 import type { Fill } from '../../domain/box/box';
 import type { BoxModel } from '../../domain/box/boxModel';
-import { chooseFill, isFillInProgress } from '../../domain/box/fillSession';
+import { chooseFill, type FillAction } from '../../domain/box/fillOptions';
+import { isFillInProgress } from '../../domain/box/fillSession';
 import { selectActiveBoxModel } from '../../features/box/boxSelectors';
+import type { StackScreenProps } from '../../shared/navigation/routes';
 import { Screen } from '../../shared/ui/Screen';
 import { useAppSelector } from '../../store/hooks';
 import { FillPreparation } from '../../widgets/box/fill/FillPreparation';
 import { FillWizard } from '../../widgets/box/fill/FillWizard';
 import { NoBoxState } from '../../widgets/box/NoBoxState';
 
-type GuidedFillProps = { model: BoxModel };
+type GuidedFillProps = { model: BoxModel; action: FillAction };
 
-function GuidedFill({ model }: GuidedFillProps) {
+function GuidedFill({ model, action }: GuidedFillProps) {
   const [startedFill, setStartedFill] = useState<Fill | null>(null);
-  const fill = startedFill ?? chooseFill(model);
+  const fill = startedFill ?? chooseFill(model, action);
   // A session in progress skips the preparation page, also if a sync delivers it while that is open.
   if (!startedFill && isFillInProgress(fill)) {
     setStartedFill(fill);
@@ -26,10 +28,10 @@ function GuidedFill({ model }: GuidedFillProps) {
   );
 }
 
-export function GuidedFillScreen() {
+export function GuidedFillScreen({ route }: StackScreenProps<'GuidedFill'>) {
   const model = useAppSelector(selectActiveBoxModel);
   return model ? (
-    <GuidedFill key={model.box.id} model={model} />
+    <GuidedFill key={model.box.id} model={model} action={route.params.action} />
   ) : (
     <Screen>
       <NoBoxState />

@@ -2,12 +2,14 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { compareByName } from '../../domain/box/boxModel';
+import { listTickedSlots } from '../../domain/box/fillSession';
 import { useAction } from '../../features/actions/useAction';
 import {
   requireSummary,
   selectProfileSummaries,
 } from '../../features/medications/medicationSelectors';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
+import { selectToday } from '../../features/session/sessionSelectors';
 import { getUnusableQuantity } from '../../features/stock/describeStock';
 import { type MedicationCount, recountMedications } from '../../features/stock/stockThunks';
 import { useBatchCountForm } from '../../features/stock/useBatchCountForm';
@@ -27,7 +29,11 @@ export function CountAllScreen({ navigation }: StackScreenProps<'CountAll'>) {
   const summaries = useAppSelector(selectProfileSummaries);
   const { runAction, isPending } = useAction();
   const [isSaved, setIsSaved] = useState(false);
-  const batch = useBatchCountForm([...summaries].sort(compareByName));
+  const today = useAppSelector(selectToday);
+  const batch = useBatchCountForm(
+    [...summaries].sort(compareByName),
+    listTickedSlots(summaries[0]?.records.fills ?? [], today),
+  );
   const { form, rows, countedRowCount } = batch;
   const ownerLabel = useOwnerLabel(rows[0]?.summary.medication.profileId ?? '');
 

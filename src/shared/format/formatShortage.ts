@@ -33,12 +33,14 @@ export function formatFollowingDose(
 
 /** "Ran out 22 Mar, by our count". Null while the stock can supply today's doses. */
 export function formatShortage(
-  { stockStatus, runOutDate }: MedicationSummary,
+  { stockStatus, runOutDate, shortFromDate }: MedicationSummary,
   today: CalendarDate,
 ): string | null {
   switch (stockStatus) {
     case 'doseOverdue':
       return t('wasDue', { date: formatShortDate(runOutDate ?? today, today) });
+    case 'shortInBox':
+      return t('shortInBox', { date: formatShortDate(shortFromDate ?? today, today) });
     case 'ranOut':
       return t('ranOut', { date: formatShortDate(runOutDate ?? today, today) });
     case 'outOfStock':
@@ -61,5 +63,7 @@ export function explainShortage(summary: MedicationSummary, today: CalendarDate)
       quantity: formatQuantity(expiredQuantity, medication.unit),
     });
   }
-  return stockStatus === 'ranOut' ? t('explanations.ranOut') : null;
+  return stockStatus === 'ranOut' || stockStatus === 'shortInBox'
+    ? t(`explanations.${stockStatus}`)
+    : null;
 }

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { FillAction } from '../../domain/box/fillOptions';
 import type { ImportedScript } from '../../domain/importing/importedScript';
 import type { DraftTarget } from '../../domain/importing/linkDraft';
 
@@ -50,7 +51,7 @@ export type RootStackParamList = {
   Trip: undefined;
   BoxSetup: undefined;
   BoxReadiness: undefined;
-  GuidedFill: undefined;
+  GuidedFill: { action: FillAction };
   Profiles: undefined;
   Paywall: { reason: PaywallReason } | undefined;
   Terms: undefined;

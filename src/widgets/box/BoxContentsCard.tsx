@@ -22,7 +22,6 @@ import { addDays, type CalendarDate, DAYS_PER_WEEK } from '../../domain/calendar
 import { useAction } from '../../features/actions/useAction';
 import { updateBox } from '../../features/box/boxThunks';
 import { joinDetails } from '../../shared/format/formatText';
-import { minHeight } from '../../shared/theme/scales';
 import { IconButton } from '../../shared/ui/IconButton';
 
 function getWeekStatus(model: BoxModel, startDate: CalendarDate) {
@@ -67,6 +66,7 @@ export function BoxContentsCard({ model, isReadOnly }: BoxContentsCardProps) {
   return (
     <>
       <GridCard
+        isTransposed={box.isTransposed}
         title={formatDateRange(startDate, addDays(startDate, DAYS_PER_WEEK - 1))}
         caption={joinDetails(
           weekCount > 1 &&
@@ -93,7 +93,6 @@ export function BoxContentsCard({ model, isReadOnly }: BoxContentsCardProps) {
         <WeekGrid
           model={model}
           startDate={startDate}
-          minCellWidth={minHeight.touchTarget}
           renderCell={(date, slot) => (
             <ContentsCell
               cell={getBoxCell(model, date, slot)}

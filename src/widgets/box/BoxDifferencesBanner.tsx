@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { isFillDue } from '../../domain/box/boxCycle';
 import type { BoxModel } from '../../domain/box/boxModel';
-import { chooseFill } from '../../domain/box/fillSession';
+import { listFillActions } from '../../domain/box/fillOptions';
 import { listBoxDifferences } from '../../domain/box/listBoxDifferences';
 import { formatDate } from '../../shared/format/formatDate';
 import { formatMedicationName } from '../../shared/format/formatText';
@@ -18,24 +17,26 @@ export function BoxDifferencesBanner({ model, onPress }: BoxDifferencesBannerPro
     return null;
   }
 
-  const { box, today } = model;
-  const isUpdateOffered = chooseFill(model).session.kind === 'update';
-  const titleKey = differences.some(({ hasSurplus }) => hasSurplus)
+  const { today } = model;
+  const actions = listFillActions(model);
+  const titleKey = differences.some(({ kind }) => kind !== 'missing')
     ? 'surplusTitle'
     : 'missingTitle';
-  const sentences: string[] = differences.map(({ medication, firstDate, hasSurplus }) =>
-    t(hasSurplus ? 'surplus' : 'missing', {
+  const sentences: string[] = differences.map(({ medication, firstDate, kind }) =>
+    t(kind, {
       name: formatMedicationName(medication),
       date: formatDate(firstDate, today),
     }),
   );
-  if (!isUpdateOffered && !isFillDue(box, today)) {
+  if (actions.includes('continue')) {
+    sentences.push(t('finishFirst'));
+  } else if (!actions.includes('update') && !actions.includes('start')) {
     sentences.push(t('topUp'));
   }
   return (
     <Banner
       tone="warning"
-      title={t(isUpdateOffered ? 'updateTitle' : titleKey)}
+      title={t(actions.includes('update') ? 'updateTitle' : titleKey)}
       onPress={onPress}
       message={sentences.join(' ')}
     />

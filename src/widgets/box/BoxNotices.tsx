@@ -1,20 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { BoxDifferencesBanner } from './BoxDifferencesBanner';
+import { FillProgressBanner } from './FillProgressBanner';
 import { NextFillBanner } from './NextFillBanner';
 import { assessReadiness } from '../../domain/box/assessReadiness';
-import { isFillDue } from '../../domain/box/boxCycle';
-import type { BoxModel } from '../../domain/box/boxModel';
-import { isFillInProgress } from '../../domain/box/fillSession';
+import { isNextFillDue } from '../../domain/box/boxModel';
 import { selectActiveBoxModel } from '../../features/box/boxSelectors';
 import { useAppSelector } from '../../store/hooks';
-
-function hasOutstandingFill(model: BoxModel): boolean {
-  return (
-    model.fills.some(isFillInProgress) ||
-    (isFillDue(model.box, model.today) && assessReadiness(model).length > 0)
-  );
-}
 
 /** Home's notices: cells that no longer match the doses, and a fill that is due or unfinished. */
 export function BoxNotices() {
@@ -29,7 +21,10 @@ export function BoxNotices() {
         model={model}
         onPress={() => navigation.navigate('Tabs', { screen: 'Box' })}
       />
-      {hasOutstandingFill(model) && <NextFillBanner model={model} />}
+      <FillProgressBanner model={model} />
+      {isNextFillDue(model) && assessReadiness(model).length > 0 && (
+        <NextFillBanner model={model} />
+      )}
     </>
   );
 }

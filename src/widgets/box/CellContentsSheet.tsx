@@ -19,9 +19,9 @@ function formatCellTitle({ date, slot }: BoxCell): string {
   });
 }
 
-function formatDifference({ medication, amount, scheduledAmount }: CellItem): string {
+function formatDifference({ medication, removal, amount, scheduledAmount }: CellItem): string {
   if (scheduledAmount === 0) {
-    return i18n.t('cell.unscheduled', { ns: 'box' });
+    return i18n.t(removal === 'replaced' ? 'cell.replaced' : 'cell.unscheduled', { ns: 'box' });
   }
   return i18n.t(amount === 0 ? 'cell.missing' : 'cell.different', {
     ns: 'box',

@@ -12,6 +12,9 @@ import { PressableScale } from '../../shared/ui/PressableScale';
 /** The alpha channel, in hexadecimal, of the shadow along a compartment's lower edge. */
 const EDGE_ALPHA = '24';
 
+/** Half the gap between cells. It is part of the touch target, so seven fit a 320-point window. */
+export const CELL_INSET = 2.5;
+
 type GridCellProps = {
   accessibleName: string;
   text?: string;
@@ -43,7 +46,7 @@ export function GridCell({
     isFlagged && styles.flagged,
   ];
   const content = (
-    <>
+    <View style={style}>
       {isFlagged && (
         <View style={styles.flag}>
           <Icon icon={CircleAlert} color="danger" size={16} />
@@ -59,21 +62,22 @@ export function GridCell({
           {text}
         </AppText>
       ) : null}
-    </>
+    </View>
   );
 
   return onPress ? (
-    <PressableScale aria-label={accessibleName} onPress={() => onPress()} style={style}>
+    <PressableScale aria-label={accessibleName} onPress={() => onPress()} style={styles.target}>
       {content}
     </PressableScale>
   ) : (
-    <View accessible role="img" aria-label={accessibleName} style={style}>
+    <View accessible role="img" aria-label={accessibleName} style={styles.target}>
       {content}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  target: { flexGrow: 1, paddingHorizontal: CELL_INSET },
   cell: {
     flexGrow: 1,
     flexDirection: 'row',

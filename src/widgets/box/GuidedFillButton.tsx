@@ -1,19 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { FillAction } from '../../domain/box/fillSession';
+import type { FillAction } from '../../domain/box/fillOptions';
 import { Button } from '../../shared/ui/Button';
 
-type GuidedFillButtonProps = { action: FillAction };
+type GuidedFillButtonProps = { action: FillAction; isSecondary?: boolean };
 
-export function GuidedFillButton({ action }: GuidedFillButtonProps) {
+export function GuidedFillButton({
+  action,
+  isSecondary = action === 'startEarly',
+}: GuidedFillButtonProps) {
   const { t } = useTranslation('box');
   const navigation = useNavigation();
   return (
     <Button
       label={t(`actions.${action}`)}
-      variant={action === 'startEarly' ? 'secondary' : 'primary'}
-      onPress={() => navigation.navigate('GuidedFill')}
+      variant={isSecondary ? 'secondary' : 'primary'}
+      onPress={() => navigation.navigate('GuidedFill', { action })}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import QrCode from 'lucide-react-native/icons/qr-code';
 
-import { formatRequiredStock } from './formatBoxText';
+import { formatRequiredStock, formatTotalShortfall } from './formatBoxText';
 import type { ReadinessItem } from '../../domain/box/assessReadiness';
 import { formatQuantity } from '../../shared/format/formatQuantity';
 import { i18n } from '../../shared/i18n/i18n';
@@ -20,16 +20,13 @@ function formatShortfall({ entry, shortfall, unsuppliedQuantity }: ReadinessItem
 }
 
 function formatPackDoses(item: ReadinessItem): string | undefined {
-  const { shortfall, reservedQuantity, unsuppliedQuantity } = item;
-  const { unit } = item.entry.medication;
-  if (reservedQuantity === 0) {
-    return shortfall === 0 ? t('unboxedDoses') : undefined;
+  const { entry, shortfall, reservedQuantity } = item;
+  if (shortfall > 0) {
+    return formatTotalShortfall(item);
   }
-  const reservedText = t('reserved', { quantity: formatQuantity(reservedQuantity, unit) });
-  const totalText = t('totalShortfall', { quantity: formatQuantity(unsuppliedQuantity, unit) });
-  return shortfall > 0 && unsuppliedQuantity > shortfall
-    ? `${reservedText} ${totalText}`
-    : reservedText;
+  return reservedQuantity > 0
+    ? t('reserved', { quantity: formatQuantity(reservedQuantity, entry.medication.unit) })
+    : t('unboxedDoses');
 }
 
 type ShortfallCardProps = { item: ReadinessItem };

@@ -5,29 +5,36 @@ import {
   listUnboxedMedications,
   type UnboxedMedication,
 } from '../../domain/box/listUnboxedMedications';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { selectProfileSummaries } from '../../features/medications/medicationSelectors';
-import { formatList } from '../../shared/format/formatText';
+import { selectToday } from '../../features/session/sessionSelectors';
+import { formatCurrentDoses, formatDoses } from '../../shared/format/formatDoses';
+import { formatList, joinDetails } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
 import { MedicationRow } from '../../shared/ui/MedicationRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
 import { useAppSelector } from '../../store/hooks';
 
-function formatReason(item: UnboxedMedication): string {
+function formatUnboxedDoses(item: UnboxedMedication, today: CalendarDate): string {
+  const { medication, regimen } = item;
+  const doseText = formatCurrentDoses(regimen, medication.unit, today);
   switch (item.reason) {
     case 'form':
-      return i18n.t(`forms.${item.medication.form}`);
+      return joinDetails(i18n.t(`forms.${medication.form}`), doseText);
     case 'unknownDose':
-      return i18n.t('damage:unknownDose');
     case 'asNeeded':
-      return i18n.t('doses:phrase.asNeeded');
+      return doseText;
     case 'excluded':
-      return i18n.t('unboxed.excluded', { ns: 'box' });
-    case 'missingSlots':
-      return i18n.t('unboxed.missingSlots', {
-        ns: 'box',
-        slots: formatList(item.slots.map(slot => i18n.t(`slots.${slot}`))),
-      });
+      return joinDetails(i18n.t('unboxed.excluded', { ns: 'box' }), doseText);
+    case 'missingSlots': {
+      const doses = regimen.doses.filter(dose => item.slots.includes(dose.slot));
+      const slots = formatList(item.slots.map(slot => i18n.t(`slots.${slot}`)));
+      return joinDetails(
+        doses.length > 0 && formatDoses(doses, medication.unit),
+        i18n.t('unboxed.missingSlots', { ns: 'box', slots }),
+      );
+    }
   }
 }
 
@@ -35,6 +42,7 @@ type UnboxedSectionProps = { box: Box };
 
 export function UnboxedSection({ box }: UnboxedSectionProps) {
   const { t } = useTranslation('box');
+  const today = useAppSelector(selectToday);
   const items = listUnboxedMedications(box, useAppSelector(selectProfileSummaries));
   if (items.length === 0) {
     return null;
@@ -47,7 +55,7 @@ export function UnboxedSection({ box }: UnboxedSectionProps) {
           <MedicationRow
             key={item.medication.id}
             medication={item.medication}
-            subtitle={formatReason(item)}
+            subtitle={formatUnboxedDoses(item, today)}
           />
         ))}
       </RowGroup>

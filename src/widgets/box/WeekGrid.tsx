@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatWeekday } from './formatBoxText';
+import { MIN_TRANSPOSED_WIDTH } from './GridCard';
+import { CELL_INSET } from './GridCell';
 import { listWeekDates } from '../../domain/box/boxCycle';
 import { listGridSlots } from '../../domain/box/boxGrid';
 import type { BoxModel } from '../../domain/box/boxModel';
-import { type CalendarDate, DAYS_PER_WEEK } from '../../domain/calendar/calendarDate';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { Slot } from '../../domain/schedules/schedule';
 import { formatDatePattern } from '../../shared/format/formatDate';
 import { radius, spacing } from '../../shared/theme/scales';
@@ -15,7 +17,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { SLOT_APPEARANCES } from '../../shared/ui/domainIcons';
 import { Icon } from '../../shared/ui/Icon';
 
-const CELL_GAP = 5;
+const CELL_GAP = 2 * CELL_INSET;
 
 // Each cell's accessible name includes its day and slot, so screen readers skip the labels.
 
@@ -62,19 +64,11 @@ type WeekGridProps = {
   startDate: CalendarDate;
   /** False when the grid stands for several weeks. */
   hasDates?: boolean;
-  /** With days across, the grid scrolls sideways if seven cells of this width do not fit. */
-  minCellWidth?: number;
   renderCell: (date: CalendarDate, slot: Slot) => ReactNode;
 };
 
 /** Lays one week out like the physical box. */
-export function WeekGrid({
-  model,
-  startDate,
-  hasDates = true,
-  minCellWidth = 0,
-  renderCell,
-}: WeekGridProps) {
+export function WeekGrid({ model, startDate, hasDates = true, renderCell }: WeekGridProps) {
   const styles = useStyles();
   const dates = listWeekDates(startDate);
   const slots = listGridSlots(model);
@@ -91,19 +85,16 @@ export function WeekGrid({
   }
 
   if (model.box.isTransposed) {
-    const width = DAYS_PER_WEEK * (minCellWidth + CELL_GAP) - CELL_GAP;
     return (
-      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.growing}>
-        <View style={[styles.grid, styles.growing, { width }]}>
-          <View style={styles.row}>{renderColumns(dates, renderDayLabel)}</View>
-          {slots.map(slot => (
-            <View key={slot} style={styles.grid}>
-              <SlotLabel slot={slot} isInline />
-              <View style={styles.row}>{renderColumns(dates, date => renderCell(date, slot))}</View>
-            </View>
-          ))}
-        </View>
-      </ScrollView>
+      <View style={[styles.grid, styles.transposedGrid]}>
+        <View style={styles.row}>{renderColumns(dates, renderDayLabel)}</View>
+        {slots.map(slot => (
+          <View key={slot} style={styles.grid}>
+            <SlotLabel slot={slot} isInline />
+            <View style={styles.row}>{renderColumns(dates, date => renderCell(date, slot))}</View>
+          </View>
+        ))}
+      </View>
     );
   }
 
@@ -126,12 +117,14 @@ export function WeekGrid({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  growing: { flexGrow: 1 },
   grid: { gap: CELL_GAP },
-  row: { flexDirection: 'row', gap: CELL_GAP },
+  // In a narrow window this extends into the card's padding.
+  transposedGrid: { alignSelf: 'center', width: '100%', minWidth: MIN_TRANSPOSED_WIDTH },
+  row: { flexDirection: 'row' },
   column: { flex: 1 },
   dayLabel: {
-    minWidth: 40,
+    minWidth: 39,
+    marginHorizontal: CELL_INSET,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: spacing.xs,
@@ -139,7 +132,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   todayLabel: { backgroundColor: colors.text },
   // The negative margin lets enlarged slot names use the gaps in a 320-point window.
-  slotLabel: { alignItems: 'center', gap: 2, marginHorizontal: -CELL_GAP },
+  slotLabel: { alignItems: 'center', gap: 2, marginHorizontal: -CELL_INSET },
   inlineSlotLabel: {
     flexDirection: 'row',
     gap: spacing.xs,

@@ -1,18 +1,23 @@
+import { sumForwardedQuantity } from '../../domain/box/allocateCells';
 import type { ReadinessItem } from '../../domain/box/assessReadiness';
+import type { Fill } from '../../domain/box/box';
 import { getLastDate, type Period } from '../../domain/box/boxCycle';
-import type { Instruction } from '../../domain/box/buildInstructions';
-import type { FillStep } from '../../domain/box/listFillSteps';
+import type { BoxModel } from '../../domain/box/boxModel';
+import type { Instruction, WeekInstructions } from '../../domain/box/buildInstructions';
+import { type FillStep, listSessionFills } from '../../domain/box/listFillSteps';
 import {
   type CalendarDate,
   countDaysBetween,
+  DAYS_PER_WEEK,
   fromEpochDay,
+  getEarlierDate,
   getLaterDate,
   getWeekday,
 } from '../../domain/calendar/calendarDate';
 import type { Slot } from '../../domain/schedules/schedule';
 import { formatDate, formatDatePattern } from '../../shared/format/formatDate';
 import { formatNumber, formatQuantity } from '../../shared/format/formatQuantity';
-import { formatList } from '../../shared/format/formatText';
+import { formatList, joinDetails } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
 
 const t = i18n.getFixedT(null, 'box');
@@ -64,11 +69,35 @@ export function formatInstructionCells({ days, slot }: Instruction): string {
 }
 
 /** "In each of the 4 weeks", "In weeks 1 and 3" or "In week 2 only". */
-export function formatWeekNumbers(weekNumbers: readonly number[], weekCount: number): string {
+function formatWeekNumbers(weekNumbers: readonly number[], weekCount: number): string {
   const count = weekNumbers.length;
   return count === weekCount
     ? t('step.everyWeek', { count })
     : t('step.weeks', { count, weeks: formatRanges(weekNumbers, String) });
+}
+
+/** Names the cycle if `step` covers several, and the weeks if the cycle has several. May be empty. */
+export function formatWeekHeading(
+  step: FillStep,
+  { cycle, weekNumbers }: WeekInstructions,
+  today: CalendarDate,
+): string {
+  const weekCount = cycle.lengthDays / DAYS_PER_WEEK;
+  const hasOtherCycle = step.cells.some(cell => cell.fill.startDate !== cycle.startDate);
+  return joinDetails(
+    hasOtherCycle && formatRemainingDates(cycle, today),
+    weekCount > 1 && formatWeekNumbers(weekNumbers, weekCount),
+  );
+}
+
+/** The dates from today on that the session of `fill` covers. */
+export function formatSessionDates(model: BoxModel, fill: Fill): string {
+  const fills = listSessionFills(model, fill);
+  const startDate = fills.map(cycle => cycle.startDate).reduce(getEarlierDate);
+  return formatDateRange(
+    getLaterDate(startDate, model.today),
+    fills.map(getLastDate).reduce(getLaterDate),
+  );
 }
 
 /** "Fill day is tomorrow" or "Next fill Mon 18 Jan". */
@@ -101,17 +130,28 @@ export function formatCellLabel(
 }
 
 /** "Need 7 · 5 in packs" */
-export function formatRequiredStock({ entry, requiredQuantity }: ReadinessItem): string {
+export function formatRequiredStock({ packQuantity, requiredQuantity }: ReadinessItem): string {
   return t('readiness.requiredStock', {
     required: formatNumber(requiredQuantity),
-    stock: formatNumber(entry.packQuantity),
+    stock: formatNumber(packQuantity),
   });
 }
 
-/** "You need 10½ tablets", or undefined if `step` leaves the boxed quantity unchanged. */
-export function formatMovedQuantity({ entry, movedQuantity }: FillStep): string | undefined {
+/** "Tonight’s dose makes it 3.", or undefined if the fill lacks no more than `item.shortfall`. */
+export function formatTotalShortfall(item: ReadinessItem): string | undefined {
+  const cause = item.reservedQuantity > 0 ? item.reservedPeriod : 'other';
+  return item.unsuppliedQuantity > item.shortfall
+    ? t(`readiness.totalShortfall.${cause}`, { quantity: formatNumber(item.unsuppliedQuantity) })
+    : undefined;
+}
+
+/** "You need 10½ tablets", or undefined if `step` only moves tablets between slots. */
+export function formatMovedQuantity({ entry, cells, movedQuantity }: FillStep): string | undefined {
   if (movedQuantity === 0) {
-    return undefined;
+    const forwardedQuantity = sumForwardedQuantity(cells);
+    return forwardedQuantity > 0
+      ? t('step.forward', { quantity: formatQuantity(forwardedQuantity, entry.medication.unit) })
+      : undefined;
   }
   const quantity = formatQuantity(Math.abs(movedQuantity), entry.medication.unit);
   return t(movedQuantity > 0 ? 'step.fromPacks' : 'step.fromBox', { quantity });

@@ -14,7 +14,7 @@ export function formatBalance(
 ): string {
   const { recount, level, adjustedQuantity } = balance;
   const formatTerm = (
-    key: 'received' | 'added' | 'removed' | 'used' | 'discarded' | 'expired',
+    key: 'received' | 'added' | 'removed' | 'found' | 'used' | 'discarded' | 'expired',
     quantity: Quantity,
   ) => (quantity > 0 ? t(key, { quantity: formatNumber(quantity, unit) }) : null);
 
@@ -27,6 +27,7 @@ export function formatBalance(
     formatTerm('received', balance.receivedQuantity),
     formatTerm('added', adjustedQuantity),
     formatTerm('removed', -adjustedQuantity),
+    formatTerm('found', balance.foundQuantity),
     formatTerm('used', balance.usedQuantity),
     formatTerm('discarded', level.discardedQuantity),
     formatTerm('expired', level.expiredQuantity),

@@ -8,17 +8,18 @@ import { FillFrame } from './FillFrame';
 import { assessPreparation } from '../../../domain/box/assessPreparation';
 import type { Fill } from '../../../domain/box/box';
 import type { BoxModel } from '../../../domain/box/boxModel';
-import { setTakenDoses } from '../../../domain/box/fillSession';
+import { editSession } from '../../../domain/box/fillSession';
 import { listPendingSteps } from '../../../domain/box/listFillSteps';
 import { addDays } from '../../../domain/calendar/calendarDate';
-import type { Slot } from '../../../domain/schedules/schedule';
+import { formatList } from '../../../shared/format/formatText';
 import { Banner } from '../../../shared/ui/Banner';
 import { Button } from '../../../shared/ui/Button';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { MedicationRow } from '../../../shared/ui/MedicationRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionTitle } from '../../../shared/ui/SectionTitle';
-import { formatDateRange, formatMovedQuantity, formatRemainingDates } from '../formatBoxText';
+import { SwitchRow } from '../../../shared/ui/SwitchRow';
+import { formatDateRange, formatMovedQuantity, formatSessionDates } from '../formatBoxText';
 import { PageHeading } from '../PageHeading';
 import { SlotCheckboxes } from '../SlotCheckboxes';
 
@@ -27,26 +28,25 @@ type FillPreparationProps = { model: BoxModel; draft: Fill; onStart: (draft: Fil
 /** Gets the physical box into the state that the steps assume. */
 export function FillPreparation({ model, draft, onStart }: FillPreparationProps) {
   const { t } = useTranslation('box', { keyPrefix: 'preparation' });
-  const [takenSlots, setTakenSlots] = useState<Slot[]>([]);
+  const [takenSlots, setTakenSlots] = useState(draft.session.takenDoses.slots);
+  const [isForwardMoveOn, setIsForwardMoveOn] = useState(true);
   const { today } = model;
-  const { lastOccupiedDate, isPartlyFilled, hasLaterFill, todaySlots } = assessPreparation(
-    model,
-    draft,
-  );
+  const isUpdate = draft.session.kind === 'update';
+  const answeredDraft = editSession(draft, {
+    takenDoses: { date: today, slots: takenSlots },
+    shouldMoveForward: isUpdate && isForwardMoveOn,
+  });
+  const { lastOccupiedDate, isPartlyFilled, hasLaterFill, todaySlots, forwardableMedications } =
+    assessPreparation(model, answeredDraft);
   const contentsKey = isPartlyFilled ? 'partlyFilled' : 'empty';
 
   return (
     <FillFrame
       fill={draft}
-      footer={
-        <Button
-          label={t('start')}
-          onPress={() => onStart(setTakenDoses(draft, { date: today, slots: takenSlots }))}
-        />
-      }
+      footer={<Button label={t('start')} onPress={() => onStart(answeredDraft)} />}
     >
-      <PageHeading title={t('heading')} message={formatRemainingDates(draft, today)} />
-      {lastOccupiedDate && draft.session.kind === 'fill' && (
+      <PageHeading title={t('heading')} message={formatSessionDates(model, draft)} />
+      {lastOccupiedDate && !isUpdate && (
         <Banner
           tone="warning"
           title={t('occupied.title')}
@@ -56,13 +56,25 @@ export function FillPreparation({ model, draft, onStart }: FillPreparationProps)
       {hasLaterFill && (
         <Banner tone="warning" title={t('laterFill.title')} message={t('laterFill.message')} />
       )}
+      {isUpdate && forwardableMedications.length > 0 && (
+        <RowGroup>
+          <SwitchRow
+            title={t('forward.title')}
+            subtitle={t('forward.message', {
+              names: formatList(forwardableMedications.map(({ name }) => name)),
+            })}
+            isOn={isForwardMoveOn}
+            onChange={setIsForwardMoveOn}
+          />
+        </RowGroup>
+      )}
       <RowGroup>
         <ListRow
           icon={LayoutGrid}
           title={t(`${contentsKey}.title`)}
           subtitle={t(`${contentsKey}.message`)}
         />
-        {draft.startDate < today && draft.session.kind === 'fill' && (
+        {draft.startDate < today && !isUpdate && (
           <ListRow
             icon={CalendarX}
             title={t('late.title')}
@@ -75,7 +87,10 @@ export function FillPreparation({ model, draft, onStart }: FillPreparationProps)
       </RowGroup>
       {todaySlots.length > 0 && (
         <>
-          <PageHeading title={t('taken.question')} message={t('taken.hint')} />
+          <PageHeading
+            title={t('taken.question')}
+            message={t(draft.startDate > today ? 'taken.packsHint' : 'taken.hint')}
+          />
           <SlotCheckboxes slots={todaySlots} value={takenSlots} onChange={setTakenSlots} />
         </>
       )}

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { FillFrame } from './FillFrame';
 import type { Fill } from '../../../domain/box/box';
-import { getNextFill } from '../../../domain/box/boxCycle';
 import type { BoxModel } from '../../../domain/box/boxModel';
 import type { FillStep } from '../../../domain/box/listFillSteps';
 import { formatDate, formatRelativeDate } from '../../../shared/format/formatDate';
@@ -18,16 +17,16 @@ import { ListRow } from '../../../shared/ui/ListRow';
 import { MedicationRow } from '../../../shared/ui/MedicationRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { BoxDifferencesBanner } from '../BoxDifferencesBanner';
-import { formatRemainingDates } from '../formatBoxText';
+import { formatSessionDates } from '../formatBoxText';
 import { UnboxedSection } from '../UnboxedSection';
 
 const t = i18n.getFixedT(null, 'box', 'summary');
 
-function formatOutcome({ entry, movedQuantity }: FillStep): string {
+function formatOutcome({ entry, movedQuantity, packQuantity }: FillStep): string {
   const quantity = formatNumber(Math.abs(movedQuantity));
   return joinDetails(
     movedQuantity !== 0 && t(movedQuantity > 0 ? 'added' : 'removed', { quantity }),
-    !entry.isDeleted && t('left', { quantity: formatNumber(entry.packQuantity) }),
+    !entry.removal && t('left', { quantity: formatNumber(packQuantity) }),
   );
 }
 
@@ -36,7 +35,7 @@ type FillSummaryProps = { model: BoxModel; fill: Fill; steps: readonly FillStep[
 export function FillSummary({ model, fill, steps }: FillSummaryProps) {
   const navigation = useNavigation();
   const { box, today } = model;
-  const { dueDate } = getNextFill(box, today);
+  const { dueDate } = model.nextFill;
   const isShort = steps.some(step => step.shortCells.length > 0);
   const openBoxTab = () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Box' }));
 
@@ -51,7 +50,7 @@ export function FillSummary({ model, fill, steps }: FillSummaryProps) {
           icon={Check}
           hue={isShort ? 'amber' : 'teal'}
           title={t(isShort ? 'shortTitle' : `title.${fill.session.kind}`)}
-          message={formatRemainingDates(fill, today)}
+          message={formatSessionDates(model, fill)}
         />
       </View>
       <BoxDifferencesBanner model={model} />

@@ -11,9 +11,8 @@ import { StepCard } from './StepCard';
 import { StepGrids } from './StepGrids';
 import type { Fill } from '../../../domain/box/box';
 import type { BoxModel } from '../../../domain/box/boxModel';
-import { isFillInProgress, resolveFill } from '../../../domain/box/fillSession';
+import { isFillInProgress, listTickedSlots, resolveFill } from '../../../domain/box/fillSession';
 import { listFillSteps } from '../../../domain/box/listFillSteps';
-import type { Slot } from '../../../domain/schedules/schedule';
 import { useAction } from '../../../features/actions/useAction';
 import { completeFill, confirmFillStep } from '../../../features/box/fillThunks';
 import { Banner } from '../../../shared/ui/Banner';
@@ -30,7 +29,7 @@ export function FillWizard({ model, initialFill }: FillWizardProps) {
   // How many steps the user has gone back from the first unconfirmed one.
   const [backCount, setBackCount] = useState(0);
   const [isRecountDone, setIsRecountDone] = useState(false);
-  const [takenSlots, setTakenSlots] = useState<Slot[]>([]);
+  const [takenSlots, setTakenSlots] = useState(() => listTickedSlots([initialFill], model.today));
 
   const fill = resolveFill(model, initialFill);
   const steps = listFillSteps(model, fill);
@@ -48,15 +47,20 @@ export function FillWizard({ model, initialFill }: FillWizardProps) {
         fill={fill}
         contentKey={step.entry.medication.id}
         footer={
-          <WizardButtons isPending={isPending} onBack={showPreviousStep} onNext={showNextStep} />
+          <WizardButtons
+            isPending={isPending}
+            onBack={showPreviousStep}
+            onNext={showNextStep}
+            nextLabel={stepIndex === steps.length - 1 ? t('fill.finish') : undefined}
+          />
         }
       >
         <StepProgress stepIndex={stepIndex} stepCount={steps.length} />
         {step.isConfirmed && <Banner tone="success" message={t('step.confirmed')} />}
         {!step.isConfirmed && isResumed && <Banner tone="accent" message={t('step.resumed')} />}
-        <StepCard step={step} fill={fill} today={model.today} />
-        <StepGrids step={step} fill={fill} model={model} />
-        {!step.isConfirmed && !step.entry.isDeleted && (
+        <StepCard step={step} today={model.today} />
+        <StepGrids step={step} model={model} />
+        {!step.isConfirmed && !step.entry.removal && (
           <PackCountButton
             step={step}
             takenSlots={takenSlots}
@@ -90,7 +94,7 @@ export function FillWizard({ model, initialFill }: FillWizardProps) {
     );
   }
 
-  const countableEntries = steps.map(({ entry }) => entry).filter(entry => !entry.isDeleted);
+  const countableEntries = steps.map(({ entry }) => entry).filter(entry => !entry.removal);
   return isRecountDone || countableEntries.length === 0 ? (
     <FillSummary model={model} fill={fill} steps={steps} />
   ) : (

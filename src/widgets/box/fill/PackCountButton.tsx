@@ -1,3 +1,4 @@
+import { intersection, union } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,15 +33,14 @@ export function PackCountButton({ step, takenSlots, onCounted }: PackCountButton
   const summary = useAppSelector(state => selectSummary(state, medication.id));
   const { runAction, isPending } = useAction();
   const [isOpen, setIsOpen] = useState(false);
-  const expectedQuantity = Math.max(0, step.entry.packQuantity - step.takenQuantity);
-  // The fill began by asking about today's cells, and `step.takenQuantity` is that answer.
+  // The fill began by asking about today's cells, and `step.takenPackSlots` is that answer.
   const answeredSlots = step.cells
     .filter(cell => cell.day === toEpochDay(today) && cell.scheduledAmount > 0)
     .map(cell => cell.slot);
 
   function saveCount(count: StockCount) {
-    const packQuantity = count.packQuantity + step.takenQuantity;
-    runAction(recountStock(medication.id, { ...count, packQuantity }), {
+    const slots = union(count.takenSlots, intersection(step.takenPackSlots, answeredSlots));
+    runAction(recountStock(medication.id, { ...count, takenSlots: slots }), {
       onSuccess: () => {
         onCounted(count.takenSlots);
         setIsOpen(false);
@@ -68,7 +68,7 @@ export function PackCountButton({ step, takenSlots, onCounted }: PackCountButton
             initialValues={createBlankCountValues(summary, takenSlots)}
             answeredSlots={answeredSlots}
             label={t('packCount.label')}
-            hint={t('packCount.hint', { quantity: formatNumber(expectedQuantity) })}
+            hint={t('packCount.hint', { quantity: formatNumber(step.packQuantity) })}
             submitLabel={t('common:actions.save')}
             isPending={isPending}
             onSubmit={saveCount}

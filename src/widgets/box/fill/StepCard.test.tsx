@@ -8,12 +8,11 @@ import { getDay } from '../../../../test/dates';
 import { createPause, type SummaryOptions } from '../../../../test/factories';
 import type { Box } from '../../../domain/box/box';
 import type { BoxModel } from '../../../domain/box/boxModel';
-import { chooseFill } from '../../../domain/box/fillSession';
 import type { Weekday } from '../../../domain/calendar/calendarDate';
 import type { Dose } from '../../../domain/schedules/schedule';
 
 function renderStep(model: BoxModel): void {
-  render(<StepCard step={getNextStep(model)} fill={chooseFill(model)} today={model.today} />);
+  render(<StepCard step={getNextStep(model)} today={model.today} />);
 }
 
 function getTextContent(node: ReturnType<typeof screen.getByText> | string): string {

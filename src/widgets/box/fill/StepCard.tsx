@@ -2,14 +2,9 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { StyleSheet, View } from 'react-native';
 
 import { InstructionText } from './InstructionText';
-import type { Fill } from '../../../domain/box/box';
-import { buildInstructions } from '../../../domain/box/buildInstructions';
+import { buildInstructions, orderInstructions } from '../../../domain/box/buildInstructions';
 import type { FillStep } from '../../../domain/box/listFillSteps';
-import {
-  type CalendarDate,
-  DAYS_PER_WEEK,
-  fromEpochDay,
-} from '../../../domain/calendar/calendarDate';
+import { type CalendarDate, fromEpochDay } from '../../../domain/calendar/calendarDate';
 import { formatDate } from '../../../shared/format/formatDate';
 import { formatQuantity } from '../../../shared/format/formatQuantity';
 import { formatMedicationName } from '../../../shared/format/formatText';
@@ -21,14 +16,14 @@ import { Card } from '../../../shared/ui/Card';
 import { Icon } from '../../../shared/ui/Icon';
 import { MedicationHeading } from '../../../shared/ui/MedicationHeading';
 import { useAnnouncement } from '../../../shared/ui/useAnnouncement';
-import { formatMovedQuantity, formatWeekNumbers } from '../formatBoxText';
+import { formatMovedQuantity, formatWeekHeading } from '../formatBoxText';
 
 const t = i18n.getFixedT(null, 'box', 'step');
 
 type ShortStockBannerProps = { step: FillStep; today: CalendarDate };
 
 function ShortStockBanner({ step, today }: ShortStockBannerProps) {
-  const { entry, shortCells, movedQuantity, takenQuantity, isConfirmed } = step;
+  const { entry, shortCells, movedQuantity, packQuantity, isConfirmed } = step;
   const [firstCell] = shortCells;
   if (!firstCell) {
     return null;
@@ -37,7 +32,7 @@ function ShortStockBanner({ step, today }: ShortStockBannerProps) {
   const sentences: string[] = [
     t('shortMessage', { date: formatDate(fromEpochDay(firstCell.day), today) }),
   ];
-  const remainingQuantity = entry.packQuantity - takenQuantity - movedQuantity;
+  const remainingQuantity = packQuantity - movedQuantity;
   if (!isConfirmed && remainingQuantity > 0) {
     sentences.unshift(t('keepInPacks', { quantity: formatQuantity(remainingQuantity, unit) }));
   }
@@ -50,13 +45,15 @@ function ShortStockBanner({ step, today }: ShortStockBannerProps) {
   );
 }
 
-type StepCardProps = { step: FillStep; fill: Fill; today: CalendarDate };
+type StepCardProps = { step: FillStep; today: CalendarDate };
 
 /** One step in words. */
-export function StepCard({ step, fill, today }: StepCardProps) {
-  const { medication, isDeleted } = step.entry;
-  const weekCount = fill.lengthDays / DAYS_PER_WEEK;
-  const weeks = buildInstructions(step).filter(week => week.instructions.length > 0);
+export function StepCard({ step, today }: StepCardProps) {
+  const { medication, removal } = step.entry;
+  const weeks = orderInstructions(buildInstructions(step)).map(week => ({
+    ...week,
+    heading: formatWeekHeading(step, week, today),
+  }));
   useAnnouncement(formatMedicationName(medication));
 
   return (
@@ -68,12 +65,12 @@ export function StepCard({ step, fill, today }: StepCardProps) {
           <AppText style={styles.noteText}>{medication.note}</AppText>
         </View>
       ) : null}
-      {isDeleted && <Banner tone="neutral" message={t('deleted')} />}
-      {weeks.map(({ startDay, weekNumbers, instructions }) => (
-        <View key={startDay} style={styles.week}>
-          {weekCount > 1 && (
+      {removal && <Banner tone="neutral" message={t(removal)} />}
+      {weeks.map(({ heading, instructions }, weekIndex) => (
+        <View key={weekIndex} style={styles.week}>
+          {heading !== '' && (
             <AppText role="heading" variant="bodyStrong" color="accent">
-              {formatWeekNumbers(weekNumbers, weekCount)}
+              {heading}
             </AppText>
           )}
           {instructions.map((instruction, index) => (

@@ -2,19 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { TabletPictogram } from './TabletPictogram';
 import type { StepCell } from '../../../domain/box/allocateCells';
-import type { Fill } from '../../../domain/box/box';
 import type { BoxModel } from '../../../domain/box/boxModel';
 import { buildInstructions, isRemoval } from '../../../domain/box/buildInstructions';
 import type { FillStep } from '../../../domain/box/listFillSteps';
-import {
-  type CalendarDate,
-  DAYS_PER_WEEK,
-  fromEpochDay,
-  toEpochDay,
-} from '../../../domain/calendar/calendarDate';
+import { type CalendarDate, fromEpochDay, toEpochDay } from '../../../domain/calendar/calendarDate';
 import type { Slot } from '../../../domain/schedules/schedule';
 import { formatNumber, formatQuantity } from '../../../shared/format/formatQuantity';
-import { formatCellLabel, formatRemainingDates, formatWeekNumbers } from '../formatBoxText';
+import { formatCellLabel, formatRemainingDates, formatWeekHeading } from '../formatBoxText';
 import { GridCard } from '../GridCard';
 import { GridCell } from '../GridCell';
 import { WeekGrid } from '../WeekGrid';
@@ -60,25 +54,21 @@ function ChangeCell({ step, date, slot, today }: ChangeCellProps) {
   );
 }
 
-type StepGridsProps = { model: BoxModel; fill: Fill; step: FillStep };
+type StepGridsProps = { model: BoxModel; step: FillStep };
 
 /** One step as highlighted cells, with one grid for each group of identical weeks. */
-export function StepGrids({ model, fill, step }: StepGridsProps) {
+export function StepGrids({ model, step }: StepGridsProps) {
   const { today } = model;
-  const weekCount = fill.lengthDays / DAYS_PER_WEEK;
-  return buildInstructions(step).map(({ startDay, weekNumbers }) => (
+  return buildInstructions(step).map(week => (
     <GridCard
-      key={startDay}
-      title={
-        weekCount > 1
-          ? formatWeekNumbers(weekNumbers, weekCount)
-          : formatRemainingDates(fill, today)
-      }
+      key={week.startDay}
+      isTransposed={model.box.isTransposed}
+      title={formatWeekHeading(step, week, today) || formatRemainingDates(week.cycle, today)}
     >
       <WeekGrid
         model={model}
-        startDate={fromEpochDay(startDay)}
-        hasDates={weekNumbers.length === 1}
+        startDate={fromEpochDay(week.startDay)}
+        hasDates={week.weekNumbers.length === 1}
         renderCell={(date, slot) => (
           <ChangeCell step={step} date={date} slot={slot} today={today} />
         )}

@@ -1,0 +1,84 @@
+import type { Page } from '@playwright/test';
+
+import { openBoxTab } from '../boxSteps';
+import { defineState } from '../defineState';
+import { openCard } from '../medicationSteps';
+import { expectText, fillField, openTab, pressButton } from '../preview';
+
+async function openUpdate(page: Page): Promise<void> {
+  await openBoxTab(page, { scenario: 'boxDoseRaised' });
+  await pressButton(page, 'Update the box');
+}
+
+async function editStrength(page: Page): Promise<void> {
+  await openCard(page, 'boxDoseRaised', 'Perindopril');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Edit medicine');
+  await fillField(page, 'Strength', '10 mg');
+  await pressButton(page, 'Save');
+}
+
+async function chooseNewStrength(page: Page): Promise<void> {
+  await editStrength(page);
+  await page.getByRole('radio', { name: /^It’s a new strength/ }).click();
+}
+
+async function saveNewStrength(page: Page): Promise<void> {
+  await chooseNewStrength(page);
+  await fillField(page, 'Stock of 10 mg', '60');
+  await pressButton(page, 'Save new strength');
+  await openTab(page, 'History');
+}
+
+defineState('box-update-card', async page => {
+  await openCard(page, 'boxDoseRaised', 'Perindopril');
+  await expectText(page, /^The cells hold less than the dose/);
+});
+
+defineState('box-update-move-offer', async page => {
+  await openUpdate(page);
+  await expectText(page, 'Move tablets forward');
+});
+
+defineState('box-update-move-step', async page => {
+  await openUpdate(page);
+  await pressButton(page, 'Start');
+  await expectText(page, 'Moving 8 tablets forward');
+});
+
+defineState('box-skipped', async page => {
+  await openBoxTab(page, { scenario: 'boxShortfall' });
+  await pressButton(page, /^Fill day is tomorrow/);
+  await pressButton(page, 'Skip this fill');
+  await expectText(page, 'Fill skipped');
+  await openBoxTab(page, { today: '2027-01-12' });
+  await expectText(page, 'Fill the remaining days');
+});
+
+defineState('box-pack-size', async page => {
+  await openBoxTab(page, { scenario: 'boxDoseRaised' });
+  await pressButton(page, /^Next fill/);
+  await expectText(page, 'Add the pack size');
+});
+
+defineState('strength-question', async page => {
+  await editStrength(page);
+  await expectText(page, 'It corrects a mistake');
+});
+
+defineState('strength-count', async page => {
+  await chooseNewStrength(page);
+  await expectText(page, 'Stock of 10 mg');
+});
+
+defineState('strength-history', async page => {
+  await saveNewStrength(page);
+  await expectText(page, 'Strength changed');
+});
+
+defineState('strength-cell', async page => {
+  await saveNewStrength(page);
+  await openBoxTab(page, {});
+  await pressButton(page, /^Monday 11 January, Morning/);
+  await expectText(page, 'The old strength');
+});
