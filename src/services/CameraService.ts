@@ -11,8 +11,8 @@ export type ViewfinderProps = {
   ref: Ref<ViewfinderHandle>;
   isActive: boolean;
   isTorchOn: boolean;
-  /** The device has no back camera, or the camera failed to start. */
-  onUnavailable: () => void;
+  /** The device has no back camera, or the camera failed to start with `error`. */
+  onUnavailable: (error?: unknown) => void;
 };
 
 export interface CameraService {

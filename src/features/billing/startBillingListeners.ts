@@ -2,26 +2,29 @@ import { applyEntitlementChange, refreshEntitlement } from './billingThunks';
 import { databaseLoaded } from '../../store/recordsSlice';
 import { databaseLoadStarted } from '../../store/sessionSlice';
 import type { StartListening } from '../../store/types';
+import { logError } from '../errorLog/logError';
 import { isAppForegrounded } from '../session/isAppForegrounded';
 import { selectDatabaseStatus } from '../session/sessionSelectors';
 
 /** A failed update needs no message: the app works offline, and the next foreground asks again. */
-function keepLastKnownEntitlement(): void {}
-
 export function startBillingListeners(startListening: StartListening): void {
   startListening({
     predicate: (action, state) =>
       databaseLoaded.match(action) ||
       (isAppForegrounded(action) && selectDatabaseStatus(state) === 'ready'),
     effect: (_action, { dispatch }) =>
-      dispatch(refreshEntitlement()).catch(keepLastKnownEntitlement),
+      dispatch(refreshEntitlement()).catch(error =>
+        dispatch(logError('refreshEntitlement', error)),
+      ),
   });
 
   startListening({
     actionCreator: databaseLoaded,
     effect: async (_action, { condition, dispatch, extra: { billing } }) => {
       const unsubscribe = billing.subscribeToEntitlement(entitlement =>
-        dispatch(applyEntitlementChange(entitlement)).catch(keepLastKnownEntitlement),
+        dispatch(applyEntitlementChange(entitlement)).catch(error =>
+          dispatch(logError('applyEntitlementChange', error)),
+        ),
       );
       await condition(databaseLoadStarted.match).finally(unsubscribe);
     },

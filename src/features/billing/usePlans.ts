@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { loadPlans } from './billingThunks';
 import type { Plan } from '../../services/BillingService';
 import { useAppDispatch } from '../../store/hooks';
+import { logError } from '../errorLog/logError';
 
 type PlansRequest = { status: 'loading' | 'loaded' | 'failed'; plans: Plan[] };
 
@@ -17,7 +18,10 @@ export function usePlans() {
     if (status === 'loading') {
       dispatch(loadPlans()).then(
         loadedPlans => setRequest({ status: 'loaded', plans: loadedPlans }),
-        () => setRequest({ status: 'failed', plans: [] }),
+        error => {
+          dispatch(logError('loadPlans', error));
+          setRequest({ status: 'failed', plans: [] });
+        },
       );
     }
   }, [dispatch, status]);

@@ -92,6 +92,10 @@ export function deleteAll(
     if (!(await dispatch(eraseDevice(remainingDirectories)))) {
       failures.push('deviceDataRemains');
     }
+    // Logged last, because `eraseDevice` empties the log.
+    results
+      .filter(result => result.status === 'rejected')
+      .forEach(({ reason }) => dispatch(logError('removeCloudCopy', reason)));
     directories.forEach(directory => dispatch(releaseUnusedDirectory(directory)));
     return failures;
   };

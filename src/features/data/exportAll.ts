@@ -7,6 +7,7 @@ import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
 import type { AppThunk } from '../../store/types';
 import { logError } from '../errorLog/logError';
+import { withFallback } from '../errorLog/withFallback';
 import { selectProfiles } from '../profiles/profileSelectors';
 import { selectToday } from '../session/sessionSelectors';
 import { updateDeviceSettings } from '../settings/settingsThunks';
@@ -47,7 +48,9 @@ export function exportAll(): AppThunk<Promise<ExportOutcome>> {
     const json = serializeBackup(database.listRecords(), clock.getNow());
     const fileName = `Daysworth-backup-${selectToday(getState())}.json`;
     const backupPath = await withTimeout(files.writeExportFile(fileName, json));
-    const pdfPaths = await dispatch(createSummaryPdfs()).catch(() => null);
+    const pdfPaths = await dispatch(
+      withFallback('createSummaryPdfs', dispatch(createSummaryPdfs()), null),
+    );
 
     const isRestorable = Buffer.byteLength(json) <= MAX_BACKUP_BYTES;
     dispatch(shareBackup([backupPath, ...(pdfPaths ?? [])], isRestorable)).catch(error =>

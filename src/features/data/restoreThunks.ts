@@ -10,12 +10,13 @@ import { MAX_BACKUP_BYTES } from '../../domain/limits';
 import { planImportSettings } from '../../domain/settings/planImportSettings';
 import { withTimeout } from '../../services/withTimeout';
 import type { AppThunk } from '../../store/types';
+import { logError } from '../errorLog/logError';
 import { type CommitThunk, importRecords } from '../records/commitChanges';
 import { readLocalHousehold } from '../records/readLocalHousehold';
 
 /** Resolves with the validated backup that the user picks, or null if they cancel. It changes no data. */
 export function pickBackup(): AppThunk<Promise<Backup | null>> {
-  return async (_dispatch, _getState, { files }) => {
+  return async (dispatch, _getState, { files }) => {
     const file = await files.pickFile();
     if (!file) {
       return null;
@@ -27,7 +28,7 @@ export function pickBackup(): AppThunk<Promise<Backup | null>> {
       return parseBackup(decodeBackup(await withTimeout(files.readFile(file.path))));
     } finally {
       // The copy is in the app's private cache, so a failed deletion must not block the restore.
-      files.deleteFile(file.path).catch(() => {});
+      files.deleteFile(file.path).catch(error => dispatch(logError('deletePickedFile', error)));
     }
   };
 }

@@ -1,5 +1,6 @@
 import { databaseLoadStarted } from '../../store/sessionSlice';
 import type { StartListening } from '../../store/types';
+import { logError } from '../errorLog/logError';
 
 /**
  * Deletes the previous run's exported files at launch. They cannot be deleted when the share sheet
@@ -8,10 +9,10 @@ import type { StartListening } from '../../store/types';
 export function startDataListeners(startListening: StartListening): void {
   startListening({
     actionCreator: databaseLoadStarted,
-    effect: (_action, { extra: { files }, unsubscribe }) => {
+    effect: (_action, { dispatch, extra: { files }, unsubscribe }) => {
       unsubscribe();
       // After a failure the next launch tries again.
-      files.deleteExportFiles().catch(() => {});
+      files.deleteExportFiles().catch(error => dispatch(logError('deleteExportFiles', error)));
     },
   });
 }

@@ -1,10 +1,11 @@
 import { BackupError } from '../../domain/backup/BackupError';
 import { RuleError } from '../../domain/RuleError';
 import { BillingError } from '../../services/BillingService';
+import { ScriptPageError } from '../../services/ScriptPageService';
 import type { AppThunk } from '../../store/types';
 
-/** These report the user's input or the app store's answer, and each has its own message. */
-const EXPECTED_ERROR_TYPES = [RuleError, BackupError, BillingError];
+/** These report the user's input or a remote service's answer, and each has its own message. */
+const EXPECTED_ERROR_TYPES = [RuleError, BackupError, BillingError, ScriptPageError];
 
 /** An error that passes through several layers is recorded by the innermost, which knows most. */
 const loggedErrors = new WeakSet<object>();

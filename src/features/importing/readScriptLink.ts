@@ -6,9 +6,10 @@ import {
 } from '../../domain/importing/parseScriptPage';
 import { isUnusableStatus } from '../../domain/scripts/codeCheck';
 import { ScriptPageError, type ScriptPageErrorCode } from '../../services/ScriptPageService';
-import type { Services } from '../../services/Services';
 import { TimeoutError, withTimeout } from '../../services/withTimeout';
 import type { AppThunk } from '../../store/types';
+import { logError } from '../errorLog/logError';
+import { withFallback } from '../errorLog/withFallback';
 import { selectCodeCheck } from '../scripts/codeCheckSelectors';
 import { recordCodeCheck } from '../scripts/scriptThunks';
 
@@ -27,21 +28,27 @@ function getErrorCode(error: unknown): ScriptPageErrorCode {
   return error instanceof TimeoutError ? 'timeout' : 'network';
 }
 
-async function requestPage(
-  link: string,
-  { connectivity, scriptPages }: Services,
-): Promise<PageResponse> {
-  // When the connection's state is unknown, the request itself decides.
-  const isOnline = await withTimeout(connectivity.isOnline(), CONNECTIVITY_TIMEOUT_MS).catch(
-    () => true,
-  );
-  if (!isOnline) {
-    return { errorCode: 'network' };
-  }
-  return withTimeout(scriptPages.fetchPage(link)).then(
-    html => ({ html }),
-    error => ({ errorCode: getErrorCode(error) }),
-  );
+function requestPage(link: string): AppThunk<Promise<PageResponse>> {
+  return async (dispatch, _getState, { connectivity, scriptPages }) => {
+    // When the connection's state is unknown, the request itself decides.
+    const isOnline = await dispatch(
+      withFallback(
+        'checkConnectivity',
+        withTimeout(connectivity.isOnline(), CONNECTIVITY_TIMEOUT_MS),
+        true,
+      ),
+    );
+    if (!isOnline) {
+      return { errorCode: 'network' };
+    }
+    return withTimeout(scriptPages.fetchPage(link)).then(
+      html => ({ html }),
+      error => {
+        dispatch(logError('fetchScriptPage', error));
+        return { errorCode: getErrorCode(error) };
+      },
+    );
+  };
 }
 
 /**
@@ -52,8 +59,8 @@ export function readScriptLink({
   link,
   code: linkCode,
 }: ScriptLink): AppThunk<Promise<LinkReading>> {
-  return async (dispatch, getState, services) => {
-    const { html, errorCode = null }: PageResponse = link ? await requestPage(link, services) : {};
+  return async (dispatch, getState) => {
+    const { html, errorCode = null }: PageResponse = link ? await dispatch(requestPage(link)) : {};
     const page = html === undefined ? null : parseScriptPage(html, linkCode);
     const code = page?.code ?? linkCode;
     if (code && page) {

@@ -4,6 +4,7 @@ import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
+import { logError } from '../errorLog/logError';
 
 /** Takes a photo, reads it on the device and deletes it. */
 export function scanPhoto(viewfinder: ViewfinderHandle): AppThunk<Promise<Scan>> {
@@ -12,9 +13,10 @@ export function scanPhoto(viewfinder: ViewfinderHandle): AppThunk<Promise<Scan>>
       try {
         return await withTimeout(recognition.recognizePhoto(photoPath));
       } finally {
-        withTimeout(files.deleteFile(photoPath)).catch(() =>
-          dispatch(toastShown({ message: i18n.t('importing:camera.deleteFailed'), isError: true })),
-        );
+        withTimeout(files.deleteFile(photoPath)).catch(error => {
+          dispatch(logError('deletePhoto', error));
+          dispatch(toastShown({ message: i18n.t('importing:camera.deleteFailed'), isError: true }));
+        });
       }
     }
 

@@ -6,6 +6,8 @@ import { useServices } from '../../services/useServices';
 import { withTimeout } from '../../services/withTimeout';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
+import { logError } from '../errorLog/logError';
+import { withFallback } from '../errorLog/withFallback';
 import { selectIsAppActive } from '../session/sessionSelectors';
 
 type CameraAccess = CameraPermission | 'checking' | 'unavailable';
@@ -20,19 +22,25 @@ export function useCameraAccess() {
 
   useEffect(() => {
     if (isAppActive) {
-      withTimeout(camera.getPermission()).then(setAccess, () => setAccess('unavailable'));
+      void dispatch(
+        withFallback('getCameraPermission', withTimeout(camera.getPermission()), 'unavailable'),
+      ).then(setAccess);
     }
-  }, [camera, isAppActive]);
+  }, [camera, dispatch, isAppActive]);
 
-  function markUnavailable() {
+  function markUnavailable(error?: unknown) {
+    if (error) {
+      dispatch(logError('startCamera', error));
+    }
     setAccess('unavailable');
   }
 
   function requestAccess() {
     if (access === 'denied') {
-      withTimeout(linking.openAppSettings()).catch(() =>
-        dispatch(toastShown({ message: t('camera.settingsFailed'), isError: true })),
-      );
+      withTimeout(linking.openAppSettings()).catch(error => {
+        dispatch(logError('openAppSettings', error));
+        dispatch(toastShown({ message: t('camera.settingsFailed'), isError: true }));
+      });
     } else {
       camera.requestPermission().then(setAccess, markUnavailable);
     }

@@ -6,12 +6,15 @@ import { z } from 'zod';
 import { scriptLinksInput } from './scriptLinksInput';
 import type { ScriptLink } from '../../domain/importing/linkDraft';
 import { useServices } from '../../services/useServices';
+import { useAppDispatch } from '../../store/hooks';
+import { logError } from '../errorLog/logError';
 
 const linkFormSchema = z.object({ links: scriptLinksInput });
 
 export function useLinkForm(onSubmit: (scriptLinks: ScriptLink[], clearField: () => void) => void) {
   const { t } = useTranslation('importing', { keyPrefix: 'link.errors' });
   const { clipboard } = useServices();
+  const dispatch = useAppDispatch();
   const { control, formState, handleSubmit, reset, setError, setValue } = useForm({
     resolver: zodResolver(linkFormSchema),
     defaultValues: { links: '' },
@@ -29,7 +32,10 @@ export function useLinkForm(onSubmit: (scriptLinks: ScriptLink[], clearField: ()
 
   function submitClipboard() {
     // iOS asks the user before it lets an app paste, so this call has no timeout.
-    clipboard.readText().then(submitText, () => setError('links', { message: t('pasteFailed') }));
+    clipboard.readText().then(submitText, error => {
+      dispatch(logError('readClipboard', error));
+      setError('links', { message: t('pasteFailed') });
+    });
   }
 
   return { control, hasText: formState.isDirty, submitField, submitClipboard };

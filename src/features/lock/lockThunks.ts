@@ -10,6 +10,8 @@ import {
 } from '../../store/lockSlice';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
+import { logError } from '../errorLog/logError';
+import { withFallback } from '../errorLog/withFallback';
 import { updateDeviceSettings } from '../settings/settingsThunks';
 
 /** The lock switch ignores taps while its prompt is pending, so that prompt must settle. */
@@ -23,12 +25,20 @@ function requestAuthentication(
 ): AppThunk<Promise<AuthenticationResult | 'noPasscode'>> {
   return async (dispatch, _getState, { biometrics }) => {
     // If the method is unknown the prompt decides, so a fault neither opens nor blocks the app.
-    const method = await withTimeout(biometrics.getAuthenticationMethod()).catch(() => null);
+    const method = await dispatch(
+      withFallback(
+        'getAuthenticationMethod',
+        withTimeout(biometrics.getAuthenticationMethod()),
+        null,
+      ),
+    );
     dispatch(authenticationMethodDetected(method));
     if (method === 'none') {
       return 'noPasscode';
     }
-    return biometrics.authenticateUser(promptMessage).catch(() => 'failed');
+    return dispatch(
+      withFallback('authenticateUser', biometrics.authenticateUser(promptMessage), 'failed'),
+    );
   };
 }
 
@@ -53,8 +63,12 @@ export function setLockEnabled(isLockEnabled: boolean): AppThunk {
     const authentication = dispatch(
       requestAuthentication(t(isLockEnabled ? 'prompts.enable' : 'prompts.disable')),
     );
-    const result = await withTimeout(authentication, SETTING_PROMPT_TIMEOUT_MS).catch(
-      () => 'failed' as const,
+    const result = await dispatch(
+      withFallback(
+        'authenticateUser',
+        withTimeout(authentication, SETTING_PROMPT_TIMEOUT_MS),
+        'failed',
+      ),
     );
     if (result === 'failed') {
       dispatch(toastShown({ message: t('errors.settingUnchanged'), isError: true }));
@@ -72,7 +86,8 @@ export function updateAppSwitcherPrivacy(): AppThunk {
     const isLockEnabled = selectIsLockEnabled(getState());
     try {
       await withTimeout(biometrics.setAppSwitcherPrivacy(isLockEnabled));
-    } catch {
+    } catch (error) {
+      dispatch(logError('setAppSwitcherPrivacy', error));
       // A failure to turn it off exposes nothing.
       if (isLockEnabled) {
         dispatch(toastShown({ message: t('errors.appSwitcherPrivacy'), isError: true }));

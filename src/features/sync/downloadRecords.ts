@@ -13,6 +13,8 @@ type Download = {
   chunkIds: string[];
   /** One for each file that could not be read in full. Such a file contributes no record. */
   failures: SyncFailure[];
+  /** The cause of each of `failures`. */
+  errors: unknown[];
   fileCount: number;
 };
 
@@ -27,6 +29,7 @@ export async function downloadRecords(
     records: [],
     chunkIds: [],
     failures: [],
+    errors: [],
     fileCount: fileNames.length,
   };
 
@@ -43,6 +46,7 @@ export async function downloadRecords(
       download.chunkIds.push(...chunks.map(chunk => chunk.id));
     } catch (error) {
       download.failures.push({ problem: getSyncProblem(error), fileName });
+      download.errors.push(error);
     }
   }
   return download;

@@ -34,6 +34,7 @@ function exchangeRecords(
     await client.assertOwnFileExists();
 
     const download = await downloadRecords(context, new Set(mergedChunkIds));
+    download.errors.forEach(error => dispatch(logError('readSyncFile', error)));
     if (uploadedFingerprint === null && database.listDamagedRecords().length > 0) {
       download.records = download.records.concat(await downloadOwnRecords(context));
     }
@@ -95,6 +96,7 @@ export function runFullSync(): AppThunk {
     try {
       await dispatch(updateSyncConfiguration({ mergedChunkIds: [], uploadedFingerprint: null }));
     } catch (error) {
+      dispatch(logError('sync', error));
       dispatch(syncFinished({ problem: getSyncProblem(error) }));
       return;
     }

@@ -9,6 +9,7 @@ import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
 import type { SyncDirectory } from '../../services/SyncService';
 import { syncFinished } from '../../store/syncSlice';
 import type { AppThunk } from '../../store/types';
+import { logError } from '../errorLog/logError';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 
 /** Does nothing if sync has been turned off in the meantime. */
@@ -21,10 +22,12 @@ export function updateSyncConfiguration(fields: Partial<SyncConfiguration>): Com
 
 /** Gives up the access that the picker granted to `directory`, unless it holds a cloud copy. */
 export function releaseUnusedDirectory(directory: SyncDirectory): AppThunk<void> {
-  return (_dispatch, getState, { sync }) => {
+  return (dispatch, getState, { sync }) => {
     if (!selectCloudDirectories(getState()).some(({ handle }) => handle === directory.handle)) {
       // A failure leaves only an unused grant, which needs nothing from the user.
-      sync.releaseDirectory(directory).catch(() => {});
+      sync
+        .releaseDirectory(directory)
+        .catch(error => dispatch(logError('releaseDirectory', error)));
     }
   };
 }

@@ -19,7 +19,7 @@ export function Viewfinder({ ref, isActive, isTorchOn, onUnavailable }: Viewfind
   useEffect(() => {
     getDefaultCameraDevice('back').then(
       backCamera => (backCamera ? setDevice(backCamera) : reportUnavailable()),
-      () => reportUnavailable(),
+      error => reportUnavailable(error),
     );
   }, []);
 
@@ -27,10 +27,10 @@ export function Viewfinder({ ref, isActive, isTorchOn, onUnavailable }: Viewfind
     capturePhoto: async () => (await photoOutput.capturePhotoToFile({}, {})).filePath,
   }));
 
-  function reportStartError() {
+  function reportStartError(error: unknown) {
     // A running camera also reports harmless errors, such as a superseded torch request.
     if (isActive && !isRunning) {
-      onUnavailable();
+      onUnavailable(error);
     }
   }
 

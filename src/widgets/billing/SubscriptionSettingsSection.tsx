@@ -10,6 +10,7 @@ import { ActivityIndicator } from 'react-native';
 import { MAX_FREE_MEDICATIONS } from '../../domain/limits';
 import type { BillingProblem } from '../../features/billing/getBillingProblem';
 import { useRestorePurchases } from '../../features/billing/useRestorePurchases';
+import { logError } from '../../features/errorLog/logError';
 import { selectActiveSummaries } from '../../features/medications/medicationSelectors';
 import { selectProfiles } from '../../features/profiles/profileSelectors';
 import { selectEntitlement } from '../../features/settings/settingsSelectors';
@@ -39,7 +40,10 @@ export function SubscriptionSettingsSection() {
 
   function manageSubscription() {
     // No timeout: on iOS the call settles only when the user closes the store's sheet.
-    billing.openSubscriptionManagement().catch(() => showProblem('unavailable'));
+    billing.openSubscriptionManagement().catch(error => {
+      dispatch(logError('openSubscriptionManagement', error));
+      showProblem('unavailable');
+    });
   }
 
   return (

@@ -26,7 +26,7 @@ export type LiveCameraProps = {
   nothingFoundMessage: string;
   /** Returns whether `scan` held anything of use. False shows `nothingFoundMessage`. */
   onScan: (scan: Scan) => boolean;
-  onUnavailable: () => void;
+  onUnavailable: (error?: unknown) => void;
 };
 
 export function LiveCamera({ hint, nothingFoundMessage, onScan, onUnavailable }: LiveCameraProps) {
