@@ -19,6 +19,8 @@ export type Projection = {
   coverage: Coverage | null;
   pharmacyRunItems: PharmacyRunItem[];
   boxes: Box[];
+  /** Those whose figures may be wrong until the user checks them. */
+  uncheckedMedications: Medication[];
 };
 
 function listByDate(
@@ -61,6 +63,9 @@ export function listDailyProjections(
   dayCount: number,
 ): Projection[] {
   const boxes = [...new Set(summaries.flatMap(summary => summary.records.box ?? []))];
+  const uncheckedMedications = summaries
+    .filter(summary => summary.attentionReasons.includes('damage'))
+    .map(summary => summary.medication);
   const entries = summaries.map(summary => ({ summary, changeDate: findNextChangeDate(summary) }));
   let stockProjection = projectStock(summaries);
 
@@ -74,6 +79,6 @@ export function listDailyProjections(
     if (changedEntries.length > 0) {
       stockProjection = projectStock(entries.map(entry => entry.summary));
     }
-    return { date, boxes, ...stockProjection };
+    return { date, boxes, uncheckedMedications, ...stockProjection };
   });
 }

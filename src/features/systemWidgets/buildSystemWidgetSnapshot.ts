@@ -1,3 +1,4 @@
+import { addCheckNotice } from './addCheckNotice';
 import { createRowBuilder } from './createRowBuilder';
 import {
   describeBox,
@@ -52,9 +53,21 @@ export function buildSystemWidgetSnapshot({
     entries: listDailyProjections(summaries, today, SNAPSHOT_DAYS).map(projection => ({
       date: projection.date,
       contents: {
-        nextRunOut: describeNextRunOut(projection, buildRows),
-        coveredUntil: describeCoverage(projection, buildRows),
-        pharmacyRun: describePharmacyRun(projection, buildRows),
+        nextRunOut: addCheckNotice(
+          describeNextRunOut(projection, buildRows),
+          projection,
+          buildRows,
+        ),
+        coveredUntil: addCheckNotice(
+          describeCoverage(projection, buildRows),
+          projection,
+          buildRows,
+        ),
+        pharmacyRun: addCheckNotice(
+          describePharmacyRun(projection, buildRows),
+          projection,
+          buildRows,
+        ),
         box: describeBox(projection, buildRows),
       },
     })),

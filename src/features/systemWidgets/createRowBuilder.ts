@@ -2,7 +2,7 @@ import type { Profile } from '../../domain/profiles/profile';
 import type { SystemWidgetContent } from '../../domain/systemWidgets/systemWidgetSnapshot';
 import { joinDetails } from '../../shared/format/formatText';
 
-const MAX_ROW_COUNT = 3;
+export const MAX_ROW_COUNT = 3;
 
 export type RowBuilder = <Item>(
   items: readonly Item[],
