@@ -28,7 +28,11 @@ export function planStaleCodeSupersession(
 ): RecordChange[] {
   const tombstonesByOwnerId = groupBy(tombstones, ({ cascade }) => cascade?.ownerId);
   return medicationIds.flatMap(id => {
-    const { stockEvents } = normalizeStock(listOwnedRecords(index, 'stockEvents', id), []);
+    const { stockEvents } = normalizeStock(
+      listOwnedRecords(index, 'stockEvents', id),
+      listOwnedRecords(index, 'owings', id),
+      listOwnedRecords(index, 'schedules', id),
+    );
     const scripts = resolveScripts(listOwnedRecords(index, 'scripts', id), stockEvents, today);
     return listCollectableScripts(scripts)
       .filter(script => script.code !== null && isStale(script, tombstonesByOwnerId.get(id) ?? []))

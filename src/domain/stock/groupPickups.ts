@@ -1,3 +1,4 @@
+import type { RefillPredicate } from './createRefillPredicate';
 import { orderStockEvents } from './orderStockEvents';
 import type { Pickup, StockEvent } from './stockEvent';
 import { addDays, type CalendarDate, getEarlierDate } from '../calendar/calendarDate';
@@ -5,7 +6,7 @@ import { findLowerBound } from '../collections';
 import { getNextSupply, getSupplyId, type Supply } from '../scripts/supply';
 
 /** Two records of one supply that are dated further apart than this are two visits to the pharmacy. */
-const SAME_PICKUP_MAX_DAYS = 20;
+export const SAME_PICKUP_MAX_DAYS = 20;
 
 /** One visit to the pharmacy, with each device's record of it, earliest first. */
 export type PickupGroup = { copies: [Pickup, ...Pickup[]]; supply: Supply | null };
@@ -41,13 +42,10 @@ function isCopy(pickup: Pickup, other: Pickup): boolean {
 
 /** A device that has missed pickups names a supply that is already used, so any supply can match. */
 function findGroup(
-  recentGroups: readonly PickupGroup[],
+  candidates: readonly PickupGroup[],
   pickup: Pickup,
   isSupplyUsed: boolean,
 ): PickupGroup | undefined {
-  const candidates = recentGroups.filter(
-    ({ copies }) => !copies.some(copy => areKnownToDiffer(pickup, copy)),
-  );
   const hasSamePrescription = ({ supply }: PickupGroup) =>
     supply?.prescriptionId === pickup.supply?.prescriptionId;
   return (
@@ -56,33 +54,54 @@ function findGroup(
   );
 }
 
-/** Returns the first supply from `supply` on that no group has used. */
-function findUnusedSupply(supply: Supply, groupsBySupplyId: Map<string, PickupGroup>): Supply {
-  const group = groupsBySupplyId.get(getSupplyId(supply));
-  return group
-    ? findUnusedSupply(getNextSupply(supply, countUsedSupplies(group)), groupsBySupplyId)
+export function countUsedSupplies({ copies }: PickupGroup): number {
+  return Math.max(...copies.map(copy => copy.supplyCount));
+}
+
+/** The supplies of one prescription that have a pickup, and the group that used the latest of them. */
+type UsedSupplies = { numbers: Set<number>; latestSupply: Supply; latestGroup: PickupGroup };
+
+function findUnusedSupply(supply: Supply, used: UsedSupplies | undefined): Supply {
+  return used?.numbers.has(supply.supplyNumber)
+    ? getNextSupply(used.latestSupply, countUsedSupplies(used.latestGroup))
     : supply;
 }
 
-export function countUsedSupplies({ copies }: PickupGroup): number {
-  return Math.max(...copies.map(copy => copy.supplyCount));
+function addUsedSupply(
+  used: UsedSupplies | undefined,
+  supply: Supply,
+  group: PickupGroup,
+): UsedSupplies {
+  const numbers = (used?.numbers ?? new Set<number>()).add(supply.supplyNumber);
+  return used && used.latestSupply.supplyNumber < supply.supplyNumber
+    ? used
+    : { numbers, latestSupply: supply, latestGroup: group };
 }
 
 /**
  * Groups `sortedPickups` by real event. A later pickup of a supply that is already used was recorded
  * on a device that had not synced, so it uses the prescription's next supply.
  */
-export function groupPickups(sortedPickups: readonly Pickup[]): PickupGroup[] {
+export function groupPickups(
+  sortedPickups: readonly Pickup[],
+  isRefillDue: RefillPredicate,
+): PickupGroup[] {
   const groups: PickupGroup[] = [];
-  const groupsBySupplyId = new Map<string, PickupGroup>();
+  const usedByPrescriptionId = new Map<string | undefined, UsedSupplies>();
 
   for (const pickup of sortedPickups) {
     const firstDate = addDays(pickup.date, -SAME_PICKUP_MAX_DAYS);
     const isRecent = (index: number) => (groups[index]?.copies[0].date ?? firstDate) >= firstDate;
-    const recentGroups = groups.slice(findLowerBound(0, groups.length, isRecent));
-    const supply = pickup.supply && findUnusedSupply(pickup.supply, groupsBySupplyId);
+    const candidates = groups
+      .slice(findLowerBound(0, groups.length, isRecent))
+      .filter(
+        ({ copies }) =>
+          !copies.some(copy => areKnownToDiffer(pickup, copy)) && !isRefillDue(copies[0], pickup),
+      );
+    const used = usedByPrescriptionId.get(pickup.supply?.prescriptionId);
+    const supply = pickup.supply && findUnusedSupply(pickup.supply, used);
 
-    let group = findGroup(recentGroups, pickup, supply !== pickup.supply);
+    let group = findGroup(candidates, pickup, supply !== pickup.supply);
     if (group) {
       group.copies.push(pickup);
     } else {
@@ -91,7 +110,7 @@ export function groupPickups(sortedPickups: readonly Pickup[]): PickupGroup[] {
     }
     if (supply && !group.supply) {
       group.supply = supply;
-      groupsBySupplyId.set(getSupplyId(supply), group);
+      usedByPrescriptionId.set(supply.prescriptionId, addUsedSupply(used, supply, group));
     }
   }
   return groups;

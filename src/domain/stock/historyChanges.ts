@@ -121,6 +121,30 @@ export function planStockEventCorrection(
   ];
 }
 
+/**
+ * Stores the supply that `groupPickups` derived for each pickup of a device that had not synced,
+ * because removing another pickup removes the evidence for it. That device's code was a stale one.
+ */
+function planDerivedSupplyStorage(summary: MedicationSummary, removedId: string): RecordChange[] {
+  const firstIds = new Map(summary.copyIds.flatMap(ids => ids.map(id => [id, ids[0]])));
+  const suppliesById = new Map(
+    summary.stockEvents
+      .filter(event => event.kind === 'pickup')
+      .filter(({ id }) => id !== removedId)
+      .map(({ id, supply }) => [id, supply]),
+  );
+  return summary.records.stockEvents
+    .filter(event => event.kind === 'pickup')
+    .flatMap(pickup => {
+      const supply = suppliesById.get(firstIds.get(pickup.id) ?? pickup.id);
+      const isRenumbered =
+        supply &&
+        supply.prescriptionId === pickup.supply?.prescriptionId &&
+        supply.supplyNumber !== pickup.supply.supplyNumber;
+      return isRenumbered ? putRecord('stockEvents', { ...pickup, supply, code: null }) : [];
+    });
+}
+
 /** Removing a pickup also removes the owing that it created, and that owing's collections. */
 export function planStockEventRemoval(summary: MedicationSummary, eventId: string): RecordChange[] {
   const copies = listEventCopies(summary, eventId);
@@ -135,9 +159,22 @@ export function planStockEventRemoval(summary: MedicationSummary, eventId: strin
   return [
     ...[...copies, ...collections].map(event => deleteRecord('stockEvents', event.id)),
     ...owingIds.map(id => deleteRecord('owings', id)),
+    ...(copies[0]?.kind === 'pickup' ? planDerivedSupplyStorage(summary, eventId) : []),
   ];
 }
 
+/** The collections of every copy then name one owing, so that they still merge once it is gone. */
 export function planOwingRemoval(summary: MedicationSummary, owingId: string): RecordChange[] {
-  return listCopyIds(summary, owingId).map(id => deleteRecord('owings', id));
+  const ids = listCopyIds(summary, owingId);
+  const { owings, stockEvents } = summary.records;
+  const pickupId = owings.find(({ id }) => id === owingId)?.pickupId ?? null;
+  const collections = stockEvents
+    .filter(event => event.kind === 'collection')
+    .filter(collection => ids.includes(collection.owingId));
+  return [
+    ...ids.map(id => deleteRecord('owings', id)),
+    ...collections.map(collection =>
+      putRecord('stockEvents', { ...collection, owingId, pickupId }),
+    ),
+  ];
 }

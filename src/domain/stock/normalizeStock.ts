@@ -1,9 +1,12 @@
+import { createRefillPredicate } from './createRefillPredicate';
+import { groupOwings } from './groupOwings';
 import { countUsedSupplies, groupPickups, type PickupGroup } from './groupPickups';
 import { deferExcludedEvents, orderStockEvents } from './orderStockEvents';
 import type { Owing } from './owing';
 import { type Collection, isPickupOrCollection, type Pickup, type StockEvent } from './stockEvent';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { compareStrings, groupBy } from '../collections';
+import type { Schedule } from '../schedules/schedule';
 
 /** One medication's history, in which each real event appears once. */
 export type NormalizedStock = {
@@ -41,41 +44,47 @@ function mergePickups(group: PickupGroup): Pickup {
   };
 }
 
-/** The largest is first, to match the lowest quantity received. */
-function compareOwings(left: Owing, right: Owing): number {
-  return right.quantity - left.quantity || compareStrings(left.id, right.id);
-}
-
 /** Merges the records that several devices made of one pickup, of its owing or of a collection. */
 export function normalizeStock(
   storedEvents: readonly StockEvent[],
   storedOwings: readonly Owing[],
+  schedules: readonly Schedule[] = [],
 ): NormalizedStock {
   const events = orderStockEvents(storedEvents);
-  const pickupGroups = groupPickups(events.filter(event => event.kind === 'pickup'));
+  const pickupGroups = groupPickups(
+    events.filter(event => event.kind === 'pickup'),
+    createRefillPredicate(schedules, storedOwings),
+  );
   const pickupCopies = pickupGroups.map(group => group.copies);
   const firstPickupIds = new Map<string | null, string>(
     pickupCopies.flatMap(copies => copies.map(copy => [copy.id, copies[0].id])),
   );
+  const owingGroups = groupOwings(storedOwings, firstPickupIds);
+  // A collection can outlive its owing, so the key is that of their pickup if they have one.
   const getOwingKey = (pickupId: string | null, owingId: string) =>
     firstPickupIds.get(pickupId) ?? owingId;
-
-  const owingsByKey = groupBy([...storedOwings].sort(compareOwings), owing =>
-    getOwingKey(owing.pickupId, owing.id),
+  const owingsByKey = new Map(
+    owingGroups.flatMap(copies =>
+      copies.map(copy => [getOwingKey(copy.pickupId, copy.id), copies[0]]),
+    ),
   );
+  const findOwing = ({ pickupId, owingId }: Collection) =>
+    owingsByKey.get(getOwingKey(pickupId, owingId)) ?? { pickupId, id: owingId };
   const collectionsByKey = groupBy(
     events.filter(event => event.kind === 'collection'),
-    event => `${getOwingKey(event.pickupId, event.owingId)}/${event.sequenceNumber}`,
+    event => {
+      const { pickupId, id } = findOwing(event);
+      return `${getOwingKey(pickupId, id)}/${event.sequenceNumber}`;
+    },
   );
 
   function mergeCollections(copies: [Collection, ...Collection[]]): Collection {
     const [first] = copies;
-    const owing = owingsByKey.get(getOwingKey(first.pickupId, first.owingId))?.[0];
     return {
       ...first,
       quantity: getLowestQuantity(copies),
       useByDate: findEarliestUseByDate(copies),
-      owingId: owing?.id ?? first.owingId,
+      owingId: findOwing(first).id,
     };
   }
 
@@ -88,10 +97,10 @@ export function normalizeStock(
   const stockEvents = events.flatMap(event =>
     isPickupOrCollection(event) ? (mergedEvents.get(event.id) ?? []) : event,
   );
-  const groups = [...pickupCopies, ...owingsByKey.values(), ...collectionsByKey.values()];
+  const groups = [...pickupCopies, ...owingGroups, ...collectionsByKey.values()];
   return {
     stockEvents: deferExcludedEvents(stockEvents),
-    owings: [...owingsByKey.values()].map(([owing]) => owing),
+    owings: owingGroups.map(([owing]) => owing),
     copyIds: groups.filter(copies => copies.length > 1).map(copies => copies.map(({ id }) => id)),
   };
 }

@@ -14,6 +14,8 @@ export const owingSchema = z.object({
   date: calendarDateSchema,
   /** The pickup that left it owing, or null if the user added it on its own. */
   pickupId: idSchema.nullable(),
+  /** The owings around `date` that the device already had. Version 1 did not store them. */
+  knownOwingIds: z.array(idSchema).optional(),
 });
 
 export type Owing = z.infer<typeof owingSchema>;

@@ -1,5 +1,5 @@
 import { listKnownPickupIds } from './groupPickups';
-import { assertStockWithinLimit, createEventFields } from './stockChanges';
+import { assertStockWithinLimit, createEventFields, planOwing } from './stockChanges';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import type { Quantity } from '../quantity/quantity';
@@ -26,7 +26,7 @@ export function planPickup(
   draft: PickupDraft,
   context: ChangeContext,
 ): RecordChange[] {
-  const { medicationId, scriptId, date, owedQuantity, excludedFromRecountId } = draft;
+  const { scriptId, date, owedQuantity, excludedFromRecountId } = draft;
   const script = scriptId === null ? null : getUndispensedScript(summary.scripts, scriptId);
   assertStockWithinLimit(summary.totalQuantity + draft.receivedQuantity);
 
@@ -45,12 +45,8 @@ export function planPickup(
   if (owedQuantity === 0) {
     return [pickup];
   }
-  const owing = {
-    id: context.createId(),
-    medicationId,
-    pickupId: pickup.id,
-    quantity: owedQuantity,
-    date,
-  };
-  return [pickup, putRecord('owings', owing)];
+  return [
+    pickup,
+    planOwing(summary, { pickupId: pickup.id, quantity: owedQuantity, date }, context),
+  ];
 }

@@ -1,5 +1,6 @@
+import { listKnownOwingIds } from './groupOwings';
 import { orderStockEvents } from './orderStockEvents';
-import type { OpenOwing } from './owing';
+import type { OpenOwing, Owing } from './owing';
 import { getOpenQuantity } from './stockBatch';
 import type { Collection, Recount, StockEvent } from './stockEvent';
 import { sumBoxedQuantities } from '../box/boxContents';
@@ -117,6 +118,19 @@ export function planAdjustment(
     ...createEventFields(summary, context),
     kind: 'adjust',
     quantity: delta,
+  });
+}
+
+export function planOwing(
+  { medication, records }: MedicationSummary,
+  fields: Pick<Owing, 'pickupId' | 'quantity' | 'date'>,
+  context: ChangeContext,
+): RecordChange {
+  return putRecord('owings', {
+    ...fields,
+    id: context.createId(),
+    medicationId: medication.id,
+    knownOwingIds: listKnownOwingIds(records.owings, fields.date),
   });
 }
 

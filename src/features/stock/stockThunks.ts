@@ -1,5 +1,4 @@
 import type { Quantity } from '../../domain/quantity/quantity';
-import { putRecord } from '../../domain/records/recordChange';
 import {
   planOwingRemoval,
   planStockEventCorrection,
@@ -11,6 +10,7 @@ import { type PickupDraft, planPickup } from '../../domain/stock/planPickup';
 import {
   type CollectionDraft,
   planAdjustment,
+  planOwing,
   planOwingCollection,
   planRecount,
   type StockCount,
@@ -46,8 +46,12 @@ export function recountMedications(counts: readonly MedicationCount[]): CommitTh
 }
 
 export function addOwing(medicationId: string, quantity: Quantity): CommitThunk {
-  return commitChanges('owingAdded', (_state, { createId, today }) => [
-    putRecord('owings', { id: createId(), medicationId, quantity, date: today, pickupId: null }),
+  return commitChanges('owingAdded', (state, context) => [
+    planOwing(
+      requireSummary(state, medicationId),
+      { quantity, date: context.today, pickupId: null },
+      context,
+    ),
   ]);
 }
 
