@@ -1,0 +1,123 @@
+import { chunk } from 'es-toolkit/array';
+
+import { groupByProduct } from './groupByProduct';
+import { isCurrentOn } from './isCurrentOn';
+import { type BoxContents, buildBoxContents, getFilledAmount } from '../box/boxContents';
+import { listBoxedSlots } from '../box/listBoxedSlots';
+import {
+  addDays,
+  type CalendarDate,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getLaterDate,
+  toEpochDay,
+} from '../calendar/calendarDate';
+import type { Medication } from '../medications/medication';
+import type { MedicationSummary } from '../medications/summarizeMedication';
+import type { Quantity } from '../quantity/quantity';
+import { getDoseAmount } from '../schedules/doseTimeline';
+import { findAsNeededAmount, UNKNOWN_REGIMEN } from '../schedules/regimen';
+import { type Slot, SLOTS } from '../schedules/schedule';
+
+/** Twelve weeks. */
+export const MAX_CHART_DAYS = 84;
+
+/** Both dates are inclusive. */
+export type ChartRange = { startDate: CalendarDate; endDate: CalendarDate };
+
+export type ChartDose = {
+  /** 0 when the box holds a dose that is no longer due. */
+  amount: Quantity;
+  filledAmount: Quantity;
+  /** `unfilled`: the dose belongs in the box, which is not filled for that day yet. */
+  boxState: 'filled' | 'unfilled' | 'different' | null;
+};
+
+/** `doses` has one element for each date of the week. */
+export type ChartRow = { medication: Medication; doses: (ChartDose | null)[] };
+
+export type ChartWeek = {
+  dates: CalendarDate[];
+  /** A slot with no rows is omitted. */
+  slots: { slot: Slot; rows: ChartRow[] }[];
+  /** The current medications that the rows leave out, or describe only in part. */
+  remainder: Record<'asNeeded' | 'unknownDose' | 'notDue', MedicationSummary[]>;
+};
+
+type ChartContext = { contents: BoxContents; today: CalendarDate };
+
+function findChartDose(
+  { medication, timeline, records: { box } }: MedicationSummary,
+  date: CalendarDate,
+  slot: Slot,
+  { contents, today }: ChartContext,
+): ChartDose | null {
+  const day = toEpochDay(date);
+  const amount = getDoseAmount(timeline, day, slot);
+  const filledAmount = getFilledAmount(contents, medication.id, day, slot);
+  if (filledAmount > 0) {
+    return { amount, filledAmount, boxState: filledAmount === amount ? 'filled' : 'different' };
+  }
+  if (amount === 0) {
+    return null;
+  }
+  const isUnfilled =
+    box !== null &&
+    date >= getLaterDate(today, box.nextFillDate) &&
+    !contents.has(day) &&
+    listBoxedSlots(box, medication).includes(slot);
+  return { amount, filledAmount, boxState: isUnfilled ? 'unfilled' : null };
+}
+
+function buildWeek(
+  summaries: readonly MedicationSummary[],
+  dates: CalendarDate[],
+  context: ChartContext,
+): ChartWeek {
+  const slots = SLOTS.map(slot => ({
+    slot,
+    rows: summaries
+      .map(summary => ({
+        medication: summary.medication,
+        doses: dates.map(date => findChartDose(summary, date, slot, context)),
+      }))
+      .filter(row => row.doses.some(Boolean)),
+  })).filter(({ rows }) => rows.length > 0);
+
+  const chartedIds = new Set(slots.flatMap(({ rows }) => rows.map(row => row.medication.id)));
+  const remainder: ChartWeek['remainder'] = { asNeeded: [], unknownDose: [], notDue: [] };
+  for (const summary of summaries) {
+    if (!dates.some(date => isCurrentOn(summary, date))) {
+      continue;
+    }
+    if (summary.regimen === UNKNOWN_REGIMEN) {
+      remainder.unknownDose.push(summary);
+    } else if (findAsNeededAmount(summary.regimen) !== null) {
+      remainder.asNeeded.push(summary);
+    } else if (!chartedIds.has(summary.medication.id)) {
+      remainder.notDue.push(summary);
+    }
+  }
+  return { dates, slots, remainder };
+}
+
+/**
+ * Splits `range` into weeks from its first date. `summaries` are one profile's, archived ones
+ * included, because the box may still hold them.
+ */
+export function buildWeekChart(
+  summaries: readonly MedicationSummary[],
+  range: ChartRange,
+  today: CalendarDate,
+): ChartWeek[] {
+  const sortedSummaries = groupByProduct(summaries).flat();
+  const contents = buildBoxContents(summaries[0]?.records.fills ?? [], range.startDate);
+  return chunk(listChartDates(range), DAYS_PER_WEEK).map(dates =>
+    buildWeek(sortedSummaries, dates, { contents, today }),
+  );
+}
+
+export function listChartDates({ startDate, endDate }: ChartRange): CalendarDate[] {
+  const length = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length }, (_, dayIndex) => addDays(startDate, dayIndex));
+}
