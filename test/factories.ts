@@ -153,6 +153,7 @@ export function createPause(overrides: Partial<Pause> = {}): Pause {
     endDate: null,
     recordedAt: 0,
     resumedAt: null,
+    isReviewed: false,
     ...overrides,
   };
 }

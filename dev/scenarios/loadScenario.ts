@@ -1,5 +1,6 @@
 import { seedBoxDoseRaised, seedBoxShortfall } from './boxScenarios';
 import { seedLapsedSubscription, seedSubscribedCarer } from './carerScenarios';
+import { createLongNamesScenario, seedMedicationList } from './medicationListScenarios';
 import type { Scenario } from './Scenario';
 import { seedFreeLimit } from './seedFreeLimit';
 import { seedShortages } from './seedShortages';
@@ -17,6 +18,9 @@ const SCENARIOS = {
   boxShortfall: seedBoxShortfall,
   shortages: seedShortages,
   lapsedSubscription: seedLapsedSubscription,
+  medicationList: seedMedicationList,
+  threeLongNames: createLongNamesScenario(3),
+  fortyLongNames: createLongNamesScenario(40),
 } satisfies Record<string, Scenario | null>;
 
 export type ScenarioName = keyof typeof SCENARIOS;

@@ -37,13 +37,13 @@ defineState('visit-nothing-to-renew', async page => {
 });
 
 defineState('visit-exporting', async page => {
-  await openVisitPrep(page, { scenario: 'freeLimit', 'pdf.createPdf': 'hang' });
+  await openVisitPrep(page, { scenario: 'medicationList', 'pdf.createPdf': 'hang' });
   await pressButton(page, 'Export PDF');
   await expectText(page, 'Making PDF');
 });
 
 defineState('visit-export-failed', async page => {
-  await openVisitPrep(page, { scenario: 'freeLimit', 'pdf.createPdf': 'reject' });
+  await openVisitPrep(page, { scenario: 'medicationList', 'pdf.createPdf': 'reject' });
   await pressButton(page, 'Export PDF');
   await expectText(page, 'Couldn’t make the PDF');
 });

@@ -13,6 +13,9 @@ import { ArchiveScreen } from '../screens/home/ArchiveScreen';
 import { AddScreen } from '../screens/importing/AddScreen';
 import { LinkScreen } from '../screens/importing/LinkScreen';
 import { ScanScreen } from '../screens/importing/ScanScreen';
+import { MedicationListScreen } from '../screens/medicationList/MedicationListScreen';
+import { PersonDetailsScreen } from '../screens/medicationList/PersonDetailsScreen';
+import { PauseReviewScreen } from '../screens/pauses/PauseReviewScreen';
 import { PharmacyCounterScreen } from '../screens/pharmacyRun/PharmacyCounterScreen';
 import { PharmacyRunScreen } from '../screens/pharmacyRun/PharmacyRunScreen';
 import { RecordPickupScreen } from '../screens/pickup/RecordPickupScreen';
@@ -59,6 +62,9 @@ export function RootNavigator() {
           <Stack.Screen name="PharmacyRun" component={PharmacyRunScreen} />
           <Stack.Screen name="PharmacyCounter" component={PharmacyCounterScreen} />
           <Stack.Screen name="Trip" component={TripScreen} />
+          <Stack.Screen name="MedicationList" component={MedicationListScreen} />
+          <Stack.Screen name="PersonDetails" component={PersonDetailsScreen} />
+          <Stack.Screen name="PauseReview" component={PauseReviewScreen} />
           <Stack.Screen name="BoxSetup" component={BoxSetupScreen} />
           <Stack.Screen name="BoxReadiness" component={BoxReadinessScreen} />
           <Stack.Screen name="GuidedFill" component={GuidedFillScreen} />

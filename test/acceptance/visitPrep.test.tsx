@@ -2,12 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { MedicationOptions } from '../../dev/samples/drafts';
 import { addSampleMedication } from '../../dev/samples/sampleThunks';
+import { PRIMARY_PROFILE_ID } from '../../src/domain/profiles/profile';
+import { updateProfile } from '../../src/features/profiles/profileThunks';
 import { createTestDevice } from '../createTestDevice';
 import { flushPromises, pressButton, pressControl, renderApp } from '../renderApp';
 
 async function openVisitPrep(options: MedicationOptions = {}) {
   const { dispatch, services } = await createTestDevice();
   await dispatch(addSampleMedication({ stockUnits: 18, script: { repeatsLeft: 0 }, ...options }));
+  await dispatch(updateProfile(PRIMARY_PROFILE_ID, { fullName: 'Margaret Citizen' }));
   await renderApp(services);
   await pressControl('tab', 'Visit Prep');
   return services;
@@ -30,6 +33,12 @@ describe('Visit Prep', () => {
     expect(
       screen.getByRole('button', { name: /Metformin 500 mg · No repeats left · Book by 22 Jan/ }),
     ).toBeOnTheScreen();
+  });
+
+  it('shows the dose of a medication that needs renewal', async () => {
+    await openVisitPrep();
+
+    expect(screen.getByText(/^1 tablet in the morning\sNo repeats left/)).toBeOnTheScreen();
   });
 
   it('flags a book-by date that is before the appointment', async () => {

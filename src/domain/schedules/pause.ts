@@ -15,6 +15,8 @@ export const pauseSchema = z.object({
   recordedAt: timestampSchema,
   /** When the user ended it with Resume, if they did. */
   resumedAt: timestampSchema.nullable(),
+  /** The user has checked the medications since this pause of them all ended. */
+  isReviewed: z.boolean(),
 });
 
 export type Pause = z.infer<typeof pauseSchema>;

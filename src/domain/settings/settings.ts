@@ -32,6 +32,7 @@ export const deviceSettingsSchema = z.object({
   firstUseDate: calendarDateSchema.nullable(),
   lastBackupDate: calendarDateSchema.nullable(),
   hasDismissedBackupOffer: z.boolean(),
+  hasDeclinedNamePrompt: z.boolean(),
   /** When this device first had entries dated after today. Null while it has none. */
   futureEntriesFoundDate: calendarDateSchema.nullable(),
 });
@@ -56,5 +57,6 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   firstUseDate: null,
   lastBackupDate: null,
   hasDismissedBackupOffer: false,
+  hasDeclinedNamePrompt: false,
   futureEntriesFoundDate: null,
 };

@@ -37,8 +37,9 @@ const ADDED_FIELDS: Partial<Record<TableName, OutdatedValue>> = {
     lastBackupDate: null,
     futureEntriesFoundDate: null,
     hasDismissedBackupOffer: false,
+    hasDeclinedNamePrompt: false,
   },
-  pauses: { resumedAt: null },
+  pauses: { resumedAt: null, isReviewed: false },
   schedules: { asNeededAmount: null, standbyIds: [] },
   scripts: { supplyIntervalDays: null, locationSavedAt: 0 },
 };

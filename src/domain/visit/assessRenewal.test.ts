@@ -101,6 +101,12 @@ describe('assessRenewal for a visit on day 20', () => {
       expect(assessOnDay20({ doses: [] })?.bookByDate).toBeNull();
     });
 
+    it.each([null, 'LASTCODE'])('is due today with no stock, no repeats and code %s', code => {
+      const options = { doses: [], stockUnits: 0, script: { repeatsLeft: 0, code } };
+
+      expect(assessOnDay20(options)?.bookByDate).toBe(TODAY);
+    });
+
     it('is due today when it is low with nothing to collect', () => {
       const options = { doses: [], lowStockLevel: toQuantity(30), script: { repeatsLeft: 0 } };
 
@@ -154,4 +160,12 @@ describe('assessRenewal for a visit on day 20', () => {
       ).toBeNull();
     });
   });
+});
+
+it.each([0, 20])('counts an uncollected first supply for a visit on day %i', visitDay => {
+  const script = { repeatsLeft: 0, isFirstSupplyPending: true, quantity: toQuantity(200) };
+
+  const renewal = assessRenewal(createSummary({ stockUnits: 25, script }), getDay(visitDay));
+
+  expect(renewal?.bookByDate).toBe(getDay(218));
 });

@@ -1,12 +1,10 @@
-import { addDays, type CalendarDate, getEarlierDate } from '../calendar/calendarDate';
+import { addDays, type CalendarDate, findEarliestDate } from '../calendar/calendarDate';
 import { getRunOutDate } from '../forecast/forecastMedication';
 import { EXPIRY_WARNING_DAYS } from '../medications/attention';
-import type { Medication } from '../medications/medication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import { isAsNeeded } from '../schedules/regimen';
-import type { Regimen } from '../schedules/schedule';
 import { countRepeatsAfterPickup, type ResolvedScript } from '../scripts/script';
-import { findActiveScript, getRepeatsLeft } from '../scripts/scriptQueries';
+import { getRepeatsLeft } from '../scripts/scriptQueries';
 
 export type RenewalReason =
   /** `lastRepeat`: repeats remain today, but the last one is collected by the visit. */
@@ -14,8 +12,7 @@ export type RenewalReason =
   | { kind: 'expired' | 'expiring'; expiryDate: CalendarDate };
 
 export type Renewal = {
-  medication: Medication;
-  regimen: Regimen;
+  summary: MedicationSummary;
   prescriber: string;
   reason: RenewalReason;
   /** It may have passed. Null when there is neither a run-out nor an expiry to count back from. */
@@ -77,23 +74,18 @@ function findRenewalReason(
   return isExpiring ? { kind: 'expiring', expiryDate } : null;
 }
 
-function getBookByDate(
-  summary: MedicationSummary,
-  runOutDate: CalendarDate | null,
-): CalendarDate | null {
-  const { regimen, renewalScript, scripts, dueDate, leadDays } = summary;
-  if (isAsNeeded(regimen) && dueDate && !findActiveScript(scripts)) {
-    return dueDate;
-  }
-  const expiryDate = renewalScript?.expiryDate ?? null;
-  const deadline =
-    runOutDate && expiryDate ? getEarlierDate(runOutDate, expiryDate) : (runOutDate ?? expiryDate);
-  return deadline && addDays(deadline, -leadDays);
+/** Counts every supply that is left to collect, whether before or after the visit. */
+function getBookByDate(summary: MedicationSummary, reason: RenewalReason): CalendarDate | null {
+  const { regimen, renewalScript, coveredUntilDate, dueDate, leadDays } = summary;
+  const deadline = findEarliestDate([coveredUntilDate, renewalScript?.expiryDate ?? null]);
+  // Nothing predicts how long a last supply of an as-needed medication lasts, so low stock decides.
+  const lowStockDate = isAsNeeded(regimen) && reason.kind !== 'expiring' ? dueDate : null;
+  return findEarliestDate([deadline && addDays(deadline, -leadDays), lowStockDate]);
 }
 
 /** Returns why and by when a medication needs a new script as of `visitDate`, or null if it needs none. */
 export function assessRenewal(summary: MedicationSummary, visitDate: CalendarDate): Renewal | null {
-  const { medication, regimen, renewalScript } = summary;
+  const { medication, renewalScript } = summary;
   if (!medication.isPrescription || isCourseCovered(summary)) {
     return null;
   }
@@ -101,11 +93,10 @@ export function assessRenewal(summary: MedicationSummary, visitDate: CalendarDat
   const reason = findRenewalReason(summary, visitDate, runOutDate);
   return (
     reason && {
-      medication,
-      regimen,
+      summary,
       prescriber: renewalScript?.prescriber || medication.prescriber,
       reason,
-      bookByDate: getBookByDate(summary, runOutDate),
+      bookByDate: getBookByDate(summary, reason),
     }
   );
 }

@@ -4,7 +4,9 @@ import { createSummary, type SummaryOptions } from '../../../test/factories';
 
 function listNamesByGroup(medications: SummaryOptions[]): string[][] {
   const { prescriberGroups } = prepareVisit(medications.map(createSummary), getDay(20), TODAY);
-  return prescriberGroups.map(group => group.renewals.map(renewal => renewal.medication.name));
+  return prescriberGroups.map(group =>
+    group.renewals.map(renewal => renewal.summary.medication.name),
+  );
 }
 
 describe('prepareVisit', () => {

@@ -1,6 +1,8 @@
 import { assessRenewal, type Renewal } from './assessRenewal';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { compareStrings, groupBy } from '../collections';
+import { buildMedicationList } from '../medicationList/buildMedicationList';
+import type { MedicationChange } from '../medicationList/listMedicationChanges';
 import { isSupplyQuantityMissing } from '../medications/getSupplyQuantity';
 import { normalizePrescriber } from '../medications/matchMedication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
@@ -15,15 +17,13 @@ export type Visit = {
   /** The groups, and the renewals within each, are ordered by book-by date. */
   prescriberGroups: PrescriberGroup[];
   renewalCount: number;
-  /** Every medication except finished courses, ordered by name. */
+  /** In the order of the medication list. */
   currentSummaries: MedicationSummary[];
+  /** Without first records, which would only repeat `currentSummaries`. */
+  changes: MedicationChange[];
   /** Those with no renewal that may need one, because their repeats cannot be projected. */
   unassessedSummaries: MedicationSummary[];
 };
-
-function compareByName(left: MedicationSummary, right: MedicationSummary): number {
-  return compareStrings(left.medication.name.toLowerCase(), right.medication.name.toLowerCase());
-}
 
 /** A renewal without a book-by date sorts last. */
 function compareByBookByDate(left: Renewal, right: Renewal): number {
@@ -32,7 +32,7 @@ function compareByBookByDate(left: Renewal, right: Renewal): number {
     : Number(!left.bookByDate) - Number(!right.bookByDate);
 }
 
-/** `summaries` holds the unarchived medications of one profile. */
+/** `summaries` holds one profile's medications, archived ones included. */
 export function prepareVisit(
   summaries: readonly MedicationSummary[],
   savedDate: CalendarDate | null,
@@ -40,9 +40,8 @@ export function prepareVisit(
 ): Visit {
   const appointmentDate = savedDate && savedDate >= today ? savedDate : null;
   const visitDate = appointmentDate ?? today;
-  const currentSummaries = summaries
-    .filter(({ regimen }) => regimen.endDate === null || regimen.endDate >= today)
-    .sort(compareByName);
+  const { productGroups, changes } = buildMedicationList(summaries, today);
+  const currentSummaries = productGroups.flat();
   const renewals = currentSummaries
     .flatMap(summary => assessRenewal(summary, visitDate) ?? [])
     .sort(compareByBookByDate);
@@ -59,6 +58,7 @@ export function prepareVisit(
     })),
     renewalCount: renewals.length,
     currentSummaries,
+    changes: changes.filter(change => change.kind !== 'firstRecorded'),
     unassessedSummaries: currentSummaries.filter(
       summary => isSupplyQuantityMissing(summary) && !assessRenewal(summary, visitDate),
     ),

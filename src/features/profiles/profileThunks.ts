@@ -2,6 +2,7 @@ import { selectProfile, selectProfiles } from './profileSelectors';
 import { assertProfileCanBeAdded } from '../../domain/entitlement/assertChangesAllowed';
 import {
   EMPTY_PERSON_DETAILS,
+  type PersonDetails,
   PRIMARY_PROFILE_ID,
   type Profile,
 } from '../../domain/profiles/profile';
@@ -34,7 +35,10 @@ export function addProfile(fields: ProfileFields): CommitThunk {
   });
 }
 
-export function updateProfile(profileId: string, fields: Partial<ProfileFields>): CommitThunk {
+export function updateProfile(
+  profileId: string,
+  fields: Partial<ProfileFields & PersonDetails>,
+): CommitThunk {
   return commitChanges('profileUpdated', state => {
     const profile = selectProfile(state, profileId);
     if (!profile) {

@@ -1,7 +1,7 @@
 import { formatBookBy, formatPrescriber, formatRenewalReason } from './formatRenewal';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
-import type { Pause } from '../../domain/schedules/pause';
+import type { Profile } from '../../domain/profiles/profile';
 import type { ResolvedScript } from '../../domain/scripts/script';
 import {
   getRepeatsLeft,
@@ -10,118 +10,85 @@ import {
 } from '../../domain/scripts/scriptQueries';
 import type { Renewal } from '../../domain/visit/assessRenewal';
 import type { Visit } from '../../domain/visit/prepareVisit';
-import { formatDateWithYear, formatShortDate } from '../../shared/format/formatDate';
-import { formatCurrentDoses, formatDoses } from '../../shared/format/formatDoses';
-import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
+import { formatDateWithYear } from '../../shared/format/formatDate';
+import { joinDetails } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
+import { describeChangesSection } from '../documents/describeChange';
+import { describeFrame, formatMedicationHeading } from '../documents/describeFrame';
+import { describeMedication } from '../documents/describeMedication';
+import type { DocumentCell, DocumentEntry, TableDocument } from '../documents/ExportDocument';
+import { listDoseLines } from '../documents/listDoseLines';
 
 const t = i18n.getFixedT(null, 'visit', 'summary');
 
-export type RenewalEntry = { name: string; dose: string; reason: string; bookBy: string };
-
-type ScriptEntry = { repeats: string; expiry: string };
-
-export type MedicationEntry = {
-  name: string;
-  dose: string;
-  /** Pauses, later steps and the end of a course. */
-  doseNotes: string[];
-  /** The current script, then any queued ones. */
-  scripts: ScriptEntry[];
-};
-
-/** The wording of the GP summary, which its text and PDF forms share. It holds no code or link. */
-export type GpSummary = {
-  title: string;
-  /** Null while the profile has its default name, which would tell a doctor nothing. */
-  personName: string | null;
-  dateLine: string;
-  renewalsHeading: string;
-  prescriberGroups: { prescriber: string; renewals: RenewalEntry[] }[];
-  medicationsHeading: string;
-  medications: MedicationEntry[];
-  disclaimer: string;
-};
-
-function formatPause({ startDate, endDate }: Pause, today: CalendarDate): string {
-  const start = formatShortDate(startDate, today);
-  return endDate
-    ? t('pausedBetween', { start, end: formatShortDate(endDate, today) })
-    : t('pausedSince', { start });
-}
-
-function listDoseNotes(summary: MedicationSummary, today: CalendarDate): string[] {
-  const { medication, regimen, currentPause } = summary;
-  const stepNotes = regimen.laterSteps.map(step =>
-    t('laterStep', {
-      date: formatShortDate(step.startDate, today),
-      doses: formatDoses(step.doses, medication.unit),
-    }),
-  );
-  return [
-    ...(currentPause ? [formatPause(currentPause, today)] : []),
-    ...stepNotes,
-    ...(regimen.endDate ? [t('courseEnd', { date: formatShortDate(regimen.endDate, today) })] : []),
-  ];
-}
-
-function describeScript(script: ResolvedScript, today: CalendarDate): ScriptEntry {
+function listScriptLines(script: ResolvedScript, today: CalendarDate): string[] {
   const isUnused = script.isFirstSupplyPending && !hasEndedEarly(script);
   const count = getRepeatsLeft(script);
   const repeats = t(isUnused ? 'firstSupplyAndRepeats' : 'repeatsLeft', { count });
   const date = formatDateWithYear(script.expiryDate);
-  return {
-    repeats: script.state === 'queued' ? t('queuedScript', { repeats }) : repeats,
-    expiry: t(script.expiryDate < today ? 'expired' : 'expires', { date }),
-  };
+  return [
+    script.state === 'queued' ? t('queuedScript', { repeats }) : repeats,
+    t(script.expiryDate < today ? 'expired' : 'expires', { date }),
+  ];
 }
 
-function describeScripts(summary: MedicationSummary, today: CalendarDate): ScriptEntry[] {
+/** The current script, then any queued ones. */
+function describeScripts(summary: MedicationSummary, today: CalendarDate): DocumentCell {
   if (!summary.medication.isPrescription) {
-    return [{ repeats: t('nonPrescription'), expiry: '' }];
+    return [t('nonPrescription')];
   }
   if (!summary.currentScript) {
-    return [{ repeats: formatRenewalReason({ kind: 'noScript' }, today), expiry: '' }];
+    return [formatRenewalReason({ kind: 'noScript' }, today)];
   }
   const [, ...queuedScripts] = listCollectableScripts(summary.scripts);
-  return [summary.currentScript, ...queuedScripts].map(script => describeScript(script, today));
+  return [summary.currentScript, ...queuedScripts].flatMap(script =>
+    listScriptLines(script, today),
+  );
 }
 
-function describeMedication(summary: MedicationSummary, today: CalendarDate): MedicationEntry {
-  return {
-    name: formatMedicationName(summary.medication),
-    dose: formatCurrentDoses(summary.regimen, summary.medication.unit, today),
-    doseNotes: listDoseNotes(summary, today),
-    scripts: describeScripts(summary, today),
-  };
+function describeCurrentMedication(summary: MedicationSummary, today: CalendarDate): DocumentEntry {
+  const { title, brands, directions, purpose } = describeMedication(summary.medication);
+  const doseLines = [...listDoseLines(summary, today), directions];
+  return { rows: [[[title, brands, purpose], doseLines, describeScripts(summary, today)]] };
 }
 
-function describeRenewal(renewal: Renewal, visit: Visit): RenewalEntry {
-  return {
-    name: formatMedicationName(renewal.medication),
-    dose: formatCurrentDoses(renewal.regimen, renewal.medication.unit, visit.today),
-    reason: formatRenewalReason(renewal.reason, visit.today),
-    bookBy: formatBookBy(renewal, visit),
-  };
+function describeRenewal(renewal: Renewal, visit: Visit): DocumentEntry {
+  const { title, brands } = describeMedication(renewal.summary.medication);
+  const reason = formatRenewalReason(renewal.reason, visit.today);
+  const doseLines = listDoseLines(renewal.summary, visit.today);
+  return { rows: [[[title, brands], doseLines, [reason, formatBookBy(renewal, visit)]]] };
 }
 
-export function describeGpSummary(profileName: string, visit: Visit): GpSummary {
+export function describeGpSummary(profile: Profile, visit: Visit): TableDocument {
   const { today, appointmentDate, currentSummaries } = visit;
-  const personName = profileName === i18n.t('primaryProfileName') ? null : profileName;
-  return {
-    title: personName ? t('titleWithName', { name: personName }) : t('title'),
-    personName,
-    dateLine: joinDetails(
-      appointmentDate && t('appointment', { date: formatDateWithYear(appointmentDate) }),
-      t('prepared', { date: formatDateWithYear(today) }),
-    ),
-    renewalsHeading: t('renewals', { count: visit.renewalCount }),
-    prescriberGroups: visit.prescriberGroups.map(group => ({
-      prescriber: formatPrescriber(group.prescriber),
-      renewals: group.renewals.map(renewal => describeRenewal(renewal, visit)),
+  const frame = describeFrame('summary', profile, today);
+  const columns = [
+    { heading: formatMedicationHeading(frame.person), widthPercent: 30 },
+    { heading: i18n.t('documents:columns.dose'), widthPercent: 42 },
+    { heading: t('scriptColumn'), widthPercent: 28 },
+  ];
+  const renewalsSection = {
+    heading: t('renewals', { count: visit.renewalCount }),
+    isHighlighted: true,
+    tables: visit.prescriberGroups.map(({ prescriber, renewals }) => ({
+      caption: formatPrescriber(prescriber),
+      columns,
+      entries: renewals.map(renewal => describeRenewal(renewal, visit)),
     })),
-    medicationsHeading: t('medications', { count: currentSummaries.length }),
-    medications: currentSummaries.map(summary => describeMedication(summary, today)),
-    disclaimer: `${t('source')} ${i18n.t('notMedicalAdvice')}`,
+  };
+  const entries = currentSummaries.map(summary => describeCurrentMedication(summary, today));
+  const medicationsSection = {
+    heading: i18n.t('documents:medicationCount', { count: entries.length }),
+    tables: [{ columns, entries }],
+  };
+
+  return {
+    ...frame,
+    kind: 'tables',
+    dateLine: joinDetails(
+      frame.dateLine,
+      appointmentDate && t('appointment', { date: formatDateWithYear(appointmentDate) }),
+    ),
+    sections: [renewalsSection, medicationsSection, describeChangesSection(visit.changes, today)],
   };
 }

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { listOwnedRecords } from '../../domain/records/recordIndex';
 import { prepareVisit } from '../../domain/visit/prepareVisit';
 import type { RootState } from '../../store/types';
-import { selectActiveSummaries } from '../medications/medicationSelectors';
+import { selectAllSummaries } from '../medications/medicationSelectors';
 import { selectToday } from '../session/sessionSelectors';
 
 function selectSavedAppointmentDate(state: RootState, profileId: string) {
@@ -12,7 +12,7 @@ function selectSavedAppointmentDate(state: RootState, profileId: string) {
 
 export const selectVisit = createSelector(
   [
-    selectActiveSummaries,
+    selectAllSummaries,
     selectSavedAppointmentDate,
     selectToday,
     (_state: RootState, profileId: string) => profileId,

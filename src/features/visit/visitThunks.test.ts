@@ -1,11 +1,11 @@
 import { DomUtils, parseDocument } from 'htmlparser2';
 
 import { describeGpSummary } from './describeGpSummary';
-import { renderSummaryText } from './renderSummaryText';
 import { selectVisit } from './visitSelectors';
 import { createSummaryPdf, setAppointmentDate } from './visitThunks';
 import { createSampleCode } from '../../../dev/samples/createSampleCode';
 import { createDoses } from '../../../dev/samples/drafts';
+import { SAMPLE_PERSON_DETAILS } from '../../../dev/samples/samplePersonDetails';
 import {
   addSampleMedication,
   addSampleProfile,
@@ -17,8 +17,11 @@ import { getDay } from '../../../test/dates';
 import { createPause } from '../../../test/factories';
 import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
 import { putRecord } from '../../domain/records/recordChange';
+import { renderDocumentText } from '../documents/renderDocumentText';
 import { archiveMedication } from '../medications/medicationThunks';
+import { savePause } from '../pauses/pauseThunks';
 import { selectActiveProfile } from '../profiles/profileSelectors';
+import { updateProfile } from '../profiles/profileThunks';
 import { commitChanges } from '../records/commitChanges';
 
 let device: TestDevice;
@@ -29,8 +32,8 @@ beforeEach(async () => {
 });
 
 async function readSharedText(): Promise<string> {
-  const { id, name } = selectActiveProfile(device.getState());
-  return renderSummaryText(describeGpSummary(name, selectVisit(device.getState(), id)));
+  const profile = selectActiveProfile(device.getState());
+  return renderDocumentText(describeGpSummary(profile, selectVisit(device.getState(), profile.id)));
 }
 
 async function readPdfText(): Promise<string> {
@@ -88,7 +91,7 @@ describe.each([
     await device.dispatch(addSampleMedication({ laterSteps, endDate: getDay(9) }));
 
     expect(await readSummary()).toMatch(
-      /1 tablet in the morning\s*From 16 Jan: ½ tablet in the morning\s*Course ends 20 Jan/,
+      /1 tablet in the morning\s*From Sat 16 Jan: ½ tablet in the morning\s*Last day Wed 20 Jan/,
     );
   });
 
@@ -97,6 +100,59 @@ describe.each([
     await device.dispatch(commitChanges('pauseSaved', () => [putRecord('pauses', createPause())]));
 
     expect(await readSummary()).toContain('Paused since 11 Jan');
+  });
+
+  it('gives the steps of a taper and a pause with its renewal', async () => {
+    await device.dispatch(
+      addSampleMedication({
+        name: 'Prednisolone',
+        doses: createDoses({ morning: 4 }),
+        laterSteps: [
+          { startDate: getDay(5), doses: createDoses({ morning: 2 }) },
+          { startDate: getDay(10), doses: createDoses({ morning: 1 }) },
+        ],
+        script: { repeatsLeft: 0 },
+      }),
+    );
+    await device.dispatch(savePause(createPause({ startDate: getDay(2), endDate: getDay(3) })));
+    await device.dispatch(setAppointmentDate(PRIMARY_PROFILE_ID, getDay(20)));
+
+    expect(await readSummary()).toMatch(
+      /to renew.*4 tablets in the morning\s*From Sat 16 Jan: 2 tablets in the morning\s*From Thu 21 Jan: 1 tablet in the morning\s*Paused 13 Jan to 14 Jan.*1 current medicine/is,
+    );
+  });
+
+  it.each([
+    [getDay(25), 'Paused 26 Jan to 5 Feb'],
+    [null, 'Paused from 26 Jan'],
+  ])('gives a pause that has not begun and ends on %s', async (endDate, expectedText) => {
+    await device.dispatch(addSampleMedication());
+    await device.dispatch(savePause(createPause({ startDate: getDay(15), endDate })));
+
+    expect(await readSummary()).toContain(expectedText);
+  });
+
+  it('names the unit of a dose in both sections', async () => {
+    await device.dispatch(
+      addSampleMedication({ name: 'Warfarin', doses: createDoses({ evening: 3 }) }),
+    );
+
+    expect((await readSummary()).match(/3 tablets in the evening/g)).toHaveLength(2);
+  });
+
+  it('gives the details of the person', async () => {
+    await device.dispatch(addSampleMedication());
+    await device.dispatch(updateProfile(PRIMARY_PROFILE_ID, SAMPLE_PERSON_DETAILS));
+
+    expect(await readSummary()).toMatch(
+      /for Margaret Citizen\s*Born 3 May 1944.*Allergies: penicillin \(rash\).*Anna Citizen \(Daughter\) 0491 570 156.*Dr Example \(GP\).*Example Pharmacy/s,
+    );
+  });
+
+  it('says that blank allergies are not recorded', async () => {
+    await device.dispatch(addSampleMedication());
+
+    expect(await readSummary()).toContain('Allergies: Not recorded');
   });
 
   it('holds no code or link', async () => {
@@ -121,11 +177,14 @@ describe.each([
     expect(text).not.toContain('Warfarin');
   });
 
-  it('omits an archived medication', async () => {
+  it('gives an archived medication only as a change', async () => {
     const medicationId = await device.dispatch(addSampleMedication({ name: 'Warfarin' }));
     await device.dispatch(archiveMedication(medicationId));
 
-    expect(await readSummary()).not.toContain('Warfarin');
+    const [medications, changes] = (await readSummary()).split(/changes in the last three months/i);
+
+    expect(medications).not.toContain('Warfarin');
+    expect(changes).toMatch(/Warfarin 500 mg\s*Stopped · 11 Jan 2027/);
   });
 
   it('prints markup in any name as text', async () => {

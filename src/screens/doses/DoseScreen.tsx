@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +15,7 @@ import type { CommitThunk } from '../../features/records/commitChanges';
 import { formatNumber, formatQuantity } from '../../shared/format/formatQuantity';
 import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
+import { useCloseOnSave } from '../../shared/forms/useCloseOnSave';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
@@ -34,25 +33,17 @@ type DoseEditorProps = { summary: MedicationSummary; scheduleId?: string };
 
 function DoseEditor({ summary, scheduleId }: DoseEditorProps) {
   const { t } = useTranslation(['doses', 'common']);
-  const navigation = useNavigation();
   const { medication, records } = summary;
   const { form, context, createSchema } = useDoseForm(summary, scheduleId);
   const { mode, today } = context;
   const { isDirty, errors } = form.formState;
   const { runUndoableAction, isPending } = useAction();
   const schedule = records.schedules.find(candidate => candidate.id === scheduleId);
-
-  // The screen closes in an effect, after `DiscardEditsGuard` has rendered without unsaved edits.
-  const [isSaved, setIsSaved] = useState(false);
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
+  const { isSaved, closeAsSaved } = useCloseOnSave();
 
   function commitAndClose(thunk: CommitThunk, message: string) {
     if (!isSaved) {
-      runUndoableAction(thunk, message, () => setIsSaved(true));
+      runUndoableAction(thunk, message, closeAsSaved);
     }
   }
 

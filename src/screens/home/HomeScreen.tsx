@@ -25,6 +25,7 @@ import { MedicationList } from '../../widgets/home/MedicationList';
 import { WelcomeArtwork } from '../../widgets/home/WelcomeArtwork';
 import { AddOptions } from '../../widgets/importing/AddOptions';
 import { LinkDraftBanner } from '../../widgets/importing/LinkDraftBanner';
+import { MedicationListPill } from '../../widgets/medicationList/MedicationListPill';
 import { ProfilePauseCard } from '../../widgets/pauses/ProfilePauseCard';
 import { PharmacyRunTile } from '../../widgets/pharmacyRun/PharmacyRunTile';
 import { ProfileSwitcher } from '../../widgets/profiles/ProfileSwitcher';
@@ -45,6 +46,7 @@ export function HomeScreen() {
         <BrandHeader>
           <HomeTitleBar>
             <ProfileSwitcher variant="onBrand" />
+            <MedicationListPill />
           </HomeTitleBar>
           {hasMedications ? <CoverageTiles /> : <WelcomeArtwork />}
           <PharmacyRunTile />

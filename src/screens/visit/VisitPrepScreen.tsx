@@ -7,18 +7,19 @@ import {
   selectActiveProfile,
   selectIsActiveProfileReadOnly,
 } from '../../features/profiles/profileSelectors';
+import { describeGpSummary } from '../../features/visit/describeGpSummary';
 import { selectVisit } from '../../features/visit/visitSelectors';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { Button } from '../../shared/ui/Button';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { Screen } from '../../shared/ui/Screen';
 import { useAppSelector } from '../../store/hooks';
+import { ExportButtons } from '../../widgets/documents/ExportButtons';
 import { ProfileSwitcher } from '../../widgets/profiles/ProfileSwitcher';
 import { PackSizeBanner } from '../../widgets/stock/PackSizeBanner';
 import { AppointmentCard } from '../../widgets/visit/AppointmentCard';
 import { OtherMedicationList } from '../../widgets/visit/OtherMedicationList';
 import { RenewalList } from '../../widgets/visit/RenewalList';
-import { SummaryExportButtons } from '../../widgets/visit/SummaryExportButtons';
 
 export function VisitPrepScreen() {
   const { t } = useTranslation(['visit', 'common']);
@@ -29,7 +30,12 @@ export function VisitPrepScreen() {
   const hasMedications = visit.currentSummaries.length > 0;
   // Large text stacks the buttons, and pinned they would then cover most of a small screen.
   const shouldPinButtons = !useIsLargeText();
-  const exportButtons = <SummaryExportButtons profile={profile} visit={visit} />;
+  const exportButtons = (
+    <ExportButtons
+      profile={profile}
+      describeDocument={person => describeGpSummary(person, visit)}
+    />
+  );
 
   return (
     <Screen

@@ -14,7 +14,7 @@ jest.mock('react-native-html-to-pdf', () => ({
 }));
 
 it('renders white A4 pages, without the directory option', async () => {
-  await createPdfService().createPdf('<p>Summary</p>', 'summary.pdf');
+  await createPdfService().createPdf('<p>Summary</p>', 'summary.pdf', 'portrait');
 
   expect(generatePDF).toHaveBeenCalledWith({
     html: '<p>Summary</p>',
@@ -25,8 +25,16 @@ it('renders white A4 pages, without the directory option', async () => {
   });
 });
 
+it('swaps the sides of a landscape page', async () => {
+  await createPdfService().createPdf('<p>Chart</p>', 'chart.pdf', 'landscape');
+
+  expect(generatePDF).toHaveBeenLastCalledWith(
+    expect.objectContaining({ width: 842, height: 595 }),
+  );
+});
+
 it('moves the PDF to the export directory', async () => {
-  const path = await createPdfService().createPdf('<p>Summary</p>', 'summary.pdf');
+  const path = await createPdfService().createPdf('<p>Summary</p>', 'summary.pdf', 'portrait');
 
   expect(path).toBe('/cache/exports/summary.pdf');
   expect(moveFile).toHaveBeenCalledWith('/cache/PDF_1.pdf', path);

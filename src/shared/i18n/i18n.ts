@@ -8,11 +8,13 @@ import common from './en/common.json';
 import damage from './en/damage.json';
 import data from './en/data.json';
 import deletion from './en/deletion.json';
+import documents from './en/documents.json';
 import doses from './en/doses.json';
 import errorLog from './en/errorLog.json';
 import home from './en/home.json';
 import importing from './en/importing.json';
 import lock from './en/lock.json';
+import medicationList from './en/medicationList.json';
 import pauses from './en/pauses.json';
 import pharmacyRun from './en/pharmacyRun.json';
 import pickup from './en/pickup.json';
@@ -40,11 +42,13 @@ const en = {
   damage,
   data,
   deletion,
+  documents,
   doses,
   errorLog,
   home,
   importing,
   lock,
+  medicationList,
   pauses,
   pharmacyRun,
   pickup,

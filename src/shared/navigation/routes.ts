@@ -49,6 +49,9 @@ export type RootStackParamList = {
   PharmacyRun: undefined;
   PharmacyCounter: { itemIds: string[] };
   Trip: undefined;
+  MedicationList: undefined;
+  PersonDetails: undefined;
+  PauseReview: { profileId: string };
   BoxSetup: undefined;
   BoxReadiness: undefined;
   GuidedFill: { action: FillAction };

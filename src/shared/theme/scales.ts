@@ -19,6 +19,8 @@ export const typography = {
   title: { fontSize: 26, lineHeight: 32, fontWeight: '700', letterSpacing: -0.5 },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.3 },
   subheading: { fontSize: 17, lineHeight: 22, fontWeight: '600', letterSpacing: -0.2 },
+  bodyLarge: { fontSize: 18, lineHeight: 24, fontWeight: '400' },
+  bodyLargeStrong: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
   body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
   bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   secondary: { fontSize: 14, lineHeight: 20, fontWeight: '400' },

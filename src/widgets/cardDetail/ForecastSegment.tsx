@@ -17,6 +17,7 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { DoseRow } from '../doses/DoseRow';
 import { FinishedCourseCard } from '../doses/FinishedCourseCard';
+import { DirectionsRow } from '../medicationList/DirectionsRow';
 import { PauseRow } from '../pauses/PauseRow';
 import { PackSizeBanner } from '../stock/PackSizeBanner';
 
@@ -46,6 +47,7 @@ export function ForecastSegment(props: SegmentProps) {
       <RowGroup>
         <StockRow {...props} />
         <DoseRow {...props} />
+        <DirectionsRow medication={medication} isEditable={isEditable} />
         {summary.openOwings.map(owing => (
           <OwingRow key={owing.id} owing={owing} {...props} />
         ))}

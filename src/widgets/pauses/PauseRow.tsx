@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,7 @@ type PauseRowProps = { pause: Pause; isEditable: boolean };
 /** A pause's dates. Tapping edits them, and a pause in effect can be resumed. */
 export function PauseRow({ pause, isEditable }: PauseRowProps) {
   const { t } = useTranslation('pauses');
+  const navigation = useNavigation();
   const store = useAppStore();
   const today = useAppSelector(selectToday);
   const { runUndoableAction } = useAction();
@@ -27,7 +29,11 @@ export function PauseRow({ pause, isEditable }: PauseRowProps) {
 
   function resumeDoses() {
     const message = describeResumption(pause, selectActiveSummaries(store.getState()), today);
-    runUndoableAction(endPause(pause), message);
+    runUndoableAction(endPause(pause), message, () => {
+      if (pause.medicationId === null) {
+        navigation.navigate('PauseReview', { profileId: pause.profileId });
+      }
+    });
   }
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Visit } from '../../domain/visit/prepareVisit';
-import { formatCurrentDoses } from '../../shared/format/formatDoses';
+import { listDoseLines } from '../../features/documents/listDoseLines';
 import { formatShortage } from '../../shared/format/formatShortage';
 import { joinDetails } from '../../shared/format/formatText';
 import { MedicationRow } from '../../shared/ui/MedicationRow';
@@ -17,7 +17,9 @@ export function OtherMedicationList({ visit }: OtherMedicationListProps) {
   const { t } = useTranslation('visit');
   const navigation = useNavigation();
   const renewalIds = new Set(
-    visit.prescriberGroups.flatMap(group => group.renewals).map(renewal => renewal.medication.id),
+    visit.prescriberGroups
+      .flatMap(group => group.renewals)
+      .map(renewal => renewal.summary.medication.id),
   );
   const summaries = visit.currentSummaries.filter(
     ({ medication }) => !renewalIds.has(medication.id),
@@ -27,13 +29,13 @@ export function OtherMedicationList({ visit }: OtherMedicationListProps) {
   }
 
   function renderRow(summary: MedicationSummary) {
-    const { medication, regimen } = summary;
+    const { medication } = summary;
     return (
       <MedicationRow
         key={medication.id}
         medication={medication}
         subtitle={joinDetails(
-          formatCurrentDoses(regimen, medication.unit, visit.today),
+          ...listDoseLines(summary, visit.today),
           formatShortage(summary, visit.today),
         )}
         onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}

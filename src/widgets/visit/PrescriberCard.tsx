@@ -32,7 +32,7 @@ export function PrescriberCard({ group: { prescriber, renewals }, visit }: Presc
       <Card style={styles.card}>
         <RowGroup isPlain>
           {renewals.map(renewal => (
-            <RenewalRow key={renewal.medication.id} renewal={renewal} visit={visit} />
+            <RenewalRow key={renewal.summary.medication.id} renewal={renewal} visit={visit} />
           ))}
         </RowGroup>
         {flaggedCount > 0 && (

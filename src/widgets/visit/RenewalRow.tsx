@@ -10,6 +10,7 @@ import {
   isDueBeforeAppointment,
   type Visit,
 } from '../../domain/visit/prepareVisit';
+import { listDoseLines } from '../../features/documents/listDoseLines';
 import { formatBookBy, formatRenewalReason } from '../../features/visit/formatRenewal';
 import { formatShortDate } from '../../shared/format/formatDate';
 import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
@@ -25,7 +26,8 @@ export function RenewalRow({ renewal, visit }: RenewalRowProps) {
   const { t } = useTranslation('visit');
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const { medication } = renewal;
+  const { medication } = renewal.summary;
+  const doseLines = listDoseLines(renewal.summary, visit.today);
   const name = formatMedicationName(medication);
   const reason = formatRenewalReason(renewal.reason, visit.today);
   const details = joinDetails(
@@ -36,9 +38,9 @@ export function RenewalRow({ renewal, visit }: RenewalRowProps) {
 
   return (
     <MedicationRow
-      aria-label={joinDetails(name, details)}
+      aria-label={joinDetails(name, details, ...doseLines)}
       medication={medication}
-      subtitle={isLargeText ? details : reason}
+      subtitle={[...doseLines, isLargeText ? details : reason].join('\n')}
       trailing={isLargeText ? undefined : <BookByLabel renewal={renewal} visit={visit} />}
       onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}
     />

@@ -1,0 +1,100 @@
+import type { ChartPage, ChartRowDescription } from './ExportDocument';
+import { DAYS_PER_WEEK } from '../../domain/calendar/calendarDate';
+import { sumBy } from '../../domain/collections';
+
+// The document runs no script, so the height of its text is estimated. Lengths are in points.
+
+/** A landscape A4 page inside its margins. */
+const PAGE = { width: 762, height: 515 };
+/** The title, the date line, the allergies, the legend and the disclaimer. */
+const FRAME_HEIGHT = 84;
+/** Wider than an average character, to allow for bold text and for wrapping at spaces. */
+const CHARACTER_WIDTH_EM = 0.54;
+/** Of the text above and beneath the grid. */
+export const CHART_NOTE_FONT_SIZE = 9;
+export const CHART_LINE_HEIGHT = 1.2;
+
+export type ChartStyle = {
+  fontSize: number;
+  /** Above and below the text of a row. */
+  cellPadding: number;
+  /** How many grids stand side by side. */
+  gridCount: 1 | 2;
+  /** The share of a grid's width that the medication's name takes. */
+  labelPercent: number;
+};
+
+/** The style of a week that needs more than one page. */
+const OVERFLOW_STYLE: ChartStyle = {
+  fontSize: 9,
+  cellPadding: 1.5,
+  gridCount: 1,
+  labelPercent: 48,
+};
+
+/** From the most to the least legible. */
+const STYLES: ChartStyle[] = [
+  { fontSize: 12, cellPadding: 5, gridCount: 1, labelPercent: 36 },
+  { fontSize: 10.5, cellPadding: 2.5, gridCount: 1, labelPercent: 42 },
+  OVERFLOW_STYLE,
+  { fontSize: 8, cellPadding: 1.5, gridCount: 2, labelPercent: 36 },
+  { fontSize: 7, cellPadding: 0.5, gridCount: 2, labelPercent: 42 },
+];
+
+export type ChartGrid = ChartPage['slots'];
+export type ChartLayout = { style: ChartStyle; grids: ChartGrid[] };
+
+function estimateTextHeight(text: string, fontSize: number, width: number): number {
+  const lineCount = Math.ceil((text.length * fontSize * CHARACTER_WIDTH_EM) / width);
+  return lineCount * fontSize * CHART_LINE_HEIGHT;
+}
+
+function estimateGridHeight(grid: ChartGrid, style: ChartStyle): number {
+  const { fontSize, cellPadding, gridCount, labelPercent } = style;
+  const gridWidth = PAGE.width / gridCount;
+  const labelWidth = (gridWidth * labelPercent) / 100;
+  const dayWidth = (gridWidth - labelWidth) / (DAYS_PER_WEEK + 2);
+  const rowSpacing = 2 * cellPadding + 1;
+  const headingHeight = fontSize * CHART_LINE_HEIGHT + rowSpacing;
+  const estimateRowHeight = ({ title, details, doses }: ChartRowDescription) =>
+    rowSpacing +
+    Math.max(
+      estimateTextHeight(`${title} ${details}`, fontSize, labelWidth),
+      ...doses.map(dose =>
+        dose?.boxState === 'different'
+          ? headingHeight + estimateTextHeight(dose.boxNote, fontSize, dayWidth)
+          : 0,
+      ),
+    );
+  // The day headings take two lines.
+  return (
+    2 * headingHeight + sumBy(grid, ({ rows }) => headingHeight + sumBy(rows, estimateRowHeight))
+  );
+}
+
+/** Halves the rows. A slot that the split falls in keeps its heading in both grids. */
+function splitGrid(grid: ChartGrid): ChartGrid[] {
+  const allRows = grid.flatMap(({ rows }) => rows);
+  const leftRows = new Set(allRows.slice(0, Math.ceil(allRows.length / 2)));
+  return [true, false].map(isLeft =>
+    grid
+      .map(slot => ({ ...slot, rows: slot.rows.filter(row => leftRows.has(row) === isLeft) }))
+      .filter(({ rows }) => rows.length > 0),
+  );
+}
+
+/** Returns the most legible layout that fits `grid` and the lines of `notes` on one page. */
+export function chooseChartLayout(grid: ChartGrid, notes: readonly string[]): ChartLayout {
+  const availableHeight =
+    PAGE.height -
+    FRAME_HEIGHT -
+    sumBy(notes, note => estimateTextHeight(note, CHART_NOTE_FONT_SIZE, PAGE.width));
+  const layouts = STYLES.map(style => ({
+    style,
+    grids: style.gridCount === 1 ? [grid] : splitGrid(grid),
+  }));
+  const fittingLayout = layouts.find(({ style, grids }) =>
+    grids.every(part => estimateGridHeight(part, style) <= availableHeight),
+  );
+  return fittingLayout ?? { style: OVERFLOW_STYLE, grids: [grid] };
+}

@@ -1,0 +1,64 @@
+import { describeMedication } from './describeMedication';
+import type { DocumentSection } from './ExportDocument';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import type { MedicationChange } from '../../domain/medicationList/listMedicationChanges';
+import type { Regimen } from '../../domain/schedules/schedule';
+import { formatDateWithYear } from '../../shared/format/formatDate';
+import { formatCurrentDoses } from '../../shared/format/formatDoses';
+import { joinDetails } from '../../shared/format/formatText';
+import { i18n } from '../../shared/i18n/i18n';
+
+const t = i18n.getFixedT(null, 'documents', 'changes');
+
+export type ChangeDescription = { title: string; label: string; date: string; details: string[] };
+
+function listChangeDetails(change: MedicationChange, today: CalendarDate): string[] {
+  const formatRegimen = (regimen: Regimen) =>
+    change.medication ? formatCurrentDoses(regimen, change.medication.unit, today) : '';
+  const listBothValues = (previousValue: string, value: string) => [
+    t('from', { value: previousValue }),
+    t('to', { value }),
+  ];
+  switch (change.kind) {
+    case 'started':
+    case 'firstRecorded':
+      return [formatRegimen(change.regimen)];
+    case 'doseChanged':
+      return listBothValues(formatRegimen(change.previousRegimen), formatRegimen(change.regimen));
+    case 'strengthChanged':
+      return listBothValues(change.previousStrength, change.strength);
+    case 'paused':
+      return [
+        change.pause.endDate
+          ? t('lastPausedDay', { date: formatDateWithYear(change.pause.endDate) })
+          : t('notResumed'),
+      ];
+    case 'stopped':
+    case 'courseFinished':
+      return [];
+  }
+}
+
+export function describeChange(change: MedicationChange, today: CalendarDate): ChangeDescription {
+  return {
+    title: change.medication ? describeMedication(change.medication).title : t('allMedications'),
+    label: t(`kinds.${change.kind}`),
+    date: formatDateWithYear(change.date),
+    details: listChangeDetails(change, today),
+  };
+}
+
+export function describeChangesSection(
+  changes: readonly MedicationChange[],
+  today: CalendarDate,
+): DocumentSection {
+  const entries = changes
+    .map(change => describeChange(change, today))
+    .map(({ title, label, date, details }) => ({
+      rows: [[[title], [joinDetails(label, date)], details]],
+    }));
+  const columns = [{ widthPercent: 30 }, { widthPercent: 32 }, { widthPercent: 38 }];
+  return entries.length > 0
+    ? { heading: t('heading'), tables: [{ columns, entries }] }
+    : { heading: t('none'), tables: [] };
+}

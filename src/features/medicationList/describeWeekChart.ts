@@ -1,0 +1,127 @@
+import { type CalendarDate, fromEpochDay, toEpochDay } from '../../domain/calendar/calendarDate';
+import type { MedicationListModel } from '../../domain/medicationList/buildMedicationList';
+import {
+  buildWeekChart,
+  type ChartDose,
+  type ChartRange,
+  type ChartRow,
+  type ChartWeek,
+} from '../../domain/medicationList/buildWeekChart';
+import type { DoseUnit } from '../../domain/medications/medication';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import type { Profile } from '../../domain/profiles/profile';
+import { findNextDoseDay } from '../../domain/schedules/doseTimeline';
+import {
+  formatDate,
+  formatDatePattern,
+  formatDateWithYear,
+  formatShortDate,
+} from '../../shared/format/formatDate';
+import { listCourseLines } from '../../shared/format/formatDoses';
+import { formatNumber, formatQuantity, formatUnit } from '../../shared/format/formatQuantity';
+import { joinDetails } from '../../shared/format/formatText';
+import { i18n } from '../../shared/i18n/i18n';
+import { describeFrame } from '../documents/describeFrame';
+import { describeMedication } from '../documents/describeMedication';
+import type {
+  ChartDocument,
+  ChartPage,
+  ChartRowDescription,
+  DoseDescription,
+} from '../documents/ExportDocument';
+import { listPauseLines } from '../documents/listDoseLines';
+
+const t = i18n.getFixedT(null, 'documents', 'chart');
+
+const LIST_KINDS = ['asNeeded', 'unknownDose', 'notDue'] as const;
+
+function describeDose(
+  { amount, filledAmount, boxState }: ChartDose,
+  unit: DoseUnit,
+): DoseDescription {
+  const isDue = amount > 0;
+  return {
+    amount: isDue ? formatNumber(amount, unit) : t('notDue'),
+    quantity: isDue ? formatQuantity(amount, unit) : t('notDue'),
+    isDue,
+    boxState,
+    boxNote: boxState ? t(`box.${boxState}`, { quantity: formatQuantity(filledAmount, unit) }) : '',
+  };
+}
+
+function describeRow({ medication, doses }: ChartRow): ChartRowDescription {
+  const { title, brands, directions } = describeMedication(medication);
+  return {
+    medication,
+    title,
+    details: joinDetails(brands, directions),
+    unit: formatUnit(medication.unit),
+    doses: doses.map(dose => dose && describeDose(dose, medication.unit)),
+  };
+}
+
+function describeListItem(
+  kind: (typeof LIST_KINDS)[number],
+  summary: MedicationSummary,
+  startDate: CalendarDate,
+  today: CalendarDate,
+) {
+  const { medication, regimen, timeline } = summary;
+  const { title, brands, directions, purpose } = describeMedication(medication);
+  const nextDoseDay = findNextDoseDay(timeline, toEpochDay(startDate));
+  const asNeededRegimen = { ...regimen, doses: [], laterSteps: [] };
+  const linesByKind = {
+    asNeeded: [
+      regimen.asNeededAmount ? formatQuantity(regimen.asNeededAmount, medication.unit) : '',
+      directions,
+      purpose,
+      ...listCourseLines(asNeededRegimen, medication.unit, today),
+    ],
+    unknownDose: [],
+    notDue:
+      nextDoseDay === null
+        ? []
+        : [i18n.t('doses:phrase.nextDose', { date: formatDate(fromEpochDay(nextDoseDay), today) })],
+  };
+  const pauseLines = listPauseLines(summary, startDate, today);
+  return { medication, title, details: joinDetails(brands, ...linesByKind[kind], ...pauseLines) };
+}
+
+function describePage({ dates, slots, remainder }: ChartWeek, today: CalendarDate): ChartPage {
+  const [startDate = today, ...laterDates] = dates;
+  const endDate = laterDates.at(-1);
+  return {
+    heading: endDate
+      ? t('range', { start: formatShortDate(startDate, endDate), end: formatDateWithYear(endDate) })
+      : formatDateWithYear(startDate),
+    dayHeadings: dates.map(date => formatDatePattern(date, 'EEE d MMM')),
+    slots: slots.map(({ slot, rows }) => ({
+      slot,
+      heading: i18n.t(`slots.${slot}`),
+      rows: rows.map(describeRow),
+    })),
+    lists: LIST_KINDS.filter(kind => remainder[kind].length > 0).map(kind => ({
+      heading: t(kind),
+      items: remainder[kind].map(summary => describeListItem(kind, summary, startDate, today)),
+    })),
+  };
+}
+
+export function listChartPages(
+  { allSummaries, today }: MedicationListModel,
+  range: ChartRange,
+): ChartPage[] {
+  return buildWeekChart(allSummaries, range, today).map(week => describePage(week, today));
+}
+
+export function describeWeekChart(
+  profile: Profile,
+  list: MedicationListModel,
+  range: ChartRange,
+): ChartDocument {
+  return {
+    ...describeFrame('chart', profile, list.today),
+    kind: 'chart',
+    pages: listChartPages(list, range),
+  };
+}
