@@ -137,7 +137,8 @@ export function createLongNamesScenario(count: number): Scenario {
     await dispatch(updateProfile(PRIMARY_PROFILE_ID, SAMPLE_PERSON_DETAILS));
     for (const [index, sample] of listLongNameSamples(count).entries()) {
       const doses = createDoses(index % 2 === 0 ? { morning: 1 } : { evening: 1.5 });
-      await dispatch(addListedMedication({ ...sample, doses, script: { repeatsLeft: index % 3 } }));
+      const script = { repeatsLeft: index % 3 };
+      await dispatch(addListedMedication({ ...sample, doses, script, stockUnits: 30 }));
     }
   };
 }

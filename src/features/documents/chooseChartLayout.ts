@@ -6,12 +6,15 @@ import { sumBy } from '../../domain/collections';
 
 /** A landscape A4 page inside its margins. */
 const PAGE = { width: 762, height: 515 };
-/** The title, the date line, the allergies, the legend and the disclaimer. */
-const FRAME_HEIGHT = 84;
+/** The date line, the legend, the disclaimer and the space between them. */
+const FRAME_HEIGHT = 50;
+const BORDER_WIDTH = 0.75;
 /** Wider than an average character, to allow for bold text and for wrapping at spaces. */
-const CHARACTER_WIDTH_EM = 0.54;
+const CHARACTER_WIDTH_EM = 0.58;
 /** Of the text above and beneath the grid. */
 export const CHART_NOTE_FONT_SIZE = 9;
+export const CHART_TITLE_FONT_SIZE = 16;
+export const UNIT_WIDTH_EM = 6.5;
 export const CHART_LINE_HEIGHT = 1.2;
 
 export type ChartStyle = {
@@ -20,8 +23,8 @@ export type ChartStyle = {
   cellPadding: number;
   /** How many grids stand side by side. */
   gridCount: 1 | 2;
-  /** The share of a grid's width that the medication's name takes. */
-  labelPercent: number;
+  /** At least 3.9, which holds a tick box with "12.5", or with "1½" and a box mark. */
+  dayWidthEm: number;
 };
 
 /** The style of a week that needs more than one page. */
@@ -29,16 +32,17 @@ const OVERFLOW_STYLE: ChartStyle = {
   fontSize: 9,
   cellPadding: 1.5,
   gridCount: 1,
-  labelPercent: 48,
+  dayWidthEm: 4.6,
 };
 
 /** From the most to the least legible. */
 const STYLES: ChartStyle[] = [
-  { fontSize: 12, cellPadding: 5, gridCount: 1, labelPercent: 36 },
-  { fontSize: 10.5, cellPadding: 2.5, gridCount: 1, labelPercent: 42 },
+  { fontSize: 12, cellPadding: 5, gridCount: 1, dayWidthEm: 4.6 },
+  { fontSize: 10.5, cellPadding: 2.5, gridCount: 1, dayWidthEm: 4.6 },
   OVERFLOW_STYLE,
-  { fontSize: 8, cellPadding: 1.5, gridCount: 2, labelPercent: 36 },
-  { fontSize: 7, cellPadding: 0.5, gridCount: 2, labelPercent: 42 },
+  { fontSize: 8, cellPadding: 1.5, gridCount: 2, dayWidthEm: 3.9 },
+  { fontSize: 7, cellPadding: 0.5, gridCount: 2, dayWidthEm: 3.9 },
+  { fontSize: 7, cellPadding: 0.15, gridCount: 1, dayWidthEm: 4.6 },
 ];
 
 export type ChartGrid = ChartPage['slots'];
@@ -50,11 +54,10 @@ function estimateTextHeight(text: string, fontSize: number, width: number): numb
 }
 
 function estimateGridHeight(grid: ChartGrid, style: ChartStyle): number {
-  const { fontSize, cellPadding, gridCount, labelPercent } = style;
-  const gridWidth = PAGE.width / gridCount;
-  const labelWidth = (gridWidth * labelPercent) / 100;
-  const dayWidth = (gridWidth - labelWidth) / (DAYS_PER_WEEK + 2);
-  const rowSpacing = 2 * cellPadding + 1;
+  const { fontSize, cellPadding, gridCount, dayWidthEm } = style;
+  const dayWidth = dayWidthEm * fontSize;
+  const labelWidth = PAGE.width / gridCount - UNIT_WIDTH_EM * fontSize - DAYS_PER_WEEK * dayWidth;
+  const rowSpacing = 2 * cellPadding + BORDER_WIDTH;
   const headingHeight = fontSize * CHART_LINE_HEIGHT + rowSpacing;
   const estimateRowHeight = ({ title, details, doses }: ChartRowDescription) =>
     rowSpacing +
@@ -83,11 +86,16 @@ function splitGrid(grid: ChartGrid): ChartGrid[] {
   );
 }
 
-/** Returns the most legible layout that fits `grid` and the lines of `notes` on one page. */
-export function chooseChartLayout(grid: ChartGrid, notes: readonly string[]): ChartLayout {
+/** Returns the most legible layout that fits `grid`, `title` and `notes` on one page. */
+export function chooseChartLayout(
+  grid: ChartGrid,
+  title: string,
+  notes: readonly string[],
+): ChartLayout {
   const availableHeight =
     PAGE.height -
     FRAME_HEIGHT -
+    estimateTextHeight(title, CHART_TITLE_FONT_SIZE, PAGE.width) -
     sumBy(notes, note => estimateTextHeight(note, CHART_NOTE_FONT_SIZE, PAGE.width));
   const layouts = STYLES.map(style => ({
     style,
@@ -96,5 +104,6 @@ export function chooseChartLayout(grid: ChartGrid, notes: readonly string[]): Ch
   const fittingLayout = layouts.find(({ style, grids }) =>
     grids.every(part => estimateGridHeight(part, style) <= availableHeight),
   );
-  return fittingLayout ?? { style: OVERFLOW_STYLE, grids: [grid] };
+  // With a grid for each slot, a later page still says which slot its rows belong to.
+  return fittingLayout ?? { style: OVERFLOW_STYLE, grids: grid.map(slot => [slot]) };
 }

@@ -1,9 +1,11 @@
 import {
   CHART_LINE_HEIGHT,
   CHART_NOTE_FONT_SIZE,
+  CHART_TITLE_FONT_SIZE,
   type ChartGrid,
   type ChartStyle,
   chooseChartLayout,
+  UNIT_WIDTH_EM,
 } from './chooseChartLayout';
 import { formatMedicationHeading } from './describeFrame';
 import type {
@@ -22,22 +24,22 @@ const { colors } = lightTheme;
 
 // A circle or a dot beside an amount could be read as a zero or a decimal point.
 const BOX_MARKS = { filled: '◆', unfilled: '◇' } as const;
-const UNIT_COLUMN_PERCENT = 11;
 
 const STYLE_SHEET = `
 @page { size: A4 landscape; margin: 14mm; }
 body { font-size: ${CHART_NOTE_FONT_SIZE}pt; line-height: ${CHART_LINE_HEIGHT}; }
 article + article { page-break-before: always; }
-h1 { font-size: 16pt; }
+h1 { font-size: ${CHART_TITLE_FONT_SIZE}pt; }
 .allergies { font-size: 10.5pt; }
 .grids { margin: 4pt 0; }
 .grids::after { content: ''; display: block; clear: both; }
 .grids-2 table { float: left; width: 49.4%; }
 .grids-2 table + table { float: right; }
 td, th { padding: var(--cell-padding) 0.25em; border: 0.5pt solid ${colors.controlOutline}; vertical-align: middle; }
-.day { text-align: center; }
+.day { text-align: center; white-space: pre; }
 .slot th { color: ${colors.accent}; border-top-width: 1.5pt; }
-.slot { page-break-after: avoid; }
+tbody { page-break-inside: auto; }
+.grids-1 table + table { margin-top: 6pt; page-break-inside: avoid; }
 .tick { display: inline-block; width: 0.75em; height: 0.75em; margin-right: 0.25em; border: 0.75pt solid; vertical-align: -0.1em; }
 .mark { float: right; color: ${colors.accent}; font-size: 0.8em; line-height: 1.5; }
 .difference { color: ${colors.danger}; font-weight: bold; }
@@ -58,23 +60,28 @@ function renderDose(dose: DoseDescription | null): string {
 
 function renderRow({ title, details, unit, doses }: ChartRowDescription): string {
   const labelHtml = `<td>${renderText('b', title)} ${renderText('span', details)}</td>`;
-  return `<tbody><tr>${labelHtml}${renderText('td', unit)}${doses.map(renderDose).join('')}</tr></tbody>`;
+  return `<tr>${labelHtml}${renderText('td', unit)}${doses.map(renderDose).join('')}</tr>`;
 }
 
 function renderGrid(
   grid: ChartGrid,
-  { fontSize, cellPadding, labelPercent }: ChartStyle,
+  { fontSize, cellPadding, dayWidthEm }: ChartStyle,
   headings: { medication: string; days: string[] },
 ): string {
-  const daysHtml = headings.days.map(day => renderText('th', day, 'day')).join('');
-  const slotsHtml = grid.flatMap(({ heading, rows }) => [
-    `<tbody class="slot"><tr><th colspan="${headings.days.length + 2}">${renderLines([heading])}</th></tr></tbody>`,
+  const daysHtml = headings.days
+    .map(day => renderText('th', day.replace(' ', '\n'), 'day'))
+    .join('');
+  const rowsHtml = grid.flatMap(({ heading, rows }) => [
+    `<tr class="slot"><th colspan="${headings.days.length + 2}">${renderLines([heading])}</th></tr>`,
     ...rows.map(renderRow),
   ]);
+  // The heading of a grid's only slot repeats on each page, with the day headings.
+  const repeatedRowCount = grid.length === 1 ? 1 : 0;
   return `<table style="font-size: ${fontSize}pt; --cell-padding: ${cellPadding}pt">
-<colgroup><col width="${labelPercent}%"><col width="${UNIT_COLUMN_PERCENT}%"></colgroup>
-<thead><tr>${renderText('th', headings.medication)}${renderText('th', t('unit'))}${daysHtml}</tr></thead>
-${slotsHtml.join('\n')}
+<colgroup><col><col style="width: ${UNIT_WIDTH_EM}em"><col span="${headings.days.length}" style="width: ${dayWidthEm}em"></colgroup>
+<thead><tr>${renderText('th', headings.medication)}${renderText('th', t('unit'))}${daysHtml}</tr>
+${rowsHtml.slice(0, repeatedRowCount).join('')}</thead>
+<tbody>${rowsHtml.slice(repeatedRowCount).join('\n')}</tbody>
 </table>`;
 }
 
@@ -88,7 +95,8 @@ function formatLegend({ slots }: ChartPage): string {
 }
 
 function renderPage(document: ChartDocument, page: ChartPage): string {
-  const { person, title, disclaimer } = document;
+  const { person, disclaimer } = document;
+  const title = joinDetails(document.title, page.heading);
   const contactLine = joinDetails(...person.contactLines);
   const lists = page.lists.map(({ heading, items }) => ({
     heading: `${heading}:`,
@@ -96,7 +104,7 @@ function renderPage(document: ChartDocument, page: ChartPage): string {
       .map(item => (item.details ? `${item.title} (${item.details})` : item.title))
       .join('; '),
   }));
-  const { style, grids } = chooseChartLayout(page.slots, [
+  const { style, grids } = chooseChartLayout(page.slots, title, [
     person.allergies,
     contactLine,
     ...lists.map(({ heading, text }) => `${heading} ${text}`),
@@ -107,7 +115,7 @@ function renderPage(document: ChartDocument, page: ChartPage): string {
     .map(grid => renderGrid(grid, style, headings));
   const header = {
     ...document,
-    title: joinDetails(title, page.heading),
+    title,
     person: { ...person, contactLines: [contactLine] },
   };
 

@@ -63,9 +63,9 @@ export function describeGpSummary(profile: Profile, visit: Visit): TableDocument
   const { today, appointmentDate, currentSummaries } = visit;
   const frame = describeFrame('summary', profile, today);
   const columns = [
-    { heading: formatMedicationHeading(frame.person), widthPercent: 30 },
-    { heading: i18n.t('documents:columns.dose'), widthPercent: 42 },
-    { heading: t('scriptColumn'), widthPercent: 28 },
+    { heading: formatMedicationHeading(frame.person), widthPercent: 34 },
+    { heading: i18n.t('documents:columns.dose'), widthPercent: 39 },
+    { heading: t('scriptColumn'), widthPercent: 27 },
   ];
   const renewalsSection = {
     heading: t('renewals', { count: visit.renewalCount }),
