@@ -12,6 +12,7 @@ import { DoseScreen } from '../screens/doses/DoseScreen';
 import { ArchiveScreen } from '../screens/home/ArchiveScreen';
 import { AddScreen } from '../screens/importing/AddScreen';
 import { LinkScreen } from '../screens/importing/LinkScreen';
+import { NewRepeatsScreen } from '../screens/importing/NewRepeatsScreen';
 import { ScanScreen } from '../screens/importing/ScanScreen';
 import { MedicationListScreen } from '../screens/medicationList/MedicationListScreen';
 import { PersonDetailsScreen } from '../screens/medicationList/PersonDetailsScreen';
@@ -52,6 +53,7 @@ export function RootNavigator() {
           <Stack.Screen name="Add" component={AddScreen} />
           <Stack.Screen name="Link" component={LinkScreen} />
           <Stack.Screen name="Scan" component={ScanScreen} />
+          <Stack.Screen name="NewRepeats" component={NewRepeatsScreen} />
           <Stack.Screen name="Review" component={ReviewScreen} />
           <Stack.Screen name="CardDetail" component={CardDetailScreen} />
           <Stack.Screen name="Dose" component={DoseScreen} />

@@ -21,6 +21,7 @@ export type LinkDraft = z.infer<typeof linkDraftSchema>;
 /** `link` is null for a bare token, and `code` for an eRx link that holds no token. */
 export type ScriptLink = Pick<LinkDraft, 'link' | 'code'>;
 export type DraftTarget = Pick<LinkDraft, 'profileId' | 'isProfileChosen' | 'medicationId'>;
+export type LinkRequest = ScriptLink & DraftTarget;
 
 export function isSameScript(left: ScriptLink, right: ScriptLink): boolean {
   return (

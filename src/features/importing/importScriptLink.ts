@@ -2,42 +2,43 @@ import { selectSavedCode } from './linkDraftSelectors';
 import { removeLinkDraft } from './linkDraftThunks';
 import { readScriptLink } from './readScriptLink';
 import type { ImportedFields, ImportedScript } from '../../domain/importing/importedScript';
-import type { DraftTarget, ScriptLink } from '../../domain/importing/linkDraft';
+import type { DraftTarget, LinkRequest } from '../../domain/importing/linkDraft';
 import { omitAbsentFields } from '../../domain/importing/omitAbsentFields';
 import { planLinkDrafts } from '../../domain/importing/planLinkDrafts';
 import { isPrescriberToken } from '../../domain/importing/scriptToken';
+import { toIncomingScript } from '../../domain/importing/toIncomingScript';
+import { findRepeatTarget } from '../../domain/medications/findRepeatTarget';
 import type { SavedCode } from '../../domain/medications/findSavedCode';
-import { matchMedication } from '../../domain/medications/matchMedication';
-import { listOwnedRecords } from '../../domain/records/recordIndex';
 import type { UnusableStatus } from '../../domain/scripts/codeCheck';
 import type { ScriptPageErrorCode } from '../../services/ScriptPageService';
 import type { AppThunk, RootState } from '../../store/types';
+import { selectAllSummaries } from '../medications/medicationSelectors';
 import { commitChanges } from '../records/commitChanges';
-
-export type LinkRequest = ScriptLink & DraftTarget;
 
 /** Where there is an `imported`, the user may still continue to Review with it. */
 export type LinkProblem =
   | { kind: 'alreadySaved'; savedCode: SavedCode; errorCode: ScriptPageErrorCode | null }
-  | { kind: 'unusable'; status: UnusableStatus; imported: ImportedScript | null }
+  | {
+      kind: 'unusable';
+      status: UnusableStatus;
+      fields: ImportedFields;
+      imported: ImportedScript | null;
+    }
   | { kind: 'fetchFailed'; errorCode: ScriptPageErrorCode; imported: ImportedScript };
 
-type LinkImportResult = LinkProblem | { kind: 'ready'; imported: ImportedScript };
+export type LinkImportResult = LinkProblem | { kind: 'ready'; imported: ImportedScript };
 
 function createImportedScript(fields: ImportedFields, hasParseFailed = false): ImportedScript {
   return { source: 'link', fields: omitAbsentFields(fields), hasParseFailed };
 }
 
-function isNewMedication(
-  state: RootState,
-  target: DraftTarget,
-  { name, strength = '', prescriber = '' }: ImportedFields,
-): boolean {
-  if (name === undefined || target.medicationId !== undefined) {
-    return false;
-  }
-  const medications = listOwnedRecords(state.records, 'medications', target.profileId);
-  return matchMedication(medications, { name, strength, prescriber }) === null;
+function isNewMedication(state: RootState, target: DraftTarget, fields: ImportedFields): boolean {
+  const { candidate } = findRepeatTarget(
+    selectAllSummaries(state),
+    toIncomingScript(fields),
+    target,
+  );
+  return fields.name !== undefined && candidate === null;
 }
 
 /** Fetches the page at most once. The draft is saved first, so that no failure loses the link. */
@@ -64,7 +65,7 @@ export function importScriptLink(request: LinkRequest): AppThunk<Promise<LinkImp
       const imported = isNewMedication(getState(), request, fields)
         ? createImportedScript(fields)
         : null;
-      return { kind: 'unusable', status: unusableStatus, imported };
+      return { kind: 'unusable', status: unusableStatus, fields, imported };
     }
 
     const linkFields = {

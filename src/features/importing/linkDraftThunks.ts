@@ -1,6 +1,6 @@
-import { selectSavedCode } from './linkDraftSelectors';
+import { selectLinkDrafts, selectSavedCode } from './linkDraftSelectors';
 import { scriptLinksInput } from './scriptLinksInput';
-import type { LinkDraft, ScriptLink } from '../../domain/importing/linkDraft';
+import { isSameScript, type LinkDraft, type ScriptLink } from '../../domain/importing/linkDraft';
 import { planLinkDraftRemoval } from '../../domain/importing/planLinkDraftRemoval';
 import { planLinkDrafts } from '../../domain/importing/planLinkDrafts';
 import type { SavedCode } from '../../domain/medications/findSavedCode';
@@ -20,11 +20,11 @@ function describeSkippedCodes({ medication, state }: SavedCode, count: number): 
   });
 }
 
-/** Saves a draft of each script that is not on a medication yet, and resolves with how many that is. */
+/** Saves a draft of each script that is not on a medication yet, and resolves with the drafts. */
 export function queueScriptLinks(
   scriptLinks: readonly ScriptLink[],
   profileId: string,
-): AppThunk<Promise<number>> {
+): AppThunk<Promise<LinkDraft[]>> {
   return async (dispatch, getState) => {
     const savedCodes = scriptLinks.map(({ code }) => selectSavedCode(getState(), code));
     const newLinks = scriptLinks.filter((_, index) => savedCodes[index] === null);
@@ -38,12 +38,14 @@ export function queueScriptLinks(
       const skippedCount = scriptLinks.length - newLinks.length;
       dispatch(toastShown({ message: describeSkippedCodes(firstSavedCode, skippedCount) }));
     }
-    return newLinks.length;
+    return selectLinkDrafts(getState()).filter(draft =>
+      newLinks.some(link => isSameScript(draft, link)),
+    );
   };
 }
 
 /** Queues the scripts of pasted or shared `text`, or says in a toast why it has none. */
-export function queueLinksInText(text: string): AppThunk<Promise<number>> {
+export function queueLinksInText(text: string): AppThunk<Promise<LinkDraft[]>> {
   return (dispatch, getState) => {
     const { data: scriptLinks = [], error } = scriptLinksInput.safeParse(text);
     error?.issues.forEach(({ message }) => dispatch(toastShown({ message, isError: true })));
@@ -51,14 +53,14 @@ export function queueLinksInText(text: string): AppThunk<Promise<number>> {
   };
 }
 
-export function queueClipboardLinks(): AppThunk<Promise<number>> {
+export function queueClipboardLinks(): AppThunk<Promise<LinkDraft[]>> {
   return async (dispatch, _getState, { clipboard }) => {
     // iOS asks the user before it lets an app paste, so this call has no timeout.
     const text = await clipboard.readText();
     if (text.trim() === '') {
       const message = i18n.t('importing:link.errors.clipboardEmpty');
       dispatch(toastShown({ message, isError: true }));
-      return 0;
+      return [];
     }
     return dispatch(queueLinksInText(text));
   };

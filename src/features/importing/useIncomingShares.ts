@@ -21,7 +21,7 @@ function queueSharedTexts(unsavedTexts: Set<string>): AppThunk<Promise<number>> 
     sharedTexts.forEach(text => unsavedTexts.add(text));
     let draftCount = 0;
     for (const text of [...unsavedTexts]) {
-      draftCount += await dispatch(queueLinksInText(text));
+      draftCount += (await dispatch(queueLinksInText(text))).length;
       unsavedTexts.delete(text);
     }
     return draftCount;

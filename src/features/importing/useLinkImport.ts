@@ -1,21 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { importScriptLink, type LinkProblem, type LinkRequest } from './importScriptLink';
+import { importScriptLink, type LinkProblem } from './importScriptLink';
 import { selectLinkDrafts } from './linkDraftSelectors';
+import { useImportNavigation } from './useImportNavigation';
 import type { ImportedScript } from '../../domain/importing/importedScript';
-import { isSameScript, type LinkDraft } from '../../domain/importing/linkDraft';
+import {
+  isSameScript,
+  type LinkDraft,
+  type LinkRequest,
+  type ScriptLink,
+} from '../../domain/importing/linkDraft';
 import type { RootStackParamList } from '../../shared/navigation/routes';
 import { useAppStore } from '../../store/hooks';
 import { useAction } from '../actions/useAction';
-import { selectSummary } from '../medications/medicationSelectors';
 
-/** Imports one link per tap, and then opens Review or reports why it did not. */
+/** Imports the links of the Link screen, and then opens the next screen or reports why it did not. */
 export function useLinkImport(
   waitingDrafts: readonly LinkDraft[],
   { earlierStepCount = 0, shareId }: RootStackParamList['Link'] = {},
 ) {
   const navigation = useNavigation();
+  const importNavigation = useImportNavigation();
   const store = useAppStore();
   const { runAction, isPending } = useAction();
   const [failure, setFailure] = useState<{ request: LinkRequest; problem: LinkProblem } | null>(
@@ -29,35 +35,47 @@ export function useLinkImport(
     setFailure(null);
   }
 
+  /** The Link screen stays open while it has drafts other than `scripts`. */
+  function countClosingSteps(scripts: readonly ScriptLink[]): number {
+    const hasOtherDrafts = waitingDrafts.some(
+      draft => !scripts.some(script => isSameScript(draft, script)),
+    );
+    return hasOtherDrafts ? 0 : earlierStepCount + 1;
+  }
+
+  /** A draft keeps the profile that the user chose for it. */
+  function resolveRequest(request: LinkRequest): LinkRequest {
+    return (
+      selectLinkDrafts(store.getState()).find(draft => isSameScript(draft, request)) ?? request
+    );
+  }
+
   function openReview(request: LinkRequest, imported: ImportedScript) {
-    const state = store.getState();
-    const { profileId, isProfileChosen } =
-      selectLinkDrafts(state).find(draft => isSameScript(draft, request)) ?? request;
-    const hasOtherDrafts = waitingDrafts.some(draft => !isSameScript(draft, request));
     clearFailure();
-    navigation.navigate('Review', {
-      mode: 'add',
-      imported,
-      profileId,
-      isProfileChosen,
-      // The medication may have been deleted since the draft was saved.
-      medicationId: selectSummary(state, request.medicationId ?? null)?.medication.id,
-      earlierStepCount: hasOtherDrafts ? 0 : earlierStepCount + 1,
-    });
+    importNavigation.openReview(resolveRequest(request), imported, countClosingSteps([request]));
   }
 
   function importLink(request: LinkRequest, onImported?: () => void) {
     runAction(importScriptLink(request), {
       onSuccess: result => {
         onImported?.();
-        if (result.kind !== 'ready') {
-          setFailure({ request, problem: result });
-        } else if (navigation.isFocused()) {
-          openReview(request, result.imported);
+        setFailure(result.kind === 'ready' ? null : { request, problem: result });
+        if (result.kind === 'ready' && navigation.isFocused()) {
+          const stepCount = countClosingSteps([request]);
+          importNavigation.openScript(resolveRequest(request), result.imported, stepCount);
         }
       },
     });
   }
 
-  return { importLink, openReview, isImporting: isPending, failure, clearFailure };
+  function openNewRepeats(requests: LinkDraft[]) {
+    if (requests.length > 0) {
+      navigation.navigate('NewRepeats', {
+        requests,
+        earlierStepCount: countClosingSteps(requests),
+      });
+    }
+  }
+
+  return { importLink, openNewRepeats, openReview, isImporting: isPending, failure, clearFailure };
 }

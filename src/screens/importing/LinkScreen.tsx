@@ -25,10 +25,8 @@ export function LinkScreen({ route }: StackScreenProps<'Link'>) {
   const isFocused = useIsFocused();
   const { medication, profileId, ownerLabel } = useImportTarget(route.params?.medicationId);
   const drafts = useWaitingDrafts(medication?.id);
-  const { importLink, openReview, isImporting, failure, clearFailure } = useLinkImport(
-    drafts,
-    route.params,
-  );
+  const { importLink, openNewRepeats, openReview, isImporting, failure, clearFailure } =
+    useLinkImport(drafts, route.params);
   const { runAction } = useAction();
   const form = useLinkForm(submitLinks);
   // Without a medication, each script has its own profile.
@@ -40,8 +38,22 @@ export function LinkScreen({ route }: StackScreenProps<'Link'>) {
     if (firstLink && otherLinks.length === 0) {
       importLink({ ...firstLink, profileId, medicationId: medication?.id }, clearField);
     } else {
-      // Several scripts cannot all be for `medication`, so Review matches each to its own medication.
-      runAction(queueScriptLinks(scriptLinks, profileId), { onSuccess: () => clearField() });
+      // Several scripts cannot all be for `medication`, so each is matched to its own.
+      runAction(queueScriptLinks(scriptLinks, profileId), {
+        onSuccess: queuedDrafts => {
+          clearField();
+          openNewRepeats(queuedDrafts);
+        },
+      });
+    }
+  }
+
+  function readDrafts() {
+    const [firstDraft, ...otherDrafts] = drafts;
+    if (firstDraft && otherDrafts.length === 0) {
+      importLink(firstDraft);
+    } else {
+      openNewRepeats(drafts);
     }
   }
 
@@ -65,15 +77,15 @@ export function LinkScreen({ route }: StackScreenProps<'Link'>) {
     );
   }
 
-  const nextDraft = form.hasText ? undefined : drafts[0];
+  const shouldReadDrafts = drafts.length > 0 && !form.hasText;
   return (
     <Screen
       {...header}
       contentKey="form"
       footer={
         <Button
-          label={t(nextDraft && drafts.length > 1 ? 'readNext' : 'read')}
-          onPress={nextDraft ? () => importLink(nextDraft) : form.submitField}
+          label={t('read', { count: shouldReadDrafts ? drafts.length : 1 })}
+          onPress={shouldReadDrafts ? readDrafts : form.submitField}
         />
       }
     >

@@ -5,6 +5,7 @@ import { parseScannedScript } from '../../domain/importing/parseScannedScript';
 import type { Scan } from '../../domain/importing/scan';
 import type { SavedCode } from '../../domain/medications/findSavedCode';
 import { selectSavedCode } from '../../features/importing/linkDraftSelectors';
+import { useImportNavigation } from '../../features/importing/useImportNavigation';
 import { useImportTarget } from '../../features/importing/useImportTarget';
 import { joinDetails } from '../../shared/format/formatText';
 import type { StackScreenProps } from '../../shared/navigation/routes';
@@ -17,13 +18,11 @@ import { SavedCodeNotice } from '../../widgets/importing/SavedCodeNotice';
 export function ScanScreen({ navigation, route }: StackScreenProps<'Scan'>) {
   const { t } = useTranslation('importing', { keyPrefix: 'scan' });
   const store = useAppStore();
-  const { medication, ownerLabel } = useImportTarget(route.params?.medicationId);
+  const { openScript } = useImportNavigation();
+  const { medication, profileId, ownerLabel } = useImportTarget(route.params?.medicationId);
   const [savedCode, setSavedCode] = useState<SavedCode | null>(null);
-  const reviewParams = {
-    mode: 'add',
-    medicationId: medication?.id,
-    earlierStepCount: (route.params?.earlierStepCount ?? 0) + 1,
-  } as const;
+  const medicationId = medication?.id;
+  const earlierStepCount = (route.params?.earlierStepCount ?? 0) + 1;
 
   function importScan(scan: Scan): boolean {
     const fields = parseScannedScript(scan);
@@ -34,10 +33,8 @@ export function ScanScreen({ navigation, route }: StackScreenProps<'Scan'>) {
     if (existingCode) {
       setSavedCode(existingCode);
     } else {
-      navigation.navigate('Review', {
-        ...reviewParams,
-        imported: { source: 'scan', fields, hasParseFailed: false },
-      });
+      const request = { link: null, code: fields.code ?? null, profileId, medicationId };
+      openScript(request, { source: 'scan', fields, hasParseFailed: false }, earlierStepCount);
     }
     return true;
   }
@@ -54,7 +51,9 @@ export function ScanScreen({ navigation, route }: StackScreenProps<'Scan'>) {
           hint={t('hint')}
           nothingFoundMessage={t('nothingFound')}
           typeInsteadLabel={t('typeInstead')}
-          onTypeInstead={() => navigation.navigate('Review', reviewParams)}
+          onTypeInstead={() =>
+            navigation.navigate('Review', { mode: 'add', medicationId, earlierStepCount })
+          }
           onScan={importScan}
         />
       )}

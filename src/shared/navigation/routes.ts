@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { FillAction } from '../../domain/box/fillOptions';
 import type { ImportedScript } from '../../domain/importing/importedScript';
-import type { DraftTarget } from '../../domain/importing/linkDraft';
+import type { DraftTarget, LinkRequest } from '../../domain/importing/linkDraft';
 
 export const PAYWALL_REASONS = [
   'medicationLimit',
@@ -30,6 +30,9 @@ export type ReviewParams =
   | (AddScriptParams & Partial<DraftTarget> & { mode: 'add'; imported?: ImportedScript })
   | { mode: 'edit'; medicationId: string; scriptId?: string };
 
+/** A script to confirm. Without `imported`, its link is still to be read. */
+export type RepeatRequest = LinkRequest & { imported?: ImportedScript };
+
 export type RootStackParamList = {
   Loading: undefined;
   Recovery: undefined;
@@ -38,6 +41,7 @@ export type RootStackParamList = {
   /** `shareId` changes when a share arrives while the screen is open. */
   Link: (AddScriptParams & { shareId?: string }) | undefined;
   Scan: AddScriptParams | undefined;
+  NewRepeats: Pick<AddScriptParams, 'earlierStepCount'> & { requests: RepeatRequest[] };
   Review: ReviewParams;
   CardDetail: { medicationId: string };
   /** With `scheduleId`, corrects that entry of History. */

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatScriptTitle, getScriptEnding } from './formatScriptTitle';
 import { getLocalDate } from '../../domain/calendar/calendarDate';
 import type { LinkDraft } from '../../domain/importing/linkDraft';
 import { useAction } from '../../features/actions/useAction';
@@ -21,8 +22,6 @@ import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
 import { useAppSelector } from '../../store/hooks';
 import { ProfileChips } from '../profiles/ProfileChips';
-
-const ENDING_LENGTH = 4;
 
 type LinkDraftListProps = { drafts: readonly LinkDraft[]; onSelect: (draft: LinkDraft) => void };
 
@@ -52,15 +51,14 @@ function LinkDraftRow({ draft, onPress }: LinkDraftRowProps) {
   const { medication } = useImportTarget(draft.medicationId);
   const { runUndoableAction } = useAction();
   const isLargeText = useIsLargeText();
-  const ending = (draft.code ?? draft.link)?.slice(-ENDING_LENGTH);
   const date = formatDate(getLocalDate(draft.createdAt), today);
-  const removeLabel = t('removeLabel', { ending });
+  const removeLabel = t('removeLabel', { ending: getScriptEnding(draft) });
   const removeDraft = () => runUndoableAction(removeLinkDraft(draft), t('removed'));
 
   return (
     <ListRow
       icon={MessageSquareText}
-      title={t('title', { ending })}
+      title={formatScriptTitle(draft)}
       subtitle={joinDetails(medication?.name, t('added', { date }))}
       onPress={onPress}
       actions={

@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { NoticeCard } from './NoticeCard';
 import { SavedCodeNotice } from './SavedCodeNotice';
 import type { ImportedScript } from '../../domain/importing/importedScript';
-import { MAX_PAGE_BYTES } from '../../domain/limits';
-import type { LinkProblem, LinkRequest } from '../../features/importing/importScriptLink';
+import type { LinkRequest } from '../../domain/importing/linkDraft';
+import { MAX_PAGE_MEGABYTES } from '../../domain/limits';
+import type { LinkProblem } from '../../features/importing/importScriptLink';
 import type { ScriptPageErrorCode } from '../../services/ScriptPageService';
 import { Button } from '../../shared/ui/Button';
-
-const MAX_PAGE_MEGABYTES = MAX_PAGE_BYTES / 1024 ** 2;
 
 type LinkProblemNoticeProps = {
   request: LinkRequest;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useTranslation } from 'react-i18next';
 
+import type { LinkDraft } from '../../domain/importing/linkDraft';
 import { useAction } from '../../features/actions/useAction';
 import { queueClipboardLinks } from '../../features/importing/linkDraftThunks';
 import type { AddScriptParams } from '../../shared/navigation/routes';
@@ -15,9 +16,9 @@ export function PasteMessagesButton({ earlierStepCount }: PasteMessagesButtonPro
   const navigation = useNavigation();
   const { runAction, isPending } = useAction();
 
-  function openDrafts(draftCount: number) {
-    if (draftCount > 0) {
-      navigation.navigate('Link', { earlierStepCount });
+  function openDrafts(requests: LinkDraft[]) {
+    if (requests.length > 0) {
+      navigation.navigate('NewRepeats', { requests, earlierStepCount });
     }
   }
 

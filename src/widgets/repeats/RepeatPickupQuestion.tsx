@@ -1,0 +1,138 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RowButton } from './RowButton';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import type { PickupAnswers, RepeatPickup } from '../../features/repeats/findRepeatPickup';
+import { selectToday } from '../../features/session/sessionSelectors';
+import { formatDate } from '../../shared/format/formatDate';
+import { formatQuantity, formatUnit } from '../../shared/format/formatQuantity';
+import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
+import { radius, spacing } from '../../shared/theme/scales';
+import { createThemedStyles } from '../../shared/theme/useTheme';
+import { AppText } from '../../shared/ui/AppText';
+import { Button } from '../../shared/ui/Button';
+import { DateSheet } from '../../shared/ui/DateSheet';
+import { TextField } from '../../shared/ui/TextField';
+import { WrapRow } from '../../shared/ui/WrapRow';
+import { useAppSelector } from '../../store/hooks';
+import { RecentPickupBanner } from '../pickup/RecentPickupBanner';
+import { RecountQuestion } from '../pickup/RecountQuestion';
+
+type RepeatPickupQuestionProps = {
+  summary: MedicationSummary;
+  pickup: RepeatPickup;
+  answers: PickupAnswers | undefined;
+  isSubmitted: boolean;
+  /** Undefined leaves the pickup unrecorded. */
+  onAnswer: (answers: PickupAnswers | undefined) => void;
+};
+
+export function RepeatPickupQuestion({
+  summary,
+  pickup,
+  answers,
+  isSubmitted,
+  onAnswer,
+}: RepeatPickupQuestionProps) {
+  const { t, i18n } = useTranslation('importing', { keyPrefix: 'repeats.pickup' });
+  const styles = useStyles();
+  const today = useAppSelector(selectToday);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const { unit } = summary.medication;
+  const name = formatMedicationName(summary.medication);
+
+  function renderAnswers({ date, quantityText = '', isInRecount }: PickupAnswers) {
+    const quantity = pickup.draft && formatQuantity(pickup.draft.receivedQuantity, unit);
+    const isRecountUnanswered = isSubmitted && isInRecount === undefined;
+    return (
+      <>
+        <WrapRow style={[styles.inset, styles.answer]}>
+          <AppText variant="secondaryStrong" color="success" style={styles.answerText}>
+            {joinDetails(
+              date === today ? t('today') : t('onDate', { date: formatDate(date, today) }),
+              quantity,
+            )}
+          </AppText>
+          <Button
+            isSmall
+            variant="plain"
+            label={t('change')}
+            accessibleName={t('changeLabel', { name })}
+            onPress={() => onAnswer(undefined)}
+          />
+        </WrapRow>
+        <RecentPickupBanner summary={summary} today={today} />
+        {!pickup.isQuantityKnown && (
+          <TextField
+            label={t('quantity')}
+            inputMode="decimal"
+            suffix={formatUnit(unit)}
+            value={quantityText}
+            errorMessage={isSubmitted ? pickup.quantityError : undefined}
+            onChangeText={text => onAnswer({ date, quantityText: text, isInRecount })}
+          />
+        )}
+        {pickup.recount && (
+          <RecountQuestion
+            recount={pickup.recount}
+            unit={unit}
+            today={today}
+            isIncluded={isInRecount ?? null}
+            errorMessage={
+              isRecountUnanswered ? i18n.t('stock:recountQuestion.required') : undefined
+            }
+            onChange={isIncluded => onAnswer({ date, quantityText, isInRecount: isIncluded })}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <>
+      {answers ? (
+        renderAnswers(answers)
+      ) : (
+        <View style={styles.inset}>
+          <AppText variant="secondary">{t('unrecorded')}</AppText>
+          <WrapRow>
+            <RowButton
+              label={t('today')}
+              accessibleName={t('todayLabel', { name })}
+              onPress={() => onAnswer({ date: today })}
+              style={styles.option}
+            />
+            <RowButton
+              label={t('anotherDay')}
+              accessibleName={t('anotherDayLabel', { name })}
+              onPress={() => setIsCalendarOpen(true)}
+              style={styles.option}
+            />
+          </WrapRow>
+        </View>
+      )}
+      <DateSheet
+        isOpen={isCalendarOpen}
+        title={i18n.t('pickup:dateQuestion')}
+        value={null}
+        maxDate={today}
+        onSelect={date => onAnswer({ date })}
+        onClose={() => setIsCalendarOpen(false)}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tints }) => ({
+  inset: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.inset,
+    backgroundColor: colors.inputBackground,
+  },
+  option: { paddingHorizontal: spacing.sm, backgroundColor: colors.surface },
+  answer: { gap: 0, paddingVertical: spacing.xs, paddingRight: 0, backgroundColor: tints.success },
+  answerText: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+}));

@@ -1,0 +1,69 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RemoveLinkButton } from './RemoveLinkButton';
+import { RowButton } from './RowButton';
+import { RowDetails } from './RowDetails';
+import type { ImportedScript } from '../../domain/importing/importedScript';
+import type { Medication } from '../../domain/medications/medication';
+import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
+import type { RepeatAnswers, UnmatchedRow } from '../../features/repeats/repeatRow';
+import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
+import { AppText } from '../../shared/ui/AppText';
+import { ListRow } from '../../shared/ui/ListRow';
+import { WrapRow } from '../../shared/ui/WrapRow';
+import { formatScriptTitle } from '../importing/formatScriptTitle';
+
+type RepeatQuestionRowProps = {
+  row: UnmatchedRow;
+  onAnswer: (answers: RepeatAnswers) => void;
+  onEdit: (imported: ImportedScript) => void;
+};
+
+/** Asks which medication a script is for, with nothing preselected. */
+export function RepeatQuestionRow({ row, onAnswer, onEdit }: RepeatQuestionRowProps) {
+  const { t } = useTranslation(['importing', 'review']);
+  const { item, imported, candidates, difference } = row;
+  const name = formatScriptTitle(item.request, imported.fields);
+
+  return (
+    <View>
+      <ListRow
+        icon={CircleQuestionMark}
+        tone="warning"
+        title={name}
+        subtitle={joinDetails(
+          imported.fields.prescriber,
+          difference && t(`review:target.differences.${difference}.title`),
+        )}
+      />
+      <RowDetails>
+        <AppText variant="secondary">
+          {t(candidates.length > 0 ? 'repeats.which' : 'repeats.noMatch')}
+        </AppText>
+        <WrapRow>
+          {candidates.map(({ summary: { medication } }) => (
+            <CandidateButton
+              key={medication.id}
+              medication={medication}
+              onPress={() => onAnswer({ medicationId: medication.id })}
+            />
+          ))}
+          <RowButton
+            label={t(candidates.length > 0 ? 'repeats.newOne' : 'repeats.add')}
+            onPress={() => onEdit(imported)}
+          />
+          <RemoveLinkButton scriptLink={item.request} name={name} />
+        </WrapRow>
+      </RowDetails>
+    </View>
+  );
+}
+
+type CandidateButtonProps = { medication: Medication; onPress: () => void };
+
+function CandidateButton({ medication, onPress }: CandidateButtonProps) {
+  const label = joinDetails(formatMedicationName(medication), useOwnerLabel(medication.profileId));
+  return <RowButton label={label} onPress={onPress} />;
+}

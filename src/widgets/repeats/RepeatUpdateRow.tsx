@@ -1,0 +1,143 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RemoveLinkButton } from './RemoveLinkButton';
+import { RepeatPickupQuestion } from './RepeatPickupQuestion';
+import { RowDetails } from './RowDetails';
+import type { ImportedScript } from '../../domain/importing/importedScript';
+import { describeRepeatCount, listRepeatChanges } from '../../features/repeats/listRepeatChanges';
+import type { RepeatAnswers, RepeatNotice, UpdateRow } from '../../features/repeats/repeatRow';
+import { selectToday } from '../../features/session/sessionSelectors';
+import { formatMedicationName } from '../../shared/format/formatText';
+import { minHeight, spacing } from '../../shared/theme/scales';
+import { AppText } from '../../shared/ui/AppText';
+import { Banner } from '../../shared/ui/Banner';
+import { Button } from '../../shared/ui/Button';
+import { ChipGroup } from '../../shared/ui/ChipGroup';
+import { FieldFrame } from '../../shared/ui/FieldFrame';
+import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+import { OptionRow } from '../../shared/ui/OptionRow';
+import { WrapRow } from '../../shared/ui/WrapRow';
+import { useAppSelector } from '../../store/hooks';
+
+type RepeatUpdateRowProps = {
+  row: UpdateRow;
+  isSubmitted: boolean;
+  onAnswer: (answers: RepeatAnswers) => void;
+  onEdit: (imported: ImportedScript) => void;
+};
+
+function getNoticeKey(notice: RepeatNotice) {
+  switch (notice) {
+    case 'readOnly':
+    case 'unconfirmed':
+    case 'duplicate':
+    case 'secondScript':
+      return `repeats.notices.${notice}` as const;
+    default:
+      return `scripts:saveMode.reasons.${notice}` as const;
+  }
+}
+
+/** A matched script, with only what it changes. */
+export function RepeatUpdateRow({ row, isSubmitted, onAnswer, onEdit }: RepeatUpdateRowProps) {
+  const { t } = useTranslation(['importing', 'review', 'scripts']);
+  const { item, imported, details, otherBrand, isSelected, notice, mode, modeOptions } = row;
+  const { medication } = row.summary;
+  const { answers } = item;
+  const name = formatMedicationName(medication);
+
+  return (
+    <View>
+      <OptionRow
+        role="checkbox"
+        leading={<MedicationAvatar medication={medication} size={minHeight.touchTarget} />}
+        title={name}
+        subtitle={
+          otherBrand ? t('review:target.otherBrand', { brand: otherBrand }) : details.prescriber
+        }
+        isSelected={isSelected}
+        onPress={() => onAnswer({ ...answers, isSelected: !isSelected })}
+      />
+      <RowDetails>
+        <WrapRow style={styles.changes}>
+          <RepeatChanges row={row} />
+          <Button
+            isSmall
+            variant="plain"
+            label={t('repeats.edit')}
+            accessibleName={t('repeats.editLabel', { name })}
+            onPress={() => onEdit(imported)}
+            style={styles.textButton}
+          />
+        </WrapRow>
+        <OtherChanges row={row} />
+        {notice && (
+          <Banner
+            tone={mode === 'keepBoth' ? 'accent' : 'warning'}
+            message={t(getNoticeKey(notice))}
+          />
+        )}
+        {isSelected && modeOptions.length > 0 && (
+          <FieldFrame hint={mode === 'replace' ? undefined : t(`scripts:saveMode.${mode}.detail`)}>
+            <ChipGroup
+              label={t('repeats.modes.label')}
+              options={modeOptions.map(value => ({ value, label: t(`repeats.modes.${value}`) }))}
+              value={mode}
+              onChange={saveMode => onAnswer({ ...answers, saveMode })}
+            />
+          </FieldFrame>
+        )}
+        {isSelected && row.pickup && (
+          <RepeatPickupQuestion
+            summary={row.summary}
+            pickup={row.pickup}
+            answers={answers.pickup}
+            isSubmitted={isSubmitted}
+            onAnswer={pickup => onAnswer({ ...answers, pickup })}
+          />
+        )}
+        {answers.medicationId !== undefined && (
+          <Button
+            isSmall
+            variant="neutral"
+            label={t('repeats.notThis')}
+            onPress={() => onAnswer({})}
+          />
+        )}
+        {!isSelected && imported.source === 'link' && (
+          <RemoveLinkButton scriptLink={item.request} name={name} />
+        )}
+      </RowDetails>
+    </View>
+  );
+}
+
+function RepeatChanges({ row }: Pick<RepeatUpdateRowProps, 'row'>) {
+  const { t } = useTranslation('importing', { keyPrefix: 'repeats.changes' });
+  const hasCode = row.details.code !== null;
+  if (row.mode !== 'replace') {
+    return (
+      <AppText variant="secondary">{t('sameRepeats', { count: row.details.repeatsLeft })}</AppText>
+    );
+  }
+  return (
+    <AppText variant="secondary">
+      {`${describeRepeatCount(row)} · `}
+      <AppText variant="secondaryStrong" color={hasCode ? 'success' : 'textSecondary'}>
+        {t(hasCode ? 'newCode' : 'noCode')}
+      </AppText>
+    </AppText>
+  );
+}
+
+function OtherChanges({ row }: Pick<RepeatUpdateRowProps, 'row'>) {
+  const changes = listRepeatChanges(row, useAppSelector(selectToday));
+  return changes.length > 0 ? <AppText variant="secondary">{changes.join('\n')}</AppText> : null;
+}
+
+const styles = StyleSheet.create({
+  // The margin absorbs the part of the button's touch target that exceeds one line of text.
+  changes: { justifyContent: 'space-between', rowGap: 0, marginVertical: -spacing.sm },
+  textButton: { paddingHorizontal: 0, borderRadius: 0 },
+});
