@@ -1,5 +1,5 @@
 import { createSamplePage, JAVASCRIPT_SHELL_PAGE } from './samples/createSamplePage';
-import { SAMPLE_SCRIPTS } from './samples/sampleLinks';
+import { NEXT_REPEATS, SAMPLE_SCRIPTS } from './samples/sampleLinks';
 import { getLocalDate } from '../src/domain/calendar/calendarDate';
 import type { UnusableStatus } from '../src/domain/scripts/codeCheck';
 import type { ClockService } from '../src/services/ClockService';
@@ -13,6 +13,8 @@ import {
 export class FakeScriptPageService implements ScriptPageService {
   page: 'active' | 'pending' | UnusableStatus | 'unreadable' = 'active';
   failure: 'none' | ScriptPageErrorCode = 'none';
+  /** Limits `failure` to the link with this code, unless it is empty. */
+  failingCode = '';
   /** Replaces the sample script's description, unless it is empty. */
   description = '';
   readonly requestedLinks: string[] = [];
@@ -21,14 +23,14 @@ export class FakeScriptPageService implements ScriptPageService {
 
   async fetchPage(link: string) {
     this.requestedLinks.push(link);
-    if (this.failure !== 'none') {
+    if (this.failure !== 'none' && link.includes(this.failingCode)) {
       throw new ScriptPageError(this.failure, `failure is set to "${this.failure}"`);
     }
     if (this.page === 'unreadable') {
       return JAVASCRIPT_SHELL_PAGE;
     }
     const script =
-      Object.values(SAMPLE_SCRIPTS).find(({ code }) => link.includes(code)) ??
+      [...Object.values(SAMPLE_SCRIPTS), ...NEXT_REPEATS].find(({ code }) => link.includes(code)) ??
       SAMPLE_SCRIPTS.atorvastatinRepeat;
     const description = this.description || script.description;
     return createSamplePage(

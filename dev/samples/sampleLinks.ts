@@ -21,6 +21,20 @@ export const SAMPLE_SCRIPTS = {
   },
 } satisfies Record<string, SampleScript>;
 
+/** The next repeat of each medication in the `repeatsDue` scenario. */
+export const NEXT_REPEATS: SampleScript[] = [
+  'LORSTAT TABLETS 40MG (ATORVASTATIN)',
+  'metformin hydrochloride 500 mg tablet, 30',
+  'sertraline 50 mg tablet, 30',
+  'APO-PERINDOPRIL TABLETS 5MG',
+  'furosemide 40 mg tablet, 30',
+  'pantoprazole 40 mg enteric tablet, 30',
+].map((description, index) => ({
+  code: createSampleCode(921 + index),
+  description,
+  repeatsLeft: 2,
+}));
+
 export function createSampleLink(code: string): string {
   return `https://ausscripts.erx.com.au/scripts/${code}`;
 }
@@ -35,6 +49,7 @@ export const SAMPLE_TEXTS = {
   severalMessages: Object.values(SAMPLE_SCRIPTS)
     .map(({ code }) => createSampleMessage(code))
     .join('\n\n'),
+  nextRepeats: NEXT_REPEATS.map(({ code }) => createSampleMessage(code)).join('\n\n'),
   bareToken: SAMPLE_SCRIPTS.sertralineOriginal.code,
   unrelatedMessage: 'Your appointment is on Friday at 10:30. Reply Y to confirm.',
   empty: '',

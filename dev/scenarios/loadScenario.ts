@@ -3,6 +3,7 @@ import { seedLapsedSubscription, seedSubscribedCarer } from './carerScenarios';
 import { createLongNamesScenario, seedMedicationList } from './medicationListScenarios';
 import type { Scenario } from './Scenario';
 import { seedFreeLimit } from './seedFreeLimit';
+import { seedRepeatsDue } from './seedRepeatsDue';
 import { seedShortages } from './seedShortages';
 import { createStore } from '../../src/app/createStore';
 import { getLocalDate } from '../../src/domain/calendar/calendarDate';
@@ -16,6 +17,7 @@ const SCENARIOS = {
   subscribedCarer: seedSubscribedCarer,
   boxDoseRaised: seedBoxDoseRaised,
   boxShortfall: seedBoxShortfall,
+  repeatsDue: seedRepeatsDue,
   shortages: seedShortages,
   lapsedSubscription: seedLapsedSubscription,
   medicationList: seedMedicationList,

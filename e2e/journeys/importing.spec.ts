@@ -12,8 +12,7 @@ test('a link pasted offline survives a restart and then updates its card', async
   await openPreview(page);
   await pressButton(page, /^1 script waiting/);
   await pressButton(page, 'Read script');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Not now');
+  await pressButton(page, 'Save repeat');
   await pressButton(page, /^Atorvastatin/);
   await openTab(page, 'Scripts');
 
@@ -45,8 +44,7 @@ test('a link shared over a sheet returns to that sheet', async ({ page }) => {
     SAMPLE_TEXTS.repeatMessage,
   );
   await pressButton(page, 'Read script');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Not now');
+  await pressButton(page, 'Save repeat');
   await pressButton(page, 'Save');
 
   await expectText(page, '11 days');

@@ -11,7 +11,6 @@ async function pasteRepeat(page: Page, description: string): Promise<void> {
   }, description);
   await pressButton(page, /^Paste an eScript link/);
   await pressButton(page, 'Paste');
-  await expectText(page, 'Check the details');
 }
 
 async function addRepeat(page: Page, scenario: ScenarioName, description: string): Promise<void> {
@@ -22,7 +21,8 @@ async function addRepeat(page: Page, scenario: ScenarioName, description: string
 
 defineState('match-other-profile-and-brand', async page => {
   await addRepeat(page, 'subscribedCarer', 'ELIQUIS TABLETS 5MG (APIXABAN)');
-  await expectText(page, 'This time as Eliquis');
+  await pressButton(page, /^Edit details/);
+  await expectText(page, 'Check the details');
 });
 
 defineState('match-likely', async page => {
@@ -52,8 +52,7 @@ defineState('match-typed-values', async page => {
 
 defineState('match-other-names', async page => {
   await addRepeat(page, 'freeLimit', 'LORSTAT TABLETS 40MG (ATORVASTATIN)');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Not now');
+  await pressButton(page, 'Save repeat');
   await pressButton(page, /^Atorvastatin/);
   await pressButton(page, 'More actions');
   await pressButton(page, /^Edit/);

@@ -104,7 +104,7 @@ for (const [state, pageName] of Object.entries({
     await openPreview(page, { scenario: 'freeLimit', 'scriptPages.page': pageName });
     await pressButton(page, 'Add medicine');
     await pressButton(page, /^Paste an eScript link/);
-    await fillField(page, 'Link, message or code', SAMPLE_TEXTS.repeatMessage);
+    await fillField(page, 'Link, message or code', SAMPLE_TEXTS.originalMessage);
     await pressButton(page, 'Read script');
     await expectText(page, 'Check the details');
   });

@@ -43,7 +43,7 @@ describe('a link for the same medication and prescriber', () => {
   it('supersedes the old script on the same card', async () => {
     await pasteText(SAMPLE_TEXTS.repeatMessage);
 
-    await pressButton('Save');
+    await pressButton('Save repeat');
 
     expect(await listStoredSummaries()).toMatchObject([
       {
@@ -99,10 +99,9 @@ describe('the Link screen', () => {
 
   it('returns to the remaining scripts after one of several is saved', async () => {
     await pasteText(SAMPLE_TEXTS.severalMessages);
-    await pressButton('Read next script');
+    await pressButton('Save repeat');
 
-    await pressButton('Save');
-    await pressButton('Not now');
+    await pressButton('Back');
 
     expect(await screen.findByRole('heading', { name: '2 scripts waiting' })).toBeOnTheScreen();
   });
@@ -120,7 +119,7 @@ describe('a link that is pasted offline', () => {
 
     await pressButton('Try again');
 
-    expect(await screen.findByDisplayValue('Atorvastatin')).toBeOnTheScreen();
+    expect(await screen.findByRole('checkbox', { name: /^Atorvastatin/ })).toBeOnTheScreen();
   });
 
   it('gives its code to details that are typed', async () => {

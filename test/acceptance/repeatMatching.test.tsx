@@ -59,6 +59,7 @@ beforeEach(async () => {
 describe('a pasted repeat', () => {
   it('does not add the offered pickup to a corrected count', async () => {
     await launchAndPasteRepeat();
+    await pressButton(/^Edit details/);
     await fillField('Current stock', '48');
     await pressButton('Save');
 
@@ -72,6 +73,7 @@ describe('a pasted repeat', () => {
 
   it('loses its match when its name is corrected', async () => {
     await launchAndPasteRepeat();
+    await pressButton(/^Edit details/);
 
     await fillField('Name', 'Simvastatin');
 
@@ -156,6 +158,7 @@ describe('a repeat with several profiles', () => {
   it('creates a medication for a chosen profile that has no match', async () => {
     await device.dispatch(switchProfile(PRIMARY_PROFILE_ID));
     await launchAndPasteRepeat();
+    await pressButton(/^Edit details/);
 
     await pressControl('radio', /^Mum$/);
     await fillField('Morning', '1');

@@ -31,7 +31,7 @@ async function saveSharedRepeat(): Promise<void> {
   // Long enough for a sheet that was closed to unmount.
   await act(() => jest.advanceTimersByTimeAsync(500));
   await pressButton('Read script');
-  await pressButton('Save');
+  await pressButton('Save repeat');
 }
 
 beforeEach(async () => {
@@ -72,7 +72,6 @@ describe('a share that is saved over a form', () => {
     await fillField(label, '11');
 
     await saveSharedRepeat();
-    await pressButton('Not now');
 
     expect(screen.getByLabelText(label)).toHaveDisplayValue('11');
   });
@@ -80,7 +79,10 @@ describe('a share that is saved over a form', () => {
   it('returns to Record Pickup after the offered pickup of another medication', async () => {
     await launchAndPress([/^Metformin/, /^Record pickup/]);
     await fillField('Still owed', '11');
-    await saveSharedRepeat();
+    await shareRepeat();
+    await pressButton('Read script');
+    await pressButton(/^Edit details/);
+    await pressButton('Save');
 
     await pressButton('Record pickup');
     await pressButton('Save pickup');
@@ -92,7 +94,6 @@ describe('a share that is saved over a form', () => {
     await launchAndPress([/^Atorvastatin/, /^More actions/, /^Edit/]);
     await fillField('Doctor', 'Dr Sample');
     await saveSharedRepeat();
-    await pressButton('Not now');
 
     await pressButton('Save');
 
@@ -105,7 +106,6 @@ describe('a share that is saved over a form', () => {
     await launchAndPress([/^Add medicine/, /^Paste an eScript/, /^Paste$/]);
 
     await saveSharedRepeat();
-    await pressButton('Not now');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sertraline');
   });
@@ -129,7 +129,7 @@ describe('a code that is added at the counter', () => {
     device.services.clipboard.text = SAMPLE_TEXTS.originalMessage;
     await launchAndPress([/pharmacy run/, /^Collect 2 items/, /^Add the link/, /^Paste$/]);
 
-    await pressButton('Save');
+    await pressButton('Save repeat');
 
     expect(await screen.findByText('1 of 2')).toBeVisible();
     expect(screen.getByText(SAMPLE_SCRIPTS.sertralineOriginal.code)).toBeVisible();

@@ -1,11 +1,12 @@
-import { importScriptLink, type LinkRequest } from './importScriptLink';
+import { importScriptLink } from './importScriptLink';
 import { readScriptLink } from './readScriptLink';
 import { createSampleLink, SAMPLE_SCRIPTS } from '../../../dev/samples/sampleLinks';
 import { addSampleMedication } from '../../../dev/samples/sampleThunks';
-import { type FakeScriptPageService } from '../../../dev/scriptPage.fake';
+import type { FakeScriptPageService } from '../../../dev/scriptPage.fake';
 import { exportBackupText, restoreBackupText } from '../../../test/backups';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { createSyncedPair, syncInOrder } from '../../../test/sync/syncDevices';
+import type { LinkRequest } from '../../domain/importing/linkDraft';
 import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
 import { findUsableScript } from '../../domain/scripts/scriptQueries';
 import { deleteMedication } from '../medications/medicationThunks';
@@ -36,7 +37,12 @@ describe.each(['dispensed', 'cancelled', 'ceased'] as const)(
     it('is unusable when it is pasted again offline', async () => {
       device.services.connectivity.isConnected = false;
 
-      expect(await importPage('active')).toEqual({ kind: 'unusable', status, imported: null });
+      expect(await importPage('active')).toEqual({
+        kind: 'unusable',
+        status,
+        fields: {},
+        imported: null,
+      });
     });
 
     it('is unusable as a bare token', async () => {

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy, uniqBy } from 'es-toolkit/array';
 
 import { findRepeatPickup } from './findRepeatPickup';
 import {
@@ -107,7 +107,9 @@ export function buildUpdateRows(
   sources: RepeatSources,
   context: ChangeContext,
 ): UpdateRow[] {
-  const orderedMatches = sortBy(matches, [
+  // A link without a token may lead to the same page as another link.
+  const distinctMatches = uniqBy(matches, ({ details, item }) => details.code ?? item.index);
+  const orderedMatches = sortBy(distinctMatches, [
     ({ details }) => details.expiryDate,
     ({ details }) => countSupplies(details),
     ({ item }) => -item.index,

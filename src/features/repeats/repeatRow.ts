@@ -90,6 +90,10 @@ export function isUnresolved(row: RepeatRow): row is UnmatchedRow | ProblemRow {
   return ['unmatched', 'incomplete', 'fetchFailed', 'rejected'].includes(row.kind);
 }
 
+export function isSkipped(row: RepeatRow): row is ProblemRow {
+  return row.kind === 'unusable' || row.kind === 'alreadySaved';
+}
+
 export function listSelectedRows(rows: readonly RepeatRow[]): UpdateRow[] {
   return rows.filter(row => row.kind === 'update').filter(row => row.isSelected);
 }

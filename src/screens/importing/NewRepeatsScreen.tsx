@@ -6,6 +6,7 @@ import type { ImportedScript } from '../../domain/importing/importedScript';
 import { useAction } from '../../features/actions/useAction';
 import { useImportNavigation } from '../../features/importing/useImportNavigation';
 import {
+  isSkipped,
   isUnresolved,
   listSelectedRows,
   type ProblemRow,
@@ -44,7 +45,7 @@ export function NewRepeatsScreen({ navigation, route }: StackScreenProps<'NewRep
   const pendingCount = rows.filter(row => row.kind === 'pending').length;
   const updateRows = rows.filter(row => row.kind === 'update');
   const unresolvedRows = rows.filter(isUnresolved);
-  const skippedRows = rows.filter(row => row.kind === 'unusable' || row.kind === 'alreadySaved');
+  const skippedRows = rows.filter(isSkipped);
   const selectedRows = listSelectedRows(rows);
   const incompleteRow = selectedRows.find(
     ({ item, pickup }) => item.answers.pickup && pickup?.draft === null,
@@ -76,9 +77,10 @@ export function NewRepeatsScreen({ navigation, route }: StackScreenProps<'NewRep
     }
   }
 
-  function editDetails({ request, answers }: RepeatItem, imported: ImportedScript) {
+  function editDetails({ index, request, answers }: RepeatItem, imported: ImportedScript) {
     const medicationId = answers.medicationId ?? request.medicationId;
-    openReview({ ...request, medicationId }, imported, rows.length > 1 ? 0 : earlierStepCount + 1);
+    const hasOtherScripts = rows.some(row => row.item.index !== index && !isSkipped(row));
+    openReview({ ...request, medicationId }, imported, hasOtherScripts ? 0 : earlierStepCount + 1);
   }
 
   function renderRow(row: UpdateRow | UnmatchedRow | ProblemRow) {
