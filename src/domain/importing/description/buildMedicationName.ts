@@ -1,4 +1,5 @@
 import { findForm } from './formKeywords';
+import { appendFormVariant } from './formVariants';
 import { MAX_NAME_LENGTH } from '../../limits';
 
 const RELEASE_ABBREVIATIONS: [RegExp, string][] = [
@@ -9,7 +10,7 @@ const RELEASE_ABBREVIATIONS: [RegExp, string][] = [
 ];
 export const RELEASE_FORM_PATTERN = /\b(XR|SR|MR|CR|ER|XL|LA|CD)\b/i;
 const FORM_QUALIFIER_PATTERN =
-  /^\(?(oral|eye|ear|nasal|topical|transdermal|chewable|for|film|enteric|coated|(film|enteric)-coated|[-,:(]*)\)?$/i;
+  /^\(?(oral|eye|ear|eye\/ear|nasal|nose|topical|transdermal|chewable|for|film|enteric|coated|(film|enteric)-coated|[-,:(]*)\)?$/i;
 const INGREDIENT_PATTERN = /\((?!as |blister|bottle|pack|r?pbs)[a-z][a-z /+&,-]{3,}\)/i;
 const NAME_PATTERN = /^[a-zà-ÿ][a-zà-ÿ\d ()+&/'.,-]+$/i;
 const ACRONYM_PATTERN = /^(CFC|HCT|ODT)$/;
@@ -55,8 +56,8 @@ export function abbreviateReleaseForm(description: string): string {
 }
 
 /**
- * Builds the name from the text on each side of the strength. It keeps the release form, because
- * a modified-release product must never match the plain one.
+ * Builds the name from the text on each side of the strength. It keeps the release form and the
+ * form's variant, because such a product must never match the plain one.
  */
 export function buildMedicationName(head: string, tail: string): string | undefined {
   const baseName = removeFormPhrase(head)
@@ -69,6 +70,7 @@ export function buildMedicationName(head: string, tail: string): string | undefi
     ? undefined
     : RELEASE_FORM_PATTERN.exec(`${head} ${tail}`)?.[0].toUpperCase();
   const ingredient = INGREDIENT_PATTERN.exec(tail)?.[0];
-  const name = [baseName, releaseForm, ingredient].filter(Boolean).join(' ');
-  return name.length <= MAX_NAME_LENGTH ? normalizeCase(name) : undefined;
+  const productName = normalizeCase([baseName, releaseForm, ingredient].filter(Boolean).join(' '));
+  const name = appendFormVariant(productName, `${head} ${tail}`);
+  return name.length <= MAX_NAME_LENGTH ? name : undefined;
 }

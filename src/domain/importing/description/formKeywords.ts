@@ -4,7 +4,10 @@ import type { MedicationForm } from '../../medications/medication';
 // injection" is not a liquid.
 const FORM_PATTERNS: [MedicationForm, RegExp][] = [
   ['other', /\b(nebules?|nebuliser|ampoules?|spray)\b/i],
-  ['inhaler', /\b(inh|inhal|inhalation|[a-z]{2,5}halers?|ellipta|respimat|mdi|puffer)\b/i],
+  [
+    'inhaler',
+    /\b(inh|inhal|inhalation|[a-z]{2,5}halers?|ellipta|genuair|respimat|spiromax|mdi|puffer)\b/i,
+  ],
   ['tablet', /\b(tab|tablet|cap|capsule|caplet|wafer)s?\b/i],
   ['patch', /\bpatch(es)?\b/i],
   ['pen', /\b(pens?|flexpen|flextouch|kwikpen|penfill|solostar|cartridges?)\b/i],

@@ -48,11 +48,16 @@ function parseAlias({ strength, form }: Medication, alias: string): Product {
 }
 
 /** Returns the product of the medication's name, then that of each alias. */
+function parseSavedProducts(medication: Medication): [Product, ...Product[]] {
+  const product = parseProduct(medication);
+  const aliases = medication.aliases.map(alias => parseAlias(medication, alias));
+  // A confirmed script shows which variant a name without one stands for.
+  const { formVariant } = [product, ...aliases].find(saved => saved.formVariant) ?? product;
+  return [{ ...product, formVariant }, ...aliases];
+}
+
 function listSavedProducts(medication: Medication): [Product, ...Product[]] {
-  const products = productCache.get(medication) ?? [
-    parseProduct(medication),
-    ...medication.aliases.map(alias => parseAlias(medication, alias)),
-  ];
+  const products = productCache.get(medication) ?? parseSavedProducts(medication);
   productCache.set(medication, products);
   return products;
 }

@@ -1,14 +1,22 @@
 import { isSubset } from 'es-toolkit/array';
 
 import { compareStrengths, type Strength } from './compareStrengths';
-import { DISTINCT_SALTS, FORM_VARIANTS, SALTS } from './nameVocabulary';
+import { DISTINCT_SALTS, SALTS } from './nameVocabulary';
 import { isSameTerm, type NameTerm } from './parseNameTerms';
 import type { Product } from './parseProduct';
+import { isSameFormVariant } from '../../importing/description/formVariants';
 import type { MedicationForm } from '../medication';
 
 /** A reason why a script may not be for a medication. */
 export type Difference =
-  'name' | 'form' | 'strength' | 'releaseForm' | 'salt' | 'unknownStrength' | 'brand';
+  | 'name'
+  | 'form'
+  | 'strength'
+  | 'formVariant'
+  | 'releaseForm'
+  | 'salt'
+  | 'unknownStrength'
+  | 'brand';
 
 /** A script may call a pen an injection, and an injection may have been saved as `other`. */
 const COMPATIBLE_FORMS: readonly (readonly MedicationForm[])[] = [
@@ -35,11 +43,11 @@ function listAllTerms({ terms, ingredient }: Product): NameTerm[] {
   return ingredient ? [...terms, ingredient] : terms;
 }
 
-/** True when each product has a word of `vocabulary` that the other lacks. */
-function hasConflict(left: Product, right: Product, vocabulary: ReadonlySet<string>): boolean {
-  const hasOwnWord = (product: Product, other: Product) =>
-    product.words.some(word => vocabulary.has(word) && !other.words.includes(word));
-  return hasOwnWord(left, right) && hasOwnWord(right, left);
+/** True when each product has a salt that the other lacks. */
+function hasSaltConflict(left: Product, right: Product): boolean {
+  const hasOwnSalt = (product: Product, other: Product) =>
+    product.words.some(word => SALTS.has(word) && !other.words.includes(word));
+  return hasOwnSalt(left, right) && hasOwnSalt(right, left);
 }
 
 function isSameSalt(left: Product, right: Product): boolean {
@@ -47,16 +55,14 @@ function isSameSalt(left: Product, right: Product): boolean {
     .filter(word => right.words.includes(word))
     .flatMap(word => DISTINCT_SALTS.get(word) ?? []);
   return (
-    !hasConflict(left, right, SALTS) &&
+    !hasSaltConflict(left, right) &&
     distinctSalts.every(salt => left.words.includes(salt) === right.words.includes(salt))
   );
 }
 
 function isSameForm(left: Product, right: Product): boolean {
   const forms = [left.form, right.form].filter(form => form !== undefined);
-  const isCompatible =
-    new Set(forms).size < 2 || COMPATIBLE_FORMS.some(group => isSubset(group, forms));
-  return isCompatible && !hasConflict(left, right, FORM_VARIANTS);
+  return new Set(forms).size < 2 || COMPATIBLE_FORMS.some(group => isSubset(group, forms));
 }
 
 /** Scripts by ingredient call every kind MR. Two named kinds, such as SR and XR, are two products. */
@@ -84,6 +90,7 @@ export function listDifferences(saved: Product, incoming: Product): Difference[]
     ['name', !sharedTerm],
     ['form', !isSameForm(saved, incoming)],
     ['strength', strengthComparison === 'different'],
+    ['formVariant', !isSameFormVariant(saved.formVariant, incoming.formVariant)],
     ['releaseForm', !isSameReleaseForm(saved, incoming)],
     ['salt', !isSameSalt(saved, incoming)],
     ['unknownStrength', strengthComparison === 'unknown'],

@@ -33,8 +33,8 @@ export const MANUFACTURERS = createWordSet(`
   viatris wgr winthrop zentiva
 `);
 
-/** These tell apart products that the app stores under one form. */
-export const FORM_VARIANTS = createWordSet('cream ointment gel lotion eye ear nasal');
+/** Where drops, a spray or an ointment are applied. */
+export const APPLICATION_SITES = createWordSet('eye ear nasal nose');
 
 /** Hydrates, coatings, packaging and conjunctions. */
 export const FILLER_WORDS = createWordSet(`

@@ -1,4 +1,10 @@
-import { CURRENT_NAMES, FILLER_WORDS, FORM_VARIANTS, MANUFACTURERS, SALTS } from './nameVocabulary';
+import {
+  CURRENT_NAMES,
+  FILLER_WORDS,
+  APPLICATION_SITES,
+  MANUFACTURERS,
+  SALTS,
+} from './nameVocabulary';
 import {
   abbreviateReleaseForm,
   RELEASE_FORM_PATTERN,
@@ -31,7 +37,7 @@ function isDescriptiveWord(word: string): boolean {
   return (
     FILLER_WORDS.has(word) ||
     MANUFACTURERS.has(word) ||
-    FORM_VARIANTS.has(word) ||
+    APPLICATION_SITES.has(word) ||
     RELEASE_FORM_PATTERN.test(word) ||
     findForm(word) !== undefined
   );

@@ -2,6 +2,7 @@ import { parseStrength, type Strength } from './compareStrengths';
 import { findCatalogProduct } from './findCatalogProduct';
 import { listWords, type NameTerm, parseNameTerm, parseNameTerms } from './parseNameTerms';
 import { RELEASE_FORM_PATTERN } from '../../importing/description/buildMedicationName';
+import { findFormVariant } from '../../importing/description/formVariants';
 import { splitAtStrength } from '../../importing/description/splitAtStrength';
 import type { Medication, MedicationForm } from '../medication';
 
@@ -18,6 +19,7 @@ export type Product = {
   releaseForm: string | null;
   strength: Strength;
   form: MedicationForm | undefined;
+  formVariant: string | null;
 };
 
 const TRAILING_NUMBER_PATTERN = / \d[\d./]*$/;
@@ -55,5 +57,6 @@ export function parseProduct(fields: ProductFields): Product {
       (knownProduct?.isModifiedRelease ? 'mr' : null),
     strength,
     form: fields.form,
+    formVariant: findFormVariant(`${name} ${strengthText}`, fields.form),
   };
 }
