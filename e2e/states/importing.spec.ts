@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createSampleCode } from '../../dev/samples/createSampleCode';
-import { createSampleMessage } from '../../dev/samples/sampleLinks';
+import { createSampleMessage, SAMPLE_TEXTS } from '../../dev/samples/sampleLinks';
 import { defineState } from '../defineState';
 import { expectText, openPreview, pressButton } from '../preview';
 
@@ -40,11 +40,6 @@ const LINK_STATES: [name: string, options: FakeOptions, expectedText: string][] 
   ['offline', { 'connectivity.isConnected': 'false' }, 'Needs a connection'],
   ['timed-out', { 'scriptPages.failure': 'timeout' }, 'eRx took too long'],
   [
-    'several',
-    { scenario: 'subscribedCarer', 'clipboard.sampleName': 'severalMessages' },
-    '3 scripts waiting',
-  ],
-  [
     'already-saved',
     { 'clipboard.text': createSampleMessage(createSampleCode(1)) },
     'Already saved',
@@ -58,6 +53,15 @@ for (const [name, options, expectedText] of LINK_STATES) {
     await expectText(page, expectedText);
   });
 }
+
+defineState('link-several', async page => {
+  await openPreview(page, { scenario: 'subscribedCarer' });
+  await page.evaluate(
+    text => window.preview.services.incomingShares.shareText(text),
+    SAMPLE_TEXTS.severalMessages,
+  );
+  await expectText(page, 'Read 3 scripts');
+});
 
 defineState('home-link-draft', async page => {
   await pasteLink(page, { 'connectivity.isConnected': 'false' });

@@ -17,9 +17,9 @@ export function describeRepeatCount({ summary: { currentScript }, details }: Rep
   return previous === count ? t('sameRepeats', { count }) : t('repeats', { previous, next: count });
 }
 
-/** Describes what else a new script changes. The brand and the code have their own wording. */
+/** Describes what a new script changes besides the repeats and the code. */
 export function listRepeatChanges(
-  { summary, details }: RepeatMatch,
+  { summary, details, isBrandChanged }: RepeatMatch,
   today: CalendarDate,
 ): string[] {
   const { medication, currentScript } = summary;
@@ -27,6 +27,7 @@ export function listRepeatChanges(
   const isOtherPrescriber =
     normalizePrescriber(prescriber) !== normalizePrescriber(medication.prescriber);
   return compact([
+    isBrandChanged && t('brand'),
     isFirstSupplyPending && t('original'),
     expiryDate !== currentScript?.expiryDate &&
       t(expiryDate < today ? 'expired' : 'expiry', { date: formatDate(expiryDate, today) }),

@@ -1,22 +1,19 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatScriptTitle, getScriptEnding } from './formatScriptTitle';
+import { formatScriptTitle } from './formatScriptTitle';
+import { RemoveLinkButton } from './RemoveLinkButton';
 import { getLocalDate } from '../../domain/calendar/calendarDate';
 import type { LinkDraft } from '../../domain/importing/linkDraft';
 import { useAction } from '../../features/actions/useAction';
-import { assignLinkDraft, removeLinkDraft } from '../../features/importing/linkDraftThunks';
+import { assignLinkDraft } from '../../features/importing/linkDraftThunks';
 import { useImportTarget } from '../../features/importing/useImportTarget';
 import { selectHasSeveralProfiles } from '../../features/profiles/profileSelectors';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { formatDate } from '../../shared/format/formatDate';
 import { joinDetails } from '../../shared/format/formatText';
 import { spacing } from '../../shared/theme/scales';
-import { useIsLargeText } from '../../shared/theme/useIsLargeText';
-import { Button } from '../../shared/ui/Button';
-import { IconButton } from '../../shared/ui/IconButton';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
@@ -49,11 +46,7 @@ function LinkDraftRow({ draft, onPress }: LinkDraftRowProps) {
   const { t } = useTranslation('importing', { keyPrefix: 'drafts' });
   const today = useAppSelector(selectToday);
   const { medication } = useImportTarget(draft.medicationId);
-  const { runUndoableAction } = useAction();
-  const isLargeText = useIsLargeText();
   const date = formatDate(getLocalDate(draft.createdAt), today);
-  const removeLabel = t('removeLabel', { ending: getScriptEnding(draft) });
-  const removeDraft = () => runUndoableAction(removeLinkDraft(draft), t('removed'));
 
   return (
     <ListRow
@@ -61,19 +54,7 @@ function LinkDraftRow({ draft, onPress }: LinkDraftRowProps) {
       title={formatScriptTitle(draft)}
       subtitle={joinDetails(medication?.name, t('added', { date }))}
       onPress={onPress}
-      actions={
-        isLargeText ? (
-          <Button
-            isSmall
-            variant="neutral"
-            label={t('remove')}
-            accessibleName={removeLabel}
-            onPress={removeDraft}
-          />
-        ) : (
-          <IconButton variant="surface" icon={X} label={removeLabel} onPress={removeDraft} />
-        )
-      }
+      actions={<RemoveLinkButton scriptLink={draft} />}
     />
   );
 }

@@ -8,7 +8,7 @@ import type { PickupAnswers, RepeatPickup } from '../../features/repeats/findRep
 import { selectToday } from '../../features/session/sessionSelectors';
 import { formatDate } from '../../shared/format/formatDate';
 import { formatQuantity, formatUnit } from '../../shared/format/formatQuantity';
-import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
+import { formatMedicationName } from '../../shared/format/formatText';
 import { radius, spacing } from '../../shared/theme/scales';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
@@ -49,12 +49,16 @@ export function RepeatPickupQuestion({
     return (
       <>
         <WrapRow style={[styles.inset, styles.answer]}>
-          <AppText variant="secondaryStrong" color="success" style={styles.answerText}>
-            {joinDetails(
-              date === today ? t('today') : t('onDate', { date: formatDate(date, today) }),
-              quantity,
-            )}
-          </AppText>
+          <View accessible style={styles.answerText}>
+            <AppText variant="secondaryStrong" color="success">
+              {date === today ? t('today') : t('onDate', { date: formatDate(date, today) })}
+            </AppText>
+            {quantity ? (
+              <AppText variant="secondary" color="success">
+                {quantity}
+              </AppText>
+            ) : null}
+          </View>
           <Button
             isSmall
             variant="plain"
@@ -96,7 +100,7 @@ export function RepeatPickupQuestion({
         renderAnswers(answers)
       ) : (
         <View style={styles.inset}>
-          <AppText variant="secondary">{t('unrecorded')}</AppText>
+          <AppText variant="caption">{t('unrecorded')}</AppText>
           <WrapRow>
             <RowButton
               label={t('today')}

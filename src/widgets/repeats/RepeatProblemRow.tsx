@@ -6,7 +6,7 @@ import TicketX from 'lucide-react-native/icons/ticket-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
 
-import { RemoveLinkButton } from './RemoveLinkButton';
+import { RemoveLinkButton } from '../importing/RemoveLinkButton';
 import { RowButton } from './RowButton';
 import { RowDetails } from './RowDetails';
 import type { ImportedFields, ImportedScript } from '../../domain/importing/importedScript';
@@ -82,7 +82,11 @@ export function RepeatProblemRow({ row, onRetry, onEdit }: RepeatProblemRowProps
 
   return (
     <View>
-      <ListRow title={name} {...rowProps} />
+      <ListRow
+        title={name}
+        actions={isRemovable && <RemoveLinkButton scriptLink={request} />}
+        {...rowProps}
+      />
       {(isRetryable || imported) && (
         <RowDetails>
           <WrapRow>
@@ -90,7 +94,6 @@ export function RepeatProblemRow({ row, onRetry, onEdit }: RepeatProblemRowProps
             {imported && editLabel ? (
               <RowButton label={editLabel} onPress={() => onEdit(imported)} />
             ) : null}
-            {isRemovable && <RemoveLinkButton scriptLink={request} name={name} />}
           </WrapRow>
         </RowDetails>
       )}

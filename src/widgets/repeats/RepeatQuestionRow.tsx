@@ -2,7 +2,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RemoveLinkButton } from './RemoveLinkButton';
+import { RemoveLinkButton } from '../importing/RemoveLinkButton';
 import { RowButton } from './RowButton';
 import { RowDetails } from './RowDetails';
 import type { ImportedScript } from '../../domain/importing/importedScript';
@@ -25,18 +25,18 @@ type RepeatQuestionRowProps = {
 export function RepeatQuestionRow({ row, onAnswer, onEdit }: RepeatQuestionRowProps) {
   const { t } = useTranslation(['importing', 'review']);
   const { item, imported, candidates, difference } = row;
-  const name = formatScriptTitle(item.request, imported.fields);
 
   return (
     <View>
       <ListRow
         icon={CircleQuestionMark}
         tone="warning"
-        title={name}
+        title={formatScriptTitle(item.request, imported.fields)}
         subtitle={joinDetails(
           imported.fields.prescriber,
           difference && t(`review:target.differences.${difference}.title`),
         )}
+        actions={<RemoveLinkButton scriptLink={item.request} />}
       />
       <RowDetails>
         <AppText variant="secondary">
@@ -54,7 +54,6 @@ export function RepeatQuestionRow({ row, onAnswer, onEdit }: RepeatQuestionRowPr
             label={t(candidates.length > 0 ? 'repeats.newOne' : 'repeats.add')}
             onPress={() => onEdit(imported)}
           />
-          <RemoveLinkButton scriptLink={item.request} name={name} />
         </WrapRow>
       </RowDetails>
     </View>

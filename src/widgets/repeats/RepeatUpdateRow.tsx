@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RemoveLinkButton } from './RemoveLinkButton';
+import { RepeatChanges } from './RepeatChanges';
 import { RepeatPickupQuestion } from './RepeatPickupQuestion';
 import { RowDetails } from './RowDetails';
 import type { ImportedScript } from '../../domain/importing/importedScript';
-import { describeRepeatCount, listRepeatChanges } from '../../features/repeats/listRepeatChanges';
 import type { RepeatAnswers, RepeatNotice, UpdateRow } from '../../features/repeats/repeatRow';
-import { selectToday } from '../../features/session/sessionSelectors';
 import { formatMedicationName } from '../../shared/format/formatText';
 import { minHeight, spacing } from '../../shared/theme/scales';
-import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { ChipGroup } from '../../shared/ui/ChipGroup';
@@ -18,7 +15,7 @@ import { FieldFrame } from '../../shared/ui/FieldFrame';
 import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
 import { OptionRow } from '../../shared/ui/OptionRow';
 import { WrapRow } from '../../shared/ui/WrapRow';
-import { useAppSelector } from '../../store/hooks';
+import { RemoveLinkButton } from '../importing/RemoveLinkButton';
 
 type RepeatUpdateRowProps = {
   row: UpdateRow;
@@ -71,7 +68,6 @@ export function RepeatUpdateRow({ row, isSubmitted, onAnswer, onEdit }: RepeatUp
             style={styles.textButton}
           />
         </WrapRow>
-        <OtherChanges row={row} />
         {notice && (
           <Banner
             tone={mode === 'keepBoth' ? 'accent' : 'warning'}
@@ -106,38 +102,21 @@ export function RepeatUpdateRow({ row, isSubmitted, onAnswer, onEdit }: RepeatUp
           />
         )}
         {!isSelected && imported.source === 'link' && (
-          <RemoveLinkButton scriptLink={item.request} name={name} />
+          <RemoveLinkButton isLabelled scriptLink={item.request} />
         )}
       </RowDetails>
     </View>
   );
 }
 
-function RepeatChanges({ row }: Pick<RepeatUpdateRowProps, 'row'>) {
-  const { t } = useTranslation('importing', { keyPrefix: 'repeats.changes' });
-  const hasCode = row.details.code !== null;
-  if (row.mode !== 'replace') {
-    return (
-      <AppText variant="secondary">{t('sameRepeats', { count: row.details.repeatsLeft })}</AppText>
-    );
-  }
-  return (
-    <AppText variant="secondary">
-      {`${describeRepeatCount(row)} · `}
-      <AppText variant="secondaryStrong" color={hasCode ? 'success' : 'textSecondary'}>
-        {t(hasCode ? 'newCode' : 'noCode')}
-      </AppText>
-    </AppText>
-  );
-}
-
-function OtherChanges({ row }: Pick<RepeatUpdateRowProps, 'row'>) {
-  const changes = listRepeatChanges(row, useAppSelector(selectToday));
-  return changes.length > 0 ? <AppText variant="secondary">{changes.join('\n')}</AppText> : null;
-}
-
 const styles = StyleSheet.create({
   // The margin absorbs the part of the button's touch target that exceeds one line of text.
-  changes: { justifyContent: 'space-between', rowGap: 0, marginVertical: -spacing.sm },
+  changes: {
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    rowGap: 0,
+    marginTop: -spacing.md,
+    marginBottom: -spacing.sm,
+  },
   textButton: { paddingHorizontal: 0, borderRadius: 0 },
 });
