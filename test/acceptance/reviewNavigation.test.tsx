@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { SAMPLE_SCRIPTS, SAMPLE_TEXTS } from '../../dev/samples/sampleLinks';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { fillField, pressButton } from '../renderApp';
-import { createShareDevice, launchAndPress, saveSharedRepeat, shareRepeat } from '../shareSteps';
+import {
+  createShareDevice,
+  launchAndPress,
+  saveSharedRepeat,
+  shareRepeat,
+  type Step,
+} from '../shareSteps';
 
 const SHARED_SCRIPT = SAMPLE_SCRIPTS.atorvastatinRepeat;
 
