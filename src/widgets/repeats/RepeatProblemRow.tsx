@@ -6,7 +6,6 @@ import TicketX from 'lucide-react-native/icons/ticket-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
 
-import { RemoveLinkButton } from '../importing/RemoveLinkButton';
 import { RowButton } from './RowButton';
 import { RowDetails } from './RowDetails';
 import type { ImportedFields, ImportedScript } from '../../domain/importing/importedScript';
@@ -16,6 +15,7 @@ import { i18n } from '../../shared/i18n/i18n';
 import { ListRow, type ListRowProps } from '../../shared/ui/ListRow';
 import { WrapRow } from '../../shared/ui/WrapRow';
 import { formatScriptTitle } from '../importing/formatScriptTitle';
+import { RemoveLinkButton } from '../importing/RemoveLinkButton';
 
 const t = i18n.getFixedT(null, ['importing', 'common', 'review']);
 

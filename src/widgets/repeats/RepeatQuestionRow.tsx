@@ -2,7 +2,6 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RemoveLinkButton } from '../importing/RemoveLinkButton';
 import { RowButton } from './RowButton';
 import { RowDetails } from './RowDetails';
 import type { ImportedScript } from '../../domain/importing/importedScript';
@@ -14,6 +13,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { ListRow } from '../../shared/ui/ListRow';
 import { WrapRow } from '../../shared/ui/WrapRow';
 import { formatScriptTitle } from '../importing/formatScriptTitle';
+import { RemoveLinkButton } from '../importing/RemoveLinkButton';
 
 type RepeatQuestionRowProps = {
   row: UnmatchedRow;
