@@ -9,6 +9,7 @@ import { formatMedicationName } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
+import { logError } from '../errorLog/logError';
 import { selectActiveProfileId } from '../profiles/profileSelectors';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 
@@ -56,9 +57,13 @@ export function queueLinksInText(text: string): AppThunk<Promise<LinkDraft[]>> {
 export function queueClipboardLinks(): AppThunk<Promise<LinkDraft[]>> {
   return async (dispatch, _getState, { clipboard }) => {
     // iOS asks the user before it lets an app paste, so this call has no timeout.
-    const text = await clipboard.readText();
-    if (text.trim() === '') {
-      const message = i18n.t('importing:link.errors.clipboardEmpty');
+    const text = await clipboard.readText().catch(error => {
+      dispatch(logError('readClipboard', error));
+      return null;
+    });
+    if (!text?.trim()) {
+      const errorKey = text === null ? 'clipboardFailed' : 'clipboardEmpty';
+      const message = i18n.t(`importing:link.errors.${errorKey}`);
       dispatch(toastShown({ message, isError: true }));
       return [];
     }
