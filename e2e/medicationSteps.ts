@@ -35,6 +35,20 @@ export async function chooseFrequency(page: Page, name: string): Promise<void> {
   await chooseOption(page, name);
 }
 
+export async function chooseDosageForm(page: Page, name: string): Promise<void> {
+  await pressButton(page, /, Form$/);
+  await chooseOption(page, name);
+}
+
+/** Types `query` as the name, and presses the first suggestion that starts with `name`. */
+export async function chooseSuggestion(page: Page, query: string, name: string): Promise<void> {
+  await fillField(page, 'Name', query);
+  await page
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .first()
+    .click();
+}
+
 export function scrollToHeading(page: Page, name: string): Promise<void> {
   return page
     .getByRole('heading', { name, exact: true })

@@ -42,6 +42,8 @@ export const SAMPLE_DETAILS: MedicationDetails = {
   lowStockLevel: null,
   discardAfterDays: null,
   note: '',
+  directions: '',
+  purpose: '',
 };
 
 /** Five repeats of 30, with no code, expiring in 300 days. */

@@ -36,7 +36,7 @@ defineState('count-in-review', async page => {
   await openBlankReview(page);
   await fillTypicalMedication(page);
   await markTaken(page, 'Morning');
-  await scrollToHeading(page, 'Stock');
+  await scrollToHeading(page, 'Dose');
 });
 
 defineState('count-use-by', async page => {

@@ -1,6 +1,7 @@
 import { SAMPLE_TEXTS } from '../../dev/samples/sampleLinks';
 import { defineState } from '../defineState';
 import {
+  chooseDosageForm,
   chooseFrequency,
   chooseOption,
   fillTypicalMedication,
@@ -34,7 +35,7 @@ defineState('review-weekdays', async page => {
 
 defineState('review-inhaler-stock', async page => {
   await openBlankReview(page);
-  await chooseOption(page, 'Inhaler');
+  await chooseDosageForm(page, 'Inhaler');
   await fillField(page, 'Morning', '4');
   await fillField(page, 'Each inhaler holds', '120');
   await fillField(page, 'Unopened', '1');

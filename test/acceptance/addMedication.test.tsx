@@ -14,6 +14,11 @@ async function fillTypicalValues() {
   await fillField('Current stock', '28');
 }
 
+async function chooseDosageForm(name: string) {
+  await pressButton(/, Form$/);
+  await pressControl('radio', name);
+}
+
 async function expectSavedCard(name: RegExp) {
   await pressButton('Save');
   expect(await screen.findByRole('button', { name: /^Metformin/ })).toHaveAccessibleName(name);
@@ -44,7 +49,7 @@ describe('adding a medication by hand', () => {
   });
 
   it('counts an inhaler as unopened ones plus the open one', async () => {
-    await pressControl('radio', 'Inhaler');
+    await chooseDosageForm('Inhaler');
     await fillField('Morning', '4');
     await fillField('Each inhaler holds', '120');
     await fillField('Unopened', '1');
@@ -54,7 +59,7 @@ describe('adding a medication by hand', () => {
   });
 
   it('marks the forecast of drops as approximate', async () => {
-    await pressControl('radio', 'Drops');
+    await chooseDosageForm('Drops');
     await fillField('Bedtime', '1');
     await fillField('Each bottle holds', '50');
     await fillField('Unopened', '1');

@@ -106,7 +106,8 @@ export const medicationSchema = medicationDetailsSchema.extend({
 });
 
 /** The fields that the user edits in Review. */
-export type MedicationDetails = z.infer<typeof medicationDetailsSchema>;
+export type MedicationDetails = z.infer<typeof medicationDetailsSchema> &
+  Pick<Medication, 'directions' | 'purpose'>;
 export type Medication = z.infer<typeof medicationSchema>;
 
 export function isActiveMedication(medication: Medication): boolean {

@@ -45,8 +45,6 @@ function createMedication(
     aliases: [],
     avatar: chooseAvatar(existingAvatars),
     isExcludedFromBox: false,
-    directions: '',
-    purpose: '',
     snoozes: [],
     archivedDate: null,
     createdAt: context.timestamp,

@@ -108,7 +108,10 @@ export function createReviewSchema(values: ReviewValues, context: ReviewContext)
     .object({
       name: createTextInput().min(1, i18n.t('review:medication.nameRequired')),
       ingredient: createTextInput(),
-      strength: createTextInput(),
+      strength: createTextInput().min(
+        context.template ? 1 : 0,
+        i18n.t('review:medication.strengthRequired'),
+      ),
       prescriber: ignoreUnless(values.isPrescription, createTextInput()),
       usesPerUnit: ignoreUnless(
         isContainerForm(rules.form) || rules.isDiscardedAfterOpening,
@@ -119,6 +122,8 @@ export function createReviewSchema(values: ReviewValues, context: ReviewContext)
       lowStockLevel: createLowStockInput(values.dose),
       leadDays: allowBlank(createIntegerInput(MIN_LEAD_DAYS, MAX_LEAD_DAYS)),
       note: createTextInput(MAX_NOTE_LENGTH),
+      directions: createTextInput(),
+      purpose: createTextInput(),
       dose: createDoseSchema(values, createDoseContext(summary, today)),
       count: createCountSchema(values.count, rules, today),
       script: ignoreUnless(

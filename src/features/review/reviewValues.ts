@@ -1,9 +1,12 @@
+import { pick } from 'es-toolkit/object';
+
 import { createScriptValues, type ScriptValues } from './scriptValues';
 import type { ImportedScript } from '../../domain/importing/importedScript';
 import { inferIngredient } from '../../domain/medications/matching/inferIngredient';
 import {
   type DoseUnit,
   isActiveMedication,
+  type Medication,
   type MedicationForm,
   UNITS_BY_FORM,
 } from '../../domain/medications/medication';
@@ -29,6 +32,8 @@ export type ReviewValues = {
   lowStockLevel: string;
   leadDays: string;
   note: string;
+  directions: string;
+  purpose: string;
   dose: DoseValues;
   count: CountValues;
   script: ScriptValues;
@@ -44,6 +49,8 @@ export type ReviewSources = {
   editedScript: ResolvedScript | null;
   /** The user is adding a script, not merely typing a name that an existing medication has. */
   isScriptExpected: boolean;
+  /** The medication of which the user is adding another strength. */
+  template?: Medication;
 };
 
 export function getBaseScript({
@@ -67,8 +74,16 @@ export function isCountRequired({ mode, summary }: ReviewSources): boolean {
   return !summary || (mode === 'add' && !isActiveMedication(summary.medication));
 }
 
+/** Returns what two strengths of one product share. Each has its own dose, stock and script. */
+function pickTemplateValues(template: Medication): Partial<ReviewValues> {
+  return {
+    ...pick(template, ['name', 'ingredient', 'purpose', 'prescriber', 'isPrescription']),
+    dosageForm: pick(template, ['form', 'unit']),
+  };
+}
+
 export function createReviewValues(sources: ReviewSources): ReviewValues {
-  const { summary } = sources;
+  const { summary, template } = sources;
   const fields = sources.imported?.fields;
   const medication = summary?.medication;
   // A new script may be for another product, which the ingredient or strength of `medication` would hide.
@@ -91,9 +106,12 @@ export function createReviewValues(sources: ReviewSources): ReviewValues {
     lowStockLevel: formatQuantityInput(medication?.lowStockLevel, unit),
     leadDays: String(medication?.leadDays ?? ''),
     note: medication?.note ?? '',
+    directions: medication?.directions ?? '',
+    purpose: medication?.purpose ?? '',
     dose: createDoseValues(summary?.regimen ?? null, unit),
     count: createCountValues(isCountRequired(sources) ? null : summary),
     script: createScriptValues(getBaseScript(sources)),
+    ...(template && !medication && pickTemplateValues(template)),
   };
 }
 

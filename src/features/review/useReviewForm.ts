@@ -8,6 +8,7 @@ import { createReviewValues, type ReviewSources, type ReviewValues } from './rev
 import { useRepeatTarget } from './useRepeatTarget';
 import { pickChangedFields } from '../../domain/collections';
 import type { DraftTarget } from '../../domain/importing/linkDraft';
+import type { Medication } from '../../domain/medications/medication';
 import type { MedicationDraft } from '../../domain/medications/planMedicationSave';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { findActiveScript } from '../../domain/scripts/scriptQueries';
@@ -40,19 +41,20 @@ function createInitialSources(
   return { mode: 'edit', summary, imported: null, editedScript, isScriptExpected: false };
 }
 
-/** What is typed is for the profile on screen, but an imported script may be for any profile. */
+/** What is typed is for one profile, but an imported script may be for any. */
 function getOrigin(params: ReviewParams, profileId: string): DraftTarget {
-  return params.mode === 'add' && params.imported
+  const { medicationId } = params;
+  return params.mode === 'add'
     ? {
         profileId: params.profileId ?? profileId,
-        medicationId: params.medicationId,
-        isProfileChosen: params.isProfileChosen,
+        medicationId,
+        isProfileChosen: !params.imported || params.isProfileChosen,
       }
-    : { profileId, medicationId: params.medicationId, isProfileChosen: true };
+    : { profileId, medicationId, isProfileChosen: true };
 }
 
 /** `isSaving` suspends matching and prefilling, so that the form does not react to its own write. */
-export function useReviewForm(params: ReviewParams, isSaving: boolean) {
+export function useReviewForm(params: ReviewParams, isSaving: boolean, template?: Medication) {
   const { random } = useServices();
   const today = useAppSelector(selectToday);
   const allSummaries = useAppSelector(
@@ -64,9 +66,10 @@ export function useReviewForm(params: ReviewParams, isSaving: boolean) {
     allSummaries.find(summary => summary.medication.id === medicationId) ?? null;
 
   // A field counts as edited when it differs from what these sources prefill.
-  const [sources, setSources] = useState(() =>
-    createInitialSources(params, findSummary(params.medicationId)),
-  );
+  const [sources, setSources] = useState<ReviewSources>(() => ({
+    ...createInitialSources(params, findSummary(params.medicationId)),
+    template,
+  }));
   const [newMedicationValues, setNewMedicationValues] = useState<Partial<ReviewValues>>({});
   const [newMedicationId] = useState(() => createId(random));
 
@@ -84,8 +87,10 @@ export function useReviewForm(params: ReviewParams, isSaving: boolean) {
   });
   // Tablet is preselected, so it does not show that the user means tablets.
   const typedForm = dosageForm.form === 'tablet' ? undefined : dosageForm.form;
+  // Until it has a strength, another strength of a medication would match that medication.
+  const isStrengthPending = sources.template !== undefined && strength.trim() === '';
   const target = useRepeatTarget(
-    params.mode === 'add' ? allSummaries : [],
+    params.mode === 'add' && !isStrengthPending ? allSummaries : [],
     { form: typedForm, ...sources.imported?.fields, name, ingredient, strength, prescriber },
     getOrigin(params, sources.summary?.medication.profileId ?? activeProfileId),
   );

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { Medication } from '../../domain/medications/medication';
 import type { MedicationDraft } from '../../domain/medications/planMedicationSave';
 import { findUnrecordedScript } from '../../domain/scripts/scriptQueries';
 import { useAction } from '../../features/actions/useAction';
@@ -17,19 +18,18 @@ import type {
   RootStackParamList,
   StackScreenProps,
 } from '../../shared/navigation/routes';
-import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
-import { Button } from '../../shared/ui/Button';
 import { Dialog } from '../../shared/ui/Dialog';
 import { Screen } from '../../shared/ui/Screen';
-import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 import { useAppStore } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
+import { DetailsSection } from '../../widgets/review/DetailsSection';
 import { DoseSection } from '../../widgets/review/DoseSection';
 import { MedicationSection } from '../../widgets/review/MedicationSection';
+import { NextMedicationRows } from '../../widgets/review/NextMedicationRows';
 import { ProfileChoiceCard } from '../../widgets/review/ProfileChoiceCard';
 import { RepeatSection } from '../../widgets/review/RepeatSection';
-import { ReviewForecast } from '../../widgets/review/ReviewForecast';
+import { ReviewFooter } from '../../widgets/review/ReviewFooter';
 import { ScriptSection } from '../../widgets/review/ScriptSection';
 import { StockSection } from '../../widgets/review/StockSection';
 import { StrengthSheet } from '../../widgets/strength/StrengthSheet';
@@ -37,6 +37,11 @@ import { useStrengthQuestion } from '../../widgets/strength/useStrengthQuestion'
 
 /** `scriptId` is the script that the saved code superseded, whose pickup the app offers to record. */
 type SaveResult = RootStackParamList['RecordPickup'];
+
+type NextStep = 'close' | 'addAnother' | 'addStrength';
+
+/** What a form inherits from the one that was saved before it. */
+type InheritedValues = { profileId?: string; template?: Medication };
 
 function getTitleKey(params: ReviewParams) {
   if (params.mode === 'edit') {
@@ -48,14 +53,48 @@ function getTitleKey(params: ReviewParams) {
   return params.medicationId ? 'addScript' : 'add';
 }
 
-export function ReviewScreen({ navigation, route: { key, params } }: StackScreenProps<'Review'>) {
+export function ReviewScreen(props: StackScreenProps<'Review'>) {
+  const [formIndex, setFormIndex] = useState(0);
+  const [inheritedValues, setInheritedValues] = useState<InheritedValues>({});
+
+  function openNextForm(values: InheritedValues) {
+    setFormIndex(formIndex + 1);
+    setInheritedValues(values);
+  }
+
+  return (
+    <ReviewForm
+      key={formIndex}
+      {...props}
+      inheritedValues={inheritedValues}
+      onOpenNext={openNextForm}
+    />
+  );
+}
+
+type ReviewFormProps = StackScreenProps<'Review'> & {
+  inheritedValues: InheritedValues;
+  onOpenNext: (values: InheritedValues) => void;
+};
+
+function ReviewForm({
+  navigation,
+  route: { key, params },
+  inheritedValues: { template, ...inheritedParams },
+  onOpenNext,
+}: ReviewFormProps) {
   const { t } = useTranslation(['review', 'common', 'scripts']);
   const store = useAppStore();
   const { runAction, isPending } = useAction();
   const [saveResult, setSaveResult] = useState<SaveResult | null>(null);
+  const [nextStep, setNextStep] = useState<NextStep>('close');
   const isSaving = isPending || saveResult !== null;
-  const { form, context, target, newMedicationValues } = useReviewForm(params, isSaving);
-  const { isDirty, isSubmitted, errors } = form.formState;
+  const { form, context, target, newMedicationValues } = useReviewForm(
+    { ...params, ...inheritedParams },
+    isSaving,
+    template,
+  );
+  const { isDirty } = form.formState;
   const { imported, summary } = context;
   const titleKey = getTitleKey(params);
   const isScriptFirst = titleKey === 'addScript' || titleKey === 'editScript';
@@ -93,6 +132,11 @@ export function ReviewScreen({ navigation, route: { key, params } }: StackScreen
 
   const strengthQuestion = useStrengthQuestion(saveDraft);
 
+  function submitForm(step: NextStep) {
+    setNextStep(step);
+    return form.handleSubmit(strengthQuestion.submitDraft)();
+  }
+
   /** Names its own route, because a share may have opened a screen above it during the save. */
   function closeScreen() {
     const earlierStepCount = params.mode === 'add' ? (params.earlierStepCount ?? 0) : 0;
@@ -103,40 +147,30 @@ export function ReviewScreen({ navigation, route: { key, params } }: StackScreen
     });
   }
 
+  function runNextStep({ medicationId }: SaveResult) {
+    if (nextStep === 'close') {
+      closeScreen();
+      return;
+    }
+    const { medication } = requireSummary(store.getState(), medicationId);
+    onOpenNext({
+      profileId: medication.profileId,
+      template: nextStep === 'addStrength' ? medication : undefined,
+    });
+  }
+
   function openPickup(pickupParams: SaveResult) {
-    closeScreen();
+    runNextStep(pickupParams);
     navigation.push('RecordPickup', pickupParams);
   }
 
   // The screen closes in an effect, after `DiscardEditsGuard` has rendered without unsaved edits.
-  const closeAfterSave = useEffectEvent(closeScreen);
-  const shouldClose = saveResult !== null && !saveResult.scriptId;
+  const finishSave = useEffectEvent(runNextStep);
   useEffect(() => {
-    if (shouldClose) {
-      closeAfterSave();
+    if (saveResult && !saveResult.scriptId) {
+      finishSave(saveResult);
     }
-  }, [shouldClose]);
-
-  const hasFieldErrors = Object.keys(errors).length > 0;
-  const isBlocked = isSubmitted && (hasFieldErrors || target.decision === 'undecided');
-  // A field error announces itself.
-  useAnnouncement(isBlocked && !hasFieldErrors ? t('target.choiceRequired') : undefined);
-  const footer = (
-    <>
-      {isBlocked ? (
-        <AppText variant="secondaryStrong" color="danger" align="center">
-          {t(hasFieldErrors ? 'fixErrors' : 'target.choiceRequired')}
-        </AppText>
-      ) : (
-        <ReviewForecast context={context} />
-      )}
-      <Button
-        label={t('common:actions.save')}
-        isLoading={isPending}
-        onPress={form.handleSubmit(strengthQuestion.submitDraft)}
-      />
-    </>
-  );
+  }, [saveResult]);
 
   const repeatSection = (
     <RepeatSection target={target} context={context} newMedicationValues={newMedicationValues} />
@@ -147,7 +181,15 @@ export function ReviewScreen({ navigation, route: { key, params } }: StackScreen
       <Screen
         title={t(`titles.${titleKey}`)}
         subtitle={useOwnerLabel(context.profileId)}
-        footer={footer}
+        footer={
+          <ReviewFooter
+            context={context}
+            isChoiceRequired={target.decision === 'undecided'}
+            isPending={isPending}
+            onSave={() => submitForm('close')}
+            onAddAnother={titleKey === 'add' ? () => submitForm('addAnother') : undefined}
+          />
+        }
       >
         {imported && (
           <Banner
@@ -163,13 +205,22 @@ export function ReviewScreen({ navigation, route: { key, params } }: StackScreen
         <DoseSection key={summary?.medication.id} context={context} />
         <StockSection context={context} />
         {!isScriptFirst && <ScriptSection context={context} />}
-        {titleKey === 'add' && <ProfileChoiceCard target={target} />}
+        <DetailsSection context={context} />
+        {titleKey === 'add' && (
+          <>
+            <ProfileChoiceCard target={target} />
+            <NextMedicationRows
+              onAddAnother={() => submitForm('addAnother')}
+              onAddStrength={() => submitForm('addStrength')}
+            />
+          </>
+        )}
       </Screen>
       <StrengthSheet {...strengthQuestion.sheetProps} />
       <DiscardEditsGuard hasUnsavedEdits={isDirty && !saveResult} />
       {saveResult && (
         <Dialog
-          isOpen={!shouldClose}
+          isOpen={saveResult.scriptId !== undefined}
           title={t('pickupOffer.title')}
           message={t(
             saveResult.isAlreadyCounted ? 'pickupOffer.countedMessage' : 'pickupOffer.message',
@@ -177,7 +228,7 @@ export function ReviewScreen({ navigation, route: { key, params } }: StackScreen
           confirmLabel={t('common:actions.recordPickup')}
           cancelLabel={t('pickupOffer.decline')}
           onConfirm={() => openPickup(saveResult)}
-          onClose={closeScreen}
+          onClose={() => runNextStep(saveResult)}
         />
       )}
     </FormProvider>

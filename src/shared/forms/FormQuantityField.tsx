@@ -19,7 +19,7 @@ import { TextField, type TextFieldProps } from '../ui/TextField';
 
 type FormQuantityFieldProps = Pick<
   TextFieldProps,
-  'label' | 'aria-label' | 'hint' | 'placeholder' | 'status'
+  'label' | 'aria-label' | 'hint' | 'placeholder' | 'status' | 'isInline'
 > & {
   medication: SupplyUnits;
 };

@@ -14,6 +14,8 @@ type ChipProps = {
   isSelected: boolean;
   /** Shares out the spare width of its row. */
   isStretched?: boolean;
+  /** Has less padding, so that a row holds more short values. */
+  isCompact?: boolean;
   onPress: () => void;
 };
 
@@ -24,6 +26,7 @@ export function Chip({
   icon,
   isSelected,
   isStretched,
+  isCompact,
   onPress,
 }: ChipProps) {
   const styles = useStyles();
@@ -34,7 +37,12 @@ export function Chip({
       aria-label={accessibleName}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected, isStretched && styles.stretched]}
+      style={[
+        styles.chip,
+        isSelected && styles.selected,
+        isStretched && styles.stretched,
+        isCompact && styles.compact,
+      ]}
     >
       {icon && <Icon icon={icon} color={color} size={18} />}
       <AppText variant="secondaryStrong" color={color} style={styles.label}>
@@ -59,6 +67,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.inputBackground,
   },
   stretched: { flexGrow: 1 },
+  compact: { paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.accent },
   label: { flexShrink: 1 },
 }));

@@ -44,7 +44,10 @@ export function PillInput({
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         {...inputProps}
-        onFocus={() => setIsFocused(true)}
+        onFocus={event => {
+          setIsFocused(true);
+          inputProps.onFocus?.(event);
+        }}
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,

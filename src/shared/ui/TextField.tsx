@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Columns } from './Columns';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { PillInput, type PillInputProps } from './PillInput';
-import { spacing } from '../theme/scales';
+import { minHeight, spacing } from '../theme/scales';
+import { useIsLargeText } from '../theme/useIsLargeText';
 
 export type TextFieldProps = FieldFrameProps &
   Omit<PillInputProps, 'hasError'> & {
@@ -12,6 +14,8 @@ export type TextFieldProps = FieldFrameProps &
     onChangeText: (text: string) => void;
     /** The unit after the value, such as "tablets". */
     suffix?: string;
+    /** Puts the label and the hint beside the input, for a field that heads its card. */
+    isInline?: boolean;
   };
 
 export function TextField({
@@ -21,23 +25,47 @@ export function TextField({
   errorMessage,
   suffix,
   trailing,
+  isInline,
   ...inputProps
 }: TextFieldProps) {
+  const isLargeText = useIsLargeText();
   const suffixText = suffix ? (
     <AppText variant="secondary" color="textSecondary" style={styles.suffix}>
       {suffix}
     </AppText>
   ) : null;
+  const input = (
+    <PillInput
+      aria-label={label}
+      hasError={Boolean(errorMessage)}
+      trailing={trailing ?? suffixText}
+      {...inputProps}
+    />
+  );
+
+  if (isInline && !isLargeText) {
+    return (
+      <FieldFrame errorMessage={errorMessage}>
+        <Columns>
+          <View style={styles.inlineLabel}>
+            <AppText variant="subheading">{label}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {hint}
+            </AppText>
+          </View>
+          {input}
+        </Columns>
+      </FieldFrame>
+    );
+  }
   return (
     <FieldFrame label={label} status={status} hint={hint} errorMessage={errorMessage}>
-      <PillInput
-        aria-label={label}
-        hasError={Boolean(errorMessage)}
-        trailing={trailing ?? suffixText}
-        {...inputProps}
-      />
+      {input}
     </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({ suffix: { paddingLeft: spacing.xs, paddingRight: spacing.lg } });
+const styles = StyleSheet.create({
+  suffix: { paddingLeft: spacing.xs, paddingRight: spacing.lg },
+  inlineLabel: { justifyContent: 'center', minHeight: minHeight.input },
+});

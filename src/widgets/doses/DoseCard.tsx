@@ -120,6 +120,6 @@ export function DoseCard({ context, isStartDateShown }: DoseCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, paddingVertical: spacing.lg },
+  card: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.md },
   header: { justifyContent: 'space-between', marginVertical: -spacing.xs },
 });

@@ -1,68 +1,53 @@
-import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
 
-import { AliasList } from './AliasList';
-import { NameField } from './NameField';
-import { SectionCard } from './SectionCard';
-import { useFieldStatus } from './useFieldStatus';
-import { MEDICATION_FORMS, UNITS_BY_FORM } from '../../domain/medications/medication';
+import { ProductHeading } from './ProductHeading';
+import { ProductInputs } from './ProductInputs';
+import { StrengthChips } from './StrengthChips';
+import type { CatalogEntry } from '../../domain/catalog/listCatalogEntries';
 import type { ReviewContext } from '../../features/review/reviewSchema';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
-import { formatUnit } from '../../shared/format/formatQuantity';
-import { FormTextField } from '../../shared/forms/FormField';
-import { ChipGroup } from '../../shared/ui/ChipGroup';
-import { FORM_ICONS } from '../../shared/ui/domainIcons';
+import { spacing } from '../../shared/theme/scales';
+import { Card } from '../../shared/ui/Card';
 
 type MedicationSectionProps = { context: ReviewContext };
 
-export function MedicationSection({ context: { imported, summary } }: MedicationSectionProps) {
-  const { t } = useTranslation(['review', 'common']);
-  const { control } = useReviewFormContext();
-  const { field: dosageForm } = useController({ control, name: 'dosageForm' });
-  const { form, unit } = dosageForm.value;
+/** The name, strength and form. Once the product is known, only its strength is left to choose. */
+export function MedicationSection({ context }: MedicationSectionProps) {
+  const { control, setValue } = useReviewFormContext();
+  const { errors } = useFormState({ control, name: 'name' });
+  const [isCollapsed, setIsCollapsed] = useState(context.template !== undefined);
+  const [selectedIngredient, setSelectedIngredient] = useState(context.template?.ingredient);
+  if (errors.name && isCollapsed) {
+    setIsCollapsed(false);
+  }
+
+  function selectEntry({ name, ingredient, form, unit }: CatalogEntry) {
+    // A strength that was typed or imported stays, but not one chosen for another ingredient.
+    if (selectedIngredient && selectedIngredient !== ingredient) {
+      setValue('strength', '');
+    }
+    setValue('name', name, { shouldDirty: true });
+    setValue('ingredient', ingredient);
+    setValue('dosageForm', { form, unit });
+    setSelectedIngredient(ingredient);
+    setIsCollapsed(true);
+    Keyboard.dismiss();
+  }
 
   return (
-    <SectionCard title={t('sections.medication')}>
-      <NameField imported={imported} />
-      <FormTextField
-        control={control}
-        name="strength"
-        label={t('medication.strength')}
-        placeholder={t('medication.strengthPlaceholder')}
-        autoCapitalize="none"
-        status={useFieldStatus(imported, 'strength', 'strength')}
-      />
-      <ChipGroup
-        label={t('medication.form')}
-        options={MEDICATION_FORMS.map(value => ({
-          value,
-          label: t(`common:forms.${value}`),
-          icon: FORM_ICONS[value],
-        }))}
-        value={form}
-        onChange={value =>
-          dosageForm.onChange({
-            form: value,
-            unit: value === form ? unit : UNITS_BY_FORM[value][0],
-          })
-        }
-      />
-      {UNITS_BY_FORM[form].length > 1 && (
-        <ChipGroup
-          label={t('medication.unit')}
-          options={UNITS_BY_FORM[form].map(value => ({ value, label: formatUnit(value) }))}
-          value={unit}
-          onChange={value => dosageForm.onChange({ form, unit: value })}
-        />
+    <Card style={styles.card}>
+      {isCollapsed ? (
+        <>
+          <ProductHeading context={context} onChange={() => setIsCollapsed(false)} />
+          <StrengthChips imported={context.imported} />
+        </>
+      ) : (
+        <ProductInputs imported={context.imported} onSelectEntry={selectEntry} />
       )}
-      <FormTextField
-        control={control}
-        name="ingredient"
-        label={t('medication.ingredient')}
-        placeholder={t('medication.ingredientPlaceholder')}
-        autoCapitalize="none"
-      />
-      {summary && <AliasList medication={summary.medication} />}
-    </SectionCard>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.sm, paddingVertical: spacing.md } });

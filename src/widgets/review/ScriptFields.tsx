@@ -2,10 +2,13 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ChipTextField } from './ChipTextField';
 import { CodeField } from './CodeField';
+import { LastScriptButton } from './LastScriptButton';
 import { ScriptDateFields } from './ScriptDateFields';
 import { useFieldStatus } from './useFieldStatus';
 import { getDefaultLocation } from '../../domain/scripts/getDefaultLocation';
+import { listPrescribers } from '../../domain/scripts/prescriberHistory';
 import { countSupplies, SCRIPT_LOCATIONS } from '../../domain/scripts/script';
 import { readScriptIdentity } from '../../features/review/readScriptIdentity';
 import { hasScript, type ReviewContext } from '../../features/review/reviewSchema';
@@ -19,12 +22,15 @@ import { FormQuantityField } from '../../shared/forms/FormQuantityField';
 import { Banner } from '../../shared/ui/Banner';
 import { ChipGroup } from '../../shared/ui/ChipGroup';
 
+const COMMON_REPEAT_COUNTS = ['0', '1', '2', '3', '4', '5'];
+const MAX_PRESCRIBER_COUNT = 6;
+
 type ScriptFieldsProps = { context: ReviewContext };
 
 export function ScriptFields({ context }: ScriptFieldsProps) {
   const { t } = useTranslation('review', { keyPrefix: 'script' });
   const { t: tScripts } = useTranslation('scripts');
-  const { imported, today } = context;
+  const { imported, editedScript, allSummaries, profileId, today } = context;
   const { control } = useReviewFormContext();
   const [script, dosageForm, usesPerUnit, discardAfterDays] = useWatch({
     control,
@@ -33,14 +39,16 @@ export function ScriptFields({ context }: ScriptFieldsProps) {
   const rules = getTypedCountingRules({ dosageForm, usesPerUnit, discardAfterDays });
   const baseScript = getBaseScript(context);
   const supplyCount = countSupplies(readScriptIdentity(script, baseScript, today));
-  const profileLocation = getDefaultLocation(context.allSummaries, context.profileId);
+  const profileLocation = getDefaultLocation(allSummaries, profileId);
   const updateScript = useScriptUpdate();
 
   return (
     <>
-      <FormTextField
-        control={control}
+      {!imported && !editedScript && <LastScriptButton context={context} />}
+      <ChipTextField
         name="prescriber"
+        options={listPrescribers(allSummaries, profileId).slice(0, MAX_PRESCRIBER_COUNT)}
+        optionsName={t('usedPrescribers')}
         label={t('prescriber')}
         autoCapitalize="words"
         status={useFieldStatus(imported, 'prescriber', 'prescriber')}
@@ -53,9 +61,10 @@ export function ScriptFields({ context }: ScriptFieldsProps) {
         label={t('quantity')}
         status={useFieldStatus(imported, 'script.quantity', 'quantity')}
       />
-      <FormTextField
-        control={control}
+      <ChipTextField
         name="script.repeatsLeft"
+        options={COMMON_REPEAT_COUNTS}
+        optionsName={t('commonRepeatCounts')}
         label={t('repeatsLeft')}
         inputMode="numeric"
         placeholder="0"

@@ -1,42 +1,68 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ExpandableCard } from './ExpandableCard';
 import { SaveModeChoice } from './SaveModeChoice';
 import { ScriptFields } from './ScriptFields';
-import { SectionCard } from './SectionCard';
+import { getDefaultLocation } from '../../domain/scripts/getDefaultLocation';
+import { readScriptIdentity } from '../../features/review/readScriptIdentity';
 import { hasScript, type ReviewContext } from '../../features/review/reviewSchema';
+import { getBaseScript } from '../../features/review/reviewValues';
+import { getScriptLocation } from '../../features/review/scriptValues';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
+import { joinDetails } from '../../shared/format/formatText';
 import { FormSwitch } from '../../shared/forms/FormField';
-import { Disclosure } from '../../shared/ui/Disclosure';
 
 type ScriptSectionProps = { context: ReviewContext };
 
 export function ScriptSection({ context }: ScriptSectionProps) {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation('review', { keyPrefix: 'script' });
   const { control } = useReviewFormContext();
   const { errors } = useFormState({ control });
-  const [isPrescription, script] = useWatch({ control, name: ['isPrescription', 'script'] });
-  const { isScriptExpected, editedScript } = context;
-  const isNewScript = !editedScript && hasScript({ isPrescription, script }, context);
-  const isFolded = !isScriptExpected && !editedScript;
+  const [isPrescription, prescriber, script] = useWatch({
+    control,
+    name: ['isPrescription', 'prescriber', 'script'],
+  });
+  const { isScriptExpected, editedScript, allSummaries, profileId, today } = context;
+  const isScriptEntered = hasScript({ isPrescription, script }, context);
+
+  function formatSummary(): string {
+    if (!isPrescription) {
+      return t('summary.notNeeded');
+    }
+    if (!isScriptEntered) {
+      return prescriber.trim() || t('summary.blank');
+    }
+    const baseScript = getBaseScript(context);
+    const location = getScriptLocation(
+      script,
+      baseScript,
+      getDefaultLocation(allSummaries, profileId),
+    );
+    return joinDetails(
+      prescriber.trim(),
+      t('summary.repeats', { count: readScriptIdentity(script, baseScript, today).repeatsLeft }),
+      location !== 'phone' && t(`summary.locations.${location}`),
+    );
+  }
 
   return (
-    <SectionCard title={t('sections.script')}>
+    <ExpandableCard
+      label={t('title')}
+      summary={formatSummary()}
+      isInitiallyOpen={isScriptExpected || editedScript !== null}
+      hasError={Boolean(errors.script ?? errors.prescriber)}
+      footer={isScriptEntered && !editedScript && <SaveModeChoice context={context} />}
+    >
       {!isScriptExpected && (
         <FormSwitch
           control={control}
           name="isPrescription"
-          title={t('script.isPrescription')}
-          subtitle={t('script.isPrescriptionOff')}
+          title={t('isPrescription')}
+          subtitle={t('isPrescriptionOff')}
         />
       )}
-      {isPrescription && !isFolded && <ScriptFields context={context} />}
-      {isPrescription && isFolded && (
-        <Disclosure label={t('script.more')} hasError={Boolean(errors.script ?? errors.prescriber)}>
-          <ScriptFields context={context} />
-        </Disclosure>
-      )}
-      {isNewScript && <SaveModeChoice context={context} />}
-    </SectionCard>
+      {isPrescription && <ScriptFields context={context} />}
+    </ExpandableCard>
   );
 }

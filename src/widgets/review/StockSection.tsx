@@ -1,7 +1,7 @@
 import { get, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { SectionCard } from './SectionCard';
 import { isApproximateForm, isContainerForm } from '../../domain/medications/medication';
 import { listPackSlots } from '../../domain/stock/listPackSlots';
 import type { ReviewContext } from '../../features/review/reviewSchema';
@@ -14,17 +14,14 @@ import { formatContainer, formatUnit } from '../../shared/format/formatQuantity'
 import { FormTextField } from '../../shared/forms/FormField';
 import { FormQuantityField } from '../../shared/forms/FormQuantityField';
 import { FormUseByField } from '../../shared/forms/FormUseByField';
+import { spacing } from '../../shared/theme/scales';
+import { AppText } from '../../shared/ui/AppText';
+import { Card } from '../../shared/ui/Card';
 import { Disclosure } from '../../shared/ui/Disclosure';
 import { useAppSelector } from '../../store/hooks';
 import { CountFields } from '../stock/CountFields';
 
-const FOLDED_FIELDS = [
-  'count.useByDate',
-  'discardAfterDays',
-  'unitsPerPack',
-  'leadDays',
-  'note',
-] as const;
+const FOLDED_FIELDS = ['count.useByDate', 'discardAfterDays', 'unitsPerPack', 'leadDays'] as const;
 
 const ZERO_COUNT: CountValues = { ...createCountValues(null), total: '0', unopenedCount: '0' };
 
@@ -60,9 +57,15 @@ export function StockSection({ context }: StockSectionProps) {
   );
 
   return (
-    <SectionCard title={t('sections.stock')}>
+    <Card style={styles.card}>
+      {hasContainers && (
+        <AppText role="heading" variant="subheading" style={styles.title}>
+          {t('stock.title')}
+        </AppText>
+      )}
       {hasContainers && containerSizeField}
       <CountFields
+        isInline
         rules={rules}
         packSlots={packSlots}
         hint={t(context.summary?.boxedQuantity ? 'stock:count.hintWithBox' : 'stock:count.hint')}
@@ -100,15 +103,12 @@ export function StockSection({ context }: StockSectionProps) {
           inputMode="numeric"
           suffix={t('stock.leadDaysSuffix')}
         />
-        <FormTextField
-          control={control}
-          name="note"
-          label={t('stock.note')}
-          placeholder={t('stock.notePlaceholder')}
-          hint={t('stock.noteHint')}
-          autoCorrect
-        />
       </Disclosure>
-    </SectionCard>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  title: { marginTop: spacing.xs },
+});

@@ -29,6 +29,8 @@ export type CountFieldsProps = {
   placeholder?: string;
   /** Names the inputs for a screen reader, in a form that counts several medications. */
   medicationName?: string;
+  /** Puts the total and the chips beside their labels. */
+  isInline?: boolean;
 };
 
 /** What is in the packs now, and which of today's doses have already left them. */
@@ -40,6 +42,7 @@ export function CountFields({
   hint,
   placeholder,
   medicationName,
+  isInline,
 }: CountFieldsProps) {
   const { t } = useTranslation('stock', { keyPrefix: 'count' });
   const today = useAppSelector(selectToday);
@@ -82,6 +85,7 @@ export function CountFields({
           aria-label={medicationName ?? totalLabel}
           hint={hint}
           placeholder={placeholder}
+          isInline={isInline}
         />
       )}
       {isOpenedDateNeeded(count, rules) && (
@@ -94,6 +98,7 @@ export function CountFields({
       )}
       <TakenSlotChips
         medicationName={medicationName}
+        isInline={isInline}
         slots={packSlots}
         takenSlots={count.takenSlots}
         onToggle={slot => takenSlots.onChange(xor(count.takenSlots, [slot]))}

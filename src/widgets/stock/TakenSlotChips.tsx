@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Slot } from '../../domain/schedules/schedule';
+import { AppText } from '../../shared/ui/AppText';
 import { Chip } from '../../shared/ui/Chip';
 import { FieldFrame } from '../../shared/ui/FieldFrame';
 import { WrapRow } from '../../shared/ui/WrapRow';
@@ -10,6 +12,8 @@ type TakenSlotChipsProps = {
   hint?: string;
   /** Distinguishes the chips of several medications for a screen reader. */
   medicationName?: string;
+  /** Puts the question beside the chips, while there are few enough. */
+  isInline?: boolean;
   slots: readonly Slot[];
   takenSlots: readonly Slot[];
   onToggle: (slot: Slot) => void;
@@ -19,6 +23,7 @@ export function TakenSlotChips({
   label,
   hint,
   medicationName,
+  isInline,
   slots,
   takenSlots,
   onToggle,
@@ -28,26 +33,40 @@ export function TakenSlotChips({
     return null;
   }
   const question = label ?? t('count.takenToday');
-  return (
+  const isFullWidth = slots.length > 2;
+  const chips = (
+    <WrapRow role="group" aria-label={question}>
+      {slots.map(slot => {
+        const slotName = t(`common:slots.${slot}`);
+        return (
+          <Chip
+            key={slot}
+            role="checkbox"
+            label={slotName}
+            accessibleName={
+              medicationName && t('count.fieldOf', { label: slotName, name: medicationName })
+            }
+            isStretched={isFullWidth}
+            isSelected={takenSlots.includes(slot)}
+            onPress={() => onToggle(slot)}
+          />
+        );
+      })}
+    </WrapRow>
+  );
+
+  return isInline && !isFullWidth ? (
+    <WrapRow style={styles.inlineRow}>
+      <AppText variant="secondary" color="textSecondary">
+        {question}
+      </AppText>
+      {chips}
+    </WrapRow>
+  ) : (
     <FieldFrame label={question} hint={hint}>
-      <WrapRow role="group" aria-label={question}>
-        {slots.map(slot => {
-          const slotName = t(`common:slots.${slot}`);
-          return (
-            <Chip
-              key={slot}
-              role="checkbox"
-              label={slotName}
-              accessibleName={
-                medicationName && t('count.fieldOf', { label: slotName, name: medicationName })
-              }
-              isStretched={slots.length > 2}
-              isSelected={takenSlots.includes(slot)}
-              onPress={() => onToggle(slot)}
-            />
-          );
-        })}
-      </WrapRow>
+      {chips}
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ inlineRow: { justifyContent: 'space-between' } });
