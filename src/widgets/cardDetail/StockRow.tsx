@@ -18,7 +18,7 @@ import { StockSheet } from '../stock/StockSheet';
 
 export function StockRow({ summary, today, isEditable }: SegmentProps) {
   const { t } = useTranslation('cardDetail', { keyPrefix: 'stock' });
-  const { medication, packQuantity } = summary;
+  const { medication, packQuantity, totalQuantity } = summary;
   const applyAdjustment = useStockAdjustment(medication);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -37,7 +37,7 @@ export function StockRow({ summary, today, isEditable }: SegmentProps) {
             ? t('countedToday')
             : t('countedOn', { date: formatShortDate(countedDate, today) }),
         )}
-        title={formatQuantity(packQuantity, medication.unit)}
+        title={formatQuantity(totalQuantity, medication.unit)}
         subtitle={breakdown ?? undefined}
         actionHint={isEditable ? t('modes.set') : undefined}
         onPress={isEditable ? () => setIsSheetOpen(true) : undefined}
