@@ -10,10 +10,10 @@ export type FillAction = 'continue' | 'update' | 'start' | 'fillRemaining' | 'st
 
 type FillOption = { action: FillAction; fill: Fill };
 
-/** Returns a cycle that was skipped and still has a day after today. */
-function findSkippedCycle({ box, today, contents, nextFill }: BoxModel): Cycle | null {
+/** Returns a skipped cycle with a day after today, unless a later fill occupies its compartments. */
+function findSkippedCycle({ box, today, fills, contents, nextFill }: BoxModel): Cycle | null {
   const date = findFirstUnfilledDate(contents, getLaterDate(box.startDate, addDays(today, 1)));
-  return date < nextFill.startDate
+  return date < nextFill.startDate && fills.every(fill => fill.startDate < date)
     ? { startDate: getCurrentStartDate(box, date), lengthDays: box.lengthDays }
     : null;
 }

@@ -6,7 +6,7 @@ import { findConfirmedStep } from './listFillSteps';
 import { type CalendarDate, fromEpochDay } from '../calendar/calendarDate';
 import type { Medication } from '../medications/medication';
 
-export type BoxDifference = {
+type BoxDifference = {
   medication: Medication;
   firstDate: CalendarDate;
   /** With `missing`, the cells only lack tablets. `replaced` is a surplus of a previous strength. */

@@ -1,12 +1,14 @@
 import { skipFill } from './boxThunks';
+import { confirmFillStep } from './fillThunks';
 import { createDoses } from '../../../dev/samples/drafts';
 import { addSampleMedication } from '../../../dev/samples/sampleThunks';
 import { createBoxDevice, createFilledBoxDevice } from '../../../test/createBoxDevice';
 import { getDay } from '../../../test/dates';
 import { assessReadiness } from '../../domain/box/assessReadiness';
 import { getBoxCell, getInitialGridWeek } from '../../domain/box/boxGrid';
-import { listFillActions } from '../../domain/box/fillOptions';
+import { chooseFill, listFillActions } from '../../domain/box/fillOptions';
 import { listBoxDifferences } from '../../domain/box/listBoxDifferences';
+import { listPendingSteps } from '../../domain/box/listFillSteps';
 import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
 import { toQuantity } from '../../domain/quantity/quantity';
 
@@ -59,6 +61,15 @@ describe('a skipped fill, on the next day', () => {
 
   it('is offered for its remaining days', async () => {
     expect(listFillActions((await returnAfterSkip()).getModel())[0]).toBe('fillRemaining');
+  });
+
+  it('is not offered once the next cycle is in the box', async () => {
+    const device = await returnAfterSkip();
+    const fill = chooseFill(device.getModel(), 'startEarly');
+
+    await device.dispatch(confirmFillStep(fill, listPendingSteps(device.getModel(), fill)[0]!));
+
+    expect(listFillActions(device.getModel())).not.toContain('fillRemaining');
   });
 
   it('takes only the tablets for those days', async () => {

@@ -20,13 +20,14 @@ import { GuidedFillButton } from '../../widgets/box/GuidedFillButton';
 import { NextFillBanner } from '../../widgets/box/NextFillBanner';
 import { NoBoxState } from '../../widgets/box/NoBoxState';
 import { NothingToBoxState } from '../../widgets/box/NothingToBoxState';
+import { SkippedFillBanner } from '../../widgets/box/SkippedFillBanner';
 import { UnboxedSection } from '../../widgets/box/UnboxedSection';
 import { ProfileSwitcher } from '../../widgets/profiles/ProfileSwitcher';
 import { ReadOnlyBanner } from '../../widgets/profiles/ReadOnlyBanner';
 
-type BoxOverviewProps = { model: BoxModel; isReadOnly: boolean; otherActions: FillAction[] };
+type BoxOverviewProps = { model: BoxModel; isReadOnly: boolean; actions: FillAction[] };
 
-function BoxOverview({ model, isReadOnly, otherActions }: BoxOverviewProps) {
+function BoxOverview({ model, isReadOnly, actions }: BoxOverviewProps) {
   const { t } = useTranslation('box', { keyPrefix: 'recount' });
   const navigation = useNavigation();
   if (model.fills.length === 0 && assessReadiness(model).length === 0) {
@@ -36,8 +37,9 @@ function BoxOverview({ model, isReadOnly, otherActions }: BoxOverviewProps) {
     <>
       <BoxDifferencesBanner model={model} />
       <FillProgressBanner model={model} />
+      {actions.includes('fillRemaining') && <SkippedFillBanner model={model} />}
       <NextFillBanner model={model} />
-      {otherActions.map(action => (
+      {without(actions.slice(1), 'startEarly').map(action => (
         <GuidedFillButton key={action} action={action} isSecondary />
       ))}
       <BoxContentsCard model={model} isReadOnly={isReadOnly} />
@@ -80,11 +82,7 @@ export function BoxScreen() {
       <ReadOnlyBanner />
       {model ? (
         <>
-          <BoxOverview
-            model={model}
-            isReadOnly={isReadOnly}
-            otherActions={without(actions.slice(1), 'startEarly')}
-          />
+          <BoxOverview model={model} isReadOnly={isReadOnly} actions={actions} />
           <UnboxedSection box={model.box} />
         </>
       ) : (
