@@ -3,6 +3,8 @@ import type { LinkingService } from '../src/services/LinkingService';
 
 export class FakeLinkingService implements LinkingService {
   appSettingsOpenCount = 0;
+  readonly dialedNumbers: string[] = [];
+  readonly textMessages: { phoneNumber: string; body: string }[] = [];
   private readonly deepLinks = new Emitter<string>();
 
   subscribeToDeepLinks(listener: (url: string) => void) {
@@ -11,6 +13,14 @@ export class FakeLinkingService implements LinkingService {
 
   async openAppSettings() {
     this.appSettingsOpenCount++;
+  }
+
+  async openDialer(phoneNumber: string) {
+    this.dialedNumbers.push(phoneNumber);
+  }
+
+  async openTextMessage(phoneNumber: string, body: string) {
+    this.textMessages.push({ phoneNumber, body });
   }
 
   openDeepLink(url: string) {

@@ -4,6 +4,7 @@ import { createLongNamesScenario, seedMedicationList } from './medicationListSce
 import type { Scenario } from './Scenario';
 import { seedFreeLimit } from './seedFreeLimit';
 import { seedRepeatsDue } from './seedRepeatsDue';
+import { seedScriptLocations } from './seedScriptLocations';
 import { seedShortages } from './seedShortages';
 import { createStore } from '../../src/app/createStore';
 import { getLocalDate } from '../../src/domain/calendar/calendarDate';
@@ -16,6 +17,7 @@ const SCENARIOS = {
   freeLimit: seedFreeLimit,
   subscribedCarer: seedSubscribedCarer,
   boxDoseRaised: seedBoxDoseRaised,
+  scriptLocations: seedScriptLocations,
   boxShortfall: seedBoxShortfall,
   repeatsDue: seedRepeatsDue,
   shortages: seedShortages,

@@ -13,7 +13,7 @@ test('a pharmacy run opened from its widget records a short supply and an owing'
 
   await pressButton(page, 'Collect 2 items');
   await expect(page.getByRole('img', { name: 'QR code for Atorvastatin 40 mg' })).toBeVisible();
-  await pressButton(page, 'Next');
+  await page.getByRole('button', { name: 'Next', exact: true }).dblclick({ delay: 80 });
   await expectText(page, 'The pharmacy owes you 10 tablets');
   await pressButton(page, 'Next');
 
@@ -22,6 +22,7 @@ test('a pharmacy run opened from its widget records a short supply and an owing'
   await pressButton(page, 'I took home 20');
   await pressButton(page, 'Done');
   await pressButton(page, 'Record 2 pickups');
+  await pressButton(page, 'Not now');
 
   await expect(
     page.getByRole('button', { name: /^Atorvastatin 40 mg, 25 days left, 10 owing/ }),

@@ -16,6 +16,19 @@ for (const [state, name] of Object.entries(CODE_STATES)) {
   });
 }
 
+const LOCATION_STATES = {
+  paper: 'Pantoprazole',
+  pharmacy: 'Perindopril',
+  'active-script-list': 'Sertraline',
+};
+
+for (const [state, name] of Object.entries(LOCATION_STATES)) {
+  defineState(`code-location-${state}`, async page => {
+    await openCard(page, 'scriptLocations', name);
+    await pressButton(page, 'Show code');
+  });
+}
+
 defineState('code-expired', async page => {
   await openCard(page, 'freeLimit', 'Atorvastatin');
   await page.evaluate(() => {

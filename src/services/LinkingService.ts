@@ -5,4 +5,8 @@ export interface LinkingService {
   subscribeToDeepLinks(listener: (url: string) => void): Unsubscribe;
   /** Opens this app's page in the system settings. */
   openAppSettings(): Promise<void>;
+  /** `phoneNumber` is a result of `parsePhoneNumber`. */
+  openDialer(phoneNumber: string): Promise<void>;
+  /** Opens an unsent text message in the messaging app. */
+  openTextMessage(phoneNumber: string, body: string): Promise<void>;
 }

@@ -44,16 +44,29 @@ async function recordRun(): Promise<MedicationSummary> {
   return (await createTestDevice(device.services)).getSummary(medicationId);
 }
 
-describe('the ticket at the counter', () => {
+describe('the list of items with no code', () => {
   it.each<[string, MedicationOptions]>([
-    ['No usable code', { script: {} }],
-    ['There is no current script on this card.', {}],
+    ['No code saved', { script: {} }],
+    ['Kept at the pharmacy', { script: { location: 'pharmacy' } }],
     ['No script needed', { isPrescription: false }],
   ])('says "%s" for %j', async (expectedText, options) => {
     await addMedication(options);
     await openCounter();
 
     expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  it('is one step for all of them', async () => {
+    await addMedication({ script: { location: 'pharmacy' } });
+    await device.dispatch(
+      addSampleMedication({ name: 'Sertraline', stockUnits: 5, script: { location: 'paper' } }),
+    );
+    await renderApp(device.services);
+    await pressButton(/pharmacy run/);
+    await pressButton('Collect 2 items');
+    await pressButton('Next');
+
+    expect(screen.getByRole('heading', { name: 'What came home?' })).toBeVisible();
   });
 
   it('hides an expired code', async () => {
@@ -63,7 +76,7 @@ describe('the ticket at the counter', () => {
     await pressControl('checkbox', /^Metformin/);
     await pressButton('Collect 1 item');
 
-    expect(screen.getByText(/^The script expired/)).toBeVisible();
+    expect(screen.getByText('Needs a new script')).toBeVisible();
     expect(screen.queryByText(CODE)).toBeNull();
   });
 });
@@ -115,7 +128,7 @@ describe('recording at the counter', () => {
 
   it.each<[string, MedicationOptions]>([
     ['the script has none', { script: { quantity: null } }],
-    ['there is no script', {}],
+    ['no script is needed', { isPrescription: false }],
   ])('asks for the quantity when %s', async (_condition, options) => {
     await addMedication(options);
     await openReview();

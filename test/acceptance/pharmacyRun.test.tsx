@@ -12,7 +12,7 @@ import { switchProfile } from '../../src/features/profiles/profileThunks';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { getDay } from '../dates';
 import { listReminderDates, runRebuilds } from '../rebuilds';
-import { pressButton, pressControl, renderApp } from '../renderApp';
+import { doubleTapButton, pressButton, pressControl, renderApp } from '../renderApp';
 
 let device: TestDevice;
 let medicationIds: string[];
@@ -75,7 +75,7 @@ describe('the pharmacy run list', () => {
     expect(device.services.shareSheet.sharedTexts[0]?.split('\n')).toEqual([
       'Pharmacy run · Mon 11 Jan',
       '',
-      'Me',
+      'My medicines',
       '• Atorvastatin · 30 tablets · Runs out 16 Jan',
       '• Metformin · 30 tablets · Runs out 19 Jan',
       '',
@@ -102,6 +102,39 @@ describe('a run of three medications for two profiles', () => {
     expect(screen.getByText('For Mum')).toBeVisible();
   });
 
+  it('skips no code after a double tap on Next', async () => {
+    await openCounterStep(0);
+    await doubleTapButton('Next');
+
+    expect(screen.getByText(createSampleCode(8))).toBeVisible();
+  });
+
+  it('is not recorded by a double tap on the last ticket', async () => {
+    await openCounterStep(2);
+    await doubleTapButton('Next', 'Record 3 pickups');
+
+    expect(await readStockUnits()).toEqual([5, 8, 6]);
+  });
+
+  it('is recorded with one date after "Already collected"', async () => {
+    await openPharmacyRun();
+    await pressButton('Already collected');
+    await pressControl('radio', 'Yesterday');
+    await pressButton('Record 3 pickups');
+
+    const { getSummary } = await createTestDevice(device.services);
+    expect(medicationIds.map(id => getSummary(id).lastPickup?.date)).toEqual(
+      Array(3).fill(getDay(-1)),
+    );
+  });
+
+  it('ends with an offer to paste the new messages', async () => {
+    await openReview();
+    await pressButton('Record 3 pickups');
+
+    expect(screen.getByRole('button', { name: /^Paste/ })).toBeVisible();
+  });
+
   it('is recorded in one transaction', async () => {
     await openReview();
     const transactionSpy = jest.spyOn(device.services.sql, 'executeTransaction');
@@ -114,6 +147,7 @@ describe('a run of three medications for two profiles', () => {
   it('is followed by Home, the reminders and the system widgets', async () => {
     await openReview();
     await pressButton('Record 3 pickups');
+    await pressButton('Not now');
     await act(runRebuilds);
 
     expect(screen.getByRole('button', { name: /^Atorvastatin, 35 days left/ })).toBeVisible();

@@ -59,9 +59,8 @@ describe('a pickup on day 24, when a stock of 10 ran out on day 10', () => {
     await pressButton(/pharmacy run/);
     await pressButton('Collect 1 item');
     await pressButton('Next');
-    await pressButton('Record 1 pickup');
 
-    await pressButton('Done');
+    await pressButton('Record 1 pickup');
 
     expectText(DATE_REQUIRED);
   });

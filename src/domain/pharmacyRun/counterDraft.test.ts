@@ -1,6 +1,8 @@
 import { createCounterDraft, isDraftRecorded, planCounterDraft } from './counterDraft';
-import { TODAY } from '../../../test/dates';
+import { getDay, TODAY } from '../../../test/dates';
 import { createOwing, createPickup, createSummary } from '../../../test/factories';
+import { previewChanges } from '../medications/previewChanges';
+import { toQuantity } from '../quantity/quantity';
 
 const owing = createOwing();
 const summary = createSummary({ extraRecords: { owings: [owing] } });
@@ -33,10 +35,27 @@ describe('isDraftRecorded', () => {
 });
 
 describe('planCounterDraft', () => {
-  it('rejects an owing that is no longer open', () => {
-    const context = { today: TODAY, timestamp: 1, createId: () => 'id' };
+  const context = { today: TODAY, timestamp: 1, createId: () => 'id' };
 
-    expect(() => planCounterDraft(createSummary(), owingDraft, context)).toThrow(
+  it.each([
+    [0, null, 40],
+    [0, true, 30],
+    [-1, null, 30],
+    [-1, false, 40],
+  ])(
+    'with a pickup of 10 on day %i and isInRecount %s turns a recount of 30 into %i',
+    (dayOffset, isInRecount, expectedUnits) => {
+      const draft = { ...pickupDraft, receivedQuantity: toQuantity(10), isInRecount };
+      const changes = planCounterDraft(summary, draft, getDay(dayOffset), context);
+
+      expect(
+        previewChanges(summary.records, () => changes, TODAY, summary.leadDays)?.totalQuantity,
+      ).toBe(toQuantity(expectedUnits));
+    },
+  );
+
+  it('rejects an owing that is no longer open', () => {
+    expect(() => planCounterDraft(createSummary(), owingDraft, TODAY, context)).toThrow(
       'no open owing has id owing-1',
     );
   });

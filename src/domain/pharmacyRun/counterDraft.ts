@@ -1,33 +1,46 @@
-import { getExpectedQuantity } from './pharmacyRunQueries';
+import { getExpectedQuantity, getScriptReadiness } from './pharmacyRunQueries';
 import type { PharmacyRunItem } from './planPharmacyRun';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import type { Quantity } from '../quantity/quantity';
 import type { ChangeContext, RecordChange } from '../records/recordChange';
 import { RuleError } from '../RuleError';
-import { findActiveScript, findUnrecordedScript } from '../scripts/scriptQueries';
-import { isPickupDateRequired } from '../stock/pickupQueries';
+import { findActiveScript, findUnrecordedScript, findUsableScript } from '../scripts/scriptQueries';
+import { findLatestRecount } from '../stock/pickupQueries';
 import { type PickupDraft, planPickup } from '../stock/planPickup';
 import { planOwingCollection } from '../stock/stockChanges';
+import type { Recount } from '../stock/stockEvent';
 
 /** What will be recorded for one item of a pharmacy run. */
-export type CounterDraft = Omit<PickupDraft, 'scriptId' | 'date' | 'receivedQuantity'> & {
+export type CounterDraft = Pick<
+  PickupDraft,
+  'medicationId' | 'owedQuantity' | 'supplyCount' | 'useByDate'
+> & {
   itemId: string;
   /** Null for a pickup. */
   owingId: string | null;
   /** The script that the user confirmed. Null means the one that is active when this is recorded. */
   scriptId: string | null;
-  /** Null until the user enters it, when the card records no quantity per supply. */
+  /** Null until the user enters it, when the medication records no quantity per supply. */
   receivedQuantity: Quantity | null;
-  /** Null means today, unless `isPickupDateRequired`. */
-  date: CalendarDate | null;
+  /** Whether the latest recount included the pickup. Null until the user answers. */
+  isInRecount: boolean | null;
   isIncluded: boolean;
   /** The medication's pickups on arrival. */
   initialPickupCount: number;
+  /** There was a code to show on arrival. */
+  hasInitialCode: boolean;
 };
 
 function countPickups({ stockEvents }: MedicationSummary): number {
   return stockEvents.filter(event => event.kind === 'pickup').length;
+}
+
+/** The barcode of a paper repeat is of no use once the pharmacy holds the script. */
+export function hasCodeToShow(summary: MedicationSummary): boolean {
+  const readiness = getScriptReadiness(summary);
+  const isHeldByUser = readiness === 'codeReady' || readiness === 'paperRepeat';
+  return isHeldByUser && findUsableScript(summary.scripts) !== null;
 }
 
 export function createCounterDraft(item: PharmacyRunItem, isIncluded: boolean): CounterDraft {
@@ -39,29 +52,33 @@ export function createCounterDraft(item: PharmacyRunItem, isIncluded: boolean): 
     receivedQuantity: getExpectedQuantity(item),
     owedQuantity: 0,
     supplyCount: 1,
-    date: null,
     useByDate: null,
-    isAlreadyCounted: false,
+    isInRecount: null,
     isIncluded,
     initialPickupCount: countPickups(item.summary),
+    hasInitialCode: !item.owing && hasCodeToShow(item.summary),
   };
 }
 
 /** Returns what the user must enter before `draft` can be recorded, or null. */
 export function findMissingInput(
   draft: CounterDraft,
-  summary: MedicationSummary,
-  today: CalendarDate,
-): 'script' | 'quantity' | 'date' | null {
-  const { medication, scripts } = summary;
+  { medication, scripts }: MedicationSummary,
+): 'script' | 'quantity' | null {
   const isScriptAmbiguous = medication.isPrescription && findUnrecordedScript(scripts) !== null;
   if (isScriptAmbiguous && !draft.owingId && !draft.scriptId) {
     return 'script';
   }
-  if (draft.receivedQuantity === null) {
-    return 'quantity';
-  }
-  return draft.date === null && isPickupDateRequired(summary, today) ? 'date' : null;
+  return draft.receivedQuantity === null ? 'quantity' : null;
+}
+
+/** Without an answer, a recount includes a pickup of an earlier `date`, and not one of its own. */
+export function isDraftInRecount(
+  draft: CounterDraft,
+  recount: Recount,
+  date: CalendarDate,
+): boolean {
+  return draft.isInRecount ?? date < recount.date;
 }
 
 /** True once the pickup or collection exists, whether this run, another screen or a sync wrote it. */
@@ -77,10 +94,10 @@ export function isDraftRecorded(
 export function planCounterDraft(
   summary: MedicationSummary,
   draft: CounterDraft,
+  date: CalendarDate,
   context: ChangeContext,
 ): RecordChange[] {
   const { owingId, receivedQuantity, useByDate } = draft;
-  const date = draft.date ?? context.today;
   if (owingId) {
     const owing = summary.openOwings.find(({ id }) => id === owingId);
     if (!owing) {
@@ -95,5 +112,19 @@ export function planCounterDraft(
   }
   const activeScript = summary.medication.isPrescription ? findActiveScript(summary.scripts) : null;
   const scriptId = draft.scriptId ?? activeScript?.id ?? null;
-  return planPickup(summary, { ...draft, scriptId, receivedQuantity, date }, context);
+  const recount = findLatestRecount(summary, context.today);
+  const isInRecount = recount !== null && isDraftInRecount(draft, recount, date);
+  return planPickup(
+    summary,
+    {
+      ...draft,
+      scriptId,
+      receivedQuantity,
+      date,
+      isAlreadyCounted: isInRecount && date === recount.date,
+      excludedFromRecountId:
+        recount && !isInRecount && date < recount.date ? recount.id : undefined,
+    },
+    context,
+  );
 }

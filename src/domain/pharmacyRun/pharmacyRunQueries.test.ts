@@ -6,7 +6,12 @@ import {
 } from './pharmacyRunQueries';
 import { listPharmacyRunItems } from './planPharmacyRun';
 import { getDay } from '../../../test/dates';
-import { createOwing, createSummary, type SummaryOptions } from '../../../test/factories';
+import {
+  createOwing,
+  createPickup,
+  createSummary,
+  type SummaryOptions,
+} from '../../../test/factories';
 import { toQuantity } from '../quantity/quantity';
 
 const listItems = (options: SummaryOptions) => listPharmacyRunItems([createSummary(options)]);
@@ -16,6 +21,11 @@ describe('getScriptReadiness', () => {
   it.each<[ScriptReadiness, SummaryOptions]>([
     ['codeReady', { script: { code: 'CODE' } }],
     ['paperRepeat', { script: { code: 'CODE', isPaperRepeat: true } }],
+    ['codeReady', { script: { code: 'CODE', location: 'pharmacy' } }],
+    ['paperRepeat', { script: { location: 'paper' } }],
+    ['atPharmacy', { script: { location: 'pharmacy' } }],
+    ['atPharmacy', { script: { code: 'CODE', isPaperRepeat: true, location: 'pharmacy' } }],
+    ['activeScriptList', { script: { location: 'activeScriptList' } }],
     ['awaitingCode', { script: {} }],
     ['newScriptNeeded', { script: { repeatsLeft: 0 } }],
     ['newScriptNeeded', { script: { code: 'CODE', expiryDate: getDay(-1) } }],
@@ -54,7 +64,22 @@ describe('isLikelyCollectable', () => {
     expect(listItems({ script: {}, extraRecords }).map(isLikelyCollectable)).toEqual([false, true]);
   });
 
-  it('is true for a reorder whose script the pharmacy may hold', () => {
-    expect(listItems({}).map(isLikelyCollectable)).toEqual([true]);
+  it('is false for a reorder with no script', () => {
+    expect(listItems({}).map(isLikelyCollectable)).toEqual([false]);
+  });
+
+  it('is false before nextSupplyDate', () => {
+    const items = listItems({
+      script: { supplyIntervalDays: 14 },
+      extraRecords: { stockEvents: [createPickup()] },
+    });
+
+    expect(items.map(isLikelyCollectable)).toEqual([false]);
+  });
+
+  it('is true for a script that the pharmacy holds', () => {
+    expect(listItems({ script: { location: 'pharmacy' } }).map(isLikelyCollectable)).toEqual([
+      true,
+    ]);
   });
 });

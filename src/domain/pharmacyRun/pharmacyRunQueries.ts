@@ -1,10 +1,20 @@
 import type { PharmacyRunItem } from './planPharmacyRun';
+import type { CalendarDate } from '../calendar/calendarDate';
 import { getSupplyQuantity } from '../medications/getSupplyQuantity';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import type { Quantity } from '../quantity/quantity';
+import { findResumeDate } from '../reminders/snooze';
+import type { ScriptLocation } from '../scripts/script';
 
 export type ScriptReadiness =
-  'codeReady' | 'paperRepeat' | 'awaitingCode' | 'newScriptNeeded' | 'noScript' | 'nonPrescription';
+  | 'codeReady'
+  | 'paperRepeat'
+  | 'atPharmacy'
+  | 'activeScriptList'
+  | 'awaitingCode'
+  | 'newScriptNeeded'
+  | 'noScript'
+  | 'nonPrescription';
 
 /** Returns what the user can hand over at the counter to reorder a medication. */
 export function getScriptReadiness({
@@ -17,25 +27,49 @@ export function getScriptReadiness({
   if (currentScript?.state !== 'active') {
     return currentScript ? 'newScriptNeeded' : 'noScript';
   }
-  if (currentScript.isPaperRepeat) {
-    return 'paperRepeat';
-  }
-  return currentScript.code ? 'codeReady' : 'awaitingCode';
+  const { code, isPaperRepeat, location } = currentScript;
+  const readinessByLocation: Record<ScriptLocation, ScriptReadiness> = {
+    phone: isPaperRepeat ? 'paperRepeat' : 'awaitingCode',
+    paper: 'paperRepeat',
+    pharmacy: 'atPharmacy',
+    activeScriptList: 'activeScriptList',
+  };
+  return code && !isPaperRepeat ? 'codeReady' : readinessByLocation[location];
 }
 
-/** Returns the owing, one supply or one pack. Null if the card records no such quantity. */
+/** Returns the owing, one supply or one pack. Null if the medication records no such quantity. */
 export function getExpectedQuantity({ owing, summary }: PharmacyRunItem): Quantity | null {
   return owing?.quantity ?? getSupplyQuantity(summary);
 }
 
+/** Returns the date on which the reminders of a snoozed item resume, or null. */
+export function getItemResumeDate({ owing, summary }: PharmacyRunItem): CalendarDate | null {
+  return findResumeDate(summary.activeSnoozes, owing?.id);
+}
+
+/** Returns the future date that the days between supplies or a snooze defer an item to, or null. */
+export function getDeferredDate(item: PharmacyRunItem): CalendarDate | null {
+  const dates = [getItemResumeDate(item), item.owing ? null : item.summary.nextSupplyDate];
+  return (
+    dates
+      .filter(date => date !== null)
+      .sort()
+      .at(-1) ?? null
+  );
+}
+
 /**
- * False for a reorder that probably cannot be dispensed: its script has ended, or the last supply
- * is still owed and the next code has not arrived. Recording one by mistake would overstate stock.
+ * False for an item that probably cannot be dispensed: it is deferred, has no active script, or its
+ * last supply is still owed and the next code has not arrived. Recording one would overstate stock.
  */
-export function isLikelyCollectable({ owing, summary }: PharmacyRunItem): boolean {
-  const readiness = getScriptReadiness(summary);
-  if (owing || readiness === 'codeReady') {
+export function isLikelyCollectable(item: PharmacyRunItem): boolean {
+  if (getDeferredDate(item)) {
+    return false;
+  }
+  const readiness = getScriptReadiness(item.summary);
+  if (item.owing || readiness === 'codeReady') {
     return true;
   }
-  return readiness !== 'newScriptNeeded' && summary.openOwings.length === 0;
+  const isScriptMissing = readiness === 'newScriptNeeded' || readiness === 'noScript';
+  return !isScriptMissing && item.summary.openOwings.length === 0;
 }

@@ -1,8 +1,15 @@
-import type { CalendarDate } from '../../domain/calendar/calendarDate';
-import { groupItemsByProfile } from '../../domain/pharmacyRun/groupItemsByProfile';
 import {
+  type CalendarDate,
+  getEarlierDate,
+  getLaterDate,
+} from '../../domain/calendar/calendarDate';
+import { groupItemsByProfile } from '../../domain/pharmacyRun/groupItemsByProfile';
+import { isEarlySupply } from '../../domain/pharmacyRun/isEarlySupply';
+import {
+  getDeferredDate,
   getExpectedQuantity,
   getScriptReadiness,
+  type ScriptReadiness,
 } from '../../domain/pharmacyRun/pharmacyRunQueries';
 import type { PharmacyRunItem } from '../../domain/pharmacyRun/planPharmacyRun';
 import type { Profile } from '../../domain/profiles/profile';
@@ -14,6 +21,14 @@ import { i18n } from '../../shared/i18n/i18n';
 
 const t = i18n.getFixedT(null, 'pharmacyRun');
 
+/** What another person needs to know to collect an item. */
+const SHARED_READINESS: readonly ScriptReadiness[] = [
+  'paperRepeat',
+  'atPharmacy',
+  'activeScriptList',
+  'newScriptNeeded',
+];
+
 /** "2 to reorder · 1 owing" */
 export function formatItemCounts(items: readonly PharmacyRunItem[]): string {
   const owingCount = items.filter(item => item.owing).length;
@@ -24,6 +39,17 @@ export function formatItemCounts(items: readonly PharmacyRunItem[]): string {
       owingCount > 0 && t('counts.owing', { count: owingCount }),
     ) || t('counts.none')
   );
+}
+
+/** "Go by Thu 25 Feb", or "Collect from Fri 26 Feb" when the first item is deferred to that date. */
+export function formatVisitDate(items: readonly PharmacyRunItem[], today: CalendarDate): string {
+  const date = items
+    .map(item => getLaterDate(item.dueDate, getDeferredDate(item) ?? today))
+    .reduce(getEarlierDate);
+  const isDeferred = items.some(item => getDeferredDate(item) === date);
+  return date === today
+    ? t('summary.dueNow')
+    : t(isDeferred ? 'summary.collectFrom' : 'summary.goBy', { date: formatDate(date, today) });
 }
 
 function formatItemReason(
@@ -54,11 +80,26 @@ export function formatItemDetails(item: PharmacyRunItem, today: CalendarDate): s
   );
 }
 
+/** "Last collected Fri 12 Feb", or null if no pickup is recorded. */
+export function formatLastPickup(
+  { owing, summary }: PharmacyRunItem,
+  today: CalendarDate,
+): string | null {
+  const isEarly = !owing && isEarlySupply(summary, today);
+  return (
+    summary.lastPickup &&
+    t(isEarly ? 'earlySupply' : 'lastPickup', { date: formatDate(summary.lastPickup.date, today) })
+  );
+}
+
+function formatSharedHeading({ name, fullName }: Profile): string {
+  return fullName || (name === i18n.t('primaryProfileName') ? t('ownHeading') : name);
+}
+
 function formatSharedItem(item: PharmacyRunItem, today: CalendarDate): string {
   const readiness = item.owing ? null : getScriptReadiness(item.summary);
-  const warning =
-    (readiness === 'paperRepeat' || readiness === 'newScriptNeeded') && t(`readiness.${readiness}`);
-  return `• ${joinDetails(formatMedicationName(item.summary.medication), formatItemDetails(item, today), warning)}`;
+  const note = readiness && SHARED_READINESS.includes(readiness) && t(`readiness.${readiness}`);
+  return `• ${joinDetails(formatMedicationName(item.summary.medication), formatItemDetails(item, today), note)}`;
 }
 
 /** Holds no code or link, since whoever has one can have the script dispensed. */
@@ -69,7 +110,9 @@ export function formatSharedList(
 ): string {
   const sections = groupItemsByProfile(items, profiles).map(group => {
     const lines = group.items.map(item => formatSharedItem(item, today));
-    return (profiles.length > 1 ? [group.profile.name, ...lines] : lines).join('\n');
+    return (profiles.length > 1 ? [formatSharedHeading(group.profile), ...lines] : lines).join(
+      '\n',
+    );
   });
   return [joinDetails(t('title'), formatDate(today, today)), ...sections].join('\n\n');
 }

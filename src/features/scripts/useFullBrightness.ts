@@ -6,15 +6,15 @@ import { useAppSelector } from '../../store/hooks';
 import { selectIsLocked } from '../lock/lockSelectors';
 import { selectIsAppActive } from '../session/sessionSelectors';
 
-/** Maximizes the brightness while the calling screen is visible. Returns whether that succeeded. */
-export function useFullBrightness(): boolean {
+/** Maximizes the brightness while `isEnabled` and the calling screen is visible. Returns whether it is. */
+export function useFullBrightness(isEnabled: boolean): boolean {
   const { brightness } = useServices();
   const isFocused = useIsFocused();
   const isAppVisible = useAppSelector(state => selectIsAppActive(state) && !selectIsLocked(state));
   const [isMaximized, setIsMaximized] = useState(false);
 
   useEffect(() => {
-    if (!isFocused || !isAppVisible) {
+    if (!isEnabled || !isFocused || !isAppVisible) {
       return;
     }
     // A code still scans at normal brightness, so a failure only hides the caption.
@@ -23,7 +23,7 @@ export function useFullBrightness(): boolean {
     return () => {
       brightness.restoreBrightness().catch(markNotMaximized);
     };
-  }, [brightness, isAppVisible, isFocused]);
+  }, [brightness, isAppVisible, isEnabled, isFocused]);
 
   return isMaximized;
 }

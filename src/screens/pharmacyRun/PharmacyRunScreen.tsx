@@ -17,12 +17,15 @@ import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { IconButton } from '../../shared/ui/IconButton';
+import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
 import { useAppSelector } from '../../store/hooks';
+import { PharmacyRow } from '../../widgets/pharmacyRun/PharmacyRow';
 import { PharmacyRunRow } from '../../widgets/pharmacyRun/PharmacyRunRow';
 import { PharmacyRunSummary } from '../../widgets/pharmacyRun/PharmacyRunSummary';
 import { ProfileGroups } from '../../widgets/pharmacyRun/ProfileGroups';
+import { SnoozeRow } from '../../widgets/pharmacyRun/SnoozeRow';
 
 export function PharmacyRunScreen({ navigation }: StackScreenProps<'PharmacyRun'>) {
   const { t } = useTranslation('pharmacyRun');
@@ -37,9 +40,13 @@ export function PharmacyRunScreen({ navigation }: StackScreenProps<'PharmacyRun'
   const isSelected = (item: PharmacyRunItem) =>
     selectionOverrides[item.id] ?? defaultItems.has(item);
   // The pharmacy dispenses for one person at a time.
-  const selectedItems = groupItemsByProfile(items.filter(isSelected), profiles).flatMap(
-    group => group.items,
-  );
+  const groups = groupItemsByProfile(items, profiles);
+  const selectedItems = groups.flatMap(group => group.items.filter(isSelected));
+
+  function openCounter({ isAlreadyCollected }: { isAlreadyCollected: boolean }) {
+    const itemIds = selectedItems.map(item => item.id);
+    navigation.navigate('PharmacyCounter', { itemIds, isAlreadyCollected });
+  }
 
   const renderRow = (item: PharmacyRunItem) => (
     <PharmacyRunRow
@@ -66,16 +73,21 @@ export function PharmacyRunScreen({ navigation }: StackScreenProps<'PharmacyRun'
       }
       footer={
         items.length > 0 && (
-          <Button
-            icon={QrCode}
-            label={t('start', { count: selectedItems.length })}
-            isDisabled={selectedItems.length === 0}
-            onPress={() =>
-              navigation.navigate('PharmacyCounter', {
-                itemIds: selectedItems.map(item => item.id),
-              })
-            }
-          />
+          <>
+            <Button
+              icon={QrCode}
+              label={t('start', { count: selectedItems.length })}
+              isDisabled={selectedItems.length === 0}
+              onPress={() => openCounter({ isAlreadyCollected: false })}
+            />
+            <Button
+              isSmall
+              variant="plain"
+              label={t('alreadyCollected')}
+              isDisabled={selectedItems.length === 0}
+              onPress={() => openCounter({ isAlreadyCollected: true })}
+            />
+          </>
         )
       }
     >
@@ -89,6 +101,21 @@ export function PharmacyRunScreen({ navigation }: StackScreenProps<'PharmacyRun'
             {t('sections.upcomingHint')}
           </AppText>
           <ProfileGroups items={upcomingItems} renderRow={renderRow} />
+        </>
+      )}
+      {items.length > 0 && (
+        <>
+          <SectionTitle title={t('sections.order')} />
+          <RowGroup>
+            {groups.map(group => (
+              <PharmacyRow
+                key={group.profile.id}
+                profile={group.profile}
+                items={group.items.filter(isSelected)}
+              />
+            ))}
+            <SnoozeRow items={items} />
+          </RowGroup>
         </>
       )}
     </Screen>

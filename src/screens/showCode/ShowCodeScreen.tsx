@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findActiveScript, findUsableScript } from '../../domain/scripts/scriptQueries';
 import { useRouteSummary } from '../../features/medications/useRouteSummary';
+import { useFullBrightness } from '../../features/scripts/useFullBrightness';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/Button';
 import { Screen } from '../../shared/ui/Screen';
@@ -12,18 +13,20 @@ export function ShowCodeScreen({ navigation, route }: StackScreenProps<'ShowCode
   const { t } = useTranslation(['showCode', 'common']);
   const { medicationId } = route.params;
   const summary = useRouteSummary(medicationId);
+  const script = findUsableScript(summary?.scripts ?? []);
+  const isBrightened = useFullBrightness(script !== null);
   if (!summary) {
     return null;
   }
-  const script = findUsableScript(summary.scripts);
+  const activeScript = findActiveScript(summary.scripts);
 
   return (
     <Screen
       title={t('title')}
       footer={
-        findActiveScript(summary.scripts) && (
+        activeScript && (
           <Button
-            variant={script ? 'primary' : 'secondary'}
+            variant={script || activeScript.location !== 'phone' ? 'primary' : 'secondary'}
             label={t('common:actions.recordPickup')}
             onPress={() => navigation.replace('RecordPickup', { medicationId })}
           />
@@ -31,7 +34,7 @@ export function ShowCodeScreen({ navigation, route }: StackScreenProps<'ShowCode
       }
     >
       {script ? (
-        <CodeTicket medication={summary.medication} script={script} />
+        <CodeTicket medication={summary.medication} script={script} isBrightened={isBrightened} />
       ) : (
         <NoCodeTicket summary={summary} />
       )}

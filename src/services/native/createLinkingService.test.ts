@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { createLinkingService } from './createLinkingService';
 
@@ -42,4 +42,15 @@ it('delivers the same URL again when it is opened after the launch', async () =>
   emitUrlEvent(LAUNCH_URL);
 
   expect(listener).toHaveBeenCalledTimes(2);
+});
+
+it.each([
+  ['ios', 'sms:0491570006&body=A%20%26%20D%201%25%0A%23%3F'],
+  ['android', 'sms:0491570006?body=A%20%26%20D%201%25%0A%23%3F'],
+] as const)('encodes the body of a text message on %s', async (platform, expectedUrl) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  await createLinkingService().openTextMessage('0491570006', 'A & D 1%\n#?');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
 });

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { LinkingService } from '../LinkingService';
 import { createUrlEmitter } from './createUrlEmitter';
@@ -18,5 +18,13 @@ export function createLinkingService(): LinkingService {
     }
   });
 
-  return { subscribeToDeepLinks: subscribeToUrls, openAppSettings: () => Linking.openSettings() };
+  return {
+    subscribeToDeepLinks: subscribeToUrls,
+    openAppSettings: () => Linking.openSettings(),
+    openDialer: phoneNumber => Linking.openURL(`tel:${phoneNumber}`),
+    async openTextMessage(phoneNumber, body) {
+      const separator = Platform.OS === 'ios' ? '&' : '?';
+      await Linking.openURL(`sms:${phoneNumber}${separator}body=${encodeURIComponent(body)}`);
+    },
+  };
 }

@@ -51,7 +51,7 @@ export type RootStackParamList = {
   CountAll: undefined;
   Archive: undefined;
   PharmacyRun: undefined;
-  PharmacyCounter: { itemIds: string[] };
+  PharmacyCounter: { itemIds: string[]; isAlreadyCollected: boolean };
   Trip: undefined;
   MedicationList: undefined;
   PersonDetails: undefined;

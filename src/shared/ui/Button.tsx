@@ -80,6 +80,7 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    maxWidth: '100%',
     minHeight: minHeight.button,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,

@@ -35,7 +35,10 @@ export function StockChart({ result, dayCount, label }: StockChartProps) {
   const { forecast, balance } = result;
   const isRunOut = forecast.kind === 'runsOut';
   const reorderOffset = isRunOut ? toEpochDay(forecast.reorderDate) - balance.level.day : 0;
-  const reorderPoint = reorderOffset > 0 ? toPoint(sampleStock(result, reorderOffset)) : null;
+  const reorderPoint =
+    reorderOffset > 0 && reorderOffset <= dayCount
+      ? toPoint(sampleStock(result, reorderOffset))
+      : null;
   const markerProps = { r: 5, strokeWidth: 2.5, fill: colors.surface };
 
   return (

@@ -8,7 +8,6 @@ import { formatDateInput, formatUseByInput } from '../../shared/format/formatDat
 import { formatQuantityInput } from '../../shared/format/formatQuantity';
 import { Button } from '../../shared/ui/Button';
 import { useAppSelector } from '../../store/hooks';
-import { PickupDateFields } from '../pickup/PickupDateFields';
 import { PickupQuantityFields } from '../pickup/PickupQuantityFields';
 import { ScriptChoice } from '../pickup/ScriptChoice';
 
@@ -17,26 +16,23 @@ type CounterPickupFormProps = {
   onSubmit: (fields: Partial<CounterDraft>) => void;
 };
 
-/** The fields of Record Pickup, editing a draft instead of saving. */
+/** The fields of Record Pickup, editing a draft instead of saving. The run supplies the date. */
 export function CounterPickupForm({ line: { draft, summary }, onSubmit }: CounterPickupFormProps) {
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);
   const { unit } = summary.medication;
   const pickup = usePickupForm(summary, undefined, today, {
     ...(draft.scriptId && { scriptId: draft.scriptId }),
-    ...(draft.date && { date: formatDateInput(draft.date) }),
+    date: formatDateInput(today),
     received: formatQuantityInput(draft.receivedQuantity, unit),
     owed: formatQuantityInput(draft.owedQuantity || null, unit),
     supplyCount: String(draft.supplyCount),
     useByDate: formatUseByInput(draft.useByDate),
-    isAlreadyCounted: draft.isAlreadyCounted,
-    isInLaterRecount: !draft.excludedFromRecountId,
   });
 
   return (
     <>
       {pickup.candidates.length > 1 && <ScriptChoice pickup={pickup} today={today} />}
-      {pickup.isDateRequired && <PickupDateFields pickup={pickup} unit={unit} today={today} />}
       <PickupQuantityFields pickup={pickup} medication={summary.medication} />
       <Button
         label={t('actions.done')}

@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { CounterPickupForm } from './CounterPickupForm';
 import { CounterReviewRow } from './CounterReviewRow';
+import { PickupDateCard } from './PickupDateCard';
 import { ProfileGroups } from './ProfileGroups';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { type CounterDraft, findMissingInput } from '../../domain/pharmacyRun/counterDraft';
+import { isPickupDateRequired } from '../../domain/stock/pickupQueries';
 import { useAction } from '../../features/actions/useAction';
 import { recordPharmacyRun } from '../../features/pharmacyRun/recordPharmacyRun';
 import type { CounterLine } from '../../features/pharmacyRun/useCounterLines';
@@ -20,16 +23,28 @@ import { CollectionForm } from '../pickup/CollectionForm';
 
 type CounterReviewProps = {
   lines: readonly CounterLine[];
+  chosenDate: CalendarDate | null;
+  isAlreadyCollected: boolean;
+  onDateChange: (date: CalendarDate) => void;
   onDraftChange: (itemId: string, fields: Partial<CounterDraft>) => void;
-  onBack: () => void;
+  onBack?: () => void;
   onSaved: () => void;
 };
 
-export function CounterReview({ lines, onDraftChange, onBack, onSaved }: CounterReviewProps) {
+export function CounterReview({
+  lines,
+  chosenDate,
+  isAlreadyCollected,
+  onDateChange,
+  onDraftChange,
+  onBack,
+  onSaved,
+}: CounterReviewProps) {
   const { t, i18n } = useTranslation('pharmacyRun', { keyPrefix: 'review' });
   const today = useAppSelector(selectToday);
   const { runUndoableAction, isPending } = useAction();
   const [editedLine, setEditedLine] = useState<CounterLine | null>(null);
+  const [dateErrorCount, setDateErrorCount] = useState(0);
   const editedMedication = editedLine?.summary.medication;
   const editedOwing = editedLine?.summary.openOwings.find(
     ({ id }) => id === editedLine.draft.owingId,
@@ -37,16 +52,21 @@ export function CounterReview({ lines, onDraftChange, onBack, onSaved }: Counter
   const ownerLabel = useOwnerLabel(editedMedication?.profileId ?? '');
   const includedLines = lines.filter(line => line.draft.isIncluded && !line.isRecorded);
   const count = includedLines.length;
+  const isDateRequired = includedLines.some(line => isPickupDateRequired(line.summary, today));
+  const date = chosenDate ?? (isDateRequired ? null : today);
 
   function recordLines() {
-    const incompleteLine = includedLines.find(line =>
-      findMissingInput(line.draft, line.summary, today),
-    );
-    if (incompleteLine) {
+    const incompleteLine = includedLines.find(line => findMissingInput(line.draft, line.summary));
+    if (!date) {
+      setDateErrorCount(dateErrorCount + 1);
+    } else if (incompleteLine) {
       setEditedLine(incompleteLine);
     } else {
       runUndoableAction(
-        recordPharmacyRun(includedLines.map(line => line.draft)),
+        recordPharmacyRun(
+          includedLines.map(line => line.draft),
+          date,
+        ),
         t('recorded', { count }),
         onSaved,
       );
@@ -62,6 +82,7 @@ export function CounterReview({ lines, onDraftChange, onBack, onSaved }: Counter
     <CounterReviewRow
       key={line.draft.itemId}
       line={line}
+      pastDate={date && (isAlreadyCollected || date < today) ? date : null}
       onChange={fields => onDraftChange(line.draft.itemId, fields)}
       onEditQuantities={() => setEditedLine(line)}
     />
@@ -70,6 +91,7 @@ export function CounterReview({ lines, onDraftChange, onBack, onSaved }: Counter
   return (
     <Screen
       title={t('title')}
+      contentKey={dateErrorCount}
       onBack={onBack}
       footer={
         <Button
@@ -80,6 +102,7 @@ export function CounterReview({ lines, onDraftChange, onBack, onSaved }: Counter
         />
       }
     >
+      <PickupDateCard date={date} hasError={!date && dateErrorCount > 0} onChange={onDateChange} />
       <Banner tone="accent" message={t('hint')} />
       <ProfileGroups items={lines} renderRow={renderRow} />
       <Sheet

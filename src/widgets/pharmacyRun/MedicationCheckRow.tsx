@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { ROW_AVATAR_SIZE, RowFooter } from './RowFooter';
 import type { Medication } from '../../domain/medications/medication';
 import { formatMedicationName } from '../../shared/format/formatText';
-import { spacing } from '../../shared/theme/scales';
-import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
 import { OptionRow } from '../../shared/ui/OptionRow';
-
-const AVATAR_SIZE = 44;
 
 type MedicationCheckRowProps = {
   medication: Medication;
@@ -16,33 +12,19 @@ type MedicationCheckRowProps = {
   isSelected: boolean;
   isDisabled?: boolean;
   onPress: () => void;
-  /** Below the row and aligned with its text, outside its touch target. */
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 export function MedicationCheckRow({ medication, children, ...rowProps }: MedicationCheckRowProps) {
-  const hasAvatar = !useIsLargeText();
   return (
-    <View>
+    <>
       <OptionRow
         role="checkbox"
-        leading={hasAvatar && <MedicationAvatar medication={medication} size={AVATAR_SIZE} />}
+        leading={<MedicationAvatar medication={medication} size={ROW_AVATAR_SIZE} />}
         title={formatMedicationName(medication)}
         {...rowProps}
       />
-      {children ? (
-        <View style={[styles.details, hasAvatar && styles.indented]}>{children}</View>
-      ) : null}
-    </View>
+      {children ? <RowFooter>{children}</RowFooter> : null}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  details: {
-    alignItems: 'flex-start',
-    gap: spacing.md,
-    marginTop: -spacing.xs,
-    paddingBottom: spacing.md,
-  },
-  indented: { paddingLeft: AVATAR_SIZE + spacing.md },
-});

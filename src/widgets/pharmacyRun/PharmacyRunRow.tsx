@@ -1,48 +1,78 @@
-import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
-import FileText from 'lucide-react-native/icons/file-text';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import QrCode from 'lucide-react-native/icons/qr-code';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import Store from 'lucide-react-native/icons/store';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
 import { MedicationCheckRow } from './MedicationCheckRow';
-import {
-  getScriptReadiness,
-  type ScriptReadiness,
-} from '../../domain/pharmacyRun/pharmacyRunQueries';
+import { ReadinessBadge } from './ReadinessBadge';
+import { getItemResumeDate } from '../../domain/pharmacyRun/pharmacyRunQueries';
 import type { PharmacyRunItem } from '../../domain/pharmacyRun/planPharmacyRun';
-import { formatItemDetails } from '../../features/pharmacyRun/describePharmacyRun';
+import { useAction } from '../../features/actions/useAction';
+import {
+  formatItemDetails,
+  formatLastPickup,
+} from '../../features/pharmacyRun/describePharmacyRun';
+import { snoozeItems } from '../../features/pharmacyRun/snoozeItems';
 import { selectToday } from '../../features/session/sessionSelectors';
-import { Badge, type BadgeProps } from '../../shared/ui/Badge';
+import { formatDate, formatShortDate } from '../../shared/format/formatDate';
+import { formatMedicationName } from '../../shared/format/formatText';
+import { AppText } from '../../shared/ui/AppText';
+import { Badge } from '../../shared/ui/Badge';
+import { Button } from '../../shared/ui/Button';
+import { WrapRow } from '../../shared/ui/WrapRow';
 import { useAppSelector } from '../../store/hooks';
-
-const READINESS_APPEARANCES: Record<ScriptReadiness, Omit<BadgeProps, 'label'>> = {
-  codeReady: { icon: QrCode, tone: 'success' },
-  paperRepeat: { icon: FileText, tone: 'warning' },
-  awaitingCode: { icon: MessageSquareText, tone: 'warning' },
-  newScriptNeeded: { icon: Stethoscope, tone: 'danger' },
-  noScript: { icon: FileQuestionMark, tone: 'neutral' },
-  nonPrescription: { icon: Store, tone: 'neutral' },
-};
 
 type PharmacyRunRowProps = { item: PharmacyRunItem; isSelected: boolean; onPress: () => void };
 
 export function PharmacyRunRow({ item, ...rowProps }: PharmacyRunRowProps) {
   const { t } = useTranslation('pharmacyRun');
   const today = useAppSelector(selectToday);
-  const readiness = getScriptReadiness(item.summary);
+  const { runUndoableAction } = useAction();
+  const { summary, owing } = item;
+  const nextSupplyDate = owing ? null : summary.nextSupplyDate;
+  const hasSupplyGap = summary.attentionReasons.includes('supplyGap');
+  const resumeDate = getItemResumeDate(item);
+  const lastPickupText = formatLastPickup(item, today);
+
   return (
     <MedicationCheckRow
-      medication={item.summary.medication}
+      medication={summary.medication}
       subtitle={formatItemDetails(item, today)}
       {...rowProps}
     >
-      {item.owing ? (
-        <Badge icon={Hourglass} tone="owing" label={t('owingBadge')} />
-      ) : (
-        <Badge {...READINESS_APPEARANCES[readiness]} label={t(`readiness.${readiness}`)} />
+      <WrapRow>
+        <ReadinessBadge summary={summary} isOwing={owing !== null} />
+        {nextSupplyDate && (
+          <Badge
+            icon={CalendarClock}
+            tone={hasSupplyGap ? 'danger' : 'neutral'}
+            label={t(hasSupplyGap ? 'supplyGap' : 'notBefore', {
+              date: formatDate(nextSupplyDate, today),
+            })}
+          />
+        )}
+        {resumeDate && (
+          <Badge
+            icon={BellOff}
+            tone="neutral"
+            label={t('snoozedBadge', { date: formatShortDate(resumeDate, today) })}
+          />
+        )}
+      </WrapRow>
+      {lastPickupText ? (
+        <AppText variant="secondary" color="textSecondary">
+          {lastPickupText}
+        </AppText>
+      ) : null}
+      {resumeDate && (
+        <WrapRow>
+          <Button
+            isSmall
+            variant="secondary"
+            label={t('snooze.resume')}
+            accessibleName={`${t('snooze.resume')}, ${formatMedicationName(summary.medication)}`}
+            onPress={() => runUndoableAction(snoozeItems([item], null), t('snooze.resumed'))}
+          />
+        </WrapRow>
       )}
     </MedicationCheckRow>
   );

@@ -2,9 +2,8 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getEarlierDate } from '../../domain/calendar/calendarDate';
 import type { PharmacyRunItem } from '../../domain/pharmacyRun/planPharmacyRun';
-import { formatItemCounts } from '../../features/pharmacyRun/describePharmacyRun';
+import { formatItemCounts, formatVisitDate } from '../../features/pharmacyRun/describePharmacyRun';
 import { selectPharmacyRunItems } from '../../features/pharmacyRun/pharmacyRunSelectors';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { formatDate } from '../../shared/format/formatDate';
@@ -34,15 +33,12 @@ export function PharmacyRunSummary({ dueItems }: PharmacyRunSummaryProps) {
     return <EmptyState icon={ShoppingBag} hue="teal" title={t('empty.title')} message={message} />;
   }
 
-  const dueDate = dueItems.map(item => item.dueDate).reduce(getEarlierDate);
   return (
     <View accessible style={styles.card}>
       <GradientFill colors={gradients.brand} direction="diagonal" />
       <View style={styles.text}>
         <AppText variant="title" color="onBrand">
-          {dueDate <= today
-            ? t('summary.dueNow')
-            : t('summary.goBy', { date: formatDate(dueDate, today) })}
+          {formatVisitDate(dueItems, today)}
         </AppText>
         <AppText color="onBrand">{formatItemCounts(dueItems)}</AppText>
       </View>

@@ -10,16 +10,21 @@ import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { useAppSelector } from '../../store/hooks';
 
-type ProfileGroupsProps<Item> = { items: readonly Item[]; renderRow: (item: Item) => ReactElement };
+type ProfileGroupsProps<Item> = {
+  items: readonly Item[];
+  renderRow: (item: Item) => ReactElement;
+  isPlain?: boolean;
+};
 
 /** One card of rows per profile, headed by its name when there are several profiles. */
 export function ProfileGroups<Item extends { summary: MedicationSummary }>({
   items,
   renderRow,
+  isPlain,
 }: ProfileGroupsProps<Item>) {
   const profiles = useAppSelector(selectProfiles);
   return groupItemsByProfile(items, profiles).map(group => (
-    <RowGroup key={group.profile.id}>
+    <RowGroup key={group.profile.id} isPlain={isPlain}>
       {profiles.length > 1 && (
         <View style={styles.heading}>
           <ProfileAvatar profile={group.profile} size={28} />

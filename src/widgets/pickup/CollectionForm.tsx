@@ -26,7 +26,8 @@ import { useAppSelector } from '../../store/hooks';
 type CollectionFormProps = {
   summary: MedicationSummary;
   owing: Owing;
-  initialDraft?: Pick<CounterDraft, 'receivedQuantity' | 'date' | 'useByDate'>;
+  /** An item of a pharmacy run, which asks for the date itself. */
+  initialDraft?: Pick<CounterDraft, 'receivedQuantity' | 'useByDate'>;
   submitLabel: string;
   onSubmit: (draft: CollectionDraft) => void;
 };
@@ -42,14 +43,14 @@ export function CollectionForm({
   const { t } = useTranslation(['cardDetail', 'pickup']);
   const today = useAppSelector(selectToday);
   const { medication } = summary;
-  const [isDateRequired] = useState(() => isPickupDateRequired(summary, today));
+  const [isDateRequired] = useState(() => !initialDraft && isPickupDateRequired(summary, today));
   const { control, handleSubmit } = useForm({
     defaultValues: {
       quantity: formatQuantityInput(
         initialDraft?.receivedQuantity ?? owing.quantity,
         medication.unit,
       ),
-      date: formatDateInput(isDateRequired ? initialDraft?.date : today),
+      date: isDateRequired ? '' : formatDateInput(today),
       useByDate: formatUseByInput(initialDraft?.useByDate ?? null),
     },
     resolver: zodResolver(
@@ -76,7 +77,9 @@ export function CollectionForm({
         control={control}
         name="quantity"
         medication={medication}
-        label={t(isDateRequired ? 'owing.collectedEarlier' : 'owing.collectedQuantity')}
+        label={t(
+          isDateRequired || initialDraft ? 'owing.collectedEarlier' : 'owing.collectedQuantity',
+        )}
         hint={t('owing.collectedQuantityHint')}
       />
       <FormUseByField control={control} name="useByDate" />

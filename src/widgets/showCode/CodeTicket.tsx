@@ -8,7 +8,6 @@ import { Ticket } from './Ticket';
 import type { Medication } from '../../domain/medications/medication';
 import type { UsableScript } from '../../domain/scripts/scriptQueries';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
-import { useFullBrightness } from '../../features/scripts/useFullBrightness';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { formatDateWithYear, formatShortDate } from '../../shared/format/formatDate';
 import { formatSupply } from '../../shared/format/formatQuantity';
@@ -24,15 +23,14 @@ import { useAppSelector } from '../../store/hooks';
 import { CodeCheckRow } from '../codeCheck/CodeCheckRow';
 import { CodeSyncWarning } from '../sync/CodeSyncWarning';
 
-type CodeTicketProps = { medication: Medication; script: UsableScript };
+type CodeTicketProps = { medication: Medication; script: UsableScript; isBrightened: boolean };
 
-/** A code ready to scan. The screen is at full brightness while it is visible. */
-export function CodeTicket({ medication, script }: CodeTicketProps) {
+/** A code ready to scan. */
+export function CodeTicket({ medication, script, isBrightened }: CodeTicketProps) {
   const { t } = useTranslation('showCode');
   const styles = useStyles();
   const today = useAppSelector(selectToday);
   const ownerLabel = useOwnerLabel(medication.profileId);
-  const isBrightened = useFullBrightness();
 
   return (
     <>
@@ -43,7 +41,7 @@ export function CodeTicket({ medication, script }: CodeTicketProps) {
           ownerLabel,
         )}
       >
-        {script.isPaperRepeat && (
+        {script.isPaperRepeat && script.location !== 'pharmacy' && (
           <Banner tone="warning" icon={FileText} message={t('paperRepeat')} />
         )}
         <CodeSyncWarning />

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import FileText from 'lucide-react-native/icons/file-text';
 import Link from 'lucide-react-native/icons/link';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Store from 'lucide-react-native/icons/store';
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useTranslation } from 'react-i18next';
 
@@ -14,10 +17,13 @@ import type { ResolvedScript } from '../../domain/scripts/script';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { formatDateWithYear } from '../../shared/format/formatDate';
 import { i18n } from '../../shared/i18n/i18n';
+import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { DispensedCodeBanner } from '../codeCheck/DispensedCodeBanner';
 import { formatCodeCheck } from '../codeCheck/formatCodeCheck';
+
+const LOCATION_ICONS = { paper: FileText, pharmacy: Store, activeScriptList: ListChecks };
 
 type NoCodeTicketProps = { summary: MedicationSummary };
 
@@ -29,7 +35,7 @@ export function NoCodeTicket({
     <Ticket medication={medication} subtitle={useOwnerLabel(medication.profileId)}>
       <DispensedCodeBanner scripts={scripts} />
       {currentScript?.state === 'active' ? (
-        <AwaitingCode script={currentScript} />
+        <CodelessScript script={currentScript} />
       ) : (
         <ScriptNeeded medicationId={medication.id} lastScript={currentScript} />
       )}
@@ -37,12 +43,26 @@ export function NoCodeTicket({
   );
 }
 
-type AwaitingCodeProps = { script: ResolvedScript };
+type CodelessScriptProps = { script: ResolvedScript };
 
-function AwaitingCode({ script }: AwaitingCodeProps) {
+function CodelessScript({ script }: CodelessScriptProps) {
   const { t } = useTranslation('showCode', { keyPrefix: 'waiting' });
   const navigation = useNavigation();
-  const { medicationId } = script;
+  const { medicationId, location } = script;
+  if (location !== 'phone') {
+    return (
+      <EmptyState
+        icon={LOCATION_ICONS[location]}
+        hue="teal"
+        title={t('title')}
+        message={t(`locations.${location}`)}
+      >
+        <AppText variant="bodyStrong" align="center">
+          {t('repeatsLeft', { count: script.repeatsLeft })}
+        </AppText>
+      </EmptyState>
+    );
+  }
   return (
     <>
       <EmptyState
