@@ -100,11 +100,17 @@ describe('a code that is added at the counter', () => {
   it('returns to its ticket', async () => {
     device.services.scriptPages.description = 'metformin hydrochloride 500 mg tablet, 100';
     device.services.clipboard.text = SAMPLE_TEXTS.originalMessage;
-    await launchAndPress(device, [/pharmacy run/, /^Collect 2 items/, /^Add the link/, /^Paste$/]);
+    await launchAndPress(device, [
+      /pharmacy run/,
+      /^Collect 2 items/,
+      /^Next$/,
+      /^Add the link/,
+      /^Paste$/,
+    ]);
 
     await pressButton('Save repeat');
 
-    expect(await screen.findByText('1 of 2')).toBeVisible();
+    expect(await screen.findByText('2 of 2')).toBeVisible();
     expect(screen.getByText(SAMPLE_SCRIPTS.sertralineOriginal.code)).toBeVisible();
   });
 });

@@ -44,6 +44,22 @@ describe('Show Code', () => {
     ).toBeVisible();
   });
 
+  it.each([
+    ['paper', /^This script is on paper/],
+    ['pharmacy', /^Your pharmacy keeps this script/],
+    ['activeScriptList', /^This script is on an Active Script List/],
+  ] as const)(
+    'explains a script with no code and the location %s',
+    async (location, expectedText) => {
+      await launchWithCard({ script: { location } });
+
+      await pressButton('Show code');
+
+      expect(screen.getByText('No usable code')).toBeVisible();
+      expect(screen.getByText(expectedText)).toBeVisible();
+    },
+  );
+
   it('removes a code that expires while it is displayed', async () => {
     const services = await launchWithCard({ script: { code, expiryDate: getDay(0) } });
     await pressButton('Show code');

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
-import { Headline } from '../../shared/ui/Headline';
 
 import { ProfileGroups } from './ProfileGroups';
 import { ReadinessBadge } from './ReadinessBadge';
@@ -11,6 +10,7 @@ import type { CounterLine } from '../../features/pharmacyRun/useCounterLines';
 import { formatSupply } from '../../shared/format/formatQuantity';
 import { formatMedicationName } from '../../shared/format/formatText';
 import { Button } from '../../shared/ui/Button';
+import { Headline } from '../../shared/ui/Headline';
 import { MedicationRow } from '../../shared/ui/MedicationRow';
 import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 import { WrapRow } from '../../shared/ui/WrapRow';
