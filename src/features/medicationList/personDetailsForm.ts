@@ -7,6 +7,7 @@ import type { Profile } from '../../domain/profiles/profile';
 import { formatDateInput } from '../../shared/format/formatDate';
 import { allowBlank, createPastDateInput, createTextInput } from '../../shared/forms/inputSchemas';
 import { i18n } from '../../shared/i18n/i18n';
+import { pharmacyFormSchema } from '../pharmacyRun/pharmacyFormSchema';
 
 const t = i18n.getFixedT(null, 'medicationList', 'details');
 
@@ -51,7 +52,7 @@ export function createPersonDetailsSchema(today: CalendarDate) {
     contacts: contactsInput,
     prescribers: contactsInput,
     pharmacyName: createTextInput(),
-    pharmacyPhone: phoneInput,
+    pharmacyPhone: pharmacyFormSchema.shape.pharmacyPhone,
   });
 }
 
