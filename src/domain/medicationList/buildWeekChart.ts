@@ -2,7 +2,8 @@ import { chunk } from 'es-toolkit/array';
 
 import { groupByProduct } from './groupByProduct';
 import { isCurrentOn } from './isCurrentOn';
-import { type BoxContents, buildBoxContents, getFilledAmount } from '../box/boxContents';
+import { getFilledAmount } from '../box/boxContents';
+import { type BoxModel, buildBoxModel } from '../box/boxModel';
 import { listBoxedSlots } from '../box/listBoxedSlots';
 import {
   addDays,
@@ -44,17 +45,18 @@ export type ChartWeek = {
   remainder: Record<'asNeeded' | 'unknownDose' | 'notDue', MedicationSummary[]>;
 };
 
-type ChartContext = { contents: BoxContents; today: CalendarDate };
+type ChartSource = Pick<MedicationSummary, 'medication' | 'timeline'>;
+type ChartContext = { boxModel: BoxModel | null; today: CalendarDate };
 
 function findChartDose(
-  { medication, timeline, records: { box } }: MedicationSummary,
+  { medication, timeline }: ChartSource,
   date: CalendarDate,
   slot: Slot,
-  { contents, today }: ChartContext,
+  { boxModel, today }: ChartContext,
 ): ChartDose | null {
   const day = toEpochDay(date);
   const amount = getDoseAmount(timeline, day, slot);
-  const filledAmount = getFilledAmount(contents, medication.id, day, slot);
+  const filledAmount = boxModel ? getFilledAmount(boxModel.contents, medication.id, day, slot) : 0;
   if (filledAmount > 0) {
     return { amount, filledAmount, boxState: filledAmount === amount ? 'filled' : 'different' };
   }
@@ -62,10 +64,10 @@ function findChartDose(
     return null;
   }
   const isUnfilled =
-    box !== null &&
-    date >= getLaterDate(today, box.nextFillDate) &&
-    !contents.has(day) &&
-    listBoxedSlots(box, medication).includes(slot);
+    boxModel !== null &&
+    date >= getLaterDate(today, boxModel.box.nextFillDate) &&
+    !boxModel.contents.has(day) &&
+    listBoxedSlots(boxModel.box, medication).includes(slot);
   return { amount, filledAmount, boxState: isUnfilled ? 'unfilled' : null };
 }
 
@@ -74,12 +76,15 @@ function buildWeek(
   dates: CalendarDate[],
   context: ChartContext,
 ): ChartWeek {
+  // The box can still hold a deleted medication, or a previous strength.
+  const removedEntries = context.boxModel?.entries.filter(entry => entry.removal !== null) ?? [];
+  const sources: ChartSource[] = [...removedEntries, ...summaries];
   const slots = SLOTS.map(slot => ({
     slot,
-    rows: summaries
-      .map(summary => ({
-        medication: summary.medication,
-        doses: dates.map(date => findChartDose(summary, date, slot, context)),
+    rows: sources
+      .map(source => ({
+        medication: source.medication,
+        doses: dates.map(date => findChartDose(source, date, slot, context)),
       }))
       .filter(row => row.doses.some(Boolean)),
   })).filter(({ rows }) => rows.length > 0);
@@ -111,9 +116,10 @@ export function buildWeekChart(
   today: CalendarDate,
 ): ChartWeek[] {
   const sortedSummaries = groupByProduct(summaries).flat();
-  const contents = buildBoxContents(summaries[0]?.records.fills ?? [], range.startDate);
+  const { box, fills = [] } = summaries[0]?.records ?? {};
+  const boxModel = box ? buildBoxModel(box, fills, summaries, range.startDate) : null;
   return chunk(listChartDates(range), DAYS_PER_WEEK).map(dates =>
-    buildWeek(sortedSummaries, dates, { contents, today }),
+    buildWeek(sortedSummaries, dates, { boxModel, today }),
   );
 }
 

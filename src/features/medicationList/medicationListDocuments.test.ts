@@ -6,7 +6,7 @@ import { selectMedicationList } from './selectMedicationList';
 import { setMedicationUsage } from './setMedicationUsage';
 import { fillSampleBox, setUpSampleBox } from '../../../dev/samples/boxThunks';
 import { createSampleCode } from '../../../dev/samples/createSampleCode';
-import { createDoses } from '../../../dev/samples/drafts';
+import { createDoses, createMedicationDraft, createStockCount } from '../../../dev/samples/drafts';
 import { addSampleMedication } from '../../../dev/samples/sampleThunks';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { getDay, TODAY } from '../../../test/dates';
@@ -19,7 +19,11 @@ import { renderChartHtml } from '../documents/renderChartHtml';
 import { renderDocumentText } from '../documents/renderDocumentText';
 import { renderTablesHtml } from '../documents/renderTablesHtml';
 import { saveDose } from '../doses/doseThunks';
-import { archiveMedication } from '../medications/medicationThunks';
+import {
+  archiveMedication,
+  deleteMedication,
+  saveMedication,
+} from '../medications/medicationThunks';
 import { selectActiveProfile } from '../profiles/profileSelectors';
 import { updateProfile } from '../profiles/profileThunks';
 
@@ -136,8 +140,24 @@ describe('the chart of a filled box', () => {
     expect(readDayText(3)).toContain('2 tablets · Box has 1 tablet');
   });
 
-  it('says that the box still holds a stopped medication', async () => {
-    await device.dispatch(archiveMedication(medicationId));
+  it('does not take a previous strength in the box for the new one', async () => {
+    const strengthChange = { previousStrength: '500 mg', strength: '850 mg' };
+    const draft = createMedicationDraft(medicationId, TODAY, { strength: '850 mg' });
+    await device.dispatch(
+      saveMedication({ ...draft, count: createStockCount(30, { strengthChange }) }),
+    );
+
+    expect(readDayText(3)).toContain(
+      '• Metformin 500 mg: Not due · Box has 1 tablet\n• Metformin 850 mg: 1 tablet\n',
+    );
+  });
+
+  it.each([
+    ['an archived', archiveMedication],
+    ['a deleted', deleteMedication],
+  ])('says that the box still holds %s medication', async (_state, removeMedication) => {
+    await device.dispatch(addSampleMedication({ name: 'Aspirin' }));
+    await device.dispatch(removeMedication(medicationId));
 
     expect(readDayText(3)).toContain('Not due · Box has 1 tablet');
   });
