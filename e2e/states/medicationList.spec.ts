@@ -70,7 +70,7 @@ defineState('list-export-failed', async page => {
 defineState('list-chart', async page => {
   await openList(page);
   await openTab(page, 'Week chart');
-  await scrollToText(page, 'First day');
+  await scrollToText(page, 'Week chart');
 });
 
 defineState('list-changes', async page => {

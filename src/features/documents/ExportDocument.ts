@@ -20,8 +20,9 @@ export type DocumentCell = string[];
 export type DocumentEntry = { rows: DocumentCell[][]; notes?: string[] };
 
 export type DocumentTable = {
+  /** Replaces the column headings. */
   caption?: string;
-  columns: { heading?: string; widthPercent: number }[];
+  columns: { heading: string; widthPercent: number }[];
   entries: DocumentEntry[];
 };
 

@@ -38,6 +38,7 @@ const OVERFLOW_STYLE: ChartStyle = {
 /** From the most to the least legible. */
 const STYLES: ChartStyle[] = [
   { fontSize: 12, cellPadding: 5, gridCount: 1, dayWidthEm: 4.6 },
+  { fontSize: 12, cellPadding: 3, gridCount: 1, dayWidthEm: 4.2 },
   { fontSize: 10.5, cellPadding: 2.5, gridCount: 1, dayWidthEm: 4.6 },
   OVERFLOW_STYLE,
   { fontSize: 8, cellPadding: 1.5, gridCount: 2, dayWidthEm: 3.9 },

@@ -1,11 +1,11 @@
+import { formatMedicationHeading } from './describeFrame';
 import { describeMedication } from './describeMedication';
-import type { DocumentSection } from './ExportDocument';
+import type { DocumentSection, PersonDescription } from './ExportDocument';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationChange } from '../../domain/medicationList/listMedicationChanges';
 import type { Regimen } from '../../domain/schedules/schedule';
 import { formatDateWithYear } from '../../shared/format/formatDate';
 import { formatCurrentDoses } from '../../shared/format/formatDoses';
-import { joinDetails } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
 
 const t = i18n.getFixedT(null, 'documents', 'changes');
@@ -49,15 +49,20 @@ export function describeChange(change: MedicationChange, today: CalendarDate): C
 }
 
 export function describeChangesSection(
+  person: PersonDescription,
   changes: readonly MedicationChange[],
   today: CalendarDate,
 ): DocumentSection {
   const entries = changes
     .map(change => describeChange(change, today))
     .map(({ title, label, date, details }) => ({
-      rows: [[[title], [joinDetails(label, date)], details]],
+      rows: [[[title], [date], [label, ...details]]],
     }));
-  const columns = [{ widthPercent: 30 }, { widthPercent: 32 }, { widthPercent: 38 }];
+  const columns = [
+    { heading: formatMedicationHeading(person), widthPercent: 34 },
+    { heading: t('dateColumn'), widthPercent: 18 },
+    { heading: t('changeColumn'), widthPercent: 48 },
+  ];
   return entries.length > 0
     ? { heading: t('heading'), tables: [{ columns, entries }] }
     : { heading: t('none'), tables: [] };

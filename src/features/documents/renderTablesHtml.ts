@@ -14,14 +14,14 @@ const STYLE_SHEET = `
 h1 { margin-bottom: 2pt; font-size: 21pt; line-height: 1.15; }
 h2 { margin-bottom: 4pt; font-size: 14pt; page-break-after: avoid; }
 header, section { margin-bottom: 14pt; }
-.allergies { margin: 8pt 0; padding: 6pt 12pt; border: 1.5pt solid; border-radius: 8pt; font-size: 12pt; }
+.allergies { margin: 8pt -13.5pt; padding: 6pt 12pt; border: 1.5pt solid; border-radius: 8pt; font-size: 12pt; }
 td, th { padding: 4pt 8pt 4pt 0; }
 th { color: ${colors.textSecondary}; font-size: 9.5pt; }
 tr:first-child td { border-top: 0.75pt solid ${colors.controlTrack}; }
 td:first-child p:first-child { font-weight: bold; }
 td:last-child { padding-right: 0; }
 .notes { padding-left: 8pt; border-left: 2pt solid ${colors.accent}; }
-section { padding: 0 13.5pt; }
+header, section, footer { padding: 0 13.5pt; }
 .highlighted { padding: 10pt 12pt 6pt; border: 1.5pt solid ${colors.accent}; border-radius: 8pt; }
 .highlighted h2 { color: ${colors.accent}; }
 footer { font-size: 8.5pt; page-break-before: avoid; }
@@ -40,9 +40,7 @@ function renderHeadings({ caption, columns }: DocumentTable): string {
   if (caption) {
     return `<tr><th colspan="${columns.length}">${renderLines([caption])}</th></tr>`;
   }
-  return columns.some(column => column.heading)
-    ? `<tr>${columns.map(({ heading = '' }) => renderText('th', heading)).join('')}</tr>`
-    : '';
+  return `<tr>${columns.map(({ heading }) => renderText('th', heading)).join('')}</tr>`;
 }
 
 function renderTable(table: DocumentTable): string {

@@ -69,9 +69,10 @@ export function describeChangeList(
   profile: Profile,
   { changes, today }: MedicationListModel,
 ): TableDocument {
+  const frame = describeFrame('changes', profile, today);
   return {
-    ...describeFrame('changes', profile, today),
+    ...frame,
     kind: 'tables',
-    sections: [describeChangesSection(changes, today)],
+    sections: [describeChangesSection(frame.person, changes, today)],
   };
 }

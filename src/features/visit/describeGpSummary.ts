@@ -89,6 +89,10 @@ export function describeGpSummary(profile: Profile, visit: Visit): TableDocument
       frame.dateLine,
       appointmentDate && t('appointment', { date: formatDateWithYear(appointmentDate) }),
     ),
-    sections: [renewalsSection, medicationsSection, describeChangesSection(visit.changes, today)],
+    sections: [
+      renewalsSection,
+      medicationsSection,
+      describeChangesSection(frame.person, visit.changes, today),
+    ],
   };
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { addDays, type CalendarDate, countDaysBetween } from '../../domain/calendar/calendarDate';
 import { type ChartRange, MAX_CHART_DAYS } from '../../domain/medicationList/buildWeekChart';
 import { formatDate } from '../../shared/format/formatDate';
+import { spacing } from '../../shared/theme/scales';
 import { Card } from '../../shared/ui/Card';
 import { Columns } from '../../shared/ui/Columns';
 import { DateSheet } from '../../shared/ui/DateSheet';
@@ -27,15 +28,16 @@ export function ChartRangeCard({ range, today, onChange }: ChartRangeCardProps) 
   }
 
   return (
-    <Card style={styles.card}>
+    <>
       <Columns>
         {(['startDate', 'endDate'] as const).map(field => (
-          <ListRow
-            key={field}
-            label={t(field)}
-            title={formatDate(range[field], today)}
-            onPress={() => setEditedField(field)}
-          />
+          <Card key={field} style={styles.card}>
+            <ListRow
+              label={t(field)}
+              title={formatDate(range[field], today)}
+              onPress={() => setEditedField(field)}
+            />
+          </Card>
         ))}
       </Columns>
       <DateSheet
@@ -54,8 +56,10 @@ export function ChartRangeCard({ range, today, onChange }: ChartRangeCardProps) 
         onSelect={date => onChange({ startDate, endDate: date })}
         onClose={closeSheet}
       />
-    </Card>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: 0 } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+});

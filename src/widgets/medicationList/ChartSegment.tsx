@@ -6,6 +6,8 @@ import { DayStrip } from './DayStrip';
 import type { MedicationListModel } from '../../domain/medicationList/buildMedicationList';
 import { type ChartRange, listChartDates } from '../../domain/medicationList/buildWeekChart';
 import { listChartPages } from '../../features/medicationList/describeWeekChart';
+import { formatDateWithDistance } from '../../shared/format/formatDateWithDistance';
+import { SectionTitle } from '../../shared/ui/SectionTitle';
 
 type ChartSegmentProps = {
   list: MedicationListModel;
@@ -24,6 +26,7 @@ export function ChartSegment({ list, range, onChangeRange }: ChartSegmentProps) 
     <>
       <ChartRangeCard range={range} today={list.today} onChange={onChangeRange} />
       <DayStrip key={range.startDate} dates={dates} value={date} onChange={setSelectedDate} />
+      <SectionTitle title={formatDateWithDistance(date, list.today)} />
       {page && <DayDoses page={page} />}
     </>
   );

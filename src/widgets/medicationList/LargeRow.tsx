@@ -19,11 +19,13 @@ type LargeRowProps = {
 /** A row in large type, for a phone that is handed to another reader. */
 export function LargeRow({ leading, title, lines, onPress, children }: LargeRowProps) {
   const isLargeText = useIsLargeText();
+  // A strength must not wrap between its number and its unit.
+  const unbrokenTitle = title.replace(/(\d) /g, '$1\u00A0');
   const content = (
     <>
       {!isLargeText && leading}
       <View style={styles.text}>
-        <AppText variant="heading">{title}</AppText>
+        <AppText variant="heading">{unbrokenTitle}</AppText>
         {lines
           .filter(line => line.text !== '')
           .map(({ text, isSecondary }, index) => (

@@ -6,7 +6,6 @@ import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { Profile } from '../../domain/profiles/profile';
 import { describePerson } from '../../features/documents/describePerson';
 import { formatDateWithYear } from '../../shared/format/formatDate';
-import { joinDetails } from '../../shared/format/formatText';
 import { radius, spacing } from '../../shared/theme/scales';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { useTheme } from '../../shared/theme/useTheme';
@@ -14,6 +13,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { Icon } from '../../shared/ui/Icon';
+import { WrapRow } from '../../shared/ui/WrapRow';
 
 type PersonCardProps = {
   profile: Profile;
@@ -35,9 +35,10 @@ export function PersonCard({ profile, today, onEdit }: PersonCardProps) {
         <AppText role="heading" variant="title">
           {name ?? profile.name}
         </AppText>
-        <AppText color="textSecondary">
-          {joinDetails(birthDate, t('asOf', { date: formatDateWithYear(today) }))}
-        </AppText>
+        <WrapRow style={styles.dates}>
+          {birthDate ? <AppText>{birthDate}</AppText> : null}
+          <AppText color="textSecondary">{t('asOf', { date: formatDateWithYear(today) })}</AppText>
+        </WrapRow>
       </View>
       <View style={[styles.allergies, { backgroundColor: tints[tone] }]}>
         {!isLargeText && <Icon icon={TriangleAlert} color={tone} />}
@@ -57,6 +58,7 @@ export function PersonCard({ profile, today, onEdit }: PersonCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
+  dates: { columnGap: spacing.md, rowGap: 0 },
   allergies: {
     flexDirection: 'row',
     alignItems: 'center',
