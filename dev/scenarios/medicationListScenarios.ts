@@ -1,12 +1,10 @@
 import { seedFilledBox } from './boxScenarios';
 import type { Scenario } from './Scenario';
 import { addDays } from '../../src/domain/calendar/calendarDate';
-import type { Medication } from '../../src/domain/medications/medication';
 import { PRIMARY_PROFILE_ID } from '../../src/domain/profiles/profile';
 import { toQuantity } from '../../src/domain/quantity/quantity';
 import { AS_NEEDED_REGIMEN } from '../../src/domain/schedules/regimen';
 import { saveDose } from '../../src/features/doses/doseThunks';
-import { setMedicationUsage } from '../../src/features/medicationList/setMedicationUsage';
 import { saveMedication } from '../../src/features/medications/medicationThunks';
 import { completePauseReview, savePause } from '../../src/features/pauses/pauseThunks';
 import { updateProfile } from '../../src/features/profiles/profileThunks';
@@ -21,9 +19,7 @@ import { listLongNameSamples } from '../samples/listLongNameSamples';
 import { SAMPLE_PERSON_DETAILS } from '../samples/samplePersonDetails';
 import { addSampleMedication, setEntitlement, setToday } from '../samples/sampleThunks';
 
-type ListedMedication = MedicationOptions & Partial<Pick<Medication, 'directions' | 'purpose'>>;
-
-const LONG_TERM_MEDICATIONS: ListedMedication[] = [
+const LONG_TERM_MEDICATIONS: MedicationOptions[] = [
   {
     name: 'Latanoprost',
     strength: '0.005%',
@@ -66,16 +62,8 @@ const LONG_TERM_MEDICATIONS: ListedMedication[] = [
   },
 ];
 
-function addListedMedication({
-  directions = '',
-  purpose = '',
-  ...options
-}: ListedMedication): AppThunk<Promise<string>> {
-  return async dispatch => {
-    const id = await dispatch(addSampleMedication({ stockUnits: 400, script: {}, ...options }));
-    await dispatch(setMedicationUsage(id, { directions, purpose }));
-    return id;
-  };
+function addListedMedication(options: MedicationOptions): AppThunk<Promise<string>> {
+  return addSampleMedication({ stockUnits: 400, script: {}, ...options });
 }
 
 /** One person with full details, a filled box, and a hospital stay that changed several medications. */
@@ -88,7 +76,12 @@ export const seedMedicationList: Scenario = async context => {
   for (const options of LONG_TERM_MEDICATIONS) {
     await dispatch(addListedMedication(options));
   }
-  const statin = { name: 'Lipitor', strength: '20 mg', doses: createDoses({ bedtime: 1 }) };
+  const statin = {
+    name: 'Lipitor',
+    purpose: 'cholesterol',
+    strength: '20 mg',
+    doses: createDoses({ bedtime: 1 }),
+  };
   const statinId = await dispatch(addListedMedication(statin));
   const metforminId = await dispatch(
     addListedMedication({
@@ -114,7 +107,6 @@ export const seedMedicationList: Scenario = async context => {
       count: createStockCount(60, { strengthChange }),
     }),
   );
-  await dispatch(setMedicationUsage(statinId, { purpose: 'cholesterol' }));
 
   dispatch(setToday(services, addDays(today, -2)));
   await dispatch(

@@ -12,6 +12,7 @@ const SHORTEST_MONTH_DAYS = 28;
 
 /** A dose at least this many days from the next shows its due date, and is asked about after a pause. */
 export const LONG_SPACING_DAYS = 14;
+export const NON_DAILY_SPACING_DAYS = 2;
 
 export type IntervalRecurrence = Extract<Recurrence, { kind: 'interval' | 'monthly' }>;
 

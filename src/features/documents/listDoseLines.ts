@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { hasPauseEnded, type PauseRange } from '../../domain/schedules/pause';
-import { isInterval } from '../../domain/schedules/recurrence';
+import { isInterval, NON_DAILY_SPACING_DAYS } from '../../domain/schedules/recurrence';
 import { sortByStartDate } from '../../domain/schedules/regimen';
 import { formatShortDate } from '../../shared/format/formatDate';
 import {
@@ -12,8 +12,6 @@ import {
 import { i18n } from '../../shared/i18n/i18n';
 
 const t = i18n.getFixedT(null, 'documents');
-
-const NON_DAILY_SPACING_DAYS = 2;
 
 function formatPauseRange({ startDate, endDate }: PauseRange, today: CalendarDate): string {
   const start = formatShortDate(startDate, today);

@@ -13,7 +13,8 @@ const t = i18n.getFixedT(null, 'medicationList', 'details');
 
 const MONTHS_PER_CENTURY = 1200;
 
-export const phoneInput = createTextInput(MAX_PHONE_LENGTH).refine(
+/** A contact's number is only printed, so it may hold an extension or a second number. */
+const phoneInput = createTextInput(MAX_PHONE_LENGTH).refine(
   text => text === '' || /\d/.test(text.normalize('NFKC')),
   t('phoneInvalid'),
 );

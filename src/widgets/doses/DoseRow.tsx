@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { NON_DAILY_SPACING_DAYS } from '../../domain/schedules/recurrence';
 import {
   formatCurrentDoses,
   formatNextDose,
@@ -9,8 +10,6 @@ import {
 import { formatQuantity } from '../../shared/format/formatQuantity';
 import { ListRow } from '../../shared/ui/ListRow';
 import type { SegmentProps } from '../cardDetail/SegmentProps';
-
-const NON_DAILY_SPACING_DAYS = 2;
 
 /** The current dose and what is to come. Tapping opens the Dose screen. */
 export function DoseRow({ summary, today, isEditable }: SegmentProps) {

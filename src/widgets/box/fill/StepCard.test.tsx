@@ -130,6 +130,12 @@ describe('StepCard', () => {
     expect(listInstructionTexts()).toEqual(expected);
   });
 
+  it('shows the directions of the medication', () => {
+    renderStep(createBoxModel({ directions: 'with food' }));
+
+    expect(screen.getByText('With food')).toBeOnTheScreen();
+  });
+
   it('shows the note of the medication', () => {
     renderStep(createBoxModel({ note: 'Small white oval' }));
 

@@ -5,6 +5,7 @@ import { InstructionText } from './InstructionText';
 import { buildInstructions, orderInstructions } from '../../../domain/box/buildInstructions';
 import type { FillStep } from '../../../domain/box/listFillSteps';
 import { type CalendarDate, fromEpochDay } from '../../../domain/calendar/calendarDate';
+import { describeMedication } from '../../../features/documents/describeMedication';
 import { formatDate } from '../../../shared/format/formatDate';
 import { formatQuantity } from '../../../shared/format/formatQuantity';
 import { formatMedicationName } from '../../../shared/format/formatText';
@@ -59,6 +60,9 @@ export function StepCard({ step, today }: StepCardProps) {
   return (
     <Card style={styles.card}>
       <MedicationHeading medication={medication} subtitle={formatMovedQuantity(step)} />
+      {medication.directions ? (
+        <AppText>{describeMedication(medication).directions}</AppText>
+      ) : null}
       {medication.note ? (
         <View style={styles.note}>
           <Icon icon={StickyNote} color="textSecondary" size={20} />
