@@ -184,7 +184,7 @@ describe.each([
     const [medications, changes] = (await readSummary()).split(/changes in the last three months/i);
 
     expect(medications).not.toContain('Warfarin');
-    expect(changes).toMatch(/Warfarin 500 mg\s*Stopped · 11 Jan 2027/);
+    expect(changes).toMatch(/Warfarin 500 mg\s+11 Jan 2027\s+Stopped/);
   });
 
   it('prints markup in any name as text', async () => {
