@@ -185,6 +185,7 @@ export function createSummary({
     fills = [],
     box = null,
     codeChecks = [],
+    trips = [],
   } = extraRecords;
   const records: MedicationRecords = {
     hasUncheckedDamage: false,
@@ -202,6 +203,7 @@ export function createSummary({
     fills,
     box,
     codeChecks,
+    trips,
   };
   return summarizeMedication(records, date, DEFAULT_SETTINGS.leadDays);
 }

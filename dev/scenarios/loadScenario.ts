@@ -6,6 +6,7 @@ import { seedFreeLimit } from './seedFreeLimit';
 import { seedRepeatsDue } from './seedRepeatsDue';
 import { seedScriptLocations } from './seedScriptLocations';
 import { seedShortages } from './seedShortages';
+import { seedTrips } from './seedTrips';
 import { createStore } from '../../src/app/createStore';
 import { getLocalDate } from '../../src/domain/calendar/calendarDate';
 import { openDatabase } from '../../src/features/session/openDatabase';
@@ -25,6 +26,7 @@ const SCENARIOS = {
   medicationList: seedMedicationList,
   threeLongNames: createLongNamesScenario(3),
   fortyLongNames: createLongNamesScenario(40),
+  trips: seedTrips,
 } satisfies Record<string, Scenario | null>;
 
 export type ScenarioName = keyof typeof SCENARIOS;

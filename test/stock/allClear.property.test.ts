@@ -161,9 +161,10 @@ describe('after any counts, pickups, pauses, answers, wrong clocks and correctio
       const [item] = planTrip([summary], {
         startDate: getDay(today),
         endDate: getDay(today + TRIP_DAYS),
+        spareDays: 0,
       });
       const hasDoses = item!.packQuantity > 0 || expected.missedDay !== null;
-      return [item!.shortage !== null, hasDoses && runOutDay <= today + TRIP_DAYS];
+      return [item!.steps.length > 0, hasDoses && runOutDay <= today + TRIP_DAYS];
     });
   });
 

@@ -58,8 +58,9 @@ function findEditedProfileId(
   profileIdsByMedicationId: ReadonlyMap<string, string>,
 ): string | undefined {
   const record = change.value ?? change.previousValue;
-  // The appointment date is an input to the GP summary, which a read-only profile can still export.
-  if (!record || !isSyncedTable(change.table) || change.table === 'appointments') {
+  // These are inputs to the GP summary and the trip list, which a read-only profile can still export.
+  const isExportInput = change.table === 'appointments' || change.table === 'trips';
+  if (!record || !isSyncedTable(change.table) || isExportInput) {
     return undefined;
   }
   const { table, id } = listOwners(change.table, record)[0] ?? change;

@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import type { Household } from './household';
 import type { HouseholdMove } from './HouseholdMove';
 import type { Fill } from '../box/box';
-import { getAppointmentId, getBoxId, getFillId } from '../records/derivedIds';
+import { getAppointmentId, getBoxId, getFillId, getTripRecordId } from '../records/derivedIds';
 import type { RecordChange } from '../records/recordChange';
 import { listOwnedRecords } from '../records/recordIndex';
 import { createStoredRecord, type StoredRecord } from '../records/storedRecord';
@@ -35,6 +35,9 @@ function getMovedFields({ table, value }: StoredRecord, profileId: string, fillI
   }
   if (table === 'fills' && value) {
     return { profileId, id: getMovedFillId(value, profileId) };
+  }
+  if (table === 'trips' && value) {
+    return { profileId, id: getTripRecordId(value.tripId, profileId) };
   }
   if (table === 'stockEvents' && value?.kind === 'recount' && value.boxedQuantities) {
     return { boxedQuantities: moveBoxedQuantities(value.boxedQuantities, fillIds) };

@@ -5,6 +5,7 @@ import type { MissedDose } from '../missedDoses/findMissedDose';
 import type { ResolvedScript } from '../scripts/script';
 import { getRepeatsLeft, hasEndedEarly } from '../scripts/scriptQueries';
 import type { Owing } from '../stock/owing';
+import type { TripTask } from '../trip/tripTask';
 
 export const EXPIRY_WARNING_DAYS = 30;
 
@@ -15,6 +16,7 @@ const ATTENTION_REASONS = [
   'damage',
   'supplyGap',
   'reorder',
+  'trip',
   'owing',
   'expiry',
   'repeatsOut',
@@ -27,6 +29,7 @@ type AttentionInput = {
   missedDose: MissedDose | null;
   dueDate: CalendarDate | null;
   nextSupplyDate: CalendarDate | null;
+  tripTasks: readonly TripTask[];
   openOwings: readonly Owing[];
   renewalScript: ResolvedScript | null;
 };
@@ -38,6 +41,7 @@ export function listAttentionReasons(
     missedDose,
     dueDate,
     nextSupplyDate,
+    tripTasks,
     openOwings,
     renewalScript,
   }: AttentionInput,
@@ -49,6 +53,7 @@ export function listAttentionReasons(
     damage: hasUncheckedDamage,
     supplyGap: runOutDate !== null && nextSupplyDate !== null && runOutDate < nextSupplyDate,
     reorder: dueDate !== null && dueDate <= today,
+    trip: tripTasks.some(task => task.noticeDate <= today),
     owing: openOwings.length > 0,
     expiry:
       renewalScript !== null &&

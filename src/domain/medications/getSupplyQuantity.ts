@@ -8,7 +8,7 @@ import { listCollectableScripts } from '../scripts/scriptQueries';
 export function getSupplyQuantity({
   medication,
   currentScript,
-}: MedicationSummary): Quantity | null {
+}: Pick<MedicationSummary, 'medication' | 'currentScript'>): Quantity | null {
   return currentScript?.quantity ?? getPackSize(medication);
 }
 

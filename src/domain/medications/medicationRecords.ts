@@ -11,8 +11,10 @@ import type { CodeCheck } from '../scripts/codeCheck';
 import type { Script } from '../scripts/script';
 import type { Owing } from '../stock/owing';
 import type { StockEvent } from '../stock/stockEvent';
+import type { Trip } from '../trip/trip';
+import { listProfileTrips } from '../trip/tripQueries';
 
-/** A medication's stored records, with the pauses, box and fills of its profile, in any order. */
+/** A medication's stored records, with the pauses, box, fills and trips of its profile, in any order. */
 export type MedicationRecords = {
   medication: Medication;
   schedules: readonly Schedule[];
@@ -24,6 +26,8 @@ export type MedicationRecords = {
   pauses: readonly Pause[];
   fills: readonly Fill[];
   box: Box | null;
+  /** In order of `startDate`. */
+  trips: readonly Trip[];
   /** From the device's settings. A stock event dated after today is counted down from this date. */
   futureEntriesFoundDate?: CalendarDate | null;
   /** Those of every code, because a check has no owner. */
@@ -48,6 +52,7 @@ export function collectMedicationRecords(
     pauses: listOwnedRecords(index, 'pauses', profileId),
     fills: listOwnedRecords(index, 'fills', profileId),
     box: listOwnedRecords(index, 'boxes', profileId)[0] ?? null,
+    trips: listProfileTrips(index, profileId),
     futureEntriesFoundDate:
       listOwnedRecords(index, 'deviceSettings', ROOT_OWNER_ID)[0]?.futureEntriesFoundDate ?? null,
     codeChecks: listOwnedRecords(index, 'codeChecks', ROOT_OWNER_ID),

@@ -58,6 +58,7 @@ export function previewChanges(
     pauses: records.pauses ?? [],
     box: records.box ?? null,
     fills: records.fills ?? [],
+    trips: records.trips ?? [],
     futureEntriesFoundDate: records.futureEntriesFoundDate,
     codeChecks: records.codeChecks ?? [],
     hasUncheckedDamage: false,

@@ -2,12 +2,13 @@ import type { CollectBy } from '../box/summarizeBoxStock';
 import { type CalendarDate, findEarliestDate, getLaterDate } from '../calendar/calendarDate';
 import { type Forecast, type ForecastResult, getReorderDate } from '../forecast/forecastMedication';
 import { getStockStatus, type StockStatus } from '../forecast/getStockStatus';
+import { findTripReorder, type TripTask } from '../trip/tripTask';
 
 export type ReorderDates = {
   forecast: Forecast;
   collectBy: CollectBy | null;
   stockStatus: StockStatus;
-  /** The earlier of the reorder and collect-by dates; today for an as-needed item that is low. */
+  /** The earliest of the reorder, collect-by and trip dates; today for an as-needed item that is low. */
   dueDate: CalendarDate | null;
 };
 
@@ -15,6 +16,7 @@ export type ReorderDates = {
 export function resolveReorderDates(
   result: ForecastResult,
   collectBy: CollectBy | null,
+  tripTasks: readonly TripTask[],
   nextSupplyDate: CalendarDate | null,
   today: CalendarDate,
 ): ReorderDates {
@@ -24,6 +26,7 @@ export function resolveReorderDates(
     getReorderDate(forecast, today),
     collectBy?.date ?? null,
     result.shortFromDate,
+    findTripReorder(tripTasks)?.date ?? null,
   ]);
   if (!dueDate || !nextSupplyDate || nextSupplyDate <= dueDate) {
     return { forecast, collectBy, stockStatus, dueDate };

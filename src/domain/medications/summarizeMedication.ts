@@ -26,6 +26,7 @@ import { type NormalizedStock, normalizeStock } from '../stock/normalizeStock';
 import { listOpenOwings, type OpenOwing } from '../stock/owing';
 import { redateFutureEvents } from '../stock/redateFutureEvents';
 import type { Pickup, StockEvent } from '../stock/stockEvent';
+import { listTripTasks, type TripTask } from '../trip/tripTask';
 
 /** Everything derived for one medication on one date. Every screen, reminder and export reads it. */
 export type MedicationSummary = ForecastResult &
@@ -53,6 +54,7 @@ export type MedicationSummary = ForecastResult &
     /** The future date before which the script's days between supplies allow no pickup. */
     nextSupplyDate: CalendarDate | null;
     activeSnoozes: Snooze[];
+    tripTasks: TripTask[];
     /** The forecast's, which may have passed; today for an as-needed item that is out of stock. */
     runOutDate: CalendarDate | null;
     /** The run-out date counting repeats. */
@@ -85,7 +87,7 @@ export function summarizeMedication(
     today,
     defaultLeadDays,
   );
-  const { forecast } = result;
+  const { usageModel, balance, forecast, leadDays } = result;
   const boxStock = summarizeBoxStock(records, cells, result, today);
 
   const scripts = resolveScripts(records.scripts, stockEvents, today, records.codeChecks);
@@ -104,14 +106,33 @@ export function summarizeMedication(
   const finalPickup = projectedPickups.at(-1);
 
   const openOwings = listOpenOwings(stock);
-  const reorderDates = resolveReorderDates(result, boxStock.collectBy, nextSupplyDate, today);
+  const regimen = getCurrentRegimen(schedules, today);
+  const { collectBy } = boxStock;
+  const tripTasks = listTripTasks(
+    {
+      medication,
+      regimen,
+      usageModel,
+      balance,
+      forecast,
+      leadDays,
+      collectBy,
+      scripts,
+      currentScript,
+      openOwings,
+      lastPickup,
+    },
+    records.trips,
+    today,
+  );
+  const reorderDates = resolveReorderDates(result, collectBy, tripTasks, nextSupplyDate, today);
   const { dueDate, stockStatus } = reorderDates;
   const runOutDate = getRunOutDate(forecast) ?? (stockStatus === 'outOfStock' ? today : null);
 
   return {
     medication,
     records,
-    regimen: getCurrentRegimen(schedules, today),
+    regimen,
     pauses,
     currentPause: pauses.find(pause => isPausedOn(pause, today)) ?? null,
     stockEvents,
@@ -125,6 +146,7 @@ export function summarizeMedication(
     lastPickup,
     nextSupplyDate,
     activeSnoozes: listActiveSnoozes(medication.snoozes, lastPickup?.id ?? null, today),
+    tripTasks,
     runOutDate,
     coveredUntilDate: finalPickup ? finalPickup.runOutDate : getRunOutDate(forecast),
     attentionReasons: listAttentionReasons(
@@ -134,6 +156,7 @@ export function summarizeMedication(
         missedDose: result.missedDose,
         dueDate,
         nextSupplyDate,
+        tripTasks,
         openOwings,
         renewalScript,
       },

@@ -35,3 +35,7 @@ export function getReplacedItemId(medicationId: string, strengthChangeId = 'firs
 export function getAppointmentId(profileId: string): string {
   return `appointment:${profileId}`;
 }
+
+export function getTripRecordId(tripId: string, profileId: string): string {
+  return `trip:${tripId}:${profileId}`;
+}

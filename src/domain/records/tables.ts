@@ -18,6 +18,7 @@ import { owingSchema } from '../stock/owing';
 import { stockEventSchema } from '../stock/stockEvent';
 import { cloudCopySchema } from '../sync/cloudCopy';
 import { syncConfigurationSchema } from '../sync/syncConfiguration';
+import { tripRecordSchema } from '../trip/trip';
 import { appointmentSchema } from '../visit/appointment';
 
 /** The `field` that holds the id of a record's owner in `table`. Null in that field means no owner. */
@@ -67,6 +68,11 @@ const SYNCED_TABLES = {
   fills: { schema: fillSchema, owners: [PROFILE] },
   boxDays: { schema: boxDaySchema, owners: [MEDICATION] },
   appointments: { schema: appointmentSchema, owners: [PROFILE] },
+  trips: {
+    schema: tripRecordSchema,
+    owners: [PROFILE],
+    fieldMerge: { coupledFields: ['startDate', 'endDate'] },
+  },
   settings: {
     schema: settingsSchema,
     owners: [],

@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit/array';
+
 import { listFillItems } from './listFillItems';
 import type { ReminderItem } from './reminderItem';
 import { findResumeDate } from './snooze';
@@ -67,6 +69,18 @@ function listOwings({ openOwings, activeSnoozes }: MedicationSummary): Occurrenc
   }));
 }
 
+/** Each task has an advance notice, because its `date` can be the day before departure. */
+function listTripNotices({ tripTasks }: MedicationSummary): Occurrence[] {
+  return uniqBy(tripTasks, task => `${task.trip.id}/${task.source}`).map(
+    ({ trip, source, noticeDate }) => ({
+      type: 'reorder',
+      key: `trip/${trip.id}/${source}`,
+      date: noticeDate,
+      reason: 'trip',
+    }),
+  );
+}
+
 function listExpiries({ renewalScript }: MedicationSummary): Occurrence[] {
   if (!renewalScript || hasEndedEarly(renewalScript)) {
     return [];
@@ -96,7 +110,15 @@ function listRepeatsOut(summary: MedicationSummary, today: CalendarDate): Occurr
 
 function listMedicationItems(summary: MedicationSummary, today: CalendarDate): ReminderItem[] {
   const { id: medicationId, profileId } = summary.medication;
-  return [listReorders, listEarlyRunOuts, listMissedDoses, listOwings, listExpiries, listRepeatsOut]
+  return [
+    listReorders,
+    listEarlyRunOuts,
+    listMissedDoses,
+    listOwings,
+    listTripNotices,
+    listExpiries,
+    listRepeatsOut,
+  ]
     .flatMap(listOccurrences => listOccurrences(summary, today))
     .map(occurrence => ({
       ...occurrence,

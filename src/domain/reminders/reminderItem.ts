@@ -16,7 +16,7 @@ export type ReminderItem = {
   /** Present only for type `fill`. */
   fillDate?: CalendarDate;
   /** Replaces the text of the type `reorder`, whose setting the item shares. */
-  reason?: 'missedDose' | 'supplyGap' | 'runOut';
+  reason?: 'missedDose' | 'supplyGap' | 'runOut' | 'trip';
   /** The item is repeated for as long as it is open. */
   hasFollowUps?: boolean;
 };

@@ -114,7 +114,8 @@ describe('2 as-needed injectors to be used by 31 May', () => {
     const summary = summarizeEvents([firstCount], { doses: [] });
 
     expect(
-      planTrip([summary], { startDate: may25!, endDate: endDate! })[0]?.shortage !== null,
+      planTrip([summary], { startDate: may25!, endDate: endDate!, spareDays: 0 })[0]!.steps.length >
+        0,
     ).toBe(expected);
   });
 

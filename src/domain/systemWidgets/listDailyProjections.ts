@@ -44,11 +44,12 @@ function projectStock(summaries: readonly MedicationSummary[]) {
   };
 }
 
-/** Returns the next date on which a script's expiry, or a pause's start or end, changes the forecast. */
+/** Returns the next date on which a script's expiry, a pause or an overdue trip task changes the summary. */
 function findNextChangeDate(summary: MedicationSummary): CalendarDate | null {
   return findEarliestDate([
     summary.pendingPauseDate,
     summary.nextMissedDoseDate,
+    ...summary.tripTasks.map(task => addDays(task.date, 1)),
     ...listCollectableScripts(summary.scripts).map(script => addDays(script.expiryDate, 1)),
   ]);
 }

@@ -1,126 +1,76 @@
-import {
-  addDays,
-  type CalendarDate,
-  fromEpochDay,
-  getEarlierDate,
-  getLaterDate,
-  toEpochDay,
-} from '../calendar/calendarDate';
-import { findLowerBound } from '../collections';
-import { getSupplyQuantity } from '../medications/getSupplyQuantity';
+import { planTripSteps, type TripStep } from './planTripSteps';
+import type { TripDates } from './trip';
+import { findShortQuantity } from './tripShortage';
+import { createTripWindow, type TripWindow } from './tripWindow';
+import { listFilledCells } from '../box/filledCells';
+import { type CalendarDate, fromEpochDay } from '../calendar/calendarDate';
+import { sumBy } from '../collections';
 import type { MedicationSummary } from '../medications/summarizeMedication';
-import { ONE_UNIT, type Quantity } from '../quantity/quantity';
-import { sumUsage } from '../schedules/doseTimeline';
-import { isAsNeeded } from '../schedules/regimen';
-import { countSupplies } from '../scripts/script';
-import { listCollectableScripts } from '../scripts/scriptQueries';
-import { addSupply, advanceStock, findRunOutDay, sumDemand } from '../stock/stockLevel';
-
-/** Both dates are days away. `startDate` is not before today. */
-export type TripDates = { startDate: CalendarDate; endDate: CalendarDate };
-
-export type TripShortage = {
-  /** The extra stock needed to last through the trip. */
-  quantity: Quantity;
-  /** Null when the quantity per supply is unknown. */
-  supplyCount: number | null;
-  collectByDate: CalendarDate;
-  isNewScriptNeeded: boolean;
-};
+import type { Quantity } from '../quantity/quantity';
+import { getSlotUsage, sumUsage } from '../schedules/doseTimeline';
+import { addSupply, advanceStock } from '../stock/stockLevel';
 
 export type TripItem = {
   summary: MedicationSummary;
-  /** The doses and priming of the days away. */
+  /** The doses and priming of the days away and the spare days. */
   packQuantity: Quantity;
+  /** The part of `packQuantity` that is in the box's cells for those days. */
+  boxedQuantity: Quantity;
   /** The containers that those doses come from, allowing for discards. Null for loose stock. */
   containerCount: number | null;
-  shortage: TripShortage | null;
+  /** What today's stock lacks to last until the spare days end. */
+  shortQuantity: Quantity;
+  /** When `packQuantity` must be in hand. */
+  lastPickupDate: CalendarDate;
+  steps: TripStep[];
 };
 
-/** Returns the least extra stock, in whole containers if there are any, that lasts until `endDay`. */
-function findShortQuantity(
-  { medication, usageModel, balance: { level } }: MedicationSummary,
-  endDay: number,
+function sumBoxedQuantity(
+  { medication, records, stockEvents, usageModel }: MedicationSummary,
+  { startDay, endDay }: TripWindow,
 ): Quantity {
-  const step = medication.usesPerUnit ?? 1;
-  // Discards waste at most one container a day.
-  const maxStepCount = Math.ceil(sumDemand(usageModel, level, endDay) / step) + endDay - level.day;
-  const isEnough = (stepCount: number) =>
-    findRunOutDay(usageModel, addSupply(level, stepCount * step), endDay) === null;
-  return findLowerBound(0, maxStepCount, isEnough) * step;
-}
-
-/** An as-needed medication that is out of stock, or expires by `endDate`, is short by one supply. */
-function getReplacementQuantity(summary: MedicationSummary, endDate: CalendarDate): Quantity {
-  const { regimen, runOutDate, totalQuantity } = summary;
-  return isAsNeeded(regimen) && runOutDate !== null && runOutDate <= endDate
-    ? (getSupplyQuantity(summary) ?? Math.max(totalQuantity, ONE_UNIT))
-    : 0;
-}
-
-function planShortage(
-  summary: MedicationSummary,
-  quantity: Quantity,
-  startDate: CalendarDate,
-): TripShortage {
-  const { medication } = summary;
-  const today = fromEpochDay(summary.balance.level.day);
-  const supplyQuantity = getSupplyQuantity(summary);
-  const scripts = medication.isPrescription ? listCollectableScripts(summary.scripts) : [];
-
-  let collectByDate = getEarlierDate(addDays(startDate, -1), summary.dueDate ?? startDate);
-  let missingQuantity = quantity;
-  let supplyCount = 0;
-  for (const script of scripts) {
-    if (missingQuantity > 0) {
-      const scriptQuantity = script.quantity ?? supplyQuantity ?? missingQuantity;
-      const scriptSupplyCount = Math.min(
-        countSupplies(script),
-        Math.ceil(missingQuantity / scriptQuantity),
-      );
-      supplyCount += scriptSupplyCount;
-      missingQuantity = Math.max(0, missingQuantity - scriptSupplyCount * scriptQuantity);
-      collectByDate = getEarlierDate(collectByDate, script.expiryDate);
-    }
-  }
-
-  return {
-    quantity,
-    supplyCount: supplyQuantity && supplyCount + Math.ceil(missingQuantity / supplyQuantity),
-    collectByDate: getLaterDate(collectByDate, today),
-    isNewScriptNeeded: medication.isPrescription && missingQuantity > 0,
-  };
-}
-
-function planTripItem(summary: MedicationSummary, { startDate, endDate }: TripDates): TripItem {
-  const { usageModel } = summary;
-  const { usesPerUnit } = summary.medication;
-  const startDay = toEpochDay(startDate);
-  const endDay = toEpochDay(endDate) + 1;
-  const packQuantity = sumUsage(usageModel.timeline, startDay, endDay);
-  const shortQuantity =
-    packQuantity > 0 || summary.missedDose
-      ? findShortQuantity(summary, endDay)
-      : getReplacementQuantity(summary, endDate);
-
-  const departureLevel = advanceStock(
-    usageModel,
-    addSupply(summary.balance.level, shortQuantity),
-    startDay,
+  const cells = listFilledCells(records.fills, medication.id, stockEvents);
+  // The surplus in a cell, after a dose was cut, does not supply another day.
+  return sumBy(
+    cells.filter(({ day }) => day >= startDay && day < endDay),
+    ({ day, slot, amount }) => Math.min(amount, getSlotUsage(usageModel.timeline, day, slot)),
   );
-  const returnLevel = advanceStock(usageModel, departureLevel, endDay);
+}
+
+function planTripItem(summary: MedicationSummary, tripWindow: TripWindow): TripItem {
+  const {
+    usageModel,
+    balance: { level },
+    medication: { usesPerUnit },
+  } = summary;
+  const { startDay, endDay, lastPickupDay } = tripWindow;
+  const steps = planTripSteps(summary, tripWindow);
+  const shortQuantity = steps.length > 0 ? findShortQuantity(summary, level, endDay) : 0;
+  const startLevel = advanceStock(usageModel, addSupply(level, shortQuantity), startDay);
+  const endLevel = advanceStock(usageModel, startLevel, endDay);
   return {
     summary,
-    packQuantity,
+    packQuantity: sumUsage(usageModel.timeline, startDay, endDay),
+    boxedQuantity: Math.min(summary.boxedQuantity, sumBoxedQuantity(summary, tripWindow)),
     containerCount:
       usesPerUnit &&
-      Math.ceil(departureLevel.quantity / usesPerUnit) -
-        Math.floor(returnLevel.quantity / usesPerUnit),
-    shortage: shortQuantity > 0 ? planShortage(summary, shortQuantity, startDate) : null,
+      Math.ceil(startLevel.quantity / usesPerUnit) - Math.floor(endLevel.quantity / usesPerUnit),
+    shortQuantity,
+    lastPickupDate: fromEpochDay(lastPickupDay),
+    steps,
   };
 }
 
-/** Assumes that nothing is collected while away. */
-export function planTrip(summaries: readonly MedicationSummary[], dates: TripDates): TripItem[] {
-  return summaries.map(summary => planTripItem(summary, dates));
+/**
+ * Plans a trip that has not ended, assuming that nothing is collected while away. With an `id`,
+ * `trip` replaces the saved trip that has it.
+ */
+export function planTrip(
+  summaries: readonly MedicationSummary[],
+  trip: TripDates & { id?: string },
+): TripItem[] {
+  return summaries.map(summary => {
+    const otherTrips = summary.records.trips.filter(({ id }) => id !== trip.id);
+    return planTripItem(summary, createTripWindow(trip, otherTrips, summary.balance.level.day));
+  });
 }

@@ -1,47 +1,22 @@
-import { addDays, type CalendarDate } from '../../domain/calendar/calendarDate';
-import type { Medication } from '../../domain/medications/medication';
-import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { describeTripSteps, type TripRow } from './describeTripSteps';
+import {
+  type CalendarDate,
+  countDaysBetween,
+  getLaterDate,
+} from '../../domain/calendar/calendarDate';
 import { isAsNeeded, UNKNOWN_REGIMEN } from '../../domain/schedules/regimen';
-import type { TripItem, TripShortage } from '../../domain/trip/planTrip';
-import { formatDate } from '../../shared/format/formatDate';
-import { formatQuantity, formatSupply } from '../../shared/format/formatQuantity';
-import { formatShortage } from '../../shared/format/formatShortage';
-import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
+import type { TripItem } from '../../domain/trip/planTrip';
+import type { TripStep } from '../../domain/trip/planTripSteps';
+import type { TripDates } from '../../domain/trip/trip';
+import { formatContainer, formatNumber, formatQuantity } from '../../shared/format/formatQuantity';
 import { i18n } from '../../shared/i18n/i18n';
 
 const t = i18n.getFixedT(null, 'trip');
 
-export type TripSection = {
-  title: string;
-  rows: { medication: Medication; instruction: string; detail?: string }[];
-};
+const SECTION_ORDER = ['newScript', 'earlySupply', 'unknown', 'collect', 'pack'] as const;
 
-/** An as-needed medication has no amount to be short by. */
-function formatShortageDetail(
-  summary: MedicationSummary,
-  { quantity }: TripShortage,
-  today: CalendarDate,
-): string {
-  const { medication, regimen, runOutDate } = summary;
-  return isAsNeeded(regimen) && runOutDate
-    ? (formatShortage(summary, today) ??
-        t('useBy', { date: formatDate(addDays(runOutDate, -1), today) }))
-    : t('shortBy', { quantity: formatSupply(quantity, medication) });
-}
-
-function describeShortage(summary: MedicationSummary, shortage: TripShortage, today: CalendarDate) {
-  const { supplyCount, collectByDate } = shortage;
-  const action =
-    supplyCount === null ? t('collectMore') : t('collectSupplies', { count: supplyCount });
-  return {
-    medication: summary.medication,
-    instruction: t(collectByDate === today ? 'byToday' : 'byDate', {
-      action,
-      date: formatDate(collectByDate, today),
-    }),
-    detail: formatShortageDetail(summary, shortage, today),
-  };
-}
+export type TripSection = { title: string; rows: TripRow[] };
+export type TripStatus = { tone: 'success' | 'accent' | 'warning'; title: string; message: string };
 
 function formatPackInstruction({ summary, packQuantity, containerCount }: TripItem): string {
   const { form, unit } = summary.medication;
@@ -58,43 +33,70 @@ function formatPackInstruction({ summary, packQuantity, containerCount }: TripIt
   return containerCount
     ? t('containers', {
         count: containerCount,
-        container: i18n.t(`containers.${form}`, { count: containerCount }),
+        container: formatContainer(form, containerCount),
         quantity,
       })
     : quantity;
 }
 
-/** The plan in words, for the screen and for sharing. Empty sections are left out. */
-export function describeTrip(items: readonly TripItem[], today: CalendarDate): TripSection[] {
-  const listShortages = (isNewScriptNeeded: boolean) =>
-    items.flatMap(({ summary, shortage }) =>
-      shortage?.isNewScriptNeeded === isNewScriptNeeded
-        ? describeShortage(summary, shortage, today)
-        : [],
-    );
-
-  return [
-    { title: t('sections.newScript'), rows: listShortages(true) },
-    { title: t('sections.collect'), rows: listShortages(false) },
-    {
-      title: t('sections.pack'),
-      rows: items.map(item => ({
-        medication: item.summary.medication,
-        instruction: formatPackInstruction(item),
-      })),
-    },
-  ].filter(section => section.rows.length > 0);
+function formatBoxedDetail({ packQuantity, boxedQuantity }: TripItem): string | undefined {
+  if (boxedQuantity === 0) {
+    return undefined;
+  }
+  return t(boxedQuantity === packQuantity ? 'allBoxed' : 'partBoxed', {
+    boxed: formatNumber(boxedQuantity),
+    unboxed: formatNumber(packQuantity - boxedQuantity),
+  });
 }
 
-export function formatTripText(heading: string, sections: readonly TripSection[]): string {
-  const paragraphs = sections.map(({ title, rows }) =>
-    [
-      title,
-      ...rows.map(
-        row =>
-          `• ${formatMedicationName(row.medication)}: ${joinDetails(row.instruction, row.detail)}`,
-      ),
-    ].join('\n'),
-  );
-  return [heading, ...paragraphs, t('exactAmounts')].join('\n\n');
+function listRows(item: TripItem, today: CalendarDate): TripRow[] {
+  const { summary } = item;
+  const damageRow: TripRow = {
+    sectionKey: 'unknown',
+    summary,
+    instruction: i18n.t('damage:badge'),
+  };
+  return [
+    ...(summary.records.hasUncheckedDamage ? [damageRow] : []),
+    ...describeTripSteps(item, today),
+    {
+      sectionKey: 'pack',
+      summary,
+      instruction: formatPackInstruction(item),
+      detail: formatBoxedDetail(item),
+    },
+  ];
+}
+
+/** The plan in words, for the screen and for sharing. Empty sections are left out. */
+export function describeTrip(items: readonly TripItem[], today: CalendarDate): TripSection[] {
+  const rows = items.flatMap(item => listRows(item, today));
+  return SECTION_ORDER.map(key => ({
+    title: t(`sections.${key}`),
+    rows: rows.filter(row => row.sectionKey === key),
+  })).filter(section => section.rows.length > 0);
+}
+
+/** The plan's headline. It is an all-clear only if there is nothing to collect or check. */
+export function describeTripStatus(
+  items: readonly TripItem[],
+  { startDate, endDate }: TripDates,
+  today: CalendarDate,
+): TripStatus {
+  const dayCount = countDaysBetween(getLaterDate(startDate, today), endDate) + 1;
+  const days = i18n.t('dates.dayCount', { count: dayCount });
+  const shortItems = items.filter(item => item.steps.length > 0);
+  const isRoutine = ({ isUsual, source, date }: TripStep) =>
+    isUsual && date > today && (source === 'script' || source === 'purchase');
+
+  if (shortItems.some(item => !item.steps.every(isRoutine))) {
+    const title = t('short', { count: shortItems.length });
+    return { tone: 'warning', title, message: t('shortDetail', { days }) };
+  }
+  if (items.some(item => item.summary.records.hasUncheckedDamage)) {
+    return { tone: 'warning', title: i18n.t('damage:banner.title'), message: t('damageDetail') };
+  }
+  return shortItems.length > 0
+    ? { tone: 'accent', title: t('usual', { days }), message: t('usualDetail') }
+    : { tone: 'success', title: t('enough', { days }), message: t('enoughDetail') };
 }

@@ -52,10 +52,10 @@ export type RootStackParamList = {
   Archive: undefined;
   PharmacyRun: undefined;
   PharmacyCounter: { itemIds: string[]; isAlreadyCollected: boolean };
-  Trip: undefined;
   MedicationList: undefined;
   PersonDetails: undefined;
   PauseReview: { profileId: string };
+  Trip: { tripId: string } | undefined;
   BoxSetup: undefined;
   BoxReadiness: undefined;
   GuidedFill: { action: FillAction };

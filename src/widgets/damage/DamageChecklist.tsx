@@ -24,6 +24,7 @@ const NOTICE_KEYS = [
   'medications',
   'boxes',
   'appointments',
+  'trips',
   'settings',
   'deviceSettings',
   'linkDrafts',

@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { selectArchivedSummaries } from '../../features/medications/medicationSelectors';
 import { selectIsActiveProfileReadOnly } from '../../features/profiles/profileSelectors';
+import { selectCurrentTrips } from '../../features/trip/tripSelectors';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { useAppSelector } from '../../store/hooks';
 import { PauseProfileRow } from '../pauses/PauseProfileRow';
 import { CountAllRow } from '../stock/CountAllRow';
+import { SavedTripRow } from '../trip/SavedTripRow';
 
 type HomeToolRowsProps = { hasMedications: boolean };
 
@@ -19,13 +21,17 @@ export function HomeToolRows({ hasMedications }: HomeToolRowsProps) {
   const navigation = useNavigation();
   const archivedCount = useAppSelector(state => selectArchivedSummaries(state).length);
   const isReadOnly = useAppSelector(selectIsActiveProfileReadOnly);
-  if (!hasMedications && archivedCount === 0) {
+  const trips = useAppSelector(selectCurrentTrips);
+  if (!hasMedications && archivedCount === 0 && trips.length === 0) {
     return null;
   }
 
   return (
     <RowGroup>
       {hasMedications && !isReadOnly && <CountAllRow />}
+      {trips.map(trip => (
+        <SavedTripRow key={trip.id} trip={trip} />
+      ))}
       {hasMedications && (
         <ListRow
           icon={Luggage}

@@ -6,6 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Luggage from 'lucide-react-native/icons/luggage';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
 import { formatCourseSurplus } from './describeForecast';
@@ -13,6 +14,8 @@ import { type CalendarDate, countDaysBetween } from '../../domain/calendar/calen
 import { sumBy } from '../../domain/collections';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { findResumeDate } from '../../domain/reminders/snooze';
+import { findUrgentTripTask } from '../../domain/trip/tripTask';
+import { formatTripTask } from '../../features/trip/formatTrip';
 import { formatShortDate } from '../../shared/format/formatDate';
 import { formatNumber } from '../../shared/format/formatQuantity';
 import { formatMissedDose, formatShortage } from '../../shared/format/formatShortage';
@@ -82,6 +85,12 @@ const getCollectBadge: BadgeRule = ({ forecast, collectBy }, today) => {
     : { label: t('collectBy', dates), icon: LayoutGrid, tone: 'neutral' };
 };
 
+const getTripBadge: BadgeRule = ({ tripTasks, attentionReasons }, today) => {
+  const task = findUrgentTripTask(tripTasks, today);
+  const tone = attentionReasons.includes('trip') ? 'warning' : 'neutral';
+  return task && { label: formatTripTask(task, today), icon: Luggage, tone };
+};
+
 const getOwingBadge: BadgeRule = ({ medication, openOwings }) => {
   const quantity = formatNumber(
     sumBy(openOwings, owing => owing.quantity),
@@ -149,6 +158,7 @@ const BADGE_RULES = [
   getSupplyGapBadge,
   getSnoozeBadge,
   getCollectBadge,
+  getTripBadge,
   getOwingBadge,
   getExpiryBadge,
   getRepeatsBadge,

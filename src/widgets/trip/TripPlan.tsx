@@ -1,15 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countDaysBetween } from '../../domain/calendar/calendarDate';
-import { planTrip, type TripDates } from '../../domain/trip/planTrip';
+import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
 import { useShareText } from '../../features/actions/useShareText';
-import { selectProfileSummaries } from '../../features/medications/medicationSelectors';
+import { selectProfiles } from '../../features/profiles/profileSelectors';
 import { selectToday } from '../../features/session/sessionSelectors';
-import { describeTrip, formatTripText } from '../../features/trip/describeTrip';
-import { formatDate } from '../../shared/format/formatDate';
-import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
+import { describeTrip, describeTripStatus } from '../../features/trip/describeTrip';
+import type { TripRow } from '../../features/trip/describeTripSteps';
+import {
+  formatSpareDaysNote,
+  formatTripDates,
+  formatTripSection,
+} from '../../features/trip/formatTrip';
+import type { TripDraft } from '../../features/trip/tripThunks';
+import { useTripItems } from '../../features/trip/useTripItems';
+import { formatList, formatMedicationName, joinDetails } from '../../shared/format/formatText';
 import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
@@ -17,55 +24,60 @@ import { MedicationRow } from '../../shared/ui/MedicationRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
 import { useAppSelector } from '../../store/hooks';
+import { ProfileGroups } from '../pharmacyRun/ProfileGroups';
 
-type TripPlanProps = TripDates & { ownerLabel: string | undefined };
+type TripPlanProps = { trip: TripDraft };
 
-export function TripPlan({ startDate, endDate, ownerLabel }: TripPlanProps) {
-  const { t } = useTranslation(['trip', 'common']);
+export function TripPlan({ trip }: TripPlanProps) {
+  const { t } = useTranslation('trip');
+  const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const shareText = useShareText();
-  const items = planTrip(useAppSelector(selectProfileSummaries), { startDate, endDate });
+  const travellers = useAppSelector(selectProfiles).filter(({ id }) =>
+    trip.profileIds.includes(id),
+  );
+  const items = useTripItems(trip);
   const sections = describeTrip(items, today);
-  const shortCount = items.filter(item => item.shortage).length;
-  const days = t('common:dates.dayCount', { count: countDaysBetween(startDate, endDate) + 1 });
+  const note = formatSpareDaysNote(trip);
 
   function sharePlan() {
     const title = joinDetails(
-      t('shareTitle', { start: formatDate(startDate, today), end: formatDate(endDate, today) }),
-      ownerLabel,
+      t('shareTitle', { dates: formatTripDates(trip, today) }),
+      travellers.some(({ id }) => id !== PRIMARY_PROFILE_ID) &&
+        formatList(travellers.map(({ name }) => name)),
     );
-    shareText(title, formatTripText(title, sections));
+    const paragraphs = sections.map(section => formatTripSection(section, travellers));
+    shareText(title, [title, ...paragraphs, note].join('\n\n'));
+  }
+
+  function renderRow({ summary: { medication }, instruction, detail }: TripRow) {
+    return (
+      <MedicationRow
+        key={`${medication.id}/${instruction}`}
+        medication={medication}
+        label={formatMedicationName(medication)}
+        title={instruction}
+        subtitle={detail}
+        onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}
+      />
+    );
   }
 
   return (
     <>
-      {shortCount > 0 ? (
-        <Banner
-          tone="warning"
-          title={t('short', { count: shortCount })}
-          message={t('shortDetail', { days })}
-        />
-      ) : (
-        <Banner tone="success" title={t('enough', { days })} message={t('enoughDetail')} />
-      )}
+      <Banner {...describeTripStatus(items, trip, today)} />
       {sections.map(({ title, rows }) => (
         <Fragment key={title}>
           <SectionTitle title={title} />
-          <RowGroup>
-            {rows.map(({ medication, instruction, detail }) => (
-              <MedicationRow
-                key={medication.id}
-                medication={medication}
-                label={formatMedicationName(medication)}
-                title={instruction}
-                subtitle={detail}
-              />
-            ))}
-          </RowGroup>
+          {travellers.length > 1 ? (
+            <ProfileGroups items={rows} renderRow={renderRow} />
+          ) : (
+            <RowGroup>{rows.map(renderRow)}</RowGroup>
+          )}
         </Fragment>
       ))}
       <AppText variant="secondary" color="textSecondary" align="center">
-        {t('exactAmounts')}
+        {note}
       </AppText>
       <Button variant="secondary" icon={Share} label={t('share')} onPress={sharePlan} />
     </>
