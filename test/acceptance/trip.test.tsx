@@ -57,6 +57,12 @@ describe('a saved trip', () => {
     expect(screen.getByText('Collect by 15 Jan for the 16 Jan trip')).toBeOnTheScreen();
   });
 
+  it('is the reason for an item of the pharmacy run', async () => {
+    await pressButton(/pharmacy run/i);
+
+    expect(screen.getByText(/For the 16 Jan trip/)).toBeOnTheScreen();
+  });
+
   it('leaves Home when it is deleted', async () => {
     await pressButton(/^Trip, 16 Jan to 24 Jan/);
 

@@ -1,4 +1,4 @@
-import { getExpectedQuantity, getScriptReadiness } from './pharmacyRunQueries';
+import { countDueSupplies, getExpectedQuantity, getScriptReadiness } from './pharmacyRunQueries';
 import type { PharmacyRunItem } from './planPharmacyRun';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { MedicationSummary } from '../medications/summarizeMedication';
@@ -51,7 +51,8 @@ export function createCounterDraft(item: PharmacyRunItem, isIncluded: boolean): 
     scriptId: null,
     receivedQuantity: getExpectedQuantity(item),
     owedQuantity: 0,
-    supplyCount: 1,
+    supplyCount:
+      !item.owing && findActiveScript(item.summary.scripts) ? countDueSupplies(item.summary) : 1,
     useByDate: null,
     isInRecount: null,
     isIncluded,

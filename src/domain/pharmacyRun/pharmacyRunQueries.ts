@@ -4,7 +4,9 @@ import { getSupplyQuantity } from '../medications/getSupplyQuantity';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import type { Quantity } from '../quantity/quantity';
 import { findResumeDate } from '../reminders/snooze';
-import type { ScriptLocation } from '../scripts/script';
+import { countSupplies, type ScriptLocation } from '../scripts/script';
+import { findActiveScript, findUnrecordedScript } from '../scripts/scriptQueries';
+import { findDueTripTask } from '../trip/tripTask';
 
 export type ScriptReadiness =
   | 'codeReady'
@@ -37,9 +39,23 @@ export function getScriptReadiness({
   return code && !isPaperRepeat ? 'codeReady' : readinessByLocation[location];
 }
 
-/** Returns the owing, one supply or one pack. Null if the medication records no such quantity. */
+/** Returns 1, or as many of the supplies for a trip as the active script has. */
+export function countDueSupplies(summary: MedicationSummary): number {
+  // The trip's shortage is overstated until that pickup is recorded.
+  if (findUnrecordedScript(summary.scripts)) {
+    return 1;
+  }
+  const script = findActiveScript(summary.scripts);
+  return Math.min(
+    findDueTripTask(summary)?.supplyCount ?? 1,
+    script ? countSupplies(script) : Infinity,
+  );
+}
+
+/** Returns the owing, or the due supplies or packs. Null if the medication records no such quantity. */
 export function getExpectedQuantity({ owing, summary }: PharmacyRunItem): Quantity | null {
-  return owing?.quantity ?? getSupplyQuantity(summary);
+  const supplyQuantity = getSupplyQuantity(summary);
+  return owing?.quantity ?? (supplyQuantity && supplyQuantity * countDueSupplies(summary));
 }
 
 /** Returns the date on which the reminders of a snoozed item resume, or null. */

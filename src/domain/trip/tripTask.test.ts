@@ -8,6 +8,7 @@ import {
 } from '../../../test/factories';
 import { createTrip } from '../../../test/tripFactories';
 import type { MedicationSummary } from '../medications/summarizeMedication';
+import { createCounterDraft } from '../pharmacyRun/counterDraft';
 import { listPharmacyRunItems, planPharmacyRun } from '../pharmacyRun/planPharmacyRun';
 import { toQuantity } from '../quantity/quantity';
 import { listReminderItems } from '../reminders/listReminderItems';
@@ -45,6 +46,24 @@ describe('a saved trip', () => {
 
     expect([11, 12].map(countDueItems)).toEqual([0, 1]);
   });
+
+  it.each([
+    [5, 2],
+    [1, 1],
+  ])(
+    'that needs two supplies, with %i repeats, expects %i at the counter',
+    (repeatsLeft, supplyCount) => {
+      const extraRecords = { trips: [createTrip(20, 80)] };
+      const [item] = listPharmacyRunItems([
+        summarizeOn(12, { script: { repeatsLeft }, extraRecords }),
+      ]);
+
+      expect(createCounterDraft(item!, true)).toMatchObject({
+        supplyCount,
+        receivedQuantity: toQuantity(30 * supplyCount),
+      });
+    },
+  );
 
   it('has a reminder on dueDate and an advance notice', () => {
     expect(listReorderReminders(summarizeOn(0))).toEqual([

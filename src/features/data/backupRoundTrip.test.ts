@@ -111,7 +111,13 @@ describe('a backup', () => {
 
     const records: StoredRecord[] = JSON.parse(await exportBackupText(device)).records;
 
-    const version1Tables = without(SYNCED_TABLE_NAMES, 'externalDevices');
+    const version1Tables = without(
+      SYNCED_TABLE_NAMES,
+      'externalDevices',
+      'boxDays',
+      'doseOutcomes',
+      'trips',
+    );
     expect(new Set(records.map(record => record.table))).toEqual(new Set(version1Tables));
   });
 });

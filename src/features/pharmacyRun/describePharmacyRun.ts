@@ -13,11 +13,13 @@ import {
 } from '../../domain/pharmacyRun/pharmacyRunQueries';
 import type { PharmacyRunItem } from '../../domain/pharmacyRun/planPharmacyRun';
 import type { Profile } from '../../domain/profiles/profile';
+import { findDueTripTask } from '../../domain/trip/tripTask';
 import { formatDate, formatShortDate } from '../../shared/format/formatDate';
 import { formatSupply } from '../../shared/format/formatQuantity';
 import { formatShortage } from '../../shared/format/formatShortage';
 import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
+import { formatTripReason } from '../trip/formatTrip';
 
 const t = i18n.getFixedT(null, 'pharmacyRun');
 
@@ -59,6 +61,10 @@ function formatItemReason(
   const { forecast, collectBy } = summary;
   if (owing) {
     return t('reasons.owing', { date: formatShortDate(owing.date, today) });
+  }
+  const tripTask = findDueTripTask(summary);
+  if (tripTask) {
+    return joinDetails(formatShortage(summary, today), formatTripReason(tripTask, today));
   }
   if (forecast.kind !== 'runsOut' || forecast.runOutDate < today) {
     return formatShortage(summary, today) ?? t('reasons.low');
