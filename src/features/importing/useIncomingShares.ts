@@ -9,6 +9,7 @@ import { i18n } from '../../shared/i18n/i18n';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
+import { logError } from '../errorLog/logError';
 import { selectIsLocked } from '../lock/lockSelectors';
 
 /**
@@ -51,8 +52,11 @@ export function useIncomingShares(): void {
 
     function collectShares() {
       // The chain outlives the timeout, so texts that arrive late are still saved.
-      withTimeout(dispatch(queueSharedTexts(unsavedTextsRef.current)).then(showDrafts)).catch(() =>
-        dispatch(toastShown({ message: i18n.t('importing:drafts.shareFailed'), isError: true })),
+      withTimeout(dispatch(queueSharedTexts(unsavedTextsRef.current)).then(showDrafts)).catch(
+        error => {
+          dispatch(logError('queueSharedTexts', error));
+          dispatch(toastShown({ message: i18n.t('importing:drafts.shareFailed'), isError: true }));
+        },
       );
     }
 
