@@ -26,6 +26,10 @@ export function findLatestSchedule(schedules: readonly Schedule[]): Schedule | n
   return sortByStartDate(schedules).at(-1) ?? null;
 }
 
+export function hasStrengthConflict(schedules: readonly Schedule[]): boolean {
+  return findLatestSchedule(schedules)?.hasStrengthConflict ?? false;
+}
+
 /** Returns the latest schedule from `today` on: today's doses and the steps still to come. */
 export function getCurrentRegimen(schedules: readonly Schedule[], today: CalendarDate): Regimen {
   const schedule = findLatestSchedule(schedules);

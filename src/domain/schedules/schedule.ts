@@ -65,6 +65,8 @@ export const scheduleSchema = regimenSchema.extend({
   startDate: calendarDateSchema,
   /** The scripts and pickups after `endDate` that, by the user's answer, started no new course. */
   standbyIds: z.array(idSchema),
+  /** Another device changed the strength concurrently, and the user has not yet confirmed the doses. */
+  hasStrengthConflict: z.literal(true).optional(),
 });
 
 export type Slot = z.infer<typeof slotSchema>;

@@ -1,3 +1,4 @@
+import { planStrengthConflicts } from './planStrengthConflicts';
 import { planRecountCorrections } from '../box/planRecountCorrections';
 import { buildRecordIndex } from '../records/recordIndex';
 import {
@@ -37,9 +38,10 @@ export function reconcileRecords(
   if (importedRecords.length === 0) {
     return [];
   }
-  const recordsByKey = indexByKey(localRecords);
-  const restoredMedicationIds = listRestoredMedicationIds(importedRecords, recordsByKey);
-  importedRecords.forEach(record => recordsByKey.set(getRecordKey(record), record));
+  const localByKey = indexByKey(localRecords);
+  const importedByKey = indexByKey(importedRecords);
+  const recordsByKey = new Map([...localByKey, ...importedByKey]);
+  const restoredMedicationIds = listRestoredMedicationIds(importedRecords, localByKey);
 
   const records = [...recordsByKey.values()];
   const index = buildRecordIndex(records);
@@ -48,6 +50,7 @@ export function reconcileRecords(
     ...planStaleCodeSupersession(index, tombstones, restoredMedicationIds, today),
     ...planRecountCorrections(index, tombstones),
     ...planMissedResumptions(index),
+    ...planStrengthConflicts(index, importedByKey, localByKey, version.updatedAt),
   ].map(change => createStoredRecord(change, version, recordsByKey.get(getRecordKey(change))));
   return [...indexByKey([...importedRecords, ...corrections]).values()];
 }

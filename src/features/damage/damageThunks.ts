@@ -1,7 +1,9 @@
+import { omit } from 'es-toolkit/object';
+
 import { selectDamageReports } from './damageSelectors';
 import { planCheckCompletion } from '../../domain/damage/damageChanges';
-import { deleteRecord } from '../../domain/records/recordChange';
-import { AS_NEEDED_REGIMEN } from '../../domain/schedules/regimen';
+import { deleteRecord, putRecord } from '../../domain/records/recordChange';
+import { AS_NEEDED_REGIMEN, findLatestSchedule } from '../../domain/schedules/regimen';
 import { planDoseChange } from '../../domain/schedules/scheduleChanges';
 import { requireSummary } from '../medications/medicationSelectors';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
@@ -16,8 +18,12 @@ export function confirmCode(medicationId: string): CommitThunk {
 export function confirmDose(medicationId: string): CommitThunk {
   return commitChanges('doseConfirmed', (state, { today }) => {
     const { records } = requireSummary(state, medicationId);
-    if (records.schedules.length > 0) {
-      return planCheckCompletion(selectDamageReports(state), [{ medicationId, kind: 'dose' }]);
+    const schedule = findLatestSchedule(records.schedules);
+    if (schedule) {
+      return [
+        putRecord('schedules', omit(schedule, ['hasStrengthConflict'])),
+        ...planCheckCompletion(selectDamageReports(state), [{ medicationId, kind: 'dose' }]),
+      ];
     }
     return planDoseChange(medicationId, records, { ...AS_NEEDED_REGIMEN, startDate: today }, today);
   });

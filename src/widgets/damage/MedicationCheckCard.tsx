@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { listForecastChecks } from '../../domain/damage/damageReport';
 import { isActiveMedication } from '../../domain/medications/medication';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
-import { UNKNOWN_REGIMEN } from '../../domain/schedules/regimen';
+import { hasStrengthConflict, UNKNOWN_REGIMEN } from '../../domain/schedules/regimen';
 import { useAction } from '../../features/actions/useAction';
 import { selectDamageReports } from '../../features/damage/damageSelectors';
 import { confirmDose } from '../../features/damage/damageThunks';
@@ -28,23 +28,30 @@ const CHECK_ICONS = { details: Pencil, dose: Clock, count: Hash };
 
 type MedicationCheckCardProps = { summary: MedicationSummary };
 
-/** What the user must check before a medication that may have lost a record can be trusted. */
+/** What the user must check before a medication with a lost or conflicting record can be trusted. */
 export function MedicationCheckCard({ summary }: MedicationCheckCardProps) {
-  const { t } = useTranslation('damage');
+  const { t } = useTranslation(['damage', 'sync']);
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const { runUndoableAction } = useAction();
   const [isCounting, setIsCounting] = useState(false);
   const { medication, regimen } = summary;
-  const checkKinds = listForecastChecks(useAppSelector(selectDamageReports), medication.id);
-  const openReview = () =>
-    navigation.navigate('Review', { mode: 'edit', medicationId: medication.id });
+  const damageChecks = listForecastChecks(useAppSelector(selectDamageReports), medication.id);
+  const isConflictShown =
+    damageChecks.length === 0 && hasStrengthConflict(summary.records.schedules);
+  const checkKinds = isConflictShown ? (['dose'] as const) : damageChecks;
+  const message = t(isConflictShown ? 'sync:strengthConflict' : 'card.message');
+  const pressHandlers = {
+    details: () => navigation.navigate('Review', { mode: 'edit', medicationId: medication.id }),
+    dose: () => navigation.navigate('Dose', { medicationId: medication.id }),
+    count: () => setIsCounting(true),
+  };
 
   return (
     <>
       {checkKinds.length > 0 && isActiveMedication(medication) && (
         <Card style={styles.card}>
-          <Banner tone="warning" title={t('card.title')} message={t('card.message')} />
+          <Banner tone="warning" title={t('card.title')} message={message} />
           <RowGroup isPlain>
             {checkKinds.map(kind => (
               <View key={kind}>
@@ -56,7 +63,7 @@ export function MedicationCheckCard({ summary }: MedicationCheckCardProps) {
                       ? formatCurrentDoses(regimen, medication.unit, today)
                       : undefined
                   }
-                  onPress={kind === 'count' ? () => setIsCounting(true) : openReview}
+                  onPress={pressHandlers[kind]}
                 />
                 {kind === 'dose' && (
                   <Button
