@@ -1,7 +1,12 @@
 import { buildWeekChart, type ChartWeek } from './buildWeekChart';
 import { createDoses } from '../../../dev/samples/drafts';
 import { getDay, TODAY } from '../../../test/dates';
-import { createPause, createSummary, type SummaryOptions } from '../../../test/factories';
+import {
+  createPause,
+  createRecount,
+  createSummary,
+  type SummaryOptions,
+} from '../../../test/factories';
 import { toQuantity, toUnits } from '../quantity/quantity';
 
 const WEEK = { startDate: TODAY, endDate: getDay(6) };
@@ -43,6 +48,20 @@ describe('buildWeekChart', () => {
     const options = { doses: createDoses({ bedtime: 18 }), primingAmount: toQuantity(2) };
 
     expect(listUnits({ form: 'pen', unit: 'unit', ...options })[0]).toBe(18);
+  });
+
+  it('gives the days before a strength change the previous strength', () => {
+    const strengthChange = { previousStrength: '250 mg', strength: '500 mg' };
+    const stockEvents = [
+      createRecount({ id: 'change', date: getDay(2), recordedAt: 1, strengthChange }),
+    ];
+
+    const { rows } = buildFirstWeek({ extraRecords: { stockEvents }, date: getDay(3) }).slots[0]!;
+
+    expect(rows.map(row => [row.medication.strength, row.doses.filter(Boolean).length])).toEqual([
+      ['250 mg', 2],
+      ['500 mg', 5],
+    ]);
   });
 
   it('leaves paused days empty', () => {

@@ -1,7 +1,8 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk, uniqBy } from 'es-toolkit/array';
 
 import { groupByProduct } from './groupByProduct';
 import { isCurrentOn } from './isCurrentOn';
+import { splitByStrength, type StrengthPeriod } from './splitByStrength';
 import { getFilledAmount } from '../box/boxContents';
 import { type BoxModel, buildBoxModel } from '../box/boxModel';
 import { listBoxedSlots } from '../box/listBoxedSlots';
@@ -45,11 +46,10 @@ export type ChartWeek = {
   remainder: Record<'asNeeded' | 'unknownDose' | 'notDue', MedicationSummary[]>;
 };
 
-type ChartSource = Pick<MedicationSummary, 'medication' | 'timeline'>;
 type ChartContext = { boxModel: BoxModel | null; today: CalendarDate };
 
 function findChartDose(
-  { medication, timeline }: ChartSource,
+  { medication, timeline }: StrengthPeriod,
   date: CalendarDate,
   slot: Slot,
   { boxModel, today }: ChartContext,
@@ -76,9 +76,12 @@ function buildWeek(
   dates: CalendarDate[],
   context: ChartContext,
 ): ChartWeek {
-  // The box can still hold a deleted medication, or a previous strength.
+  // The box can still hold a deleted medication.
   const removedEntries = context.boxModel?.entries.filter(entry => entry.removal !== null) ?? [];
-  const sources: ChartSource[] = [...removedEntries, ...summaries];
+  const sources = uniqBy(
+    [...summaries.flatMap(splitByStrength), ...removedEntries],
+    source => source.medication.id,
+  );
   const slots = SLOTS.map(slot => ({
     slot,
     rows: sources

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { describeMedication } from '../../features/documents/describeMedication';
 import { listDoseLines } from '../../features/documents/listDoseLines';
 import { formatMedicationName } from '../../shared/format/formatText';
 import { spacing } from '../../shared/theme/scales';
@@ -31,6 +32,9 @@ export function PauseReviewCard({ summary, today, answer, onAnswer }: PauseRevie
   const { medication } = summary;
   const medicationId = medication.id;
   const name = formatMedicationName(medication);
+  // A hospital's list names the ingredient, and the saved name may be a brand.
+  const { title } = describeMedication(medication);
+  const lines = [...(title === name ? [] : [title]), ...listDoseLines(summary, today)];
   const editDose = () => navigation.navigate('Dose', { medicationId });
 
   function selectAnswer(value: PauseReviewAnswer) {
@@ -42,10 +46,7 @@ export function PauseReviewCard({ summary, today, answer, onAnswer }: PauseRevie
 
   return (
     <Card style={styles.card}>
-      <MedicationHeading
-        medication={medication}
-        subtitle={listDoseLines(summary, today).join('\n')}
-      />
+      <MedicationHeading medication={medication} subtitle={lines.join('\n')} />
       <WrapRow role="radiogroup" aria-label={name}>
         {ANSWERS.map(value => (
           <Chip
