@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { SAMPLE_SCRIPTS, SAMPLE_TEXTS } from '../../dev/samples/sampleLinks';
+import {
+  createSampleMessage,
+  NEXT_REPEATS,
+  SAMPLE_SCRIPTS,
+  SAMPLE_TEXTS,
+} from '../../dev/samples/sampleLinks';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
-import { fillField, pressButton } from '../renderApp';
+import { fillField, pressButton, pressControl } from '../renderApp';
 import {
   createShareDevice,
   launchAndPress,
@@ -112,5 +117,18 @@ describe('a code that is added at the counter', () => {
 
     expect(await screen.findByText('2 of 2')).toBeVisible();
     expect(screen.getByText(SAMPLE_SCRIPTS.sertralineOriginal.code)).toBeVisible();
+  });
+
+  it('keeps the selection of the other items', async () => {
+    device.services.clipboard.text = createSampleMessage(NEXT_REPEATS[1]!.code);
+    await launchAndPress(device, [/pharmacy run/i, /^Collect 2 items/, /^Next$/, /^Next$/]);
+    await pressControl('checkbox', /^Atorvastatin/);
+
+    for (const name of ['Back', /^Add the link/, 'Paste', 'Save repeat', 'Next']) {
+      await pressButton(name);
+    }
+
+    expect(screen.getByRole('checkbox', { name: /^Atorvastatin/ })).not.toBeChecked();
+    expect(screen.getByRole('checkbox', { name: /^Metformin/ })).toBeChecked();
   });
 });
