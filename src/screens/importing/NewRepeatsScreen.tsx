@@ -1,9 +1,10 @@
-import { StackActions, useIsFocused } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportedScript } from '../../domain/importing/importedScript';
 import { useAction } from '../../features/actions/useAction';
+import { useCloseSteps } from '../../features/importing/useCloseSteps';
 import { useImportNavigation } from '../../features/importing/useImportNavigation';
 import {
   isSkipped,
@@ -30,10 +31,11 @@ import { RepeatRowSkeletons } from '../../widgets/repeats/RepeatRowSkeletons';
 import { RepeatUpdateRow } from '../../widgets/repeats/RepeatUpdateRow';
 import { SaveRepeatsFooter } from '../../widgets/repeats/SaveRepeatsFooter';
 
-export function NewRepeatsScreen({ navigation, route }: StackScreenProps<'NewRepeats'>) {
+export function NewRepeatsScreen({ route }: StackScreenProps<'NewRepeats'>) {
   const { requests, earlierStepCount = 0 } = route.params;
   const { t } = useTranslation(['importing', 'review']);
   const isFocused = useIsFocused();
+  const closeSteps = useCloseSteps(earlierStepCount);
   const { openReview } = useImportNavigation();
   const { runUndoableAction, isPending } = useAction();
   const { items, rows: currentRows, setAnswers, retryFailedItems } = useRepeatRows(requests);
@@ -51,14 +53,7 @@ export function NewRepeatsScreen({ navigation, route }: StackScreenProps<'NewRep
     ({ item, pickup }) => item.answers.pickup && pickup?.draft === null,
   );
 
-  /** Names its own route, because a share may have opened a screen above it during the save. */
-  const closeScreen = useEffectEvent(() =>
-    navigation.dispatch({
-      ...StackActions.pop(earlierStepCount + 1),
-      source: route.key,
-      target: navigation.getState().key,
-    }),
-  );
+  const closeScreen = useEffectEvent(closeSteps);
   const shouldClose = closingRows !== null || (rows.length === 0 && isFocused);
   useEffect(() => {
     if (shouldClose) {

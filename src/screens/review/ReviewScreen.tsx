@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import type { Medication } from '../../domain/medications/medication';
 import type { MedicationDraft } from '../../domain/medications/planMedicationSave';
 import { findUnrecordedScript } from '../../domain/scripts/scriptQueries';
 import { useAction } from '../../features/actions/useAction';
+import { useCloseSteps } from '../../features/importing/useCloseSteps';
 import { requireSummary } from '../../features/medications/medicationSelectors';
 import { saveMedication } from '../../features/medications/medicationThunks';
 import { selectActiveProfileId, selectProfile } from '../../features/profiles/profileSelectors';
@@ -79,12 +79,13 @@ type ReviewFormProps = StackScreenProps<'Review'> & {
 
 function ReviewForm({
   navigation,
-  route: { key, params },
+  route: { params },
   inheritedValues: { template, ...inheritedParams },
   onOpenNext,
 }: ReviewFormProps) {
   const { t } = useTranslation(['review', 'common', 'scripts']);
   const store = useAppStore();
+  const closeScreen = useCloseSteps(params.mode === 'add' ? params.earlierStepCount : 0);
   const { runAction, isPending } = useAction();
   const [saveResult, setSaveResult] = useState<SaveResult | null>(null);
   const [nextStep, setNextStep] = useState<NextStep>('close');
@@ -135,16 +136,6 @@ function ReviewForm({
   function submitForm(step: NextStep) {
     setNextStep(step);
     return form.handleSubmit(strengthQuestion.submitDraft)();
-  }
-
-  /** Names its own route, because a share may have opened a screen above it during the save. */
-  function closeScreen() {
-    const earlierStepCount = params.mode === 'add' ? (params.earlierStepCount ?? 0) : 0;
-    navigation.dispatch({
-      ...StackActions.pop(earlierStepCount + 1),
-      source: key,
-      target: navigation.getState().key,
-    });
   }
 
   function runNextStep({ medicationId }: SaveResult) {

@@ -7,7 +7,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
 
 import { RowButton } from './RowButton';
-import { RowDetails } from './RowDetails';
 import type { ImportedFields, ImportedScript } from '../../domain/importing/importedScript';
 import { MAX_PAGE_MEGABYTES } from '../../domain/limits';
 import type { ProblemRow } from '../../features/repeats/repeatRow';
@@ -16,6 +15,7 @@ import { ListRow, type ListRowProps } from '../../shared/ui/ListRow';
 import { WrapRow } from '../../shared/ui/WrapRow';
 import { formatScriptTitle } from '../importing/formatScriptTitle';
 import { RemoveLinkButton } from '../importing/RemoveLinkButton';
+import { RowFooter } from '../pharmacyRun/RowFooter';
 
 const t = i18n.getFixedT(null, ['importing', 'common', 'review']);
 
@@ -88,14 +88,14 @@ export function RepeatProblemRow({ row, onRetry, onEdit }: RepeatProblemRowProps
         {...rowProps}
       />
       {(isRetryable || imported) && (
-        <RowDetails>
+        <RowFooter>
           <WrapRow>
             {isRetryable && <RowButton label={t('common:actions.retry')} onPress={onRetry} />}
             {imported && editLabel ? (
               <RowButton label={editLabel} onPress={() => onEdit(imported)} />
             ) : null}
           </WrapRow>
-        </RowDetails>
+        </RowFooter>
       )}
     </View>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowButton } from './RowButton';
-import { RowDetails } from './RowDetails';
 import type { ImportedScript } from '../../domain/importing/importedScript';
 import type { Medication } from '../../domain/medications/medication';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
@@ -14,6 +13,7 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { WrapRow } from '../../shared/ui/WrapRow';
 import { formatScriptTitle } from '../importing/formatScriptTitle';
 import { RemoveLinkButton } from '../importing/RemoveLinkButton';
+import { RowFooter } from '../pharmacyRun/RowFooter';
 
 type RepeatQuestionRowProps = {
   row: UnmatchedRow;
@@ -38,7 +38,7 @@ export function RepeatQuestionRow({ row, onAnswer, onEdit }: RepeatQuestionRowPr
         )}
         actions={<RemoveLinkButton scriptLink={item.request} />}
       />
-      <RowDetails>
+      <RowFooter>
         <AppText variant="secondary">
           {t(candidates.length > 0 ? 'repeats.which' : 'repeats.noMatch')}
         </AppText>
@@ -55,7 +55,7 @@ export function RepeatQuestionRow({ row, onAnswer, onEdit }: RepeatQuestionRowPr
             onPress={() => onEdit(imported)}
           />
         </WrapRow>
-      </RowDetails>
+      </RowFooter>
     </View>
   );
 }

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { RepeatChanges } from './RepeatChanges';
 import { RepeatPickupQuestion } from './RepeatPickupQuestion';
-import { RowDetails } from './RowDetails';
 import type { ImportedScript } from '../../domain/importing/importedScript';
 import type { RepeatAnswers, RepeatNotice, UpdateRow } from '../../features/repeats/repeatRow';
 import { formatMedicationName } from '../../shared/format/formatText';
-import { minHeight, spacing } from '../../shared/theme/scales';
+import { spacing } from '../../shared/theme/scales';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { ChipGroup } from '../../shared/ui/ChipGroup';
@@ -16,6 +15,7 @@ import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
 import { OptionRow } from '../../shared/ui/OptionRow';
 import { WrapRow } from '../../shared/ui/WrapRow';
 import { RemoveLinkButton } from '../importing/RemoveLinkButton';
+import { ROW_AVATAR_SIZE, RowFooter } from '../pharmacyRun/RowFooter';
 
 type RepeatUpdateRowProps = {
   row: UpdateRow;
@@ -48,7 +48,7 @@ export function RepeatUpdateRow({ row, isSubmitted, onAnswer, onEdit }: RepeatUp
     <View>
       <OptionRow
         role="checkbox"
-        leading={<MedicationAvatar medication={medication} size={minHeight.touchTarget} />}
+        leading={<MedicationAvatar medication={medication} size={ROW_AVATAR_SIZE} />}
         title={name}
         subtitle={
           otherBrand ? t('review:target.otherBrand', { brand: otherBrand }) : details.prescriber
@@ -56,7 +56,7 @@ export function RepeatUpdateRow({ row, isSubmitted, onAnswer, onEdit }: RepeatUp
         isSelected={isSelected}
         onPress={() => onAnswer({ ...answers, isSelected: !isSelected })}
       />
-      <RowDetails>
+      <RowFooter>
         <WrapRow style={styles.changes}>
           <RepeatChanges row={row} />
           <Button
@@ -104,7 +104,7 @@ export function RepeatUpdateRow({ row, isSubmitted, onAnswer, onEdit }: RepeatUp
         {!isSelected && imported.source === 'link' && (
           <RemoveLinkButton isLabelled scriptLink={item.request} />
         )}
-      </RowDetails>
+      </RowFooter>
     </View>
   );
 }
@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     justifyContent: 'space-between',
     rowGap: 0,
-    marginTop: -spacing.md,
+    marginTop: -spacing.sm,
     marginBottom: -spacing.sm,
   },
   textButton: { paddingHorizontal: 0, borderRadius: 0 },
