@@ -31,7 +31,6 @@ const BARREL_IMPORTS = ['date-fns', 'lucide-react-native'].map(name => ({
 const NATIVE_ONLY_IMPORTS = {
   group: [
     '@adrianso/*',
-    '@notifee/*',
     '@react-native-clipboard/*',
     '@react-native-community/*',
     '@react-native-documents/*',
@@ -43,6 +42,7 @@ const NATIVE_ONLY_IMPORTS = {
     'react-native-html-to-pdf',
     'react-native-keychain',
     'react-native-nitro-*',
+    'react-native-notify-kit',
     'react-native-share',
     'react-native-vision-camera',
   ],

@@ -4,14 +4,14 @@ import {
   AndroidStyle,
   AuthorizationStatus,
   EventType,
-} from '@notifee/react-native';
+} from 'react-native-notify-kit';
 import { DeviceEventEmitter, Linking, NativeModules, Platform } from 'react-native';
 
 import type { ReminderNotification } from '../ReminderService';
 import { createReminderService } from './createReminderService';
 
-// Notifee's JavaScript runs as on Android, argument validation included, above a mock native module.
-jest.mock('@notifee/react-native', () => {
+// The library's JavaScript runs as on Android, validation included, above a mock native module.
+jest.mock('react-native-notify-kit', () => {
   const reactNative = require('react-native');
   reactNative.Platform.OS = 'android';
   reactNative.NativeModules.NotifeeApiModule = {
@@ -21,11 +21,12 @@ jest.mock('@notifee/react-native', () => {
     cancelAllNotificationsWithIds: jest.fn(),
     createChannel: jest.fn(async () => {}),
     createTriggerNotification: jest.fn(async () => {}),
+    getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
     getInitialNotification: jest.fn(async () => null),
     getNotificationSettings: jest.fn(),
     getTriggerNotificationIds: jest.fn(async () => []),
   };
-  return jest.requireActual('@notifee/react-native');
+  return jest.requireActual('react-native-notify-kit');
 });
 
 const nativeNotifee = NativeModules.NotifeeApiModule;
@@ -154,7 +155,7 @@ it('delivers a tap that happened before the subscription', () => {
   expect(listener).toHaveBeenCalledWith('daysworth://box');
 });
 
-it('opens the app settings on iOS, where Notifee opens nothing', async () => {
+it('opens the app settings on iOS, where the library opens nothing', async () => {
   const platform = jest.replaceProperty(Platform, 'OS', 'ios');
 
   await createReminderService().openNotificationSettings();

@@ -8,7 +8,7 @@ import notifee, {
   type Notification,
   type NotificationSettings,
   TriggerType,
-} from '@notifee/react-native';
+} from 'react-native-notify-kit';
 import { Linking, Platform } from 'react-native';
 
 import { createTaskQueue } from '../createTaskQueue';
@@ -43,7 +43,7 @@ function toNotification({ id, title, body, url }: ReminderNotification): Notific
       pressAction: { id: 'default' },
       // The default style truncates a body of several sentences, and cannot be expanded.
       style: { type: AndroidStyle.BIGTEXT, text: body },
-      // Notifee hides the time by default, and a body can say "tomorrow".
+      // The library hides the time by default, and a body can say "tomorrow".
       showTimestamp: true,
     },
     ios: { sound: 'default', interruptionLevel: 'active' },
@@ -56,8 +56,7 @@ async function canScheduleExactAlarms(): Promise<boolean> {
 }
 
 async function replaceTriggers(items: ReminderNotification[]): Promise<void> {
-  // On Android a cancellation resolves before its database delete runs, and that delete could
-  // remove a trigger created afterwards. Only obsolete ids are cancelled; the rest are overwritten.
+  // A planned id is overwritten, not cancelled, so that an interrupted run leaves its trigger.
   const itemIds = new Set(items.map(item => item.id));
   const pendingIds = await notifee.getTriggerNotificationIds();
   await notifee.cancelTriggerNotifications(pendingIds.filter(id => !itemIds.has(id)));
@@ -67,7 +66,7 @@ async function replaceTriggers(items: ReminderNotification[]): Promise<void> {
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   for (const item of items) {
-    // Notifee throws for a timestamp that passed after it was planned.
+    // The library throws for a timestamp that passed after it was planned.
     if (item.fireAt > Date.now()) {
       await notifee.createTriggerNotification(toNotification(item), {
         type: TriggerType.TIMESTAMP,

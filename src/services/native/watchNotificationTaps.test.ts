@@ -1,9 +1,9 @@
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, { EventType } from 'react-native-notify-kit';
 
 import { watchNotificationTaps } from './watchNotificationTaps';
 
-jest.mock('@notifee/react-native', () => ({
-  EventType: jest.requireActual('@notifee/react-native/dist/types/Notification').EventType,
+jest.mock('react-native-notify-kit', () => ({
+  EventType: jest.requireActual('react-native-notify-kit').EventType,
   getInitialNotification: jest.fn(),
   onBackgroundEvent: jest.fn(),
   onForegroundEvent: jest.fn(),

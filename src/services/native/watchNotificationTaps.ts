@@ -1,4 +1,4 @@
-import notifee, { type Event, EventType, type Notification } from '@notifee/react-native';
+import notifee, { type Event, EventType, type Notification } from 'react-native-notify-kit';
 
 /** Calls `onTap` once with the URL of each tapped notification, for the life of the process. */
 export function watchNotificationTaps(onTap: (url: string) => void): void {
