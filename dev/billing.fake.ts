@@ -44,8 +44,9 @@ export class FakeBillingService implements BillingService {
     return this.currentEntitlement();
   }
 
-  async restore() {
+  async restore(onSignInOpen?: () => void) {
     this.assertReachable();
+    onSignInOpen?.();
     if (this.hasRestorablePurchase) {
       this.setEntitlement('subscribed');
     }

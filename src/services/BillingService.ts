@@ -35,7 +35,8 @@ export interface BillingService {
    * sheet, and resolves with the new entitlement.
    */
   purchase(planId: PlanId, onPaymentSheetOpen?: () => void): Promise<Entitlement>;
-  restore(): Promise<Entitlement>;
+  /** Calls `onSignInOpen` just before a request that may ask for the account's password. */
+  restore(onSignInOpen?: () => void): Promise<Entitlement>;
   /** Rejects when the store is unreachable; it never reports that as `free`. */
   currentEntitlement(): Promise<Entitlement>;
   /** Delivers entitlement changes outside `purchase`, such as a late approval or a refund. */

@@ -89,6 +89,16 @@ describe('purchasePlan', () => {
 });
 
 describe('restorePurchases', () => {
+  it('does not time out while the sign-in prompt is open', async () => {
+    jest.spyOn(device.services.billing, 'restore').mockImplementation(onSignInOpen => {
+      onSignInOpen?.();
+      return resolveAfter(90_000, 'subscribed');
+    });
+
+    expect(await getErrorAfter(90_000, restorePurchases())).toBeUndefined();
+    expect(getEntitlement()).toBe('subscribed');
+  });
+
   it('applies a subscription that is found after the timeout', async () => {
     jest.spyOn(device.services.billing, 'restore').mockReturnValue(resolveAfter(25_000, 'trial'));
 

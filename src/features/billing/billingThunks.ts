@@ -59,30 +59,36 @@ export function refreshEntitlement(): AppThunk {
   };
 }
 
-/** The timeout stops once the payment sheet opens. A success after the timeout is still saved. */
+/** The timeout stops when `startRequest` calls `onPromptOpen`. A late request still completes. */
+async function withTimeoutUntilPrompt<Result>(
+  startRequest: (onPromptOpen: () => void) => Promise<Result>,
+): Promise<Result> {
+  let reportPromptOpen = () => {};
+  const promptOpening = new Promise<void>(resolve => {
+    reportPromptOpen = resolve;
+  });
+  const request = startRequest(reportPromptOpen);
+  await withTimeout(Promise.race([request, promptOpening]), STORE_TIMEOUT_MS);
+  return request;
+}
+
 export function purchasePlan(planId: PlanId): AppThunk {
-  return async (dispatch, _getState, { billing }) => {
-    let reportPaymentSheetOpen = () => {};
-    const paymentSheetOpening = new Promise<void>(resolve => {
-      reportPaymentSheetOpen = resolve;
-    });
-    const purchase = billing.purchase(planId, reportPaymentSheetOpen).then(async entitlement => {
+  return (dispatch, _getState, { billing }) =>
+    withTimeoutUntilPrompt(async onPaymentSheetOpen => {
+      const entitlement = await billing.purchase(planId, onPaymentSheetOpen);
       if (entitlement === 'free') {
         throw new BillingError('failed');
       }
       await dispatch(saveEntitlement(entitlement));
       dispatch(showConfirmation(entitlement));
     });
-
-    await withTimeout(Promise.race([purchase, paymentSheetOpening]), STORE_TIMEOUT_MS);
-    await purchase;
-  };
 }
 
-/** Resolves with whether it found a subscription. One found after the timeout is still saved. */
+/** Resolves with whether it found a subscription. */
 export function restorePurchases(): AppThunk<Promise<boolean>> {
-  return (dispatch, _getState, { billing }) => {
-    const restoration = billing.restore().then(async entitlement => {
+  return (dispatch, _getState, { billing }) =>
+    withTimeoutUntilPrompt(async onSignInOpen => {
+      const entitlement = await billing.restore(onSignInOpen);
       await dispatch(saveEntitlement(entitlement));
       const isRestored = entitlement !== 'free';
       if (isRestored) {
@@ -90,6 +96,4 @@ export function restorePurchases(): AppThunk<Promise<boolean>> {
       }
       return isRestored;
     });
-    return withTimeout(restoration, STORE_TIMEOUT_MS);
-  };
 }

@@ -1,4 +1,5 @@
 import { NativeBilling } from 'daysworth-native';
+import { Platform } from 'react-native';
 
 import { createBillingService } from './createBillingService';
 
@@ -19,6 +20,39 @@ beforeEach(() => {
   jest.resetAllMocks();
   nativeBilling.loadPlans.mockResolvedValue([]);
   nativeBilling.purchasePlan.mockResolvedValue('trial');
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('restore', () => {
+  beforeEach(() => {
+    nativeBilling.restorePurchases.mockResolvedValue('free');
+  });
+
+  it('calls onSignInOpen before the App Store prompts', async () => {
+    const onSignInOpen = jest.fn(() => nativeBilling.restorePurchases.mock.calls.length);
+
+    await billing.restore(onSignInOpen);
+
+    expect(onSignInOpen).toHaveReturnedWith(0);
+  });
+
+  it('does not call onSignInOpen when the App Store is unreachable', async () => {
+    nativeBilling.loadPlans.mockRejectedValue({ code: 'unavailable' });
+    const onSignInOpen = jest.fn();
+
+    await expect(billing.restore(onSignInOpen)).rejects.toThrow('unavailable');
+    expect(onSignInOpen).not.toHaveBeenCalled();
+  });
+
+  it('does not call onSignInOpen on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const onSignInOpen = jest.fn();
+
+    await billing.restore(onSignInOpen);
+
+    expect(onSignInOpen).not.toHaveBeenCalled();
+  });
 });
 
 describe('purchase', () => {

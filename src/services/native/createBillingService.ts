@@ -1,4 +1,5 @@
 import { NativeBilling } from 'daysworth-native';
+import { Platform } from 'react-native';
 
 import { BillingError, type BillingErrorCode, type BillingService } from '../BillingService';
 import { hasErrorCode } from './hasErrorCode';
@@ -20,7 +21,14 @@ export function createBillingService(): BillingService {
       onPaymentSheetOpen?.();
       return NativeBilling.purchasePlan(planId).catch(throwBillingError);
     },
-    restore: () => NativeBilling.restorePurchases().catch(throwBillingError),
+    async restore(onSignInOpen) {
+      // Only the App Store prompts. Loading the plans first shows that it is reachable.
+      if (Platform.OS === 'ios') {
+        await getPlans();
+        onSignInOpen?.();
+      }
+      return NativeBilling.restorePurchases().catch(throwBillingError);
+    },
     currentEntitlement: () => NativeBilling.getEntitlement().catch(throwBillingError),
     subscribeToEntitlement(listener) {
       const subscription = NativeBilling.onEntitlementChange(event => listener(event.entitlement));
