@@ -17,6 +17,7 @@ import { FakeLogFileService } from './logFile.fake';
 import { FakePdfService } from './pdf.fake';
 import { FakeRecognitionService } from './recognition.fake';
 import { FakeReminderService } from './reminder.fake';
+import { FakeSchedulerService } from './scheduler.fake';
 import { FakeScriptPageService } from './scriptPage.fake';
 import { FakeShareSheetService } from './shareSheet.fake';
 import { FakeSqlDriver } from './sql.fake';
@@ -49,6 +50,7 @@ export function createFakeServices(sqlJs: SqlJsStatic, persistentStorage?: FakeS
     },
     recognition: new FakeRecognitionService(),
     reminders: new FakeReminderService(storage),
+    scheduler: new FakeSchedulerService(),
     scriptPages: new FakeScriptPageService(clock),
     shareSheet: new FakeShareSheetService(),
     sql: new FakeSqlDriver(sqlJs, persistentStorage),

@@ -15,6 +15,7 @@ import type { PdfService } from './PdfService';
 import type { RandomService } from './RandomService';
 import type { RecognitionService } from './RecognitionService';
 import type { ReminderService } from './ReminderService';
+import type { SchedulerService } from './SchedulerService';
 import type { ScriptPageService } from './ScriptPageService';
 import type { ShareSheetService } from './ShareSheetService';
 import type { SqlDriver } from './SqlDriver';
@@ -40,6 +41,7 @@ export type Services = {
   random: RandomService;
   recognition: RecognitionService;
   reminders: ReminderService;
+  scheduler: SchedulerService;
   scriptPages: ScriptPageService;
   shareSheet: ShareSheetService;
   sql: SqlDriver;

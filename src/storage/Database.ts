@@ -67,7 +67,7 @@ export class Database {
     );
     await this.services.sql.executeTransaction([
       ...displacedRecords.map(createRenameStatement),
-      ...(await createUpsertStatements(cipher, records)),
+      ...(await createUpsertStatements(this.services.scheduler, cipher, records)),
     ]);
     writtenRecords.forEach((record, key) => recordsByKey.set(key, record));
   }

@@ -12,7 +12,7 @@ import { createId } from '../services/createId';
 import type { Services } from '../services/Services';
 import { withTimeout } from '../services/withTimeout';
 
-export type StorageServices = Pick<Services, 'clock' | 'keyStore' | 'random' | 'sql'>;
+export type StorageServices = Pick<Services, 'clock' | 'keyStore' | 'random' | 'scheduler' | 'sql'>;
 
 export type LoadedDatabase = {
   cipher: Cipher;
@@ -53,7 +53,7 @@ function decodeRows(cipher: Cipher, version: number, rows: readonly SelectedRow[
 
 /** Creates or upgrades the database and reads every record. A damaged row stays in its table. */
 export async function loadDatabase(services: StorageServices): Promise<LoadedDatabase> {
-  const { sql: driver, random } = services;
+  const { sql: driver, random, scheduler } = services;
   const schema = await withTimeout(readSchema(driver));
   if (schema.version > RECORD_VERSION) {
     throw new DatabaseOpenError('newerVersion');
@@ -68,14 +68,14 @@ export async function loadDatabase(services: StorageServices): Promise<LoadedDat
     const statements = [
       ...listMigrationStatements(EMPTY_SCHEMA, deviceId),
       ...damagedRows.flatMap(createCopyStatements),
-      ...(await createUpsertStatements(cipher, records)),
+      ...(await createUpsertStatements(scheduler, cipher, records)),
     ];
     await withTimeout(driver.replaceDatabase(statements), REWRITE_TIMEOUT_MS);
   } else if (schema.version < RECORD_VERSION || deviceId !== storedDeviceId) {
     // One transaction holds the rows and the version number, so an interrupted upgrade runs again.
     const statements = [
       ...listMigrationStatements(schema, deviceId),
-      ...(await createUpsertStatements(cipher, records)),
+      ...(await createUpsertStatements(scheduler, cipher, records)),
     ];
     await withTimeout(driver.executeTransaction(statements), REWRITE_TIMEOUT_MS);
   }

@@ -5,6 +5,7 @@ import { splitIntoBatches } from './splitIntoBatches';
 import type { DamagedRecord } from '../domain/damage/damagedRecord';
 import type { StoredRecord } from '../domain/records/storedRecord';
 import type { TableName } from '../domain/records/tables';
+import type { SchedulerService } from '../services/SchedulerService';
 import type { SqlDriver, SqlRow, SqlStatement } from '../services/SqlDriver';
 import { withTimeout } from '../services/withTimeout';
 
@@ -90,10 +91,11 @@ function createInsertStatement(
 }
 
 export async function createUpsertStatements(
+  scheduler: SchedulerService,
   cipher: Cipher,
   records: readonly StoredRecord[],
 ): Promise<SqlStatement[]> {
-  const statementBatches = await mapWithYield(splitIntoBatches(records), batch =>
+  const statementBatches = await mapWithYield(scheduler, splitIntoBatches(records), batch =>
     batch.map(record => createInsertStatement('REPLACE', record.table, encodeRow(cipher, record))),
   );
   return statementBatches.flat();

@@ -18,7 +18,7 @@ export async function replaceDatabase(
   const cipher = createCipher(key, services.random);
   await services.sql.replaceDatabase([
     ...listMigrationStatements(EMPTY_SCHEMA, deviceId),
-    ...(await createUpsertStatements(cipher, records)),
+    ...(await createUpsertStatements(services.scheduler, cipher, records)),
   ]);
   await promoteStagedKey(services, key);
   return { cipher, deviceId, recordsByKey: indexByKey(records), damagedRecords: [] };

@@ -6,8 +6,9 @@ import { createTaskQueue } from '../../services/createTaskQueue';
 import { databaseLoaded, transactionCommitted } from '../../store/recordsSlice';
 import { dateChanged } from '../../store/sessionSlice';
 import type { AppThunk, StartListening } from '../../store/types';
+import { debounceWhileActive } from '../session/debounceWhileActive';
 import { isAppForegrounded } from '../session/isAppForegrounded';
-import { selectDatabaseStatus, selectIsAppActive } from '../session/sessionSelectors';
+import { selectDatabaseStatus } from '../session/sessionSelectors';
 
 /** Longer than a screen transition, so that a rebuild never competes with one. */
 export const REBUILD_DEBOUNCE_MS = 500;
@@ -34,19 +35,19 @@ export function startRebuildListener(
   isExtraTrigger: (action: UnknownAction) => boolean = () => false,
 ): void {
   const enqueueTask = createTaskQueue();
+  const rebuildIfReady: AppThunk = async (dispatch, getState) => {
+    // A database that failed to open has no records in the store, which must not clear anything.
+    if (selectDatabaseStatus(getState()) === 'ready') {
+      await dispatch(rebuildThunk);
+    }
+  };
+
   startListening({
     predicate: action => isRebuildTrigger(action) || isExtraTrigger(action),
-    effect: async (_action, { cancelActiveListeners, condition, dispatch, getState }) => {
-      cancelActiveListeners();
-      if (selectIsAppActive(getState())) {
-        await condition((_nextAction, state) => !selectIsAppActive(state), REBUILD_DEBOUNCE_MS);
-      }
-      await enqueueTask(async () => {
-        // A database that failed to open has no records in the store, which must not clear anything.
-        if (selectDatabaseStatus(getState()) === 'ready') {
-          await dispatch(rebuildThunk);
-        }
-      });
+    effect: async (_action, listenerApi) => {
+      const { dispatch, extra } = listenerApi;
+      await debounceWhileActive(listenerApi, REBUILD_DEBOUNCE_MS);
+      await extra.scheduler.runBackgroundTask(() => enqueueTask(() => dispatch(rebuildIfReady)));
     },
   });
 }

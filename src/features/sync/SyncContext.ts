@@ -1,6 +1,7 @@
 import type { SyncDirectoryClient } from './SyncDirectoryClient';
 import type { SyncFileCodec } from './SyncFileCodec';
 import type { SyncSession } from './syncSession';
+import type { SchedulerService } from '../../services/SchedulerService';
 import type { Database } from '../../storage/Database';
 
 /** What the download and the upload of one sync share. */
@@ -9,4 +10,5 @@ export type SyncContext = {
   codec: SyncFileCodec;
   session: SyncSession;
   database: Database;
+  scheduler: SchedulerService;
 };

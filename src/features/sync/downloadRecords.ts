@@ -20,7 +20,7 @@ type Download = {
 
 /** Reads the other devices' files. */
 export async function downloadRecords(
-  { client, codec, session }: SyncContext,
+  { client, codec, scheduler, session }: SyncContext,
   mergedChunkIds: ReadonlySet<string>,
 ): Promise<Download> {
   assertSessionActive(session);
@@ -41,7 +41,7 @@ export async function downloadRecords(
       const isOutdated = newChunks.some(chunk => chunk.recordVersion < RECORD_VERSION);
       const batches = isOutdated
         ? [codec.decodeChunks(chunks)]
-        : await mapWithYield(newChunks, chunk => codec.decodeChunks([chunk]));
+        : await mapWithYield(scheduler, newChunks, chunk => codec.decodeChunks([chunk]));
       download.records = download.records.concat(batches.flat());
       download.chunkIds.push(...chunks.map(chunk => chunk.id));
     } catch (error) {

@@ -19,12 +19,13 @@ async function downloadHousehold(
   directory: SyncDirectory,
   syncKey: string,
 ): Promise<Household> {
-  const { database, random } = dependencies;
+  const { database, random, scheduler } = dependencies;
   const context: SyncContext = {
     client: new SyncDirectoryClient(dependencies, directory),
     codec: new SyncFileCodec(syncKey, random),
     session: startSyncSession(database),
     database,
+    scheduler,
   };
   const { records, failures } = await downloadRecords(context, new Set());
   // A device's file is empty until its first upload, and says nothing yet of whose data it will hold.

@@ -28,9 +28,10 @@ function exchangeRecords(
   session: SyncSession,
 ): AppThunk<Promise<SyncFailure | null>> {
   return async (dispatch, _getState, dependencies) => {
-    const { clock, database, random } = dependencies;
+    const { clock, database, random, scheduler } = dependencies;
     const client = new SyncDirectoryClient(dependencies, directory);
-    const context = { client, codec: new SyncFileCodec(syncKey, random), session, database };
+    const codec = new SyncFileCodec(syncKey, random);
+    const context = { client, codec, session, database, scheduler };
     await client.assertOwnFileExists();
 
     const download = await downloadRecords(context, new Set(mergedChunkIds));
@@ -68,9 +69,10 @@ function exchangeRecords(
 
 /** Syncs once, after any sync in progress. It does nothing while sync is off, and never rejects. */
 export function runSync(): AppThunk {
-  return (dispatch, getState, { database }) => {
+  return (dispatch, getState, { database, scheduler }) => {
     const session = getSyncSession(database);
-    return session.enqueueSync(async () => {
+
+    async function syncRecords() {
       const configuration = selectSyncConfiguration(getState());
       if (!configuration || session.isStopped) {
         return;
@@ -85,7 +87,9 @@ export function runSync(): AppThunk {
       if (!session.isStopped) {
         dispatch(syncFinished(failure));
       }
-    });
+    }
+
+    return scheduler.runBackgroundTask(() => session.enqueueSync(syncRecords));
   };
 }
 

@@ -4,8 +4,8 @@ import { MERGE_TRANSACTION_NAME, runSync } from './runSync';
 import { selectSyncConfiguration } from './syncSelectors';
 import { isSyncedTable } from '../../domain/records/tables';
 import { databaseLoaded, transactionCommitted } from '../../store/recordsSlice';
-import { lifecycleStateChanged } from '../../store/sessionSlice';
 import type { StartListening } from '../../store/types';
+import { debounceWhileActive } from '../session/debounceWhileActive';
 import { isAppForegrounded } from '../session/isAppForegrounded';
 
 export const EDIT_DEBOUNCE_MS = 3_000;
@@ -26,11 +26,9 @@ export function startSyncListeners(startListening: StartListening): void {
 
   startListening({
     predicate: (action, state) => isLocalEdit(action) && selectSyncConfiguration(state) !== null,
-    effect: async (_action, { cancelActiveListeners, condition, dispatch }) => {
-      cancelActiveListeners();
-      // Leaving the app ends the debounce, because timers do not run in the background.
-      await condition(lifecycleStateChanged.match, EDIT_DEBOUNCE_MS);
-      await dispatch(runSync());
+    effect: async (_action, listenerApi) => {
+      await debounceWhileActive(listenerApi, EDIT_DEBOUNCE_MS);
+      await listenerApi.dispatch(runSync());
     },
   });
 }

@@ -15,11 +15,12 @@ function internRecord(database: Database, record: StoredRecord): StoredRecord {
   return storedRecord && isSameVersion(storedRecord, record) ? storedRecord : record;
 }
 
-async function readOwnChunks({ client, codec, database }: SyncContext): Promise<UploadedChunk[]> {
+async function readOwnChunks(context: SyncContext): Promise<UploadedChunk[]> {
+  const { client, codec, database, scheduler } = context;
   try {
     const chunks = codec.decodeFile(client.ownFileName, await client.readFile(client.ownFileName));
     const reusableChunks = chunks.filter(chunk => chunk.recordVersion === RECORD_VERSION);
-    return await mapWithYield(reusableChunks, chunk => ({
+    return await mapWithYield(scheduler, reusableChunks, chunk => ({
       ...chunk,
       records: codec.decodeChunks([chunk]).map(record => internRecord(database, record)),
     }));
@@ -37,7 +38,7 @@ async function updateOwnFile(
   context: SyncContext,
   records: ReadonlySet<StoredRecord>,
 ): Promise<void> {
-  const { client, codec, session } = context;
+  const { client, codec, scheduler, session } = context;
   const previousChunks = session.uploadedChunks ?? (await readOwnChunks(context));
   const unchangedChunks = previousChunks.filter(chunk =>
     chunk.records.every(record => records.has(record)),
@@ -50,6 +51,7 @@ async function updateOwnFile(
   const reusedChunks = unchangedChunks.filter(chunk => chunk.records.length === BATCH_RECORD_COUNT);
   const reusedRecords = new Set(reusedChunks.flatMap(chunk => chunk.records));
   const newChunks = await mapWithYield(
+    scheduler,
     splitIntoBatches([...records].filter(record => !reusedRecords.has(record))),
     batch => ({ ...codec.encodeChunk(batch), records: batch }),
   );

@@ -14,6 +14,7 @@ import { createLogFileService } from './createLogFileService';
 import { createPdfService } from './createPdfService';
 import { createRecognitionService } from './createRecognitionService';
 import { createReminderService } from './createReminderService';
+import { createSchedulerService } from './createSchedulerService';
 import { createScriptPageService } from './createScriptPageService';
 import { createShareSheetService } from './createShareSheetService';
 import { createSqlDriver } from './createSqlDriver';
@@ -45,6 +46,7 @@ export function createNativeServices(): Services {
     random: { getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)) },
     recognition: createRecognitionService(),
     reminders: createReminderService(),
+    scheduler: createSchedulerService(),
     scriptPages: createScriptPageService(),
     shareSheet: createShareSheetService(),
     sql: createSqlDriver(),
