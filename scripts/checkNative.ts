@@ -32,6 +32,11 @@ function checkAutolinking() {
       `daysworth-native is not autolinked on ${platform}`,
     );
   }
+  const { cxxModuleCMakeListsPath } = dependencies['daysworth-native'].platforms.android;
+  assert.ok(
+    existsSync(cxxModuleCMakeListsPath),
+    `cxxModuleCMakeListsPath must name a file, received ${cxxModuleCMakeListsPath}`,
+  );
 }
 
 function findSyntaxErrors(language: string, pathspec: string): string[] {

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { databaseLoaded } from './recordsSlice';
 import { type CalendarDate, fromEpochDay } from '../domain/calendar/calendarDate';
@@ -59,3 +59,5 @@ export const {
   dateChanged,
   lifecycleStateChanged,
 } = sessionSlice.actions;
+
+export const timeZoneChanged = createAction('session/timeZoneChanged');

@@ -1,10 +1,10 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { AppliedChange } from '../../domain/records/recordChange';
 import { isSyncedTable } from '../../domain/records/tables';
 import { createTaskQueue } from '../../services/createTaskQueue';
 import { databaseLoaded, transactionCommitted } from '../../store/recordsSlice';
-import { dateChanged } from '../../store/sessionSlice';
+import { dateChanged, timeZoneChanged } from '../../store/sessionSlice';
 import type { AppThunk, StartListening } from '../../store/types';
 import { debounceWhileActive } from '../session/debounceWhileActive';
 import { isAppForegrounded } from '../session/isAppForegrounded';
@@ -21,7 +21,7 @@ function isInputChange({ table }: AppliedChange): boolean {
 function isRebuildTrigger(action: UnknownAction): boolean {
   return transactionCommitted.match(action)
     ? action.payload.changes.some(isInputChange)
-    : databaseLoaded.match(action) || dateChanged.match(action) || isAppForegrounded(action);
+    : isAnyOf(databaseLoaded, dateChanged, timeZoneChanged)(action) || isAppForegrounded(action);
 }
 
 /**

@@ -43,6 +43,15 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 describe('rebuild timing', () => {
+  it('schedules again after a change of time zone', async () => {
+    const scheduleSpy = jest.spyOn(device.services.reminders, 'schedule');
+
+    device.services.clock.emitTimeZoneChange();
+    await runRebuilds();
+
+    expect(scheduleSpy).toHaveBeenCalledTimes(1);
+  });
+
   it('waits for the debounce after an edit', async () => {
     await addOneTablet();
     await jest.advanceTimersByTimeAsync(1);

@@ -21,6 +21,14 @@ describe('watchLifecycle', () => {
     expect(selectToday(device.getState())).toBe(getDay(1));
   });
 
+  it('moves today back when the new time zone is on the previous date', () => {
+    device.services.clock.setDate(getDay(-1));
+
+    device.services.clock.emitTimeZoneChange();
+
+    expect(selectToday(device.getState())).toBe(getDay(-1));
+  });
+
   it('advances today on foreground', () => {
     device.services.clock.setDate(getDay(10));
 

@@ -1,7 +1,7 @@
 import { selectToday } from './sessionSelectors';
 import { addDays, getLocalDate, toLocalInstant } from '../../domain/calendar/calendarDate';
 import type { Unsubscribe } from '../../services/Unsubscribe';
-import { dateChanged, lifecycleStateChanged } from '../../store/sessionSlice';
+import { dateChanged, lifecycleStateChanged, timeZoneChanged } from '../../store/sessionSlice';
 import type { AppThunk } from '../../store/types';
 
 export function refreshToday(): AppThunk<void> {
@@ -13,7 +13,7 @@ export function refreshToday(): AppThunk<void> {
   };
 }
 
-/** Mirrors the app's life cycle into the store, and advances `today` at midnight and on foreground. */
+/** Mirrors the app's life cycle into the store, and keeps `today` at the device's local date. */
 export function watchLifecycle(): AppThunk<Unsubscribe> {
   return (dispatch, getState, { clock, lifecycle }) => {
     let midnightTimer: ReturnType<typeof setTimeout>;
@@ -28,14 +28,20 @@ export function watchLifecycle(): AppThunk<Unsubscribe> {
       );
     }
 
+    // This subscription is first, so that every later read of the date uses the current time zone.
+    const unsubscribeFromTimeZone = clock.subscribeToTimeZone(() => {
+      refreshUntilMidnight();
+      dispatch(timeZoneChanged());
+    });
     refreshUntilMidnight();
-    const unsubscribe = lifecycle.subscribeToState(state => {
+    const unsubscribeFromState = lifecycle.subscribeToState(state => {
       refreshUntilMidnight();
       dispatch(lifecycleStateChanged(state));
     });
     return () => {
       clearTimeout(midnightTimer);
-      unsubscribe();
+      unsubscribeFromTimeZone();
+      unsubscribeFromState();
     };
   };
 }

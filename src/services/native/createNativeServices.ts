@@ -4,6 +4,7 @@ import { createBillingService } from './createBillingService';
 import { createBiometricsService } from './createBiometricsService';
 import { createBrightnessService } from './createBrightnessService';
 import { createCameraService } from './createCameraService';
+import { createClockService } from './createClockService';
 import { createConnectivityService } from './createConnectivityService';
 import { createFileService } from './createFileService';
 import { createIncomingShareService } from './createIncomingShareService';
@@ -34,7 +35,7 @@ export function createNativeServices(): Services {
     brightness: createBrightnessService(),
     camera: createCameraService(),
     clipboard: { readText: () => Clipboard.getString() },
-    clock: { getNow: () => new Date() },
+    clock: createClockService(lifecycle),
     connectivity: createConnectivityService(),
     files: createFileService(),
     incomingShares: createIncomingShareService(lifecycle),
