@@ -6,6 +6,7 @@ import {
   getBaseScript,
   getTypedCountingRules,
   isCountRequired,
+  isStrengthMissing,
   type ReviewSources,
   type ReviewValues,
 } from './reviewValues';
@@ -108,8 +109,8 @@ export function createReviewSchema(values: ReviewValues, context: ReviewContext)
     .object({
       name: createTextInput().min(1, i18n.t('review:medication.nameRequired')),
       ingredient: createTextInput(),
-      strength: createTextInput().min(
-        context.template ? 1 : 0,
+      strength: createTextInput().refine(
+        () => !isStrengthMissing(values, context),
         i18n.t('review:medication.strengthRequired'),
       ),
       prescriber: ignoreUnless(values.isPrescription, createTextInput()),

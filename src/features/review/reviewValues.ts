@@ -74,6 +74,14 @@ export function isCountRequired({ mode, summary }: ReviewSources): boolean {
   return !summary || (mode === 'add' && !isActiveMedication(summary.medication));
 }
 
+/** True while another strength of `template` has none, and so cannot be told apart from it. */
+export function isStrengthMissing(
+  { name, strength }: Pick<ReviewValues, 'name' | 'strength'>,
+  { template }: ReviewSources,
+): boolean {
+  return name === template?.name && strength.trim() === '';
+}
+
 /** Returns what two strengths of one product share. Each has its own dose, stock and script. */
 function pickTemplateValues(template: Medication): Partial<ReviewValues> {
   return {

@@ -4,7 +4,12 @@ import { useForm, useFormContext, useWatch } from 'react-hook-form';
 
 import { MATCHING_FIELDS, pickEditedValues, refillValues } from './refillValues';
 import { createReviewSchema, type ReviewContext } from './reviewSchema';
-import { createReviewValues, type ReviewSources, type ReviewValues } from './reviewValues';
+import {
+  createReviewValues,
+  isStrengthMissing,
+  type ReviewSources,
+  type ReviewValues,
+} from './reviewValues';
 import { useRepeatTarget } from './useRepeatTarget';
 import { pickChangedFields } from '../../domain/collections';
 import type { DraftTarget } from '../../domain/importing/linkDraft';
@@ -87,10 +92,8 @@ export function useReviewForm(params: ReviewParams, isSaving: boolean, template?
   });
   // Tablet is preselected, so it does not show that the user means tablets.
   const typedForm = dosageForm.form === 'tablet' ? undefined : dosageForm.form;
-  // Until it has a strength, another strength of a medication would match that medication.
-  const isStrengthPending = sources.template !== undefined && strength.trim() === '';
   const target = useRepeatTarget(
-    params.mode === 'add' && !isStrengthPending ? allSummaries : [],
+    params.mode === 'add' && !isStrengthMissing({ name, strength }, sources) ? allSummaries : [],
     { form: typedForm, ...sources.imported?.fields, name, ingredient, strength, prescriber },
     getOrigin(params, sources.summary?.medication.profileId ?? activeProfileId),
   );
