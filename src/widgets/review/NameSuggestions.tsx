@@ -7,6 +7,7 @@ import { searchCatalog } from '../../domain/catalog/searchCatalog';
 import { HUES } from '../../domain/records/fieldSchemas';
 import { formatProductDetails } from '../../shared/format/formatProduct';
 import { minHeight, spacing } from '../../shared/theme/scales';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { AppText } from '../../shared/ui/AppText';
 import { FORM_ICONS } from '../../shared/ui/domainIcons';
 import { ListRow } from '../../shared/ui/ListRow';
@@ -24,6 +25,7 @@ type NameSuggestionsProps = {
 
 export function NameSuggestions({ query, onSelect, onDismiss }: NameSuggestionsProps) {
   const { t } = useTranslation('review', { keyPrefix: 'medication' });
+  const isLargeText = useIsLargeText();
   const entries = useMemo(() => searchCatalog(query).slice(0, MAX_SUGGESTION_COUNT), [query]);
 
   return (
@@ -49,9 +51,11 @@ export function NameSuggestions({ query, onSelect, onDismiss }: NameSuggestionsP
         <AppText variant="bodyStrong" color="accent">
           {t('useAsTyped')}
         </AppText>
-        <AppText color="textSecondary" numberOfLines={1} style={styles.query}>
-          {t('quotedName', { name: query })}
-        </AppText>
+        {!isLargeText && (
+          <AppText color="textSecondary" numberOfLines={1} style={styles.query}>
+            {t('quotedName', { name: query })}
+          </AppText>
+        )}
       </PressableScale>
     </RowGroup>
   );
