@@ -75,6 +75,7 @@ async function expectAccessible(page: Page): Promise<void> {
 /** Registers one state of one screen. The `accessibility` project audits it; `screenshots` captures it. */
 export function defineState(name: string, reachState: (page: Page) => Promise<void>): void {
   test(name, async ({ page }, { project }) => {
+    await emulatePhone(page, STANDARD_PHONE);
     await reachState(page);
     await (project.name === 'screenshots'
       ? captureScreenshots(page, name)

@@ -54,6 +54,7 @@ export function createMedication(overrides: Partial<Medication> = {}): Medicatio
     directions: '',
     purpose: '',
     snoozes: [],
+    deferredPrescriptionId: null,
     archivedDate: null,
     createdAt: 0,
     ...overrides,

@@ -6,6 +6,7 @@ import { PRIMARY_PROFILE_ID } from '../../src/domain/profiles/profile';
 import { toQuantity } from '../../src/domain/quantity/quantity';
 import { archiveMedication } from '../../src/features/medications/medicationThunks';
 import { switchProfile } from '../../src/features/profiles/profileThunks';
+import { chooseSampleAvatars } from '../samples/chooseSampleAvatars';
 import { createSampleCode } from '../samples/createSampleCode';
 import { createDoses, type MedicationOptions } from '../samples/drafts';
 import {
@@ -154,10 +155,11 @@ export const seedSubscribedCarer: Scenario = async context => {
   );
   await dispatch(archiveMedication(archivedId));
 
-  await dispatch(addSampleProfile('Mum', 'pink'));
+  await dispatch(addSampleProfile('Mum', 'orange'));
   await addMedications(MUM_MEDICATIONS);
   await dispatch(addSampleProfile('Dad', 'teal'));
   await addMedications(DAD_MEDICATIONS);
+  await dispatch(chooseSampleAvatars());
   await dispatch(switchProfile(PRIMARY_PROFILE_ID));
   await seedFilledBox(context);
 };

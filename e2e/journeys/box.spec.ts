@@ -15,6 +15,7 @@ test('sets up a box, fills it and recounts', async ({ page }) => {
   await expectText(page, 'Next fill Sun 17 Jan');
 
   await openTab(page, 'Home');
+  await pressButton(page, /^Vitamin D/);
   await expectText(page, '23 in packs + 7 in the box');
 });
 

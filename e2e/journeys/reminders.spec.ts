@@ -11,7 +11,7 @@ function expectFirstReminderAt(page: Page, instant: string): Promise<void> {
 
 test('reminders move to the local 08:00 after a change of time zone', async ({ browser, page }) => {
   await addFirstMedication(page);
-  await pressButton(page, 'Turn on reminders');
+  await pressButton(page, /^Turn on reminders/);
   await expectFirstReminderAt(page, '2027-01-21T08:00+11:00');
 
   const perthPage = await browser.newPage({

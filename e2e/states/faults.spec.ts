@@ -73,6 +73,7 @@ defineState('deletion-cloud-copy-remains', async page => {
   await confirmDeleteAll(page);
   await expectText(page, 'The cloud copy is still there');
   await openPreview(page, { 'sync.driveState': 'accessRevoked' });
+  await pressButton(page, 'The cloud copy is still there');
   await pressButton(page, 'Try again');
   await expectText(page, 'Choose the folder again');
 });

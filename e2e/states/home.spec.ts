@@ -16,8 +16,22 @@ defineState('home-filled', async page => {
   await expectText(page, 'Needs attention');
 });
 
+defineState('home-carer', async page => {
+  await openPreview(page, { scenario: 'subscribedCarer' });
+  await expectText(page, 'Needs attention');
+});
+
+defineState('home-avatar', async page => {
+  await openPreview(page, { scenario: 'freeLimit' });
+  await pressButton(page, /^Metformin/);
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Colour and shape/);
+  await page.getByRole('radio', { name: 'Brown' }).click();
+});
+
 defineState('home-search-no-match', async page => {
   await openPreview(page, { scenario: 'subscribedCarer' });
+  await pressButton(page, 'Search medicines');
   await fillField(page, 'Search medicines', 'Aspirin');
   await expectText(page, 'No match');
 });

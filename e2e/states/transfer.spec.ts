@@ -40,7 +40,7 @@ defineState('transfer-lock-offer', async page => {
   await openNewPhoneSheet(page);
   await pickBackupFile(page, FIXTURE_BACKUP_PATH);
   await pressButton(page, 'Restore backup');
-  await expectText(page, 'Lock Daysworth on this phone?');
+  await expectText(page, 'Turn on the lock');
 });
 
 defineState('transfer-backup-offer', async page => {

@@ -13,6 +13,7 @@ import { createThemedStyles } from '../shared/theme/useTheme';
 import { AppText } from '../shared/ui/AppText';
 import { Icon } from '../shared/ui/Icon';
 import { PressableScale } from '../shared/ui/PressableScale';
+import { ADD_BUTTON_SIZE, AddMedicationButton } from '../widgets/home/AddMedicationButton';
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Home: House,
@@ -21,54 +22,65 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Settings,
 };
 
+/** The add button sits in a gap between the tabs, but outside their list, which may hold only tabs. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParamList;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'textSecondary';
-        const openTab = () => {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          navigation.navigate(name);
-        };
-        return (
-          <PressableScale
-            key={route.key}
-            role="tab"
-            // iOS has no trait for this role, so the hint names it.
-            accessibilityHint={t('tabPosition', { current: index + 1, total: state.routes.length })}
-            aria-selected={isSelected}
-            onPress={openTab}
-            style={styles.tab}
-          >
-            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-              <Icon icon={TAB_ICONS[name]} color={color} size={24} />
-            </View>
-            <AppText variant="gridLabel" color={color}>
-              {t(`tabs.${name}`)}
-            </AppText>
-          </PressableScale>
-        );
-      })}
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParamList;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'accent' : 'textSecondary';
+          const openTab = () => {
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            navigation.navigate(name);
+          };
+          return (
+            <PressableScale
+              key={route.key}
+              role="tab"
+              // iOS has no trait for this role, so the hint names it.
+              accessibilityHint={t('tabPosition', {
+                current: index + 1,
+                total: state.routes.length,
+              })}
+              aria-selected={isSelected}
+              onPress={openTab}
+              style={[styles.tab, index === state.routes.length / 2 && styles.tabAfterGap]}
+            >
+              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+                <Icon icon={TAB_ICONS[name]} color={color} size={24} />
+              </View>
+              <AppText variant="gridLabel" color={color} align="center" style={styles.label}>
+                {t(`tabs.${name}`)}
+              </AppText>
+            </PressableScale>
+          );
+        })}
+      </View>
+      <AddMedicationButton style={styles.addButton} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, tints }) => ({
   bar: {
-    flexDirection: 'row',
     borderTopWidth: 1,
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: spacing.sm, paddingBottom: 6 },
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 6 },
+  // Keeps the longest label on one line at the largest text size.
+  label: { alignSelf: 'stretch', marginHorizontal: -spacing.xs },
+  tabAfterGap: { marginLeft: ADD_BUTTON_SIZE },
+  addButton: { position: 'absolute', top: spacing.xs, alignSelf: 'center' },
   indicator: {
-    paddingHorizontal: 18,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 3,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
   },

@@ -95,7 +95,7 @@ describe('adding a medication by hand', () => {
     await chooseFrequency('As needed');
     await fillField('Current stock', '20');
 
-    await expectSavedCard(/^Metformin, 20 tablets left, Script Not added, As needed$/);
+    await expectSavedCard(/^Metformin, 20 tablets left, No script added, As needed$/);
   });
 
   it('saves a taper with its last day', async () => {

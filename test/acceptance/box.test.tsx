@@ -176,6 +176,7 @@ describe('Guided Fill', () => {
     await pressButton(buttonName);
     await pressButton('Done');
     await pressControl('tab', 'Home');
+    await pressButton(/^Metformin/);
 
     await expectText(expected);
   });

@@ -16,6 +16,7 @@ beforeEach(async () => {
 
 describe('Home with twelve cards', () => {
   it('filters the cards by the search text', async () => {
+    await pressButton('Search medicines');
     await fillField('Search medicines', ' METF');
 
     expect(screen.getByRole('button', { name: / left, / })).toHaveAccessibleName(/^Metformin/);

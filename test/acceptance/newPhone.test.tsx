@@ -10,7 +10,7 @@ import { getDay } from '../dates';
 import { createCarerDevice, createMumDevice, describePeople, MUM, SAM } from '../households';
 import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
 
-const LOCK_OFFER = 'Lock Daysworth on this phone?';
+const LOCK_OFFER = 'Turn on the lock';
 
 async function restoreFromHome() {
   const services = await createTestServices();
@@ -27,7 +27,7 @@ describe('a new phone', () => {
   it('restores a backup from Home, then turns on the lock', async () => {
     const services = await restoreFromHome();
 
-    await pressButton('Turn on the lock');
+    await pressButton(/^Turn on the lock/);
 
     expect(selectIsLockEnabled((await createTestDevice(services)).getState())).toBe(true);
     expect(screen.queryByText(LOCK_OFFER)).toBeNull();

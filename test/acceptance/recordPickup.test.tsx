@@ -65,7 +65,7 @@ describe('a pickup of 30 with 10 owed', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: /^Metformin/ })).toHaveAccessibleName(
-      / 60 days left.*Repeats 5/,
+      / 60 days left.*5 repeats/,
     );
   });
 
@@ -92,7 +92,7 @@ describe('a new code that arrives before the pickup is recorded', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: /^Metformin/ })).toHaveAccessibleName(
-      / 60 days left.*Repeats 4/,
+      / 60 days left.*4 repeats/,
     );
   });
 

@@ -2,7 +2,6 @@ import { uniq } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 
 import type { DamagedRecord } from './damagedRecord';
-import { chooseAvatar } from '../medications/chooseAvatar';
 import { EMPTY_PERSON_DETAILS, PRIMARY_PROFILE_ID } from '../profiles/profile';
 import { markCreated } from '../records/causalLengths';
 import { putRecord, type RecordChange } from '../records/recordChange';
@@ -33,11 +32,12 @@ function createMedication(id: string, profileId: string, name: string): RecordCh
     discardAfterDays: null,
     note: '',
     aliases: [],
-    avatar: chooseAvatar([]),
+    avatar: null,
     isExcludedFromBox: false,
     directions: '',
     purpose: '',
     snoozes: [],
+    deferredPrescriptionId: null,
     archivedDate: null,
     createdAt: 0,
   });

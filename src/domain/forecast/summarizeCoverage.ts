@@ -17,6 +17,16 @@ export function findNextRunOut(summaries: readonly MedicationSummary[]): NextRun
   return nextRunOut;
 }
 
+export function countOutOfStock(
+  summaries: readonly MedicationSummary[],
+  today: CalendarDate,
+): number {
+  return summaries.filter(
+    ({ runOutDate, stockStatus }) =>
+      stockStatus === 'outOfStock' || (runOutDate !== null && runOutDate <= today),
+  ).length;
+}
+
 /** Returns the range of run-out dates counting repeats, or null if no medication has one. */
 export function summarizeCoverage(summaries: readonly MedicationSummary[]): Coverage | null {
   const dates = summaries.flatMap(summary => summary.coveredUntilDate ?? []).sort();

@@ -4,7 +4,6 @@ import { calendarDateSchema } from '../calendar/calendarDate';
 import { MAX_DISCARD_DAYS, MAX_NOTE_LENGTH } from '../limits';
 import { positiveQuantitySchema, type Quantity, quantitySchema } from '../quantity/quantity';
 import {
-  hueSchema,
   idSchema,
   leadDaysSchema,
   nameSchema,
@@ -57,14 +56,35 @@ export const UNITS_BY_FORM: Record<MedicationForm, readonly [DoseUnit, ...DoseUn
 };
 
 export const AVATAR_SHAPES = [
-  'diamond',
-  'flower',
-  'hexagon',
+  'round',
+  'oval',
+  'capsule',
   'squircle',
+  'triangle',
+  'diamond',
   'pentagon',
-  'clover',
+  'hexagon',
 ] as const;
 export type AvatarShape = (typeof AVATAR_SHAPES)[number];
+
+export const AVATAR_HUES = [
+  'white',
+  'cream',
+  'amber',
+  'orange',
+  'pink',
+  'red',
+  'brown',
+  'grey',
+  'green',
+  'teal',
+  'blue',
+  'violet',
+] as const;
+export type AvatarHue = (typeof AVATAR_HUES)[number];
+
+const avatarSchema = z.object({ shape: z.enum(AVATAR_SHAPES), hue: z.enum(AVATAR_HUES) });
+export type Avatar = z.infer<typeof avatarSchema>;
 
 const medicationDetailsSchema = z.object({
   name: nameSchema,
@@ -93,13 +113,16 @@ export const medicationSchema = medicationDetailsSchema.extend({
   profileId: idSchema,
   /** Other names, such as brands, under which a script matches this medication. */
   aliases: z.array(nameSchema),
-  avatar: z.object({ shape: z.enum(AVATAR_SHAPES), hue: hueSchema }),
+  /** Null until the user chooses one, since any default would read as the tablet's appearance. */
+  avatar: avatarSchema.nullable(),
   isExcludedFromBox: z.boolean(),
   /** Such as "with food". Typed by the user, and never read from a script. */
   directions: optionalNameSchema,
   /** What the medication is for, in the user's words. */
   purpose: optionalNameSchema,
   snoozes: z.array(snoozeSchema),
+  /** The prescription whose renewal warning is hidden until its book-by date is near. */
+  deferredPrescriptionId: idSchema.nullable(),
   /** Null while the medication is active. No doses are counted from this date on. */
   archivedDate: calendarDateSchema.nullable(),
   createdAt: timestampSchema,

@@ -1,4 +1,3 @@
-import { chooseAvatar } from './chooseAvatar';
 import { findSavedCode } from './findSavedCode';
 import { hasName } from './matchMedication';
 import type { Medication, MedicationDetails } from './medication';
@@ -30,22 +29,16 @@ export type MedicationDraft = {
   script: ScriptDraft | null;
 };
 
-function createMedication(
-  draft: MedicationDraft,
-  summaries: readonly MedicationSummary[],
-  context: ChangeContext,
-): Medication {
-  const existingAvatars = summaries
-    .filter(summary => summary.medication.profileId === draft.profileId)
-    .map(summary => summary.medication.avatar);
+function createMedication(draft: MedicationDraft, context: ChangeContext): Medication {
   return {
     ...draft.details,
     id: draft.medicationId,
     profileId: draft.profileId,
     aliases: [],
-    avatar: chooseAvatar(existingAvatars),
+    avatar: null,
     isExcludedFromBox: false,
     snoozes: [],
+    deferredPrescriptionId: null,
     archivedDate: null,
     createdAt: context.timestamp,
   };
@@ -112,7 +105,7 @@ export function planMedicationSave(
   }
   const medication = existing
     ? editMedication(existing.medication, draft)
-    : createMedication(draft, summaries, context);
+    : createMedication(draft, context);
 
   const changes = [
     putRecord('medications', addAlias(medication, draft.alias)),

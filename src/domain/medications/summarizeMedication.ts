@@ -27,6 +27,7 @@ import { listOpenOwings, type OpenOwing } from '../stock/owing';
 import { redateFutureEvents } from '../stock/redateFutureEvents';
 import type { Pickup, StockEvent } from '../stock/stockEvent';
 import { listTripTasks, type TripTask } from '../trip/tripTask';
+import { isBookByDateNear } from '../visit/bookByDate';
 
 /** Everything derived for one medication on one date. Every screen, reminder and export reads it. */
 export type MedicationSummary = ForecastResult &
@@ -128,6 +129,10 @@ export function summarizeMedication(
   const reorderDates = resolveReorderDates(result, collectBy, tripTasks, nextSupplyDate, today);
   const { dueDate, stockStatus } = reorderDates;
   const runOutDate = getRunOutDate(forecast) ?? (stockStatus === 'outOfStock' ? today : null);
+  const coveredUntilDate = finalPickup ? finalPickup.runOutDate : getRunOutDate(forecast);
+  const isRenewalDeferred =
+    renewalScript?.prescriptionId === medication.deferredPrescriptionId &&
+    !isBookByDateNear({ regimen, renewalScript, coveredUntilDate, dueDate, leadDays }, today);
 
   return {
     medication,
@@ -148,7 +153,7 @@ export function summarizeMedication(
     activeSnoozes: listActiveSnoozes(medication.snoozes, lastPickup?.id ?? null, today),
     tripTasks,
     runOutDate,
-    coveredUntilDate: finalPickup ? finalPickup.runOutDate : getRunOutDate(forecast),
+    coveredUntilDate,
     attentionReasons: listAttentionReasons(
       {
         hasUncheckedDamage: records.hasUncheckedDamage,
@@ -158,7 +163,7 @@ export function summarizeMedication(
         nextSupplyDate,
         tripTasks,
         openOwings,
-        renewalScript,
+        renewalScript: isRenewalDeferred ? null : renewalScript,
       },
       today,
     ),

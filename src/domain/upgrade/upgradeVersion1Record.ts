@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit/object';
+import { mapValues, omit } from 'es-toolkit/object';
 
 import type { OutdatedRecord, OutdatedValue, UpgradeContext } from './outdatedRecord';
 import { EMPTY_PERSON_DETAILS } from '../profiles/profile';
@@ -30,7 +30,14 @@ function parsePickupId(owingId: string): string | null {
 /** The fields that version 2 adds, with the values that a version 1 record gets. */
 const ADDED_FIELDS: Partial<Record<TableName, OutdatedValue>> = {
   profiles: EMPTY_PERSON_DETAILS,
-  medications: { ingredient: '', directions: '', purpose: '', snoozes: [] },
+  medications: {
+    ingredient: '',
+    directions: '',
+    purpose: '',
+    snoozes: [],
+    avatar: null,
+    deferredPrescriptionId: null,
+  },
   deviceSettings: {
     shouldOfferLock: false,
     firstUseDate: null,
@@ -48,6 +55,8 @@ const ADDED_FIELDS: Partial<Record<TableName, OutdatedValue>> = {
 const CONVERSIONS: Partial<
   Record<TableName, (value: OutdatedValue, record: OutdatedRecord) => OutdatedValue>
 > = {
+  // Version 1 assigned each avatar itself, so it says nothing about the medication.
+  medications: medication => omit(medication, ['avatar']),
   pauses: (pause, { updatedAt }) => ({ ...pause, recordedAt: updatedAt }),
   scripts: ({ supersededScriptId, ...script }, { id }) => ({
     location: script.isPaperRepeat ? 'paper' : 'phone',

@@ -1,5 +1,6 @@
 import { requireSummary, selectAllSummaries } from './medicationSelectors';
 import { planLinkDraftRemoval } from '../../domain/importing/planLinkDraftRemoval';
+import type { Avatar } from '../../domain/medications/medication';
 import {
   type MedicationDraft,
   planMedicationSave,
@@ -70,6 +71,21 @@ export function setPackSize(medicationId: string, unitsPerPack: Quantity): Commi
   return commitChanges('packSizeSet', state => [
     putRecord('medications', { ...requireSummary(state, medicationId).medication, unitsPerPack }),
   ]);
+}
+
+export function setAvatar(medicationId: string, avatar: Avatar | null): CommitThunk {
+  return commitChanges('avatarSet', state => [
+    putRecord('medications', { ...requireSummary(state, medicationId).medication, avatar }),
+  ]);
+}
+
+/** Hides the warning about the current prescription's expiry or last repeat until its book-by date is near. */
+export function deferRenewal(medicationId: string): CommitThunk {
+  return commitChanges('renewalDeferred', state => {
+    const { medication, renewalScript } = requireSummary(state, medicationId);
+    const deferredPrescriptionId = renewalScript?.prescriptionId ?? null;
+    return [putRecord('medications', { ...medication, deferredPrescriptionId })];
+  });
 }
 
 export function deleteMedication(medicationId: string): CommitThunk {

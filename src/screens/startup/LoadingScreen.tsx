@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../shared/theme/scales';
-import { BrandHeader } from '../../shared/ui/BrandHeader';
+import { BrandHeader, HEADER_OVERLAP } from '../../shared/ui/BrandHeader';
 import { Card } from '../../shared/ui/Card';
 import { Columns } from '../../shared/ui/Columns';
 import { LightStatusBar } from '../../shared/ui/LightStatusBar';
 import { Skeleton } from '../../shared/ui/Skeleton';
-import { HomeTitleBar } from '../../widgets/home/HomeTitleBar';
 
-const CARD_INDEXES = [0, 1, 2];
+const ROW_INDEXES = [0, 1, 2, 3];
 
 /** Home's skeleton, shown while the database opens. */
 export function LoadingScreen() {
@@ -18,31 +17,31 @@ export function LoadingScreen() {
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.screen}>
       <LightStatusBar />
       <BrandHeader>
-        <HomeTitleBar />
+        <Skeleton height={44} width={120} color="brandTile" />
         <Columns>
-          <Skeleton height={94} color="brandTile" />
-          <Skeleton height={94} color="brandTile" />
+          <Skeleton height={58} color="brandTile" />
+          <Skeleton height={58} color="brandTile" />
         </Columns>
-        <Skeleton height={68} color="brandTile" />
       </BrandHeader>
-      <View style={styles.cards}>
-        {CARD_INDEXES.map(index => (
-          <Card key={index}>
-            <View style={styles.heading}>
-              <Skeleton height={48} width={48} />
-              <Skeleton height={18} width="50%" />
+      <Card style={styles.card}>
+        {ROW_INDEXES.map(index => (
+          <View key={index} style={styles.row}>
+            <Skeleton height={40} width={40} />
+            <View style={styles.lines}>
+              <Skeleton height={18} width="60%" />
+              <Skeleton height={12} width="85%" />
+              <Skeleton height={12} width="75%" />
             </View>
-            <Skeleton height={8} />
-            <Skeleton height={18} width="80%" />
-          </Card>
+          </View>
         ))}
-      </View>
+      </Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  cards: { gap: spacing.md, padding: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: { gap: spacing.xxl, marginTop: -HEADER_OVERLAP, marginHorizontal: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
+  lines: { flex: 1, gap: spacing.sm },
 });

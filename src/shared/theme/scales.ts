@@ -15,6 +15,7 @@ type TypeStyle = Pick<TextStyle, 'fontWeight' | 'letterSpacing' | 'fontFamily'> 
 export const typography = {
   figureLarge: { fontSize: 40, lineHeight: 46, fontWeight: '700', letterSpacing: -1 },
   tabTitle: { fontSize: 30, lineHeight: 36, fontWeight: '700', letterSpacing: -0.6 },
+  rowFigure: { fontSize: 24, lineHeight: 26, fontWeight: '700', letterSpacing: -0.5 },
   figure: { fontSize: 28, lineHeight: 32, fontWeight: '700', letterSpacing: -0.5 },
   title: { fontSize: 26, lineHeight: 32, fontWeight: '700', letterSpacing: -0.5 },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.3 },

@@ -1,3 +1,4 @@
+import type { AvatarHue } from '../../domain/medications/medication';
 import type { Hue } from '../../domain/records/fieldSchemas';
 
 export type Tone = 'accent' | 'danger' | 'warning' | 'success' | 'owing' | 'neutral';
@@ -23,7 +24,7 @@ export type ColorName =
   | 'scrim';
 
 /** `icon` has a contrast of at least 4.5 on `tint`. An avatar fades from `tint` to `shade`. */
-type HueColors = { icon: string; tint: string; shade: string };
+export type HueColors = { icon: string; tint: string; shade: string };
 
 export type Theme = {
   isDark: boolean;
@@ -88,6 +89,16 @@ export const lightTheme: Theme = {
     floating: '0 6px 18px rgba(45, 30, 120, 0.28)',
   },
 };
+
+/** A tablet's colour does not change with the theme, and dark yellow, orange and brown look alike. */
+export const AVATAR_COLORS: Record<AvatarHue, HueColors> = {
+  ...lightTheme.hues,
+  white: { icon: '#4A4770', tint: '#FFFFFF', shade: '#FAFAFD' },
+  cream: { icon: '#6B5626', tint: '#FFFCF0', shade: '#F3E8C6' },
+  brown: { icon: '#4A2A10', tint: '#E6CFB8', shade: '#BE9068' },
+  grey: { icon: '#3D3D47', tint: '#ECECEF', shade: '#BDBDC6' },
+};
+export const AVATAR_OUTLINE_COLOR = 'rgba(29, 26, 73, 0.2)';
 
 export const darkTheme: Theme = {
   isDark: true,

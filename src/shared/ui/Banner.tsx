@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -16,7 +17,7 @@ import type { Tone } from '../theme/themes';
 import { useIsLargeText } from '../theme/useIsLargeText';
 import { useTheme } from '../theme/useTheme';
 
-const DEFAULT_ICONS: Record<Tone, LucideIcon> = {
+export const TONE_ICONS: Record<Tone, LucideIcon> = {
   accent: Info,
   neutral: Info,
   danger: CircleAlert,
@@ -25,7 +26,7 @@ const DEFAULT_ICONS: Record<Tone, LucideIcon> = {
   owing: Hourglass,
 };
 
-type BannerProps = {
+export type BannerProps = {
   tone: Tone;
   title?: string;
   message?: string;
@@ -33,8 +34,11 @@ type BannerProps = {
   onPress?: () => void;
 };
 
+/** The props of a notice that is a `Banner` on its own screen, and a `TaskRow` on Home. */
+export type NoticeProps = { as?: ComponentType<BannerProps> };
+
 /** A tinted notice. A `danger` banner is an error, which screen readers announce when it appears. */
-export function Banner({ tone, title, message, icon = DEFAULT_ICONS[tone], onPress }: BannerProps) {
+export function Banner({ tone, title, message, icon = TONE_ICONS[tone], onPress }: BannerProps) {
   const { tints } = useTheme();
   const isLargeText = useIsLargeText();
   const isError = tone === 'danger';

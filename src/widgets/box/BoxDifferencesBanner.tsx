@@ -5,12 +5,16 @@ import { listFillActions } from '../../domain/box/fillOptions';
 import { listBoxDifferences } from '../../domain/box/listBoxDifferences';
 import { formatDate } from '../../shared/format/formatDate';
 import { formatMedicationName } from '../../shared/format/formatText';
-import { Banner } from '../../shared/ui/Banner';
+import { Banner, type NoticeProps } from '../../shared/ui/Banner';
 
-type BoxDifferencesBannerProps = { model: BoxModel; onPress?: () => void };
+type BoxDifferencesBannerProps = NoticeProps & { model: BoxModel; onPress?: () => void };
 
 /** Names the medications whose cells differ from their schedule. */
-export function BoxDifferencesBanner({ model, onPress }: BoxDifferencesBannerProps) {
+export function BoxDifferencesBanner({
+  model,
+  onPress,
+  as: Notice = Banner,
+}: BoxDifferencesBannerProps) {
   const { t } = useTranslation('box', { keyPrefix: 'differences' });
   const differences = listBoxDifferences(model);
   if (differences.length === 0) {
@@ -34,7 +38,7 @@ export function BoxDifferencesBanner({ model, onPress }: BoxDifferencesBannerPro
     sentences.push(t('topUp'));
   }
   return (
-    <Banner
+    <Notice
       tone="warning"
       title={t(actions.includes('update') ? 'updateTitle' : titleKey)}
       onPress={onPress}

@@ -8,13 +8,13 @@ import { findFillInProgress } from '../../domain/box/fillSession';
 import { listFillSteps } from '../../domain/box/listFillSteps';
 import { selectIsActiveProfileReadOnly } from '../../features/profiles/profileSelectors';
 import { formatList } from '../../shared/format/formatText';
-import { Banner } from '../../shared/ui/Banner';
+import { Banner, type NoticeProps } from '../../shared/ui/Banner';
 import { useAppSelector } from '../../store/hooks';
 
-type FillProgressBannerProps = { model: BoxModel };
+type FillProgressBannerProps = NoticeProps & { model: BoxModel };
 
 /** Leads to the unfinished session, and names the medications that it has not reached. */
-export function FillProgressBanner({ model }: FillProgressBannerProps) {
+export function FillProgressBanner({ model, as: Notice = Banner }: FillProgressBannerProps) {
   const { t } = useTranslation('box', { keyPrefix: 'nextFill' });
   const navigation = useNavigation();
   const isReadOnly = useAppSelector(selectIsActiveProfileReadOnly);
@@ -29,7 +29,7 @@ export function FillProgressBanner({ model }: FillProgressBannerProps) {
     .map(step => step.entry.medication.name);
   const counts = { confirmedCount: steps.length - pendingNames.length, stepCount: steps.length };
   return (
-    <Banner
+    <Notice
       tone="accent"
       icon={LayoutGrid}
       title={t(`inProgress.${fill.session.kind}`)}

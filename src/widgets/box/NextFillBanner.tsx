@@ -7,7 +7,7 @@ import { assessReadiness, isShort, type ReadinessItem } from '../../domain/box/a
 import { type BoxModel, isNextFillDue } from '../../domain/box/boxModel';
 import { formatQuantity } from '../../shared/format/formatQuantity';
 import { i18n } from '../../shared/i18n/i18n';
-import { Banner } from '../../shared/ui/Banner';
+import { Banner, type NoticeProps } from '../../shared/ui/Banner';
 
 const t = i18n.getFixedT(null, 'box', 'nextFill');
 
@@ -38,15 +38,15 @@ function getAppearance(isDue: boolean, items: readonly ReadinessItem[]) {
     : ({ tone: 'success', icon: CalendarCheck } as const);
 }
 
-type NextFillBannerProps = { model: BoxModel };
+type NextFillBannerProps = NoticeProps & { model: BoxModel };
 
 /** Leads to Readiness. */
-export function NextFillBanner({ model }: NextFillBannerProps) {
+export function NextFillBanner({ model, as: Notice = Banner }: NextFillBannerProps) {
   const navigation = useNavigation();
   const isDue = isNextFillDue(model);
   const items = assessReadiness(model);
   return (
-    <Banner
+    <Notice
       {...getAppearance(isDue, items)}
       title={formatFillDueDate(model.nextFill.dueDate, model.today)}
       message={formatReadiness(isDue, items)}

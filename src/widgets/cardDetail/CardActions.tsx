@@ -4,6 +4,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Palette from 'lucide-react-native/icons/palette';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -21,17 +22,20 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
+import { AvatarSheet } from '../medication/AvatarSheet';
 import { MedicationSheet } from '../medication/MedicationSheet';
 import { PauseSheet } from '../pauses/PauseSheet';
 import { QuantityForm } from '../stock/QuantityForm';
 
 /** The header's menu button, with the sheets and the dialog that it leads to. */
 export function CardActions({ summary: { medication }, today, isEditable }: SegmentProps) {
-  const { t } = useTranslation(['cardDetail', 'common']);
+  const { t } = useTranslation(['cardDetail', 'common', 'home']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { runAction, runUndoableAction, isPending } = useAction();
-  const [overlay, setOverlay] = useState<'menu' | 'owing' | 'pause' | 'deletion' | null>(null);
+  const [overlay, setOverlay] = useState<'menu' | 'avatar' | 'owing' | 'pause' | 'deletion' | null>(
+    null,
+  );
   const closeOverlay = () => setOverlay(null);
   const { id: medicationId, profileId, name, unit } = medication;
 
@@ -97,6 +101,13 @@ export function CardActions({ summary: { medication }, today, isEditable }: Segm
               onPress={() => setOverlay('owing')}
             />,
             <ListRow
+              key="avatar"
+              icon={Palette}
+              title={t('home:avatar.title')}
+              subtitle={t('home:avatar.hint')}
+              onPress={() => setOverlay('avatar')}
+            />,
+            <ListRow
               key="pause"
               icon={CirclePause}
               title={t('actions.pause')}
@@ -132,6 +143,7 @@ export function CardActions({ summary: { medication }, today, isEditable }: Segm
           onSubmit={saveOwing}
         />
       </MedicationSheet>
+      <AvatarSheet isOpen={overlay === 'avatar'} medication={medication} onClose={closeOverlay} />
       <PauseSheet
         isOpen={overlay === 'pause'}
         pause={{ profileId, medicationId, startDate: today, endDate: null }}

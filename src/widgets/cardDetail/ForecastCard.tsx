@@ -61,7 +61,7 @@ export function ForecastCard({ summary, today, isEditable }: SegmentProps) {
           {explanation}
         </AppText>
       ) : null}
-      <ShortageActions summary={summary} isDetailView />
+      <ShortageActions summary={summary} />
       {isEditable && totalQuantity > 0 && <UsedOneButton summary={summary} />}
     </Card>
   );

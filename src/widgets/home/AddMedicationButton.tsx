@@ -1,47 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { minHeight, radius, spacing } from '../../shared/theme/scales';
-import { createThemedStyles, useTheme } from '../../shared/theme/useTheme';
+import { radius } from '../../shared/theme/scales';
+import { useTheme } from '../../shared/theme/useTheme';
 import { GradientFill } from '../../shared/ui/GradientFill';
 import { Icon } from '../../shared/ui/Icon';
 import { PressableScale } from '../../shared/ui/PressableScale';
-import { useAppSelector } from '../../store/hooks';
 
-export const ADD_BUTTON_SIZE = 58;
+export const ADD_BUTTON_SIZE = 50;
 
-export function AddMedicationButton() {
+type AddMedicationButtonProps = { style: StyleProp<ViewStyle> };
+
+export function AddMedicationButton({ style }: AddMedicationButtonProps) {
   const { t } = useTranslation('home');
-  const styles = useStyles();
   const { gradients } = useTheme();
   const navigation = useNavigation();
-  const isAboveToast = useAppSelector(({ toast }) => toast !== null && !toast.isError);
   return (
     <PressableScale
       aria-label={t('addMedication')}
       onPress={() => navigation.navigate('Add')}
-      style={[styles.button, isAboveToast && styles.aboveToast]}
+      style={[styles.button, style]}
     >
-      <View style={styles.circle}>
-        <GradientFill colors={gradients.button.slice(0, 2)} direction="diagonal" />
-        <Icon icon={Plus} color="onBrand" size={30} />
-      </View>
+      <GradientFill colors={gradients.button.slice(0, 2)} direction="diagonal" />
+      <Icon icon={Plus} color="onBrand" size={28} />
     </PressableScale>
   );
 }
 
-const useStyles = createThemedStyles(({ shadows }) => ({
+const styles = StyleSheet.create({
   button: {
-    position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.lg,
-    borderRadius: radius.pill,
-    boxShadow: shadows.floating,
-  },
-  aboveToast: { marginBottom: minHeight.row },
-  circle: {
     width: ADD_BUTTON_SIZE,
     height: ADD_BUTTON_SIZE,
     alignItems: 'center',
@@ -49,4 +38,4 @@ const useStyles = createThemedStyles(({ shadows }) => ({
     borderRadius: radius.pill,
     overflow: 'hidden',
   },
-}));
+});

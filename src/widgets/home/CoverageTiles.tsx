@@ -1,96 +1,86 @@
-import { useTranslation } from 'react-i18next';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useWindowDimensions, View } from 'react-native';
 
-import {
-  findNextRunOut,
-  type NextRunOut,
-  summarizeCoverage,
-} from '../../domain/forecast/summarizeCoverage';
+import { listCoverageTiles } from './listCoverageTiles';
+import { sumBy } from '../../domain/collections';
 import { selectProfileSummaries } from '../../features/medications/medicationSelectors';
 import { selectToday } from '../../features/session/sessionSelectors';
-import { formatDate, formatRelativeDate, formatShortDate } from '../../shared/format/formatDate';
 import { radius, spacing } from '../../shared/theme/scales';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
-import { Columns } from '../../shared/ui/Columns';
+import { Icon } from '../../shared/ui/Icon';
 import { useAppSelector } from '../../store/hooks';
 
-const MIN_LARGE_FIGURE_WIDTH = 375;
+/** The window width that each character of the values needs in the `heading` variant, with padding. */
+const HEADING_WIDTH_PER_CHARACTER = 13.5;
 
 export function CoverageTiles() {
-  const { t } = useTranslation('home');
-  const today = useAppSelector(selectToday);
-  const summaries = useAppSelector(selectProfileSummaries);
-  const nextRunOut = findNextRunOut(summaries);
-  const coverage = summarizeCoverage(summaries);
-
-  function describeRunOut({ date }: NextRunOut) {
-    return date < today
-      ? {
-          value: t('nextRunOut.now'),
-          caption: t('nextRunOut.since', { date: formatShortDate(date, today) }),
-        }
-      : { value: formatRelativeDate(date, today), caption: formatDate(date, today) };
-  }
-
-  return (
-    <Columns>
-      {nextRunOut ? (
-        <Tile label={t('nextRunOut.label')} {...describeRunOut(nextRunOut)} />
-      ) : (
-        <Tile
-          label={t('nextRunOut.label')}
-          value={t('nextRunOut.none')}
-          caption={t('nextRunOut.noneCaption')}
-        />
-      )}
-      {coverage ? (
-        <Tile
-          label={t('coveredUntil.label')}
-          value={formatShortDate(coverage.latestDate, today)}
-          caption={
-            coverage.earliestDate === coverage.latestDate
-              ? t('coveredUntil.withRepeats')
-              : t('coveredUntil.earliest', { date: formatShortDate(coverage.earliestDate, today) })
-          }
-        />
-      ) : (
-        <Tile
-          label={t('coveredUntil.label')}
-          value={t('coveredUntil.none')}
-          caption={t('coveredUntil.noneCaption')}
-        />
-      )}
-    </Columns>
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const tiles = listCoverageTiles(
+    useAppSelector(selectProfileSummaries),
+    useAppSelector(selectToday),
   );
-}
+  const characterCount = sumBy(tiles, tile => tile.value.length);
+  const isWide = width / fontScale >= characterCount * HEADING_WIDTH_PER_CHARACTER;
 
-type TileProps = { label: string; value: string; caption: string };
-
-function Tile({ label, value, caption }: TileProps) {
-  const isNarrow = useWindowDimensions().width < MIN_LARGE_FIGURE_WIDTH;
   return (
-    <View accessible style={useStyles().tile}>
-      <AppText variant="secondary" color="onBrand">
-        {label}
-      </AppText>
-      <AppText variant={isNarrow ? 'heading' : 'title'} color="onBrand">
-        {value}
-      </AppText>
-      <AppText variant="secondary" color="onBrand">
-        {caption}
-      </AppText>
+    <View style={isLargeText ? styles.stack : styles.row}>
+      {tiles.map(({ label, value, isAlert }, index) => {
+        const color = isAlert ? 'danger' : 'onBrand';
+        return (
+          <View
+            key={label}
+            accessible
+            style={[
+              styles.tile,
+              index > 0 && styles.shrinking,
+              isLargeText && styles.inlineTile,
+              isAlert && styles.alertTile,
+            ]}
+          >
+            <View style={styles.label}>
+              {isAlert && <Icon icon={CircleAlert} color={color} size={14} />}
+              <AppText
+                variant={isAlert ? 'captionStrong' : 'caption'}
+                color={color}
+                style={styles.shrinking}
+              >
+                {label}
+              </AppText>
+            </View>
+            <AppText variant={isWide ? 'heading' : 'bodyStrong'} color={color}>
+              {value}
+            </AppText>
+          </View>
+        );
+      })}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, tints }) => ({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  stack: { gap: spacing.xs },
   tile: {
     flexGrow: 1,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-    paddingVertical: spacing.md,
-    borderRadius: radius.card,
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderRadius: radius.inset,
     backgroundColor: colors.brandTile,
   },
+  inlineTile: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  alertTile: { backgroundColor: tints.danger },
+  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  shrinking: { flexShrink: 1 },
 }));

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Luggage from 'lucide-react-native/icons/luggage';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 
 import { selectArchivedSummaries } from '../../features/medications/medicationSelectors';
+import { selectPharmacyRun } from '../../features/pharmacyRun/pharmacyRunSelectors';
 import { selectIsActiveProfileReadOnly } from '../../features/profiles/profileSelectors';
 import { selectCurrentTrips } from '../../features/trip/tripSelectors';
 import { ListRow } from '../../shared/ui/ListRow';
@@ -17,7 +19,8 @@ type HomeToolRowsProps = { hasMedications: boolean };
 
 /** The rows after the last card. */
 export function HomeToolRows({ hasMedications }: HomeToolRowsProps) {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'pharmacyRun']);
+  const isPharmacyRunDue = useAppSelector(selectPharmacyRun).dueItems.length > 0;
   const navigation = useNavigation();
   const archivedCount = useAppSelector(state => selectArchivedSummaries(state).length);
   const isReadOnly = useAppSelector(selectIsActiveProfileReadOnly);
@@ -41,6 +44,14 @@ export function HomeToolRows({ hasMedications }: HomeToolRowsProps) {
         />
       )}
       {hasMedications && <PauseProfileRow />}
+      {hasMedications && !isPharmacyRunDue && (
+        <ListRow
+          icon={ShoppingBag}
+          title={t('pharmacyRun:tileTitle')}
+          subtitle={t('pharmacyRun:counts.none')}
+          onPress={() => navigation.navigate('PharmacyRun')}
+        />
+      )}
       {archivedCount > 0 && (
         <ListRow
           icon={Archive}

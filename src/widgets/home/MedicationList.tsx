@@ -1,71 +1,114 @@
 import { useNavigation } from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useState } from 'react';
+import { partition } from 'es-toolkit/array';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MedicationCard } from './MedicationCard';
-import { MedicationSearchField } from './MedicationSearchField';
-import { matchesSearch } from '../../domain/medications/matchMedication';
+import { MedicationSummaryRow } from './MedicationSummaryRow';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
-import { selectProfileSummaries } from '../../features/medications/medicationSelectors';
 import { selectToday } from '../../features/session/sessionSelectors';
-import { EmptyState } from '../../shared/ui/EmptyState';
-import { SectionTitle } from '../../shared/ui/SectionTitle';
+import { spacing } from '../../shared/theme/scales';
+import { useTheme } from '../../shared/theme/useTheme';
+import { AppText } from '../../shared/ui/AppText';
+import { GradientFill } from '../../shared/ui/GradientFill';
+import { InlineButton } from '../../shared/ui/InlineButton';
 import { useAppSelector } from '../../store/hooks';
 
-const MAX_CARDS_WITHOUT_SEARCH = 8;
+/** Fills a tablet's screen. Each section's header and footer count too. */
+const INITIAL_CELL_COUNT = 16;
 
-/** The active profile's cards in attention order, with a search field when there are many. */
-export function MedicationList() {
+type MedicationListProps = {
+  /** In attention order. */
+  summaries: MedicationSummary[];
+  header: ReactElement;
+  footer: ReactElement | null;
+  /** Adds a Search button beside the first section's title. */
+  onSearch?: () => void;
+};
+
+/** Scrolls Home under the status bar, which keeps a strip of the gradient behind it once the header leaves. */
+export function MedicationList({ summaries, header, footer, onSearch }: MedicationListProps) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const { gradients } = useTheme();
+  const insets = useSafeAreaInsets();
   const today = useAppSelector(selectToday);
-  const summaries = useAppSelector(selectProfileSummaries);
-  const [query, setQuery] = useState('');
-  const openCard = useCallback(
+  const [isScrolled, setIsScrolled] = useState(false);
+  const openMedication = useCallback(
     (medicationId: string) => navigation.navigate('CardDetail', { medicationId }),
     [navigation],
   );
 
-  const isSearchable = summaries.length > MAX_CARDS_WITHOUT_SEARCH;
-  const matches = isSearchable
-    ? summaries.filter(summary => matchesSearch(summary.medication, query))
-    : summaries;
-
-  function renderSection(title: string, sectionSummaries: MedicationSummary[]) {
-    return sectionSummaries.length === 0 ? null : (
-      <>
-        <SectionTitle title={title} />
-        {sectionSummaries.map(summary => (
-          <MedicationCard
-            key={summary.medication.id}
-            summary={summary}
-            today={today}
-            onOpen={openCard}
-          />
-        ))}
-      </>
-    );
-  }
+  const [needingAttention, onTrack] = partition(
+    summaries,
+    summary => summary.attentionReasons.length > 0,
+  );
+  const sections = [
+    { key: 'attention', title: t('sections.attention'), data: needingAttention },
+    { key: 'onTrack', title: t('sections.onTrack'), data: onTrack },
+  ].filter(section => section.data.length > 0);
 
   return (
     <>
-      {isSearchable && <MedicationSearchField query={query} onChange={setQuery} />}
-      {renderSection(
-        t('sections.attention'),
-        matches.filter(summary => summary.attentionReasons.length > 0),
-      )}
-      {renderSection(
-        t('sections.onTrack'),
-        matches.filter(summary => summary.attentionReasons.length === 0),
-      )}
-      {matches.length === 0 && (
-        <EmptyState
-          icon={SearchX}
-          title={t('search.noMatchTitle')}
-          message={t('search.noMatchMessage', { query: query.trim() })}
-        />
+      <SectionList
+        sections={sections}
+        keyExtractor={summary => summary.medication.id}
+        renderSectionHeader={({ section }) => (
+          <View style={styles.sectionHeader}>
+            <AppText role="heading" variant="secondaryStrong" color="textSecondary">
+              {section.title}
+            </AppText>
+            {onSearch && section === sections[0] && (
+              <InlineButton
+                variant="plain"
+                icon={Search}
+                label={t('search.open')}
+                accessibleName={t('search.label')}
+                onPress={onSearch}
+              />
+            )}
+          </View>
+        )}
+        renderItem={({ item, index, section }) => (
+          <MedicationSummaryRow
+            summary={item}
+            today={today}
+            isFirst={index === 0}
+            isLast={index === section.data.length - 1}
+            onOpen={openMedication}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.footer}
+        initialNumToRender={INITIAL_CELL_COUNT}
+        stickySectionHeadersEnabled={false}
+        bounces={false}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm)}
+      />
+      {isScrolled && (
+        <View style={[styles.statusBarBackground, { height: insets.top }]}>
+          <GradientFill colors={gradients.brand.slice(0, 2)} direction="horizontal" />
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  sectionHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    minHeight: 36,
+    paddingHorizontal: spacing.xxl,
+  },
+  footer: { gap: spacing.md, padding: spacing.md },
+  statusBarBackground: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

@@ -2,7 +2,6 @@ import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { type DoseUnit, isApproximateForm } from '../../domain/medications/medication';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Quantity } from '../../domain/quantity/quantity';
-import { getRepeatsLeft } from '../../domain/scripts/scriptQueries';
 import { listUseByDates } from '../../domain/stock/stockBatch';
 import { formatDate, formatShortDate } from '../../shared/format/formatDate';
 import { formatNumber, formatQuantity, formatUnit } from '../../shared/format/formatQuantity';
@@ -16,7 +15,8 @@ export type Headline = { qualifier?: string; figure: string; caption: string };
 
 /** The days left, or the stock itself when there is no run-out date. */
 export function getHeadline({ medication, forecast, totalQuantity }: MedicationSummary): Headline {
-  const qualifier = isApproximateForm(medication.form) ? t('about') : undefined;
+  const isZero = forecast.kind === 'runsOut' ? forecast.daysLeft === 0 : totalQuantity === 0;
+  const qualifier = isApproximateForm(medication.form) && !isZero ? t('about') : undefined;
   if (forecast.kind === 'runsOut') {
     return {
       qualifier,
@@ -84,25 +84,6 @@ export function listChartStats(summary: MedicationSummary, today: CalendarDate):
     ];
   }
   return forecast.kind === 'coversCourse' ? [todayStat, ...listDateStats(summary, today)] : [];
-}
-
-export function listScriptStats(
-  { medication, currentScript }: MedicationSummary,
-  today: CalendarDate,
-): StatProps[] {
-  if (!medication.isPrescription) {
-    return [{ label: t('script'), value: t('scriptNotNeeded') }];
-  }
-  if (!currentScript) {
-    return [{ label: t('script'), value: t('scriptNotAdded') }];
-  }
-  return [
-    { label: t('repeats'), value: String(getRepeatsLeft(currentScript)) },
-    {
-      label: t(currentScript.expiryDate < today ? 'expired' : 'expires'),
-      value: formatShortDate(currentScript.expiryDate, today),
-    },
-  ];
 }
 
 /** "23 in packs + 7 in the box", or null when none of the stock is boxed. */

@@ -24,7 +24,12 @@ import type { BadgeProps } from '../../shared/ui/Badge';
 
 const t = i18n.getFixedT(null, 'home', 'badges');
 
-type BadgeRule = (summary: MedicationSummary, today: CalendarDate) => BadgeProps | null;
+type StatusBadge = BadgeProps & {
+  /** About a date still ahead. Home omits it while something else needs attention. */
+  isAdvanceNotice?: boolean;
+};
+
+type BadgeRule = (summary: MedicationSummary, today: CalendarDate) => StatusBadge | null;
 
 const getStockBadge: BadgeRule = (summary, today) => {
   const shortage = formatShortage(summary, today);
@@ -82,7 +87,7 @@ const getCollectBadge: BadgeRule = ({ forecast, collectBy }, today) => {
   };
   return collectBy.date <= today
     ? { label: t('collectNow', dates), icon: LayoutGrid, tone: 'danger' }
-    : { label: t('collectBy', dates), icon: LayoutGrid, tone: 'neutral' };
+    : { label: t('collectBy', dates), icon: LayoutGrid, tone: 'neutral', isAdvanceNotice: true };
 };
 
 const getTripBadge: BadgeRule = ({ tripTasks, attentionReasons }, today) => {
@@ -167,6 +172,6 @@ const BADGE_RULES = [
 ];
 
 /** A medication's statuses, most urgent first. */
-export function listBadges(summary: MedicationSummary, today: CalendarDate): BadgeProps[] {
+export function listBadges(summary: MedicationSummary, today: CalendarDate): StatusBadge[] {
   return BADGE_RULES.flatMap(getBadge => getBadge(summary, today) ?? []);
 }

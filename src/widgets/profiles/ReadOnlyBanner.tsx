@@ -6,15 +6,15 @@ import {
   selectActiveProfileId,
   selectIsProfileReadOnly,
 } from '../../features/profiles/profileSelectors';
-import { Banner } from '../../shared/ui/Banner';
+import { Banner, type NoticeProps } from '../../shared/ui/Banner';
 import { useAppSelector } from '../../store/hooks';
 
-type ReadOnlyBannerProps = {
+type ReadOnlyBannerProps = NoticeProps & {
   /** Defaults to the active profile. */
   profileId?: string;
 };
 
-export function ReadOnlyBanner({ profileId }: ReadOnlyBannerProps) {
+export function ReadOnlyBanner({ profileId, as: Notice = Banner }: ReadOnlyBannerProps) {
   const { t } = useTranslation('profiles', { keyPrefix: 'readOnly' });
   const openPaywall = usePaywall();
   const isReadOnly = useAppSelector(state =>
@@ -22,7 +22,7 @@ export function ReadOnlyBanner({ profileId }: ReadOnlyBannerProps) {
   );
 
   return isReadOnly ? (
-    <Banner
+    <Notice
       tone="owing"
       icon={Lock}
       title={t('title')}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { selectReminderStatus } from '../../features/reminders/reminderSelectors';
-import { Banner } from '../../shared/ui/Banner';
+import { Banner, type NoticeProps } from '../../shared/ui/Banner';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { reminderSchedulingRetried } from '../../store/remindersSlice';
 
-export function ReminderFailureBanner() {
+export function ReminderFailureBanner({ as: Notice = Banner }: NoticeProps) {
   const { t } = useTranslation('reminders', { keyPrefix: 'failure' });
   const dispatch = useAppDispatch();
   const hasFailed = useAppSelector(state => selectReminderStatus(state).hasSchedulingFailed);
@@ -13,7 +13,7 @@ export function ReminderFailureBanner() {
     return null;
   }
   return (
-    <Banner
+    <Notice
       tone="warning"
       title={t('title')}
       message={t('message')}

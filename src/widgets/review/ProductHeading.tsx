@@ -2,7 +2,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { chooseAvatar } from '../../domain/medications/chooseAvatar';
 import type { ReviewContext } from '../../features/review/reviewSchema';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
 import { formatProductDetails } from '../../shared/format/formatProduct';
@@ -15,7 +14,7 @@ import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
 type ProductHeadingProps = { context: ReviewContext; onChange: () => void };
 
 export function ProductHeading({
-  context: { summary, allSummaries, profileId },
+  context: { summary },
   onChange,
 }: ProductHeadingProps) {
   const { t } = useTranslation('review', { keyPrefix: 'medication' });
@@ -24,10 +23,7 @@ export function ProductHeading({
     control: useReviewFormContext().control,
     name: ['name', 'ingredient', 'dosageForm'],
   });
-  const existingAvatars = allSummaries
-    .filter(({ medication }) => medication.profileId === profileId)
-    .map(({ medication }) => medication.avatar);
-  const avatar = summary?.medication.avatar ?? chooseAvatar(existingAvatars);
+  const avatar = summary?.medication.avatar ?? null;
 
   return (
     <View style={isLargeText ? styles.stack : styles.row}>

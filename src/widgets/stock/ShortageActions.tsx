@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { StockSheet } from './StockSheet';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
@@ -11,20 +11,15 @@ import { WrapRow } from '../../shared/ui/WrapRow';
 import { doseQuestionQueued } from '../../store/doseQuestionsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
-type ShortageActionsProps = {
-  summary: MedicationSummary;
-  /** The detail screen also offers the question about a dose that there is still no stock for. */
-  isDetailView?: boolean;
-  style?: StyleProp<ViewStyle>;
-};
+type ShortageActionsProps = { summary: MedicationSummary };
 
 /** What resolves an unsupplied or missed dose. Renders nothing if there is neither. */
-export function ShortageActions({ summary, isDetailView, style }: ShortageActionsProps) {
+export function ShortageActions({ summary }: ShortageActionsProps) {
   const { t } = useTranslation('shortage', { keyPrefix: 'actions' });
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { medication, missedDose, attentionReasons, stockStatus } = summary;
-  const { id: medicationId, profileId, name } = medication;
+  const { medication, missedDose, attentionReasons } = summary;
+  const { id: medicationId, profileId } = medication;
   const isReadOnly = useAppSelector(state => selectIsProfileReadOnly(state, profileId));
   const [isCounting, setIsCounting] = useState(false);
   const isUnsupplied = attentionReasons.includes('unsupplied');
@@ -35,7 +30,6 @@ export function ShortageActions({ summary, isDetailView, style }: ShortageAction
         isSmall
         variant="secondary"
         label={t(action)}
-        accessibleName={isDetailView ? undefined : t('accessibleName', { action: t(action), name })}
         onPress={onPress}
         style={styles.button}
       />
@@ -45,12 +39,11 @@ export function ShortageActions({ summary, isDetailView, style }: ShortageAction
   return (
     <>
       {!isReadOnly && (isUnsupplied || missedDose) && (
-        <WrapRow style={style}>
+        <WrapRow>
           {isUnsupplied &&
             renderButton('collected', () => navigation.navigate('RecordPickup', { medicationId }))}
           {isUnsupplied && renderButton('count', () => setIsCounting(true))}
           {missedDose &&
-            (isDetailView || stockStatus !== 'doseOverdue') &&
             renderButton('confirmDose', () =>
               dispatch(doseQuestionQueued({ medicationId, dueDate: missedDose.dueDate })),
             )}

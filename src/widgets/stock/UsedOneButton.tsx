@@ -5,11 +5,12 @@ import type { MedicationSummary } from '../../domain/medications/summarizeMedica
 import { findAsNeededAmount } from '../../domain/schedules/regimen';
 import { useStockAdjustment } from '../../features/stock/useStockAdjustment';
 import { Button } from '../../shared/ui/Button';
+import { InlineButton } from '../../shared/ui/InlineButton';
 
-type UsedOneButtonProps = { summary: MedicationSummary };
+type UsedOneButtonProps = { summary: MedicationSummary; isInline?: boolean };
 
 /** Removes one as-needed dose from the stock. Renders nothing for a regimen that has none. */
-export function UsedOneButton({ summary }: UsedOneButtonProps) {
+export function UsedOneButton({ summary, isInline }: UsedOneButtonProps) {
   const { medication, regimen, packQuantity } = summary;
   const { t } = useTranslation('cardDetail', { keyPrefix: 'stock' });
   const applyAdjustment = useStockAdjustment(medication);
@@ -17,15 +18,12 @@ export function UsedOneButton({ summary }: UsedOneButtonProps) {
   if (amount === null) {
     return null;
   }
-  return (
-    <Button
-      isSmall
-      variant="secondary"
-      icon={Minus}
-      label={t('usedOne')}
-      accessibleName={t('usedOneOf', { name: medication.name })}
-      isDisabled={packQuantity === 0}
-      onPress={() => applyAdjustment(-Math.min(amount, packQuantity))}
-    />
-  );
+  const props = {
+    icon: Minus,
+    label: t('usedOne'),
+    accessibleName: t('usedOneOf', { name: medication.name }),
+    isDisabled: packQuantity === 0,
+    onPress: () => applyAdjustment(-Math.min(amount, packQuantity)),
+  };
+  return isInline ? <InlineButton {...props} /> : <Button isSmall variant="secondary" {...props} />;
 }

@@ -6,10 +6,11 @@ import { NextFillBanner } from './NextFillBanner';
 import { assessReadiness } from '../../domain/box/assessReadiness';
 import { isNextFillDue } from '../../domain/box/boxModel';
 import { selectActiveBoxModel } from '../../features/box/boxSelectors';
+import { TaskRow } from '../../shared/ui/TaskRow';
 import { useAppSelector } from '../../store/hooks';
 
-/** Home's notices: cells that no longer match the doses, and a fill that is due or unfinished. */
-export function BoxNotices() {
+/** Home's tasks: cells that no longer match the doses, and a fill that is due or unfinished. */
+export function BoxTasks() {
   const model = useAppSelector(selectActiveBoxModel);
   const navigation = useNavigation();
   if (!model) {
@@ -18,12 +19,13 @@ export function BoxNotices() {
   return (
     <>
       <BoxDifferencesBanner
+        as={TaskRow}
         model={model}
         onPress={() => navigation.navigate('Tabs', { screen: 'Box' })}
       />
-      <FillProgressBanner model={model} />
+      <FillProgressBanner as={TaskRow} model={model} />
       {isNextFillDue(model) && assessReadiness(model).length > 0 && (
-        <NextFillBanner model={model} />
+        <NextFillBanner as={TaskRow} model={model} />
       )}
     </>
   );

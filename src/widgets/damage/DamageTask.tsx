@@ -7,13 +7,13 @@ import {
   selectNoticeTables,
   selectUncheckedMedications,
 } from '../../features/damage/damageSelectors';
-import { Banner } from '../../shared/ui/Banner';
 import { Sheet } from '../../shared/ui/Sheet';
+import { TaskRow } from '../../shared/ui/TaskRow';
 import { useAppSelector } from '../../store/hooks';
 import { RestoreSheet } from '../data/RestoreSheet';
 
 /** Stays until the user has checked, or sync or a restore has repaired, every damaged record. */
-export function DamageBanner() {
+export function DamageTask() {
   const { t } = useTranslation('damage');
   const navigation = useNavigation();
   const count = useAppSelector(
@@ -25,7 +25,7 @@ export function DamageBanner() {
   return (
     <>
       {count > 0 && (
-        <Banner
+        <TaskRow
           tone="warning"
           title={t('banner.title')}
           message={t('banner.message', { count })}

@@ -15,24 +15,27 @@ import {
 } from '../../features/sync/cloudCopyThunks';
 import { selectUnremovedCloudCopy } from '../../features/sync/syncSelectors';
 import { spacing } from '../../shared/theme/scales';
+import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
-import { Card } from '../../shared/ui/Card';
+import { Sheet } from '../../shared/ui/Sheet';
+import { TaskRow } from '../../shared/ui/TaskRow';
 import { useAppSelector } from '../../store/hooks';
 import { describeSetupError } from '../sync/describeSync';
 
 /** Stays until the cloud copy that Delete all could not remove is gone. */
-export function CloudCopyNotice() {
+export function CloudCopyTask() {
   const cloudCopy = useAppSelector(selectUnremovedCloudCopy);
-  return cloudCopy && <RemovalCard key={cloudCopy.id} cloudCopy={cloudCopy} />;
+  return cloudCopy && <RemovalTask key={cloudCopy.id} cloudCopy={cloudCopy} />;
 }
 
-type RemovalCardProps = { cloudCopy: CloudCopy };
+type RemovalTaskProps = { cloudCopy: CloudCopy };
 
-function RemovalCard({ cloudCopy }: RemovalCardProps) {
+function RemovalTask({ cloudCopy }: RemovalTaskProps) {
   const { t } = useTranslation(['deletion', 'common', 'sync']);
   const { runAction, isPending } = useAction();
   const [error, setError] = useState<unknown>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isAccessRevoked = getSyncProblem(error) === 'accessRevoked';
   const directoryName = cloudCopy.directory.name;
 
@@ -42,37 +45,44 @@ function RemovalCard({ cloudCopy }: RemovalCardProps) {
   }
 
   return (
-    <Card>
-      <Banner
+    <>
+      <TaskRow
         tone="warning"
         icon={CloudAlert}
         title={t('cloudCopy.title')}
-        message={t('cloudCopy.message', { directoryName })}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {error !== null && !isPending && (
-        <Banner
-          tone="danger"
-          message={
-            isAccessRevoked
-              ? t('cloudCopy.accessRevoked', { directoryName })
-              : describeSetupError(error)
-          }
-        />
-      )}
-      <View style={styles.buttons}>
-        <Button
-          icon={isAccessRevoked ? FolderOpen : RotateCw}
-          label={t(isAccessRevoked ? 'sync:recovery.reauthorize' : 'common:actions.retry')}
-          isLoading={isPending}
-          onPress={retryRemoval}
-        />
-        <Button
-          variant="plain"
-          label={t('cloudCopy.dismiss')}
-          onPress={() => runAction(forgetCloudCopy(cloudCopy))}
-        />
-      </View>
-    </Card>
+      <Sheet
+        isOpen={isSheetOpen}
+        title={t('cloudCopy.title')}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <AppText color="textSecondary">{t('cloudCopy.message', { directoryName })}</AppText>
+        {error !== null && !isPending && (
+          <Banner
+            tone="danger"
+            message={
+              isAccessRevoked
+                ? t('cloudCopy.accessRevoked', { directoryName })
+                : describeSetupError(error)
+            }
+          />
+        )}
+        <View style={styles.buttons}>
+          <Button
+            icon={isAccessRevoked ? FolderOpen : RotateCw}
+            label={t(isAccessRevoked ? 'sync:recovery.reauthorize' : 'common:actions.retry')}
+            isLoading={isPending}
+            onPress={retryRemoval}
+          />
+          <Button
+            variant="plain"
+            label={t('cloudCopy.dismiss')}
+            onPress={() => runAction(forgetCloudCopy(cloudCopy))}
+          />
+        </View>
+      </Sheet>
+    </>
   );
 }
 

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { describeProblem } from './describeSync';
 import { isTransientProblem } from '../../domain/sync/SyncError';
 import { selectSyncFailure } from '../../features/sync/syncSelectors';
-import { Banner } from '../../shared/ui/Banner';
+import { TaskRow } from '../../shared/ui/TaskRow';
 import { useAppSelector } from '../../store/hooks';
 
-export function SyncProblemBanner() {
+export function SyncProblemTask() {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const problem = useAppSelector(state => selectSyncFailure(state)?.problem);
@@ -16,7 +16,7 @@ export function SyncProblemBanner() {
     return null;
   }
   return (
-    <Banner
+    <TaskRow
       tone="warning"
       icon={CloudAlert}
       title={t('banner.title')}

@@ -14,11 +14,11 @@ import { setLockEnabled } from '../../features/lock/lockThunks';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { updateDeviceSettings } from '../../features/settings/settingsThunks';
 import { formatDate } from '../../shared/format/formatDate';
-import { OfferCard } from '../../shared/ui/OfferCard';
+import { TaskRow } from '../../shared/ui/TaskRow';
 import { useAppSelector } from '../../store/hooks';
 
 /** Home's offer of the lock on a new phone, or else of a backup that is overdue. */
-export function DataOffers() {
+export function DataOfferTask() {
   return useAppSelector(selectShouldOfferLock) ? <LockOffer /> : <BackupOffer />;
 }
 
@@ -26,15 +26,16 @@ function LockOffer() {
   const { t } = useTranslation('transfer', { keyPrefix: 'lockOffer' });
   const { runAction } = useAction();
   return (
-    <OfferCard
+    <TaskRow
       icon={FingerprintPattern}
-      hue="violet"
+      tone="owing"
       title={t('title')}
       message={t('message')}
-      acceptLabel={t('accept')}
-      declineLabel={t('decline')}
-      onAccept={() => runAction(setLockEnabled(true))}
-      onDecline={() => runAction(updateDeviceSettings({ shouldOfferLock: false }))}
+      onPress={() => runAction(setLockEnabled(true))}
+      action={{
+        label: t('decline'),
+        onPress: () => runAction(updateDeviceSettings({ shouldOfferLock: false })),
+      }}
     />
   );
 }
@@ -49,19 +50,20 @@ function BackupOffer() {
   return (
     <>
       {shouldOffer && (
-        <OfferCard
+        <TaskRow
           icon={ShieldCheck}
-          hue="teal"
+          tone="success"
           title={t('title')}
           message={
             lastBackupDate
               ? t('backedUp', { date: formatDate(lastBackupDate, today) })
               : t('neverBackedUp')
           }
-          acceptLabel={t('accept')}
-          declineLabel={t('decline')}
-          onAccept={() => setIsSheetOpen(true)}
-          onDecline={() => runAction(updateDeviceSettings({ hasDismissedBackupOffer: true }))}
+          onPress={() => setIsSheetOpen(true)}
+          action={{
+            label: t('decline'),
+            onPress: () => runAction(updateDeviceSettings({ hasDismissedBackupOffer: true })),
+          }}
         />
       )}
       <ExportSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

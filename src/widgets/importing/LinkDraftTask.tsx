@@ -3,10 +3,10 @@ import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
 
 import { selectLinkDrafts } from '../../features/importing/linkDraftSelectors';
-import { Banner } from '../../shared/ui/Banner';
+import { TaskRow } from '../../shared/ui/TaskRow';
 import { useAppSelector } from '../../store/hooks';
 
-export function LinkDraftBanner() {
+export function LinkDraftTask() {
   const { t } = useTranslation('importing', { keyPrefix: 'drafts' });
   const navigation = useNavigation();
   const count = useAppSelector(state => selectLinkDrafts(state).length);
@@ -15,7 +15,7 @@ export function LinkDraftBanner() {
   }
 
   return (
-    <Banner
+    <TaskRow
       tone="accent"
       icon={Link}
       title={t('waiting', { count })}

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../shared/theme/scales';
+import { AppText } from '../../shared/ui/AppText';
+import type { BadgeProps } from '../../shared/ui/Badge';
+import { Icon } from '../../shared/ui/Icon';
+
+/** A badge without its tint, for a dense row. */
+export function StatusLine({ label, icon, tone }: BadgeProps) {
+  return (
+    <View style={styles.line}>
+      <Icon icon={icon} color={tone} size={16} />
+      <AppText variant="secondaryStrong" color={tone} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useTranslation } from 'react-i18next';
+
+import { formatItemCounts } from '../../features/pharmacyRun/describePharmacyRun';
+import { selectPharmacyRun } from '../../features/pharmacyRun/pharmacyRunSelectors';
+import { TaskRow } from '../../shared/ui/TaskRow';
+import { useAppSelector } from '../../store/hooks';
+
+export function PharmacyRunTask() {
+  const { t } = useTranslation('pharmacyRun');
+  const navigation = useNavigation();
+  const { dueItems } = useAppSelector(selectPharmacyRun);
+  return dueItems.length === 0 ? null : (
+    <TaskRow
+      tone="accent"
+      icon={ShoppingBag}
+      title={t('tileTitle')}
+      message={formatItemCounts(dueItems)}
+      onPress={() => navigation.navigate('PharmacyRun')}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+
+import { createSampleCode } from '../../dev/samples/createSampleCode';
+import type { MedicationOptions } from '../../dev/samples/drafts';
+import { addSampleMedication } from '../../dev/samples/sampleThunks';
+import { toQuantity } from '../../src/domain/quantity/quantity';
+import { addOwing } from '../../src/features/stock/stockThunks';
+import { createTestDevice, type TestDevice } from '../createTestDevice';
+import { pressButton, pressControl, renderApp } from '../renderApp';
+
+let device: TestDevice;
+
+async function launchWithMedication(options: MedicationOptions): Promise<void> {
+  await device.dispatch(addSampleMedication(options));
+  await renderApp(device.services);
+}
+
+beforeEach(async () => {
+  device = await createTestDevice();
+});
+
+describe('a medication on Home', () => {
+  it('opens its code when a reorder is due', async () => {
+    await launchWithMedication({ stockUnits: 5, script: { code: createSampleCode(1) } });
+
+    await pressButton('Show code, Metformin');
+
+    expect(await screen.findByRole('button', { name: 'Record pickup' })).toBeVisible();
+  });
+
+  it('collects its owing in one tap', async () => {
+    const medicationId = await device.dispatch(addSampleMedication());
+    await device.dispatch(addOwing(medicationId, toQuantity(10)));
+    await renderApp(device.services);
+
+    await pressButton('Collected, Metformin');
+
+    expect(await screen.findByRole('button', { name: / 40 days left, Runs out/ })).toBeVisible();
+  });
+
+  it('leaves "Needs attention" after "Not now"', async () => {
+    await launchWithMedication({ stockUnits: 371, script: { repeatsLeft: 0 } });
+
+    await pressButton('Not now, Metformin');
+
+    expect(screen.queryByText('Needs attention')).toBeNull();
+  });
+
+  it('keeps the hue that the user chooses', async () => {
+    await launchWithMedication({});
+    await pressButton(/^Metformin/);
+    await pressButton('More actions');
+    await pressButton(/^Colour and shape/);
+
+    await pressControl('radio', 'Brown');
+    await pressButton('Save');
+
+    await pressButton('More actions');
+    await pressButton(/^Colour and shape/);
+    expect(screen.getByRole('radio', { name: 'Brown' })).toBeChecked();
+  });
+});
