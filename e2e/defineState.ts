@@ -55,6 +55,12 @@ function listSmallTargets(page: Page): Promise<string[]> {
     .evaluateAll(
       (elements: HTMLElement[], minSize) =>
         elements
+          // A switch's touch target is its whole row.
+          .map(element =>
+            element.role === 'switch'
+              ? element.parentElement!.closest<HTMLElement>('[tabindex]')!
+              : element,
+          )
           .filter(element => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
           .map(
             element =>

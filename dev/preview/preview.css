@@ -75,3 +75,8 @@ body {
   align-items: center;
   gap: 4px 10px;
 }
+
+/* react-native-web ignores `thumbColor` while a Switch is on. */
+div:has(+ input[role='switch']:checked) {
+  background-color: #fff !important;
+}

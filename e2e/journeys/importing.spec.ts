@@ -36,7 +36,7 @@ test('a scanned repeat becomes a card with its code', async ({ page }) => {
 test('a link shared over a sheet returns to that sheet', async ({ page }) => {
   await openPreview(page, { scenario: 'freeLimit' });
   await openTab(page, 'Settings');
-  await pressButton(page, /^Lead days/);
+  await pressButton(page, /^When to reorder/);
   await fillField(page, 'Days before', '11');
 
   await page.evaluate(

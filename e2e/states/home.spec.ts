@@ -21,6 +21,17 @@ defineState('home-carer', async page => {
   await expectText(page, 'Needs attention');
 });
 
+defineState('home-long-names', async page => {
+  await openPreview(page, { scenario: 'threeLongNames' });
+  await page.getByTestId('medication-row').first().scrollIntoViewIfNeeded();
+});
+
+defineState('home-tasks', async page => {
+  await openPreview(page, { scenario: 'subscribedCarer' });
+  await openPreview(page, { today: '2027-01-14', 'reminders.schedule': 'reject' });
+  await expectText(page, 'Reminders couldn’t be set');
+});
+
 defineState('home-avatar', async page => {
   await openPreview(page, { scenario: 'freeLimit' });
   await pressButton(page, /^Metformin/);

@@ -12,7 +12,7 @@ async function openSettings(page: Page, scenario: ScenarioName = 'freeLimit') {
 
 defineState('settings-top', async page => {
   await openSettings(page);
-  await expectText(page, 'Lead days');
+  await expectText(page, 'When to reorder');
 });
 
 defineState('settings-about', async page => {
@@ -22,7 +22,7 @@ defineState('settings-about', async page => {
 
 defineState('settings-lead-days', async page => {
   await openSettings(page);
-  await pressButton(page, /^Lead days/);
+  await pressButton(page, /^When to reorder/);
   await expectText(page, 'from 1 to 30 days');
 });
 

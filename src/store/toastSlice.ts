@@ -20,7 +20,8 @@ export const toastSlice = createSlice({
       reducer: (_toast, action: PayloadAction<Toast>) => action.payload,
     },
     toastDismissed: () => null,
+    errorToastDismissed: toast => (toast?.isError ? null : toast),
   },
 });
 
-export const { toastShown, toastDismissed } = toastSlice.actions;
+export const { toastShown, toastDismissed, errorToastDismissed } = toastSlice.actions;

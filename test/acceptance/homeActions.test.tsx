@@ -60,3 +60,18 @@ describe('a medication on Home', () => {
     expect(screen.getByRole('radio', { name: 'Brown' })).toBeChecked();
   });
 });
+
+describe('an error toast', () => {
+  it('is dismissed by a retry that succeeds', async () => {
+    await launchWithMedication({});
+    jest
+      .spyOn(device.services.sql, 'executeTransaction')
+      .mockRejectedValueOnce(new Error('disk I/O error'));
+    await pressButton('Not now');
+    await screen.findByRole('button', { name: 'Dismiss' });
+
+    await pressButton('Not now');
+
+    expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
+  });
+});

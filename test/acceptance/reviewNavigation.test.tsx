@@ -42,7 +42,7 @@ describe('a share that is saved over a form', () => {
     ['the count of all', 'Metformin 500 mg', [/^Count all medicines/]],
     ['a sync key', 'Sync key', ['Settings', /^Cloud sync/, /^Join my other device/]],
     ['a profile', 'Name', [/^Switch profile/, /^Manage profiles/, /^Add a profile/]],
-    ['the lead days', 'Days before', ['Settings', /^Lead days/]],
+    ['the lead days', 'Days before', ['Settings', /^When to reorder/]],
     ['the reminder time', 'Hour', ['Settings', /^Reminder time/]],
     ['Delete all', 'Type DELETE to confirm', ['Settings', /^Delete all/]],
   ])('returns to %s with its text', async (_form, label, steps) => {

@@ -18,7 +18,7 @@ async function openSettings() {
 describe('lead days', () => {
   async function saveLeadDays(text: string) {
     await openSettings();
-    await pressButton(/^Lead days/);
+    await pressButton(/^When to reorder/);
     await fillField('Days before', text);
     await pressButton('Save');
   }

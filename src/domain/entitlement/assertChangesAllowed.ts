@@ -89,7 +89,7 @@ function assertProfilesWritable(index: RecordIndex, changes: readonly AppliedCha
 
 /**
  * The only enforcement of the free limit, the profile limit and the lapse rules. Every user edit
- * passes through it; sync and backup restore do not.
+ * passes through it; Undo, sync and backup restore do not.
  */
 export function assertChangesAllowed(
   index: RecordIndex,

@@ -1,26 +1,12 @@
 import { MAX_REMINDER_COUNT, type ReminderItem } from './reminderItem';
 import type { Box } from '../box/box';
-import { getFillForDate, getNextFill, listRemainingDays, type NextFill } from '../box/boxCycle';
-import { listBoxedSlots } from '../box/listBoxedSlots';
+import { getFillForDate, getNextFill } from '../box/boxCycle';
+import { hasDosesToFill } from '../box/hasDosesToFill';
 import { addDays, type CalendarDate } from '../calendar/calendarDate';
 import type { MedicationSummary } from '../medications/summarizeMedication';
-import { getDoseAmount } from '../schedules/doseTimeline';
 
 // Each fill has two dates, and those of the first may have been notified already.
 const FILL_COUNT = MAX_REMINDER_COUNT / 2 + 1;
-
-function hasDosesToFill(
-  box: Box,
-  fill: NextFill,
-  summaries: readonly MedicationSummary[],
-): boolean {
-  const days = listRemainingDays(fill, fill.dueDate);
-  return summaries.some(({ medication, timeline }) =>
-    listBoxedSlots(box, medication).some(slot =>
-      days.some(day => getDoseAmount(timeline, day, slot) > 0),
-    ),
-  );
-}
 
 /**
  * Lists the day before and the day of each coming fill, since the box may be refilled without the
@@ -35,7 +21,7 @@ export function listFillItems(
   return Array.from({ length: FILL_COUNT }, (_, index) =>
     getFillForDate(box, addDays(startDate, index * box.lengthDays)),
   )
-    .filter(fill => hasDosesToFill(box, fill, summaries))
+    .filter(fill => hasDosesToFill(box, fill, summaries, fill.dueDate))
     .flatMap(({ dueDate }) =>
       [addDays(dueDate, -1), dueDate].map(date => ({
         type: 'fill',

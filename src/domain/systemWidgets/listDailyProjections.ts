@@ -1,6 +1,6 @@
 import type { Box } from '../box/box';
 import { addDays, type CalendarDate, findEarliestDate } from '../calendar/calendarDate';
-import { compareStrings } from '../collections';
+import { groupBy, compareStrings } from '../collections';
 import { type Coverage, summarizeCoverage } from '../forecast/summarizeCoverage';
 import type { Medication } from '../medications/medication';
 import { type MedicationSummary, summarizeMedication } from '../medications/summarizeMedication';
@@ -18,7 +18,8 @@ export type Projection = {
   finalRunOuts: DatedMedication[];
   coverage: Coverage | null;
   pharmacyRunItems: PharmacyRunItem[];
-  boxes: Box[];
+  /** Each box, with the medications of its profile. */
+  boxes: { box: Box; summaries: MedicationSummary[] }[];
   /** Those whose figures may be wrong until the user checks them. */
   uncheckedMedications: Medication[];
 };
@@ -63,7 +64,9 @@ export function listDailyProjections(
   today: CalendarDate,
   dayCount: number,
 ): Projection[] {
-  const boxes = [...new Set(summaries.flatMap(summary => summary.records.box ?? []))];
+  const boxes = [...groupBy(summaries, summary => summary.records.box)].flatMap(
+    ([box, boxSummaries]) => (box ? { box, summaries: boxSummaries } : []),
+  );
   const uncheckedMedications = summaries
     .filter(summary => summary.attentionReasons.includes('damage'))
     .map(summary => summary.medication);

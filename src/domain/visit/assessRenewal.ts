@@ -1,8 +1,8 @@
-import { addDays, type CalendarDate, findEarliestDate } from '../calendar/calendarDate';
+import { getBookByDate } from './bookByDate';
+import { addDays, type CalendarDate } from '../calendar/calendarDate';
 import { getRunOutDate } from '../forecast/forecastMedication';
 import { EXPIRY_WARNING_DAYS } from '../medications/attention';
 import type { MedicationSummary } from '../medications/summarizeMedication';
-import { isAsNeeded } from '../schedules/regimen';
 import { countRepeatsAfterPickup, type ResolvedScript } from '../scripts/script';
 import { getRepeatsLeft } from '../scripts/scriptQueries';
 
@@ -75,14 +75,6 @@ function findRenewalReason(
 }
 
 /** Counts every supply that is left to collect, whether before or after the visit. */
-function getBookByDate(summary: MedicationSummary, reason: RenewalReason): CalendarDate | null {
-  const { regimen, renewalScript, coveredUntilDate, dueDate, leadDays } = summary;
-  const deadline = findEarliestDate([coveredUntilDate, renewalScript?.expiryDate ?? null]);
-  // Nothing predicts how long a last supply of an as-needed medication lasts, so low stock decides.
-  const lowStockDate = isAsNeeded(regimen) && reason.kind !== 'expiring' ? dueDate : null;
-  return findEarliestDate([deadline && addDays(deadline, -leadDays), lowStockDate]);
-}
-
 /** Returns why and by when a medication needs a new script as of `visitDate`, or null if it needs none. */
 export function assessRenewal(summary: MedicationSummary, visitDate: CalendarDate): Renewal | null {
   const { medication, renewalScript } = summary;
@@ -96,7 +88,7 @@ export function assessRenewal(summary: MedicationSummary, visitDate: CalendarDat
       summary,
       prescriber: renewalScript?.prescriber || medication.prescriber,
       reason,
-      bookByDate: getBookByDate(summary, reason),
+      bookByDate: getBookByDate(summary, reason.kind === 'expiring'),
     }
   );
 }

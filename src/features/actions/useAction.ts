@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { getErrorMessage } from './getErrorMessage';
 import { useAppDispatch } from '../../store/hooks';
-import { toastShown } from '../../store/toastSlice';
+import { errorToastDismissed, toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
 import { getPaywallReason, usePaywall } from '../billing/usePaywall';
 import { logError } from '../errorLog/logError';
@@ -54,6 +54,8 @@ export function useAction() {
     }
     isPendingRef.current = true;
     setIsPending(true);
+    // An earlier attempt's error would otherwise outlast a retry that succeeds.
+    dispatch(errorToastDismissed());
     void attemptAction(thunk, handlers).finally(() => {
       isPendingRef.current = false;
       setIsPending(false);

@@ -2,15 +2,17 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { selectExternalDevices, selectProfiles } from './profileSelectors';
 import { isProfileReadOnly } from '../../domain/entitlement/entitlement';
+import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Profile } from '../../domain/profiles/profile';
 import { selectActiveSummaries } from '../medications/medicationSelectors';
 import { selectEntitlement } from '../settings/settingsSelectors';
 
-/** Neither count includes archived medications. */
+/** Archived medications are left out. */
 export type ProfileOverview = {
   profile: Profile;
   medicationCount: number;
-  attentionCount: number;
+  /** The medications that need attention, most urgent first. */
+  attentionSummaries: MedicationSummary[];
   isReadOnly: boolean;
 };
 
@@ -22,7 +24,7 @@ export const selectProfileOverviews = createSelector(
       return {
         profile,
         medicationCount: ownSummaries.length,
-        attentionCount: ownSummaries.filter(summary => summary.attentionReasons.length > 0).length,
+        attentionSummaries: ownSummaries.filter(summary => summary.attentionReasons.length > 0),
         isReadOnly: isProfileReadOnly(profile.id, entitlement, externalDevices),
       };
     }),

@@ -87,6 +87,7 @@ function writeTransaction(name: string, records: StoredRecord[]): CommitThunk {
 export function commitChanges(
   name: string,
   planChanges: (state: RootState, context: ChangeContext) => RecordChange[],
+  { isUndo = false } = {},
 ): CommitThunk {
   return (dispatch, getState, { clock, database, random }) =>
     database.runExclusively(async () => {
@@ -96,7 +97,10 @@ export function commitChanges(
       const context = { today: selectToday(state), timestamp, createId: () => createId(random) };
       const edits = listEffectiveChanges(database, planChanges(state, context));
       const changes = addCheckCompletions(database, state, edits);
-      assertChangesAllowed(state.records, changes, selectEntitlement(state));
+      // An undo restores what the user already had, even above the free limit.
+      if (!isUndo) {
+        assertChangesAllowed(state.records, changes, selectEntitlement(state));
+      }
 
       const version = { updatedAt: timestamp, deviceId: database.getDeviceId() };
       const records = changes.map(change =>

@@ -9,17 +9,20 @@ import { RuleError } from '../../domain/RuleError';
 export function undoChanges(changes: readonly AppliedChange[]): CommitThunk {
   return (dispatch, _getState, { database }) =>
     dispatch(
-      commitChanges('changesUndone', () =>
-        changes.map(change => {
-          const { table, id, value, previousValue } = change;
-          if (!isEqual(database.findRecord(change)?.value, value)) {
-            throw new RuleError(
-              'recordChanged',
-              `${getRecordKey(change)} changed after the transaction`,
-            );
-          }
-          return { table, id, value: previousValue } as RecordChange;
-        }),
+      commitChanges(
+        'changesUndone',
+        () =>
+          changes.map(change => {
+            const { table, id, value, previousValue } = change;
+            if (!isEqual(database.findRecord(change)?.value, value)) {
+              throw new RuleError(
+                'recordChanged',
+                `${getRecordKey(change)} changed after the transaction`,
+              );
+            }
+            return { table, id, value: previousValue } as RecordChange;
+          }),
+        { isUndo: true },
       ),
     );
 }

@@ -40,11 +40,15 @@ describe('formatReminderTime', () => {
 
 describe('stepHour', () => {
   it.each([
-    ['12', 1, '1'],
-    ['1', -1, '12'],
-    ['', -1, '11'],
-  ] as const)('steps "%s" by %i to %s', (text, direction, expectedText) => {
-    expect(stepHour(text, direction)).toBe(expectedText);
+    ['11', 'am', 1, { hour: '12', period: 'pm' }],
+    ['12', 'pm', -1, { hour: '11', period: 'am' }],
+    ['11', 'pm', 1, { hour: '12', period: 'am' }],
+    ['12', 'am', -1, { hour: '11', period: 'pm' }],
+    ['12', 'pm', 1, { hour: '1', period: 'pm' }],
+    ['18', 'am', 1, { hour: '7', period: 'pm' }],
+    ['', 'am', 1, { hour: '1', period: 'am' }],
+  ] as const)('steps "%s" %s by %i to %j', (hour, period, direction, expectedFields) => {
+    expect(stepHour({ hour, period }, direction)).toEqual(expectedFields);
   });
 });
 

@@ -87,14 +87,15 @@ describe('coveredUntil', () => {
 
   it('shows the earliest date with the latest', () => {
     expect(buildContents(0, coveredToDay70, { stockUnits: 18 })?.coveredUntil).toMatchObject({
-      value: '22 Mar',
-      caption: 'some only to 29 Jan',
+      value: '29 Jan',
+      caption: 'to 22 Mar',
     });
   });
 
-  it('warns once the earliest date has passed', () => {
+  it('starts with the count of medications that are out of stock', () => {
     expect(buildContents(19, coveredToDay70, { stockUnits: 18 })?.coveredUntil).toMatchObject({
-      caption: 'some have run out',
+      value: '2 out of stock',
+      caption: 'Now to 22 Mar',
       tone: 'danger',
     });
   });
@@ -102,7 +103,10 @@ describe('coveredUntil', () => {
   it('stops counting repeats the day after their script expires', () => {
     const entries = buildSnapshot(coveredToDay70).entries.slice(40, 42);
 
-    expect(entries.map(entry => entry.contents.coveredUntil.value)).toEqual(['22 Mar', 'Run out']);
+    expect(entries.map(entry => entry.contents.coveredUntil.caption)).toEqual([
+      '22 Mar, with repeats',
+      'Open to update',
+    ]);
   });
 });
 
@@ -139,6 +143,15 @@ describe('box', () => {
     expect(buildContents(dayOffset, { extraRecords: { box: WEEKLY_BOX } })?.box).toMatchObject(
       expectedContent,
     );
+  });
+
+  it('asks for no fill when no dose goes in the box', () => {
+    const finishedCourse = { endDate: getDay(3), extraRecords: { box: WEEKLY_BOX } };
+
+    expect(buildContents(9, finishedCourse)?.box).toMatchObject({
+      value: 'None due',
+      tone: 'accent',
+    });
   });
 
   it('links to the Box tab when there is no box', () => {

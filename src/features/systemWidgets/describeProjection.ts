@@ -7,6 +7,7 @@ import {
   getText,
 } from './widgetText';
 import { getNextFill, isFillDue } from '../../domain/box/boxCycle';
+import { hasDosesToFill } from '../../domain/box/hasDosesToFill';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { compareStrings } from '../../domain/collections';
 import { formatDeepLink } from '../../domain/deepLinks/deepLink';
@@ -59,16 +60,35 @@ export const describeNextRunOut: ContentRule = ({ date, runOuts, pharmacyRunItem
   };
 };
 
-function formatCoverageCaption({ earliestDate, latestDate }: Coverage, date: CalendarDate): string {
-  if (earliestDate <= date) {
-    return getText(latestDate <= date ? 'coveredUntil.endedCaption' : 'coveredUntil.someEnded');
+/** A small widget fits one date in large type, so the range runs on from the value into the caption. */
+function describeCoverageRange(
+  { earliestDate, latestDate }: Coverage,
+  { date, runOuts }: Projection,
+) {
+  const earliest = formatShortWidgetDate(earliestDate, date);
+  const latest = formatShortWidgetDate(latestDate, date);
+  const outOfStockCount = runOuts.filter(runOut => runOut.date <= date).length;
+  if (outOfStockCount === 0) {
+    const caption =
+      earliest === latest
+        ? getText('coveredUntil.withRepeats')
+        : getText('coveredUntil.rangeEnd', latest);
+    return { value: earliest, caption, tone: 'accent' } as const;
   }
-  return earliestDate === latestDate
-    ? getText('coveredUntil.withRepeats')
-    : getText('coveredUntil.earliest', formatShortWidgetDate(earliestDate, date));
+  const start = earliestDate <= date ? getText('now') : earliest;
+  const range =
+    earliest === latest
+      ? getText('coveredUntil.dateWithRepeats', latest)
+      : `${start} ${getText('coveredUntil.rangeEnd', latest)}`;
+  return {
+    value: getText('coveredUntil.outOfStock', outOfStockCount),
+    caption: latestDate <= date ? getText('coveredUntil.endedCaption') : range,
+    tone: 'danger',
+  } as const;
 }
 
-export const describeCoverage: ContentRule = ({ date, coverage, finalRunOuts }, buildRows) => {
+export const describeCoverage: ContentRule = (projection, buildRows) => {
+  const { date, coverage, finalRunOuts } = projection;
   if (!coverage) {
     return buildEmptyContent('coveredUntil', HOME_URL);
   }
@@ -76,13 +96,11 @@ export const describeCoverage: ContentRule = ({ date, coverage, finalRunOuts }, 
     endDate <= date ? getText('coveredUntil.ended') : formatShortWidgetDate(endDate, date);
   return {
     title: getText('coveredUntil.title'),
-    value: formatEndDate(coverage.latestDate),
-    caption: formatCoverageCaption(coverage, date),
+    ...describeCoverageRange(coverage, projection),
     rows: buildRows(finalRunOuts, runOut => ({
       subject: runOut.medication,
       value: formatEndDate(runOut.date),
     })),
-    tone: coverage.earliestDate <= date ? 'danger' : 'accent',
     url: formatDeepLink({ target: 'home', id: finalRunOuts[0]?.medication.profileId }),
   };
 };
@@ -116,11 +134,17 @@ export const describePharmacyRun: ContentRule = ({ date, pharmacyRunItems }, bui
 
 export const describeBox: ContentRule = ({ date, boxes }, buildRows) => {
   const fills = boxes
-    .map(box => ({ box, dueDate: getNextFill(box, date).dueDate }))
+    .flatMap(({ box, summaries }) => {
+      const fill = getNextFill(box, date);
+      return hasDosesToFill(box, fill, summaries, date) ? { box, dueDate: fill.dueDate } : [];
+    })
     .sort((left, right) => compareStrings(left.dueDate, right.dueDate));
   const [nextFill] = fills;
   if (!nextFill) {
-    return buildEmptyContent('box', formatDeepLink({ target: 'box' }));
+    const content = buildEmptyContent('box', formatDeepLink({ target: 'box' }));
+    return boxes.length === 0
+      ? content
+      : { ...content, value: getText('box.empty'), caption: getText('box.emptyCaption') };
   }
   const dateText = formatWidgetDate(nextFill.dueDate, date);
   return {

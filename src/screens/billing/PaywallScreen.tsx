@@ -3,12 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_FREE_MEDICATIONS } from '../../domain/limits';
 import { useAction } from '../../features/actions/useAction';
 import { purchasePlan } from '../../features/billing/billingThunks';
+import { describePaywallReason } from '../../features/billing/describePaywallReason';
 import { type BillingProblem, getBillingProblem } from '../../features/billing/getBillingProblem';
 import { usePlans } from '../../features/billing/usePlans';
 import { useRestorePurchases } from '../../features/billing/useRestorePurchases';
+import { selectProfileOverviews } from '../../features/profiles/selectProfileOverviews';
 import { selectEntitlement } from '../../features/settings/settingsSelectors';
 import type { PlanId } from '../../services/BillingService';
 import type { StackScreenProps } from '../../shared/navigation/routes';
@@ -33,6 +34,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
   const { startRestore, isRestoring } = useRestorePurchases(setProblem);
   const selectedPlan = plans.find(plan => plan.id === chosenPlanId) ?? plans[0];
 
+  const overviews = useAppSelector(selectProfileOverviews);
   const entitlement = useAppSelector(selectEntitlement);
   const shouldClose = useIsFocused() && entitlement !== 'free';
   useEffect(() => {
@@ -54,9 +56,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
   return (
     <HeroScreen
       title={t('paywall.title')}
-      message={t(`paywall.messages.${route.params?.reason ?? 'default'}`, {
-        maxMedications: MAX_FREE_MEDICATIONS,
-      })}
+      message={describePaywallReason(route.params?.reason, overviews)}
       headerAction={
         <IconButton
           icon={X}

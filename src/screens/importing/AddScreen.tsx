@@ -9,6 +9,7 @@ import { MedicationHeading } from '../../shared/ui/MedicationHeading';
 import { Screen } from '../../shared/ui/Screen';
 import { AddIntroduction } from '../../widgets/importing/AddIntroduction';
 import { AddOptions } from '../../widgets/importing/AddOptions';
+import { ReadOnlyBanner } from '../../widgets/profiles/ReadOnlyBanner';
 
 export function AddScreen({ route }: StackScreenProps<'Add'>) {
   const { t } = useTranslation('importing', { keyPrefix: 'add' });
@@ -17,6 +18,7 @@ export function AddScreen({ route }: StackScreenProps<'Add'>) {
 
   return (
     <Screen title={t(medication ? 'scriptTitle' : 'title')} subtitle={ownerLabel}>
+      <ReadOnlyBanner profileId={medication?.profileId} />
       {medication && (
         <Card>
           <MedicationHeading medication={medication} />

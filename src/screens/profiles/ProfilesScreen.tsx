@@ -1,52 +1,38 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { MAX_PROFILES } from '../../domain/limits';
 import { selectProfileOverviews } from '../../features/profiles/selectProfileOverviews';
 import { selectEntitlement } from '../../features/settings/settingsSelectors';
-import type { StackScreenProps } from '../../shared/navigation/routes';
-import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
-import { HeroScreen } from '../../shared/ui/HeroScreen';
-import { IconButton } from '../../shared/ui/IconButton';
 import { RowGroup } from '../../shared/ui/RowGroup';
+import { Screen } from '../../shared/ui/Screen';
 import { useAppSelector } from '../../store/hooks';
 import { AddProfileButton } from '../../widgets/profiles/AddProfileButton';
+import { ProfileAttentionRow } from '../../widgets/profiles/ProfileAttentionRow';
 import { ProfileRow } from '../../widgets/profiles/ProfileRow';
 
-export function ProfilesScreen({ navigation }: StackScreenProps<'Profiles'>) {
+export function ProfilesScreen() {
   const { t } = useTranslation(['profiles', 'common']);
   const overviews = useAppSelector(selectProfileOverviews);
   const entitlement = useAppSelector(selectEntitlement);
 
   return (
-    <HeroScreen
+    <Screen
       title={t('title')}
-      message={t('message')}
-      headerAction={
-        <IconButton
-          icon={ChevronLeft}
-          variant="onBrand"
-          label={t('common:actions.back')}
-          onPress={navigation.goBack}
-        />
-      }
+      subtitle={t('profileCount', { profileCount: overviews.length, max: MAX_PROFILES })}
       footer={<AddProfileButton />}
     >
-      <View>
-        <AppText role="heading" variant="secondaryStrong" color="textSecondary">
-          {t('profileCount', { profileCount: overviews.length, max: MAX_PROFILES })}
-        </AppText>
-        <RowGroup isPlain>
-          {overviews.map(overview => (
-            <ProfileRow key={overview.profile.id} overview={overview} />
-          ))}
+      {overviews.map(overview => (
+        <RowGroup key={overview.profile.id}>
+          <ProfileRow overview={overview} />
+          {overview.medicationCount > 0 && <ProfileAttentionRow overview={overview} />}
         </RowGroup>
-      </View>
-      {entitlement === 'free' && (
+      ))}
+      {entitlement === 'free' ? (
         <Banner tone="accent" message={t('common:errors.subscriptionRequired')} />
+      ) : (
+        <Banner tone="neutral" message={t('message')} />
       )}
-    </HeroScreen>
+    </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type ViewProps, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -12,8 +12,8 @@ import type { Tone } from '../theme/themes';
 import { useIsLargeText } from '../theme/useIsLargeText';
 
 export type ListRowProps = Pick<
-  AccessibilityProps,
-  'role' | 'aria-checked' | 'aria-expanded' | 'aria-label'
+  ViewProps,
+  'role' | 'accessible' | 'tabIndex' | 'aria-checked' | 'aria-expanded' | 'aria-label'
 > & {
   title: string;
   /** Small text above the title, for a label-and-value row. */
@@ -27,7 +27,7 @@ export type ListRowProps = Pick<
   tone?: Tone;
   /** Replaces `icon`, for example with an avatar. */
   leading?: ReactNode;
-  /** Replaces the chevron. It is part of the row's touch target, so it must not be a control. */
+  /** Replaces the chevron. It is part of the row's touch target, so it has no other action. */
   trailing?: ReactNode;
   /** Controls beside the row, with touch targets of their own. */
   actions?: ReactNode;

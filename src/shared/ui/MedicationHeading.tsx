@@ -1,24 +1,31 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { MedicationAvatar } from './MedicationAvatar';
+import { WholeWordText } from './WholeWordText';
 import type { Medication } from '../../domain/medications/medication';
 import { formatMedicationName } from '../format/formatText';
 import { spacing } from '../theme/scales';
 import { useIsLargeText } from '../theme/useIsLargeText';
+
+const AVATAR_SIZE = 48;
 
 type MedicationHeadingProps = { medication: Medication; subtitle?: string };
 
 /** The avatar, name and strength at the top of a card that is about one medication. */
 export function MedicationHeading({ medication, subtitle }: MedicationHeadingProps) {
   const isLargeText = useIsLargeText();
+  const textWidth =
+    useWindowDimensions().width -
+    2 * (spacing.md + spacing.xl) -
+    (isLargeText ? 0 : AVATAR_SIZE + spacing.md);
   return (
     <View style={styles.row}>
-      {!isLargeText && <MedicationAvatar medication={medication} />}
+      {!isLargeText && <MedicationAvatar medication={medication} size={AVATAR_SIZE} />}
       <View style={styles.text}>
-        <AppText role="heading" variant="heading">
+        <WholeWordText role="heading" variant="heading" maxWidth={textWidth}>
           {formatMedicationName(medication)}
-        </AppText>
+        </WholeWordText>
         {subtitle ? (
           <AppText variant="secondary" color="textSecondary">
             {subtitle}

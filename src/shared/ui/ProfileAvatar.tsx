@@ -1,27 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { getInitials } from '../../domain/profiles/getInitials';
 import type { Profile } from '../../domain/profiles/profile';
 import { radius } from '../theme/scales';
-import { useTheme } from '../theme/useTheme';
+import { lightTheme } from '../theme/themes';
 
 type ProfileAvatarProps = { profile: Pick<Profile, 'name' | 'hue'>; size?: number };
 
 export function ProfileAvatar({ profile, size = 44 }: ProfileAvatarProps) {
-  const colors = useTheme().hues[profile.hue];
-  // Destructuring iterates code points, so an emoji is not split in half.
-  const [initial = ''] = profile.name;
+  // The light hues are further apart than the dark ones, and stand out on the gradient.
+  const { shade } = lightTheme.hues[profile.hue];
   return (
     <View
       aria-hidden
-      style={[styles.circle, { width: size, height: size, backgroundColor: colors.tint }]}
+      style={[styles.circle, { width: size, height: size, backgroundColor: shade }]}
     >
       <AppText
         variant="heading"
         allowFontScaling={false}
-        style={{ color: colors.icon, fontSize: size * 0.42, lineHeight: size * 0.6 }}
+        style={{ color: lightTheme.colors.text, fontSize: size * 0.4, lineHeight: size * 0.6 }}
       >
-        {initial.toUpperCase()}
+        {getInitials(profile.name)}
       </AppText>
     </View>
   );

@@ -1,11 +1,7 @@
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Switch } from 'react-native';
 
 import { ListRow, type ListRowProps } from './ListRow';
-import { radius } from '../theme/scales';
-import { createThemedStyles } from '../theme/useTheme';
-
-const THUMB_TRAVEL = 20;
+import { useTheme } from '../theme/useTheme';
 
 export type SwitchRowProps = Pick<
   ListRowProps,
@@ -15,35 +11,27 @@ export type SwitchRowProps = Pick<
   onChange: (isOn: boolean) => void;
 };
 
-/** The whole row is the switch, which gives it a large touch target and one accessible name. */
+/** A tap anywhere on the row toggles the switch. Only the switch is a control for assistive technology. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
-  const styles = useStyles();
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
-  }));
-
+  const { colors } = useTheme();
   return (
     <ListRow
       {...rowProps}
-      role="switch"
-      aria-checked={isOn}
+      role="none"
+      accessible={false}
+      tabIndex={-1}
       onPress={() => onChange(!isOn)}
       trailing={
-        <View style={[styles.track, isOn && styles.trackOn]}>
-          <Animated.View style={[styles.thumb, thumbStyle]} />
-        </View>
+        <Switch
+          aria-label={rowProps.title}
+          value={isOn}
+          disabled={rowProps.isDisabled}
+          onValueChange={onChange}
+          trackColor={{ false: colors.controlOutline, true: colors.accent }}
+          ios_backgroundColor={colors.controlOutline}
+          thumbColor={colors.onBrand}
+        />
       }
     />
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  track: {
-    width: 50,
-    padding: 3,
-    borderRadius: radius.pill,
-    backgroundColor: colors.controlOutline,
-  },
-  trackOn: { backgroundColor: colors.accent },
-  thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.controlThumb },
-}));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { getRepeatsLeft } from '../../domain/scripts/scriptQueries';
@@ -8,29 +8,30 @@ import { spacing } from '../../shared/theme/scales';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { AppText } from '../../shared/ui/AppText';
 import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+import { WholeWordText } from '../../shared/ui/WholeWordText';
 
-/** A longer name takes the smaller style, so that one long word fits a narrow phone. */
-const MAX_TITLE_LENGTH = 16;
+const AVATAR_SIZE = 60;
 
 type CardHeadingProps = { summary: MedicationSummary };
 
 export function CardHeading({ summary: { medication, currentScript } }: CardHeadingProps) {
   const { t } = useTranslation('cardDetail');
   const isLargeText = useIsLargeText();
+  const textWidth =
+    useWindowDimensions().width -
+    2 * (spacing.md + spacing.xs) -
+    (isLargeText ? 0 : AVATAR_SIZE + spacing.md);
   const repeats =
     medication.isPrescription &&
     currentScript &&
     t('repeatsLeft', { count: getRepeatsLeft(currentScript) });
   return (
     <View style={styles.heading}>
-      {!isLargeText && <MedicationAvatar medication={medication} size={60} />}
+      {!isLargeText && <MedicationAvatar medication={medication} size={AVATAR_SIZE} />}
       <View style={styles.text}>
-        <AppText
-          role="heading"
-          variant={medication.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
-        >
+        <WholeWordText role="heading" variant="title" maxWidth={textWidth}>
           {medication.name}
-        </AppText>
+        </WholeWordText>
         <AppText variant="secondary" color="textSecondary">
           {joinDetails(medication.strength, repeats)}
         </AppText>

@@ -5,6 +5,7 @@ import { TaskCard } from './TaskCard';
 import { WelcomeArtwork } from './WelcomeArtwork';
 import { BrandHeader } from '../../shared/ui/BrandHeader';
 import { WrapRow } from '../../shared/ui/WrapRow';
+import { MedicationListPill } from '../medicationList/MedicationListPill';
 import { ProfileSwitcher } from '../profiles/ProfileSwitcher';
 
 type HomeHeaderProps = { hasMedications: boolean };
@@ -15,6 +16,7 @@ export function HomeHeader({ hasMedications }: HomeHeaderProps) {
       <BrandHeader>
         <WrapRow style={styles.pills}>
           <ProfileSwitcher variant="onBrand" />
+          <MedicationListPill />
         </WrapRow>
         {hasMedications ? <CoverageTiles /> : <WelcomeArtwork />}
       </BrandHeader>

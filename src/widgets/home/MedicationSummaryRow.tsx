@@ -91,7 +91,7 @@ function MedicationSummaryRowView({
         {/* The sentence above already includes the statuses. */}
         <View
           aria-hidden
-          style={[styles.growing, { minWidth: MIN_STATUS_WIDTH * Math.min(fontScale, 2) }]}
+          style={[styles.statuses, { minWidth: MIN_STATUS_WIDTH * Math.min(fontScale, 2) }]}
         >
           {badges.map(badge => (
             <StatusLine key={badge.label} {...badge} />
@@ -121,7 +121,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   summary: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.sm },
   growing: { flex: 1 },
+  statuses: { flex: 1, paddingVertical: 2 },
   titleLine: {
+    marginTop: -3,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
@@ -131,7 +133,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: 3,
+    columnGap: spacing.xs,
     maxWidth: '100%',
   },
   footer: {
@@ -139,6 +141,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.xs,
-    minHeight: spacing.xs,
   },
 }));

@@ -9,7 +9,7 @@ import { DamageTask } from '../damage/DamageTask';
 import { CloudCopyTask } from '../data/CloudCopyTask';
 import { DataOfferTask } from '../data/DataOfferTask';
 import { LinkDraftTask } from '../importing/LinkDraftTask';
-import { ProfilePauseCard } from '../pauses/ProfilePauseCard';
+import { PauseTasks } from '../pauses/PauseTasks';
 import { PharmacyRunTask } from '../pharmacyRun/PharmacyRunTask';
 import { ReadOnlyBanner } from '../profiles/ReadOnlyBanner';
 import { ReminderFailureBanner } from '../reminders/ReminderFailureBanner';
@@ -29,10 +29,10 @@ export function TaskCard() {
           <SyncProblemTask />
           <ReminderFailureBanner as={TaskRow} />
           <ReadOnlyBanner as={TaskRow} />
+          <PauseTasks />
           <BoxTasks />
           <PharmacyRunTask />
           <LinkDraftTask />
-          <ProfilePauseCard />
           <CloudCopyTask />
           <ReminderOfferTask />
           <DataOfferTask />

@@ -18,6 +18,6 @@ export function StatusLine({ label, icon, tone }: BadgeProps) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   label: { flexShrink: 1 },
 });

@@ -13,12 +13,13 @@ import { selectToday } from '../../features/session/sessionSelectors';
 import { formatShortDate } from '../../shared/format/formatDate';
 import { Button } from '../../shared/ui/Button';
 import { ListRow } from '../../shared/ui/ListRow';
+import { TaskRow } from '../../shared/ui/TaskRow';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 
-type PauseRowProps = { pause: Pause; isEditable: boolean };
+type PauseRowProps = { pause: Pause; isEditable: boolean; isTask?: boolean };
 
 /** A pause's dates. Tapping edits them, and a pause in effect can be resumed. */
-export function PauseRow({ pause, isEditable }: PauseRowProps) {
+export function PauseRow({ pause, isEditable, isTask }: PauseRowProps) {
   const { t } = useTranslation('pauses');
   const navigation = useNavigation();
   const store = useAppStore();
@@ -36,25 +37,31 @@ export function PauseRow({ pause, isEditable }: PauseRowProps) {
     });
   }
 
+  const dates = pause.endDate
+    ? t('range', { start, end: formatShortDate(pause.endDate, today) })
+    : t('openRange', { start });
+  const action =
+    isEditable && isPausedOn(pause, today)
+      ? { label: t('resume'), onPress: resumeDoses }
+      : undefined;
+  const rowProps = {
+    icon: CirclePause,
+    tone: 'neutral',
+    title: t(pause.medicationId ? 'pausedOne' : 'pausedAll'),
+    onPress: isEditable ? () => setIsSheetOpen(true) : undefined,
+  } as const;
+
   return (
     <>
-      <ListRow
-        icon={CirclePause}
-        tone="neutral"
-        title={t(pause.medicationId ? 'pausedOne' : 'pausedAll')}
-        subtitle={
-          pause.endDate
-            ? t('range', { start, end: formatShortDate(pause.endDate, today) })
-            : t('openRange', { start })
-        }
-        onPress={isEditable ? () => setIsSheetOpen(true) : undefined}
-        actions={
-          isEditable &&
-          isPausedOn(pause, today) && (
-            <Button isSmall variant="secondary" label={t('resume')} onPress={resumeDoses} />
-          )
-        }
-      />
+      {isTask ? (
+        <TaskRow {...rowProps} message={dates} action={action} />
+      ) : (
+        <ListRow
+          {...rowProps}
+          subtitle={dates}
+          actions={action && <Button isSmall variant="secondary" {...action} />}
+        />
+      )}
       <PauseSheet isOpen={isSheetOpen} pause={pause} onClose={() => setIsSheetOpen(false)} />
     </>
   );

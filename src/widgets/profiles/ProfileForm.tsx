@@ -2,12 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { HuePicker } from './HuePicker';
 import { pickChangedFields } from '../../domain/collections';
 import { chooseProfileHue } from '../../domain/profiles/chooseProfileHue';
 import { PRIMARY_PROFILE_ID, type Profile } from '../../domain/profiles/profile';
+import { HUES } from '../../domain/records/fieldSchemas';
 import { getErrorMessage } from '../../features/actions/getErrorMessage';
 import { useAction } from '../../features/actions/useAction';
 import { createProfileFormSchema } from '../../features/profiles/createProfileFormSchema';
@@ -21,6 +20,7 @@ import { FormTextField } from '../../shared/forms/FormField';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
+import { SwatchPicker } from '../../shared/ui/SwatchPicker';
 import { useAppSelector } from '../../store/hooks';
 
 type ProfileFormProps = {
@@ -57,9 +57,6 @@ export function ProfileForm({ profile, onSaved }: ProfileFormProps) {
 
   return (
     <>
-      <View style={styles.preview}>
-        <ProfileAvatar profile={{ name: name.trim() || '?', hue }} size={72} />
-      </View>
       <FormTextField
         control={control}
         name="name"
@@ -68,11 +65,18 @@ export function ProfileForm({ profile, onSaved }: ProfileFormProps) {
         hint={profile?.id === PRIMARY_PROFILE_ID ? t('form.primaryHint') : undefined}
         autoCapitalize="words"
       />
-      <HuePicker value={hue} onChange={nextHue => setValue('hue', nextHue)} />
+      <SwatchPicker
+        label={t('form.hue')}
+        options={HUES.map(value => ({
+          value,
+          label: t(`hues.${value}`),
+          swatch: <ProfileAvatar profile={{ name, hue: value }} size={40} />,
+        }))}
+        value={hue}
+        onChange={nextHue => setValue('hue', nextHue)}
+      />
       {formState.errors.root && <Banner tone="danger" message={formState.errors.root.message} />}
       <Button label={t('common:actions.save')} isLoading={isPending} onPress={saveProfile} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ preview: { alignItems: 'center' } });

@@ -9,6 +9,7 @@ import { useAction } from '../../features/actions/useAction';
 import { deleteProfile } from '../../features/profiles/profileThunks';
 import type { ProfileOverview } from '../../features/profiles/selectProfileOverviews';
 import { joinDetails } from '../../shared/format/formatText';
+import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { Dialog } from '../../shared/ui/Dialog';
 import { ListRow } from '../../shared/ui/ListRow';
@@ -51,6 +52,11 @@ export function ProfileRow({
           t('status.medicationCount', { count: medicationCount }),
           isReadOnly && t('status.readOnly'),
         )}
+        trailing={
+          <AppText variant="bodyStrong" color="accent">
+            {t('editAction')}
+          </AppText>
+        }
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet isOpen={isSheetOpen} title={isReadOnly ? name : t('edit')} onClose={closeSheet}>

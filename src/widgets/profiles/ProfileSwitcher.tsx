@@ -10,7 +10,6 @@ import {
 } from '../../features/profiles/profileSelectors';
 import { selectProfileOverviews } from '../../features/profiles/selectProfileOverviews';
 import { minHeight, radius, spacing } from '../../shared/theme/scales';
-import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
@@ -18,8 +17,9 @@ import { PressableScale } from '../../shared/ui/PressableScale';
 import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
 import { useAppSelector } from '../../store/hooks';
 
-// Both limits leave room for the title that shares the header.
-const MAX_WIDTH_RATIO = 0.42;
+/** What a tab's title and the header's padding take of the window's width. */
+const TAB_TITLE_WIDTH = 172;
+const MIN_CHEVRON_WINDOW_WIDTH = 360;
 const MAX_FONT_SCALE = 1.3;
 
 type ProfileSwitcherProps = { variant: 'onBrand' | 'surface' };
@@ -29,14 +29,16 @@ export function ProfileSwitcher({ variant }: ProfileSwitcherProps) {
   const { t } = useTranslation('profiles', { keyPrefix: 'switcher' });
   const styles = useStyles();
   const { width } = useWindowDimensions();
-  const hasOwnLine = useIsLargeText() && variant === 'onBrand';
-  const maxWidth = hasOwnLine ? '100%' : width * MAX_WIDTH_RATIO;
+  // Home's header wraps, so there the name may take a whole line.
+  const maxWidth = variant === 'onBrand' ? '100%' : width - TAB_TITLE_WIDTH;
+  const hasChevron = variant === 'onBrand' || width >= MIN_CHEVRON_WINDOW_WIDTH;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeProfile = useAppSelector(selectActiveProfile);
   const hasSeveralProfiles = useAppSelector(selectHasSeveralProfiles);
   const hasAttentionElsewhere = useAppSelector(state =>
     selectProfileOverviews(state).some(
-      ({ profile, attentionCount }) => profile.id !== activeProfile.id && attentionCount > 0,
+      ({ profile, attentionSummaries }) =>
+        profile.id !== activeProfile.id && attentionSummaries.length > 0,
     ),
   );
   if (variant === 'surface' && !hasSeveralProfiles) {
@@ -62,7 +64,7 @@ export function ProfileSwitcher({ variant }: ProfileSwitcherProps) {
         >
           {name}
         </AppText>
-        <Icon icon={ChevronDown} color={color} size={18} />
+        {hasChevron && <Icon icon={ChevronDown} color={color} size={18} />}
         {hasAttentionElsewhere && <View style={styles.attentionDot} />}
       </PressableScale>
       <ProfileSwitcherSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

@@ -59,7 +59,8 @@ type ProfileOptionProps = { overview: ProfileOverview; isSelected: boolean; onPr
 function ProfileOption({ overview, isSelected, onPress }: ProfileOptionProps) {
   const { t } = useTranslation('profiles', { keyPrefix: 'status' });
   const styles = useStyles();
-  const { profile, medicationCount, attentionCount, isReadOnly } = overview;
+  const { profile, medicationCount, isReadOnly } = overview;
+  const attentionCount = overview.attentionSummaries.length;
   const status =
     medicationCount === 0
       ? t('medicationCount', { count: 0 })

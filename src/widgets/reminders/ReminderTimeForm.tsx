@@ -35,6 +35,12 @@ export function ReminderTimeForm({ reminderTime, onSaved }: ReminderTimeFormProp
     runAction(updateSettings(fields), { onSuccess: onSaved }),
   );
 
+  function applyHourStep(direction: 1 | -1) {
+    const fields = stepHour({ hour: hour.field.value, period: period.field.value }, direction);
+    hour.field.onChange(fields.hour);
+    period.field.onChange(fields.period);
+  }
+
   return (
     <>
       <FieldFrame errorMessage={(hour.fieldState.error ?? minute.fieldState.error)?.message}>
@@ -43,7 +49,7 @@ export function ReminderTimeForm({ reminderTime, onSaved }: ReminderTimeFormProp
             label={t('time.hour')}
             value={hour.field.value}
             hasError={hour.fieldState.invalid}
-            stepValue={stepHour}
+            onStep={applyHourStep}
             onChangeText={hour.field.onChange}
           />
           <AppText aria-hidden variant="figureLarge" color="textSecondary">
@@ -53,7 +59,7 @@ export function ReminderTimeForm({ reminderTime, onSaved }: ReminderTimeFormProp
             label={t('time.minute')}
             value={minute.field.value}
             hasError={minute.fieldState.invalid}
-            stepValue={stepMinute}
+            onStep={direction => minute.field.onChange(stepMinute(minute.field.value, direction))}
             onChangeText={minute.field.onChange}
           />
         </View>

@@ -11,14 +11,13 @@ type TimePartStepperProps = {
   label: string;
   value: string;
   hasError: boolean;
-  stepValue: (value: string, direction: 1 | -1) => string;
+  onStep: (direction: 1 | -1) => void;
   onChangeText: (text: string) => void;
 };
 
 /** The hour or minute of a time, which can be stepped or typed. */
-export function TimePartStepper({ label, stepValue, ...inputProps }: TimePartStepperProps) {
+export function TimePartStepper({ label, onStep, ...inputProps }: TimePartStepperProps) {
   const { t } = useTranslation();
-  const { value, onChangeText } = inputProps;
   return (
     <View style={styles.column}>
       <IconButton
@@ -26,7 +25,7 @@ export function TimePartStepper({ label, stepValue, ...inputProps }: TimePartSte
         icon={ChevronUp}
         variant="accent"
         label={t('actions.increase', { label })}
-        onPress={() => onChangeText(stepValue(value, 1))}
+        onPress={() => onStep(1)}
       />
       <PillInput
         {...inputProps}
@@ -43,7 +42,7 @@ export function TimePartStepper({ label, stepValue, ...inputProps }: TimePartSte
         icon={ChevronDown}
         variant="accent"
         label={t('actions.decrease', { label })}
-        onPress={() => onChangeText(stepValue(value, -1))}
+        onPress={() => onStep(-1)}
       />
     </View>
   );

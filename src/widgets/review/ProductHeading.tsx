@@ -13,10 +13,7 @@ import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
 
 type ProductHeadingProps = { context: ReviewContext; onChange: () => void };
 
-export function ProductHeading({
-  context: { summary },
-  onChange,
-}: ProductHeadingProps) {
+export function ProductHeading({ context: { summary }, onChange }: ProductHeadingProps) {
   const { t } = useTranslation('review', { keyPrefix: 'medication' });
   const isLargeText = useIsLargeText();
   const [name, ingredient, dosageForm] = useWatch({

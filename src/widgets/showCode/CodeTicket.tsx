@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeGate } from './CodeGate';
+import { CodeText } from './CodeText';
 import { Ticket } from './Ticket';
 import type { Medication } from '../../domain/medications/medication';
 import type { UsableScript } from '../../domain/scripts/scriptQueries';
@@ -50,9 +51,7 @@ export function CodeTicket({ medication, script, isBrightened }: CodeTicketProps
             value={script.code}
             label={t('qrLabel', { name: formatMedicationName(medication) })}
           />
-          <AppText selectable variant="code" align="center">
-            {script.code}
-          </AppText>
+          <CodeText code={script.code} />
         </CodeGate>
         <View style={styles.stats}>
           <StatRow

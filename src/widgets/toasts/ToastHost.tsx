@@ -3,14 +3,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAction } from '../../features/actions/useAction';
 import { selectIsLocked } from '../../features/lock/lockSelectors';
 import { undoChanges } from '../../features/records/undoChanges';
-import { minHeight, radius, spacing } from '../../shared/theme/scales';
+import { getMaxFontScale, minHeight, radius, spacing } from '../../shared/theme/scales';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
@@ -34,6 +34,7 @@ function ToastView({ toast: { message, isError, undoableChanges } }: ToastViewPr
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const { runAction } = useAction();
   const dismissToast = () => dispatch(toastDismissed());
@@ -45,10 +46,10 @@ function ToastView({ toast: { message, isError, undoableChanges } }: ToastViewPr
     return () => clearTimeout(timer);
   }, [dispatch, durationMs]);
 
-  // The top is clear of the keyboard. The bottom offset clears the tab bar and pinned buttons.
+  // The top offset clears the header's Back button, and the bottom one the tab bar and pinned buttons.
   const position =
     isError || Keyboard.isVisible()
-      ? { top: insets.top + spacing.sm }
+      ? { top: insets.top + minHeight.row * Math.min(fontScale, getMaxFontScale('heading')) }
       : { bottom: insets.bottom + minHeight.button + spacing.xxl };
 
   return (

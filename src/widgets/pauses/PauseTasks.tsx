@@ -9,33 +9,30 @@ import {
   selectActiveProfileId,
   selectIsActiveProfileReadOnly,
 } from '../../features/profiles/profileSelectors';
-import { ListRow } from '../../shared/ui/ListRow';
-import { RowGroup } from '../../shared/ui/RowGroup';
+import { TaskRow } from '../../shared/ui/TaskRow';
 import { useAppSelector } from '../../store/hooks';
 
-export function ProfilePauseCard() {
+export function PauseTasks() {
   const { t } = useTranslation('medicationList', { keyPrefix: 'pauseReview' });
   const navigation = useNavigation();
   const profileId = useAppSelector(selectActiveProfileId);
   const isReviewDue = useAppSelector(selectIsPauseReviewDue);
   const pauses = useAppSelector(selectProfilePauses);
   const isReadOnly = useAppSelector(selectIsActiveProfileReadOnly);
-  if (pauses.length === 0 && !isReviewDue) {
-    return null;
-  }
   return (
-    <RowGroup>
+    <>
       {isReviewDue && (
-        <ListRow
+        <TaskRow
+          tone="accent"
           icon={ListChecks}
           title={t('title')}
-          subtitle={t('offer')}
+          message={t('offer')}
           onPress={() => navigation.navigate('PauseReview', { profileId })}
         />
       )}
       {pauses.map(pause => (
-        <PauseRow key={pause.id} pause={pause} isEditable={!isReadOnly} />
+        <PauseRow isTask key={pause.id} pause={pause} isEditable={!isReadOnly} />
       ))}
-    </RowGroup>
+    </>
   );
 }
