@@ -21,7 +21,7 @@ test('a user at the free limit subscribes and keeps the fourth medication', asyn
 
 test('a new carer subscribes, adds a profile and switches back', async ({ page }) => {
   await openPreview(page, { scenario: 'freeLimit' });
-  await pressButton(page, /^Switch profile/);
+  await pressButton(page, /Switch profile/);
   await pressButton(page, 'Manage profiles');
 
   await pressButton(page, 'Add a profile');
@@ -31,7 +31,7 @@ test('a new carer subscribes, adds a profile and switches back', async ({ page }
   await pressButton(page, 'Back');
   await expectText(page, 'Add your first medicine');
 
-  await pressButton(page, /^Switch profile/);
+  await pressButton(page, /Switch profile/);
   await page.getByRole('radio', { name: /^Me 2 need attention/ }).click();
   await expectText(page, 'Atorvastatin');
 });

@@ -79,7 +79,7 @@ defineState('detail-owing', async page => {
 
 defineState('detail-read-only', async page => {
   await openPreview(page, { scenario: 'lapsedSubscription' });
-  await pressButton(page, /^Switch profile/);
+  await pressButton(page, /Switch profile/);
   await chooseOption(page, 'Mum');
   await pressButton(page, /^Apixaban/);
   await expectText(page, 'This profile is read-only');

@@ -9,7 +9,7 @@ const LONG_NAME =
 
 async function openProfiles(page: Page, scenario: ScenarioName): Promise<void> {
   await openPreview(page, { scenario });
-  await pressButton(page, /^Switch profile/);
+  await pressButton(page, /Switch profile/);
   await pressButton(page, 'Manage profiles');
   await expectText(page, 'of 5 profiles');
 }
@@ -23,7 +23,7 @@ async function addProfile(page: Page, name: string): Promise<void> {
 
 defineState('profile-switcher', async page => {
   await openPreview(page, { scenario: 'subscribedCarer' });
-  await pressButton(page, /^Switch profile/);
+  await pressButton(page, /Switch profile/);
   await expectText(page, 'Whose medicines?');
 });
 
@@ -36,7 +36,7 @@ defineState('profile-switcher-long-name', async page => {
 
 defineState('home-read-only', async page => {
   await openPreview(page, { scenario: 'lapsedSubscription' });
-  await pressButton(page, /^Switch profile/);
+  await pressButton(page, /Switch profile/);
   await page.getByRole('radio', { name: /^Mum/ }).click();
   await expectText(page, 'This profile is read-only');
 });

@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { createSampleCode } from '../../dev/samples/createSampleCode';
 import type { MedicationOptions } from '../../dev/samples/drafts';
-import { addSampleMedication } from '../../dev/samples/sampleThunks';
+import {
+  addSampleMedication,
+  addSampleProfile,
+  setEntitlement,
+} from '../../dev/samples/sampleThunks';
 import { toQuantity } from '../../src/domain/quantity/quantity';
 import { addOwing } from '../../src/features/stock/stockThunks';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
@@ -73,5 +77,19 @@ describe('an error toast', () => {
     await pressButton('Not now');
 
     expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
+  });
+});
+
+describe('Review for a read-only profile', () => {
+  it('says so before the form is filled', async () => {
+    await device.dispatch(setEntitlement(device.services, 'subscribed'));
+    await device.dispatch(addSampleProfile('Mum', 'orange'));
+    await device.dispatch(setEntitlement(device.services, 'free'));
+    await renderApp(device.services);
+
+    await pressButton(/^Type it in/);
+
+    await screen.findByLabelText('Name');
+    expect(screen.getByText('This profile is read-only')).toBeVisible();
   });
 });

@@ -79,7 +79,7 @@ describe('lock', () => {
 
   it('exposes only the Unlock button to screen readers while a sheet is open', async () => {
     await renderApp(services);
-    await pressButton(/^Switch profile/);
+    await pressButton(/Switch profile/);
 
     await resumeLocked();
 
@@ -129,7 +129,7 @@ describe('lock', () => {
 
   it('keeps a form in progress', async () => {
     await renderApp(services);
-    await pressButton(/^Switch profile/);
+    await pressButton(/Switch profile/);
     await pressButton('Manage profiles');
     await pressButton(/^Me/);
     await fillField('Name', 'Margaret');

@@ -41,7 +41,7 @@ describe('a share that is saved over a form', () => {
     ],
     ['the count of all', 'Metformin 500 mg', [/^Count all medicines/]],
     ['a sync key', 'Sync key', ['Settings', /^Cloud sync/, /^Join my other device/]],
-    ['a profile', 'Name', [/^Switch profile/, /^Manage profiles/, /^Add a profile/]],
+    ['a profile', 'Name', [/Switch profile/, /^Manage profiles/, /^Add a profile/]],
     ['the lead days', 'Days before', ['Settings', /^When to reorder/]],
     ['the reminder time', 'Hour', ['Settings', /^Reminder time/]],
     ['Delete all', 'Type DELETE to confirm', ['Settings', /^Delete all/]],

@@ -81,6 +81,7 @@ describe('Delete all', () => {
     const { sync } = await confirmDeletion(services => (services.sync.driveState = 'unavailable'));
     sync.driveState = 'available';
 
+    await pressButton('The cloud copy is still there');
     await pressButton('Try again');
 
     expect(sync.drive.listFileNames()).toEqual([]);

@@ -23,6 +23,7 @@ import { Dialog } from '../../shared/ui/Dialog';
 import { Screen } from '../../shared/ui/Screen';
 import { useAppStore } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
+import { ReadOnlyBanner } from '../../widgets/profiles/ReadOnlyBanner';
 import { DetailsSection } from '../../widgets/review/DetailsSection';
 import { DoseSection } from '../../widgets/review/DoseSection';
 import { MedicationSection } from '../../widgets/review/MedicationSection';
@@ -182,6 +183,7 @@ function ReviewForm({
           />
         }
       >
+        <ReadOnlyBanner profileId={context.profileId} />
         {imported && (
           <Banner
             tone={imported.hasParseFailed ? 'warning' : 'accent'}

@@ -4,37 +4,38 @@ import Luggage from 'lucide-react-native/icons/luggage';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 
-import { selectArchivedSummaries } from '../../features/medications/medicationSelectors';
+import {
+  selectActiveSummaries,
+  selectArchivedSummaries,
+} from '../../features/medications/medicationSelectors';
 import { selectPharmacyRun } from '../../features/pharmacyRun/pharmacyRunSelectors';
 import { selectIsActiveProfileReadOnly } from '../../features/profiles/profileSelectors';
-import { selectCurrentTrips } from '../../features/trip/tripSelectors';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { useAppSelector } from '../../store/hooks';
 import { PauseProfileRow } from '../pauses/PauseProfileRow';
 import { CountAllRow } from '../stock/CountAllRow';
-import { SavedTripRow } from '../trip/SavedTripRow';
 
 type HomeToolRowsProps = { hasMedications: boolean };
 
-/** The rows after the last card. */
+/** The rows after the last medication. */
 export function HomeToolRows({ hasMedications }: HomeToolRowsProps) {
   const { t } = useTranslation(['home', 'pharmacyRun']);
-  const isPharmacyRunDue = useAppSelector(selectPharmacyRun).dueItems.length > 0;
   const navigation = useNavigation();
   const archivedCount = useAppSelector(state => selectArchivedSummaries(state).length);
   const isReadOnly = useAppSelector(selectIsActiveProfileReadOnly);
-  const trips = useAppSelector(selectCurrentTrips);
-  if (!hasMedications && archivedCount === 0 && trips.length === 0) {
+  // The run covers every profile, and is a task while anything is due.
+  const hasIdleRun = useAppSelector(
+    state =>
+      selectActiveSummaries(state).length > 0 && selectPharmacyRun(state).dueItems.length === 0,
+  );
+  if (!hasMedications && !hasIdleRun && archivedCount === 0) {
     return null;
   }
 
   return (
     <RowGroup>
       {hasMedications && !isReadOnly && <CountAllRow />}
-      {trips.map(trip => (
-        <SavedTripRow key={trip.id} trip={trip} />
-      ))}
       {hasMedications && (
         <ListRow
           icon={Luggage}
@@ -44,7 +45,7 @@ export function HomeToolRows({ hasMedications }: HomeToolRowsProps) {
         />
       )}
       {hasMedications && <PauseProfileRow />}
-      {hasMedications && !isPharmacyRunDue && (
+      {hasIdleRun && (
         <ListRow
           icon={ShoppingBag}
           title={t('pharmacyRun:tileTitle')}

@@ -8,6 +8,7 @@ import { CollectOwingButton } from './CollectOwingButton';
 import { listRowActions, type RowAction, VIEWING_ACTIONS } from './listRowActions';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { findUrgentTripTask } from '../../domain/trip/tripTask';
 import { useAction } from '../../features/actions/useAction';
 import { archiveMedication, deferRenewal } from '../../features/medications/medicationThunks';
 import { selectIsProfileReadOnly } from '../../features/profiles/profileSelectors';
@@ -44,6 +45,7 @@ export function MedicationRowActions({ summary, today }: MedicationRowActionsPro
       missedDose,
       openOwings: [owing],
     } = summary;
+    const tripTask = findUrgentTripTask(summary.tripTasks, today);
     switch (action) {
       case 'collected':
         return renderButton(t('shortage:actions.collected'), () =>
@@ -73,7 +75,12 @@ export function MedicationRowActions({ summary, today }: MedicationRowActionsPro
           navigation.navigate('Add', { medicationId }),
         );
       case 'openTrip':
-        return renderButton(t('actions.openTrip'), () => navigation.navigate('Trip'));
+        return (
+          tripTask &&
+          renderButton(t('actions.openTrip'), () =>
+            navigation.navigate('Trip', { tripId: tripTask.trip.id }),
+          )
+        );
       case 'collectOwing':
         return owing && <CollectOwingButton summary={summary} owing={owing} today={today} />;
       case 'deferRenewal':

@@ -18,7 +18,7 @@ import { StatusLine } from '../medication/StatusLine';
 const AVATAR_SIZE = 40;
 const AVATAR_COLUMN_WIDTH = AVATAR_SIZE + spacing.md;
 /** With less room beside them, the actions move below the statuses. */
-const MIN_STATUS_WIDTH = 116;
+const MIN_STATUS_WIDTH = 106;
 const MIN_INDENTED_WINDOW_WIDTH = 360;
 
 type MedicationSummaryRowProps = {
@@ -64,7 +64,7 @@ function MedicationSummaryRowView({
               maxWidth={width - 2 * (spacing.md + spacing.lg) - indent}
               style={styles.growing}
             >
-              {title.replace(/(\d) /g, '$1\u00A0')}
+              {title}
             </WholeWordText>
             <View style={styles.headline}>
               {headline.qualifier ? (
@@ -88,11 +88,7 @@ function MedicationSummaryRowView({
         </View>
       </PressableScale>
       <View style={[styles.footer, width >= MIN_INDENTED_WINDOW_WIDTH && { paddingLeft: indent }]}>
-        {/* The sentence above already includes the statuses. */}
-        <View
-          aria-hidden
-          style={[styles.statuses, { minWidth: MIN_STATUS_WIDTH * Math.min(fontScale, 2) }]}
-        >
+        <View style={[styles.statuses, { minWidth: MIN_STATUS_WIDTH * Math.min(fontScale, 2) }]}>
           {badges.map(badge => (
             <StatusLine key={badge.label} {...badge} />
           ))}

@@ -16,6 +16,7 @@ import { ReminderFailureBanner } from '../reminders/ReminderFailureBanner';
 import { ReminderOfferTask } from '../reminders/ReminderOfferTask';
 import { FutureEntriesTask } from '../stock/FutureEntriesTask';
 import { SyncProblemTask } from '../sync/SyncProblemTask';
+import { TripTasks } from '../trip/TripTasks';
 
 /** Home's tasks, most urgent first. To add one, add a component that renders a `TaskRow` or nothing. */
 export function TaskCard() {
@@ -33,6 +34,7 @@ export function TaskCard() {
           <BoxTasks />
           <PharmacyRunTask />
           <LinkDraftTask />
+          <TripTasks />
           <CloudCopyTask />
           <ReminderOfferTask />
           <DataOfferTask />

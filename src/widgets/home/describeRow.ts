@@ -40,7 +40,8 @@ function formatScriptLine(
 /** The text of a medication's row on Home. `sentence` is its accessible name. */
 export function describeRow(summary: MedicationSummary, today: CalendarDate) {
   const { medication, regimen, timeline, missedDose, forecast } = summary;
-  const title = formatMedicationName(medication);
+  // A no-break space keeps each number with its unit.
+  const strength = medication.strength.replace(/(\d) /g, '$1\u00A0');
   const headline = getHeadline(summary);
   const badges = listBadges(summary, today);
   const dates = listDateStats(summary, today).map(formatStat);
@@ -50,7 +51,7 @@ export function describeRow(summary: MedicationSummary, today: CalendarDate) {
   const useBy = formatUseBy(summary, today);
 
   return {
-    title,
+    title: formatMedicationName({ name: medication.name, strength }),
     headline,
     badges: badges.filter(badge => !badge.isAdvanceNotice || summary.attentionReasons.length === 0),
     lines: [
@@ -59,7 +60,7 @@ export function describeRow(summary: MedicationSummary, today: CalendarDate) {
       scriptLine,
     ].filter(Boolean),
     sentence: [
-      title,
+      formatMedicationName(medication),
       formatHeadline(headline),
       ...badges.map(badge => badge.label),
       ...dates,

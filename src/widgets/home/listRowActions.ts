@@ -48,6 +48,8 @@ function listAttentionActions(summary: MedicationSummary, today: CalendarDate): 
       return ['count'];
     case 'reorder':
       return [REORDER_ACTIONS[getScriptReadiness(summary)] ?? 'collected'];
+    case 'trip':
+      return ['openTrip'];
     case 'owing':
       return ['collectOwing'];
     case 'expiry':

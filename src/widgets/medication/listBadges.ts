@@ -93,7 +93,14 @@ const getCollectBadge: BadgeRule = ({ forecast, collectBy }, today) => {
 const getTripBadge: BadgeRule = ({ tripTasks, attentionReasons }, today) => {
   const task = findUrgentTripTask(tripTasks, today);
   const tone = attentionReasons.includes('trip') ? 'warning' : 'neutral';
-  return task && { label: formatTripTask(task, today), icon: Luggage, tone };
+  return (
+    task && {
+      label: formatTripTask(task, today),
+      icon: Luggage,
+      tone,
+      isAdvanceNotice: tone === 'neutral',
+    }
+  );
 };
 
 const getOwingBadge: BadgeRule = ({ medication, openOwings }) => {

@@ -6,24 +6,29 @@ import type { Trip } from '../../domain/trip/trip';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { describeTripStatus } from '../../features/trip/describeTrip';
 import { formatTripDates } from '../../features/trip/formatTrip';
+import { selectCurrentTrips } from '../../features/trip/tripSelectors';
 import { useTripItems } from '../../features/trip/useTripItems';
-import { ListRow } from '../../shared/ui/ListRow';
+import { TaskRow } from '../../shared/ui/TaskRow';
 import { useAppSelector } from '../../store/hooks';
 
-type SavedTripRowProps = { trip: Trip };
+export function TripTasks() {
+  return useAppSelector(selectCurrentTrips).map(trip => <TripRow key={trip.id} trip={trip} />);
+}
+
+type TripRowProps = { trip: Trip };
 
 /** A trip that has not ended, with the headline of its plan. */
-export function SavedTripRow({ trip }: SavedTripRowProps) {
+function TripRow({ trip }: TripRowProps) {
   const { t } = useTranslation('trip');
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const { tone, title } = describeTripStatus(useTripItems(trip), trip, today);
   return (
-    <ListRow
+    <TaskRow
       icon={PlaneTakeoff}
       tone={tone}
       title={t('rowTitle', { dates: formatTripDates(trip, today) })}
-      subtitle={title}
+      message={title}
       onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
     />
   );
