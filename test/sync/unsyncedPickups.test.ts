@@ -82,6 +82,36 @@ describe('a pickup on a device that missed earlier ones', () => {
   });
 });
 
+describe('weekly pickups', () => {
+  it.each([
+    { phoneDays: [0], tabletDays: [7], expectedDays: [0, 7] },
+    { phoneDays: [0], tabletDays: [3], expectedDays: [0] },
+    { phoneDays: [0, 7, 14], tabletDays: [21], expectedDays: [0, 7, 14, 21] },
+    { phoneDays: [0, 7, 14], tabletDays: [15], expectedDays: [0, 7, 14] },
+    { phoneDays: [0, 14], tabletDays: [7, 21], expectedDays: [0, 7, 14, 21] },
+    { phoneDays: [0, 7, 14], tabletDays: [7, 14, 21], expectedDays: [0, 7, 14, 21] },
+  ])(
+    'on days $phoneDays and $tabletDays merge to $expectedDays',
+    async ({ phoneDays, tabletDays, expectedDays }) => {
+      await recordPickups(phone, phoneDays, 7);
+      await recordPickups(tablet, tabletDays, 7);
+      await syncBoth();
+
+      expect(listEvents('pickup').map(({ date }) => date)).toEqual(
+        expectedDays.map(day => getDay(day)),
+      );
+    },
+  );
+
+  it('are not assumed of a monthly supply that is mostly owed', async () => {
+    await recordPickups(phone, [0], 7, 23);
+    await recordPickups(tablet, [7], 7, 23);
+    await syncBoth();
+
+    expect(listEvents('pickup')).toHaveLength(1);
+  });
+});
+
 describe('an owing added without a pickup', () => {
   const addTenOwing = (device: TestDevice) => device.dispatch(addOwing(id, toQuantity(10)));
 

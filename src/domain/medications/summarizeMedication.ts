@@ -80,7 +80,7 @@ export function summarizeMedication(
   const pauses = records.pauses.filter(
     pause => pause.medicationId === null || pause.medicationId === medication.id,
   );
-  const stock = normalizeStock(events, records.owings);
+  const stock = normalizeStock(events, records.owings, schedules);
   const { stockEvents, copyIds } = stock;
   const cells = listFilledCells(records.fills, medication.id, stockEvents);
   const result = forecastMedication(

@@ -48,7 +48,7 @@ function mergePickups(group: PickupGroup): Pickup {
 export function normalizeStock(
   storedEvents: readonly StockEvent[],
   storedOwings: readonly Owing[],
-  schedules: readonly Schedule[] = [],
+  schedules: readonly Schedule[],
 ): NormalizedStock {
   const events = orderStockEvents(storedEvents);
   const pickupGroups = groupPickups(
