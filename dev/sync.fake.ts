@@ -16,6 +16,7 @@ export const FAKE_SYNC_DIRECTORY: SyncDirectory = { handle: 'fake-drive', name: 
 
 export class FakeSyncService implements SyncService {
   pickOutcome: 'picked' | 'cancelled' = 'picked';
+  isDirectoryLocal = false;
   driveState: 'available' | 'unavailable' | 'accessRevoked' | 'driveFull' = 'available';
   /** A change of this field puts another device's file, encrypted with `SAMPLE_SYNC_KEY`, on the drive. */
   otherDeviceFile: 'none' | SampleSyncFileState = 'none';
@@ -35,6 +36,10 @@ export class FakeSyncService implements SyncService {
       this.driveState = 'available';
     }
     return FAKE_SYNC_DIRECTORY;
+  }
+
+  async isLocalDirectory() {
+    return this.isDirectoryLocal;
   }
 
   async listFileNames() {

@@ -26,5 +26,6 @@ export const PANEL_OPTIONS = {
   'biometrics.result': ['success', 'cancelled', 'failed'],
   'reminders.permissionState': ['undetermined', 'granted', 'denied'],
   'sql.isDiskFull': BOOLEANS,
+  'sync.isDirectoryLocal': BOOLEANS,
   'sync.driveState': ['available', 'unavailable', 'accessRevoked', 'driveFull'],
 };

@@ -7,7 +7,7 @@ import { joinSampleDevice, openJoinStep, openSyncScreen, simulateCloudCopyRemova
 
 async function joinAndSetFake(
   page: Page,
-  fields: Partial<Pick<FakeSyncService, 'driveState' | 'otherDeviceFile'>>,
+  fields: Partial<Pick<FakeSyncService, 'driveState' | 'isDirectoryLocal' | 'otherDeviceFile'>>,
 ): Promise<void> {
   await joinSampleDevice(page);
   await page.evaluate(values => {
@@ -24,6 +24,18 @@ defineState('sync-directory-empty', async page => {
   await openSyncScreen(page);
   await pressButton(page, 'Join my other device');
   await expectText(page, 'no Daysworth files yet');
+});
+
+defineState('sync-directory-local', async page => {
+  await openSyncScreen(page, { 'sync.isDirectoryLocal': 'true' });
+  await pressButton(page, 'Choose a folder');
+  await expectText(page, 'That folder is only on this phone');
+});
+
+defineState('sync-on-local', async page => {
+  await joinAndSetFake(page, { isDirectoryLocal: true });
+  await pressButton(page, 'Sync now');
+  await expectText(page, 'This is not a backup');
 });
 
 defineState('sync-key', async page => {

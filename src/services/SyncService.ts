@@ -18,6 +18,8 @@ export class SyncTransportError extends Error {
 export interface SyncService {
   /** Resolves null if the user cancels. */
   pickDirectory(): Promise<SyncDirectory | null>;
+  /** True for the device's own storage, which no drive uploads. */
+  isLocalDirectory(directory: SyncDirectory): Promise<boolean>;
   listFileNames(directory: SyncDirectory): Promise<string[]>;
   readFile(directory: SyncDirectory, fileName: string, maxBytes: number): Promise<Uint8Array>;
   /** Creates or replaces the file. */

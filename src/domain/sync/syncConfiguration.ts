@@ -6,6 +6,8 @@ import { timestampSchema } from '../records/fieldSchemas';
 export const syncConfigurationSchema = z.object({
   id: z.literal('sync'),
   directory: z.object({ handle: z.string(), name: z.string() }),
+  /** The directory is on the device's own storage, so it is no backup. Each sync checks it again. */
+  isDirectoryLocal: z.boolean(),
   syncKey: z.string(),
   lastSyncedAt: timestampSchema.nullable(),
   otherDeviceCount: z.int().min(0),

@@ -49,6 +49,7 @@ const ADDED_FIELDS: Partial<Record<TableName, OutdatedValue>> = {
   pauses: { resumedAt: null, isReviewed: false },
   schedules: { asNeededAmount: null, standbyIds: [] },
   scripts: { supplyIntervalDays: null, locationSavedAt: 0 },
+  syncConfigurations: { isDirectoryLocal: false },
 };
 
 /** The changes that depend on a record's contents. */

@@ -4,7 +4,7 @@ import { isBackupOverdue } from '../../domain/backup/isBackupOverdue';
 import type { RootState } from '../../store/types';
 import { selectToday } from '../session/sessionSelectors';
 import { selectDeviceSettings } from '../settings/settingsSelectors';
-import { selectSyncConfiguration } from '../sync/syncSelectors';
+import { selectIsSyncedToCloud } from '../sync/syncSelectors';
 
 export const selectHasAnyMedication = (state: RootState) =>
   Object.keys(state.records.medications).length > 0;
@@ -18,12 +18,12 @@ export const selectLastBackupDate = (state: RootState) =>
 export const selectShouldOfferBackup = createSelector(
   [
     selectDeviceSettings,
-    selectSyncConfiguration,
+    selectIsSyncedToCloud,
     (state: RootState) => state.records.medications,
     selectToday,
   ],
-  (settings, syncConfiguration, medicationsByProfileId, today) =>
-    !syncConfiguration &&
+  (settings, isSyncedToCloud, medicationsByProfileId, today) =>
+    !isSyncedToCloud &&
     !settings.hasDismissedBackupOffer &&
     isBackupOverdue(settings, Object.values(medicationsByProfileId).flat(), today),
 );

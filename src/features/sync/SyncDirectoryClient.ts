@@ -38,6 +38,10 @@ export class SyncDirectoryClient {
     this.pendingWrites = getSyncSession(database).pendingWrites;
   }
 
+  isLocalDirectory(): Promise<boolean> {
+    return awaitDriveResult(this.service.isLocalDirectory(this.directory));
+  }
+
   listFileNames(): Promise<string[]> {
     return awaitDriveResult(this.service.listFileNames(this.directory));
   }

@@ -52,11 +52,13 @@ function exchangeRecords(
 
     assertSessionActive(session);
     const fingerprint = await uploadRecords(context, uploadedFingerprint);
+    const isDirectoryLocal = await client.isLocalDirectory();
 
     assertSessionActive(session);
     const [failure = null] = download.failures;
     await dispatch(
       updateSyncConfiguration({
+        isDirectoryLocal,
         lastSyncedAt: failure ? lastSyncedAt : clock.getNow().getTime(),
         otherDeviceCount: download.fileCount,
         mergedChunkIds: download.chunkIds,

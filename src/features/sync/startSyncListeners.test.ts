@@ -8,6 +8,7 @@ import { selectAllSummaries } from '../medications/medicationSelectors';
 
 const SERVICE_METHOD_NAMES = [
   'pickDirectory',
+  'isLocalDirectory',
   'listFileNames',
   'readFile',
   'writeFile',

@@ -10,6 +10,10 @@ import { selectToday } from '../session/sessionSelectors';
 export const selectSyncConfiguration = (state: RootState) =>
   listOwnedRecords(state.records, 'syncConfigurations', ROOT_OWNER_ID)[0] ?? null;
 
+/** True if sync keeps a copy of the records outside this device. */
+export const selectIsSyncedToCloud = (state: RootState) =>
+  selectSyncConfiguration(state)?.isDirectoryLocal === false;
+
 export const selectIsSyncing = (state: RootState) => state.sync.isSyncing;
 export const selectSyncFailure = (state: RootState) => state.sync.failure;
 

@@ -18,8 +18,8 @@ import type { AppThunk, Dependencies } from '../../store/types';
 import { importRecords } from '../records/commitChanges';
 
 export type SyncSetupResult =
-  | { status: 'cancelled' | 'enabled' | 'directoryEmpty' }
-  | { status: 'keyRequired'; directory: SyncDirectory };
+  | { status: 'cancelled' | 'enabled' | 'directoryEmpty' | 'cloudDirectoryRequired' }
+  | { status: 'keyRequired' | 'directoryLocal'; directory: SyncDirectory };
 
 /** It has no timeout, because it waits for the user. */
 function pickDirectory({ sync }: Dependencies): Promise<SyncDirectory | null> {
@@ -48,10 +48,13 @@ export function enableSync(
   planRecords: (database: Database, context: ImportContext) => StoredRecord[] = () => [],
 ): AppThunk {
   return async (dispatch, _getState, dependencies) => {
+    const client = new SyncDirectoryClient(dependencies, directory);
+    const isDirectoryLocal = await client.isLocalDirectory();
     await createOwnFile(dependencies, directory, syncKey);
     const change = putRecord('syncConfigurations', {
       id: 'sync',
       directory,
+      isDirectoryLocal,
       syncKey,
       lastSyncedAt: null,
       otherDeviceCount: 0,
@@ -68,14 +71,15 @@ export function enableSync(
   };
 }
 
-function enableSyncWithNewKey(directory: SyncDirectory): AppThunk {
+export function enableSyncWithNewKey(directory: SyncDirectory): AppThunk {
   return (dispatch, _getState, { random }) =>
     dispatch(enableSync(directory, createSyncKey(random.getRandomBytes(SYNC_KEY_RANDOM_LENGTH))));
 }
 
 /**
  * Asks for a directory, and turns sync on if this is the first device in it. With `intent` "join" it
- * never creates a key: the drive may not have delivered the first device's file yet.
+ * never creates a key: the drive may not have delivered the first device's file yet. A directory
+ * on the device's own storage needs the user's confirmation.
  */
 export function beginSyncSetup(intent: 'create' | 'join'): AppThunk<Promise<SyncSetupResult>> {
   return async (dispatch, _getState, dependencies) => {
@@ -88,16 +92,20 @@ export function beginSyncSetup(intent: 'create' | 'join'): AppThunk<Promise<Sync
       if ((await client.listOtherDeviceFileNames()).length > 0) {
         return { status: 'keyRequired', directory };
       }
-      if (intent === 'create') {
-        await dispatch(enableSyncWithNewKey(directory));
-        return { status: 'enabled' };
+      const isLocal = await client.isLocalDirectory();
+      if (intent === 'join') {
+        dispatch(releaseUnusedDirectory(directory));
+        return { status: isLocal ? 'cloudDirectoryRequired' : 'directoryEmpty' };
       }
+      if (isLocal) {
+        return { status: 'directoryLocal', directory };
+      }
+      await dispatch(enableSyncWithNewKey(directory));
+      return { status: 'enabled' };
     } catch (error) {
       dispatch(releaseUnusedDirectory(directory));
       throw error;
     }
-    dispatch(releaseUnusedDirectory(directory));
-    return { status: 'directoryEmpty' };
   };
 }
 

@@ -44,6 +44,8 @@ async function pickSyncDirectory(): Promise<SyncDirectory | null> {
 export function createSyncService(): SyncService {
   return {
     pickDirectory: () => pickSyncDirectory().catch(throwTransportError),
+    isLocalDirectory: ({ handle }) =>
+      NativeSyncDirectory.isLocalDirectory(handle).catch(throwTransportError),
     listFileNames: ({ handle }) =>
       NativeSyncDirectory.listFileNames(handle).catch(throwTransportError),
     readFile: ({ handle }, fileName, maxBytes) =>

@@ -6,7 +6,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { describeSetupError } from './describeSync';
+import { describeDrives, describeSetupError } from './describeSync';
+import { LocalDirectoryDialog } from './LocalDirectoryDialog';
 import { SyncArtwork } from './SyncArtwork';
 import { useAction } from '../../features/actions/useAction';
 import { beginSyncSetup, type SyncSetupResult } from '../../features/sync/syncSetupThunks';
@@ -39,20 +40,25 @@ export function SyncIntroStep({ isJoining, onEnabled, onKeyRequired }: SyncIntro
   const isLargeText = useIsLargeText();
   const [intent, setIntent] = useState<'create' | 'join'>('create');
   const [errorMessage, setErrorMessage] = useState<string>();
+  const [localDirectory, setLocalDirectory] = useState<SyncDirectory | null>(null);
+  const drives = describeDrives();
 
   function showResult(result: SyncSetupResult) {
     if (result.status === 'enabled') {
       onEnabled();
     } else if (result.status === 'keyRequired') {
       onKeyRequired(result.directory);
-    } else if (result.status === 'directoryEmpty') {
-      setErrorMessage(t('intro.directoryEmpty'));
+    } else if (result.status === 'directoryLocal') {
+      setLocalDirectory(result.directory);
+    } else if (result.status !== 'cancelled') {
+      setErrorMessage(t(`intro.${result.status}`, { drives }));
     }
   }
 
   function beginSetup(chosenIntent: typeof intent) {
     setIntent(chosenIntent);
     setErrorMessage(undefined);
+    setLocalDirectory(null);
     runAction(beginSyncSetup(chosenIntent), {
       onSuccess: showResult,
       onError: error => setErrorMessage(describeSetupError(error)),
@@ -97,11 +103,19 @@ export function SyncIntroStep({ isJoining, onEnabled, onKeyRequired }: SyncIntro
             icon={icon}
             tone={tone}
             title={t(`intro.${name}.title`)}
-            subtitle={t(`intro.${name}.message`)}
+            subtitle={t(`intro.${name}.message`, { drives })}
           />
         ))}
       </RowGroup>
       {isLargeText && !isJoining && joinButton}
+      {localDirectory && (
+        <LocalDirectoryDialog
+          directory={localDirectory}
+          onChooseAgain={() => beginSetup('create')}
+          onEnabled={onEnabled}
+          onClose={() => setLocalDirectory(null)}
+        />
+      )}
     </Screen>
   );
 }

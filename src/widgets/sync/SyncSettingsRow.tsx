@@ -16,10 +16,14 @@ export function SyncSettingsRow() {
   const today = useAppSelector(selectToday);
   const configuration = useAppSelector(selectSyncConfiguration);
   const failure = useAppSelector(selectSyncFailure);
+  const hasWarning = failure !== null || configuration?.isDirectoryLocal;
 
   function describeStatus(): string {
     if (!configuration) {
       return t('status.off');
+    }
+    if (configuration.isDirectoryLocal && !failure) {
+      return t('status.local.summary');
     }
     const lastSync = describeLastSync(configuration.lastSyncedAt, today);
     return failure
@@ -29,8 +33,8 @@ export function SyncSettingsRow() {
 
   return (
     <ListRow
-      icon={failure ? CloudAlert : Cloud}
-      tone={failure ? 'warning' : 'accent'}
+      icon={hasWarning ? CloudAlert : Cloud}
+      tone={hasWarning ? 'warning' : 'accent'}
       title={t('title')}
       subtitle={describeStatus()}
       onPress={() => navigation.navigate('Sync')}

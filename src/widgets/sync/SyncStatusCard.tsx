@@ -1,8 +1,9 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
-import { describeLastSync, describeProblem } from './describeSync';
+import { describeDrives, describeLastSync, describeProblem } from './describeSync';
 import { SyncDeletionButton } from './SyncDeletionButton';
 import { SyncHeadline } from './SyncHeadline';
 import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
@@ -30,7 +31,16 @@ export function SyncStatusCard({ configuration }: SyncStatusCardProps) {
   if (!failure) {
     return (
       <Card>
-        <SyncHeadline icon={CloudCheck} hue="teal" title={t('status.on')} message={lastSync} />
+        {configuration.isDirectoryLocal ? (
+          <SyncHeadline
+            icon={Smartphone}
+            hue="amber"
+            title={t('status.local.title')}
+            message={t('status.local.message', { drives: describeDrives() })}
+          />
+        ) : (
+          <SyncHeadline icon={CloudCheck} hue="teal" title={t('status.on')} message={lastSync} />
+        )}
       </Card>
     );
   }

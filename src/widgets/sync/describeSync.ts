@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { Platform } from 'react-native';
 
 import { type CalendarDate, getLocalDate } from '../../domain/calendar/calendarDate';
 import { getSyncProblem, type SyncProblem } from '../../domain/sync/SyncError';
@@ -8,6 +9,11 @@ import { i18n } from '../../shared/i18n/i18n';
 
 const t = i18n.getFixedT(null, 'sync');
 const LIMITS = { maxMegabytes: MAX_SYNC_FILE_MEGABYTES };
+
+/** Names the drives that let this platform's picker grant a whole directory. */
+export function describeDrives(): string {
+  return t(Platform.OS === 'ios' ? 'drives.ios' : 'drives.android');
+}
 
 /** "Last synced today at 9:05 am" */
 export function describeLastSync(lastSyncedAt: number | null, today: CalendarDate): string {
