@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Link from 'lucide-react-native/icons/link';
@@ -8,7 +9,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
@@ -21,6 +22,7 @@ const TOPICS = [
   { key: 'storage', icon: Smartphone, tone: 'success' },
   { key: 'links', icon: Link, tone: 'accent' },
   { key: 'scans', icon: ScanLine, tone: 'owing' },
+  { key: 'mlKit', icon: ChartColumn, tone: 'accent' },
   { key: 'reminders', icon: Bell, tone: 'warning' },
   { key: 'sync', icon: Cloud, tone: 'accent' },
   { key: 'exports', icon: Share, tone: 'success' },
@@ -30,10 +32,12 @@ const TOPICS = [
 
 export function PrivacyScreen() {
   const { t } = useTranslation('settings', { keyPrefix: 'privacy' });
+  // iOS scans with Apple's Vision, and does not link ML Kit.
+  const topics = TOPICS.filter(({ key }) => key !== 'mlKit' || Platform.OS !== 'ios');
   return (
     <Screen title={t('title')}>
       <EmptyState icon={ShieldCheck} hue="teal" title={t('headline')} message={t('introduction')} />
-      {TOPICS.map(({ key, icon, tone }) => (
+      {topics.map(({ key, icon, tone }) => (
         <Card key={key} style={styles.card}>
           <View style={styles.heading}>
             <IconCircle icon={icon} tone={tone} />
