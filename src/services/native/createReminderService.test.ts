@@ -1,3 +1,4 @@
+import { DeviceEventEmitter, Linking, NativeModules, Platform } from 'react-native';
 import {
   AlarmType,
   AndroidNotificationSetting,
@@ -5,7 +6,6 @@ import {
   AuthorizationStatus,
   EventType,
 } from 'react-native-notify-kit';
-import { DeviceEventEmitter, Linking, NativeModules, Platform } from 'react-native';
 
 import type { ReminderNotification } from '../ReminderService';
 import { createReminderService } from './createReminderService';

@@ -1,3 +1,4 @@
+import { Linking, Platform } from 'react-native';
 import notifee, {
   AlarmType,
   type AndroidChannel,
@@ -9,7 +10,6 @@ import notifee, {
   type NotificationSettings,
   TriggerType,
 } from 'react-native-notify-kit';
-import { Linking, Platform } from 'react-native';
 
 import { createTaskQueue } from '../createTaskQueue';
 import type { ReminderNotification, ReminderPermission, ReminderService } from '../ReminderService';
