@@ -7,7 +7,7 @@ import { joinSampleDevice, openJoinStep, openSyncScreen, simulateCloudCopyRemova
 
 async function joinAndSetFake(
   page: Page,
-  fields: Partial<Pick<FakeSyncService, 'driveState' | 'isDirectoryLocal' | 'otherDeviceFile'>>,
+  fields: Partial<Pick<FakeSyncService, 'driveState' | 'otherDeviceFile'>>,
 ): Promise<void> {
   await joinSampleDevice(page);
   await page.evaluate(values => {
@@ -33,8 +33,9 @@ defineState('sync-directory-local', async page => {
 });
 
 defineState('sync-on-local', async page => {
-  await joinAndSetFake(page, { isDirectoryLocal: true });
-  await pressButton(page, 'Sync now');
+  await openSyncScreen(page, { 'sync.isDirectoryLocal': 'true' });
+  await pressButton(page, 'Choose a folder');
+  await pressButton(page, /^Use this folder anyway/);
   await expectText(page, 'This is not a backup');
 });
 

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { addSampleMedication } from '../../dev/samples/sampleThunks';
 import { selectShouldOfferBackup } from '../../src/features/data/backupSelectors';
-import { describeDrives } from '../../src/widgets/sync/describeSync';
+import { describeSyncSupport } from '../../src/widgets/sync/describeSync';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { getDay } from '../dates';
 import { pressButton, pressControl, renderApp } from '../renderApp';
@@ -39,7 +39,7 @@ describe('picking a local directory', () => {
     await pickLocalDirectory();
     device.services.sync.isDirectoryLocal = false;
 
-    await pressButton('Choose a cloud folder');
+    await pressButton(/^Choose a cloud folder/);
 
     expect(getConfiguration(await createTestDevice(device.services)).isDirectoryLocal).toBe(false);
   });
@@ -47,16 +47,16 @@ describe('picking a local directory', () => {
   it('turns sync on in the local directory if the user keeps it', async () => {
     await pickLocalDirectory();
 
-    await pressButton('Use this folder anyway');
+    await pressButton(/^Use this folder anyway/);
 
     expect(getConfiguration(await createTestDevice(device.services)).isDirectoryLocal).toBe(true);
   });
 
-  it('releases the grant on Cancel', async () => {
+  it('releases the grant when the sheet is closed', async () => {
     const releaseDirectory = jest.spyOn(device.services.sync, 'releaseDirectory');
     await pickLocalDirectory();
 
-    await pressButton('Cancel');
+    await pressButton('Close');
 
     expect(releaseDirectory).toHaveBeenCalledTimes(1);
   });
@@ -102,7 +102,7 @@ describe('a configured directory that a sync finds to be local', () => {
 it('names the drives of Android on Android', () => {
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
 
-  const drives = describeDrives();
+  const { drives } = describeSyncSupport();
   platform.restore();
 
   expect(drives).toBe('Google Drive or Nextcloud');

@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { describeDrives, describeSetupError } from './describeSync';
-import { LocalDirectoryDialog } from './LocalDirectoryDialog';
+import { describeSetupError, describeSyncSupport } from './describeSync';
+import { LocalDirectorySheet } from './LocalDirectorySheet';
 import { SyncArtwork } from './SyncArtwork';
 import { useAction } from '../../features/actions/useAction';
 import { beginSyncSetup, type SyncSetupResult } from '../../features/sync/syncSetupThunks';
@@ -41,7 +41,7 @@ export function SyncIntroStep({ isJoining, onEnabled, onKeyRequired }: SyncIntro
   const [intent, setIntent] = useState<'create' | 'join'>('create');
   const [errorMessage, setErrorMessage] = useState<string>();
   const [localDirectory, setLocalDirectory] = useState<SyncDirectory | null>(null);
-  const drives = describeDrives();
+  const support = describeSyncSupport();
 
   function showResult(result: SyncSetupResult) {
     if (result.status === 'enabled') {
@@ -51,7 +51,7 @@ export function SyncIntroStep({ isJoining, onEnabled, onKeyRequired }: SyncIntro
     } else if (result.status === 'directoryLocal') {
       setLocalDirectory(result.directory);
     } else if (result.status !== 'cancelled') {
-      setErrorMessage(t(`intro.${result.status}`, { drives }));
+      setErrorMessage(t(`intro.${result.status}`, support));
     }
   }
 
@@ -95,7 +95,11 @@ export function SyncIntroStep({ isJoining, onEnabled, onKeyRequired }: SyncIntro
       }
     >
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : <SyncArtwork />}
-      <Headline title={t('intro.title')} message={t('intro.message')} style={styles.text} />
+      <Headline
+        title={t('intro.title')}
+        message={t('intro.message', support)}
+        style={styles.text}
+      />
       <RowGroup>
         {TOPICS.map(({ name, icon, tone }) => (
           <ListRow
@@ -103,19 +107,16 @@ export function SyncIntroStep({ isJoining, onEnabled, onKeyRequired }: SyncIntro
             icon={icon}
             tone={tone}
             title={t(`intro.${name}.title`)}
-            subtitle={t(`intro.${name}.message`, { drives })}
+            subtitle={t(`intro.${name}.message`, support)}
           />
         ))}
       </RowGroup>
       {isLargeText && !isJoining && joinButton}
-      {localDirectory && (
-        <LocalDirectoryDialog
-          directory={localDirectory}
-          onChooseAgain={() => beginSetup('create')}
-          onEnabled={onEnabled}
-          onClose={() => setLocalDirectory(null)}
-        />
-      )}
+      <LocalDirectorySheet
+        directory={localDirectory}
+        onChooseAgain={() => beginSetup('create')}
+        onClose={() => setLocalDirectory(null)}
+      />
     </Screen>
   );
 }

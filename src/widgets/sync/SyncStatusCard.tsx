@@ -3,7 +3,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
-import { describeDrives, describeLastSync, describeProblem } from './describeSync';
+import { describeLastSync, describeProblem, describeSyncSupport } from './describeSync';
 import { SyncDeletionButton } from './SyncDeletionButton';
 import { SyncHeadline } from './SyncHeadline';
 import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
@@ -36,7 +36,7 @@ export function SyncStatusCard({ configuration }: SyncStatusCardProps) {
             icon={Smartphone}
             hue="amber"
             title={t('status.local.title')}
-            message={t('status.local.message', { drives: describeDrives() })}
+            message={t('status.local.message', describeSyncSupport())}
           />
         ) : (
           <SyncHeadline icon={CloudCheck} hue="teal" title={t('status.on')} message={lastSync} />

@@ -10,9 +10,10 @@ import { i18n } from '../../shared/i18n/i18n';
 const t = i18n.getFixedT(null, 'sync');
 const LIMITS = { maxMegabytes: MAX_SYNC_FILE_MEGABYTES };
 
-/** Names the drives that let this platform's picker grant a whole directory. */
-export function describeDrives(): string {
-  return t(Platform.OS === 'ios' ? 'drives.ios' : 'drives.android');
+/** Names the drives that let this platform's picker grant a directory, and the devices that they reach. */
+export function describeSyncSupport(): { drives: string; devices: string } {
+  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+  return { drives: t(`drives.${platform}`), devices: t(`devices.${platform}`) };
 }
 
 /** "Last synced today at 9:05 am" */
