@@ -1,7 +1,7 @@
-import { listCurrentCells } from './allocateCells';
+import { listCurrentCells, type StepCell } from './allocateCells';
 import type { Fill } from './box';
 import { findFillItem } from './boxContents';
-import type { BoxModel } from './boxModel';
+import type { BoxEntry, BoxModel } from './boxModel';
 import { findConfirmedStep } from './listFillSteps';
 import { type CalendarDate, fromEpochDay } from '../calendar/calendarDate';
 import type { Medication } from '../medications/medication';
@@ -23,13 +23,17 @@ function hasBeenFilled(fill: Fill, medicationId: string): boolean {
   );
 }
 
+export function listDifferentCells(model: BoxModel, entry: BoxEntry): StepCell[] {
+  return listCurrentCells(model, entry, model.fills).filter(
+    cell => cell.amount !== cell.scheduledAmount && hasBeenFilled(cell.fill, entry.medication.id),
+  );
+}
+
 /** Returns the medications whose filled cells differ from their schedule. */
 export function listBoxDifferences(model: BoxModel): BoxDifference[] {
   return model.entries.flatMap(entry => {
     const { medication, removal, shortFromDate } = entry;
-    const cells = listCurrentCells(model, entry, model.fills).filter(
-      cell => cell.amount !== cell.scheduledAmount && hasBeenFilled(cell.fill, medication.id),
-    );
+    const cells = listDifferentCells(model, entry);
     const [firstCell] = cells;
     if (!firstCell) {
       return [];

@@ -1,5 +1,6 @@
 import { partition } from 'es-toolkit/array';
 
+import { findNextShortDate } from '../box/findNextShortDate';
 import { findShortFromDate } from '../box/findShortFromDate';
 import {
   type CalendarDate,
@@ -71,13 +72,18 @@ export type ForecastResult = {
   missedDose: MissedDose | null;
   /** The first of the dates, up to today, whose doses were short although the box held tablets. */
   shortFromDate: CalendarDate | null;
+  /** The first such date after today, while today's doses are supplied. */
+  nextShortDate: CalendarDate | null;
   /** The start of a future pause that has no end. */
   pendingPauseDate: CalendarDate | null;
   /** When a pause that has not ended yet will leave a missed dose. */
   nextMissedDoseDate: CalendarDate | null;
 };
 
-type StockProjection = Pick<ForecastResult, 'leadDays' | 'usageModel' | 'balance' | 'missedDose'>;
+type StockProjection = Pick<
+  ForecastResult,
+  'leadDays' | 'usageModel' | 'balance' | 'missedDose' | 'nextShortDate'
+>;
 
 function getDiscardRule({ usesPerUnit, discardAfterDays }: Medication): DiscardRule | null {
   return usesPerUnit && discardAfterDays ? { containerSize: usesPerUnit, discardAfterDays } : null;
@@ -135,7 +141,8 @@ function createForecast(
   const { level } = stock.balance;
   const runOutDay = findFirstUnsuppliedDay(stock);
   if (runOutDay !== null) {
-    return createRunOut(runOutDay, runOutDay - stock.leadDays, level.day);
+    const shortDay = stock.nextShortDate ? toEpochDay(stock.nextShortDate) : Infinity;
+    return createRunOut(runOutDay, Math.min(runOutDay, shortDay) - stock.leadDays, level.day);
   }
 
   const regimen = getCurrentRegimen(schedules, today);
@@ -195,7 +202,11 @@ export function forecastMedication(
   const missedDose = archivedDate ? null : findMissedDose(timeline, balance, pausedDoses, today);
   balance.level.reservedQuantity = missedDose?.quantity ?? 0;
 
-  const stock = { leadDays, usageModel, balance, missedDose };
+  const shortFromDate = missedDose ? null : findShortFromDate(usageModel, balance, cells);
+  const nextShortDate =
+    missedDose || shortFromDate ? null : findNextShortDate(usageModel, balance.level, cells);
+
+  const stock = { leadDays, usageModel, balance, missedDose, nextShortDate };
   return {
     leadDays,
     timeline,
@@ -203,7 +214,8 @@ export function forecastMedication(
     balance,
     forecast: createForecast(input, stock, today),
     missedDose,
-    shortFromDate: missedDose ? null : findShortFromDate(usageModel, balance, cells),
+    shortFromDate,
+    nextShortDate,
     pendingPauseDate: findEarliestDate(pendingPauses.map(pause => pause.startDate)),
     nextMissedDoseDate: findEarliestDate(
       pausedDoses.map(dose => dose.askDate).filter(date => date > today),

@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit/array';
 
+import { listBoxDifferenceItems } from './listBoxDifferenceItems';
 import { listFillItems } from './listFillItems';
 import type { ReminderItem } from './reminderItem';
 import { findResumeDate } from './snooze';
@@ -137,7 +138,12 @@ export function listReminderItems(
   return [
     ...summaries.flatMap(summary => listMedicationItems(summary, today)),
     ...[...summariesByBox].flatMap(([box, boxSummaries]) =>
-      box ? listFillItems(box, boxSummaries, today) : [],
+      box
+        ? [
+            ...listFillItems(box, boxSummaries, today),
+            ...listBoxDifferenceItems(box, boxSummaries, today),
+          ]
+        : [],
     ),
   ];
 }

@@ -15,8 +15,8 @@ export type ReminderItem = {
   medicationId?: string;
   /** Present only for type `fill`. */
   fillDate?: CalendarDate;
-  /** Replaces the text of the type `reorder`, whose setting the item shares. */
-  reason?: 'missedDose' | 'supplyGap' | 'runOut' | 'trip';
+  /** Replaces the text of `type`, whose setting the item shares. */
+  reason?: 'missedDose' | 'supplyGap' | 'runOut' | 'trip' | 'boxDifference';
   /** The item is repeated for as long as it is open. */
   hasFollowUps?: boolean;
 };

@@ -1,4 +1,5 @@
 import { addCheckNotice } from './addCheckNotice';
+import { createBoxNoticeApplier } from './createBoxNoticeApplier';
 import { createRowBuilder } from './createRowBuilder';
 import {
   describeBox,
@@ -48,11 +49,12 @@ export function buildSystemWidgetSnapshot({
   isLockEnabled,
 }: SnapshotInput): SystemWidgetSnapshot {
   const buildRows = createRowBuilder(profiles, isLockEnabled);
+  const applyBoxNotices = createBoxNoticeApplier(summaries, today, buildRows);
   return {
     version: 1,
     entries: listDailyProjections(summaries, today, SNAPSHOT_DAYS).map(projection => ({
       date: projection.date,
-      contents: {
+      contents: applyBoxNotices(projection, {
         nextRunOut: addCheckNotice(
           describeNextRunOut(projection, buildRows),
           projection,
@@ -69,7 +71,7 @@ export function buildSystemWidgetSnapshot({
           buildRows,
         ),
         box: describeBox(projection, buildRows),
-      },
+      }),
     })),
     fallback: {
       nextRunOut: buildFallback('nextRunOut', { target: 'home' }),

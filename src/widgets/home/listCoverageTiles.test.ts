@@ -1,4 +1,6 @@
 import { listCoverageTiles } from './listCoverageTiles';
+import { createDoses } from '../../../dev/samples/drafts';
+import { createFilledBoxDevice } from '../../../test/createBoxDevice';
 import { getDay, TODAY } from '../../../test/dates';
 import { createSummary } from '../../../test/factories';
 
@@ -24,6 +26,17 @@ describe('listCoverageTiles', () => {
       'Out of stock: 2 medicines',
       'Covered until, with repeats: Now to 20 Feb',
     ]);
+  });
+
+  it('starts with the count of medications whose cells are short', async () => {
+    const device = await createFilledBoxDevice({ stockUnits: 7 });
+    await device.changeDoses(createDoses({ morning: 2 }));
+
+    expect(listCoverageTiles([device.getSummary(device.medicationId)], TODAY)[0]).toEqual({
+      label: 'Doses short',
+      value: '1 medicine',
+      isAlert: true,
+    });
   });
 
   it('gives no past date as cover', () => {

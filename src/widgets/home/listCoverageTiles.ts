@@ -21,6 +21,11 @@ function describeRunOut(
   if (count > 0) {
     return { label: t('outOfStock.label'), value: t('outOfStock.count', { count }), isAlert: true };
   }
+  const shortCount = summaries.filter(summary => summary.stockStatus === 'shortInBox').length;
+  if (shortCount > 0) {
+    const value = t('shortInBox.count', { count: shortCount });
+    return { label: t('shortInBox.label'), value, isAlert: true };
+  }
   const nextRunOut = findNextRunOut(summaries);
   return {
     label: t('nextRunOut.label'),
