@@ -9,46 +9,75 @@ import { getPrescriptionId } from '../records/derivedIds';
 export type ScriptHistory = Pick<MedicationSummary, 'scripts' | 'stockEvents'>;
 export type NewScriptDraft = { mode: SaveMode; details: ScriptDetails };
 
-/** Numbers a supply by the count left, unless corrected repeats would put that number out of order. */
+// Supply numbers count down: the lower the number, the later the supply.
+
+/** Numbers a new script of the prescription of `currentSupply` that has `supplyCount` supplies left. */
 function getSupplyNumber(supplyCount: number, currentSupply: ResolvedScript): number {
-  const { supplyNumber, code, isUsed } = currentSupply;
-  const offset = supplyCount - countSupplies(currentSupply);
+  const { supplyNumber: currentNumber, code, isUsed } = currentSupply;
+  const countDifference = supplyCount - countSupplies(currentSupply);
+
+  // A supply that awaits its code takes the script, unless the count shows that it was skipped.
   const isAwaitingCode = code === null && !isUsed;
-  if (isAwaitingCode && (offset >= 0 || supplyCount === supplyNumber)) {
-    return supplyNumber;
+  const isSkipped = countDifference < 0 && supplyCount !== currentNumber;
+  if (isAwaitingCode && !isSkipped) {
+    return currentNumber;
   }
-  const isInOrder = Math.sign(supplyCount - supplyNumber) === Math.sign(offset);
-  return isInOrder ? supplyCount : supplyNumber + offset;
+
+  // The number is the count, unless corrected repeats put that on the wrong side of `currentNumber`.
+  const isInOrder = Math.sign(supplyCount - currentNumber) === Math.sign(countDifference);
+  return isInOrder ? supplyCount : currentNumber + countDifference;
+}
+
+/** Returns the supply that every device derives from `details`. Null if another prescription has its id. */
+function deriveSharedSupply(
+  medicationId: string,
+  scripts: readonly ResolvedScript[],
+  details: ScriptDetails,
+): Supply | null {
+  const supplyCount = countSupplies(details);
+  const currentSupply = findSamePrescription(scripts, details);
+  if (currentSupply) {
+    return {
+      prescriptionId: currentSupply.prescriptionId,
+      supplyNumber: getSupplyNumber(supplyCount, currentSupply),
+    };
+  }
+  const prescriptionId = getPrescriptionId(medicationId, details.expiryDate);
+  const hasIdCollision = scripts.some(script => script.prescriptionId === prescriptionId);
+  return hasIdCollision ? null : { prescriptionId, supplyNumber: supplyCount };
+}
+
+/** Returns true if `supply` or a later one was dispensed. */
+function isSupplyUsed(supply: Supply, { scripts, stockEvents }: ScriptHistory): boolean {
+  // The pickups of a deleted script remain, so `scripts` alone may not show them.
+  const collectedSupplies = stockEvents
+    .filter(event => event.kind === 'pickup')
+    .flatMap(pickup => pickup.supply ?? []);
+  return [...scripts.filter(script => script.isUsed), ...collectedSupplies]
+    .filter(({ prescriptionId }) => prescriptionId === supply.prescriptionId)
+    .some(({ supplyNumber }) => supplyNumber <= supply.supplyNumber);
 }
 
 /** Returns true if a script saved as `supply` gets the state that `mode` asks for, and erases no code. */
-function isSupplyAvailable(
-  { prescriptionId, supplyNumber }: Supply,
-  mode: SaveMode,
-  { scripts, stockEvents }: ScriptHistory,
-): boolean {
-  const supplies = scripts.filter(script => script.prescriptionId === prescriptionId);
-  if (supplies.some(supply => supply.supplyNumber === supplyNumber && supply.code !== null)) {
+function isSupplyAvailable(supply: Supply, mode: SaveMode, history: ScriptHistory): boolean {
+  const { prescriptionId, supplyNumber } = supply;
+  const scripts = history.scripts.filter(script => script.prescriptionId === prescriptionId);
+  if (scripts.some(script => script.supplyNumber === supplyNumber && script.code !== null)) {
     return false;
   }
-  const collectableSupply = supplies.find(isCollectable);
-  const isDisplacing =
-    collectableSupply !== undefined && supplyNumber <= collectableSupply.supplyNumber;
-  // The pickups of a deleted script remain, so `supplies` alone may not show them.
-  const isUsed = [
-    ...supplies.filter(supply => supply.isUsed),
-    ...stockEvents.flatMap(event => (event.kind === 'pickup' && event.supply) || []),
-  ].some(supply => supply.prescriptionId === prescriptionId && supply.supplyNumber <= supplyNumber);
+  // A prescription has one collectable script. A script for that supply or a later one replaces it.
+  const collectableScript = scripts.find(isCollectable);
+  const isReplacement =
+    collectableScript !== undefined && supplyNumber <= collectableScript.supplyNumber;
+  const isQueueable = !collectableScript || (collectableScript.state === 'queued' && isReplacement);
 
   switch (mode) {
     case 'replace':
-      return !isUsed;
+      return !isSupplyUsed(supply, history);
     case 'keepBoth':
-      return (
-        !isUsed && (!collectableSupply || (collectableSupply.state === 'queued' && isDisplacing))
-      );
+      return !isSupplyUsed(supply, history) && isQueueable;
     case 'keepCurrent':
-      return !isDisplacing;
+      return !isReplacement;
   }
 }
 
@@ -62,17 +91,8 @@ export function chooseSupply(
   { mode, details }: NewScriptDraft,
   createId: () => string,
 ): Supply {
-  const supplyCount = countSupplies(details);
-  const currentSupply = findSamePrescription(history.scripts, details);
-  const supply = {
-    prescriptionId:
-      currentSupply?.prescriptionId ?? getPrescriptionId(medicationId, details.expiryDate),
-    supplyNumber: currentSupply ? getSupplyNumber(supplyCount, currentSupply) : supplyCount,
-  };
-  const hasIdCollision =
-    !currentSupply &&
-    history.scripts.some(script => script.prescriptionId === supply.prescriptionId);
-  return !hasIdCollision && isSupplyAvailable(supply, mode, history)
+  const supply = deriveSharedSupply(medicationId, history.scripts, details);
+  return supply && isSupplyAvailable(supply, mode, history)
     ? supply
-    : { prescriptionId: createId(), supplyNumber: supplyCount };
+    : { prescriptionId: createId(), supplyNumber: countSupplies(details) };
 }
