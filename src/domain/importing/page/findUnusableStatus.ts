@@ -7,48 +7,54 @@ const STATUS_WORD = /ceased|cancell?ed|dispensed|expired/;
 const USED_WORD = /used|supplied|filled|redeemed/;
 const INACTIVE_WORD =
   /inactive|invalid|void(?:ed)?|withdrawn|revoked|no longer (?:valid|active|available)/;
-const SUBJECT = /(?:electronic |e-?)?(?:prescription|script|token|code|repeat|item|medicine)/;
+const SUBJECT = /(?:electronic |e-?)?(?:prescription|script|token|code|link|repeat|item|medicine)/;
 /** "Your previous repeat" is another code. */
 const CURRENT_SUBJECT = composePattern`(?<!(?:previous|last|original|earlier|old) (?:electronic |e-)?)\b${SUBJECT}(?: for .{1,120}?(?= has| was| is))?|^(?:it|this)(?= has| was| is no)`;
 const AUXILIARIES = /(?:(?:has|was|is|been|already|now|fully) ){0,4}/;
 const NO_NEGATION = /(?<!(?:\b(?:not|never|yet|be|until)|n't) (?:been )?)/;
 const NO_COUNT = /(?!:| \d\d? (?:of|times?)\b)/;
-const DAY_AND_MONTH =
-  /\d\d?(?:\/\d|(?:st|nd|rd|th)? (?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))/;
+/** "Your medicine is dispensed by a pharmacist" describes the process. */
+const NO_PROCESS_DESCRIPTION = /(?!is dispensed (?:by|at|in|from|as|with)\b)/;
+const MONTH = /jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec/;
+const DATE_WITHOUT_YEAR = composePattern`\d\d?(?:/\d|(?:st|nd|rd|th)? ${MONTH})|${MONTH}[a-z]{0,6} \d\d?\b|today|yesterday`;
 
 const STATUS_FIELD_PATTERN = composePattern`^${LABELS.status}\b\W*(\w.*)`;
 export const STATUS_HEADING_PATTERN = composePattern`^\W{0,4}${AUXILIARIES}(${STATUS_WORD}|${INACTIVE_WORD}|(?<=already |been )${USED_WORD})(?: ${SUBJECT})?\W{0,4}$`;
 /** "Dispensed by Example Pharmacy on 3 Jan". */
-const DATED_STATUS_PATTERN = composePattern`(?:^|[.!] )(${STATUS_WORD}|supplied)(?:(?: (?:by|at)\b.{1,120}?)?(?: on)?:? (?:[a-z]{3,9},? )?(?:${DATE_PATTERN}|${DAY_AND_MONTH})|:? yes)`;
+const DATED_STATUS_PATTERN = composePattern`(?:^|[.!] )(${STATUS_WORD}|supplied)(?:(?: (?:by|at)\b.{1,120}?)?(?: on)?:? (?:[a-z]{3,9},? )?(?:${DATE_PATTERN}|${DATE_WITHOUT_YEAR})|:? yes)`;
 const STATUS_VALUE_PATTERNS = [
   composePattern`${NO_NEGATION}\b(${STATUS_WORD})`,
   composePattern`^${AUXILIARIES}(${USED_WORD}|${INACTIVE_WORD}|not (?:active|valid)$)\b${NO_COUNT}`,
 ];
 const STATEMENT_PATTERNS = [
   // "This script was cancelled"
-  composePattern`${CURRENT_SUBJECT} ${AUXILIARIES}(${STATUS_WORD})\b${NO_COUNT}`,
+  composePattern`${CURRENT_SUBJECT} ${NO_PROCESS_DESCRIPTION}${AUXILIARIES}(${STATUS_WORD})\b${NO_COUNT}`,
   // "This code has been used"
   composePattern`${CURRENT_SUBJECT} (?=has|was|(?:is )?already)${AUXILIARIES}(${USED_WORD})\b${NO_COUNT}`,
   // "This script is no longer valid"
   composePattern`${CURRENT_SUBJECT} ${AUXILIARIES}(${INACTIVE_WORD}|can no longer be used)\b(?! without| outside)`,
+  // "This script cannot be used". Any further word, as in "cannot be used twice", makes it a rule.
+  composePattern`${CURRENT_SUBJECT} (?:is )?(not valid|(?:cannot|can't|no longer able to) be)(?: used| dispensed)?[.!]?$`,
+  // "All repeats have been used"
+  composePattern`^all (?:repeats|supplies) (?:have been|were) (dispensed|${USED_WORD})`,
   // "Your doctor has cancelled this prescription"
-  composePattern`${NO_NEGATION}(?<!\b(?:that|who|which) (?:has )?)\b(${STATUS_WORD}|withdrawn|revoked) (?:this|your) ${SUBJECT}`,
+  composePattern`${NO_NEGATION}(?<!\b(?:that|who|which) (?:has )?)\b(${STATUS_WORD}|stopped|withdrawn|revoked) (?:this|your|the) ${SUBJECT}`,
   // "Cancelled by your doctor". Without a date, "Dispensed by" may name the usual pharmacy.
   /^(ceased|cancell?ed) by\b/i,
 ];
 const NO_SUPPLIES_PATTERN = composePattern`^${LABELS.suppliesLeft}\W+0\b`;
 const ACTIVE_STATUS_PATTERN = /^(?:active|available|ready|valid|current|not (?:yet )?dispensed)\b/i;
 const WORDS_BY_STATUS: Record<UnusableStatus, RegExp> = {
-  ceased: /ceased/i,
+  ceased: /ceased|stopped/i,
   cancelled: /cancel/i,
   dispensed: composePattern`^(?:dispensed|${USED_WORD})`,
   expired: /expired/i,
-  inactive: composePattern`${INACTIVE_WORD}|^not |no longer`,
+  inactive: composePattern`${INACTIVE_WORD}|^not |no longer|cannot|can't`,
 };
 
-const CONDITION_PATTERN = /\b(?:if|once|when|after|until|unless|before|whether)\b.*/i;
+const CONDITION_PATTERN = /\b(?:if|in case|once|when|after|until|unless|before|whether)\b.*/i;
 /** A present-tense clause that its condition follows: "The code is no longer valid once it is used". */
-const GENERAL_RULE_PATTERN = composePattern`\bis [^,;]{1,60} (?:if|once|when|after)\b`;
+const GENERAL_RULE_PATTERN = composePattern`\b(?:is|can no longer) [^,;]{1,60} (?:if|once|when|after)\b`;
 /** A past-tense main clause states a fact: "After review, this script was cancelled". */
 const PAST_MAIN_CLAUSE_PATTERN = /^(?:after|when) [^,]{1,80}, (?=(?:\S+ ){1,4}(?:was|has been) )/i;
 const COUNT_OR_NEGATION_PATTERN = /^(\d\d?( of \d\d?| times?)?|no|never|not yet)$/i;
