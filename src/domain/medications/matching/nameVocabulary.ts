@@ -9,10 +9,11 @@ function createWordSet(text: string): ReadonlySet<string> {
  * haloperidol decanoate, is part of the name.
  */
 export const SALTS = createWordSet(`
-  acetate arginine axetil besilate bromide calcium carbonate chloride cilexetil citrate
-  dihydrochloride dipropionate disodium erbumine etexilate ethylsuccinate fumarate furoate
-  hyclate hydrobromide hydrochloride magnesium maleate medoxomil mesilate dimesilate mofetil
-  oxalate phosphate potassium propanediol propionate sodium succinate sulfate tartrate valerate
+  acetate arginine axetil benzoate besilate bitartrate bromide calcium carbonate chloride
+  cilexetil citrate dihydrochloride dimesilate dipropionate disodium disoproxil ditosilate
+  embonate erbumine esilate etexilate ethylsuccinate fumarate furoate hippurate hyclate
+  hydrobromide hydrochloride magnesium malate maleate medoxomil mesilate mofetil olamine oxalate
+  phosphate potassium propanediol propionate sodium succinate sulfate tartrate tosilate valerate
 `);
 
 /** By ingredient, the salts that are another product than the one that its bare name means. */
@@ -92,6 +93,7 @@ export const CURRENT_NAMES = new Map([
   ['sulphate', 'sulfate'],
   ['terry white', 'terrywhite'],
   ['thyroxine', 'levothyroxine'],
+  ['tosylate', 'tosilate'],
   ['vitamin d', 'colecalciferol'],
   ['vitamin d3', 'colecalciferol'],
 ]);
