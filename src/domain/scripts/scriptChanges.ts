@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit/object';
 
 import { chooseSupply, type NewScriptDraft, type ScriptHistory } from './chooseSupply';
+import { isEditedToLaterRepeat, planScriptEdit } from './planScriptEdit';
 import {
   countSupplies,
   hasOwnRecord,
@@ -11,16 +12,12 @@ import {
 } from './script';
 import { findActiveScript, getScript, isCollectable } from './scriptQueries';
 import { getSupplyId, type Supply } from './supply';
-import { MAX_REPEATS } from '../limits';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
 import { getTimestampAfter } from '../records/recordVersion';
 import { RuleError } from '../RuleError';
 
 export type ScriptDraft =
   NewScriptDraft | { mode: 'edit'; scriptId: string; details: ScriptDetails };
-
-/** The details that describe one supply. The others hold for its whole prescription. */
-const SUPPLY_FIELDS = ['source', 'code', 'link', 'isPaperRepeat', 'isFirstSupplyPending'] as const;
 
 function putScript(script: Script, overrides: Partial<Script> = {}): RecordChange {
   return putRecord('scripts', { ...script, ...overrides });
@@ -69,45 +66,18 @@ function planQueueing(newScript: Script, activeScript: ResolvedScript): RecordCh
     : [putScript(newScript), putScript(activeScript.savedScript, { savedState: 'queued' })];
 }
 
-/**
- * A derived supply gets a record of its own only to hold a code or link. Other edits correct the
- * script that it derives from, so that removing a pickup still restores that script.
- */
-function planScriptEdit(
-  script: ResolvedScript,
-  details: ScriptDetails,
-  { today, timestamp }: ChangeContext,
-): RecordChange {
-  const { savedScript } = script;
-  const locationSavedAt = details.location === script.location ? script.locationSavedAt : timestamp;
-  const edits = { ...details, locationSavedAt };
-  if (hasOwnRecord(script)) {
-    return putScript(savedScript, edits);
-  }
-  const repeatsLeft = savedScript.repeatsLeft + countSupplies(details) - countSupplies(script);
-  return details.code !== null || details.link !== null || repeatsLeft > MAX_REPEATS
-    ? putScript(script, { ...edits, savedDate: today })
-    : putScript(savedScript, { ...edits, ...pick(savedScript, SUPPLY_FIELDS), repeatsLeft });
-}
-
-export function planScriptSave(
+/** Saves `draft` as `supply`, which `chooseSupply` returned for it. */
+export function planNewScript(
   medicationId: string,
-  history: ScriptHistory,
-  draft: ScriptDraft,
+  scripts: readonly ResolvedScript[],
+  { mode, details }: NewScriptDraft,
+  supply: Supply,
   context: ChangeContext,
 ): RecordChange[] {
-  const { scripts } = history;
-  // A caller may pass a whole script, whose ids must not be copied.
-  const details = scriptDetailsSchema.parse(draft.details);
-  if (draft.mode === 'edit') {
-    return [planScriptEdit(getScript(scripts, draft.scriptId), details, context)];
-  }
-
-  const supply = chooseSupply(medicationId, history, draft, context.createId);
   const supplyId = getSupplyId(supply);
   const sameSupply = scripts.find(script => getSupplyId(script) === supplyId);
   if (sameSupply && isCollectable(sameSupply) && details.code === null) {
-    return [planScriptEdit(sameSupply, details, context)];
+    return planScriptEdit(sameSupply, details, context);
   }
 
   const newScript: Script = {
@@ -121,7 +91,7 @@ export function planScriptSave(
     supersededSupplyId: null,
     locationSavedAt: context.timestamp,
   };
-  if (draft.mode === 'keepCurrent') {
+  if (mode === 'keepCurrent') {
     return [putScript(newScript, { savedState: 'superseded', activatedAt: 0 })];
   }
   const activeScript = findActiveScript(scripts);
@@ -129,7 +99,7 @@ export function planScriptSave(
   if (!activeScript || activeScript === sameSupply) {
     return [...supersessions, putScript(newScript)];
   }
-  if (draft.mode === 'keepBoth') {
+  if (mode === 'keepBoth') {
     return [...supersessions, ...planQueueing(newScript, activeScript)];
   }
   const supersededSupplyId = impliesPickup(newScript, activeScript)
@@ -140,6 +110,23 @@ export function planScriptSave(
     ...planActiveSupersession(scripts),
     putScript(newScript, { supersededSupplyId }),
   ];
+}
+
+export function planScriptSave(
+  medicationId: string,
+  history: ScriptHistory,
+  draft: ScriptDraft,
+  context: ChangeContext,
+): RecordChange[] {
+  // A caller may pass a whole script, whose ids must not be copied.
+  const details = scriptDetailsSchema.parse(draft.details);
+  const editedScript = draft.mode === 'edit' ? getScript(history.scripts, draft.scriptId) : null;
+  if (editedScript && !isEditedToLaterRepeat(editedScript, details)) {
+    return planScriptEdit(editedScript, details, context);
+  }
+  const newDraft = { mode: draft.mode === 'edit' ? 'replace' : draft.mode, details };
+  const supply = chooseSupply(medicationId, history, newDraft, context.createId);
+  return planNewScript(medicationId, history.scripts, newDraft, supply, context);
 }
 
 /** Makes a superseded script the active one again, and supersedes the one that replaced it. */

@@ -1,25 +1,18 @@
 import { differenceBy, partition } from 'es-toolkit/array';
 
-import { chooseSaveMode } from './chooseSaveMode';
 import { isUnusableStatus } from './codeCheck';
 import { resolveScripts } from './resolveScripts';
 import { hasOwnRecord, type ResolvedScript } from './script';
-import { planScriptReactivation, planScriptSave, planSupersession } from './scriptChanges';
+import { planScriptReactivation, planSupersession } from './scriptChanges';
 import {
   findCurrentScript,
   getScript,
-  getUndispensedScript,
   isReactivatable,
   listCollectableScripts,
 } from './scriptQueries';
 import { getSupplyId } from './supply';
 import type { MedicationSummary } from '../medications/summarizeMedication';
-import {
-  type ChangeContext,
-  deleteRecord,
-  putRecord,
-  type RecordChange,
-} from '../records/recordChange';
+import { type ChangeContext, deleteRecord, type RecordChange } from '../records/recordChange';
 
 /** A supply that was saved and never collected can be removed without the rest of its prescription. */
 function isRemovableAlone(script: ResolvedScript): boolean {
@@ -99,25 +92,4 @@ export function planScriptRemoval(
     ({ prescriptionId }) => prescriptionId,
   );
   return [...deletions, ...revivedScripts.map(planSupersession)];
-}
-
-/** Moves what is left of a script. Its pickups stay, because they are part of the source's stock. */
-export function planScriptMove(
-  source: MedicationSummary,
-  scriptId: string,
-  target: MedicationSummary,
-  context: ChangeContext,
-): RecordChange[] {
-  const script = getUndispensedScript(source.scripts, scriptId);
-  const { medication } = target;
-  const details = {
-    ...script,
-    quantity: medication.unit === source.medication.unit ? script.quantity : null,
-  };
-  const { mode } = chooseSaveMode(target, details, context.today);
-  return [
-    ...planScriptRemoval(source, scriptId, context),
-    ...planScriptSave(medication.id, target, { mode, details }, context),
-    putRecord('medications', { ...medication, isPrescription: true }),
-  ];
 }

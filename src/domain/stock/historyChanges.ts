@@ -2,9 +2,10 @@ import { difference } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 
 import { listKnownPickupIds } from './groupPickups';
+import type { Owing } from './owing';
 import { findLatestRecount } from './pickupQueries';
 import { assertCollectionWithinOwing, createOrderFields } from './stockChanges';
-import type { Recount, StockEvent } from './stockEvent';
+import type { Collection, Pickup, Recount, StockEvent } from './stockEvent';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import { MAX_QUANTITY, type Quantity } from '../quantity/quantity';
@@ -22,6 +23,9 @@ export type StockEventCorrection = Pick<StockEvent, 'quantity' | 'date'> &
     /** Whether the latest recount included the event, if the user was asked. */
     isInRecount?: boolean | null;
   };
+
+/** These order an event among the others of its medication, so they do not survive a move. */
+const EVENT_REFERENCE_FIELDS = ['precedingEventIds', 'excludedFromRecountId'] as const;
 
 /** Returns `id` and the ids under which other devices recorded the same event or owing. */
 function listCopyIds({ copyIds }: MedicationSummary, id: string): readonly string[] {
@@ -74,7 +78,7 @@ function moveEvent(
   };
   const pickupFields = { isAlreadyCounted, knownPickupIds: listKnownPickupIds(otherEvents, date) };
   return copies.map(event => ({
-    ...(omit(event, ['precedingEventIds', 'excludedFromRecountId']) as StockEvent),
+    ...(omit(event, EVENT_REFERENCE_FIELDS) as StockEvent),
     ...fields,
     ...(event.kind === 'pickup' && pickupFields),
   }));
@@ -145,21 +149,71 @@ function planDerivedSupplyStorage(summary: MedicationSummary, removedId: string)
     });
 }
 
-/** Removing a pickup also removes the owing that it created, and that owing's collections. */
-export function planStockEventRemoval(summary: MedicationSummary, eventId: string): RecordChange[] {
+function listCollections(events: readonly StockEvent[], owings: readonly Owing[]): Collection[] {
+  return events
+    .filter(event => event.kind === 'collection')
+    .filter(({ owingId }) => owings.some(owing => owing.id === owingId));
+}
+
+/** Deleting a pickup also deletes the owing that it created, and that owing's collections. */
+export function planStockEventDeletion(
+  summary: MedicationSummary,
+  eventId: string,
+): RecordChange[] {
   const copies = listEventCopies(summary, eventId);
+  const owings = listCreatedOwings(summary, copies);
+  const collections = listCollections(summary.records.stockEvents, owings);
+  return [
+    ...[...copies, ...collections].map(({ id }) => deleteRecord('stockEvents', id)),
+    ...owings.map(({ id }) => deleteRecord('owings', id)),
+  ];
+}
+
+export function planStockEventRemoval(summary: MedicationSummary, eventId: string): RecordChange[] {
+  const [event] = listEventCopies(summary, eventId);
   const recounts = summary.stockEvents.filter(({ kind }) => kind === 'recount');
   if (recounts.length === 1 && recounts[0]?.id === eventId) {
     throw new RuleError('onlyRecount', `stock event ${eventId} is the only recount`);
   }
-  const owingIds = listCreatedOwings(summary, copies).map(owing => owing.id);
-  const collections = summary.records.stockEvents.filter(
-    event => event.kind === 'collection' && owingIds.includes(event.owingId),
-  );
   return [
-    ...[...copies, ...collections].map(event => deleteRecord('stockEvents', event.id)),
-    ...owingIds.map(id => deleteRecord('owings', id)),
-    ...(copies[0]?.kind === 'pickup' ? planDerivedSupplyStorage(summary, eventId) : []),
+    ...planStockEventDeletion(summary, eventId),
+    ...(event?.kind === 'pickup' ? planDerivedSupplyStorage(summary, eventId) : []),
+  ];
+}
+
+/** Copies `pickup` of `source`, with its owing and collections, to the medication with `medicationId`. */
+export function planPickupCopy(
+  source: MedicationSummary,
+  pickup: Pickup,
+  medicationId: string,
+  { createId }: ChangeContext,
+): RecordChange[] {
+  const pickupId = createId();
+  const owingId = createId();
+  // Each device that recorded the pickup has its own record of the one owing.
+  const owingCopies = listCreatedOwings(source, listEventCopies(source, pickup.id));
+  return [
+    putRecord('stockEvents', {
+      ...omit(pickup, EVENT_REFERENCE_FIELDS),
+      id: pickupId,
+      medicationId,
+      isAlreadyCounted: false,
+      knownPickupIds: [],
+    }),
+    ...owingCopies
+      .slice(0, 1)
+      .map(owing =>
+        putRecord('owings', { ...owing, id: owingId, medicationId, pickupId, knownOwingIds: [] }),
+      ),
+    ...listCollections(source.stockEvents, owingCopies).map(collection =>
+      putRecord('stockEvents', {
+        ...omit(collection, EVENT_REFERENCE_FIELDS),
+        id: createId(),
+        medicationId,
+        owingId,
+        pickupId,
+      }),
+    ),
   ];
 }
 

@@ -3,7 +3,8 @@ import type { CodeStatus } from '../../domain/scripts/codeCheck';
 import { planCodeCheck } from '../../domain/scripts/planCodeCheck';
 import type { Script } from '../../domain/scripts/script';
 import { planScriptReactivation } from '../../domain/scripts/scriptChanges';
-import { planScriptMove, planScriptRemoval } from '../../domain/scripts/scriptRemoval';
+import { planScriptMove, planScriptMoveWithPickups } from '../../domain/scripts/scriptMove';
+import { planScriptRemoval } from '../../domain/scripts/scriptRemoval';
 import { requireSummary } from '../medications/medicationSelectors';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 
@@ -19,10 +20,15 @@ export function deleteScript({ id, medicationId }: Script): CommitThunk {
   );
 }
 
-export function moveScript({ id, medicationId }: Script, targetMedicationId: string): CommitThunk {
+export function moveScript(
+  { id, medicationId }: Script,
+  targetMedicationId: string,
+  { shouldMovePickups = false } = {},
+): CommitThunk {
+  const planMove = shouldMovePickups ? planScriptMoveWithPickups : planScriptMove;
   return commitChanges('scriptMoved', (state, context) => {
     const target = requireSummary(state, targetMedicationId);
-    return planScriptMove(requireSummary(state, medicationId), id, target, context);
+    return planMove(requireSummary(state, medicationId), id, target, context);
   });
 }
 

@@ -4,22 +4,19 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MoveTargetList } from './MoveTargetList';
+import { MoveScriptSheet } from './MoveScriptSheet';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
-import { chooseSaveMode } from '../../domain/scripts/chooseSaveMode';
 import type { ResolvedScript } from '../../domain/scripts/script';
 import { isReactivatable } from '../../domain/scripts/scriptQueries';
 import { isPartialRemoval, isRemovable } from '../../domain/scripts/scriptRemoval';
 import { useAction } from '../../features/actions/useAction';
 import { selectActiveSummaries } from '../../features/medications/medicationSelectors';
-import { deleteScript, moveScript, reactivateScript } from '../../features/scripts/scriptThunks';
+import { deleteScript, reactivateScript } from '../../features/scripts/scriptThunks';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { formatDateWithYear } from '../../shared/format/formatDate';
-import { formatMedicationName } from '../../shared/format/formatText';
 import { Dialog } from '../../shared/ui/Dialog';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
-import { Sheet } from '../../shared/ui/Sheet';
 import { useAppSelector } from '../../store/hooks';
 import { MedicationSheet } from '../medication/MedicationSheet';
 
@@ -46,14 +43,6 @@ export function ScriptActionsSheet({ isOpen, summary, script, onClose }: ScriptA
   function closeSheet() {
     setStep('menu');
     onClose();
-  }
-
-  function moveToMedication(target: MedicationSummary) {
-    const isSuperseded = chooseSaveMode(target, script, today).mode === 'keepCurrent';
-    const message = t(isSuperseded ? 'actions.movedToEarlier' : 'actions.moved', {
-      name: formatMedicationName(target.medication),
-    });
-    runUndoableAction(moveScript(script, target.medication.id), message, closeSheet);
   }
 
   return (
@@ -97,13 +86,13 @@ export function ScriptActionsSheet({ isOpen, summary, script, onClose }: ScriptA
           )}
         </RowGroup>
       </MedicationSheet>
-      <Sheet isOpen={isOpen && step === 'move'} title={t('actions.moveTitle')} onClose={closeSheet}>
-        <MoveTargetList
-          summaries={otherSummaries}
-          profileId={medication.profileId}
-          onSelect={moveToMedication}
-        />
-      </Sheet>
+      <MoveScriptSheet
+        isOpen={isOpen && step === 'move'}
+        summary={summary}
+        script={script}
+        otherSummaries={otherSummaries}
+        onClose={closeSheet}
+      />
       <Dialog
         isOpen={isOpen && step === 'reactivation'}
         title={t('cardDetail:scripts.reactivateTitle')}
