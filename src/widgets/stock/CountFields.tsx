@@ -19,6 +19,8 @@ import { Columns } from '../../shared/ui/Columns';
 import { FieldFrame } from '../../shared/ui/FieldFrame';
 import { useAppSelector } from '../../store/hooks';
 
+const MIN_TWO_FIELD_WIDTH = 350;
+
 export type CountFieldsProps = {
   /** The path of the `CountValues` in the surrounding `FormProvider`. */
   name?: 'count' | `counts.${number}`;
@@ -59,7 +61,7 @@ export function CountFields({
     <>
       {isContainerForm(rules.form) ? (
         <FieldFrame hint={hint}>
-          <Columns>
+          <Columns minWindowWidth={MIN_TWO_FIELD_WIDTH}>
             <FormTextField
               control={control}
               name={`${name}.unopenedCount`}
