@@ -17,6 +17,8 @@ export class FakeScriptPageService implements ScriptPageService {
   failingCode = '';
   /** Replaces the sample script's description, unless it is empty. */
   description = '';
+  /** Replaces the sample script's repeats, unless it is empty. */
+  repeatsLeft = '';
   readonly requestedLinks: string[] = [];
 
   constructor(private readonly clock: ClockService) {}
@@ -33,8 +35,9 @@ export class FakeScriptPageService implements ScriptPageService {
       [...Object.values(SAMPLE_SCRIPTS), ...NEXT_REPEATS].find(({ code }) => link.includes(code)) ??
       SAMPLE_SCRIPTS.atorvastatinRepeat;
     const description = this.description || script.description;
+    const repeatsLeft = Number(this.repeatsLeft || script.repeatsLeft);
     return createSamplePage(
-      { ...script, description },
+      { ...script, description, repeatsLeft },
       getLocalDate(this.clock.getNow()),
       this.page,
     );

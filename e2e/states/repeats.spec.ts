@@ -50,6 +50,12 @@ defineState('repeats-one-failed', async page => {
   await expectText(page, 'Save repeat');
 });
 
+defineState('repeats-two-pickups', async page => {
+  await pasteMessages(page, { 'scriptPages.repeatsLeft': '1' });
+  await pressButton(page, /^Collected today/);
+  await expectText(page, 'One more pickup isn’t recorded.');
+});
+
 defineState('repeats-pickup-counted', async page => {
   await pasteMessages(page, { scenario: 'boxShortfall' });
   await pressButton(page, /^Collected today/);

@@ -129,6 +129,34 @@ describe('several links', () => {
     expect((await listUsableCodes()).sort()).toEqual([REPEAT_CODE, ORIGINAL_CODE]);
   });
 
+  it('are not asked about again in Review after "A new one"', async () => {
+    await device.dispatch(
+      addSampleMedication({ name: 'Samplex', strength: '50 mg', prescriber: 'Dr Other' }),
+    );
+    device.services.scriptPages.description = 'SAMPLEX TABLETS 50MG';
+    device.services.scriptPages.failure = 'timeout';
+    device.services.scriptPages.failingCode = ORIGINAL_CODE;
+    await launchAndPaste(`${SAMPLE_TEXTS.repeatMessage}\n${SAMPLE_TEXTS.originalMessage}`);
+
+    await pressButton('A new one');
+
+    expect(screen.getByRole('radio', { name: /^Save as a separate medicine/ })).toBeChecked();
+  });
+
+  it('are matched only once the last is read', async () => {
+    const { scriptPages } = device.services;
+    const fetchPage = scriptPages.fetchPage.bind(scriptPages);
+    jest
+      .spyOn(scriptPages, 'fetchPage')
+      .mockImplementationOnce(fetchPage)
+      .mockReturnValueOnce(new Promise(() => {}));
+
+    await launchAndPaste(SAMPLE_TEXTS.severalMessages);
+
+    expect(await screen.findByRole('progressbar', { name: 'Reading 2 of 3' })).toBeVisible();
+    expect(screen.queryByText('Update existing card (repeat)')).toBeNull();
+  });
+
   it('return after one Undo', async () => {
     await launchAndPaste(SAMPLE_TEXTS.severalMessages);
     await pressButton('Save 2 repeats');

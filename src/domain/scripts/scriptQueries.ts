@@ -1,6 +1,6 @@
 import { isUnusableStatus } from './codeCheck';
 import { countSupplies, type ResolvedScript, type ScriptState } from './script';
-import { getNextSupply, getSupplyId } from './supply';
+import { countSuppliesUntil, getNextSupply, getSupplyId, type Supply } from './supply';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { compareStrings } from '../collections';
 import { RuleError } from '../RuleError';
@@ -58,7 +58,18 @@ export function listCollectableScripts(scripts: readonly ResolvedScript[]): Reso
   return activeScript ? [activeScript, ...queuedScripts] : [];
 }
 
-/** Returns the supply that a newer code or eRx shows to be collected, if its pickup is not recorded. */
+/** Returns the first unused supply after `earlier` and before `later`. `scripts` are latest first. */
+function findSkippedScript(
+  scripts: readonly ResolvedScript[],
+  earlier: Supply,
+  later: Supply,
+): ResolvedScript | null {
+  const isBetween = (script: Supply) =>
+    countSuppliesUntil(earlier, script) > 0 && countSuppliesUntil(script, later) > 0;
+  return scripts.filter(script => !script.isUsed && isBetween(script)).at(-1) ?? null;
+}
+
+/** Returns the first supply that a newer code or eRx shows to be collected, and that has no pickup. */
 export function findUnrecordedScript(scripts: readonly ResolvedScript[]): ResolvedScript | null {
   const currentScript = findCurrentScript(scripts);
   if (currentScript?.state !== 'active') {
@@ -70,7 +81,12 @@ export function findUnrecordedScript(scripts: readonly ResolvedScript[]): Resolv
       script =>
         script.isUsed && getSupplyId(getNextSupply(script, 1)) === getSupplyId(currentScript),
     );
-  return previousScript?.pickupDate === null ? previousScript : null;
+  if (!previousScript) {
+    return null;
+  }
+  return previousScript.pickupDate === null
+    ? previousScript
+    : findSkippedScript(scripts, previousScript, currentScript);
 }
 
 export function getScript(scripts: readonly ResolvedScript[], scriptId: string): ResolvedScript {

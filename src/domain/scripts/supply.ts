@@ -24,3 +24,8 @@ export function getSupplyId({ prescriptionId, supplyNumber }: Supply): string {
 export function getNextSupply(supply: Supply, supplyCount: number): Supply {
   return { prescriptionId: supply.prescriptionId, supplyNumber: supply.supplyNumber - supplyCount };
 }
+
+/** Counts the supplies from `start` up to, but excluding, `end`. It is 0 across prescriptions. */
+export function countSuppliesUntil(start: Supply, end: Supply): number {
+  return start.prescriptionId === end.prescriptionId ? start.supplyNumber - end.supplyNumber : 0;
+}

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { ImportedScript } from '../../domain/importing/importedScript';
-import type { DraftTarget, LinkRequest } from '../../domain/importing/linkDraft';
+import type { LinkRequest } from '../../domain/importing/linkDraft';
+import type { ReviewTarget } from '../../shared/navigation/routes';
 import { useAppStore } from '../../store/hooks';
 import { selectSummary } from '../medications/medicationSelectors';
 import { selectIsMatchedRepeat } from '../repeats/repeatSelectors';
@@ -11,12 +12,13 @@ export function useImportNavigation() {
   const navigation = useNavigation();
   const store = useAppStore();
 
-  function openReview(target: DraftTarget, imported: ImportedScript, earlierStepCount: number) {
+  function openReview(target: ReviewTarget, imported: ImportedScript, earlierStepCount: number) {
     navigation.navigate('Review', {
       mode: 'add',
       imported,
       profileId: target.profileId,
       isProfileChosen: target.isProfileChosen,
+      declinedMedicationIds: target.declinedMedicationIds,
       // The medication may have been deleted since the draft was saved.
       medicationId: selectSummary(store.getState(), target.medicationId ?? null)?.medication.id,
       earlierStepCount,

@@ -1,6 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit/array';
 
-import { findRepeatPickup } from './findRepeatPickup';
+import { listRepeatPickups } from './repeatPickups';
 import {
   listSelectedRows,
   type RepeatMatch,
@@ -94,7 +94,10 @@ function buildUpdateRow(
     notice: defaults.notice,
     scriptChanges,
     savedSummary,
-    pickup: mode === 'replace' ? findRepeatPickup(savedSummary, item.answers.pickup, today) : null,
+    pickups:
+      mode === 'replace'
+        ? listRepeatPickups(savedSummary, item.answers.pickups ?? [], sources.leadDays, context)
+        : [],
   };
 }
 

@@ -1,4 +1,4 @@
-import type { PickupAnswers, RepeatPickup } from './findRepeatPickup';
+import type { PickupAnswers, RepeatPickup } from './repeatPickups';
 import type { ImportedScript } from '../../domain/importing/importedScript';
 import type { LinkDraft, LinkRequest } from '../../domain/importing/linkDraft';
 import type { RepeatCandidate } from '../../domain/medications/findRepeatTarget';
@@ -17,7 +17,7 @@ export type RepeatAnswers = {
   medicationId?: string;
   isSelected?: boolean;
   saveMode?: SaveMode;
-  pickup?: PickupAnswers;
+  pickups?: PickupAnswers[];
 };
 
 /** `rejected`: the draft or the code's status could not be stored. */
@@ -63,7 +63,7 @@ export type UpdateRow = RepeatMatch & {
   scriptChanges: RecordChange[];
   /** The medication after `scriptChanges`. */
   savedSummary: MedicationSummary;
-  pickup: RepeatPickup | null;
+  pickups: RepeatPickup[];
 };
 
 export type UnmatchedRow = ImportedRow & {

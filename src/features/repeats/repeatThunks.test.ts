@@ -13,11 +13,16 @@ import {
   addAtorvastatin,
   getItemCode,
   type ItemOptions,
+  listRows,
   queueItems,
   SAVED_CODE,
 } from '../../../test/repeatItems';
 import { toQuantity } from '../../domain/quantity/quantity';
-import { findUsableScript, listCollectableScripts } from '../../domain/scripts/scriptQueries';
+import {
+  findUnrecordedScript,
+  findUsableScript,
+  listCollectableScripts,
+} from '../../domain/scripts/scriptQueries';
 import { selectLinkDrafts } from '../importing/linkDraftSelectors';
 import { undoChanges } from '../records/undoChanges';
 
@@ -86,7 +91,7 @@ describe('saveRepeats', () => {
   });
 
   it('is reverted, with its pickups and drafts, by one undo', async () => {
-    const changes = await saveScripts({ answers: { pickup: { date: TODAY } } }, ORIGINAL);
+    const changes = await saveScripts({ answers: { pickups: [{ date: TODAY }] } }, ORIGINAL);
 
     await device.dispatch(undoChanges(changes));
 
@@ -130,7 +135,7 @@ describe('two links for one medication', () => {
 
 describe('an unrecorded pickup', () => {
   it('is recorded for the previous code', async () => {
-    await saveScripts({ answers: { pickup: { date: getDay(-2) } } });
+    await saveScripts({ answers: { pickups: [{ date: getDay(-2) }] } });
 
     expect(device.getSummary(medicationId)).toMatchObject({
       packQuantity: toQuantity(48),
@@ -144,7 +149,7 @@ describe('an unrecorded pickup', () => {
   it('is not recorded again after another route has recorded it', async () => {
     await device.dispatch(recordSamplePickup(medicationId));
 
-    await saveScripts({ answers: { pickup: { date: TODAY } } });
+    await saveScripts({ answers: { pickups: [{ date: TODAY }] } });
 
     expect(device.getSummary(medicationId).packQuantity).toBe(toQuantity(48));
   });
@@ -159,7 +164,7 @@ describe('an unrecorded pickup', () => {
     async (day, isInRecount, expectedUnits) => {
       await device.dispatch(recountSampleStock(medicationId, 40));
 
-      await saveScripts({ answers: { pickup: { date: getDay(day), isInRecount } } });
+      await saveScripts({ answers: { pickups: [{ date: getDay(day), isInRecount }] } });
 
       expect(device.getSummary(medicationId).packQuantity).toBe(toQuantity(expectedUnits));
     },
@@ -173,9 +178,44 @@ describe('an unrecorded pickup', () => {
 
     await saveScripts({
       name: 'Pravastatin',
-      answers: { pickup: { date: TODAY, quantityText: '28' } },
+      answers: { pickups: [{ date: TODAY, quantityText: '28' }] },
     });
 
     expect(device.getSummary(otherId).packQuantity).toBe(toQuantity(46));
+  });
+});
+
+describe('repeats that dropped by more than one', () => {
+  it.each([
+    [[-10], 48],
+    [[-10, 0], 78],
+    [[0, -10], 78],
+    [[0, 0], 78],
+    [[-10, -5, 0], 78],
+  ])('with pickups on days %j leave %i', async (days, expectedUnits) => {
+    const pickups = days.map(day => ({ date: getDay(day) }));
+
+    await saveScripts({ repeatsLeft: 1, answers: { pickups } });
+
+    expect(device.getSummary(medicationId)).toMatchObject({
+      packQuantity: toQuantity(expectedUnits),
+      currentScript: { code: getItemCode(0), state: 'active', repeatsLeft: 1 },
+    });
+  });
+
+  it('state how many pickups remain unrecorded', async () => {
+    const items = await queueItems(device, [
+      { repeatsLeft: 1, answers: { pickups: [{ date: TODAY }] } },
+    ]);
+
+    expect(listRows(device, items)).toMatchObject([
+      { pickups: [{ unrecordedCount: 2 }, { unrecordedCount: 1, draft: null }] },
+    ]);
+  });
+
+  it('leave an unanswered pickup to be recorded later', async () => {
+    await saveScripts({ repeatsLeft: 1, answers: { pickups: [{ date: TODAY }] } });
+
+    expect(findUnrecordedScript(device.getSummary(medicationId).scripts)?.repeatsLeft).toBe(2);
   });
 });

@@ -1,9 +1,9 @@
 import { listRepeatRows } from './listRepeatRows';
+import { planRepeatPickups } from './repeatPickups';
 import { listSelectedRows, type RepeatItem, type RepeatReading } from './repeatRow';
 import { selectRepeatSources } from './repeatSelectors';
 import type { LinkRequest } from '../../domain/importing/linkDraft';
 import { planLinkDraftRemoval } from '../../domain/importing/planLinkDraftRemoval';
-import { planPickup } from '../../domain/stock/planPickup';
 import type { AppThunk } from '../../store/types';
 import { logError } from '../errorLog/logError';
 import { importScriptLink } from '../importing/importScriptLink';
@@ -20,13 +20,14 @@ export function readRepeat(request: LinkRequest): AppThunk<Promise<RepeatReading
 
 /** Saves the selected scripts and their pickups, and deletes their drafts, in one transaction. */
 export function saveRepeats(items: readonly RepeatItem[]): CommitThunk {
-  return commitChanges('repeatsSaved', (state, context) =>
-    listSelectedRows(listRepeatRows(items, selectRepeatSources(state), context)).flatMap(
-      ({ item, scriptChanges, savedSummary, pickup }) => [
+  return commitChanges('repeatsSaved', (state, context) => {
+    const sources = selectRepeatSources(state);
+    return listSelectedRows(listRepeatRows(items, sources, context)).flatMap(
+      ({ item, scriptChanges, savedSummary, pickups }) => [
         ...scriptChanges,
-        ...(pickup?.draft ? planPickup(savedSummary, pickup.draft, context) : []),
+        ...planRepeatPickups(savedSummary, pickups, sources.leadDays, context),
         ...planLinkDraftRemoval(state.records, item.request),
       ],
-    ),
-  );
+    );
+  });
 }

@@ -1,7 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { listRepeatRows } from './listRepeatRows';
-import { createRepeatItem, type RepeatAnswers, type RepeatItem } from './repeatRow';
+import {
+  createRepeatItem,
+  type RepeatAnswers,
+  type RepeatItem,
+  type RepeatReading,
+} from './repeatRow';
 import { selectRepeatSources } from './repeatSelectors';
 import { readRepeat } from './repeatThunks';
 import { createId } from '../../services/createId';
@@ -9,10 +14,6 @@ import { useServices } from '../../services/useServices';
 import type { RepeatRequest } from '../../shared/navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../session/sessionSelectors';
-
-function updateItem(items: RepeatItem[], index: number, fields: Partial<RepeatItem>): RepeatItem[] {
-  return items.map(item => (item.index === index ? { ...item, ...fields } : item));
-}
 
 /** Reads `requests` one at a time, until the screen closes, and holds the user's answers. */
 export function useRepeatRows(requests: readonly RepeatRequest[]) {
@@ -22,16 +23,29 @@ export function useRepeatRows(requests: readonly RepeatRequest[]) {
   const sources = useAppSelector(selectRepeatSources);
   const [items, setItems] = useState(() => requests.map(createRepeatItem));
   const [queue, setQueue] = useState(() => items.filter(item => item.reading.kind === 'pending'));
+  const [readCount, setReadCount] = useState(0);
 
-  const [currentItem] = queue;
+  // Every change of `items` matches all of them again, so the readings are applied together.
   useEffect(() => {
-    if (currentItem) {
-      void dispatch(readRepeat(currentItem.request)).then(reading => {
-        setItems(previous => updateItem(previous, currentItem.index, { reading }));
-        setQueue(previous => previous.filter(({ index }) => index !== currentItem.index));
-      });
+    let isCancelled = false;
+    async function readQueue() {
+      const readings = new Map<number, RepeatReading>();
+      for (const { index, request } of queue) {
+        setReadCount(readings.size);
+        readings.set(index, await dispatch(readRepeat(request)));
+        if (isCancelled) {
+          return;
+        }
+      }
+      setItems(previous =>
+        previous.map(item => ({ ...item, reading: readings.get(item.index) ?? item.reading })),
+      );
     }
-  }, [currentItem, dispatch]);
+    void readQueue();
+    return () => {
+      isCancelled = true;
+    };
+  }, [queue, dispatch]);
 
   const rows = useMemo(
     () =>
@@ -44,7 +58,9 @@ export function useRepeatRows(requests: readonly RepeatRequest[]) {
   );
 
   function setAnswers({ index }: RepeatItem, answers: RepeatAnswers) {
-    setItems(previous => updateItem(previous, index, { answers }));
+    setItems(previous =>
+      previous.map(item => (item.index === index ? { ...item, answers } : item)),
+    );
   }
 
   /** Links usually fail together, as when the phone is offline. */
@@ -52,11 +68,15 @@ export function useRepeatRows(requests: readonly RepeatRequest[]) {
     const failedItems = rows
       .filter(({ kind }) => kind === 'fetchFailed' || kind === 'rejected')
       .map(row => row.item);
-    for (const { index } of failedItems) {
-      setItems(previous => updateItem(previous, index, { reading: { kind: 'pending' } }));
-    }
-    setQueue(previous => [...previous, ...failedItems]);
+    setItems(
+      items.map(item =>
+        failedItems.includes(item) ? { ...item, reading: { kind: 'pending' } } : item,
+      ),
+    );
+    setQueue(failedItems);
+    setReadCount(0);
   }
 
-  return { items, rows, setAnswers, retryFailedItems };
+  const progress = { readCount, totalCount: queue.length };
+  return { items, rows, progress, setAnswers, retryFailedItems };
 }

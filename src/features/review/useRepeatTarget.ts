@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import type { DraftTarget } from '../../domain/importing/linkDraft';
 import {
   findRepeatTarget,
   type IncomingScript,
@@ -8,6 +7,7 @@ import {
   type RepeatTarget,
 } from '../../domain/medications/findRepeatTarget';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import type { ReviewTarget } from '../../shared/navigation/routes';
 
 export type RepeatChoice = RepeatTarget & {
   /** The profile that the script is saved to. */
@@ -23,7 +23,7 @@ type Answer = { medicationId: string | undefined; decision: RepeatDecision };
 export function useRepeatTarget(
   allSummaries: readonly MedicationSummary[],
   script: IncomingScript,
-  initialOrigin: DraftTarget,
+  initialOrigin: ReviewTarget,
 ): RepeatChoice {
   const [origin, setOrigin] = useState(initialOrigin);
   const [chosenId, setChosenId] = useState<string>();
@@ -33,7 +33,10 @@ export function useRepeatTarget(
   const candidate =
     candidates.find(({ summary }) => summary.medication.id === chosenId) ?? suggestion.candidate;
   const medication = candidate?.summary.medication;
-  const { decision } = answer && answer.medicationId === medication?.id ? answer : suggestion;
+  const isDeclined = medication && origin.declinedMedicationIds?.includes(medication.id);
+  const defaultDecision = isDeclined ? 'create' : suggestion.decision;
+  const decision =
+    answer && answer.medicationId === medication?.id ? answer.decision : defaultDecision;
   const { profileId } = medication && decision === 'update' ? medication : origin;
 
   function chooseDecision(chosenDecision: RepeatDecision) {

@@ -12,7 +12,6 @@ import {
 } from './reviewValues';
 import { useRepeatTarget } from './useRepeatTarget';
 import { pickChangedFields } from '../../domain/collections';
-import type { DraftTarget } from '../../domain/importing/linkDraft';
 import type { Medication } from '../../domain/medications/medication';
 import type { MedicationDraft } from '../../domain/medications/planMedicationSave';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
@@ -20,7 +19,7 @@ import { findActiveScript } from '../../domain/scripts/scriptQueries';
 import { createId } from '../../services/createId';
 import { useServices } from '../../services/useServices';
 import { createDependentResolver, useRevalidation } from '../../shared/forms/dependentFields';
-import type { ReviewParams } from '../../shared/navigation/routes';
+import type { ReviewParams, ReviewTarget } from '../../shared/navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectAllSummaries } from '../medications/medicationSelectors';
 import { selectActiveProfileId } from '../profiles/profileSelectors';
@@ -47,13 +46,14 @@ function createInitialSources(
 }
 
 /** What is typed is for one profile, but an imported script may be for any. */
-function getOrigin(params: ReviewParams, profileId: string): DraftTarget {
+function getOrigin(params: ReviewParams, profileId: string): ReviewTarget {
   const { medicationId } = params;
   return params.mode === 'add'
     ? {
         profileId: params.profileId ?? profileId,
         medicationId,
         isProfileChosen: !params.imported || params.isProfileChosen,
+        declinedMedicationIds: params.declinedMedicationIds,
       }
     : { profileId, medicationId, isProfileChosen: true };
 }

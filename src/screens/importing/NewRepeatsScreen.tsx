@@ -12,7 +12,6 @@ import {
   listSelectedRows,
   type ProblemRow,
   type RepeatAnswers,
-  type RepeatItem,
   type RepeatRow,
   type UnmatchedRow,
   type UpdateRow,
@@ -38,7 +37,13 @@ export function NewRepeatsScreen({ route }: StackScreenProps<'NewRepeats'>) {
   const closeSteps = useCloseSteps(earlierStepCount);
   const { openReview } = useImportNavigation();
   const { runUndoableAction, isPending } = useAction();
-  const { items, rows: currentRows, setAnswers, retryFailedItems } = useRepeatRows(requests);
+  const {
+    items,
+    rows: currentRows,
+    progress,
+    setAnswers,
+    retryFailedItems,
+  } = useRepeatRows(requests);
   const [isSubmitted, setIsSubmitted] = useState(false);
   // Saving removes the rows, which must stay in view while the screen slides away.
   const [closingRows, setClosingRows] = useState<RepeatRow[] | null>(null);
@@ -49,8 +54,8 @@ export function NewRepeatsScreen({ route }: StackScreenProps<'NewRepeats'>) {
   const unresolvedRows = rows.filter(isUnresolved);
   const skippedRows = rows.filter(isSkipped);
   const selectedRows = listSelectedRows(rows);
-  const incompleteRow = selectedRows.find(
-    ({ item, pickup }) => item.answers.pickup && pickup?.draft === null,
+  const incompleteRow = selectedRows.find(({ pickups }) =>
+    pickups.some(({ answers, draft }) => answers && !draft),
   );
 
   const closeScreen = useEffectEvent(closeSteps);
@@ -72,16 +77,25 @@ export function NewRepeatsScreen({ route }: StackScreenProps<'NewRepeats'>) {
     }
   }
 
-  function editDetails({ index, request, answers }: RepeatItem, imported: ImportedScript) {
+  function editDetails(editedRow: RepeatRow, imported: ImportedScript) {
+    const { index, request, answers } = editedRow.item;
+    const declinedMedicationIds =
+      editedRow.kind === 'unmatched'
+        ? editedRow.candidates.map(({ summary }) => summary.medication.id)
+        : [];
     const medicationId = answers.medicationId ?? request.medicationId;
     const hasOtherScripts = rows.some(row => row.item.index !== index && !isSkipped(row));
-    openReview({ ...request, medicationId }, imported, hasOtherScripts ? 0 : earlierStepCount + 1);
+    openReview(
+      { ...request, medicationId, declinedMedicationIds },
+      imported,
+      hasOtherScripts ? 0 : earlierStepCount + 1,
+    );
   }
 
   function renderRow(row: UpdateRow | UnmatchedRow | ProblemRow) {
     const key = row.item.index;
     const onAnswer = (answers: RepeatAnswers) => setAnswers(row.item, answers);
-    const onEdit = (imported: ImportedScript) => editDetails(row.item, imported);
+    const onEdit = (imported: ImportedScript) => editDetails(row, imported);
     switch (row.kind) {
       case 'update':
         return (
@@ -105,7 +119,7 @@ export function NewRepeatsScreen({ route }: StackScreenProps<'NewRepeats'>) {
       title={t('repeats.title', { count: rows.length - skippedRows.length })}
       footer={
         pendingCount > 0 ? (
-          <ReadingProgress readCount={items.length - pendingCount} totalCount={items.length} />
+          <ReadingProgress {...progress} />
         ) : (
           <SaveRepeatsFooter
             rows={updateRows}

@@ -26,8 +26,13 @@ export type AddScriptParams = {
   earlierStepCount?: number;
 };
 
+export type ReviewTarget = DraftTarget & {
+  /** The medications that the user has already said the script is not for. */
+  declinedMedicationIds?: string[];
+};
+
 export type ReviewParams =
-  | (AddScriptParams & Partial<DraftTarget> & { mode: 'add'; imported?: ImportedScript })
+  | (AddScriptParams & Partial<ReviewTarget> & { mode: 'add'; imported?: ImportedScript })
   | { mode: 'edit'; medicationId: string; scriptId?: string };
 
 /** A script to confirm. Without `imported`, its link is still to be read. */

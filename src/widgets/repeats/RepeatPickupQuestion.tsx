@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { RowButton } from './RowButton';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
-import type { PickupAnswers, RepeatPickup } from '../../features/repeats/findRepeatPickup';
+import type { PickupAnswers, RepeatPickup } from '../../features/repeats/repeatPickups';
 import { selectToday } from '../../features/session/sessionSelectors';
 import { formatDate } from '../../shared/format/formatDate';
 import { formatQuantity, formatUnit } from '../../shared/format/formatQuantity';
@@ -23,7 +23,7 @@ import { RecountQuestion } from '../pickup/RecountQuestion';
 type RepeatPickupQuestionProps = {
   summary: MedicationSummary;
   pickup: RepeatPickup;
-  answers: PickupAnswers | undefined;
+  isFirst: boolean;
   isSubmitted: boolean;
   /** Undefined leaves the pickup unrecorded. */
   onAnswer: (answers: PickupAnswers | undefined) => void;
@@ -32,7 +32,7 @@ type RepeatPickupQuestionProps = {
 export function RepeatPickupQuestion({
   summary,
   pickup,
-  answers,
+  isFirst,
   isSubmitted,
   onAnswer,
 }: RepeatPickupQuestionProps) {
@@ -40,6 +40,7 @@ export function RepeatPickupQuestion({
   const styles = useStyles();
   const today = useAppSelector(selectToday);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const { answers, unrecordedCount } = pickup;
   const { unit } = summary.medication;
   const name = formatMedicationName(summary.medication);
 
@@ -67,7 +68,7 @@ export function RepeatPickupQuestion({
             onPress={() => onAnswer(undefined)}
           />
         </WrapRow>
-        <RecentPickupBanner summary={summary} today={today} />
+        {isFirst && <RecentPickupBanner summary={summary} today={today} />}
         {!pickup.isQuantityKnown && (
           <TextField
             label={t('quantity')}
@@ -100,7 +101,9 @@ export function RepeatPickupQuestion({
         renderAnswers(answers)
       ) : (
         <View style={styles.inset}>
-          <AppText variant="caption">{t('unrecorded')}</AppText>
+          <AppText variant="caption">
+            {t(isFirst ? 'unrecorded' : 'moreUnrecorded', { count: unrecordedCount })}
+          </AppText>
           <WrapRow>
             <RowButton
               label={t('today')}

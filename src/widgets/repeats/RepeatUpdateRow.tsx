@@ -1,9 +1,11 @@
+import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RepeatChanges } from './RepeatChanges';
 import { RepeatPickupQuestion } from './RepeatPickupQuestion';
 import type { ImportedScript } from '../../domain/importing/importedScript';
+import type { PickupAnswers } from '../../features/repeats/repeatPickups';
 import type { RepeatAnswers, RepeatNotice, UpdateRow } from '../../features/repeats/repeatRow';
 import { formatMedicationName } from '../../shared/format/formatText';
 import { spacing } from '../../shared/theme/scales';
@@ -43,6 +45,14 @@ export function RepeatUpdateRow({ row, isSubmitted, onAnswer, onEdit }: RepeatUp
   const { medication } = row.summary;
   const { answers } = item;
   const name = formatMedicationName(medication);
+
+  function answerPickup(index: number, pickupAnswers: PickupAnswers | undefined) {
+    const { pickups = [] } = answers;
+    onAnswer({
+      ...answers,
+      pickups: compact([...pickups.slice(0, index), pickupAnswers, ...pickups.slice(index + 1)]),
+    });
+  }
 
   return (
     <View>
@@ -84,15 +94,17 @@ export function RepeatUpdateRow({ row, isSubmitted, onAnswer, onEdit }: RepeatUp
             />
           </FieldFrame>
         )}
-        {isSelected && row.pickup && (
-          <RepeatPickupQuestion
-            summary={row.summary}
-            pickup={row.pickup}
-            answers={answers.pickup}
-            isSubmitted={isSubmitted}
-            onAnswer={pickup => onAnswer({ ...answers, pickup })}
-          />
-        )}
+        {isSelected &&
+          row.pickups.map((pickup, index) => (
+            <RepeatPickupQuestion
+              key={pickup.unrecordedCount}
+              summary={row.summary}
+              pickup={pickup}
+              isFirst={index === 0}
+              isSubmitted={isSubmitted}
+              onAnswer={pickupAnswers => answerPickup(index, pickupAnswers)}
+            />
+          ))}
         {answers.medicationId !== undefined && (
           <Button
             isSmall

@@ -25,7 +25,7 @@ export function SaveRepeatsFooter({
   const { t, i18n } = useTranslation('importing', { keyPrefix: 'repeats' });
   const isLargeText = useIsLargeText();
   const selectedRows = listSelectedRows(rows);
-  const pickupCount = selectedRows.filter(row => row.pickup?.draft).length;
+  const pickupCount = selectedRows.flatMap(row => row.pickups).filter(({ draft }) => draft).length;
   const errorMessage =
     incompleteRow && t('pickup.incomplete', { name: incompleteRow.summary.medication.name });
   useAnnouncement(errorMessage);
