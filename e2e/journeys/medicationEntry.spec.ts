@@ -2,12 +2,13 @@ import { expect, type Page } from '@playwright/test';
 
 import { emulatePhone, STANDARD_PHONE } from '../emulatePhone';
 import {
+  chooseDosageForm,
   chooseFrequency,
   chooseSuggestion,
   fillTypicalMedication,
   openBlankReview,
 } from '../medicationSteps';
-import { expectText, fillField, pressButton, test } from '../preview';
+import { expectText, fillField, openPreview, pressButton, test } from '../preview';
 
 const MAX_TYPED_FIELD_COUNT = 45;
 
@@ -199,4 +200,15 @@ test.describe('on a 390 × 844 phone', () => {
     await expect(page.getByRole('heading', { name: 'Lipitor' })).toBeInViewport({ ratio: 1 });
     await expect(page.getByLabel('Current stock')).toBeInViewport({ ratio: 1 });
   });
+});
+
+test('the container count fields stack at a width of 320 points', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page, { scenario: 'empty' });
+  await pressButton(page, /^Type it in/);
+
+  await chooseDosageForm(page, 'Inhaler');
+
+  const getBox = (name: string) => page.getByRole('textbox', { name }).boundingBox();
+  expect((await getBox('Left in the open one'))!.x).toBe((await getBox('Unopened'))!.x);
 });

@@ -40,3 +40,18 @@ test('collecting six repeats and saving their next links takes at most 15 taps',
   await pressButton(page, 'Show code');
   await expectText(page, NEXT_REPEATS[0]!.code);
 });
+
+test('the toast of a recorded run is above the paste button', async ({ page }) => {
+  await openPreview(page, { scenario: 'repeatsDue' });
+  await pressButton(page, /pharmacy run/i);
+  await pressButton(page, 'Already collected');
+  await page.getByRole('radio', { name: 'Today' }).click();
+
+  await pressButton(page, 'Record 6 pickups');
+
+  await expect(async () => {
+    const toastBox = await page.getByRole('status').boundingBox();
+    const buttonBox = await page.getByRole('button', { name: /^Paste the new/ }).boundingBox();
+    expect(toastBox!.y + toastBox!.height).toBeLessThanOrEqual(buttonBox!.y);
+  }).toPass();
+});

@@ -29,10 +29,11 @@ export function AppContent() {
       <NavigationContainer theme={createNavigationTheme(theme)}>
         <ErrorBoundary onError={error => dispatch(logError('render', error))}>
           <LockGate>
-            <OverlayProvider>
-              <RootNavigator />
-            </OverlayProvider>
-            <ToastHost />
+            <ToastHost>
+              <OverlayProvider>
+                <RootNavigator />
+              </OverlayProvider>
+            </ToastHost>
           </LockGate>
         </ErrorBoundary>
       </NavigationContainer>

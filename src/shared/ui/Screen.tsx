@@ -1,13 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactNode, useContext, useState } from 'react';
+import { type ReactNode, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { FooterHeightContext } from './FooterHeightContext';
 import { IconButton } from './IconButton';
 import { useBackOverride } from './useBackOverride';
 import { minHeight, spacing } from '../theme/scales';
@@ -45,6 +46,15 @@ export function Screen({
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
   useBackOverride(onBack);
+
+  const reportFooterHeight = useContext(FooterHeightContext);
+  const visibleFooterHeight = footer ? footerHeight : 0;
+  useFocusEffect(
+    useCallback(() => {
+      reportFooterHeight(visibleFooterHeight);
+      return () => reportFooterHeight(0);
+    }, [reportFooterHeight, visibleFooterHeight]),
+  );
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -13,6 +13,7 @@ import { undoChanges } from '../../features/records/undoChanges';
 import { getMaxFontScale, minHeight, radius, spacing } from '../../shared/theme/scales';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
+import { FooterHeightContext } from '../../shared/ui/FooterHeightContext';
 import { Icon } from '../../shared/ui/Icon';
 import { PressableScale } from '../../shared/ui/PressableScale';
 import { useAnnouncement } from '../../shared/ui/useAnnouncement';
@@ -22,15 +23,23 @@ import { type Toast, toastDismissed } from '../../store/toastSlice';
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 9000;
 
-export function ToastHost() {
+type ToastHostProps = { children: ReactNode };
+
+export function ToastHost({ children }: ToastHostProps) {
   const toast = useAppSelector(state => state.toast);
   const isLocked = useAppSelector(selectIsLocked);
-  return toast && !isLocked ? <ToastView key={toast.id} toast={toast} /> : null;
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <FooterHeightContext value={setFooterHeight}>
+      {children}
+      {toast && !isLocked && <ToastView key={toast.id} toast={toast} footerHeight={footerHeight} />}
+    </FooterHeightContext>
+  );
 }
 
-type ToastViewProps = { toast: Toast };
+type ToastViewProps = { toast: Toast; footerHeight: number };
 
-function ToastView({ toast: { message, isError, undoableChanges } }: ToastViewProps) {
+function ToastView({ toast: { message, isError, undoableChanges }, footerHeight }: ToastViewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -46,11 +55,11 @@ function ToastView({ toast: { message, isError, undoableChanges } }: ToastViewPr
     return () => clearTimeout(timer);
   }, [dispatch, durationMs]);
 
-  // The top offset clears the header's Back button, and the bottom one the tab bar and pinned buttons.
+  // The top offset clears the header's Back button, and the bottom one the footer or the tab bar.
   const position =
     isError || Keyboard.isVisible()
       ? { top: insets.top + minHeight.row * Math.min(fontScale, getMaxFontScale('heading')) }
-      : { bottom: insets.bottom + minHeight.button + spacing.xxl };
+      : { bottom: Math.max(footerHeight, insets.bottom + minHeight.button + spacing.xxl) };
 
   return (
     <Animated.View
