@@ -171,7 +171,7 @@ test(`ten medications from two prescribers take at most ${MAX_TYPED_FIELD_COUNT}
   for (const [name, daysLeft, runOutDate, repeatCount, expiryDate] of EXPECTED_FORECASTS) {
     await expect(page.getByRole('button', { name: new RegExp(`^${name},`) })).toHaveAccessibleName(
       new RegExp(
-        ` ${daysLeft} days left, Runs out ${runOutDate},.* Repeats ${repeatCount}, Script expires ${expiryDate}`,
+        ` ${daysLeft} days left, Runs out ${runOutDate},.* ${repeatCount} repeats? · Script expires ${expiryDate}`,
       ),
     );
   }
