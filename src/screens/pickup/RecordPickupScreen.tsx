@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
 import { previewChanges } from '../../domain/medications/previewChanges';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { planPickup } from '../../domain/stock/planPickup';
@@ -100,7 +101,11 @@ function RecordPickup({ summary, scriptId, isAlreadyCounted = false }: RecordPic
       </Card>
       {pickup.isDateRequired && dateCard}
       <Card>
-        <PickupQuantityFields pickup={pickup} medication={medication} />
+        <PickupQuantityFields
+          pickup={pickup}
+          medication={medication}
+          isToday={parseCalendarDate(pickup.values.date) === today}
+        />
       </Card>
       {!pickup.isDateRequired && dateCard}
       {candidates.length > 0 && (

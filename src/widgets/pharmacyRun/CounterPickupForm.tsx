@@ -13,11 +13,16 @@ import { ScriptChoice } from '../pickup/ScriptChoice';
 
 type CounterPickupFormProps = {
   line: CounterLine;
+  isToday: boolean;
   onSubmit: (fields: Partial<CounterDraft>) => void;
 };
 
 /** The fields of Record Pickup, editing a draft instead of saving. The run supplies the date. */
-export function CounterPickupForm({ line: { draft, summary }, onSubmit }: CounterPickupFormProps) {
+export function CounterPickupForm({
+  line: { draft, summary },
+  isToday,
+  onSubmit,
+}: CounterPickupFormProps) {
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);
   const { unit } = summary.medication;
@@ -33,7 +38,7 @@ export function CounterPickupForm({ line: { draft, summary }, onSubmit }: Counte
   return (
     <>
       {pickup.candidates.length > 1 && <ScriptChoice pickup={pickup} today={today} />}
-      <PickupQuantityFields pickup={pickup} medication={summary.medication} />
+      <PickupQuantityFields pickup={pickup} medication={summary.medication} isToday={isToday} />
       <Button
         label={t('actions.done')}
         onPress={pickup.form.handleSubmit(fields => onSubmit(fields))}

@@ -125,6 +125,7 @@ export function CounterReview({
           ) : (
             <CounterPickupForm
               line={editedLine}
+              isToday={date === today}
               onSubmit={fields => applyEdit(editedLine, fields)}
             />
           ))}

@@ -14,11 +14,12 @@ import { Disclosure } from '../../shared/ui/Disclosure';
 import { FieldFrame } from '../../shared/ui/FieldFrame';
 import { QuantityStepper } from '../../shared/ui/QuantityStepper';
 
-type PickupQuantityFieldsProps = { pickup: PickupForm; medication: Medication };
+type PickupQuantityFieldsProps = { pickup: PickupForm; medication: Medication; isToday: boolean };
 
 export function PickupQuantityFields({
   pickup: { form, script, draft },
   medication,
+  isToday,
 }: PickupQuantityFieldsProps) {
   const { t } = useTranslation('pickup');
   const { control } = form;
@@ -45,7 +46,7 @@ export function PickupQuantityFields({
         control={control}
         name="received"
         medication={medication}
-        label={t('received')}
+        label={t(isToday ? 'receivedToday' : 'received')}
       />
       <FormQuantityField
         control={control}
