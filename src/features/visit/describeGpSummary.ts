@@ -76,6 +76,14 @@ export function describeGpSummary(profile: Profile, visit: Visit): TableDocument
       entries: renewals.map(renewal => describeRenewal(renewal, visit)),
     })),
   };
+  const unassessedEntries = visit.unassessedSummaries.map(summary =>
+    describeCurrentMedication(summary, today),
+  );
+  const unassessedSection = {
+    heading: t('unassessed', { count: unassessedEntries.length }),
+    tables: [{ columns, entries: unassessedEntries }],
+  };
+  const hasUnassessed = unassessedEntries.length > 0;
   const entries = currentSummaries.map(summary => describeCurrentMedication(summary, today));
   const medicationsSection = {
     heading: i18n.t('documents:medicationCount', { count: entries.length }),
@@ -90,7 +98,8 @@ export function describeGpSummary(profile: Profile, visit: Visit): TableDocument
       appointmentDate && t('appointment', { date: formatDateWithYear(appointmentDate) }),
     ),
     sections: [
-      renewalsSection,
+      ...(hasUnassessed && visit.renewalCount === 0 ? [] : [renewalsSection]),
+      ...(hasUnassessed ? [unassessedSection] : []),
       medicationsSection,
       describeChangesSection(frame.person, visit.changes, today),
     ],

@@ -86,6 +86,15 @@ describe.each([
     );
   });
 
+  it('asks to check a script without a quantity, instead of reporting no renewals', async () => {
+    await device.dispatch(addSampleMedication({ script: { repeatsLeft: 1, quantity: null } }));
+
+    const summaryText = await readSummary();
+
+    expect(summaryText).toMatch(/1 script to check.*Metformin.*1 current medicine/is);
+    expect(summaryText).not.toMatch(/No scripts to renew/i);
+  });
+
   it('gives the steps and the end of a taper', async () => {
     const laterSteps = [{ startDate: getDay(5), doses: createDoses({ morning: 0.5 }) }];
     await device.dispatch(addSampleMedication({ laterSteps, endDate: getDay(9) }));
