@@ -82,7 +82,7 @@ defineState('pickup-moved-before-count', async page => {
   await chooseOption(page, 'No, it didn’t');
 });
 
-defineState('home-future-entries', async page => {
+async function countWithClockAhead(page: Page): Promise<void> {
   await openPreview(page, { scenario: 'freeLimit' });
   await openPreview(page, { today: '2028-01-10' });
   await pressButton(page, /^Count all medicines/);
@@ -93,4 +93,13 @@ defineState('home-future-entries', async page => {
   await openPreview(page);
   await pressButton(page, '2 entries are dated after today');
   await expectText(page, 'Move them to today');
+}
+
+defineState('home-future-entries', countWithClockAhead);
+
+defineState('home-future-entries-arrived', async page => {
+  await countWithClockAhead(page);
+  await openPreview(page, { today: '2028-01-12' });
+  await pressButton(page, '2 entries may have the wrong date');
+  await expectText(page, 'Keep these dates');
 });

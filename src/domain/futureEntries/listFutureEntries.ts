@@ -1,6 +1,6 @@
 import { isFutureBox, isFutureFill } from './futureBox';
 import { type CalendarDate, getLocalDate } from '../calendar/calendarDate';
-import { getLastPlausibleDate } from '../calendar/clockError';
+import { getLastPlausibleDate, isMisdated } from '../calendar/clockError';
 import type { Medication } from '../medications/medication';
 import { collectMedicationRecords, type MedicationRecords } from '../medications/medicationRecords';
 import { listOwnedRecords, type RecordIndex } from '../records/recordIndex';
@@ -31,15 +31,18 @@ export function getPauseEntryDate({ recordedAt, resumedAt }: Pause): CalendarDat
   return getLocalDate(Math.max(recordedAt, resumedAt ?? 0));
 }
 
-function listMedicationEntries(records: MedicationRecords, lastDate: CalendarDate): FutureEntry[] {
-  const { medication } = records;
+function listMedicationEntries(records: MedicationRecords, today: CalendarDate): FutureEntry[] {
+  const { medication, clockError } = records;
+  const lastDate = getLastPlausibleDate(today);
   const createEntry = (kind: FutureEntryKind, date: CalendarDate | null) =>
     date && date > lastDate ? { kind, date, medication } : null;
   return [
     ...records.stockEvents
-      .filter(event => event.date > lastDate)
-      .map(event => createEntry(event.kind, event.date)),
-    ...records.schedules.map(schedule => createEntry('dose', schedule.startDate)),
+      .filter(({ id, date }) => isMisdated(id, date, today, clockError))
+      .map(({ kind, date }) => ({ kind, date, medication })),
+    ...records.schedules
+      .filter(({ id, startDate }) => isMisdated(id, startDate, today, clockError))
+      .map(({ startDate }) => ({ kind: 'dose' as const, date: startDate, medication })),
     ...records.doseOutcomes.map(outcome => createEntry('doseOutcome', outcome.recordedDate)),
     ...records.owings.map(owing => createEntry('owing', owing.date)),
     ...records.scripts.map(script => createEntry('script', script.savedDate)),
@@ -63,7 +66,7 @@ export function listFutureEntries(
   });
   return [
     ...medications.flatMap(medication =>
-      listMedicationEntries(collectMedicationRecords(index, medication), lastDate),
+      listMedicationEntries(collectMedicationRecords(index, medication), today),
     ),
     ...listOwnedRecords(index, 'pauses', profileId)
       .map(pause => createEntry('pause', getPauseEntryDate(pause)))

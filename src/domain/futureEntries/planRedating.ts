@@ -58,13 +58,13 @@ function planPauseRedating(pause: Pause, { today, trueDate }: RedatingDates): Re
 
 function planMedicationRedating(records: MedicationRecords, dates: RedatingDates): RecordChange[] {
   const { today, trueDate } = dates;
-  const { medication, schedules } = records;
+  const { medication, schedules, clockError } = records;
   const lastDate = getLastPlausibleDate(today);
-  const stockEvents = redateFutureEvents(records.stockEvents, today, trueDate);
+  const stockEvents = redateFutureEvents(records.stockEvents, today, clockError);
   const isArchivedInFuture = medication.archivedDate !== null && medication.archivedDate > lastDate;
   return [
     ...difference(stockEvents, records.stockEvents).map(event => putRecord('stockEvents', event)),
-    ...planScheduleRedating({ schedules, stockEvents, futureEntriesFoundDate: trueDate }, today),
+    ...planScheduleRedating({ schedules, stockEvents, clockError }, today),
     ...records.doseOutcomes
       .filter(outcome => isFutureOutcome(outcome, today))
       .flatMap(outcome => planDoseOutcomeRemoval(records, outcome.id)),

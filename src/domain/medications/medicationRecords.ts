@@ -1,7 +1,7 @@
 import type { Medication } from './medication';
 import type { Box, Fill } from '../box/box';
 import type { BoxDay } from '../box/boxDay';
-import type { CalendarDate } from '../calendar/calendarDate';
+import type { ClockError } from '../calendar/clockError';
 import { listForecastChecks } from '../damage/damageReport';
 import type { DoseOutcome } from '../missedDoses/doseOutcome';
 import { listOwnedRecords, type RecordIndex, ROOT_OWNER_ID } from '../records/recordIndex';
@@ -28,8 +28,8 @@ export type MedicationRecords = {
   box: Box | null;
   /** In order of `startDate`. */
   trips: readonly Trip[];
-  /** From the device's settings. A stock event dated after today is counted down from this date. */
-  futureEntriesFoundDate?: CalendarDate | null;
+  /** From the device's settings. A misdated entry applies from its `foundDate`. */
+  clockError?: ClockError | null;
   /** Those of every code, because a check has no owner. */
   codeChecks: readonly CodeCheck[];
   /** A record may be missing, and the user has not yet checked what that affects. */
@@ -53,8 +53,7 @@ export function collectMedicationRecords(
     fills: listOwnedRecords(index, 'fills', profileId),
     box: listOwnedRecords(index, 'boxes', profileId)[0] ?? null,
     trips: listProfileTrips(index, profileId),
-    futureEntriesFoundDate:
-      listOwnedRecords(index, 'deviceSettings', ROOT_OWNER_ID)[0]?.futureEntriesFoundDate ?? null,
+    clockError: listOwnedRecords(index, 'deviceSettings', ROOT_OWNER_ID)[0]?.clockError ?? null,
     codeChecks: listOwnedRecords(index, 'codeChecks', ROOT_OWNER_ID),
     hasUncheckedDamage:
       listForecastChecks(listOwnedRecords(index, 'damageReports', ROOT_OWNER_ID), id).length > 0,

@@ -59,7 +59,7 @@ export function previewChanges(
     box: records.box ?? null,
     fills: records.fills ?? [],
     trips: records.trips ?? [],
-    futureEntriesFoundDate: records.futureEntriesFoundDate,
+    clockError: records.clockError,
     codeChecks: records.codeChecks ?? [],
     hasUncheckedDamage: false,
   };

@@ -69,12 +69,12 @@ export function summarizeMedication(
   today: CalendarDate,
   defaultLeadDays: number,
 ): MedicationSummary {
-  const { medication, doseOutcomes, boxDays, futureEntriesFoundDate } = records;
-  const events = futureEntriesFoundDate
-    ? redateFutureEvents(records.stockEvents, today, futureEntriesFoundDate)
+  const { medication, doseOutcomes, boxDays, clockError } = records;
+  const events = clockError
+    ? redateFutureEvents(records.stockEvents, today, clockError)
     : records.stockEvents;
   const schedules = resolveFutureSchedules(
-    { schedules: records.schedules, stockEvents: events, futureEntriesFoundDate },
+    { schedules: records.schedules, stockEvents: events, clockError },
     today,
   );
   const pauses = records.pauses.filter(

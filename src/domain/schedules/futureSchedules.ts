@@ -8,15 +8,10 @@ import {
   getEarlierDate,
   getLaterDate,
 } from '../calendar/calendarDate';
-import { correctTypedDate } from '../calendar/clockError';
+import { correctTypedDate, getTrueEntryDate, isMisdated } from '../calendar/clockError';
 import type { MedicationRecords } from '../medications/medicationRecords';
 import { getScheduleId } from '../records/derivedIds';
 import type { RecordChange } from '../records/recordChange';
-
-/** A schedule starts on or before the day that it is saved, which another time zone may call tomorrow. */
-export function isFutureSchedule(schedule: Schedule, today: CalendarDate): boolean {
-  return schedule.startDate > today && countDaysBetween(today, schedule.startDate) > 1;
-}
 
 /** Starts `schedule` on `startDate`, and moves the dates that came from the wrong clock with it. */
 function redateSchedule(schedule: Schedule, startDate: CalendarDate): Schedule {
@@ -44,10 +39,7 @@ function redateSchedule(schedule: Schedule, startDate: CalendarDate): Schedule {
   };
 }
 
-export type DatedRecords = Pick<
-  MedicationRecords,
-  'schedules' | 'stockEvents' | 'futureEntriesFoundDate'
->;
+export type DatedRecords = Pick<MedicationRecords, 'schedules' | 'stockEvents' | 'clockError'>;
 
 /**
  * Returns one medication's schedules as they apply on `today`. The last one that was saved with the
@@ -55,15 +47,20 @@ export type DatedRecords = Pick<
  * with no past schedule, it starts with the earliest stock event.
  */
 export function resolveFutureSchedules(
-  { schedules, stockEvents, futureEntriesFoundDate }: DatedRecords,
+  { schedules, stockEvents, clockError }: DatedRecords,
   today: CalendarDate,
 ): readonly Schedule[] {
   const latestSchedule = findLatestSchedule(schedules);
-  if (!latestSchedule || !isFutureSchedule(latestSchedule, today)) {
+  if (
+    !latestSchedule ||
+    !isMisdated(latestSchedule.id, latestSchedule.startDate, today, clockError)
+  ) {
     return schedules;
   }
-  const foundDate = getEarlierDate(futureEntriesFoundDate ?? today, today);
-  const earlierSchedules = schedules.filter(schedule => schedule.startDate < today);
+  const foundDate = getTrueEntryDate(today, clockError);
+  const earlierSchedules = schedules.filter(
+    ({ id, startDate }) => startDate < today && !isMisdated(id, startDate, today, clockError),
+  );
   const previousSchedule = findLatestSchedule(earlierSchedules);
   const startDate = previousSchedule
     ? getLaterDate(foundDate, addDays(previousSchedule.startDate, 1))

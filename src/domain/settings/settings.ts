@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar/calendarDate';
+import { clockErrorSchema } from '../calendar/clockError';
 import { ENTITLEMENTS } from '../entitlement/entitlement';
 import { PRIMARY_PROFILE_ID } from '../profiles/profile';
 import { idSchema, leadDaysSchema, nameSchema } from '../records/fieldSchemas';
@@ -33,8 +34,8 @@ export const deviceSettingsSchema = z.object({
   lastBackupDate: calendarDateSchema.nullable(),
   hasDismissedBackupOffer: z.boolean(),
   hasDeclinedNamePrompt: z.boolean(),
-  /** When this device first had entries dated after today. Null while it has none. */
-  futureEntriesFoundDate: calendarDateSchema.nullable(),
+  /** Null while this device has no misdated entries. */
+  clockError: clockErrorSchema.nullable(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -58,5 +59,5 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   lastBackupDate: null,
   hasDismissedBackupOffer: false,
   hasDeclinedNamePrompt: false,
-  futureEntriesFoundDate: null,
+  clockError: null,
 };

@@ -7,21 +7,25 @@ import {
   getEarlierDate,
   toLocalInstant,
 } from '../calendar/calendarDate';
-import { getLastPlausibleDate } from '../calendar/clockError';
+import { type ClockError, getTrueEntryDate, isMisdated } from '../calendar/clockError';
 import { groupBy } from '../collections';
 import { getTimestampAfter } from '../records/recordVersion';
 
 /**
- * Moves each event that a wrong clock dated after today to `trueDate`, or to the earlier date on
+ * Moves each event that a wrong clock misdated to its true date, or to the earlier date on
  * which it already applies. The events keep their order, and an unchanged one keeps its identity.
  */
 export function redateFutureEvents(
   storedEvents: readonly StockEvent[],
   today: CalendarDate,
-  trueDate: CalendarDate,
+  clockError?: ClockError | null,
 ): readonly StockEvent[] {
-  const lastDate = getLastPlausibleDate(today);
-  const futureIds = new Set(storedEvents.filter(({ date }) => date > lastDate).map(({ id }) => id));
+  const trueDate = getTrueEntryDate(today, clockError);
+  const futureIds = new Set(
+    storedEvents
+      .filter(({ id, date }) => isMisdated(id, date, today, clockError))
+      .map(({ id }) => id),
+  );
   if (futureIds.size === 0) {
     return storedEvents;
   }

@@ -42,7 +42,7 @@ const ADDED_FIELDS: Partial<Record<TableName, OutdatedValue>> = {
     shouldOfferLock: false,
     firstUseDate: null,
     lastBackupDate: null,
-    futureEntriesFoundDate: null,
+    clockError: null,
     hasDismissedBackupOffer: false,
     hasDeclinedNamePrompt: false,
   },

@@ -1,10 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { type CalendarDate, getEarlierDate } from '../../domain/calendar/calendarDate';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { type ClockError, getTrueEntryDate } from '../../domain/calendar/clockError';
 import { isProfileReadOnly } from '../../domain/entitlement/entitlement';
 import { listFutureCodeChecks } from '../../domain/futureEntries/listFutureCodeChecks';
 import { type FutureEntry, listFutureEntries } from '../../domain/futureEntries/listFutureEntries';
+import { trackClockError } from '../../domain/futureEntries/trackClockError';
 import type { RootState } from '../../store/types';
 import { selectExternalDevices, selectProfiles } from '../profiles/profileSelectors';
 import { selectToday } from '../session/sessionSelectors';
@@ -30,13 +32,13 @@ export const selectFutureEntries = createSelector(
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
-/** The latest date on which the entries can really have been made. */
 export function selectTrueEntryDate(state: RootState): CalendarDate {
-  const today = selectToday(state);
-  return getEarlierDate(selectDeviceSettings(state).futureEntriesFoundDate ?? today, today);
+  return getTrueEntryDate(selectToday(state), selectDeviceSettings(state).clockError);
 }
 
-/** Returns the `futureEntriesFoundDate` that the device's settings should hold. */
-export function selectExpectedFoundDate(state: RootState): CalendarDate | null {
-  return selectFutureEntries(state).length > 0 ? selectTrueEntryDate(state) : null;
+/** Returns the `clockError` that the device's settings should hold. */
+export function selectExpectedClockError(state: RootState): ClockError | null {
+  return selectFutureEntries(state).length > 0
+    ? trackClockError(state.records, selectDeviceSettings(state).clockError, selectToday(state))
+    : null;
 }

@@ -20,6 +20,8 @@ import { archiveMedication } from '../medications/medicationThunks';
 import { endPause, savePause } from '../pauses/pauseThunks';
 import { commitChanges } from '../records/commitChanges';
 import { undoChanges } from '../records/undoChanges';
+import { updateDeviceSettings } from '../settings/settingsThunks';
+import { correctStockEvent } from '../stock/stockThunks';
 
 const YEAR_AHEAD = getDay(365);
 
@@ -82,6 +84,51 @@ describe('a recount of 30 with the clock a year ahead', () => {
     await device.dispatch(undoChanges(await redateEntries()));
 
     expect(listKinds()).toEqual(['recount']);
+  });
+});
+
+describe('a recount of 400 with the clock a year ahead, once its date arrives', () => {
+  beforeEach(async () => {
+    await dispatchWithClockAhead(recountSampleStock(id, 400));
+  });
+
+  it.each([364, 365, 380])('is still counted down from its true date on day %i', async day => {
+    await setDateAndFlush(getDay(day));
+
+    expect(getSummary().totalQuantity).toBe(toQuantity(400 - day));
+  });
+
+  it('can still be moved', async () => {
+    await setDateAndFlush(getDay(380));
+
+    await redateEntries();
+
+    expect(getSummary().records.stockEvents.map(event => event.date)).toEqual([getDay(-10), TODAY]);
+  });
+
+  it('yields to a recount of that date', async () => {
+    await setDateAndFlush(YEAR_AHEAD);
+
+    await device.dispatch(recountSampleStock(id, 12));
+
+    expect(getSummary().totalQuantity).toBe(toQuantity(12));
+  });
+
+  it('applies on that date if the user keeps it', async () => {
+    await setDateAndFlush(getDay(380));
+
+    await device.dispatch(updateDeviceSettings({ clockError: null }));
+
+    expect(getSummary().totalQuantity).toBe(toQuantity(385));
+  });
+
+  it('applies on a date that is corrected in History', async () => {
+    await setDateAndFlush(getDay(380));
+    const correction = { quantity: toQuantity(400), date: getDay(300) };
+
+    await device.dispatch(correctStockEvent(getSummary().balance.recount!, correction));
+
+    expect(getSummary().totalQuantity).toBe(toQuantity(320));
   });
 });
 
@@ -167,14 +214,22 @@ describe('redateFutureEntries', () => {
 });
 
 describe('a medication that is added with the clock a year ahead', () => {
-  it('is counted down from the day on which the clock was corrected', async () => {
+  beforeEach(async () => {
     await dispatchWithClockAhead(async dispatch => {
       id = await dispatch(addSampleMedication());
     });
+  });
 
+  it('is counted down from the day on which the clock was corrected', async () => {
     await setDateAndFlush(getDay(5));
 
     expect(getSummary().forecast).toMatchObject({ daysLeft: 25 });
+  });
+
+  it('keeps its run-out date once the wrong date arrives', async () => {
+    await setDateAndFlush(getDay(370));
+
+    expect(getSummary().runOutDate).toBe(getDay(30));
   });
 });
 
@@ -197,6 +252,14 @@ describe('selectFutureEntries', () => {
 });
 
 describe('a clock that is behind for a while', () => {
+  it('leaves the later entries listed if the error is too short to be a reset', async () => {
+    await setDateAndFlush(getDay(-20));
+
+    await setDateAndFlush(TODAY);
+
+    expect(listKinds()).toEqual(['recount', 'dose']);
+  });
+
   it('leaves the stock as it was', async () => {
     await setDateAndFlush(getDay(-365));
 

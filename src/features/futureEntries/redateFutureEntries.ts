@@ -5,7 +5,7 @@ import { putRecord } from '../../domain/records/recordChange';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 import { selectDeviceSettings } from '../settings/settingsSelectors';
 
-/** It also clears `futureEntriesFoundDate`, so that Undo restores that date with the entries. */
+/** It also clears `clockError`, so that Undo restores it with the entries. */
 export function redateFutureEntries(): CommitThunk {
   return commitChanges('futureEntriesRedated', (state, { today }) => {
     const dates = { today, trueDate: selectTrueEntryDate(state) };
@@ -14,7 +14,7 @@ export function redateFutureEntries(): CommitThunk {
       ...listFutureCodeChecks(state.records, today).map(check =>
         putRecord('codeChecks', { ...check, date: dates.trueDate }),
       ),
-      putRecord('deviceSettings', { ...selectDeviceSettings(state), futureEntriesFoundDate: null }),
+      putRecord('deviceSettings', { ...selectDeviceSettings(state), clockError: null }),
     ];
   });
 }

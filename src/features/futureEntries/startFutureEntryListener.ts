@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { isEqual } from 'es-toolkit/predicate';
 
-import { selectExpectedFoundDate } from './futureEntrySelectors';
+import { selectExpectedClockError } from './futureEntrySelectors';
 import { databaseLoaded, transactionCommitted } from '../../store/recordsSlice';
 import { dateChanged } from '../../store/sessionSlice';
 import type { StartListening } from '../../store/types';
@@ -10,20 +11,19 @@ import { selectDeviceSettings } from '../settings/settingsSelectors';
 import { updateDeviceSettings } from '../settings/settingsThunks';
 
 /**
- * Records when entries dated after today first appeared, so that their stock is counted down. The
- * date stays on this device, because it may be this device's clock that is behind.
+ * Records the entries dated after today and when they appeared, so that their stock is counted down.
+ * The record stays on this device, because it may be this device's clock that is behind.
  */
 export function startFutureEntryListener(startListening: StartListening): void {
   startListening({
     matcher: isAnyOf(databaseLoaded, dateChanged, transactionCommitted),
     effect: async (_action, { dispatch, getState }) => {
       const state = getState();
-      const futureEntriesFoundDate = selectExpectedFoundDate(state);
-      const isOutdated =
-        futureEntriesFoundDate !== selectDeviceSettings(state).futureEntriesFoundDate;
+      const clockError = selectExpectedClockError(state);
+      const isOutdated = !isEqual(clockError, selectDeviceSettings(state).clockError);
       if (isOutdated && selectDatabaseStatus(state) === 'ready') {
         // After a failure the next transaction or launch tries again.
-        await dispatch(updateDeviceSettings({ futureEntriesFoundDate })).catch(error =>
+        await dispatch(updateDeviceSettings({ clockError })).catch(error =>
           dispatch(logError('recordFutureEntries', error)),
         );
       }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getLastPlausibleDate } from '../../domain/calendar/clockError';
 import type { FutureEntry } from '../../domain/futureEntries/listFutureEntries';
 import { useAction } from '../../features/actions/useAction';
 import {
@@ -11,6 +12,7 @@ import {
 } from '../../features/futureEntries/futureEntrySelectors';
 import { redateFutureEntries } from '../../features/futureEntries/redateFutureEntries';
 import { selectToday } from '../../features/session/sessionSelectors';
+import { updateDeviceSettings } from '../../features/settings/settingsThunks';
 import { formatDate, formatDateWithYear } from '../../shared/format/formatDate';
 import { joinDetails } from '../../shared/format/formatText';
 import { AppText } from '../../shared/ui/AppText';
@@ -36,6 +38,14 @@ export function FutureEntriesTask() {
     return null;
   }
   const date = trueDate === today ? t('today') : formatDate(trueDate, today);
+  const hasArrived = entries.every(entry => entry.date <= getLastPlausibleDate(today));
+  const title = t(hasArrived ? 'arrived.title' : 'title', { count });
+  const keepDates = () =>
+    runUndoableAction(
+      updateDeviceSettings({ clockError: null }),
+      t('arrived.kept', { count }),
+      closeSheet,
+    );
   const describeEntry = (entry: FutureEntry) =>
     joinDetails(entry.medication?.name, t(`kinds.${entry.kind}`), formatDateWithYear(entry.date));
 
@@ -44,10 +54,10 @@ export function FutureEntriesTask() {
       <TaskRow
         tone="warning"
         icon={CalendarClock}
-        title={t('title', { count })}
+        title={title}
         onPress={() => setIsSheetOpen(true)}
       />
-      <Sheet isOpen={isSheetOpen} title={t('title', { count })} onClose={closeSheet}>
+      <Sheet isOpen={isSheetOpen} title={title} onClose={closeSheet}>
         <View>
           {entries.slice(0, MAX_LISTED_ENTRIES).map((entry, index) => (
             <AppText key={index} variant="bodyStrong">
@@ -60,7 +70,11 @@ export function FutureEntriesTask() {
             </AppText>
           )}
         </View>
-        <AppText color="textSecondary">{t('message', { date: formatDateWithYear(today) })}</AppText>
+        <AppText color="textSecondary">
+          {hasArrived
+            ? t('arrived.message', { count, date: formatDateWithYear(trueDate) })
+            : t('message', { date: formatDateWithYear(today) })}
+        </AppText>
         {entries.some(entry => entry.kind === 'fill') && (
           <Banner tone="warning" message={t('fillNote')} />
         )}
@@ -71,6 +85,9 @@ export function FutureEntriesTask() {
             runUndoableAction(redateFutureEntries(), t('done', { count, date }), closeSheet)
           }
         />
+        {hasArrived && (
+          <Button variant="secondary" label={t('arrived.keep', { count })} onPress={keepDates} />
+        )}
       </Sheet>
     </>
   );
