@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { defineState } from '../defineState';
-import { openBlankReview, openCard, chooseFrequency } from '../medicationSteps';
+import { chooseOption, openBlankReview, openCard, chooseFrequency } from '../medicationSteps';
 import { expectText, openPreview, openTab, pressButton, fillField } from '../preview';
 
 async function openDose(page: Page) {
@@ -57,6 +57,17 @@ defineState('dose-months', async page => {
   await chooseFrequency(page, 'Every few months');
   await fillField(page, 'Every', '1');
   await fillField(page, 'Date of the last dose', '9/1/27');
+});
+
+defineState('dose-past-due', async page => {
+  await openBlankReview(page);
+  await fillField(page, 'Name', 'Denosumab');
+  await chooseFrequency(page, 'Every few months');
+  await fillField(page, 'Morning', '1');
+  await fillField(page, 'Current stock', '0');
+  await fillField(page, 'Every', '6');
+  await fillField(page, 'Date of a dose', '9/1/27');
+  await chooseOption(page, 'Not yet');
 });
 
 defineState('dose-as-needed', async page => {

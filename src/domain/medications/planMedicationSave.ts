@@ -22,7 +22,10 @@ export type MedicationDraft = {
   initialDetails?: MedicationDetails;
   /** The name on the script, when it is added to a medication that has another name. */
   alias: string | null;
-  /** Without `startDate`, a changed regimen starts today. */
+  /**
+   * Without `startDate`, a changed regimen starts today. A new medication's is in the past only if
+   * the dose of that date is still due.
+   */
   regimen: Regimen & { startDate?: CalendarDate };
   /** Null leaves the stock as it is. */
   count: StockCount | null;
@@ -73,6 +76,16 @@ function planRegimenChange(
   );
 }
 
+function planFirstRecount(
+  medication: Medication,
+  { startDate }: MedicationDraft['regimen'],
+  count: StockCount,
+  context: ChangeContext,
+): RecordChange {
+  const untakenDoseDate = startDate && startDate < context.today ? startDate : undefined;
+  return planRecount({ medication, boxedQuantities: {} }, { ...count, untakenDoseDate }, context);
+}
+
 /** Returns `draft` with its code normalized. Throws if another script already has that code. */
 function validateScriptCode(
   draft: ScriptDraft,
@@ -112,8 +125,11 @@ export function planMedicationSave(
     ...planRegimenChange(draft, existing, context),
   ];
   if (count) {
-    const stock = existing ?? { medication, stockEvents: [], boxedQuantities: {} };
-    changes.push(planRecount(stock, count, context));
+    changes.push(
+      existing
+        ? planRecount(existing, count, context)
+        : planFirstRecount(medication, draft.regimen, count, context),
+    );
   }
   if (script) {
     const validScript = validateScriptCode(script, summaries);

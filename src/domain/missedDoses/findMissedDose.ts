@@ -24,7 +24,7 @@ import { canBeTakenLate, type StockBalance, type SupplyGap } from '../stock/deri
 
 /** A non-daily dose that was due and that the app cannot count as taken. It stays due until answered. */
 export type MissedDose = {
-  cause: 'noStock' | 'pause';
+  cause: 'noStock' | 'untaken' | 'pause';
   dueDate: CalendarDate;
   /** Before `dueDate` if several doses were missed. Only the last is asked about. */
   firstDueDate: CalendarDate;
@@ -107,9 +107,10 @@ export function findMissedDose(
 
   const doses: MissedDose[] = pausedDoses.filter(dose => dose.askDate <= today && !isSettled(dose));
   if (supplyGap && canBeTakenLate(timeline, supplyGap.lastDay)) {
+    const dose = describeDose(timeline, supplyGap.firstDay, supplyGap.lastDay);
     doses.push({
-      ...describeDose(timeline, supplyGap.firstDay, supplyGap.lastDay),
-      cause: 'noStock',
+      ...dose,
+      cause: dose.dueDate === recount?.untakenDoseDate ? 'untaken' : 'noStock',
     });
   }
   const lastDose = doses.sort((left, right) => compareStrings(left.dueDate, right.dueDate)).at(-1);

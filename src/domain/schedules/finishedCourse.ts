@@ -2,7 +2,7 @@ import { difference } from 'es-toolkit/array';
 
 import { AS_NEEDED_REGIMEN, findLatestSchedule, sortByStartDate } from './regimen';
 import type { Regimen, Schedule } from './schedule';
-import type { CalendarDate } from '../calendar/calendarDate';
+import { type CalendarDate, findEarliestDate } from '../calendar/calendarDate';
 import type { MedicationRecords } from '../medications/medicationRecords';
 import { putRecord, type RecordChange } from '../records/recordChange';
 
@@ -34,6 +34,17 @@ export function isAwaitingCourseDates(records: CourseRecords, today: CalendarDat
     schedule !== null &&
     findFinishedDate(schedule, today) !== null &&
     difference(listLaterSupplyIds(records, schedule), schedule.standbyIds).length > 0
+  );
+}
+
+/** Returns the date of the first pickup that still awaits a new course's dates, or null. */
+export function findCoursePickupDate(records: CourseRecords): CalendarDate | null {
+  const schedule = findLatestSchedule(records.schedules);
+  const ids = schedule
+    ? difference(listLaterSupplyIds(records, schedule), schedule.standbyIds)
+    : [];
+  return findEarliestDate(
+    records.stockEvents.filter(({ id }) => ids.includes(id)).map(({ date }) => date),
   );
 }
 

@@ -81,6 +81,18 @@ function getDoseDate(recurrence: IntervalRecurrence, doseIndex: number): Calenda
     : addDays(recurrence.firstDate, doseIndex * recurrence.everyNDays);
 }
 
+/** Returns the last dose date before `date`, which must be after `recurrence.firstDate`. */
+export function getPreviousDoseDate(
+  recurrence: IntervalRecurrence,
+  date: CalendarDate,
+): CalendarDate {
+  let doseIndex = 0;
+  while (getDoseDate(recurrence, doseIndex + 1) < date) {
+    doseIndex++;
+  }
+  return getDoseDate(recurrence, doseIndex);
+}
+
 /**
  * Returns a new interval that applies from `startDate` and runs on from `lastDoseDate`. No dose is
  * dropped: one that the new length makes overdue falls on `startDate`, and a past-dated interval

@@ -151,11 +151,17 @@ function addFoundStock(balance: StockBalance, cells: readonly FilledCell[]): voi
   }
 }
 
+function getUntakenDoseGap({ untakenDoseDate }: Recount): SupplyGap | null {
+  return untakenDoseDate
+    ? { firstDay: toEpochDay(untakenDoseDate), lastDay: toEpochDay(untakenDoseDate) }
+    : null;
+}
+
 /** Applies `event` to `balance`, in place. */
 function addToBalance(model: UsageModel, balance: StockBalance, event: StockEvent): void {
   const level = applyStockEvent(model, balance.level, event);
   if (event.kind === 'recount') {
-    const { supplyGap } = balance;
+    const supplyGap = getUntakenDoseGap(event) ?? balance.supplyGap;
     const isUnsettled =
       supplyGap && supplyGap.lastDay === findUnsettledDoseDay(model.timeline, level.day);
     Object.assign(balance, createBalance(level, event, isUnsettled ? supplyGap : null));

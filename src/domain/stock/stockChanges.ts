@@ -14,7 +14,7 @@ import { RuleError } from '../RuleError';
 /** What the user counted: what is in the packs now, without the box. */
 export type StockCount = Pick<
   Recount,
-  'takenSlots' | 'openedDate' | 'useByDate' | 'strengthChange'
+  'takenSlots' | 'openedDate' | 'useByDate' | 'strengthChange' | 'untakenDoseDate'
 > & {
   packQuantity: Quantity;
 };
@@ -68,7 +68,7 @@ export function planRecount(
   count: StockCount,
   context: ChangeContext,
 ): RecordChange {
-  const { strengthChange } = count;
+  const { strengthChange, untakenDoseDate } = count;
   const boxedQuantities = strengthChange ? {} : stock.boxedQuantities;
   const quantity = count.packQuantity + sumBoxedQuantities(boxedQuantities);
   assertStockWithinLimit(quantity);
@@ -81,6 +81,7 @@ export function planRecount(
     useByDate: count.useByDate,
     boxedQuantities,
     ...(strengthChange && { strengthChange }),
+    ...(untakenDoseDate && { untakenDoseDate }),
   });
 }
 

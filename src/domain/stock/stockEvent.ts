@@ -45,6 +45,8 @@ const recountSchema = datedStockSchema.extend({
   boxedQuantities: boxedQuantitiesSchema.nullable(),
   /** Present on the first count of a new strength. No earlier stock carries over. */
   strengthChange: strengthChangeSchema.optional(),
+  /** Present on a medication's first count if, by the user's answer, an earlier dose was still due. */
+  untakenDoseDate: calendarDateSchema.optional(),
 });
 
 const pickupSchema = datedStockSchema.extend({

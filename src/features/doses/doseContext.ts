@@ -8,9 +8,14 @@ import {
   toEpochDay,
 } from '../../domain/calendar/calendarDate';
 import type { DoseUnit } from '../../domain/medications/medication';
+import type { MedicationRecords } from '../../domain/medications/medicationRecords';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { findPreviousDoseDay } from '../../domain/schedules/doseTimeline';
-import { findFinishedDate, getCourseTemplate } from '../../domain/schedules/finishedCourse';
+import {
+  findCoursePickupDate,
+  findFinishedDate,
+  getCourseTemplate,
+} from '../../domain/schedules/finishedCourse';
 import { isInterval } from '../../domain/schedules/recurrence';
 import { sortByStartDate } from '../../domain/schedules/regimen';
 import type { Regimen, Schedule } from '../../domain/schedules/schedule';
@@ -55,16 +60,17 @@ export function createDoseContext(
   };
 }
 
+/** The course starts with its pickup by default, so that a late answer does not overstate the stock. */
 export function createNewCourseContext(
-  schedules: readonly Schedule[],
+  records: MedicationRecords,
   finishedDate: CalendarDate,
   today: CalendarDate,
 ): DoseContext {
   return {
     mode: 'newCourse',
     today,
-    savedRegimen: getCourseTemplate(schedules),
-    defaultStartDate: today,
+    savedRegimen: getCourseTemplate(records.schedules),
+    defaultStartDate: getEarlierDate(findCoursePickupDate(records) ?? today, today),
     minStartDate: addDays(finishedDate, 1),
   };
 }

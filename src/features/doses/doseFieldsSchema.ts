@@ -34,6 +34,10 @@ const groupsSchema = z.array(
   }),
 );
 
+export function createIntervalCountInput(unit: IntervalUnit) {
+  return createIntegerInput(1, MAX_INTERVAL_COUNTS[unit]);
+}
+
 /** Parses each field of a regular dose on its own. A field that the form hides gives null. */
 export function createDoseFieldsSchema({ dose, dosageForm }: DoseFormValues, context: DoseContext) {
   const { frequency } = dose;
@@ -44,7 +48,7 @@ export function createDoseFieldsSchema({ dose, dosageForm }: DoseFormValues, con
     startDate: createStartDateInput(context),
     intervalCount: ignoreUnless(
       hasInterval,
-      createIntegerInput(1, MAX_INTERVAL_COUNTS[hasInterval ? frequency : 'days']),
+      createIntervalCountInput(hasInterval ? frequency : 'days'),
     ),
     onDays: ignoreUnless(hasCycle, dayCountInput),
     offDays: ignoreUnless(hasCycle, dayCountInput),

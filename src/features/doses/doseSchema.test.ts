@@ -133,3 +133,41 @@ describe('changing a daily dose', () => {
     ]);
   });
 });
+
+describe('adding a six-monthly dose on 11 January 2027', () => {
+  const context = createDoseContext(null, TODAY);
+  const submitFirstDate = (firstDate: string, pastDoseAnswers = {}) =>
+    submitDose(context, {
+      ...createDoseValues(createSchedule(), TABLET.unit),
+      frequency: 'months',
+      intervalCount: '6',
+      firstDate,
+      pastDoseAnswers,
+    });
+
+  it.each(['10/1/27', '10/7/26', '1/5/26'])(
+    'requires an answer about the last due dose for firstDate %s',
+    firstDate => {
+      expect(submitFirstDate(firstDate).error?.issues).toMatchObject([
+        { path: ['pastDoseAnswers'] },
+      ]);
+    },
+  );
+
+  it.each(['15/10/26', '11/1/27', '1/3/27'])('requires no answer for firstDate %s', firstDate => {
+    expect(submitFirstDate(firstDate).data?.startDate).toBe(TODAY);
+  });
+
+  it.each([
+    [true, 0],
+    [false, -1],
+  ])('with the answer %s for yesterday starts on day %i', (isTaken, expectedOffset) => {
+    const { data } = submitFirstDate('10/7/26', { [getDay(-1)]: isTaken });
+
+    expect(data?.startDate).toBe(getDay(expectedOffset));
+  });
+
+  it('ignores an answer about another date', () => {
+    expect(submitFirstDate('8/1/27', { [getDay(-1)]: true }).success).toBe(false);
+  });
+});

@@ -13,6 +13,7 @@ import {
   type Frequency,
   isIntervalFrequency,
 } from './doseValues';
+import { findPastDose } from './findPastDose';
 import { listDoseIssues } from './listDoseIssues';
 import { continueInterval, createIntervalRecurrence } from '../../domain/schedules/recurrence';
 import { AS_NEEDED_REGIMEN } from '../../domain/schedules/regimen';
@@ -24,6 +25,7 @@ import {
   positiveQuantityInput,
   quantityInput,
 } from '../../shared/forms/inputSchemas';
+import { i18n } from '../../shared/i18n/i18n';
 
 function buildRecurrence(
   fields: ParsedDoseFields,
@@ -101,7 +103,13 @@ export function createDoseSchema(
     listDoseIssues(fields, frequency, today).forEach(issue =>
       parseContext.addIssue({ code: 'custom', ...issue }),
     );
-    return buildDoseChange(fields, frequency);
+    const pastDose = findPastDose(values.dose, context);
+    if (pastDose?.isTaken === null) {
+      const message = i18n.t('doses:errors.pastDoseRequired');
+      parseContext.addIssue({ code: 'custom', path: ['pastDoseAnswers'], message });
+    }
+    const startDate = pastDose?.isTaken === false ? pastDose.dueDate : fields.startDate;
+    return buildDoseChange({ ...fields, startDate }, frequency);
   });
 }
 

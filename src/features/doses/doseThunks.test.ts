@@ -1,3 +1,4 @@
+import { createNewCourseContext } from './doseContext';
 import { declineNewCourse, removeSchedule, saveDose } from './doseThunks';
 import {
   createDoses,
@@ -168,7 +169,7 @@ describe('a dose edited with the clock ahead', () => {
 
   it('is counted from the date that it was found', async () => {
     await editWithClockAt(365);
-    const records = { ...getSummary().records, futureEntriesFoundDate: TODAY };
+    const records = { ...getSummary().records, clockError: { foundDate: TODAY, entryDates: {} } };
 
     expect(summarizeMedication(records, getDay(5), 7).totalQuantity).toBe(toQuantity(10));
   });
@@ -198,6 +199,14 @@ describe('a finished course', () => {
     await device.dispatch(recordSamplePickup(medicationId));
 
     expect(isAwaitingDates()).toBe(true);
+  });
+
+  it('starts by default on the date of a pickup that was recorded late', async () => {
+    await device.dispatch(recordSamplePickup(medicationId, { date: getDay(27) }));
+
+    const context = createNewCourseContext(getSummary().records, getDay(4), getDay(30));
+
+    expect(context.defaultStartDate).toBe(getDay(27));
   });
 
   it('needs dates after a new script', async () => {

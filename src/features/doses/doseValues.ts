@@ -44,6 +44,8 @@ export type DoseValues = {
   offDays: string;
   firstDate: string;
   lastDoseDate: string;
+  /** Whether a dose was taken, by its due date, so that an answer never applies to an edited date. */
+  pastDoseAnswers: Record<string, boolean>;
   groups: DoseGroupValues[];
   laterSteps: { startDate: string; groups: DoseGroupValues[] }[];
   endDate: string;
@@ -105,6 +107,7 @@ export function createDoseValues(regimen: Regimen | null, unit: DoseUnit): DoseV
     offDays: String(cycle?.offDays ?? ''),
     firstDate: recurrence && 'firstDate' in recurrence ? formatDateInput(recurrence.firstDate) : '',
     lastDoseDate: '',
+    pastDoseAnswers: {},
     groups: createGroups(doses),
     laterSteps: laterSteps.map(step => ({
       startDate: formatDateInput(step.startDate),

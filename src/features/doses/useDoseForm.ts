@@ -34,7 +34,7 @@ function chooseContext(
   }
   const finishedDate = findFinishedDate(summary.regimen, today);
   return finishedDate
-    ? createNewCourseContext(schedules, finishedDate, today)
+    ? createNewCourseContext(summary.records, finishedDate, today)
     : createDoseContext(summary, today);
 }
 

@@ -1,10 +1,12 @@
 import { recordDoseOutcome, removeDoseOutcome } from './doseOutcomeThunks';
 import { selectQuestionedSummary } from './selectQuestionedSummary';
-import { createDoses, createStockCount } from '../../../dev/samples/drafts';
+import { createDoses, createMedicationDraft, createStockCount } from '../../../dev/samples/drafts';
 import { addSampleMedication, recordSamplePickup } from '../../../dev/samples/sampleThunks';
 import { createTestDevice } from '../../../test/createTestDevice';
 import { getDay, TODAY } from '../../../test/dates';
+import { addMonths } from '../../domain/calendar/calendarDate';
 import { toQuantity } from '../../domain/quantity/quantity';
+import { saveMedication } from '../medications/medicationThunks';
 import { addOwing, collectOwing, recountStock } from '../stock/stockThunks';
 
 /** Today is day 17, and the dose of day 14 had no stock. */
@@ -54,6 +56,54 @@ describe('a dose taken before the date of its pickup', () => {
       totalQuantity: toQuantity(2),
       missedDose: { dueDate: getDay(14) },
     });
+  });
+});
+
+describe('a six-monthly medication that is added with the dose of yesterday still due', () => {
+  async function addOverdueMedication(stockUnits: number) {
+    const device = await createTestDevice();
+    const startDate = getDay(-1);
+    const doses = createDoses(
+      { morning: 1 },
+      { kind: 'monthly', everyNMonths: 6, firstDate: startDate },
+    );
+    const draft = createMedicationDraft('medication-1', TODAY, { stockUnits, doses });
+    await device.dispatch(saveMedication({ ...draft, regimen: { ...draft.regimen, startDate } }));
+    return { device, id: draft.medicationId };
+  }
+
+  it('is overdue with no stock', async () => {
+    const { device, id } = await addOverdueMedication(0);
+
+    expect(device.getSummary(id)).toMatchObject({
+      stockStatus: 'doseOverdue',
+      forecast: { daysLeft: 0, runOutDate: getDay(-1) },
+    });
+  });
+
+  it('reserves its one injection for that dose', async () => {
+    const { device, id } = await addOverdueMedication(1);
+
+    expect(device.getSummary(id).runOutDate).toBe(addMonths(getDay(-1), 6));
+  });
+
+  it('keeps the dose due after a later recount', async () => {
+    const { device, id } = await addOverdueMedication(0);
+    device.setDate(getDay(3));
+
+    await device.dispatch(recountStock(id, createStockCount(1)));
+
+    expect(device.getSummary(id).missedDose?.dueDate).toBe(getDay(-1));
+  });
+
+  it.each([-1, 0, 2])('runs on from a dose taken on day %i', async day => {
+    const { device, id } = await addOverdueMedication(0);
+    await device.dispatch(recordSamplePickup(id, { receivedQuantity: toQuantity(1) }));
+    const outcome = { medicationId: id, dueDate: getDay(-1), takenDate: getDay(day) };
+
+    await device.dispatch(recordDoseOutcome({ ...outcome, isFromStock: false }));
+
+    expect(device.getSummary(id).runOutDate).toBe(addMonths(getDay(day), day < 0 ? 12 : 6));
   });
 });
 

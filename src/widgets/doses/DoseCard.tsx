@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CourseFields } from './CourseFields';
 import { DoseGroupFields } from './DoseGroupFields';
 import { FrequencyPicker } from './FrequencyPicker';
+import { PastDoseQuestion } from './PastDoseQuestion';
 import { RecurrenceFields } from './RecurrenceFields';
 import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
 import { canBePrimed } from '../../domain/medications/medication';
@@ -13,6 +14,7 @@ import {
   findUnchangedRegimen,
   isLastDoseRequired,
 } from '../../features/doses/doseContext';
+import { findPastDose } from '../../features/doses/findPastDose';
 import { useDoseFormContext } from '../../features/doses/useDoseForm';
 import { formatRelativeDate } from '../../shared/format/formatDate';
 import { formatUnit } from '../../shared/format/formatQuantity';
@@ -37,6 +39,7 @@ export function DoseCard({ context, isStartDateShown }: DoseCardProps) {
   const { errors } = useFormState({ control });
   const { mode, defaultStartDate, today } = context;
   const isRegular = dose.frequency !== 'asNeeded';
+  const pastDose = findPastDose(dose, context);
   const quantityProps = { control, inputMode: 'decimal', suffix: formatUnit(unit) } as const;
 
   return (
@@ -58,6 +61,7 @@ export function DoseCard({ context, isStartDateShown }: DoseCardProps) {
         frequency={dose.frequency}
         hasLastDose={isLastDoseRequired(dose, unit, context)}
       />
+      {pastDose && <PastDoseQuestion pastDose={pastDose} today={today} />}
       {isRegular && (
         <DoseGroupFields name="dose.groups" startDate={defaultStartDate} today={today} />
       )}
