@@ -43,6 +43,25 @@ describe('a pickup on day 24, when a stock of 10 ran out on day 10', () => {
     expectText('Pickup recorded · 16 tablets in stock');
   });
 
+  it('omits "today" from the quantity label beside a past date', async () => {
+    await launchAtZero();
+    await pressButton('Record pickup');
+
+    await fillField('Pickup date', formatDateInput(getDay(3)));
+
+    expect(screen.getByLabelText('Took home')).toBeOnTheScreen();
+  });
+
+  it('previews a run-out that is still in the past', async () => {
+    await launchAtZero();
+    await pressButton('Record pickup');
+    await fillField('Pickup date', formatDateInput(getDay(3)));
+
+    await fillField('Took home', '5');
+
+    expectText('Ran out 26 Jan, by our count · reorder now');
+  });
+
   it('asks for the date of a collected owing', async () => {
     await launchAtZero(20);
     await pressButton('Mark collected');

@@ -6,6 +6,7 @@ import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { isApproximateForm } from '../../domain/medications/medication';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { formatDate } from '../../shared/format/formatDate';
+import { formatShortage } from '../../shared/format/formatShortage';
 import { joinDetails } from '../../shared/format/formatText';
 import { AppText } from '../../shared/ui/AppText';
 
@@ -16,12 +17,9 @@ type ForecastLineProps = {
 };
 
 /** The live line above a form's Save button: "Lasts 18 days · reorder Thu 21 Jan". */
-export function ForecastLine({
-  summary: { medication, forecast },
-  today,
-  dateKind,
-}: ForecastLineProps) {
+export function ForecastLine({ summary, today, dateKind }: ForecastLineProps) {
   const { t } = useTranslation('review', { keyPrefix: 'forecast' });
+  const { medication, forecast } = summary;
 
   function formatForecastDate(runOutDate: CalendarDate, reorderDate: CalendarDate): string {
     if (dateKind === 'runOut' && runOutDate > today) {
@@ -36,9 +34,11 @@ export function ForecastLine({
     switch (forecast.kind) {
       case 'runsOut':
         return joinDetails(
-          t(isApproximateForm(medication.form) ? 'lastsAbout' : 'lasts', {
-            count: forecast.daysLeft,
-          }),
+          forecast.runOutDate < today
+            ? formatShortage(summary, today)
+            : t(isApproximateForm(medication.form) ? 'lastsAbout' : 'lasts', {
+                count: forecast.daysLeft,
+              }),
           formatForecastDate(forecast.runOutDate, forecast.reorderDate),
         );
       case 'coversCourse':
