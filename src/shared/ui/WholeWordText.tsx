@@ -3,6 +3,7 @@ import { type TextProps, useWindowDimensions } from 'react-native';
 import { AppText } from './AppText';
 import { sumBy } from '../../domain/collections';
 import { getMaxFontScale, type TextVariant, typography } from '../theme/scales';
+import type { ColorName } from '../theme/themes';
 
 // Upper estimates of a bold glyph's width, in ems.
 const WIDE_GLYPH_PATTERN = /[A-Zmw%]/;
@@ -15,15 +16,22 @@ function estimateWordWidth(word: string): number {
   );
 }
 
-type WholeWordTextProps = Pick<TextProps, 'role' | 'style'> & {
+type WholeWordTextProps = Pick<TextProps, 'role' | 'numberOfLines' | 'style'> & {
   variant: TextVariant;
+  color?: ColorName;
   /** The width of the longest line that the layout allows. */
   maxWidth: number;
   children: string;
 };
 
 /** Wraps only between words: it is at least as wide as its longest word, which shrinks to fit `maxWidth`. */
-export function WholeWordText({ variant, maxWidth, style, children, role }: WholeWordTextProps) {
+export function WholeWordText({
+  variant,
+  maxWidth,
+  style,
+  children,
+  ...textProps
+}: WholeWordTextProps) {
   const { fontScale } = useWindowDimensions();
   const { fontSize, lineHeight } = typography[variant];
   const wordWidth = fontSize * Math.max(...children.split(/[ -]/).map(estimateWordWidth));
@@ -32,7 +40,7 @@ export function WholeWordText({ variant, maxWidth, style, children, role }: Whol
 
   return (
     <AppText
-      role={role}
+      {...textProps}
       variant={variant}
       allowFontScaling={false}
       style={[

@@ -44,7 +44,7 @@ export function HomeToolRows({ hasMedications }: HomeToolRowsProps) {
           onPress={() => navigation.navigate('Trip')}
         />
       )}
-      {hasMedications && <PauseProfileRow />}
+      {hasMedications && !isReadOnly && <PauseProfileRow />}
       {hasIdleRun && (
         <ListRow
           icon={ShoppingBag}

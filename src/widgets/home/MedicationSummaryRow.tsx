@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { describeRow } from './describeRow';
+import { bindNumbers, describeRow } from './describeRow';
 import { MedicationRowActions } from './MedicationRowActions';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
@@ -82,7 +82,7 @@ function MedicationSummaryRowView({
           </View>
           {lines.map(line => (
             <AppText key={line} variant="secondary" color="textSecondary">
-              {line}
+              {bindNumbers(line)}
             </AppText>
           ))}
         </View>

@@ -19,6 +19,9 @@ const t = i18n.getFixedT(null, 'home', 'forecast');
 
 const formatStat = ({ label, value }: StatProps) => `${label} ${value}`;
 
+/** A no-break space keeps each number on the line of its unit or month. */
+export const bindNumbers = (text: string) => text.replace(/(\d) /g, '$1\u00A0');
+
 /** "3 repeats · Script expires 4 Aug" */
 function formatScriptLine(
   { medication, currentScript }: MedicationSummary,
@@ -40,8 +43,7 @@ function formatScriptLine(
 /** The text of a medication's row on Home. `sentence` is its accessible name. */
 export function describeRow(summary: MedicationSummary, today: CalendarDate) {
   const { medication, regimen, timeline, missedDose, forecast } = summary;
-  // A no-break space keeps each number with its unit.
-  const strength = medication.strength.replace(/(\d) /g, '$1\u00A0');
+  const strength = bindNumbers(medication.strength);
   const headline = getHeadline(summary);
   const badges = listBadges(summary, today);
   const dates = listDateStats(summary, today).map(formatStat);

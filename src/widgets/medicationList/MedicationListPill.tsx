@@ -8,9 +8,6 @@ import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
 import { PressableScale } from '../../shared/ui/PressableScale';
 
-/** Matches the profile switcher, which shares the header. */
-const MAX_FONT_SCALE = 1.3;
-
 /** Opens the active profile's list from the brand header. */
 export function MedicationListPill() {
   const { t } = useTranslation('medicationList');
@@ -19,7 +16,7 @@ export function MedicationListPill() {
   return (
     <PressableScale onPress={() => navigation.navigate('MedicationList')} style={styles.pill}>
       <Icon icon={ClipboardList} color="onBrand" size={20} />
-      <AppText variant="bodyStrong" color="onBrand" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="bodyStrong" color="onBrand">
         {t('title')}
       </AppText>
     </PressableScale>

@@ -11,16 +11,18 @@ import {
 import { selectProfileOverviews } from '../../features/profiles/selectProfileOverviews';
 import { minHeight, radius, spacing } from '../../shared/theme/scales';
 import { createThemedStyles } from '../../shared/theme/useTheme';
-import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
 import { PressableScale } from '../../shared/ui/PressableScale';
 import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
+import { WholeWordText } from '../../shared/ui/WholeWordText';
 import { useAppSelector } from '../../store/hooks';
 
 /** What a tab's title and the header's padding take of the window's width. */
 const TAB_TITLE_WIDTH = 172;
 const MIN_CHEVRON_WINDOW_WIDTH = 360;
-const MAX_FONT_SCALE = 1.3;
+/** The avatar and the pill's padding, and the chevron with its gap. */
+const AVATAR_COLUMN_WIDTH = 56;
+const CHEVRON_COLUMN_WIDTH = 24;
 
 type ProfileSwitcherProps = { variant: 'onBrand' | 'surface' };
 
@@ -30,7 +32,7 @@ export function ProfileSwitcher({ variant }: ProfileSwitcherProps) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   // Home's header wraps, so there the name may take a whole line.
-  const maxWidth = variant === 'onBrand' ? '100%' : width - TAB_TITLE_WIDTH;
+  const maxWidth = width - (variant === 'onBrand' ? 2 * spacing.md : TAB_TITLE_WIDTH);
   const hasChevron = variant === 'onBrand' || width >= MIN_CHEVRON_WINDOW_WIDTH;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeProfile = useAppSelector(selectActiveProfile);
@@ -55,15 +57,15 @@ export function ProfileSwitcher({ variant }: ProfileSwitcherProps) {
         style={[styles.pill, styles[variant], { maxWidth }]}
       >
         <ProfileAvatar profile={activeProfile} size={32} />
-        <AppText
+        <WholeWordText
           variant="bodyStrong"
           color={color}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          numberOfLines={1}
+          maxWidth={maxWidth - AVATAR_COLUMN_WIDTH - (hasChevron ? CHEVRON_COLUMN_WIDTH : 0)}
+          numberOfLines={2}
           style={styles.name}
         >
           {name}
-        </AppText>
+        </WholeWordText>
         {hasChevron && <Icon icon={ChevronDown} color={color} size={18} />}
         {hasAttentionElsewhere && <View style={styles.attentionDot} />}
       </PressableScale>
