@@ -122,7 +122,7 @@ describe('a snoozed reorder that has run out', () => {
     await pressButton('Back');
 
     expect(
-      screen.getByRole('button', { name: /^Metformin.*Ran out 12 Jan.*Repeats 5/ }),
+      screen.getByRole('button', { name: /^Metformin.*Ran out 12 Jan.*5 repeats/ }),
     ).toBeVisible();
   });
 
