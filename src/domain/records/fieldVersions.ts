@@ -1,16 +1,18 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
-import {
-  DEFAULT_VERSION,
-  isNewerVersion,
-  type RecordVersion,
-  recordVersionSchema,
-} from './recordVersion';
+import { DEFAULT_VERSION, isNewerVersion, recordVersionSchema } from './recordVersion';
 import type { FieldMergeRules } from './tables';
 import { getOwnValue } from '../collections';
 
-export const fieldVersionsSchema = z.record(z.string(), recordVersionSchema);
+const fieldVersionSchema = recordVersionSchema.extend({
+  /** Version 1 wrote a record whole, so the user may not have edited this field. */
+  isAssumed: z.literal(true).optional(),
+});
+
+type FieldVersion = z.infer<typeof fieldVersionSchema>;
+
+export const fieldVersionsSchema = z.record(z.string(), fieldVersionSchema);
 
 /**
  * Keyed by field name, or by `field/element` for an element that was added to or removed from a set.
@@ -45,15 +47,26 @@ function joinFields({ setFields = [] }: FieldMergeRules, fields: Fields): object
   ]);
 }
 
-function getFieldVersion({ fieldVersions = {} }: VersionedValue, key: string): RecordVersion {
+function getFieldVersion({ fieldVersions = {} }: VersionedValue, key: string): FieldVersion {
   return getOwnValue(fieldVersions, key) ?? DEFAULT_VERSION;
+}
+
+function isKnownEdit({ isAssumed, updatedAt }: FieldVersion): boolean {
+  return !isAssumed && updatedAt > DEFAULT_VERSION.updatedAt;
+}
+
+/** A device on version 1 cannot read a later version's edit, so its writes never override one. */
+function isWinningVersion(candidate: FieldVersion, current: FieldVersion): boolean {
+  return isKnownEdit(candidate) === isKnownEdit(current)
+    ? isNewerVersion(candidate, current)
+    : isKnownEdit(candidate);
 }
 
 /** Gives `version` to each field of `value` that differs from `current`. */
 export function writeFields(
   rules: FieldMergeRules,
   value: object,
-  version: RecordVersion,
+  version: FieldVersion,
   current?: VersionedValue,
 ): LiveValue {
   const { coupledFields = [], defaultValue = {} } = rules;
@@ -80,7 +93,7 @@ export function mergeFields(
   const fields = splitFields(rules, newer.value);
   const olderFields = splitFields(rules, older.value);
   const winningEntries = Object.entries(older.fieldVersions ?? {}).filter(([key, version]) =>
-    isNewerVersion(version, getFieldVersion(newer, key)),
+    isWinningVersion(version, getFieldVersion(newer, key)),
   );
   for (const [key] of winningEntries) {
     if (olderFields.has(key)) {

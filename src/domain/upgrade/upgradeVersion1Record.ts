@@ -127,7 +127,7 @@ function addFieldVersions({ table, updatedAt, deviceId }: OutdatedRecord, value:
   // A reminder type that is on counts as written too.
   const previousValue = table === 'settings' ? { disabledReminderTypes: REMINDER_TYPES } : {};
   return rules
-    ? writeFields(rules, value, { updatedAt, deviceId }, { value: previousValue })
+    ? writeFields(rules, value, { updatedAt, deviceId, isAssumed: true }, { value: previousValue })
     : { value };
 }
 
