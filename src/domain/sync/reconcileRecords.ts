@@ -9,6 +9,7 @@ import {
 } from '../records/storedRecord';
 import { getRecordKey } from '../records/tables';
 import { planMissedResumptions } from '../schedules/pauseChanges';
+import { planDuplicateCodeSupersession } from '../scripts/planDuplicateCodeSupersession';
 import { planStaleCodeSupersession } from '../scripts/planStaleCodeSupersession';
 
 /** Returns the medications to which `importedRecords` bring back a deleted script. */
@@ -49,6 +50,7 @@ export function reconcileRecords(
   const corrections = [
     ...planStaleCodeSupersession(index, tombstones, restoredMedicationIds, today),
     ...planRecountCorrections(index, tombstones),
+    ...planDuplicateCodeSupersession(index),
     ...planMissedResumptions(index),
     ...planStrengthConflicts(index, importedByKey, localByKey, version.updatedAt),
   ].map(change => createStoredRecord(change, version, recordsByKey.get(getRecordKey(change))));
