@@ -78,8 +78,23 @@ describe('matchMedication', () => {
 describe('matchesSearch', () => {
   const saved = createMedication({ name: 'Urex', ingredient: 'furosemide', strength: '40 mg' });
 
-  it.each(['ure', 'Furo', 'furosemide 40mg', 'frusemide'])('finds %j', query => {
-    expect(matchesSearch(saved, query)).toBe(true);
+  it.each(['ure', 'Furo', 'furosemide 40mg', 'frusemide', 'lasix', 'Lasix 40'])(
+    'finds %j',
+    query => {
+      expect(matchesSearch(saved, query)).toBe(true);
+    },
+  );
+
+  it('finds a brand that has no stored ingredient by its ingredient', () => {
+    expect(matchesSearch(createMedication({ name: 'Zoloft', ingredient: '' }), 'sertral')).toBe(
+      true,
+    );
+  });
+
+  it('does not find esomeprazole by a brand of omeprazole', () => {
+    expect(matchesSearch(createMedication({ name: 'Esomeprazole', ingredient: '' }), 'Losec')).toBe(
+      false,
+    );
   });
 
   it('does not find another strength', () => {

@@ -1,5 +1,6 @@
 import { compareWithMedication } from './matching/compareWithMedication';
 import { filterByPreference } from './matching/filterByPreference';
+import { inferIngredient } from './matching/inferIngredient';
 import { listWords } from './matching/parseNameTerms';
 import { parseProduct, type ProductFields } from './matching/parseProduct';
 import type { Medication } from './medication';
@@ -46,15 +47,25 @@ export function matchMedication(
     : null;
 }
 
-/** A whole former name in `query`, such as frusemide, also finds the current one. */
+/** A whole brand or former name in `query`, such as Lasix or frusemide, finds its ingredient. */
 export function matchesSearch(
   { name, ingredient, strength, aliases }: Medication,
   query: string,
 ): boolean {
   const normalizeSpelling = (text: string) => listWords(text).join('');
-  return [name, ingredient, ...aliases].some(candidate =>
+  // A name that was typed, or saved by version 1, has no stored ingredient.
+  const knownIngredient = ingredient || inferIngredient(name);
+  const strengthIndex = query.search(/\d|$/);
+  const queryIngredient = inferIngredient(query.slice(0, strengthIndex));
+  const isSameIngredient =
+    queryIngredient !== '' &&
+    normalizeSpelling(queryIngredient) === normalizeSpelling(knownIngredient);
+  const queries = isSameIngredient
+    ? [query, `${knownIngredient} ${query.slice(strengthIndex)}`]
+    : [query];
+  return [name, knownIngredient, ...aliases].some(candidate =>
     [normalizeForMatching, normalizeSpelling].some(normalize =>
-      normalize(`${candidate} ${strength}`).includes(normalize(query)),
+      queries.some(text => normalize(`${candidate} ${strength}`).includes(normalize(text))),
     ),
   );
 }
