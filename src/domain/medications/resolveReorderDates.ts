@@ -12,12 +12,12 @@ export type ReorderDates = {
   dueDate: CalendarDate | null;
 };
 
-/** Returns the dates that ask for a pickup, none of them before `nextSupplyDate`. */
+/** Returns the dates that ask for a pickup, none of them before `earliestSupplyDate`. */
 export function resolveReorderDates(
   result: ForecastResult,
   collectBy: CollectBy | null,
   tripTasks: readonly TripTask[],
-  nextSupplyDate: CalendarDate | null,
+  earliestSupplyDate: CalendarDate | null,
   today: CalendarDate,
 ): ReorderDates {
   const { forecast } = result;
@@ -28,21 +28,22 @@ export function resolveReorderDates(
     result.shortFromDate,
     findTripReorder(tripTasks)?.date ?? null,
   ]);
-  if (!dueDate || !nextSupplyDate || nextSupplyDate <= dueDate) {
+  if (!dueDate || !earliestSupplyDate || earliestSupplyDate <= dueDate) {
     return { forecast, collectBy, stockStatus, dueDate };
   }
 
-  const deferDate = (date: CalendarDate) => getLaterDate(date, nextSupplyDate);
+  const isSupplyAllowed = earliestSupplyDate <= today;
+  const deferDate = (date: CalendarDate) => getLaterDate(date, earliestSupplyDate);
   return {
     forecast:
       'reorderDate' in forecast && forecast.reorderDate
         ? { ...forecast, reorderDate: deferDate(forecast.reorderDate) }
         : forecast,
     collectBy:
-      collectBy && nextSupplyDate <= collectBy.fillDate
+      collectBy && (isSupplyAllowed || earliestSupplyDate <= collectBy.fillDate)
         ? { ...collectBy, date: deferDate(collectBy.date) }
         : null,
-    stockStatus: stockStatus === 'reorderDue' ? 'sufficient' : stockStatus,
-    dueDate: nextSupplyDate,
+    stockStatus: stockStatus === 'reorderDue' && !isSupplyAllowed ? 'sufficient' : stockStatus,
+    dueDate: earliestSupplyDate,
   };
 }

@@ -20,7 +20,7 @@ import type { Regimen } from '../schedules/schedule';
 import { resolveScripts } from '../scripts/resolveScripts';
 import type { ResolvedScript } from '../scripts/script';
 import { findCurrentScript, listCollectableScripts } from '../scripts/scriptQueries';
-import { findNextSupplyDate } from '../scripts/supplyInterval';
+import { findEarliestSupplyDate } from '../scripts/supplyInterval';
 import { findLastPickup } from '../stock/findLastPickup';
 import { type NormalizedStock, normalizeStock } from '../stock/normalizeStock';
 import { listOpenOwings, type OpenOwing } from '../stock/owing';
@@ -98,9 +98,11 @@ export function summarizeMedication(
     ? (listCollectableScripts(scripts).at(-1) ?? currentScript)
     : null;
   const lastPickup = findLastPickup(events, stockEvents, today);
-  const nextSupplyDate = medication.isPrescription
-    ? findNextSupplyDate(scripts, lastPickup, today)
+  const earliestSupplyDate = medication.isPrescription
+    ? findEarliestSupplyDate(scripts, lastPickup)
     : null;
+  const nextSupplyDate =
+    earliestSupplyDate && earliestSupplyDate > today ? earliestSupplyDate : null;
   const projectedPickups = medication.isPrescription
     ? projectPickups(result, scripts, getPackSize(medication), lastPickup)
     : [];
@@ -126,7 +128,7 @@ export function summarizeMedication(
     records.trips,
     today,
   );
-  const reorderDates = resolveReorderDates(result, collectBy, tripTasks, nextSupplyDate, today);
+  const reorderDates = resolveReorderDates(result, collectBy, tripTasks, earliestSupplyDate, today);
   const { dueDate, stockStatus } = reorderDates;
   const runOutDate = getRunOutDate(forecast) ?? (stockStatus === 'outOfStock' ? today : null);
   const coveredUntilDate = finalPickup ? finalPickup.runOutDate : getRunOutDate(forecast);

@@ -24,6 +24,21 @@ describe('supplyIntervalDays', () => {
     });
   });
 
+  it.each([14, 15])('keeps the deferred reorder date on day %i', dayOffset => {
+    expect(summarizeSupply(20, { date: getDay(dayOffset) })).toMatchObject({
+      nextSupplyDate: null,
+      forecast: { reorderDate: getDay(14) },
+    });
+  });
+
+  it('keeps the deferred reminder on its own date', () => {
+    const date = getDay(14);
+
+    const items = listReminderItems([summarizeSupply(16, { date })], date);
+
+    expect(items.filter(item => item.type === 'reorder')).toMatchObject([{ date }]);
+  });
+
   it('leaves a later reorder date unchanged', () => {
     expect(summarizeSupply(30).dueDate).toBe(getDay(23));
   });

@@ -22,18 +22,17 @@ export function getEarliestSupplyDay(
 }
 
 /**
- * Returns the date after `today` before which the active script cannot be dispensed. It is null if
+ * Returns the date, past or future, from which the active script can be dispensed. It is null if
  * the script expires first, because the next supply then needs a new script.
  */
-export function findNextSupplyDate(
+export function findEarliestSupplyDate(
   scripts: readonly ResolvedScript[],
   lastPickup: Pickup | null,
-  today: CalendarDate,
 ): CalendarDate | null {
   const script = findActiveScript(scripts);
   if (!script?.supplyIntervalDays || !lastPickup) {
     return null;
   }
   const date = fromEpochDay(getEarliestSupplyDay(script, 0, toEpochDay(lastPickup.date)));
-  return date > today && date <= script.expiryDate ? date : null;
+  return date <= script.expiryDate ? date : null;
 }
