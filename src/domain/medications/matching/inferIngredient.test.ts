@@ -14,4 +14,11 @@ describe('inferIngredient', () => {
   ])('reads %j as %j', (name, ingredient) => {
     expect(inferIngredient(name)).toBe(ingredient);
   });
+
+  it.each([
+    ['Calmurid', 'also contains lactic acid'],
+    ['Logicin Rapid Relief', 'names more than one product'],
+  ])('returns no ingredient for %s, which %s', name => {
+    expect(inferIngredient(name)).toBe('');
+  });
 });
