@@ -20,7 +20,10 @@ export function refillValues(
   const prefilledValues = createReviewValues(nextSources);
   const edits = pickEditedValues(values, sources);
   if (sources.mode === 'edit') {
-    return { ...prefilledValues, ...edits };
+    // A share or a sync may have given the edited script a code, which saving must not clear.
+    const scriptEdits = pickChangedFields(values.script, createReviewValues(sources).script);
+    const script = { ...prefilledValues.script, ...scriptEdits };
+    return { ...prefilledValues, ...edits, ...(sources.editedScript && { script }) };
   }
   const { summary } = nextSources;
   const matchingValues = pick(values, MATCHING_FIELDS);
