@@ -90,18 +90,28 @@ describe('a pasted repeat', () => {
     expect(screen.getByLabelText('Current stock')).toHaveDisplayValue('');
     expect((await readStoredSummary()).medication.archivedDate).not.toBeNull();
   });
+});
 
-  it('preselects nothing when it is added from a medication with another name', async () => {
+describe('a script that is added from a medication with another name', () => {
+  beforeEach(async () => {
     await renderApp(device.services);
     await pressButton(/^Atorvastatin/);
     await pressControl('tab', 'Scripts');
     await pressButton('Add a script');
-
     await pasteRepeat('atenolol 50 mg tablet, 30');
+    await screen.findByText('The names differ');
+  });
 
-    expect(await screen.findByText('The names differ')).toBeVisible();
+  it('preselects nothing', () => {
     expect(screen.getByRole('radio', { name: /^Update existing/ })).not.toBeChecked();
     expect(screen.getByRole('radio', { name: /^Save as a separate/ })).not.toBeChecked();
+  });
+
+  it('asks for the choice before a dose', async () => {
+    await pressButton('Save');
+
+    expect(screen.getByText(/^Choose whether to update/)).toBeVisible();
+    expect(screen.queryByText(/^Enter a dose/)).toBeNull();
   });
 });
 

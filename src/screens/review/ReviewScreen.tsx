@@ -90,6 +90,7 @@ function ReviewForm({
   const { runAction, isPending } = useAction();
   const [saveResult, setSaveResult] = useState<SaveResult | null>(null);
   const [nextStep, setNextStep] = useState<NextStep>('close');
+  const [hasSkippedChoice, setHasSkippedChoice] = useState(false);
   const isSaving = isPending || saveResult !== null;
   const { form, context, target, newMedicationValues } = useReviewForm(
     { ...params, ...inheritedParams },
@@ -98,6 +99,7 @@ function ReviewForm({
   );
   const { isDirty } = form.formState;
   const { imported, summary } = context;
+  const isUndecided = target.decision === 'undecided';
   const titleKey = getTitleKey(params);
   const isScriptFirst = titleKey === 'addScript' || titleKey === 'editScript';
 
@@ -112,7 +114,7 @@ function ReviewForm({
   }
 
   function saveDraft(draft: MedicationDraft) {
-    if (saveResult || target.decision === 'undecided') {
+    if (saveResult) {
       return;
     }
     const { medicationId } = draft;
@@ -135,6 +137,11 @@ function ReviewForm({
   const strengthQuestion = useStrengthQuestion(saveDraft);
 
   function submitForm(step: NextStep) {
+    // The choice decides which fields are required, so it precedes their validation.
+    if (isUndecided) {
+      setHasSkippedChoice(true);
+      return;
+    }
     setNextStep(step);
     return form.handleSubmit(strengthQuestion.submitDraft)();
   }
@@ -176,7 +183,7 @@ function ReviewForm({
         footer={
           <ReviewFooter
             context={context}
-            isChoiceRequired={target.decision === 'undecided'}
+            hasChoiceError={isUndecided && hasSkippedChoice}
             isPending={isPending}
             onSave={() => submitForm('close')}
             onAddAnother={titleKey === 'add' ? () => submitForm('addAnother') : undefined}

@@ -13,7 +13,7 @@ import { WrapRow } from '../../shared/ui/WrapRow';
 
 type ReviewFooterProps = {
   context: ReviewContext;
-  isChoiceRequired: boolean;
+  hasChoiceError: boolean;
   isPending: boolean;
   onSave: () => void;
   onAddAnother?: () => void;
@@ -21,7 +21,7 @@ type ReviewFooterProps = {
 
 export function ReviewFooter({
   context,
-  isChoiceRequired,
+  hasChoiceError,
   isPending,
   onSave,
   onAddAnother,
@@ -30,15 +30,15 @@ export function ReviewFooter({
   const isLargeText = useIsLargeText();
   const { isSubmitted, errors } = useFormState({ control: useReviewFormContext().control });
   const hasFieldErrors = Object.keys(errors).length > 0;
-  const isBlocked = isSubmitted && (hasFieldErrors || isChoiceRequired);
+  const isBlocked = hasChoiceError || (isSubmitted && hasFieldErrors);
   // A field error announces itself.
-  useAnnouncement(isBlocked && !hasFieldErrors ? t('target.choiceRequired') : undefined);
+  useAnnouncement(hasChoiceError ? t('target.choiceRequired') : undefined);
 
   return (
     <>
       {isBlocked ? (
         <AppText variant="secondaryStrong" color="danger" align="center">
-          {t(hasFieldErrors ? 'fixErrors' : 'target.choiceRequired')}
+          {t(hasChoiceError ? 'target.choiceRequired' : 'fixErrors')}
         </AppText>
       ) : (
         <ReviewForecast context={context} />
