@@ -45,6 +45,17 @@ describe('Check with eRx', () => {
     expect(await screen.findByText('Already dispensed')).toBeVisible();
     expect(screen.queryByText(code)).toBeNull();
   });
+
+  it('preselects a dispensed code in Record pickup', async () => {
+    (await showCode()).page = 'dispensed';
+    await pressButton('Check with eRx');
+    await screen.findByText('Already dispensed');
+
+    await pressButton('Record pickup');
+
+    expect(screen.getByRole('radio', { name: /^The previous code/ })).toBeChecked();
+    expect(screen.getByRole('radio', { name: /^The next supply/ })).not.toBeChecked();
+  });
 });
 
 describe('the Code field', () => {

@@ -48,6 +48,13 @@ function listCandidateScripts(
   return medication.isPrescription ? candidates.filter(script => script !== null) : [];
 }
 
+/** With no later code saved, a code that eRx reported as dispensed is the one being recorded. */
+function getDefaultScriptId([firstScript, secondScript]: readonly ResolvedScript[]): string {
+  const isCertain =
+    !secondScript || (firstScript?.check?.status === 'dispensed' && secondScript.code === null);
+  return firstScript && isCertain ? firstScript.id : '';
+}
+
 export function usePickupForm(
   summary: MedicationSummary,
   scriptId: string | undefined,
@@ -105,7 +112,7 @@ export function usePickupForm(
   const [firstCandidate] = candidates;
   const form = useForm({
     defaultValues: {
-      scriptId: firstCandidate && candidates.length === 1 ? firstCandidate.id : '',
+      scriptId: getDefaultScriptId(candidates),
       isWithoutScript: false,
       received: formatQuantityInput(
         firstCandidate?.quantity ?? getSupplyQuantity(summary),

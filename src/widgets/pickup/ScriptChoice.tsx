@@ -14,6 +14,7 @@ type ScriptChoiceProps = { pickup: PickupForm; today: CalendarDate };
 
 export function ScriptChoice({ pickup: { form, candidates }, today }: ScriptChoiceProps) {
   const { t } = useTranslation('pickup', { keyPrefix: 'scriptChoice' });
+  const { t: tCodeless } = useTranslation('scripts', { keyPrefix: 'codelessSupply' });
   const { field, fieldState } = useController({ control: form.control, name: 'scriptId' });
 
   function chooseScript({ id, quantity }: ResolvedScript) {
@@ -24,6 +25,13 @@ export function ScriptChoice({ pickup: { form, candidates }, today }: ScriptChoi
     }
   }
 
+  function describeScript({ state, code, savedDate }: ResolvedScript) {
+    const key = state === 'active' ? 'current' : 'previous';
+    return code === null
+      ? { title: tCodeless(key), subtitle: tCodeless('detail') }
+      : { title: t(key), subtitle: t('savedOn', { date: formatDate(savedDate, today) }) };
+  }
+
   return (
     <FieldFrame label={t('label')} errorMessage={fieldState.error?.message}>
       <RowGroup isPlain>
@@ -31,8 +39,7 @@ export function ScriptChoice({ pickup: { form, candidates }, today }: ScriptChoi
           <OptionRow
             key={script.id}
             role="radio"
-            title={t(script.state === 'active' ? 'current' : 'previous')}
-            subtitle={t('savedOn', { date: formatDate(script.savedDate, today) })}
+            {...describeScript(script)}
             isSelected={script.id === field.value}
             onPress={() => chooseScript(script)}
           />
