@@ -59,6 +59,18 @@ defineState('script-move', async page => {
   await expectText(page, 'Which medicine is it for?');
 });
 
+defineState('script-move-pickups', async page => {
+  await openCard(page, 'freeLimit', 'Atorvastatin');
+  await pressButton(page, 'Record pickup');
+  await pressButton(page, 'Save pickup');
+  await pressButton(page, 'Dismiss');
+  await openTab(page, 'Scripts');
+  await pressButton(page, 'Move or delete');
+  await pressButton(page, /^Move to another medicine/);
+  await pressButton(page, /^Metformin/);
+  await expectText(page, 'Move its pickup too?');
+});
+
 defineState('script-form-link', async page => {
   await openScriptForm(page);
   await fillField(page, 'Code', SAMPLE_TEXTS.repeatMessage);

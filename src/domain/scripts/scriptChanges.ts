@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit/object';
 
 import { chooseSupply, type NewScriptDraft, type ScriptHistory } from './chooseSupply';
+import { getUnusedScript } from './getUnusedScript';
 import { isEditedToLaterRepeat, planScriptEdit } from './planScriptEdit';
 import {
   countSupplies,
@@ -14,7 +15,6 @@ import { findActiveScript, getScript, isCollectable } from './scriptQueries';
 import { getSupplyId, type Supply } from './supply';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
 import { getTimestampAfter } from '../records/recordVersion';
-import { RuleError } from '../RuleError';
 
 export type ScriptDraft =
   NewScriptDraft | { mode: 'edit'; scriptId: string; details: ScriptDetails };
@@ -135,10 +135,7 @@ export function planScriptReactivation(
   scriptId: string,
   context: ChangeContext,
 ): RecordChange[] {
-  const script = getScript(scripts, scriptId);
-  if (script.isUsed) {
-    throw new RuleError('scriptAlreadyDispensed', `script ${scriptId} has state ${script.state}`);
-  }
+  const script = getUnusedScript(scripts, scriptId);
   return [
     ...planLaterSupersessions(scripts, script),
     ...planActiveSupersession(scripts),

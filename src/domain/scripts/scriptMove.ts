@@ -3,9 +3,9 @@ import { pick } from 'es-toolkit/object';
 
 import { chooseSaveMode } from './chooseSaveMode';
 import { chooseSupply, type NewScriptDraft } from './chooseSupply';
+import { getUnusedScript } from './getUnusedScript';
 import { type ResolvedScript, type Script, scriptDetailsSchema } from './script';
 import { planNewScript, planScriptSave } from './scriptChanges';
-import { getUndispensedScript } from './scriptQueries';
 import { planScriptRemoval } from './scriptRemoval';
 import { getNextSupply, type Supply } from './supply';
 import type { CalendarDate } from '../calendar/calendarDate';
@@ -58,7 +58,7 @@ export function planScriptMove(
   target: MedicationSummary,
   context: ChangeContext,
 ): RecordChange[] {
-  const script = getUndispensedScript(source.scripts, scriptId);
+  const script = getUnusedScript(source.scripts, scriptId);
   const draft = createMovedDraft(source, script, target, context.today);
   return [
     ...planScriptRemoval(source, scriptId, context),
@@ -86,7 +86,7 @@ export function planScriptMoveWithPickups(
   target: MedicationSummary,
   context: ChangeContext,
 ): RecordChange[] {
-  const script = getUndispensedScript(source.scripts, scriptId);
+  const script = getUnusedScript(source.scripts, scriptId);
   const { savedScript } = script;
   const { medication } = target;
   const { mode, details } = createMovedDraft(source, script, target, context.today);

@@ -18,7 +18,8 @@ export function EarlierScriptRow({ summary, script, today, isEditable }: Earlier
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { pickupDate, check } = script;
   const isInvalid = !script.isUsed && isUnusableStatus(check?.status);
-  const hasActions = isEditable && pickupDate === null;
+  // Moving or deleting a dispensed supply would let its code be used again.
+  const hasActions = isEditable && !script.isUsed;
 
   return (
     <>
