@@ -1,5 +1,3 @@
-import { pick } from 'es-toolkit/object';
-
 import { chooseSupply, type NewScriptDraft, type ScriptHistory } from './chooseSupply';
 import { getUnusedScript } from './getUnusedScript';
 import { isEditedToLaterRepeat, planScriptEdit } from './planScriptEdit';
