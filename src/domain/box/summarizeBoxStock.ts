@@ -1,4 +1,7 @@
+import { difference } from 'es-toolkit/array';
+
 import type { Box, Fill } from './box';
+import { findFillItem } from './boxContents';
 import { getFillForDate, getNextFill, listRemainingDays } from './boxCycle';
 import {
   type FilledCell,
@@ -7,6 +10,7 @@ import {
   sumCells,
   toBoxedQuantities,
 } from './filledCells';
+import { listTickedSlots } from './fillSession';
 import { listBoxedSlots } from './listBoxedSlots';
 import { addDays, type CalendarDate, getLaterDate } from '../calendar/calendarDate';
 import { sumBy } from '../collections';
@@ -14,7 +18,8 @@ import { type ForecastResult, getRunOutDate } from '../forecast/forecastMedicati
 import type { Medication } from '../medications/medication';
 import type { Quantity } from '../quantity/quantity';
 import { getDoseAmount, getSlotUsage } from '../schedules/doseTimeline';
-import { listCountedSlots } from '../stock/deriveStock';
+import type { Slot } from '../schedules/schedule';
+import { listCountedSlots, type StockBalance } from '../stock/deriveStock';
 import type { BoxedQuantities } from '../stock/stockEvent';
 
 /** `date` is the lead days before `fillDate`, the first fill that the stock cannot complete. */
@@ -26,7 +31,10 @@ export type BoxStock = {
   boxedQuantities: BoxedQuantities;
   /** The stock that the user sees, adjusts and recounts. */
   packQuantity: Quantity;
-  /** The doses of today that a recount found already taken from the packs. */
+  /** The packs plus the box. */
+  totalQuantity: Quantity;
+  /** The doses of today that a recount or a fill marked as already taken from the packs. */
+  takenPackSlots: Slot[];
   takenPackQuantity: Quantity;
   collectBy: CollectBy | null;
 };
@@ -52,6 +60,20 @@ function findCollectBy(
     : null;
 }
 
+/** Returns the slots ticked for today's latest step of the medication, unless a recount followed it. */
+function listUncountedTicks(
+  { medication, fills }: BoxStockInput,
+  balance: StockBalance,
+  today: CalendarDate,
+): Slot[] {
+  const countedAt = balance.recount?.date === today ? balance.recount.recordedAt : 0;
+  const uncountedFills = fills.filter(fill => {
+    const item = findFillItem(fill, medication.id);
+    return item?.recordedDate === today && item.recordedAt > countedAt;
+  });
+  return difference(listTickedSlots(uncountedFills, today), listCountedSlots(balance));
+}
+
 /** Splits a medication's total stock between the packs and the box. */
 export function summarizeBoxStock(
   input: BoxStockInput,
@@ -66,15 +88,21 @@ export function summarizeBoxStock(
   const remainingCells = listRemainingCells(cells, level.day, countedSlots);
   // Tablets past their use-by date are not stock, even in a cell.
   const boxedQuantity = Math.min(level.quantity, sumCells(remainingCells));
+  const isFromPacks = (slot: Slot) => !isCellFilled(cells, level.day, slot);
+  const sumDoses = (slots: readonly Slot[]) =>
+    sumBy(slots, slot => getSlotUsage(result.usageModel.timeline, level.day, slot));
+  const countedPackSlots = countedSlots.filter(isFromPacks);
+  // Unlike a counted dose, a ticked one stays in `level` until the day ends.
+  const tickedPackSlots = listUncountedTicks(input, result.balance, today).filter(isFromPacks);
+  const tickedQuantity = Math.min(level.quantity - boxedQuantity, sumDoses(tickedPackSlots));
+  const totalQuantity = level.quantity - tickedQuantity;
   return {
     boxedQuantity,
     boxedQuantities: toBoxedQuantities(cells),
-    packQuantity: level.quantity - boxedQuantity,
-    takenPackQuantity: sumBy(countedSlots, slot =>
-      isCellFilled(cells, level.day, slot)
-        ? 0
-        : getSlotUsage(result.usageModel.timeline, level.day, slot),
-    ),
+    packQuantity: totalQuantity - boxedQuantity,
+    totalQuantity,
+    takenPackSlots: [...countedPackSlots, ...tickedPackSlots],
+    takenPackQuantity: sumDoses(countedPackSlots) + tickedQuantity,
     collectBy: findCollectBy(input, result, today),
   };
 }

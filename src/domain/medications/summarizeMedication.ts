@@ -11,7 +11,6 @@ import {
   getRunOutDate,
 } from '../forecast/forecastMedication';
 import { type ProjectedPickup, projectPickups } from '../forecast/projectPickups';
-import type { Quantity } from '../quantity/quantity';
 import { listActiveSnoozes, type Snooze } from '../reminders/snooze';
 import { resolveFutureSchedules } from '../schedules/futureSchedules';
 import { isPausedOn, type Pause } from '../schedules/pause';
@@ -43,8 +42,6 @@ export type MedicationSummary = ForecastResult &
     /** In the order that they apply. */
     stockEvents: StockEvent[];
     copyIds: NormalizedStock['copyIds'];
-    /** The packs plus the box. */
-    totalQuantity: Quantity;
     scripts: ResolvedScript[];
     currentScript: ResolvedScript | null;
     /** The script whose expiry or last repeat calls for a new one. Null if none will be needed. */
@@ -144,7 +141,6 @@ export function summarizeMedication(
     currentPause: pauses.find(pause => isPausedOn(pause, today)) ?? null,
     stockEvents,
     copyIds,
-    totalQuantity: result.balance.level.quantity,
     scripts,
     currentScript,
     renewalScript,

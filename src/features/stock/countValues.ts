@@ -1,7 +1,7 @@
 import { intersection, union } from 'es-toolkit/array';
 import { z } from 'zod';
 
-import { type CalendarDate, fromEpochDay, toEpochDay } from '../../domain/calendar/calendarDate';
+import { type CalendarDate, fromEpochDay } from '../../domain/calendar/calendarDate';
 import { MAX_UNITS } from '../../domain/limits';
 import { isContainerForm, type Medication } from '../../domain/medications/medication';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
@@ -49,12 +49,10 @@ export function getCountingRules(medication: Medication): CountingRules {
   return { ...medication, isDiscardedAfterOpening: medication.discardAfterDays !== null };
 }
 
-/** Returns the slots that an earlier count of today marked as taken. */
+/** Returns the slots that an earlier count or fill of today marked as taken. */
 function listKnownTakenSlots(summary: MedicationSummary): Slot[] {
-  const { recount, level } = summary.balance;
-  return recount && toEpochDay(recount.date) === level.day
-    ? intersection(recount.takenSlots, listPackSlots(summary, recount.date))
-    : [];
+  const today = fromEpochDay(summary.balance.level.day);
+  return intersection(summary.takenPackSlots, listPackSlots(summary, today));
 }
 
 /** Prefills the count with the pack stock that the app has derived. */
