@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillSampleBox, setUpSampleBox } from '../../dev/samples/boxThunks';
 import { createSampleCode } from '../../dev/samples/createSampleCode';
 import { addSampleScript } from '../../dev/samples/sampleThunks';
 import { launchWithCard } from '../launchWithCard';
@@ -105,5 +106,18 @@ describe('a new code that arrives before the pickup is recorded', () => {
     await pressButton('Save pickup');
 
     expect(await screen.findByText('Choose which code was used.')).toBeVisible();
+  });
+});
+
+describe('a pickup of a boxed medication', () => {
+  it('gives the stock as that of the packs', async () => {
+    await launchWithCard({ stockUnits: 7 }, async device => {
+      await device.dispatch(setUpSampleBox());
+      await device.dispatch(fillSampleBox());
+    });
+
+    await pressButton('Record pickup');
+
+    expect(screen.getByText('0 tablets in the packs')).toBeOnTheScreen();
   });
 });

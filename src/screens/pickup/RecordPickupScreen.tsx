@@ -10,9 +10,9 @@ import { useRouteSummary } from '../../features/medications/useRouteSummary';
 import { usePickupForm } from '../../features/pickup/usePickupForm';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { selectToday } from '../../features/session/sessionSelectors';
+import { describeStock } from '../../features/stock/describeStock';
 import { recordPickup } from '../../features/stock/stockThunks';
 import { useStockAction } from '../../features/stock/useStockAction';
-import { formatQuantity } from '../../shared/format/formatQuantity';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
 import { FormSwitch } from '../../shared/forms/FormField';
 import type { RootStackParamList, StackScreenProps } from '../../shared/navigation/routes';
@@ -85,12 +85,7 @@ function RecordPickup({ summary, scriptId, isAlreadyCounted = false }: RecordPic
     >
       {!isBusy && <RecentPickupBanner summary={summary} today={today} />}
       <Card>
-        <MedicationHeading
-          medication={medication}
-          subtitle={t('inStock', {
-            quantity: formatQuantity(summary.packQuantity, medication.unit),
-          })}
-        />
+        <MedicationHeading medication={medication} subtitle={describeStock(summary)} />
         {candidates.length > 1 && !values.isWithoutScript && (
           <ScriptChoice pickup={pickup} today={today} />
         )}
