@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { openBoxTab } from '../boxSteps';
 import { defineState } from '../defineState';
-import { openCard } from '../medicationSteps';
+import { chooseOption, openCard } from '../medicationSteps';
 import { expectText, fillField, openTab, pressButton } from '../preview';
 
 async function openUpdate(page: Page): Promise<void> {
@@ -10,12 +10,16 @@ async function openUpdate(page: Page): Promise<void> {
   await pressButton(page, 'Update the box');
 }
 
-async function editStrength(page: Page): Promise<void> {
-  await openCard(page, 'boxDoseRaised', 'Perindopril');
+async function submitStrength(page: Page): Promise<void> {
   await pressButton(page, 'More actions');
   await pressButton(page, 'Edit medicine');
   await fillField(page, 'Strength', '10 mg');
   await pressButton(page, 'Save');
+}
+
+async function editStrength(page: Page): Promise<void> {
+  await openCard(page, 'boxDoseRaised', 'Perindopril');
+  await submitStrength(page);
 }
 
 async function chooseNewStrength(page: Page): Promise<void> {
@@ -69,6 +73,18 @@ defineState('strength-question', async page => {
 defineState('strength-count', async page => {
   await chooseNewStrength(page);
   await expectText(page, 'Stock of 10 mg');
+});
+
+defineState('strength-supplies', async page => {
+  await openCard(page, 'boxShortfall', 'Atorvastatin');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Add owing');
+  await fillField(page, 'The pharmacy owes you', '20');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Dismiss');
+  await submitStrength(page);
+  await chooseOption(page, 'It’s a new strength');
+  await expectText(page, 'Tick any that are already for 10 mg');
 });
 
 defineState('strength-history', async page => {

@@ -5,7 +5,7 @@ import { launchWithCard } from '../launchWithCard';
 import { fillField, pressButton, pressControl } from '../renderApp';
 
 async function editStrength(strength: string, isBoxed = false): Promise<void> {
-  await launchWithCard({ strength: '5 mg' }, async device => {
+  await launchWithCard({ strength: '5 mg', script: {} }, async device => {
     if (isBoxed) {
       await device.dispatch(setUpSampleBox());
       await device.dispatch(fillSampleBox());
@@ -17,8 +17,11 @@ async function editStrength(strength: string, isBoxed = false): Promise<void> {
   await pressButton('Save');
 }
 
-async function saveNewStrength(countText: string): Promise<void> {
+async function saveNewStrength(countText: string, retainedSupplyName?: RegExp): Promise<void> {
   await pressControl('radio', /^It’s a new strength/);
+  if (retainedSupplyName) {
+    await pressControl('checkbox', retainedSupplyName);
+  }
   await fillField('Stock of 10 mg', countText);
   await pressButton('Save new strength');
 }
@@ -56,6 +59,22 @@ describe('editing a strength', () => {
     await pressControl('tab', 'History');
 
     expect(screen.getByText('Mon 11 Jan · 5 mg to 10 mg')).toBeOnTheScreen();
+  });
+
+  it('stops showing the repeats of the previous strength', async () => {
+    await editStrength('10 mg');
+
+    await saveNewStrength('12');
+
+    expect(screen.queryByText(/5 repeats left/)).toBeNull();
+  });
+
+  it('keeps the repeats of a ticked script', async () => {
+    await editStrength('10 mg');
+
+    await saveNewStrength('12', /^Script of/);
+
+    expect(screen.getByText(/5 repeats left/)).toBeOnTheScreen();
   });
 
   it('leaves the boxed tablets out of the count of a new strength', async () => {

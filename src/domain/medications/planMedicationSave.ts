@@ -1,6 +1,7 @@
 import { findSavedCode } from './findSavedCode';
 import { hasName } from './matchMedication';
 import type { Medication, MedicationDetails } from './medication';
+import { planSupplyReplacement } from './planSupplyReplacement';
 import type { MedicationSummary } from './summarizeMedication';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { pickChangedFields } from '../collections';
@@ -30,6 +31,8 @@ export type MedicationDraft = {
   /** Null leaves the stock as it is. */
   count: StockCount | null;
   script: ScriptDraft | null;
+  /** The scripts and owings that are already for the strength that `count` starts. */
+  retainedSupplyIds?: readonly string[];
 };
 
 function createMedication(draft: MedicationDraft, context: ChangeContext): Medication {
@@ -111,7 +114,7 @@ export function planMedicationSave(
   summaries: readonly MedicationSummary[],
   context: ChangeContext,
 ): RecordChange[] {
-  const { medicationId, count, script } = draft;
+  const { medicationId, count, script, retainedSupplyIds = [] } = draft;
   const existing = summaries.find(summary => summary.medication.id === medicationId);
   if (!existing && !count) {
     throw new RuleError('recordMissing', `no medication has id ${medicationId}, and count is null`);
@@ -131,8 +134,10 @@ export function planMedicationSave(
         : planFirstRecount(medication, draft.regimen, count, context),
     );
   }
-  if (script) {
-    const validScript = validateScriptCode(script, summaries);
+  const validScript = script && validateScriptCode(script, summaries);
+  if (existing && count?.strengthChange) {
+    changes.push(...planSupplyReplacement(existing, retainedSupplyIds, validScript, context));
+  } else if (validScript) {
     const history = existing ?? { scripts: [], stockEvents: [] };
     changes.push(...planScriptSave(medicationId, history, validScript, context));
   }

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PreviousSupplyChoice } from './PreviousSupplyChoice';
 import {
   type MedicationDraft,
   planMedicationSave,
@@ -32,6 +34,7 @@ export function NewStrengthForm({ draft, edit, onSave }: NewStrengthFormProps) {
   const { t } = useTranslation('strength', { keyPrefix: 'newStrength' });
   const today = useAppSelector(selectToday);
   const summary = useAppSelector(state => selectSummary(state, draft.medicationId));
+  const [retainedSupplyIds, setRetainedSupplyIds] = useState<string[]>([]);
   const emptyDraft = applyStrengthChange({ ...draft, script: null }, edit, EMPTY_COUNT);
   const preview =
     summary &&
@@ -45,20 +48,24 @@ export function NewStrengthForm({ draft, edit, onSave }: NewStrengthFormProps) {
     return null;
   }
 
-  const notes = [
-    summary.boxedQuantity > 0 && t('boxNote', edit),
-    summary.currentScript && !draft.script && t('scriptNote', edit),
-  ].filter(Boolean);
   return (
     <>
-      {notes.length > 0 && <Banner tone="accent" message={notes.join(' ')} />}
+      {summary.boxedQuantity > 0 && <Banner tone="accent" message={t('boxNote', edit)} />}
+      <PreviousSupplyChoice
+        summary={summary}
+        edit={edit}
+        retainedIds={retainedSupplyIds}
+        onChange={setRetainedSupplyIds}
+      />
       <CountForm
         summary={preview}
         initialValues={createBlankCountValues(preview, [])}
         label={t('countLabel', edit)}
         hint={t('countHint', edit)}
         submitLabel={t('save')}
-        onSubmit={count => onSave(applyStrengthChange(draft, edit, count))}
+        onSubmit={count =>
+          onSave(applyStrengthChange({ ...draft, retainedSupplyIds }, edit, count))
+        }
       />
     </>
   );

@@ -1,0 +1,126 @@
+import { saveMedication } from './medicationThunks';
+import { createSampleCode } from '../../../dev/samples/createSampleCode';
+import {
+  createMedicationDraft,
+  createScriptDetails,
+  createStockCount,
+} from '../../../dev/samples/drafts';
+import {
+  addSampleMedication,
+  addSampleScript,
+  recordSamplePickup,
+} from '../../../dev/samples/sampleThunks';
+import { createTestDevice } from '../../../test/createTestDevice';
+import { getDay, TODAY } from '../../../test/dates';
+import type { MedicationDraft } from '../../domain/medications/planMedicationSave';
+import { applyStrengthChange } from '../../domain/medications/strengthEdit';
+import { toQuantity } from '../../domain/quantity/quantity';
+import { SAVE_MODES } from '../../domain/scripts/chooseSaveMode';
+import { findUnrecordedScript, findUsableScript } from '../../domain/scripts/scriptQueries';
+
+const STRENGTH_EDIT = { previousStrength: '5 mg', strength: '10 mg' };
+const PREVIOUS_CODE = createSampleCode(1);
+const NEW_CODE = createSampleCode(2);
+
+describe('a new strength of a medication with a script and an owing', () => {
+  let device: Awaited<ReturnType<typeof createTestDevice>>;
+  let medicationId: string;
+  const getSummary = () => device.getSummary(medicationId);
+  const getUsableCode = () => findUsableScript(getSummary().scripts)?.code;
+
+  function changeStrength(overrides: Partial<MedicationDraft> = {}) {
+    const draft = {
+      ...createMedicationDraft(medicationId, TODAY, { strength: '10 mg' }),
+      ...overrides,
+    };
+    return device.dispatch(
+      saveMedication(applyStrengthChange(draft, STRENGTH_EDIT, createStockCount(12))),
+    );
+  }
+
+  beforeEach(async () => {
+    device = await createTestDevice();
+    medicationId = await device.dispatch(
+      addSampleMedication({ strength: '5 mg', script: { code: PREVIOUS_CODE } }),
+    );
+    await device.dispatch(
+      recordSamplePickup(medicationId, { scriptId: null, owedQuantity: toQuantity(20) }),
+    );
+  });
+
+  it('has no usable code', async () => {
+    await changeStrength();
+
+    expect(getUsableCode()).toBeUndefined();
+  });
+
+  it('is covered only by the new count', async () => {
+    await changeStrength();
+
+    expect(getSummary().coveredUntilDate).toBe(getDay(12));
+  });
+
+  it('has no owing', async () => {
+    await changeStrength();
+
+    expect(getSummary().openOwings).toEqual([]);
+  });
+
+  it('does not activate a queued script', async () => {
+    await device.dispatch(
+      addSampleScript(medicationId, { code: NEW_CODE, expiryDate: getDay(360) }, 'keepBoth'),
+    );
+
+    await changeStrength();
+
+    expect(getUsableCode()).toBeUndefined();
+  });
+
+  it('activates a retained queued script', async () => {
+    await device.dispatch(
+      addSampleScript(medicationId, { code: NEW_CODE, expiryDate: getDay(360) }, 'keepBoth'),
+    );
+    const queuedScripts = getSummary().scripts.filter(({ state }) => state === 'queued');
+
+    await changeStrength({ retainedSupplyIds: queuedScripts.map(({ id }) => id) });
+
+    expect(getUsableCode()).toBe(NEW_CODE);
+  });
+
+  it('does not revive a script that a later one had replaced', async () => {
+    await device.dispatch(addSampleScript(medicationId, { expiryDate: getDay(330) }, 'replace'));
+    await device.dispatch(addSampleScript(medicationId, { expiryDate: getDay(360) }, 'replace'));
+
+    await changeStrength();
+
+    expect(getSummary().currentScript).toBeNull();
+  });
+
+  it('supersedes the repeats that follow a pickup', async () => {
+    await device.dispatch(recordSamplePickup(medicationId));
+
+    await changeStrength();
+
+    expect(getSummary().currentScript).toBeNull();
+  });
+
+  it('keeps a retained owing', async () => {
+    await changeStrength({ retainedSupplyIds: getSummary().openOwings.map(({ id }) => id) });
+
+    expect(getSummary().openOwings).toHaveLength(1);
+  });
+
+  describe.each(SAVE_MODES)('saved with a new script in mode %s', mode => {
+    beforeEach(() =>
+      changeStrength({ script: { mode, details: createScriptDetails(TODAY, { code: NEW_CODE }) } }),
+    );
+
+    it('shows the new code', () => {
+      expect(getUsableCode()).toBe(NEW_CODE);
+    });
+
+    it('implies no pickup of the previous script', () => {
+      expect(findUnrecordedScript(getSummary().scripts)).toBeNull();
+    });
+  });
+});
