@@ -1,3 +1,4 @@
+import { createSampleCode } from '../../dev/samples/createSampleCode';
 import { createStockCount } from '../../dev/samples/drafts';
 import {
   addSampleMedication,
@@ -74,7 +75,9 @@ describe('lapsed subscription with 12 cards', () => {
   it('accepts a repeat', async () => {
     const medicationId = getMedicationId('Atorvastatin');
 
-    await device.dispatch(addSampleScript(medicationId, { repeatsLeft: 2 }));
+    await device.dispatch(
+      addSampleScript(medicationId, { source: 'link', code: createSampleCode(99), repeatsLeft: 2 }),
+    );
 
     expect(device.getSummary(medicationId).currentScript?.repeatsLeft).toBe(2);
   });

@@ -1,5 +1,6 @@
 import { damageRows } from './damageRows';
-import { addSampleMedication } from '../../dev/samples/sampleThunks';
+import { addSampleMedication, recountSampleStock } from '../../dev/samples/sampleThunks';
+import { confirmDose } from '../../src/features/damage/damageThunks';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { runRebuilds, startNotifyingDevice } from '../rebuilds';
 
@@ -7,6 +8,10 @@ let device: TestDevice;
 let medicationId: string;
 
 const getWidgets = () => device.services.systemWidgets.snapshot?.entries[0]?.contents;
+const listNotificationBodies = () =>
+  device.services.reminders.scheduledItems.map(({ body }) => body);
+
+const CHECK_BODY = 'A medicine’s numbers need checking.';
 
 beforeEach(async () => {
   const { dispatch, services } = await createTestDevice();
@@ -19,6 +24,10 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 describe('a medication that has lost its schedule', () => {
+  it('gets a reminder to check it', () => {
+    expect(listNotificationBodies()[0]).toBe(CHECK_BODY);
+  });
+
   it.each(['nextRunOut', 'coveredUntil', 'pharmacyRun'] as const)(
     'makes the %s widget ask for a check',
     kind => {
@@ -41,5 +50,15 @@ describe('a medication that has lost its schedule', () => {
         { label: 'Warfarin', value: 'In 2 days' },
       ],
     });
+  });
+
+  it('loses its reminder with the last check', async () => {
+    await device.dispatch(recountSampleStock(medicationId, 90));
+    await runRebuilds();
+
+    await device.dispatch(confirmDose(medicationId));
+    await runRebuilds();
+
+    expect(listNotificationBodies()).not.toContain(CHECK_BODY);
   });
 });

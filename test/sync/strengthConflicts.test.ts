@@ -55,6 +55,10 @@ describe('a dose saved after an unsynced strength change', () => {
     expect(listCheckStates()).toEqual([true, true]);
   });
 
+  it('needs attention', () => {
+    expect(phone.getSummary(id).attentionReasons).toEqual(['damage']);
+  });
+
   it('is confirmed for both by one device', async () => {
     await phone.dispatch(confirmDose(id));
     await syncOnDay(4);

@@ -6,6 +6,7 @@ import { listForecastChecks } from '../damage/damageReport';
 import type { DoseOutcome } from '../missedDoses/doseOutcome';
 import { listOwnedRecords, type RecordIndex, ROOT_OWNER_ID } from '../records/recordIndex';
 import type { Pause } from '../schedules/pause';
+import { hasStrengthConflict } from '../schedules/regimen';
 import type { Schedule } from '../schedules/schedule';
 import type { CodeCheck } from '../scripts/codeCheck';
 import type { Script } from '../scripts/script';
@@ -32,7 +33,7 @@ export type MedicationRecords = {
   clockError?: ClockError | null;
   /** Those of every code, because a check has no owner. */
   codeChecks: readonly CodeCheck[];
-  /** A record may be missing, and the user has not yet checked what that affects. */
+  /** A record may be missing or in conflict, and the user has not yet checked what that affects. */
   hasUncheckedDamage: boolean;
 };
 
@@ -56,6 +57,7 @@ export function collectMedicationRecords(
     clockError: listOwnedRecords(index, 'deviceSettings', ROOT_OWNER_ID)[0]?.clockError ?? null,
     codeChecks: listOwnedRecords(index, 'codeChecks', ROOT_OWNER_ID),
     hasUncheckedDamage:
-      listForecastChecks(listOwnedRecords(index, 'damageReports', ROOT_OWNER_ID), id).length > 0,
+      listForecastChecks(listOwnedRecords(index, 'damageReports', ROOT_OWNER_ID), id).length > 0 ||
+      hasStrengthConflict(listOwnedRecords(index, 'schedules', id)),
   };
 }

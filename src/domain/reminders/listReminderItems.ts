@@ -58,6 +58,13 @@ function listMissedDoses(summary: MedicationSummary, today: CalendarDate): Occur
     : [];
 }
 
+/** An unchecked medication's reorder date may be late or missing. */
+function listChecks({ attentionReasons }: MedicationSummary, today: CalendarDate): Occurrence[] {
+  return attentionReasons.includes('damage')
+    ? [{ type: 'reorder', key: 'check', date: today, reason: 'check', hasFollowUps: true }]
+    : [];
+}
+
 function listOwings({ openOwings, activeSnoozes }: MedicationSummary): Occurrence[] {
   return openOwings.map(owing => ({
     type: 'owing',
@@ -115,6 +122,7 @@ function listMedicationItems(summary: MedicationSummary, today: CalendarDate): R
     listReorders,
     listEarlyRunOuts,
     listMissedDoses,
+    listChecks,
     listOwings,
     listTripNotices,
     listExpiries,

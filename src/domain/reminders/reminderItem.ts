@@ -16,7 +16,7 @@ export type ReminderItem = {
   /** Present only for type `fill`. */
   fillDate?: CalendarDate;
   /** Replaces the text of `type`, whose setting the item shares. */
-  reason?: 'missedDose' | 'supplyGap' | 'runOut' | 'trip' | 'boxDifference';
+  reason?: 'check' | 'missedDose' | 'supplyGap' | 'runOut' | 'trip' | 'boxDifference';
   /** The item is repeated for as long as it is open. */
   hasFollowUps?: boolean;
 };
