@@ -16,6 +16,22 @@ function removeWhitespace(text: string): string {
   return text.normalize('NFKC').replace(/\s/g, '');
 }
 
+/** Loads Android's font, which the documents name, so that no installed font decides a page break. */
+async function loadRoboto(page: Page): Promise<void> {
+  for (const weight of ['400', '700']) {
+    const path = require.resolve(`@fontsource/roboto/files/roboto-latin-${weight}-normal.woff2`);
+    const source = `url(data:font/woff2;base64,${await readFile(path, 'base64')})`;
+    await page.evaluate(
+      async font => {
+        document.fonts.add(
+          await new FontFace('Roboto', font.source, { weight: font.weight }).load(),
+        );
+      },
+      { source, weight },
+    );
+  }
+}
+
 /** Exports the current view, and prints its HTML as the phone's web view would. */
 async function printDocument(page: Page, name: string): Promise<PrintedDocument> {
   const downloadPromise = page.waitForEvent('download');
@@ -24,6 +40,7 @@ async function printDocument(page: Page, name: string): Promise<PrintedDocument>
 
   const printPage = await page.context().newPage();
   await printPage.setContent(html);
+  await loadRoboto(printPage);
   const path = test.info().outputPath(`${name}.pdf`);
   const bytes = await printPage.pdf({ path, preferCSSPageSize: true });
   await printPage.close();
@@ -53,7 +70,6 @@ function expectFrame(document: PrintedDocument, title: string): void {
   ]);
 }
 
-/** The page counts are those of a font with Arial's metrics, such as Liberation Sans. */
 const CASES = [
   {
     scenario: 'threeLongNames',
