@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createDoses } from '../../dev/samples/drafts';
 import { addSampleMedication, setToday } from '../../dev/samples/sampleThunks';
+import { PRIMARY_PROFILE_ID } from '../../src/domain/profiles/profile';
 import { savePause } from '../../src/features/pauses/pauseThunks';
+import { updateProfile } from '../../src/features/profiles/profileThunks';
 import { createTestDevice } from '../createTestDevice';
 import { getDay } from '../dates';
 import { createPause } from '../factories';
@@ -52,6 +54,19 @@ describe('the medication list', () => {
 
     expect(shareSheet.sharedTexts[0]).toMatch(/^Medicine list for Margaret Citizen/);
     expect(shareSheet.sharedPaths).toEqual(['Week-chart-2027-01-11.pdf']);
+  });
+
+  it('asks for the full name of a profile that has only a nickname', async () => {
+    const { dispatch, services } = await createTestDevice();
+    await dispatch(addSampleMedication());
+    await dispatch(updateProfile(PRIMARY_PROFILE_ID, { name: 'Mum' }));
+    await renderApp(services);
+    await pressButton('Medicine list');
+
+    await pressButton('Share text');
+    await pressButton('Just use “Mum”');
+
+    expect(services.shareSheet.sharedTexts[0]).toMatch(/^Medicine list for Mum/);
   });
 
   it('does not ask again for a name that the user left off', async () => {

@@ -8,10 +8,10 @@ import { FullNameSheet } from './FullNameSheet';
 import type { Profile } from '../../domain/profiles/profile';
 import { useAction } from '../../features/actions/useAction';
 import { useShareText } from '../../features/actions/useShareText';
-import { findPersonName } from '../../features/documents/describePerson';
 import { shareDocumentPdf } from '../../features/documents/documentThunks';
 import type { ExportDocument } from '../../features/documents/ExportDocument';
 import { renderDocumentText } from '../../features/documents/renderDocumentText';
+import { selectIsActiveProfileReadOnly } from '../../features/profiles/profileSelectors';
 import { selectDeviceSettings } from '../../features/settings/settingsSelectors';
 import { Button } from '../../shared/ui/Button';
 import { Columns } from '../../shared/ui/Columns';
@@ -28,13 +28,14 @@ type ExportButtonsProps = {
   describeDocument: (profile: Profile) => ExportDocument;
 };
 
-/** The first export for a profile with no name asks for one. */
+/** The first export for a profile with no full name asks for one, since "Mum" identifies nobody. */
 export function ExportButtons({ profile, describeDocument }: ExportButtonsProps) {
   const { t } = useTranslation('documents', { keyPrefix: 'export' });
   const dispatch = useAppDispatch();
   const shareText = useShareText();
   const { runAction, isPending } = useAction();
   const { hasDeclinedNamePrompt } = useAppSelector(selectDeviceSettings);
+  const isReadOnly = useAppSelector(selectIsActiveProfileReadOnly);
   const [formatAwaitingName, setFormatAwaitingName] = useState<ExportFormat | null>(null);
   const { width, fontScale } = useWindowDimensions();
   const shouldShowIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
@@ -51,7 +52,7 @@ export function ExportButtons({ profile, describeDocument }: ExportButtonsProps)
   }
 
   function requestExport(format: ExportFormat) {
-    if (findPersonName(profile) === null && !hasDeclinedNamePrompt) {
+    if (profile.fullName === '' && !hasDeclinedNamePrompt && !isReadOnly) {
       setFormatAwaitingName(format);
     } else {
       exportDocument(format, profile.fullName);
@@ -83,7 +84,7 @@ export function ExportButtons({ profile, describeDocument }: ExportButtonsProps)
       </Columns>
       <FullNameSheet
         isOpen={formatAwaitingName !== null}
-        profileId={profile.id}
+        profile={profile}
         onAnswer={continueExport}
         onClose={() => setFormatAwaitingName(null)}
       />

@@ -3,7 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import type { Profile } from '../../domain/profiles/profile';
 import { useAction } from '../../features/actions/useAction';
+import { findPersonName } from '../../features/documents/describePerson';
 import { updateProfile } from '../../features/profiles/profileThunks';
 import { updateDeviceSettings } from '../../features/settings/settingsThunks';
 import { FormTextField } from '../../shared/forms/FormField';
@@ -18,7 +20,7 @@ const fullNameFormSchema = z.object({
 });
 
 type FullNameFormProps = {
-  profileId: string;
+  profile: Profile;
   /** Called once the answer is saved. `fullName` is empty if the user declined. */
   onAnswer: (fullName: string) => void;
 };
@@ -34,15 +36,16 @@ export function FullNameSheet({ isOpen, onClose, ...formProps }: FullNameSheetPr
   );
 }
 
-function FullNameForm({ profileId, onAnswer }: FullNameFormProps) {
+function FullNameForm({ profile, onAnswer }: FullNameFormProps) {
   const { t } = useTranslation('documents', { keyPrefix: 'namePrompt' });
   const { runAction, isPending } = useAction();
   const { control, handleSubmit } = useForm({
     defaultValues: { fullName: '' },
     resolver: zodResolver(fullNameFormSchema),
   });
+  const name = findPersonName(profile);
   const saveName = handleSubmit(({ fullName }) =>
-    runAction(updateProfile(profileId, { fullName }), { onSuccess: () => onAnswer(fullName) }),
+    runAction(updateProfile(profile.id, { fullName }), { onSuccess: () => onAnswer(fullName) }),
   );
 
   function declineName() {
@@ -62,7 +65,11 @@ function FullNameForm({ profileId, onAnswer }: FullNameFormProps) {
         autoComplete="name"
       />
       <Button label={t('save')} isLoading={isPending} onPress={saveName} />
-      <Button label={t('skip')} variant="plain" onPress={declineName} />
+      <Button
+        label={name ? t('keepName', { name }) : t('skip')}
+        variant="plain"
+        onPress={declineName}
+      />
     </>
   );
 }
