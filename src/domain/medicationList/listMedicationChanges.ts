@@ -5,8 +5,8 @@ import { compareStrings } from '../collections';
 import type { Medication } from '../medications/medication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import { listAppliedSteps } from '../schedules/listAppliedSteps';
-import type { Pause } from '../schedules/pause';
-import { AS_NEEDED_REGIMEN, findAsNeededAmount } from '../schedules/regimen';
+import type { Pause, PauseRange } from '../schedules/pause';
+import { AS_NEEDED_REGIMEN, findAsNeededAmount, sortByStartDate } from '../schedules/regimen';
 import type { Regimen, Schedule } from '../schedules/schedule';
 import { listStrengthChanges } from '../stock/listStrengthChanges';
 
@@ -16,7 +16,7 @@ const CHANGE_WINDOW_MONTHS = 3;
 const SETUP_DAYS = 7;
 
 type ChangeDetails = { date: CalendarDate } & (
-  | { kind: 'started' | 'firstRecorded'; regimen: Regimen }
+  | { kind: 'started' | 'firstRecorded' | 'restarted'; regimen: Regimen }
   | { kind: 'doseChanged'; previousRegimen: Regimen; regimen: Regimen }
   | { kind: 'strengthChanged'; previousStrength: string; strength: string }
   | { kind: 'paused'; pause: Pause }
@@ -26,6 +26,8 @@ type ChangeDetails = { date: CalendarDate } & (
 export type MedicationChange = ChangeDetails & {
   /** With the strength that it had on `date`. Null for a pause of every medication. */
   medication: Medication | null;
+  /** The strength of the day before, if it also changed on `date`. */
+  replacedStrength?: string;
 };
 
 /** Ignores the date that a recurrence is counted from, which moves a dose without changing it. */
@@ -45,62 +47,101 @@ function isSameDosage(left: Regimen, right: Regimen): boolean {
 type Transition = {
   date: CalendarDate;
   regimen: Regimen | null;
-  /** The user gave the dates of a course. */
-  isCourse: boolean;
+  /** `course`: the user gave its dates. `archive`: the medication was archived or restored. */
+  cause: 'schedule' | 'course' | 'archive';
 };
 
-function listTransitions(schedules: readonly Schedule[], today: CalendarDate): Transition[] {
+function listScheduleTransitions(
+  schedules: readonly Schedule[],
+  today: CalendarDate,
+): Transition[] {
   return listAppliedSteps(schedules, today).flatMap((step, index, steps) => {
     const { startDate, doses, schedule } = step;
     const { endDate, laterSteps, asNeededAmount } = schedule;
     const isGap = doses.length === 0 && laterSteps.length > 0;
     const transitions: Transition[] = [
       isGap
-        ? { date: startDate, regimen: null, isCourse: false }
+        ? { date: startDate, regimen: null, cause: 'schedule' }
         : {
             date: startDate,
             regimen: { ...AS_NEEDED_REGIMEN, doses, asNeededAmount },
-            isCourse: endDate !== null || laterSteps.length > 0,
+            cause: endDate !== null || laterSteps.length > 0 ? 'course' : 'schedule',
           },
     ];
     const nextStartDate = steps[index + 1]?.startDate;
     if (endDate && endDate < today && (!nextStartDate || nextStartDate > addDays(endDate, 1))) {
-      transitions.push({ date: endDate, regimen: null, isCourse: true });
+      transitions.push({ date: endDate, regimen: null, cause: 'course' });
     }
     return transitions;
   });
 }
 
+/** Replaces the `transitions` inside an archive period with its two ends. */
+function applyArchivePeriod(
+  transitions: readonly Transition[],
+  { startDate, endDate }: PauseRange,
+): Transition[] {
+  const earlierTransitions: Transition[] = [
+    ...transitions.filter(({ date }) => date <= startDate),
+    { date: startDate, regimen: null, cause: 'archive' },
+  ];
+  if (endDate === null) {
+    return earlierTransitions;
+  }
+  const restoredDate = addDays(endDate, 1);
+  const regimen = transitions.filter(({ date }) => date <= restoredDate).at(-1)?.regimen ?? null;
+  return [
+    ...earlierTransitions,
+    { date: restoredDate, regimen, cause: 'archive' },
+    ...transitions.filter(({ date }) => date > restoredDate),
+  ];
+}
+
+function listTransitions(
+  { medication: { archivedDate }, records, pauses }: MedicationSummary,
+  today: CalendarDate,
+): Transition[] {
+  const archivePeriods: PauseRange[] = [
+    ...sortByStartDate(pauses).filter(pause => pause.isArchivePeriod),
+    ...(archivedDate ? [{ startDate: archivedDate, endDate: null }] : []),
+  ];
+  return archivePeriods.reduce(
+    applyArchivePeriod,
+    listScheduleTransitions(records.schedules, today),
+  );
+}
+
+function getStartKind({ date, cause }: Transition, setupEndDate: CalendarDate) {
+  if (cause === 'archive') {
+    return 'restarted';
+  }
+  return cause === 'course' || date >= setupEndDate ? 'started' : 'firstRecorded';
+}
+
 function listDoseChanges(
-  { medication: { archivedDate }, records }: MedicationSummary,
+  summary: MedicationSummary,
   setupEndDate: CalendarDate,
   today: CalendarDate,
 ): ChangeDetails[] {
   const changes: ChangeDetails[] = [];
   let previousRegimen: Regimen | null = null;
-  for (const { date, regimen, isCourse } of listTransitions(records.schedules, today)) {
-    if (archivedDate && date > archivedDate) {
-      break;
-    }
+  for (const transition of listTransitions(summary, today)) {
+    const { date, regimen, cause } = transition;
     if (regimen && !previousRegimen) {
-      const kind = isCourse || date >= setupEndDate ? 'started' : 'firstRecorded';
-      changes.push({ kind, date, regimen });
+      changes.push({ kind: getStartKind(transition, setupEndDate), date, regimen });
     } else if (previousRegimen && !regimen) {
-      changes.push({ kind: isCourse ? 'courseFinished' : 'stopped', date });
+      changes.push({ kind: cause === 'course' ? 'courseFinished' : 'stopped', date });
     } else if (previousRegimen && regimen && !isSameDosage(previousRegimen, regimen)) {
       changes.push({ kind: 'doseChanged', date, previousRegimen, regimen });
     }
     previousRegimen = regimen;
-  }
-  if (archivedDate && previousRegimen) {
-    changes.push({ kind: 'stopped', date: archivedDate });
   }
   return changes;
 }
 
 function listPauseChanges(pauses: readonly Pause[], medicationId: string | null): ChangeDetails[] {
   return pauses
-    .filter(pause => pause.medicationId === medicationId)
+    .filter(pause => pause.medicationId === medicationId && !pause.isArchivePeriod)
     .map(pause => ({ kind: 'paused', date: pause.startDate, pause }));
 }
 
@@ -119,7 +160,10 @@ function listOwnChanges(
   return changes.map(change => {
     const nextChange = strengthChanges.find(({ date }) => date > change.date);
     const strength = nextChange?.previousStrength ?? medication.strength;
-    return { ...change, medication: { ...medication, strength } };
+    const replacedStrength = strengthChanges.find(
+      ({ date }) => date === change.date,
+    )?.previousStrength;
+    return { ...change, medication: { ...medication, strength }, replacedStrength };
   });
 }
 

@@ -12,6 +12,10 @@ export function getPrescriptionId(medicationId: string, expiryDate: CalendarDate
   return `script:${medicationId}:${expiryDate}`;
 }
 
+export function getArchivePeriodId(medicationId: string, startDate: CalendarDate): string {
+  return `archive:${medicationId}:${startDate}`;
+}
+
 export function getDoseOutcomeId(medicationId: string, dueDate: CalendarDate): string {
   return `dose:${medicationId}:${dueDate}`;
 }

@@ -17,6 +17,8 @@ export const pauseSchema = z.object({
   resumedAt: timestampSchema.nullable(),
   /** The user has checked the medications since this pause of them all ended. */
   isReviewed: z.boolean(),
+  /** The medication was archived on these dates, and then restored. */
+  isArchivePeriod: z.literal(true).optional(),
 });
 
 export type Pause = z.infer<typeof pauseSchema>;

@@ -1,6 +1,8 @@
 import { isPausedOn, type Pause } from './pause';
 import { addDays } from '../calendar/calendarDate';
 import { groupBy } from '../collections';
+import type { Medication } from '../medications/medication';
+import { getArchivePeriodId } from '../records/derivedIds';
 import {
   type ChangeContext,
   deleteRecord,
@@ -27,6 +29,29 @@ export function planResumption(
         ? putRecord('pauses', { ...pause, endDate: addDays(today, -1), resumedAt: timestamp })
         : deleteRecord('pauses', pause.id),
     );
+}
+
+/** Keeps the dates on which a medication that is restored today was archived, if there are any. */
+export function planArchivePeriod(
+  { id, profileId, archivedDate }: Medication,
+  { today, timestamp }: ChangeContext,
+): RecordChange[] {
+  if (archivedDate === null || archivedDate >= today) {
+    return [];
+  }
+  return [
+    putRecord('pauses', {
+      id: getArchivePeriodId(id, archivedDate),
+      profileId,
+      medicationId: id,
+      startDate: archivedDate,
+      endDate: addDays(today, -1),
+      recordedAt: timestamp,
+      resumedAt: null,
+      isReviewed: false,
+      isArchivePeriod: true,
+    }),
+  ];
 }
 
 /** Returns true if resuming `other` would have ended `pause` too, had that device known of it. */

@@ -15,6 +15,11 @@ export type ChangeDescription = { title: string; label: string; date: string; de
 function listChangeDetails(change: MedicationChange, today: CalendarDate): string[] {
   const formatRegimen = (regimen: Regimen) =>
     change.medication ? formatCurrentDoses(regimen, change.medication.unit, today) : '';
+  // Under the new strength's title alone, "From 2 tablets" would overstate or understate the old dose.
+  const formatDosage = (regimen: Regimen, strength?: string) =>
+    change.replacedStrength && strength
+      ? t('atStrength', { strength, doses: formatRegimen(regimen) })
+      : formatRegimen(regimen);
   const listBothValues = (previousValue: string, value: string) => [
     t('from', { value: previousValue }),
     t('to', { value }),
@@ -22,9 +27,13 @@ function listChangeDetails(change: MedicationChange, today: CalendarDate): strin
   switch (change.kind) {
     case 'started':
     case 'firstRecorded':
+    case 'restarted':
       return [formatRegimen(change.regimen)];
     case 'doseChanged':
-      return listBothValues(formatRegimen(change.previousRegimen), formatRegimen(change.regimen));
+      return listBothValues(
+        formatDosage(change.previousRegimen, change.replacedStrength),
+        formatDosage(change.regimen, change.medication?.strength),
+      );
     case 'strengthChanged':
       return listBothValues(change.previousStrength, change.strength);
     case 'paused':

@@ -9,6 +9,7 @@ import type { Quantity } from '../../domain/quantity/quantity';
 import { deleteRecord, putRecord } from '../../domain/records/recordChange';
 import type { TableName } from '../../domain/records/tables';
 import { RuleError } from '../../domain/RuleError';
+import { planArchivePeriod } from '../../domain/schedules/pauseChanges';
 import { isUnusableStatus } from '../../domain/scripts/codeCheck';
 import { planRecount, type StockCount } from '../../domain/stock/stockChanges';
 import type { RootState } from '../../store/types';
@@ -62,6 +63,7 @@ export function unarchiveMedication(medicationId: string, count: StockCount): Co
     const summary = requireSummary(state, medicationId);
     return [
       putRecord('medications', { ...summary.medication, archivedDate: null }),
+      ...planArchivePeriod(summary.medication, context),
       planRecount(summary, count, context),
     ];
   });

@@ -21,6 +21,7 @@ import { SectionTitle } from '../../shared/ui/SectionTitle';
 
 const APPEARANCES: Record<MedicationChange['kind'], { icon: LucideIcon; tone: Tone }> = {
   started: { icon: CirclePlus, tone: 'success' },
+  restarted: { icon: CirclePlus, tone: 'success' },
   firstRecorded: { icon: CirclePlus, tone: 'neutral' },
   doseChanged: { icon: ArrowRightLeft, tone: 'accent' },
   strengthChanged: { icon: ArrowRightLeft, tone: 'owing' },

@@ -44,10 +44,11 @@ export function PauseRow({ pause, isEditable, isTask }: PauseRowProps) {
     isEditable && isPausedOn(pause, today)
       ? { label: t('resume'), onPress: resumeDoses }
       : undefined;
+  const pausedKey = pause.medicationId ? 'pausedOne' : 'pausedAll';
   const rowProps = {
     icon: CirclePause,
     tone: 'neutral',
-    title: t(pause.medicationId ? 'pausedOne' : 'pausedAll'),
+    title: t(pause.isArchivePeriod ? 'archived' : pausedKey),
     onPress: isEditable ? () => setIsSheetOpen(true) : undefined,
   } as const;
 
