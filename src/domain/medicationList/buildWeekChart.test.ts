@@ -84,4 +84,10 @@ describe('buildWeekChart', () => {
 
     expect(buildFirstWeek({ doses }).remainder.notDue).toHaveLength(1);
   });
+
+  it('lists a paused as-needed medication as not due', () => {
+    const { remainder } = buildFirstWeek({ doses: [], extraRecords: { pauses: [createPause()] } });
+
+    expect([remainder.asNeeded.length, remainder.notDue.length]).toEqual([0, 1]);
+  });
 });

@@ -18,6 +18,7 @@ import type { Medication } from '../medications/medication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import type { Quantity } from '../quantity/quantity';
 import { getDoseAmount } from '../schedules/doseTimeline';
+import { isPausedOn } from '../schedules/pause';
 import { findAsNeededAmount, UNKNOWN_REGIMEN } from '../schedules/regimen';
 import { type Slot, SLOTS } from '../schedules/schedule';
 
@@ -98,9 +99,10 @@ function buildWeek(
     if (!dates.some(date => isCurrentOn(summary, date))) {
       continue;
     }
+    const isPaused = dates.every(date => summary.pauses.some(pause => isPausedOn(pause, date)));
     if (summary.regimen === UNKNOWN_REGIMEN) {
       remainder.unknownDose.push(summary);
-    } else if (findAsNeededAmount(summary.regimen) !== null) {
+    } else if (findAsNeededAmount(summary.regimen) !== null && !isPaused) {
       remainder.asNeeded.push(summary);
     } else if (!chartedIds.has(summary.medication.id)) {
       remainder.notDue.push(summary);

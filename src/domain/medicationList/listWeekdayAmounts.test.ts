@@ -1,6 +1,6 @@
 import { listWeekdayAmounts } from './listWeekdayAmounts';
 import { createDoses } from '../../../dev/samples/drafts';
-import { TODAY } from '../../../test/dates';
+import { getDay, TODAY } from '../../../test/dates';
 import { createPause, createSummary, type SummaryOptions } from '../../../test/factories';
 import { toUnits } from '../quantity/quantity';
 
@@ -47,5 +47,19 @@ describe('listWeekdayAmounts', () => {
     const pauses = [createPause({ medicationId: 'paused' })];
 
     expect(listTotals({ id: 'paused', extraRecords: { pauses } })).toEqual([]);
+  });
+
+  it.each<[string, SummaryOptions]>([
+    ['changes', { laterSteps: [{ startDate: getDay(2), doses: createDoses({ evening: 2 }) }] }],
+    ['ends', { endDate: getDay(2) }],
+    [
+      'is paused',
+      {
+        id: 'paused',
+        extraRecords: { pauses: [createPause({ medicationId: 'paused', startDate: getDay(2) })] },
+      },
+    ],
+  ])('is empty when a dose %s within the week', (_event, options) => {
+    expect(listTotals(options)).toEqual([]);
   });
 });

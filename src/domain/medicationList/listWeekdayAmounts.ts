@@ -1,10 +1,17 @@
-import { type CalendarDate, type Weekday, WEEKDAYS } from '../calendar/calendarDate';
+import {
+  addDays,
+  type CalendarDate,
+  DAYS_PER_WEEK,
+  type Weekday,
+  WEEKDAYS,
+} from '../calendar/calendarDate';
 import { groupBy, sumBy } from '../collections';
 import { parseProduct } from '../medications/matching/parseProduct';
 import type { Medication } from '../medications/medication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import type { Quantity } from '../quantity/quantity';
 import { isPausedOn } from '../schedules/pause';
+import { UNKNOWN_REGIMEN } from '../schedules/regimen';
 import type { Dose, Regimen } from '../schedules/schedule';
 
 type StrengthAmount = { medication: Medication; amount: Quantity };
@@ -51,7 +58,24 @@ function sumMilligrams(amounts: readonly StrengthAmount[]): Quantity | null {
   return Number.isInteger(exactTotal) ? exactTotal : null;
 }
 
-/** `summaries` are the strengths of one product. Empty unless their sum depends on the weekday. */
+/** True if the weekday alone decides the dose on each of the seven days from `today`. */
+function followsWeekdays({ regimen, pauses }: MedicationSummary, today: CalendarDate): boolean {
+  const changeDates = [
+    ...regimen.laterSteps.map(step => step.startDate),
+    ...(regimen.endDate ? [addDays(regimen.endDate, 1)] : []),
+    ...pauses.filter(pause => pause.medicationId !== null).map(pause => pause.startDate),
+  ];
+  return (
+    regimen !== UNKNOWN_REGIMEN &&
+    regimen.doses.every(listDoseWeekdays) &&
+    !changeDates.some(date => date > today && date < addDays(today, DAYS_PER_WEEK))
+  );
+}
+
+/**
+ * `summaries` are the strengths of one product. Empty unless their sum depends on the weekday, and
+ * holds for the coming week.
+ */
 export function listWeekdayAmounts(
   summaries: readonly MedicationSummary[],
   today: CalendarDate,
@@ -59,7 +83,7 @@ export function listWeekdayAmounts(
   const takenSummaries = summaries.filter(
     ({ pauses }) => !pauses.some(pause => pause.medicationId !== null && isPausedOn(pause, today)),
   );
-  const isWeekly = takenSummaries.every(({ regimen }) => regimen.doses.every(listDoseWeekdays));
+  const isWeekly = takenSummaries.every(summary => followsWeekdays(summary, today));
   const weekdayGroups = groupBy(WEEKDAYS, weekday =>
     takenSummaries.map(({ regimen }) => sumDayAmount(regimen, weekday)).join(),
   );

@@ -1,14 +1,13 @@
-import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { partition } from 'es-toolkit/array';
+
+import { type CalendarDate, fromEpochDay, toEpochDay } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { findNextDoseDay, findSegment, getDoseAmount } from '../../domain/schedules/doseTimeline';
 import { hasPauseEnded, type PauseRange } from '../../domain/schedules/pause';
-import { isInterval, NON_DAILY_SPACING_DAYS } from '../../domain/schedules/recurrence';
 import { sortByStartDate } from '../../domain/schedules/regimen';
-import { formatShortDate } from '../../shared/format/formatDate';
-import {
-  formatCurrentDoses,
-  formatNextDose,
-  listCourseLines,
-} from '../../shared/format/formatDoses';
+import { type Dose, SLOTS } from '../../domain/schedules/schedule';
+import { formatDate, formatShortDate } from '../../shared/format/formatDate';
+import { formatCurrentDoses, formatDoses, listCourseLines } from '../../shared/format/formatDoses';
 import { i18n } from '../../shared/i18n/i18n';
 
 const t = i18n.getFixedT(null, 'documents');
@@ -21,23 +20,53 @@ function formatPauseRange({ startDate, endDate }: PauseRange, today: CalendarDat
   return t(startDate > today ? 'pausedFrom' : 'pausedSince', { start });
 }
 
-/** Today's dose, then the next one that is due, later steps, the last day and pauses. */
+/**
+ * Dates the next dose from `date` on, or one that was missed. It never reads "today", because a
+ * document is read on later days.
+ */
+export function listNextDoseLines(
+  { medication, timeline, missedDose }: MedicationSummary,
+  date: CalendarDate,
+  today: CalendarDate,
+): string[] {
+  if (missedDose) {
+    return [t('missedDose', { date: formatDate(missedDose.dueDate, today) })];
+  }
+  const day = findNextDoseDay(timeline, toEpochDay(date));
+  if (day === null) {
+    return [];
+  }
+  const doseDate = formatDate(fromEpochDay(day), today);
+  if (!findSegment(timeline, day)?.doses.some(dose => dose.recurrence.kind === 'alternating')) {
+    return [t('nextDose', { date: doseDate })];
+  }
+  const doses = SLOTS.map((slot): Dose => ({
+    slot,
+    amount: getDoseAmount(timeline, day, slot),
+    recurrence: { kind: 'daily' },
+  })).filter(dose => dose.amount > 0);
+  return [t('datedDoses', { date: doseDate, doses: formatDoses(doses, medication.unit) })];
+}
+
+/** A pause in effect, today's dose, the next one that is due, later steps, the last day and later pauses. */
 export function listDoseLines(summary: MedicationSummary, today: CalendarDate): string[] {
-  const { medication, regimen, timeline, missedDose } = summary;
-  const hasInterval = regimen.doses.some(dose => isInterval(dose.recurrence));
-  const nextDose =
-    hasInterval && !missedDose && formatNextDose(timeline, today, NON_DAILY_SPACING_DAYS);
+  const { medication, regimen, pauses } = summary;
+  const shouldGiveDate = regimen.doses.some(
+    ({ recurrence: { kind } }) => kind !== 'daily' && kind !== 'weekdays',
+  );
+  const [laterPauses, startedPauses] = partition(pauses, pause => pause.startDate > today);
   return [
+    ...listPauseLines(startedPauses, today, today),
     formatCurrentDoses(regimen, medication.unit, today),
-    ...(nextDose ? [nextDose] : []),
+    ...(shouldGiveDate ? listNextDoseLines(summary, today, today) : []),
     ...listCourseLines(regimen, medication.unit, today),
-    ...listPauseLines(summary, today, today),
+    ...listPauseLines(laterPauses, today, today),
   ];
 }
 
 /** One line for each pause that has not ended by `date`, including any that has not begun. */
 export function listPauseLines(
-  { pauses }: MedicationSummary,
+  pauses: readonly PauseRange[],
   date: CalendarDate,
   today: CalendarDate,
 ): string[] {

@@ -6,7 +6,7 @@ import {
 } from '../../domain/medicationList/listWeekdayAmounts';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Profile } from '../../domain/profiles/profile';
-import { toUnits } from '../../domain/quantity/quantity';
+import { ONE_UNIT, type Quantity, toUnits } from '../../domain/quantity/quantity';
 import { formatQuantity } from '../../shared/format/formatQuantity';
 import { joinDetails } from '../../shared/format/formatText';
 import { formatWeekdays } from '../../shared/format/formatWeekdays';
@@ -19,6 +19,13 @@ import { listDoseLines } from '../documents/listDoseLines';
 
 const t = i18n.getFixedT(null, 'documents');
 
+/** Below 1 mg a dose is written in micrograms, because a decimal point is easily misread. */
+function formatMass(milligrams: Quantity): string {
+  return milligrams < ONE_UNIT
+    ? t('list.micrograms', { amount: milligrams })
+    : t('list.milligrams', { amount: toUnits(milligrams) });
+}
+
 /** `total` is "4 mg", and `amounts` is "1 tablet of 1 mg + 1 tablet of 3 mg". */
 export function describeWeekdayAmounts({ weekdays, amounts, totalMilligrams }: WeekdayAmounts) {
   const parts = amounts.map(({ medication, amount }) =>
@@ -29,7 +36,7 @@ export function describeWeekdayAmounts({ weekdays, amounts, totalMilligrams }: W
   );
   return {
     weekdays: formatWeekdays(weekdays),
-    total: totalMilligrams ? t('list.milligrams', { amount: toUnits(totalMilligrams) }) : '',
+    total: totalMilligrams ? formatMass(totalMilligrams) : '',
     amounts: parts.join(' + ') || t('list.noDose'),
   };
 }

@@ -1,4 +1,4 @@
-import { type CalendarDate, fromEpochDay, toEpochDay } from '../../domain/calendar/calendarDate';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationListModel } from '../../domain/medicationList/buildMedicationList';
 import {
   buildWeekChart,
@@ -10,9 +10,7 @@ import {
 import type { DoseUnit } from '../../domain/medications/medication';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Profile } from '../../domain/profiles/profile';
-import { findNextDoseDay } from '../../domain/schedules/doseTimeline';
 import {
-  formatDate,
   formatDatePattern,
   formatDateWithYear,
   formatShortDate,
@@ -29,7 +27,7 @@ import type {
   ChartRowDescription,
   DoseDescription,
 } from '../documents/ExportDocument';
-import { listPauseLines } from '../documents/listDoseLines';
+import { listNextDoseLines, listPauseLines } from '../documents/listDoseLines';
 
 const t = i18n.getFixedT(null, 'documents', 'chart');
 
@@ -66,9 +64,8 @@ function describeListItem(
   startDate: CalendarDate,
   today: CalendarDate,
 ) {
-  const { medication, regimen, timeline } = summary;
+  const { medication, regimen, pauses } = summary;
   const { title, brands, directions, purpose } = describeMedication(medication);
-  const nextDoseDay = findNextDoseDay(timeline, toEpochDay(startDate));
   const asNeededRegimen = { ...regimen, doses: [], laterSteps: [] };
   const linesByKind = {
     asNeeded: [
@@ -78,12 +75,9 @@ function describeListItem(
       ...listCourseLines(asNeededRegimen, medication.unit, today),
     ],
     unknownDose: [],
-    notDue:
-      nextDoseDay === null
-        ? []
-        : [i18n.t('doses:phrase.nextDose', { date: formatDate(fromEpochDay(nextDoseDay), today) })],
+    notDue: listNextDoseLines(summary, startDate, today),
   };
-  const pauseLines = listPauseLines(summary, startDate, today);
+  const pauseLines = listPauseLines(pauses, startDate, today);
   return { medication, title, details: joinDetails(brands, ...linesByKind[kind], ...pauseLines) };
 }
 

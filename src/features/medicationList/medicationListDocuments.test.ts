@@ -7,7 +7,7 @@ import { setMedicationUsage } from './setMedicationUsage';
 import { fillSampleBox, setUpSampleBox } from '../../../dev/samples/boxThunks';
 import { createSampleCode } from '../../../dev/samples/createSampleCode';
 import { createDoses, createMedicationDraft, createStockCount } from '../../../dev/samples/drafts';
-import { addSampleMedication } from '../../../dev/samples/sampleThunks';
+import { addSampleMedication, setToday } from '../../../dev/samples/sampleThunks';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { getDay, TODAY } from '../../../test/dates';
 import type { ChartRange } from '../../domain/medicationList/buildWeekChart';
@@ -89,6 +89,31 @@ describe.each([
 
     expect(readText(describeDocuments().list)).toMatch(
       /Mon–Fri: 3 mg · 1 tablet of 3 mg\s+Sat and Sun: 5 mg · 2 tablets of 1 mg \+ 1 tablet of 3 mg/,
+    );
+  });
+
+  it('the list gives a total below 1 mg in micrograms', async () => {
+    const doses = createDoses({ morning: 1 }, { kind: 'weekdays', weekdays: [6, 7] });
+    await device.dispatch(addSampleMedication({ name: 'Levothyroxine', strength: '100 mcg' }));
+    await device.dispatch(
+      addSampleMedication({ name: 'Levothyroxine', strength: '50 mcg', doses }),
+    );
+
+    expect(readText(describeDocuments().list)).toContain('Sat and Sun: 150 micrograms');
+  });
+
+  it('the changes give each dose its strength when both change on one day', async () => {
+    const doses = createDoses({ morning: 2 });
+    const id = await device.dispatch(addSampleMedication({ strength: '20 mg', doses }));
+    device.dispatch(setToday(device.services, getDay(10)));
+    const strengthChange = { previousStrength: '20 mg', strength: '40 mg' };
+    const draft = createMedicationDraft(id, getDay(10), { strength: '40 mg' });
+    await device.dispatch(
+      saveMedication({ ...draft, count: createStockCount(30, { strengthChange }) }),
+    );
+
+    expect(readText(describeDocuments().changes)).toMatch(
+      /From 20 mg strength: 2 tablets in the morning\s+To 40 mg strength: 1 tablet in the morning/,
     );
   });
 

@@ -65,9 +65,10 @@ function formatIntervalDoses(
   doses: DoseGroup['doses'],
   recurrence: IntervalRecurrence,
   unit: DoseUnit,
+  isOnlyDose: boolean,
 ): string {
   // Nobody names a time of day for a dose that is weeks from the next.
-  const isSlotOmitted = doses.length === 1 && getSpacingDays(doses) >= LONG_SPACING_DAYS;
+  const isSlotOmitted = isOnlyDose && getSpacingDays(doses) >= LONG_SPACING_DAYS;
   const text = isSlotOmitted ? formatQuantity(doses[0].amount, unit) : formatDay(doses, unit);
   const length = getIntervalLength(recurrence);
   return length.unit === 'days' && length.count === 2
@@ -75,7 +76,11 @@ function formatIntervalDoses(
     : t(length.unit, { doses: text, count: length.count });
 }
 
-function formatDoseGroup({ recurrence, doses }: DoseGroup, unit: DoseUnit): string {
+function formatRecurringDoses(
+  { recurrence, doses }: DoseGroup,
+  unit: DoseUnit,
+  isOnlyDose: boolean,
+): string {
   switch (recurrence.kind) {
     case 'daily':
       return formatDay(doses, unit);
@@ -83,7 +88,7 @@ function formatDoseGroup({ recurrence, doses }: DoseGroup, unit: DoseUnit): stri
       return formatWeekdayDoses(doses, recurrence.weekdays, unit);
     case 'interval':
     case 'monthly':
-      return formatIntervalDoses(doses, recurrence, unit);
+      return formatIntervalDoses(doses, recurrence, unit, isOnlyDose);
     case 'cycle':
       return t('cycle', {
         doses: formatDay(doses, unit),
@@ -93,6 +98,13 @@ function formatDoseGroup({ recurrence, doses }: DoseGroup, unit: DoseUnit): stri
     case 'alternating':
       return t('everySecondDay', { doses: formatDay(doses, unit) });
   }
+}
+
+/** Each amount names its days, since in "1 in the morning, 2 at bedtime on Mondays" the first reads as daily. */
+function formatDoseGroup({ recurrence, doses }: DoseGroup, unit: DoseUnit): string {
+  return [...groupBy(doses, dose => dose.amount).values()]
+    .map(group => formatRecurringDoses({ recurrence, doses: group }, unit, doses.length === 1))
+    .join(recurrence.kind === 'daily' ? ', ' : '; ');
 }
 
 /** "1 tablet on Sunday mornings" or "1 injection every 6 months". Every amount names its unit. */
