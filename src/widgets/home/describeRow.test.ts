@@ -27,4 +27,10 @@ describe('describeRow', () => {
 
     expect(describeRow(summary, TODAY).headline.qualifier).toBe(expectedQualifier);
   });
+
+  it('gives the directions', () => {
+    const summary = createSummary({ directions: 'with food' });
+
+    expect(describeRow(summary, TODAY).lines[0]).toBe('With food');
+  });
 });

@@ -1,3 +1,5 @@
+import { upperFirst } from 'es-toolkit/string';
+
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { getRepeatsLeft } from '../../domain/scripts/scriptQueries';
@@ -50,6 +52,7 @@ export function describeRow(summary: MedicationSummary, today: CalendarDate) {
   const scriptLine = formatScriptLine(summary, today);
   const doses = formatCurrentDoses(regimen, medication.unit, today);
   const nextDose = !missedDose && formatNextDose(timeline, today);
+  const directions = upperFirst(medication.directions);
   const useBy = formatUseBy(summary, today);
 
   return {
@@ -57,7 +60,7 @@ export function describeRow(summary: MedicationSummary, today: CalendarDate) {
     headline,
     badges: badges.filter(badge => !badge.isAdvanceNotice || summary.attentionReasons.length === 0),
     lines: [
-      joinDetails(nextDose, forecast.kind === 'asNeeded' && doses, useBy),
+      joinDetails(nextDose, forecast.kind === 'asNeeded' && doses, directions, useBy),
       joinDetails(...dates),
       scriptLine,
     ].filter(Boolean),
@@ -67,7 +70,7 @@ export function describeRow(summary: MedicationSummary, today: CalendarDate) {
       ...badges.map(badge => badge.label),
       ...dates,
       scriptLine,
-      joinDetails(doses, nextDose),
+      joinDetails(doses, directions, nextDose),
       joinDetails(useBy, formatBoxSplit(summary)),
     ]
       .filter(Boolean)
