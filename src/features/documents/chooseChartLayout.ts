@@ -47,7 +47,7 @@ const STYLES: ChartStyle[] = [
 ];
 
 export type ChartGrid = ChartPage['slots'];
-export type ChartLayout = { style: ChartStyle; grids: ChartGrid[] };
+export type ChartLayout = { style: ChartStyle; grids: ChartGrid[]; isOverflowing: boolean };
 
 function estimateTextHeight(text: string, fontSize: number, width: number): number {
   const lineCount = Math.ceil((text.length * fontSize * CHARACTER_WIDTH_EM) / width);
@@ -101,10 +101,13 @@ export function chooseChartLayout(
   const layouts = STYLES.map(style => ({
     style,
     grids: style.gridCount === 1 ? [grid] : splitGrid(grid),
+    isOverflowing: false,
   }));
   const fittingLayout = layouts.find(({ style, grids }) =>
     grids.every(part => estimateGridHeight(part, style) <= availableHeight),
   );
   // With a grid for each slot, a later page still says which slot its rows belong to.
-  return fittingLayout ?? { style: OVERFLOW_STYLE, grids: grid.map(slot => [slot]) };
+  return (
+    fittingLayout ?? { style: OVERFLOW_STYLE, grids: grid.map(slot => [slot]), isOverflowing: true }
+  );
 }

@@ -104,7 +104,7 @@ function renderPage(document: ChartDocument, page: ChartPage): string {
       .map(item => (item.details ? `${item.title} (${item.details})` : item.title))
       .join('; '),
   }));
-  const { style, grids } = chooseChartLayout(page.slots, title, [
+  const { style, grids, isOverflowing } = chooseChartLayout(page.slots, title, [
     person.allergies,
     contactLine,
     ...lists.map(({ heading, text }) => `${heading} ${text}`),
@@ -121,6 +121,7 @@ function renderPage(document: ChartDocument, page: ChartPage): string {
 
   return `<article>
 ${renderHeader(header)}
+${isOverflowing ? renderText('b', t('continues')) : ''}
 <div class="grids grids-${style.gridCount}">${gridsHtml.join('\n')}</div>
 ${renderText('p', formatLegend(page), 'secondary')}
 ${lists.map(({ heading, text }) => `<p>${renderText('b', heading)} ${renderText('span', text)}</p>`).join('\n')}

@@ -129,6 +129,18 @@ describe.each([
   });
 });
 
+it.each([
+  [3, false],
+  [200, true],
+])('a printed week of %i rows says that it continues: %s', async (rowCount, isExpected) => {
+  await device.dispatch(addSampleMedication());
+  const { chart } = describeDocuments();
+  const slot = chart.pages[0]!.slots[0]!;
+  slot.rows = Array.from({ length: rowCount }, () => ({ ...slot.rows[0]! }));
+
+  expect(readPdfText(chart).includes('more than one page')).toBe(isExpected);
+});
+
 describe('the chart of a filled box', () => {
   let medicationId: string;
 
