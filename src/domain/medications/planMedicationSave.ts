@@ -7,6 +7,7 @@ import type { CalendarDate } from '../calendar/calendarDate';
 import { pickChangedFields } from '../collections';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
 import { RuleError } from '../RuleError';
+import { planArchivePeriod } from '../schedules/pauseChanges';
 import type { Regimen } from '../schedules/schedule';
 import { planDoseChange } from '../schedules/scheduleChanges';
 import { normalizeCode } from '../scripts/script';
@@ -126,6 +127,7 @@ export function planMedicationSave(
   const changes = [
     putRecord('medications', addAlias(medication, draft.alias)),
     ...planRegimenChange(draft, existing, context),
+    ...(existing && count ? planArchivePeriod(existing.medication, context) : []),
   ];
   if (count) {
     changes.push(

@@ -55,7 +55,7 @@ export function previewChanges(
     stockEvents: mergeEntities('stockEvents', records.stockEvents, changes),
     doseOutcomes: mergeEntities('doseOutcomes', records.doseOutcomes, changes),
     boxDays: records.boxDays ?? [],
-    pauses: records.pauses ?? [],
+    pauses: mergeEntities('pauses', records.pauses, changes),
     box: records.box ?? null,
     fills: records.fills ?? [],
     trips: records.trips ?? [],
