@@ -12,7 +12,7 @@ import { toQuantity } from '../quantity/quantity';
 import { planTrip } from '../trip/planTrip';
 import { assessRenewal } from '../visit/assessRenewal';
 
-const count = (units: number, overrides: Partial<Recount> = {}) =>
+const createCount = (units: number, overrides: Partial<Recount> = {}) =>
   createRecount({
     id: `count-${overrides.date}`,
     recordedAt: 1,
@@ -31,7 +31,7 @@ function summarizeEvents(stockEvents: StockEvent[], options: SummaryOptions = {}
 }
 
 describe('a recount of 28 after the morning dose of ½', () => {
-  const events = [count(28, { takenSlots: ['morning'] })];
+  const events = [createCount(28, { takenSlots: ['morning'] })];
   const doses = createDoses({ morning: 0.5, evening: 1 });
 
   it('shows 28 that day', () => {
@@ -69,7 +69,7 @@ describe('2 as-needed injectors to be used by 31 May', () => {
     '2028-05-31',
     '2028-06-01',
   ].map(toCalendarDate);
-  const firstCount = count(2, { useByDate: may31 });
+  const firstCount = createCount(2, { useByDate: may31 });
   const laterPickup = pickUp(2, { date: may25, useByDate: nextMay31 });
 
   it('run out on 1 June, with a reorder on 25 May', () => {
@@ -93,7 +93,7 @@ describe('2 as-needed injectors to be used by 31 May', () => {
   });
 
   it.each([null, may31])('keep both dates through a recount with useByDate %s', useByDate => {
-    const events = [firstCount, laterPickup, count(3, { date: may31, useByDate })];
+    const events = [firstCount, laterPickup, createCount(3, { date: may31, useByDate })];
 
     expect(summarizeEvents(events, { doses: [], date: june1 })).toMatchObject({
       totalQuantity: toQuantity(2),
@@ -131,19 +131,24 @@ describe('2 as-needed injectors to be used by 31 May', () => {
 
 describe('scheduled stock with use-by dates', () => {
   it('runs out the day after its use-by date', () => {
-    expect(summarizeEvents([count(30, { useByDate: getDay(9) })]).runOutDate).toBe(getDay(10));
+    expect(summarizeEvents([createCount(30, { useByDate: getDay(9) })]).runOutDate).toBe(
+      getDay(10),
+    );
   });
 
   it('uses the earliest date first, whenever it was collected', () => {
-    const events = [count(30, { useByDate: getDay(99) }), pickUp(10, { useByDate: getDay(9) })];
+    const events = [
+      createCount(30, { useByDate: getDay(99) }),
+      pickUp(10, { useByDate: getDay(9) }),
+    ];
 
     expect(summarizeEvents(events).runOutDate).toBe(getDay(40));
   });
 
   it('takes the new date of a recount', () => {
     const events = [
-      count(30, { useByDate: getDay(9) }),
-      count(30, { date: getDay(1), useByDate: getDay(19) }),
+      createCount(30, { useByDate: getDay(9) }),
+      createCount(30, { date: getDay(1), useByDate: getDay(19) }),
     ];
 
     expect(summarizeEvents(events).runOutDate).toBe(getDay(20));
@@ -152,7 +157,7 @@ describe('scheduled stock with use-by dates', () => {
 
 describe('an opened container', () => {
   it('keeps its discard date after a pickup that would fill it', () => {
-    const events = [count(20, { openedDate: getDay(-20) }), pickUp(80)];
+    const events = [createCount(20, { openedDate: getDay(-20) }), pickUp(80)];
     const options = { usesPerUnit: toQuantity(50), discardAfterDays: 28, date: getDay(8) };
 
     expect(summarizeEvents(events, options).totalQuantity).toBe(toQuantity(80));
