@@ -13,9 +13,12 @@ export function formatDatePattern(date: CalendarDate, pattern: string): string {
   return format(toLocalInstant(date), pattern);
 }
 
+function isSameYear(left: CalendarDate, right: CalendarDate): boolean {
+  return left.slice(0, 4) === right.slice(0, 4);
+}
+
 function formatWithOptionalYear(date: CalendarDate, today: CalendarDate, pattern: string): string {
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDatePattern(date, isThisYear ? pattern : `${pattern} yyyy`);
+  return formatDatePattern(date, isSameYear(date, today) ? pattern : `${pattern} yyyy`);
 }
 
 /** "Thu 28 Jan", with the year when it is not this one. */
@@ -31,6 +34,17 @@ export function formatShortDate(date: CalendarDate, today: CalendarDate): string
 /** "28 Jan 2027" */
 export function formatDateWithYear(date: CalendarDate): string {
   return formatDatePattern(date, 'd MMM yyyy');
+}
+
+/** Names the year whenever `endDate` will, because "20 Jan to 1 Mar 2028" reads as six weeks. */
+export function formatRangeStart(
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+  today: CalendarDate,
+): string {
+  return isSameYear(endDate, today)
+    ? formatShortDate(startDate, today)
+    : formatDateWithYear(startDate);
 }
 
 /** The text of a date field: "28/01/2027". */

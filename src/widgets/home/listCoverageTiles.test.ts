@@ -17,6 +17,12 @@ describe('listCoverageTiles', () => {
     ]);
   });
 
+  it('gives both years when the range ends in a later year', () => {
+    expect(listTileTexts([400, 10])[1]).toBe(
+      'Covered until, with repeats: 21 Jan 2027 to 15 Feb 2028',
+    );
+  });
+
   it('gives one date when the range has no length', () => {
     expect(listTileTexts([10])[1]).toBe('Covered until, with repeats: 21 Jan');
   });

@@ -6,7 +6,7 @@ import {
   summarizeCoverage,
 } from '../../domain/forecast/summarizeCoverage';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
-import { formatDate, formatShortDate } from '../../shared/format/formatDate';
+import { formatDate, formatRangeStart, formatShortDate } from '../../shared/format/formatDate';
 import { i18n } from '../../shared/i18n/i18n';
 
 const t = i18n.getFixedT(null, 'home');
@@ -43,7 +43,9 @@ function formatCoverage(coverage: Coverage | null, today: CalendarDate): string 
   }
   const latest = formatShortDate(latestDate, today);
   const earliest =
-    earliestDate <= today ? t('coveredUntil.now') : formatShortDate(earliestDate, today);
+    earliestDate <= today
+      ? t('coveredUntil.now')
+      : formatRangeStart(earliestDate, latestDate, today);
   return earliestDate === latestDate ? latest : t('coveredUntil.range', { earliest, latest });
 }
 
