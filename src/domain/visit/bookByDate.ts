@@ -7,7 +7,7 @@ import {
 import { isAsNeeded } from '../schedules/regimen';
 import type { Regimen } from '../schedules/schedule';
 import type { ResolvedScript } from '../scripts/script';
-import { getRepeatsLeft } from '../scripts/scriptQueries';
+import { getRepeatsLeft, isCollectable } from '../scripts/scriptQueries';
 
 /** A deferred renewal warning returns this long before the book-by date, when its reminders start. */
 const BOOK_BY_NOTICE_DAYS = 14;
@@ -31,10 +31,13 @@ export function getBookByDate(
   return findEarliestDate([deadline && addDays(deadline, -leadDays), lowStockDate]);
 }
 
+/** A script with nothing left to collect loses no supply by expiring, so its run-out alone decides. */
 export function isBookByDateNear(input: BookByInput, today: CalendarDate): boolean {
-  const { renewalScript } = input;
+  const { renewalScript, coveredUntilDate } = input;
+  const shouldIgnoreExpiry =
+    coveredUntilDate !== null && renewalScript !== null && !isCollectable(renewalScript);
   const bookByDate = getBookByDate(
-    input,
+    shouldIgnoreExpiry ? { ...input, renewalScript: null } : input,
     renewalScript !== null && getRepeatsLeft(renewalScript) > 0,
   );
   return bookByDate !== null && countDaysBetween(today, bookByDate) <= BOOK_BY_NOTICE_DAYS;
