@@ -9,7 +9,7 @@ import { formatDateWithDistance } from '../../shared/format/formatDateWithDistan
 import { joinDetails } from '../../shared/format/formatText';
 import { Banner } from '../../shared/ui/Banner';
 import { ListRow } from '../../shared/ui/ListRow';
-import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
+import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 
@@ -22,6 +22,7 @@ export function BackupContents({ backup, isRecovery }: BackupContentsProps) {
   const store = useAppStore();
   // Computed once, so that the text does not change while the sheet closes after the restore.
   const [summary] = useState(() => summarizeBackup(backup, store.getState().records));
+  const profiles = summary.profiles.map(({ profile }) => profile);
 
   return (
     <>
@@ -34,7 +35,7 @@ export function BackupContents({ backup, isRecovery }: BackupContentsProps) {
         {summary.profiles.map(({ profile, medicationCount, scriptCount }) => (
           <ListRow
             key={profile.id}
-            leading={<ProfileAvatar profile={profile} />}
+            leading={<ProfileAvatar profile={profile} peers={profiles} />}
             title={profile.name}
             subtitle={joinDetails(
               t('medicationCount', { count: medicationCount }),

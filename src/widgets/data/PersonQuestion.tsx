@@ -13,7 +13,7 @@ import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
 import { FieldFrame } from '../../shared/ui/FieldFrame';
 import { OptionRow } from '../../shared/ui/OptionRow';
-import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
+import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { RowGroup } from '../../shared/ui/RowGroup';
 
 const MAX_NAMED_MEDICATIONS = 3;

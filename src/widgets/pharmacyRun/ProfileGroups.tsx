@@ -6,7 +6,7 @@ import { groupItemsByProfile } from '../../domain/pharmacyRun/groupItemsByProfil
 import { selectProfiles } from '../../features/profiles/profileSelectors';
 import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
-import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
+import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { useAppSelector } from '../../store/hooks';
 

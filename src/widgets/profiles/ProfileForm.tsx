@@ -19,7 +19,7 @@ import {
 import { FormTextField } from '../../shared/forms/FormField';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
-import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
+import { ProfileAvatar } from './ProfileAvatar';
 import { SwatchPicker } from '../../shared/ui/SwatchPicker';
 import { useAppSelector } from '../../store/hooks';
 
@@ -70,7 +70,7 @@ export function ProfileForm({ profile, onSaved }: ProfileFormProps) {
         options={HUES.map(value => ({
           value,
           label: t(`hues.${value}`),
-          swatch: <ProfileAvatar profile={{ name, hue: value }} size={40} />,
+          swatch: <ProfileAvatar profile={{ id: profile?.id, name, hue: value }} size={40} />,
         }))}
         value={hue}
         onChange={nextHue => setValue('hue', nextHue)}

@@ -13,7 +13,7 @@ import { minHeight, radius, spacing } from '../../shared/theme/scales';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { Icon } from '../../shared/ui/Icon';
 import { PressableScale } from '../../shared/ui/PressableScale';
-import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
+import { ProfileAvatar } from './ProfileAvatar';
 import { WholeWordText } from '../../shared/ui/WholeWordText';
 import { useAppSelector } from '../../store/hooks';
 

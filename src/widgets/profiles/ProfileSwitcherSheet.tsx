@@ -16,7 +16,7 @@ import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { OptionRow } from '../../shared/ui/OptionRow';
-import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
+import { ProfileAvatar } from './ProfileAvatar';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Sheet } from '../../shared/ui/Sheet';
 import { useAppSelector } from '../../store/hooks';

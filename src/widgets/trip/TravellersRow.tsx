@@ -8,7 +8,7 @@ import { formatList } from '../../shared/format/formatText';
 import { Button } from '../../shared/ui/Button';
 import { ListRow } from '../../shared/ui/ListRow';
 import { OptionRow } from '../../shared/ui/OptionRow';
-import { ProfileAvatar } from '../../shared/ui/ProfileAvatar';
+import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Sheet } from '../../shared/ui/Sheet';
 import { useAppSelector } from '../../store/hooks';
