@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
-import { type ViewProps, StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { type ViewProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
 import { PressableScale } from './PressableScale';
+import { WholeWordText } from './WholeWordText';
 import { minHeight, spacing } from '../theme/scales';
 import type { Tone } from '../theme/themes';
 import { useIsLargeText } from '../theme/useIsLargeText';
@@ -51,19 +52,26 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
+  const { width: windowWidth } = useWindowDimensions();
+  // 0 until the first layout.
+  const [textWidth, setTextWidth] = useState(0);
   const valueText = value ? <AppText color="textSecondary">{value}</AppText> : null;
   const content = (
     <>
       {!isLargeText && (leading ?? (icon && <IconCircle icon={icon} tone={tone} />))}
-      <View style={styles.text}>
+      <View style={styles.text} onLayout={event => setTextWidth(event.nativeEvent.layout.width)}>
         {label ? (
           <AppText variant="secondary" color="textSecondary">
             {label}
           </AppText>
         ) : null}
-        <AppText variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
+        <WholeWordText
+          variant="bodyStrong"
+          color={tone === 'danger' ? 'danger' : 'text'}
+          maxWidth={textWidth || windowWidth}
+        >
           {title}
-        </AppText>
+        </WholeWordText>
         {subtitle ? (
           <AppText variant="secondary" color="textSecondary">
             {subtitle}

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { useAction } from '../../features/actions/useAction';
 import { selectIsLocked } from '../../features/lock/lockSelectors';
 import { undoChanges } from '../../features/records/undoChanges';
 import { getMaxFontScale, minHeight, radius, spacing } from '../../shared/theme/scales';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { FooterHeightContext } from '../../shared/ui/FooterHeightContext';
@@ -44,6 +45,7 @@ function ToastView({ toast: { message, isError, undoableChanges }, footerHeight 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const dispatch = useAppDispatch();
   const { runAction } = useAction();
   const dismissToast = () => dispatch(toastDismissed());
@@ -65,29 +67,37 @@ function ToastView({ toast: { message, isError, undoableChanges }, footerHeight 
     <Animated.View
       entering={FadeIn.duration(150)}
       role={isError ? 'alert' : 'status'}
-      style={[styles.toast, isError && styles.errorToast, position]}
+      style={[styles.toast, !isLargeText && styles.row, isError && styles.errorToast, position]}
     >
-      <Icon icon={isError ? CircleAlert : CircleCheck} color="textInverse" size={20} />
-      <AppText variant="secondary" color="textInverse" style={styles.message}>
+      {!isLargeText && (
+        <Icon icon={isError ? CircleAlert : CircleCheck} color="textInverse" size={20} />
+      )}
+      <AppText
+        variant="secondary"
+        color="textInverse"
+        style={isLargeText ? styles.stackedMessage : styles.message}
+      >
         {message}
       </AppText>
-      {undoableChanges && (
+      <View style={[styles.row, styles.actions]}>
+        {undoableChanges && (
+          <PressableScale
+            onPress={() => runAction(undoChanges(undoableChanges), { onSuccess: dismissToast })}
+            style={styles.action}
+          >
+            <AppText variant="secondaryStrong" color="toastAction">
+              {t('actions.undo')}
+            </AppText>
+          </PressableScale>
+        )}
         <PressableScale
-          onPress={() => runAction(undoChanges(undoableChanges), { onSuccess: dismissToast })}
+          aria-label={t('actions.dismiss')}
+          onPress={dismissToast}
           style={styles.action}
         >
-          <AppText variant="secondaryStrong" color="toastAction">
-            {t('actions.undo')}
-          </AppText>
+          <Icon icon={X} color="textInverse" size={18} />
         </PressableScale>
-      )}
-      <PressableScale
-        aria-label={t('actions.dismiss')}
-        onPress={dismissToast}
-        style={styles.action}
-      >
-        <Icon icon={X} color="textInverse" size={18} />
-      </PressableScale>
+      </View>
     </Animated.View>
   );
 }
@@ -97,8 +107,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    flexDirection: 'row',
-    alignItems: 'center',
     minHeight: minHeight.button,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
@@ -106,8 +114,11 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.text,
     boxShadow: shadows.floating,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   errorToast: { backgroundColor: colors.danger },
   message: { flex: 1, padding: spacing.sm },
+  stackedMessage: { paddingTop: spacing.md, paddingRight: spacing.md },
+  actions: { justifyContent: 'flex-end', gap: spacing.xs },
   action: {
     minWidth: minHeight.touchTarget,
     minHeight: minHeight.touchTarget,
