@@ -35,7 +35,7 @@ defineState('settings-privacy', async page => {
 defineState('settings-export', async page => {
   await openSettings(page);
   await pressButton(page, /^Export all/);
-  await expectText(page, 'usable eScript codes');
+  await expectText(page, 'use its eScript codes');
 });
 
 defineState('settings-restore', async page => {

@@ -49,7 +49,7 @@ defineState('sync-join-typo', async page => {
   await openJoinStep(page);
   await fillField(page, 'Sync key', 'TEST TEST TEST TEST TEST TEST TEST TEST');
   await pressButton(page, 'Join');
-  await expectText(page, 'There is a typo');
+  await expectText(page, 'There is a typing mistake');
 });
 
 defineState('sync-join-reset', async page => {

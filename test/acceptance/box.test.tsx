@@ -85,9 +85,9 @@ describe('the grid', () => {
     await device.changeDoses(createDoses({ morning: 2 }));
     await openBoxTab(device.services);
 
-    await pressButton('Today, Monday 11 January, Morning: 1 tablet · Differs from the schedule');
+    await pressButton('Today, Monday 11 January, Morning: 1 tablet · Doesn’t match the dose');
 
-    await expectText('The schedule now has 2 tablets');
+    await expectText('The dose is now 2 tablets');
   });
 
   it('pages through the weeks of a 28-day box', async () => {

@@ -38,14 +38,14 @@ describe('5 tablets for 7 cells, with a dose still due tonight', () => {
   });
 
   it('show both shortfalls in the banner', async () => {
-    await expectText('Metformin is 2 tablets short. Tonight’s dose makes it 3.');
+    await expectText('Metformin is 2 tablets short. After tonight’s dose, you will be 3 short.');
   });
 
   it('show both shortfalls in Readiness', async () => {
     await pressButton(/^Fill day is tomorrow/);
 
     await expectText('2 tablets short');
-    await expectText('Tonight’s dose makes it 3.');
+    await expectText('After tonight’s dose, you will be 3 short.');
   });
 });
 
@@ -68,6 +68,6 @@ describe('Not in the box', () => {
 
     await openBoxTab((await createBoxDevice({ doses }, { slots: ['morning'] })).services);
 
-    await expectText(/^2 .*evening · Evening doses have no cell/);
+    await expectText(/^2 .*evening · Evening doses have no compartment/);
   });
 });

@@ -100,7 +100,7 @@ describe('History', () => {
     await pressControl('tab', 'History');
 
     expect(
-      screen.getByText('Counted 28 on 11 Jan, + 30 picked up, − 15 by the schedule = 43'),
+      screen.getByText('Counted 28 on 11 Jan, + 30 picked up, − 15 used in doses = 43'),
     ).toBeVisible();
   });
 });

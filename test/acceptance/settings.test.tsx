@@ -83,7 +83,7 @@ describe('Restore from a backup', () => {
 
     await chooseFile();
 
-    expect(screen.getByText(/isn’t UTF-8 text/)).toBeOnTheScreen();
+    expect(screen.getByText(/can’t read the text in that file/)).toBeOnTheScreen();
   });
 
   it('shows no field path for an invalid record', async () => {

@@ -106,7 +106,7 @@ describe('joining another device', () => {
 
     await submitKey(SAMPLE_SYNC_KEY.replace('E', 'F'));
 
-    expect(screen.getByText(/There is a typo in this key/)).toBeOnTheScreen();
+    expect(screen.getByText(/There is a typing mistake in this key/)).toBeOnTheScreen();
   });
 
   it('reports a valid key of another directory', async () => {

@@ -81,6 +81,6 @@ describe('Visit Prep', () => {
 
     await pressButton('Share text');
 
-    expect(screen.getByText(/Couldn’t open the share sheet/)).toBeOnTheScreen();
+    expect(screen.getByText(/Couldn’t share that/)).toBeOnTheScreen();
   });
 });

@@ -19,7 +19,7 @@ describe('describePaywallReason', () => {
     ];
 
     expect(describePaywallReason('medicationLimit', overviews)).toContain(
-      'the read-only profiles for Mum and Dad have 3',
+      'The read-only profiles for Mum and Dad have 3',
     );
   });
 

@@ -79,8 +79,8 @@ describe('cells that hold less than the dose, with enough in the packs', () => {
   });
 
   it.each([
-    [7, 'Check the cells'],
-    [27, 'Check the cells'],
+    [7, 'Check the compartments'],
+    [27, 'Check the compartments'],
     [28, 'Mon 8 Feb'],
   ])('give the box widget of day %i the caption "%s"', async (dayOffset, caption) => {
     const device = await createRaisedDoseDevice(100);

@@ -172,6 +172,6 @@ describe('app switcher privacy', () => {
     await launchApp();
     await jest.advanceTimersByTimeAsync(SERVICE_TIMEOUT_MS);
 
-    expect(device.getState().toast?.message).toMatch('Couldn’t hide Daysworth');
+    expect(device.getState().toast?.message).toMatch('Couldn’t hide your medicines');
   });
 });

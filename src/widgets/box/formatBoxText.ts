@@ -137,7 +137,7 @@ export function formatRequiredStock({ packQuantity, requiredQuantity }: Readines
   });
 }
 
-/** "Tonight’s dose makes it 3.", or undefined if the fill lacks no more than `item.shortfall`. */
+/** "After tonight’s dose, you will be 3 short.", or undefined if the fill lacks no more than `item.shortfall`. */
 export function formatTotalShortfall(item: ReadinessItem): string | undefined {
   const cause = item.reservedQuantity > 0 ? item.reservedPeriod : 'other';
   return item.unsuppliedQuantity > item.shortfall

@@ -7,7 +7,7 @@ import { i18n } from '../../shared/i18n/i18n';
 
 const t = i18n.getFixedT(null, 'cardDetail', 'history.balance');
 
-/** "Counted 28 on 10 Jan, + 30 picked up, − 15 by the schedule = 43" */
+/** "Counted 28 on 10 Jan, + 30 picked up, − 15 used in doses = 43" */
 export function formatBalance(
   { balance, medication: { unit } }: MedicationSummary,
   today: CalendarDate,
