@@ -28,5 +28,5 @@ defineState('reminders-time', async page => {
   await openPreview(page, { scenario: 'freeLimit' });
   await openTab(page, 'Settings');
   await pressButton(page, /^Reminder time/);
-  await expectText(page, 'Reminders never override silent mode');
+  await expectText(page, 'Reminders make no sound when your phone is on silent');
 });

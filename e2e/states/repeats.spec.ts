@@ -18,7 +18,7 @@ const PASTED_STATES: [name: string, options: Record<string, string>, expectedTex
   ['one', { scenario: 'freeLimit' }, 'Save repeat'],
   ['several', SIX_LINKS, 'Save 6 repeats'],
   ['reading', { ...SIX_LINKS, 'scriptPages.fetchPage': 'hang' }, 'Reading 1 of 6'],
-  ['earlier-supply', { 'clipboard.sampleName': 'originalMessage' }, 'looks like an earlier supply'],
+  ['earlier-supply', { 'clipboard.sampleName': 'originalMessage' }, 'looks like an older repeat'],
   ['no-match', { ...THREE_LINKS, 'scriptPages.description': 'SAMPLEX TABLETS 50MG' }, 'Close'],
   ['all-dispensed', { ...THREE_LINKS, 'scriptPages.page': 'dispensed' }, 'No new repeats'],
   [
