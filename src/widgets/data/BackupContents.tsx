@@ -9,9 +9,9 @@ import { formatDateWithDistance } from '../../shared/format/formatDateWithDistan
 import { joinDetails } from '../../shared/format/formatText';
 import { Banner } from '../../shared/ui/Banner';
 import { ListRow } from '../../shared/ui/ListRow';
-import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { useAppSelector, useAppStore } from '../../store/hooks';
+import { ProfileAvatar } from '../profiles/ProfileAvatar';
 
 type BackupContentsProps = { backup: Backup; isRecovery: boolean };
 

@@ -13,8 +13,8 @@ import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
 import { FieldFrame } from '../../shared/ui/FieldFrame';
 import { OptionRow } from '../../shared/ui/OptionRow';
-import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { RowGroup } from '../../shared/ui/RowGroup';
+import { ProfileAvatar } from '../profiles/ProfileAvatar';
 
 const MAX_NAMED_MEDICATIONS = 3;
 

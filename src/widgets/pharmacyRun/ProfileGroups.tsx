@@ -6,9 +6,9 @@ import { groupItemsByProfile } from '../../domain/pharmacyRun/groupItemsByProfil
 import { selectProfiles } from '../../features/profiles/profileSelectors';
 import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
-import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { useAppSelector } from '../../store/hooks';
+import { ProfileAvatar } from '../profiles/ProfileAvatar';
 
 type ProfileGroupsProps<Item> = {
   items: readonly Item[];

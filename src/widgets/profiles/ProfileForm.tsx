@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ProfileAvatar } from './ProfileAvatar';
 import { pickChangedFields } from '../../domain/collections';
 import { chooseProfileHue } from '../../domain/profiles/chooseProfileHue';
 import { PRIMARY_PROFILE_ID, type Profile } from '../../domain/profiles/profile';
@@ -19,7 +20,6 @@ import {
 import { FormTextField } from '../../shared/forms/FormField';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
-import { ProfileAvatar } from './ProfileAvatar';
 import { SwatchPicker } from '../../shared/ui/SwatchPicker';
 import { useAppSelector } from '../../store/hooks';
 

@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProfileAvatar } from './ProfileAvatar';
 import { ProfileForm } from './ProfileForm';
 import { ReadOnlyBanner } from './ReadOnlyBanner';
 import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
@@ -13,7 +14,6 @@ import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { Dialog } from '../../shared/ui/Dialog';
 import { ListRow } from '../../shared/ui/ListRow';
-import { ProfileAvatar } from './ProfileAvatar';
 import { Sheet } from '../../shared/ui/Sheet';
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { ProfileAvatar } from './ProfileAvatar';
 import { ProfileSwitcherSheet } from './ProfileSwitcherSheet';
 import {
   selectActiveProfile,
@@ -13,7 +14,6 @@ import { minHeight, radius, spacing } from '../../shared/theme/scales';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { Icon } from '../../shared/ui/Icon';
 import { PressableScale } from '../../shared/ui/PressableScale';
-import { ProfileAvatar } from './ProfileAvatar';
 import { WholeWordText } from '../../shared/ui/WholeWordText';
 import { useAppSelector } from '../../store/hooks';
 

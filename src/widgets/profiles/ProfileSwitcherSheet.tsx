@@ -3,6 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ProfileAvatar } from './ProfileAvatar';
 import { useAction } from '../../features/actions/useAction';
 import { selectActiveProfileId } from '../../features/profiles/profileSelectors';
 import { switchProfile } from '../../features/profiles/profileThunks';
@@ -16,7 +17,6 @@ import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { OptionRow } from '../../shared/ui/OptionRow';
-import { ProfileAvatar } from './ProfileAvatar';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Sheet } from '../../shared/ui/Sheet';
 import { useAppSelector } from '../../store/hooks';

@@ -8,10 +8,10 @@ import { formatList } from '../../shared/format/formatText';
 import { Button } from '../../shared/ui/Button';
 import { ListRow } from '../../shared/ui/ListRow';
 import { OptionRow } from '../../shared/ui/OptionRow';
-import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Sheet } from '../../shared/ui/Sheet';
 import { useAppSelector } from '../../store/hooks';
+import { ProfileAvatar } from '../profiles/ProfileAvatar';
 
 type TravellersRowProps = { profileIds: string[]; onChange: (profileIds: string[]) => void };
 
