@@ -161,5 +161,5 @@ defineState('box-recount', async page => {
 defineState('box-summary', async page => {
   await openFillStep(page, 3);
   await pressButton(page, 'Skip recount');
-  await expectText(page, 'Done, with compartments to top up');
+  await expectText(page, 'Done, but it needs a top-up');
 });
