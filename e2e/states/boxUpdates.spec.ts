@@ -36,7 +36,7 @@ async function saveNewStrength(page: Page): Promise<void> {
 
 defineState('box-update-card', async page => {
   await openCard(page, 'boxDoseRaised', 'Perindopril');
-  await expectText(page, /^The box is missing some tablets/);
+  await expectText(page, /^The box is missing some tablets, and/);
 });
 
 defineState('box-update-move-offer', async page => {

@@ -65,6 +65,18 @@ describe('a medication on Home', () => {
   });
 });
 
+describe('the pharmacy run task', () => {
+  it('says that its counts cover every profile', async () => {
+    await device.dispatch(addSampleMedication({ stockUnits: 5 }));
+    await device.dispatch(setEntitlement(device.services, 'subscribed'));
+    await device.dispatch(addSampleProfile('Mum', 'orange'));
+
+    await renderApp(device.services);
+
+    expect(await screen.findByText('For everyone · 1 to reorder')).toBeVisible();
+  });
+});
+
 describe('an error toast', () => {
   it('is dismissed by a retry that succeeds', async () => {
     await launchWithMedication({});

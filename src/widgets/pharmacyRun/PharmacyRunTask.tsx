@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { formatItemCounts } from '../../features/pharmacyRun/describePharmacyRun';
 import { selectPharmacyRun } from '../../features/pharmacyRun/pharmacyRunSelectors';
+import { selectHasSeveralProfiles } from '../../features/profiles/profileSelectors';
+import { joinDetails } from '../../shared/format/formatText';
 import { TaskRow } from '../../shared/ui/TaskRow';
 import { useAppSelector } from '../../store/hooks';
 
@@ -11,12 +13,13 @@ export function PharmacyRunTask() {
   const { t } = useTranslation('pharmacyRun');
   const navigation = useNavigation();
   const { dueItems } = useAppSelector(selectPharmacyRun);
+  const hasSeveralProfiles = useAppSelector(selectHasSeveralProfiles);
   return dueItems.length === 0 ? null : (
     <TaskRow
       tone="accent"
       icon={ShoppingBag}
       title={t('tileTitle')}
-      message={formatItemCounts(dueItems)}
+      message={joinDetails(hasSeveralProfiles && t('everyone'), formatItemCounts(dueItems))}
       onPress={() => navigation.navigate('PharmacyRun')}
     />
   );
