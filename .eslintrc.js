@@ -11,6 +11,8 @@ const LAYER_ZONES = [
   })),
   { target: LAYERS_WITHOUT_SHARED.map(toPath), from: './src/shared' },
   { target: './src/shared', from: LAYERS.filter(layer => layer !== 'domain').map(toPath) },
+  { target: './src/utils', from: './src', except: ['./utils'] },
+  { target: './src/domain', from: './src/utils' },
   { target: './src', from: ['./dev', './test', './bench', './e2e'] },
   {
     target: [

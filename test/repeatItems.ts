@@ -16,7 +16,7 @@ import {
   type RepeatRow,
 } from '../src/features/repeats/repeatRow';
 import { selectRepeatSources } from '../src/features/repeats/repeatSelectors';
-import { createId } from '../src/services/createId';
+import { createId } from '../src/storage/createId';
 
 export const SAVED_CODE = createSampleCode(1);
 

@@ -22,7 +22,7 @@ import { selectToday } from '../../src/features/session/sessionSelectors';
 import { refreshToday } from '../../src/features/session/watchLifecycle';
 import { updateDeviceSettings } from '../../src/features/settings/settingsThunks';
 import { recordPickup, recountStock } from '../../src/features/stock/stockThunks';
-import { createId } from '../../src/services/createId';
+import { createId } from '../../src/storage/createId';
 import type { AppThunk } from '../../src/store/types';
 import type { FakeServices } from '../createFakeServices';
 

@@ -9,8 +9,8 @@ import { replaceDatabase } from './replaceDatabase';
 import type { DamagedRecord } from '../domain/damage/damagedRecord';
 import { indexByKey, type StoredRecord } from '../domain/records/storedRecord';
 import { getRecordKey, type RecordReference } from '../domain/records/tables';
-import { createTaskQueue } from '../services/createTaskQueue';
-import { withTimeout } from '../services/withTimeout';
+import { createTaskQueue } from '../utils/createTaskQueue';
+import { withTimeout } from '../utils/withTimeout';
 
 /** The encrypted SQLite database, with every record version and tombstone cached in memory. */
 export class Database {

@@ -6,9 +6,9 @@ import {
   type ErrorLogEntry,
   errorLogEntrySchema,
 } from '../domain/errors/errorLogEntry';
-import { createTaskQueue } from '../services/createTaskQueue';
 import type { Services } from '../services/Services';
-import { withTimeout } from '../services/withTimeout';
+import { createTaskQueue } from '../utils/createTaskQueue';
+import { withTimeout } from '../utils/withTimeout';
 
 export const MAX_LOG_ENTRY_COUNT = 50;
 

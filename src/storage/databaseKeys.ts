@@ -2,7 +2,7 @@ import { KEY_BYTE_COUNT } from './cipher';
 import { DatabaseOpenError } from './DatabaseOpenError';
 import type { KeyName } from '../services/KeyStoreService';
 import type { Services } from '../services/Services';
-import { withTimeout } from '../services/withTimeout';
+import { withTimeout } from '../utils/withTimeout';
 
 type KeyServices = Pick<Services, 'keyStore' | 'random'>;
 

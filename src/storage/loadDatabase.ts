@@ -1,4 +1,5 @@
 import { type Cipher, createCipher } from './cipher';
+import { createId } from './createId';
 import { createKey, findDatabaseKey } from './databaseKeys';
 import { DatabaseOpenError } from './DatabaseOpenError';
 import { EMPTY_SCHEMA, listMigrationStatements, readDeviceId, readSchema } from './migrations';
@@ -8,9 +9,8 @@ import type { DamagedRecord } from '../domain/damage/damagedRecord';
 import { indexByKey, type StoredRecord } from '../domain/records/storedRecord';
 import { createUpgradeContext } from '../domain/upgrade/outdatedRecord';
 import { RECORD_VERSION, upgradeRecord } from '../domain/upgrade/upgradeRecord';
-import { createId } from '../services/createId';
 import type { Services } from '../services/Services';
-import { withTimeout } from '../services/withTimeout';
+import { withTimeout } from '../utils/withTimeout';
 
 export type StorageServices = Pick<Services, 'clock' | 'keyStore' | 'random' | 'scheduler' | 'sql'>;
 

@@ -7,7 +7,7 @@ import type { StoredRecord } from '../domain/records/storedRecord';
 import type { TableName } from '../domain/records/tables';
 import type { SchedulerService } from '../services/SchedulerService';
 import type { SqlDriver, SqlRow, SqlStatement } from '../services/SqlDriver';
-import { withTimeout } from '../services/withTimeout';
+import { withTimeout } from '../utils/withTimeout';
 
 /** SQLite's message for `SQLITE_CORRUPT`. */
 const MALFORMED_MESSAGE = 'database disk image is malformed';

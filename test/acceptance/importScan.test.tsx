@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { applyFakeOption } from '../../dev/preview/fakeOptions';
 import { PAPER_REPEAT_CODE } from '../../dev/samples/sampleScans';
 import { addSampleMedication } from '../../dev/samples/sampleThunks';
-import { SERVICE_TIMEOUT_MS } from '../../src/services/withTimeout';
+import { SERVICE_TIMEOUT_MS } from '../../src/utils/withTimeout';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { fillField, pressButton, renderApp } from '../renderApp';
 

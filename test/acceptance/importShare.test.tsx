@@ -10,7 +10,7 @@ import {
 import { PRIMARY_PROFILE_ID } from '../../src/domain/profiles/profile';
 import { selectLinkDrafts } from '../../src/features/importing/linkDraftSelectors';
 import { updateDeviceSettings } from '../../src/features/settings/settingsThunks';
-import { SERVICE_TIMEOUT_MS } from '../../src/services/withTimeout';
+import { SERVICE_TIMEOUT_MS } from '../../src/utils/withTimeout';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { flushPromises, pressButton, pressControl, renderApp } from '../renderApp';
 

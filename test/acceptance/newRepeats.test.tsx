@@ -14,8 +14,8 @@ import {
   requireSummary,
   selectAllSummaries,
 } from '../../src/features/medications/medicationSelectors';
-import { SERVICE_TIMEOUT_MS } from '../../src/services/withTimeout';
 import type { RootState } from '../../src/store/types';
+import { SERVICE_TIMEOUT_MS } from '../../src/utils/withTimeout';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { pressButton, renderApp } from '../renderApp';
 import { addAtorvastatin, SAVED_CODE } from '../repeatItems';

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/createFakeServices';
 import { addSampleMedication } from '../../dev/samples/sampleThunks';
 import { toLocalInstant } from '../../src/domain/calendar/calendarDate';
-import { SERVICE_TIMEOUT_MS } from '../../src/services/withTimeout';
+import { SERVICE_TIMEOUT_MS } from '../../src/utils/withTimeout';
 import { createTestDevice, createTestServices } from '../createTestDevice';
 import { getDay } from '../dates';
 import { listReminderDates, runRebuilds } from '../rebuilds';

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createSampleCode } from '../../dev/samples/createSampleCode';
 import * as history from '../../src/domain/stock/listHistory';
-import { SERVICE_TIMEOUT_MS } from '../../src/services/withTimeout';
+import { SERVICE_TIMEOUT_MS } from '../../src/utils/withTimeout';
 import { launchWithCard } from '../launchWithCard';
 import { pressButton, pressControl } from '../renderApp';
 

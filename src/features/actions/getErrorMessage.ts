@@ -2,9 +2,9 @@ import { isDiskFullError } from '../../domain/errors/isDiskFullError';
 import { MAX_FREE_MEDICATIONS, MAX_PROFILES } from '../../domain/limits';
 import { MAX_QUANTITY } from '../../domain/quantity/quantity';
 import { RuleError } from '../../domain/RuleError';
-import { TimeoutError } from '../../services/withTimeout';
 import { formatNumber } from '../../shared/format/formatQuantity';
 import { i18n } from '../../shared/i18n/i18n';
+import { TimeoutError } from '../../utils/withTimeout';
 
 /** Returns the user's message for a rejected action. */
 export function getErrorMessage(error: unknown): string {

@@ -1,8 +1,8 @@
 import { loadPlans, purchasePlan, refreshEntitlement, restorePurchases } from './billingThunks';
 import { setEntitlement } from '../../../dev/samples/sampleThunks';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
-import { TimeoutError } from '../../services/withTimeout';
 import type { AppThunk } from '../../store/types';
+import { TimeoutError } from '../../utils/withTimeout';
 import { selectEntitlement } from '../settings/settingsSelectors';
 
 let device: TestDevice;

@@ -1,10 +1,10 @@
 import type { Entitlement } from '../../domain/entitlement/entitlement';
 import { putRecord } from '../../domain/records/recordChange';
 import { BillingError, type Plan, type PlanId } from '../../services/BillingService';
-import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
+import { withTimeout } from '../../utils/withTimeout';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 import { selectDatabaseStatus } from '../session/sessionSelectors';
 import { selectDeviceSettings, selectEntitlement } from '../settings/settingsSelectors';

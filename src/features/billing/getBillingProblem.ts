@@ -1,5 +1,5 @@
 import { BillingError, type BillingErrorCode } from '../../services/BillingService';
-import { TimeoutError } from '../../services/withTimeout';
+import { TimeoutError } from '../../utils/withTimeout';
 
 /** Why a request to the store ended without a subscription. */
 export type BillingProblem = BillingErrorCode | 'timeout' | 'nothingToRestore';

@@ -5,7 +5,7 @@ import { readDatabaseRecords } from '../../../test/backups';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { enableTestSync, syncInOrder } from '../../../test/sync/syncDevices';
 import { getRecordKey } from '../../domain/records/tables';
-import { SERVICE_TIMEOUT_MS } from '../../services/withTimeout';
+import { SERVICE_TIMEOUT_MS } from '../../utils/withTimeout';
 import { loadErrorLog } from '../errorLog/loadErrorLog';
 import { logError } from '../errorLog/logError';
 import { selectAllSummaries } from '../medications/medicationSelectors';

@@ -5,7 +5,7 @@ import {
   setEntitlement,
 } from '../../../dev/samples/sampleThunks';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
-import { SERVICE_TIMEOUT_MS, TimeoutError } from '../../services/withTimeout';
+import { SERVICE_TIMEOUT_MS, TimeoutError } from '../../utils/withTimeout';
 
 let device: TestDevice;
 

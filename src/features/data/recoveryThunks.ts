@@ -4,7 +4,7 @@ import { buildHousehold } from '../../domain/household/household';
 import { buildRecordIndex } from '../../domain/records/recordIndex';
 import type { ImportContext, StoredRecord } from '../../domain/records/storedRecord';
 import { planImportSettings } from '../../domain/settings/planImportSettings';
-import { createId } from '../../services/createId';
+import { createId } from '../../storage/createId';
 import { databaseLoaded } from '../../store/recordsSlice';
 import type { CommitThunk } from '../records/commitChanges';
 import { createPrimaryProfile } from '../session/createPrimaryProfile';

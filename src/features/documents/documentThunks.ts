@@ -1,8 +1,8 @@
 import type { ExportDocument } from './ExportDocument';
 import { renderChartHtml } from './renderChartHtml';
 import { renderTablesHtml } from './renderTablesHtml';
-import { withTimeout } from '../../services/withTimeout';
 import type { AppThunk, RootState } from '../../store/types';
+import { withTimeout } from '../../utils/withTimeout';
 import { shareFiles } from '../data/shareFiles';
 import { selectProfiles } from '../profiles/profileSelectors';
 import { selectToday } from '../session/sessionSelectors';

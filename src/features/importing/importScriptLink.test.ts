@@ -5,7 +5,7 @@ import { createSampleLink, SAMPLE_SCRIPTS } from '../../../dev/samples/sampleLin
 import { addSampleMedication, recordSamplePickup } from '../../../dev/samples/sampleThunks';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
-import { SERVICE_TIMEOUT_MS } from '../../services/withTimeout';
+import { SERVICE_TIMEOUT_MS } from '../../utils/withTimeout';
 
 const { code } = SAMPLE_SCRIPTS.atorvastatinRepeat;
 const link = createSampleLink(code);

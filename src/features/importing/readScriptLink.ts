@@ -6,8 +6,8 @@ import {
 } from '../../domain/importing/parseScriptPage';
 import { isUnusableStatus } from '../../domain/scripts/codeCheck';
 import { ScriptPageError, type ScriptPageErrorCode } from '../../services/ScriptPageService';
-import { TimeoutError, withTimeout } from '../../services/withTimeout';
 import type { AppThunk } from '../../store/types';
+import { TimeoutError, withTimeout } from '../../utils/withTimeout';
 import { logError } from '../errorLog/logError';
 import { withFallback } from '../errorLog/withFallback';
 import { selectCodeCheck } from '../scripts/codeCheckSelectors';

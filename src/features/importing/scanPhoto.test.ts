@@ -2,7 +2,7 @@ import { scanPhoto } from './scanPhoto';
 import { SAMPLE_PHOTO_PATH } from '../../../dev/camera.fake';
 import { applyFakeOption } from '../../../dev/preview/fakeOptions';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
-import { SERVICE_TIMEOUT_MS } from '../../services/withTimeout';
+import { SERVICE_TIMEOUT_MS } from '../../utils/withTimeout';
 
 let device: TestDevice;
 

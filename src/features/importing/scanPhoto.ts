@@ -1,9 +1,9 @@
 import type { Scan } from '../../domain/importing/scan';
 import type { ViewfinderHandle } from '../../services/CameraService';
-import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
+import { withTimeout } from '../../utils/withTimeout';
 import { logError } from '../errorLog/logError';
 
 /** Takes a photo, reads it on the device and deletes it. */

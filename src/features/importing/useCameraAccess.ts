@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { CameraPermission } from '../../services/CameraService';
 import { useServices } from '../../services/useServices';
-import { withTimeout } from '../../services/withTimeout';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
+import { withTimeout } from '../../utils/withTimeout';
 import { logError } from '../errorLog/logError';
 import { withFallback } from '../errorLog/withFallback';
 import { selectIsAppActive } from '../session/sessionSelectors';

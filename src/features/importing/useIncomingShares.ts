@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
 import { queueLinksInText } from './linkDraftThunks';
-import { createId } from '../../services/createId';
 import { useServices } from '../../services/useServices';
-import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
+import { createId } from '../../storage/createId';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
+import { withTimeout } from '../../utils/withTimeout';
 import { logError } from '../errorLog/logError';
 import { selectIsLocked } from '../lock/lockSelectors';
 

@@ -2,7 +2,7 @@ import { selectIsLocked, selectIsLockEnabled, selectUnlockStatus } from './lockS
 import { SETTING_PROMPT_TIMEOUT_MS, setLockEnabled, unlockApp } from './lockThunks';
 import type { FakeBiometricsService } from '../../../dev/biometrics.fake';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
-import { SERVICE_TIMEOUT_MS } from '../../services/withTimeout';
+import { SERVICE_TIMEOUT_MS } from '../../utils/withTimeout';
 import { updateDeviceSettings } from '../settings/settingsThunks';
 
 let device: TestDevice;

@@ -1,6 +1,5 @@
 import { selectIsLockEnabled } from './lockSelectors';
 import type { AuthenticationResult } from '../../services/BiometricsService';
-import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
 import {
   authenticationMethodDetected,
@@ -10,6 +9,7 @@ import {
 } from '../../store/lockSlice';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
+import { withTimeout } from '../../utils/withTimeout';
 import { logError } from '../errorLog/logError';
 import { withFallback } from '../errorLog/withFallback';
 import { updateDeviceSettings } from '../settings/settingsThunks';

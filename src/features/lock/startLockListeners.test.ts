@@ -3,7 +3,7 @@ import { setLockEnabled } from './lockThunks';
 import type { FakeServices } from '../../../dev/createFakeServices';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import type { LifecycleState } from '../../services/LifecycleService';
-import { SERVICE_TIMEOUT_MS } from '../../services/withTimeout';
+import { SERVICE_TIMEOUT_MS } from '../../utils/withTimeout';
 import { updateDeviceSettings } from '../settings/settingsThunks';
 
 let device: TestDevice;

@@ -17,7 +17,7 @@ import {
   type StoredRecord,
 } from '../../domain/records/storedRecord';
 import { getRecordKey } from '../../domain/records/tables';
-import { createId } from '../../services/createId';
+import { createId } from '../../storage/createId';
 import type { Database } from '../../storage/Database';
 import { transactionCommitted } from '../../store/recordsSlice';
 import type { AppThunk, RootState } from '../../store/types';

@@ -2,7 +2,6 @@ import { buildNotifications } from './buildNotifications';
 import { selectReminderStatus, selectScheduledReminders } from './reminderSelectors';
 import { planReminderRecords } from '../../domain/reminders/planReminderRecords';
 import { planReminders, type ReminderPlan } from '../../domain/reminders/planReminders';
-import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
 import {
   reminderAccessChecked,
@@ -11,6 +10,7 @@ import {
 } from '../../store/remindersSlice';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk, RootState } from '../../store/types';
+import { withTimeout } from '../../utils/withTimeout';
 import { logError } from '../errorLog/logError';
 import { selectActiveSummaries } from '../medications/medicationSelectors';
 import { commitChanges } from '../records/commitChanges';

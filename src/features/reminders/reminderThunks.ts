@@ -1,11 +1,11 @@
 import { selectReminderStatus, selectShouldPromptForReminders } from './reminderSelectors';
 import { putRecord } from '../../domain/records/recordChange';
 import type { ReminderType } from '../../domain/settings/settings';
-import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
 import { reminderPermissionAnswered } from '../../store/remindersSlice';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
+import { withTimeout } from '../../utils/withTimeout';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 import { selectSettings } from '../settings/settingsSelectors';
 import { updateDeviceSettings } from '../settings/settingsThunks';

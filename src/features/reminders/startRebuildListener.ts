@@ -2,10 +2,10 @@ import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { AppliedChange } from '../../domain/records/recordChange';
 import { isSyncedTable } from '../../domain/records/tables';
-import { createTaskQueue } from '../../services/createTaskQueue';
 import { databaseLoaded, transactionCommitted } from '../../store/recordsSlice';
 import { dateChanged, timeZoneChanged } from '../../store/sessionSlice';
 import type { AppThunk, StartListening } from '../../store/types';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import { debounceWhileActive } from '../session/debounceWhileActive';
 import { isAppForegrounded } from '../session/isAppForegrounded';
 import { selectDatabaseStatus } from '../session/sessionSelectors';

@@ -9,8 +9,8 @@ import { createTestServices, type TestDevice } from '../../../test/createTestDev
 import { getDay } from '../../../test/dates';
 import { listReminderDates, runRebuilds, startNotifyingDevice } from '../../../test/rebuilds';
 import { toQuantity } from '../../domain/quantity/quantity';
-import { SERVICE_TIMEOUT_MS } from '../../services/withTimeout';
 import { toastDismissed } from '../../store/toastSlice';
+import { SERVICE_TIMEOUT_MS } from '../../utils/withTimeout';
 import { deleteAll } from '../data/deleteThunks';
 import { archiveMedication } from '../medications/medicationThunks';
 import { deleteProfile } from '../profiles/profileThunks';

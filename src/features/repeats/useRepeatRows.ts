@@ -9,9 +9,9 @@ import {
 } from './repeatRow';
 import { selectRepeatSources } from './repeatSelectors';
 import { readRepeat } from './repeatThunks';
-import { createId } from '../../services/createId';
 import { useServices } from '../../services/useServices';
 import type { RepeatRequest } from '../../shared/navigation/routes';
+import { createId } from '../../storage/createId';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../session/sessionSelectors';
 

@@ -3,11 +3,11 @@ import { refreshToday } from './watchLifecycle';
 import { isDiskFullError } from '../../domain/errors/isDiskFullError';
 import { buildRecordIndex } from '../../domain/records/recordIndex';
 import type { StoredRecord } from '../../domain/records/storedRecord';
-import { withTimeout } from '../../services/withTimeout';
 import { DatabaseOpenError, type DatabaseOpenFailure } from '../../storage/DatabaseOpenError';
 import { databaseLoaded } from '../../store/recordsSlice';
 import { databaseLoadFailed, databaseLoadStarted } from '../../store/sessionSlice';
 import type { AppThunk } from '../../store/types';
+import { withTimeout } from '../../utils/withTimeout';
 import { reportDamage } from '../damage/reportDamage';
 import { logError } from '../errorLog/logError';
 

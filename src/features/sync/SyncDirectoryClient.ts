@@ -6,8 +6,8 @@ import {
   type SyncService,
   SyncTransportError,
 } from '../../services/SyncService';
-import { withTimeout } from '../../services/withTimeout';
 import type { Dependencies } from '../../store/types';
+import { withTimeout } from '../../utils/withTimeout';
 
 export const MAX_SYNC_FILE_MEGABYTES = 50;
 export const MAX_SYNC_FILE_BYTES = MAX_SYNC_FILE_MEGABYTES * 1024 * 1024;

@@ -6,9 +6,9 @@ import { type StoredRecord, syncedRecordSchema } from '../../domain/records/stor
 import { SyncError } from '../../domain/sync/SyncError';
 import { parseRecords } from '../../domain/upgrade/parseRecords';
 import { MIN_READER_VERSION, RECORD_VERSION } from '../../domain/upgrade/upgradeRecord';
-import { createId } from '../../services/createId';
 import type { RandomService } from '../../services/RandomService';
 import { type Cipher, createCipher } from '../../storage/cipher';
+import { createId } from '../../storage/createId';
 
 // docs/sync.md describes the layout.
 const SIGNATURE = Buffer.from('DWSY');

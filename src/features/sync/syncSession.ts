@@ -1,7 +1,7 @@
 import type { SyncChunk } from './SyncFileCodec';
 import type { StoredRecord } from '../../domain/records/storedRecord';
-import { createTaskQueue, type TaskQueue } from '../../services/createTaskQueue';
 import type { Database } from '../../storage/Database';
+import { createTaskQueue, type TaskQueue } from '../../utils/createTaskQueue';
 
 export type UploadedChunk = SyncChunk & { records: readonly StoredRecord[] };
 

@@ -8,7 +8,7 @@ import {
 import { createTestServices, type TestDevice } from '../../../test/createTestDevice';
 import { getDay } from '../../../test/dates';
 import { runRebuilds, startNotifyingDevice } from '../../../test/rebuilds';
-import { SERVICE_TIMEOUT_MS } from '../../services/withTimeout';
+import { SERVICE_TIMEOUT_MS } from '../../utils/withTimeout';
 import { deleteAll } from '../data/deleteThunks';
 import { deleteProfile } from '../profiles/profileThunks';
 import { updateDeviceSettings } from '../settings/settingsThunks';

@@ -1,8 +1,8 @@
 import { buildSystemWidgetSnapshot } from './buildSystemWidgetSnapshot';
-import { withTimeout } from '../../services/withTimeout';
 import { i18n } from '../../shared/i18n/i18n';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk, StartListening } from '../../store/types';
+import { withTimeout } from '../../utils/withTimeout';
 import { logError } from '../errorLog/logError';
 import { selectActiveSummaries } from '../medications/medicationSelectors';
 import { selectProfiles } from '../profiles/profileSelectors';

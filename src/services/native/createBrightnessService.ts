@@ -1,8 +1,8 @@
 import { getBrightnessLevel, setBrightnessLevel } from '@adrianso/react-native-device-brightness';
 import { Platform } from 'react-native';
 
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import type { BrightnessService } from '../BrightnessService';
-import { createTaskQueue } from '../createTaskQueue';
 
 const MAX_LEVEL = 1;
 /** Removes the window's override, so that the system setting applies again. */

@@ -11,10 +11,10 @@ import notifee, {
   TriggerType,
 } from 'react-native-notify-kit';
 
-import { createTaskQueue } from '../createTaskQueue';
-import type { ReminderNotification, ReminderPermission, ReminderService } from '../ReminderService';
 import { createUrlEmitter } from './createUrlEmitter';
 import { watchNotificationTaps } from './watchNotificationTaps';
+import { createTaskQueue } from '../../utils/createTaskQueue';
+import type { ReminderNotification, ReminderPermission, ReminderService } from '../ReminderService';
 
 const CHANNEL: AndroidChannel = {
   id: 'reminders',

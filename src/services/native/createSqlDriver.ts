@@ -15,7 +15,7 @@ import {
 } from 'react-native-nitro-sqlite';
 
 import { deleteIfExists } from './exportDirectory';
-import { createTaskQueue } from '../createTaskQueue';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import type { SqlDriver, SqlRow, SqlStatement, SqlValue } from '../SqlDriver';
 
 const DATABASE_NAME = 'daysworth.sqlite';

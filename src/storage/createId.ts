@@ -1,6 +1,6 @@
 import { bytesToHex } from '@noble/ciphers/utils.js';
 
-import type { RandomService } from './RandomService';
+import type { RandomService } from '../services/RandomService';
 
 const ID_BYTE_COUNT = 10;
 
