@@ -12,6 +12,9 @@ export function listHeldDays(
   boxDays: readonly BoxDay[],
   today: EpochDay,
 ): HeldDay[] {
+  if (cells.length === 0 && boxDays.length === 0) {
+    return [];
+  }
   const deltas = new Map<EpochDay, Quantity>();
   for (const { recordedDay, day, amount } of cells) {
     if (recordedDay < day) {

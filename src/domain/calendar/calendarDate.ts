@@ -1,6 +1,7 @@
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { memoize } from 'es-toolkit/function';
 import { z } from 'zod';
 
 const isoDateSchema = z.iso.date().brand<'CalendarDate'>();
@@ -28,21 +29,17 @@ export function toCalendarDate(text: string): CalendarDate {
   return isoDateSchema.parse(text);
 }
 
-export function toEpochDay(date: CalendarDate): EpochDay {
-  // ECMAScript parses a date-only ISO string as UTC.
-  return Date.parse(date) / MS_PER_DAY;
-}
+// Forecasts convert the same few hundred dates many times, so both conversions are memoized.
 
-function padToTwoDigits(value: number): string {
-  return value < 10 ? `0${value}` : `${value}`;
-}
+/** ECMAScript parses a date-only ISO string as UTC. */
+export const toEpochDay = memoize((date: CalendarDate): EpochDay => Date.parse(date) / MS_PER_DAY);
 
-export function fromEpochDay(day: EpochDay): CalendarDate {
+export const fromEpochDay = memoize((day: EpochDay): CalendarDate => {
   const instant = new Date(day * MS_PER_DAY);
-  const month = padToTwoDigits(instant.getUTCMonth() + 1);
-  const dayOfMonth = padToTwoDigits(instant.getUTCDate());
+  const month = String(instant.getUTCMonth() + 1).padStart(2, '0');
+  const dayOfMonth = String(instant.getUTCDate()).padStart(2, '0');
   return `${instant.getUTCFullYear()}-${month}-${dayOfMonth}` as CalendarDate;
-}
+});
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return fromEpochDay(toEpochDay(date) + dayCount);
