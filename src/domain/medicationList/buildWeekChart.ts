@@ -18,7 +18,7 @@ import type { Medication } from '../medications/medication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import type { Quantity } from '../quantity/quantity';
 import { getDoseAmount } from '../schedules/doseTimeline';
-import { isPausedOn } from '../schedules/pause';
+import { isPausedOn, type Pause } from '../schedules/pause';
 import { findAsNeededAmount, UNKNOWN_REGIMEN } from '../schedules/regimen';
 import { type Slot, SLOTS } from '../schedules/schedule';
 
@@ -36,8 +36,12 @@ export type ChartDose = {
   boxState: 'filled' | 'unfilled' | 'different' | null;
 };
 
-/** `doses` has one element for each date of the week. */
-export type ChartRow = { medication: Medication; doses: (ChartDose | null)[] };
+/** `doses` and `pauses` have one element for each date of the week. */
+export type ChartRow = {
+  medication: Medication;
+  doses: (ChartDose | null)[];
+  pauses: (Pause | null)[];
+};
 
 export type ChartWeek = {
   dates: CalendarDate[];
@@ -80,7 +84,12 @@ function buildWeek(
   // The box can still hold a deleted medication.
   const removedEntries = context.boxModel?.entries.filter(entry => entry.removal !== null) ?? [];
   const sources = uniqBy(
-    [...summaries.flatMap(splitByStrength), ...removedEntries],
+    [
+      ...summaries.flatMap(summary =>
+        splitByStrength(summary).map(period => ({ ...period, pauses: summary.pauses })),
+      ),
+      ...removedEntries.map(entry => ({ ...entry, pauses: [] })),
+    ],
     source => source.medication.id,
   );
   const slots = SLOTS.map(slot => ({
@@ -89,6 +98,7 @@ function buildWeek(
       .map(source => ({
         medication: source.medication,
         doses: dates.map(date => findChartDose(source, date, slot, context)),
+        pauses: dates.map(date => source.pauses.find(pause => isPausedOn(pause, date)) ?? null),
       }))
       .filter(row => row.doses.some(Boolean)),
   })).filter(({ rows }) => rows.length > 0);

@@ -42,6 +42,7 @@ tbody { page-break-inside: auto; }
 .grids-1 table + table { margin-top: 6pt; page-break-inside: avoid; }
 .tick { display: inline-block; width: 0.75em; height: 0.75em; margin-right: 0.25em; border: 0.75pt solid; vertical-align: -0.1em; }
 .mark { float: right; color: ${colors.accent}; font-size: 0.8em; line-height: 1.5; }
+.no-dose { font-size: 0.8em; text-align: center; white-space: nowrap; }
 .difference { color: ${colors.danger}; font-weight: bold; }
 footer { margin-top: 3pt; font-size: 7.5pt; }
 `;
@@ -51,6 +52,9 @@ function renderDose(dose: DoseDescription | null): string {
     return '<td></td>';
   }
   const { amount, isDue, boxState, boxNote } = dose;
+  if (!isDue && !boxState) {
+    return renderText('td', amount, 'no-dose');
+  }
   const amountHtml = `${isDue ? '<span class="tick"></span>' : ''}${renderText('b', amount)}`;
   if (boxState === 'different') {
     return `<td>${amountHtml}${renderText('p', boxNote, 'difference')}</td>`;

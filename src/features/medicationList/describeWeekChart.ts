@@ -10,6 +10,7 @@ import {
 import type { DoseUnit } from '../../domain/medications/medication';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Profile } from '../../domain/profiles/profile';
+import type { Pause } from '../../domain/schedules/pause';
 import {
   formatDatePattern,
   formatDateWithYear,
@@ -47,14 +48,22 @@ function describeDose(
   };
 }
 
-function describeRow({ medication, doses }: ChartRow): ChartRowDescription {
+function describePausedDay({ isArchivePeriod }: Pause): DoseDescription {
+  const label = t(isArchivePeriod ? 'stopped' : 'paused');
+  return { amount: label, quantity: label, isDue: false, boxState: null, boxNote: '' };
+}
+
+function describeRow({ medication, doses, pauses }: ChartRow): ChartRowDescription {
   const { title, brands, directions } = describeMedication(medication);
   return {
     medication,
     title,
     details: joinDetails(brands, directions),
     unit: formatUnit(medication.unit),
-    doses: doses.map(dose => dose && describeDose(dose, medication.unit)),
+    doses: doses.map((dose, dayIndex) => {
+      const pause = pauses[dayIndex] ?? null;
+      return dose ? describeDose(dose, medication.unit) : pause && describePausedDay(pause);
+    }),
   };
 }
 

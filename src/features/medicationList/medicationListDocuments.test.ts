@@ -24,6 +24,7 @@ import {
   deleteMedication,
   saveMedication,
 } from '../medications/medicationThunks';
+import { savePause } from '../pauses/pauseThunks';
 import { selectActiveProfile } from '../profiles/profileSelectors';
 import { updateProfile } from '../profiles/profileThunks';
 
@@ -115,6 +116,14 @@ describe.each([
     expect(readText(describeDocuments().changes)).toMatch(
       /From 20 mg strength: 2 tablets in the morning\s+To 40 mg strength: 1 tablet in the morning/,
     );
+  });
+
+  it('the chart labels each paused day of a partly paused week', async () => {
+    const medicationId = await device.dispatch(addSampleMedication());
+    const range = { startDate: getDay(2), endDate: getDay(4) };
+    await device.dispatch(savePause({ profileId: PRIMARY_PROFILE_ID, medicationId, ...range }));
+
+    expect(readText(describeDocuments().chart).match(/Paused/g)).toHaveLength(3);
   });
 
   it('the chart puts an as-needed medication beneath the regular ones', async () => {
