@@ -16,7 +16,9 @@ const CHANGE_WINDOW_MONTHS = 3;
 const SETUP_DAYS = 7;
 
 type ChangeDetails = { date: CalendarDate } & (
-  | { kind: 'started' | 'firstRecorded' | 'restarted'; regimen: Regimen }
+  | { kind: 'started' | 'restarted'; regimen: Regimen }
+  /** `date` is when the medication was entered. Its start date is unknown. */
+  | { kind: 'firstRecorded'; regimen: Regimen; isDuringSetup: boolean }
   | { kind: 'doseChanged'; previousRegimen: Regimen; regimen: Regimen }
   | { kind: 'strengthChanged'; previousStrength: string; strength: string }
   | { kind: 'paused'; pause: Pause }
@@ -111,13 +113,6 @@ function listTransitions(
   );
 }
 
-function getStartKind({ date, cause }: Transition, setupEndDate: CalendarDate) {
-  if (cause === 'archive') {
-    return 'restarted';
-  }
-  return cause === 'course' || date >= setupEndDate ? 'started' : 'firstRecorded';
-}
-
 function listDoseChanges(
   summary: MedicationSummary,
   setupEndDate: CalendarDate,
@@ -125,10 +120,11 @@ function listDoseChanges(
 ): ChangeDetails[] {
   const changes: ChangeDetails[] = [];
   let previousRegimen: Regimen | null = null;
-  for (const transition of listTransitions(summary, today)) {
-    const { date, regimen, cause } = transition;
-    if (regimen && !previousRegimen) {
-      changes.push({ kind: getStartKind(transition, setupEndDate), date, regimen });
+  for (const { date, regimen, cause } of listTransitions(summary, today)) {
+    if (regimen && cause === 'schedule' && changes.length === 0) {
+      changes.push({ kind: 'firstRecorded', date, regimen, isDuringSetup: date < setupEndDate });
+    } else if (regimen && !previousRegimen) {
+      changes.push({ kind: cause === 'archive' ? 'restarted' : 'started', date, regimen });
     } else if (previousRegimen && !regimen) {
       changes.push({ kind: cause === 'course' ? 'courseFinished' : 'stopped', date });
     } else if (previousRegimen && regimen && !isSameDosage(previousRegimen, regimen)) {

@@ -58,7 +58,7 @@ export function prepareVisit(
     })),
     renewalCount: renewals.length,
     currentSummaries,
-    changes: changes.filter(change => change.kind !== 'firstRecorded'),
+    changes: changes.filter(change => change.kind !== 'firstRecorded' || !change.isDuringSetup),
     unassessedSummaries: currentSummaries.filter(
       summary => isSupplyQuantityMissing(summary) && !assessRenewal(summary, visitDate),
     ),
