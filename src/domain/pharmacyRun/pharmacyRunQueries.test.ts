@@ -9,6 +9,7 @@ import { getDay } from '../../../test/dates';
 import {
   createOwing,
   createPickup,
+  createScript,
   createSummary,
   type SummaryOptions,
 } from '../../../test/factories';
@@ -29,6 +30,10 @@ describe('getScriptReadiness', () => {
     ['awaitingCode', { script: {} }],
     ['newScriptNeeded', { script: { repeatsLeft: 0 } }],
     ['newScriptNeeded', { script: { code: 'CODE', expiryDate: getDay(-1) } }],
+    [
+      'newScriptNeeded',
+      { extraRecords: { scripts: [createScript({ savedState: 'superseded' })] } },
+    ],
     ['noScript', {}],
     ['nonPrescription', { isPrescription: false }],
   ])('returns %s for %j', (expectedReadiness, options) => {

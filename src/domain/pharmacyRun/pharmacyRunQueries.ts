@@ -22,12 +22,13 @@ export type ScriptReadiness =
 export function getScriptReadiness({
   medication,
   currentScript,
+  scripts,
 }: MedicationSummary): ScriptReadiness {
   if (!medication.isPrescription) {
     return 'nonPrescription';
   }
   if (currentScript?.state !== 'active') {
-    return currentScript ? 'newScriptNeeded' : 'noScript';
+    return scripts.length > 0 ? 'newScriptNeeded' : 'noScript';
   }
   const { code, isPaperRepeat, location } = currentScript;
   const readinessByLocation: Record<ScriptLocation, ScriptReadiness> = {

@@ -126,7 +126,7 @@ function findScriptSupply(shortage: Shortage): TripSupply | null {
 
 /** Such supplies have no limit, so all of those that the trip brings forward are added at once. */
 function createSupplyWithoutScript({ state, tripWindow, level, days }: Shortage): TripSupply {
-  const scriptSource = state.currentScript ? 'newScript' : 'unknownScript';
+  const scriptSource = state.scripts.length > 0 ? 'newScript' : 'unknownScript';
   const source = state.medication.isPrescription ? scriptSource : 'purchase';
   const supplyQuantity = getSupplyQuantity(state);
   if (supplyQuantity === null) {

@@ -3,6 +3,7 @@ import { getDay, TODAY } from '../../../test/dates';
 import {
   createOwing,
   createPickup,
+  createScript,
   createSummary,
   type SummaryOptions,
 } from '../../../test/factories';
@@ -74,6 +75,14 @@ describe('describeTrip', () => {
   it('does not claim that a new script is needed when none is saved', () => {
     expect(describePlan(createTrip(10, 49), {}).rows[0]).toBe(
       'Check before you go: Collect more by Wed 20 Jan · Short by 23 tablets · No script details are saved, so Daysworth doesn’t know if you need a new one',
+    );
+  });
+
+  it('asks for a new script when the only one is superseded', () => {
+    const extraRecords = { scripts: [createScript({ savedState: 'superseded' })] };
+
+    expect(describePlan(createTrip(10, 49), { extraRecords }).rows[0]).toMatch(
+      /^Needs a new script first/,
     );
   });
 
