@@ -28,6 +28,16 @@ describe('describeRow', () => {
     expect(describeRow(summary, TODAY).headline.qualifier).toBe(expectedQualifier);
   });
 
+  it('gives the run-out of a snoozed medication without asking to reorder', () => {
+    const summary = createSummary({ stockUnits: 10, date: getDay(24) });
+    const activeSnoozes = [{ owingId: null, lastPickupId: null, resumeDate: getDay(27) }];
+
+    const { sentence } = describeRow({ ...summary, activeSnoozes }, getDay(24));
+
+    expect(sentence).toContain('Ran out 21 Jan');
+    expect(sentence).not.toContain('Reorder');
+  });
+
   it('gives the directions', () => {
     const summary = createSummary({ directions: 'with food' });
 

@@ -2,6 +2,7 @@ import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { type DoseUnit, isApproximateForm } from '../../domain/medications/medication';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Quantity } from '../../domain/quantity/quantity';
+import { findResumeDate } from '../../domain/reminders/snooze';
 import { listUseByDates } from '../../domain/stock/stockBatch';
 import { formatDate, formatShortDate } from '../../shared/format/formatDate';
 import { formatNumber, formatQuantity, formatUnit } from '../../shared/format/formatQuantity';
@@ -38,12 +39,15 @@ export function formatHeadline({ qualifier = '', figure, caption }: Headline): s
   return `${qualifier} ${figure} ${caption}`.trim();
 }
 
-export function listDateStats({ forecast }: MedicationSummary, today: CalendarDate): StatProps[] {
-  // A run-out date that has passed is in the badge.
+export function listDateStats(
+  { forecast, activeSnoozes }: MedicationSummary,
+  today: CalendarDate,
+): StatProps[] {
+  // A run-out date that has passed is in a badge, as is a snoozed reorder.
   if (forecast.kind === 'runsOut' && forecast.runOutDate < today) {
     const { reorderDate } = forecast;
     const value = reorderDate > today ? formatShortDate(reorderDate, today) : t('now');
-    return [{ label: t('reorder'), value }];
+    return findResumeDate(activeSnoozes) ? [] : [{ label: t('reorder'), value }];
   }
   if (forecast.kind === 'runsOut') {
     return [
