@@ -16,12 +16,19 @@ import { Button } from '../../shared/ui/Button';
 import { Sheet } from '../../shared/ui/Sheet';
 import { useAppSelector } from '../../store/hooks';
 
-const rangeSchema = z
-  .object({ startDate: dateInput, endDate: allowBlank(dateInput) })
-  .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
-    path: ['endDate'],
-    message: i18n.t('pauses:endDateTooEarly'),
-  });
+/** An archive period needs an `endDate`, because its medication has been restored. */
+function createRangeSchema({ isArchivePeriod }: PauseDraft) {
+  return z
+    .object({ startDate: dateInput, endDate: isArchivePeriod ? dateInput : allowBlank(dateInput) })
+    .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
+      path: ['endDate'],
+      message: i18n.t('pauses:endDateTooEarly'),
+    });
+}
+
+function useFormTranslation({ isArchivePeriod }: PauseDraft) {
+  return useTranslation('pauses', { keyPrefix: isArchivePeriod ? 'archiveForm' : 'pauseForm' });
+}
 
 type PauseFormProps = { pause: PauseDraft; onClose: () => void };
 
@@ -31,7 +38,9 @@ export function PauseSheet({ isOpen, pause, onClose }: PauseFormProps & { isOpen
   return (
     <Sheet
       isOpen={isOpen}
-      title={name ? t('titleOne', { name }) : t('titleAll')}
+      title={
+        name ? t(pause.isArchivePeriod ? 'titleArchived' : 'titleOne', { name }) : t('titleAll')
+      }
       subtitle={useOwnerLabel(pause.profileId)}
       onClose={onClose}
     >
@@ -41,14 +50,14 @@ export function PauseSheet({ isOpen, pause, onClose }: PauseFormProps & { isOpen
 }
 
 function PauseForm({ pause, onClose }: PauseFormProps) {
-  const { t } = useTranslation('pauses');
+  const { t } = useFormTranslation(pause);
   const { runUndoableAction, isPending } = useAction();
   const { control, handleSubmit } = useForm({
     defaultValues: {
       startDate: formatDateInput(pause.startDate),
       endDate: formatDateInput(pause.endDate),
     },
-    resolver: zodResolver(rangeSchema),
+    resolver: zodResolver(createRangeSchema(pause)),
   });
   const saveRange = handleSubmit(range =>
     runUndoableAction(savePause({ ...pause, ...range }), t('saved'), onClose),
