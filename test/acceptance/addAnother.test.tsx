@@ -74,6 +74,13 @@ describe('after a medication with a script', () => {
       await fillField('Current stock', '40');
     });
 
+    it('names the second strength in its toast', async () => {
+      await pressControl('radio', '3 mg');
+      await pressButton('Save');
+
+      expect(await screen.findByText('Warfarin 3 mg saved')).toBeVisible();
+    });
+
     it('saves a second medication with its own dose and stock, and no script', async () => {
       await pressControl('radio', '3 mg');
       await pressButton('Save');

@@ -7,11 +7,12 @@ import type { MedicationDraft } from '../../domain/medications/planMedicationSav
 import { findUnrecordedScript } from '../../domain/scripts/scriptQueries';
 import { useAction } from '../../features/actions/useAction';
 import { useCloseSteps } from '../../features/importing/useCloseSteps';
-import { requireSummary } from '../../features/medications/medicationSelectors';
+import { requireSummary, selectAllSummaries } from '../../features/medications/medicationSelectors';
 import { saveMedication } from '../../features/medications/medicationThunks';
 import { selectActiveProfileId, selectProfile } from '../../features/profiles/profileSelectors';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { useReviewForm } from '../../features/review/useReviewForm';
+import { formatMedicationName } from '../../shared/format/formatText';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
 import type {
   ReviewParams,
@@ -103,11 +104,18 @@ function ReviewForm({
   const titleKey = getTitleKey(params);
   const isScriptFirst = titleKey === 'addScript' || titleKey === 'editScript';
 
-  function describeSave({ details: { name }, profileId, script }: MedicationDraft) {
+  function describeSave({ medicationId, details, profileId, script }: MedicationDraft) {
+    const state = store.getState();
+    const isNameShared = selectAllSummaries(state).some(
+      ({ medication }) =>
+        medication.id !== medicationId &&
+        medication.profileId === profileId &&
+        medication.name === details.name,
+    );
+    const name = isNameShared ? formatMedicationName(details) : details.name;
     if (script?.mode === 'keepCurrent') {
       return t('scripts:saveMode.keepCurrent.saved', { name });
     }
-    const state = store.getState();
     return profileId === selectActiveProfileId(state)
       ? t('saved', { name })
       : t('savedToProfile', { name, profile: selectProfile(state, profileId)?.name });
