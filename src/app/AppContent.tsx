@@ -8,7 +8,7 @@ import { logError } from '../features/errorLog/logError';
 import { selectToday } from '../features/session/sessionSelectors';
 import type { Theme } from '../shared/theme/themes';
 import { useTheme } from '../shared/theme/useTheme';
-import { OverlayProvider } from '../shared/ui/Overlay';
+import { OverlayHost, OverlayProvider } from '../shared/ui/Overlay';
 import { TodayContext } from '../shared/ui/TodayContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { ToastHost } from '../widgets/toasts/ToastHost';
@@ -29,11 +29,13 @@ export function AppContent() {
       <NavigationContainer theme={createNavigationTheme(theme)}>
         <ErrorBoundary onError={error => dispatch(logError('render', error))}>
           <LockGate>
-            <ToastHost>
-              <OverlayProvider>
-                <RootNavigator />
-              </OverlayProvider>
-            </ToastHost>
+            <OverlayProvider>
+              <ToastHost>
+                <OverlayHost>
+                  <RootNavigator />
+                </OverlayHost>
+              </ToastHost>
+            </OverlayProvider>
           </LockGate>
         </ErrorBoundary>
       </NavigationContainer>

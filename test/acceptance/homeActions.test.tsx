@@ -77,7 +77,46 @@ describe('the pharmacy run task', () => {
   });
 });
 
+describe('a toast with Undo, once a sheet opens', () => {
+  beforeEach(async () => {
+    const medicationId = await device.dispatch(addSampleMedication());
+    await device.dispatch(addOwing(medicationId, toQuantity(10)));
+    await renderApp(device.services);
+    await pressButton('Collected, Metformin');
+    await screen.findByRole('button', { name: 'Undo' });
+    await pressButton(/^Metformin/);
+    await pressButton('More actions');
+  });
+
+  it('is not rendered', () => {
+    expect(screen.queryByText('Undo', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('returns when the sheet closes', async () => {
+    await pressButton('Close');
+
+    expect(await screen.findByRole('button', { name: 'Undo' })).toBeVisible();
+  });
+});
+
 describe('an error toast', () => {
+  it('is rendered while a sheet is open', async () => {
+    await launchWithMedication({});
+    await pressButton(/^Metformin/);
+    await pressButton('More actions');
+    await pressButton(/^Colour and shape/);
+    await pressControl('radio', 'Brown');
+    jest
+      .spyOn(device.services.sql, 'executeTransaction')
+      .mockRejectedValueOnce(new Error('disk I/O error'));
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByText(/^Couldn’t save/, { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
   it('is dismissed by a retry that succeeds', async () => {
     await launchWithMedication({});
     jest

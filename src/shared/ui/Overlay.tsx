@@ -19,22 +19,34 @@ const SetOpenOverlayIdsContext = createContext<Dispatch<SetStateAction<string[]>
 
 type OverlayProviderProps = { children: ReactNode };
 
-/**
- * Hosts sheets and dialogs above `children`, which it hides from screen readers meanwhile. They are
- * not native modals, because a native modal would also appear above the lock screen.
- */
+/** Tracks the sheets and dialogs that are open in the `OverlayHost` beneath it. */
 export function OverlayProvider({ children }: OverlayProviderProps) {
   const [openOverlayIds, setOpenOverlayIds] = useState<string[]>([]);
   return (
     <SetOpenOverlayIdsContext value={setOpenOverlayIds}>
-      <OpenOverlayIdsContext value={openOverlayIds}>
-        <PortalProvider>
-          <View aria-hidden={openOverlayIds.length > 0} collapsable={false} style={styles.content}>
-            {children}
-          </View>
-        </PortalProvider>
-      </OpenOverlayIdsContext>
+      <OpenOverlayIdsContext value={openOverlayIds}>{children}</OpenOverlayIdsContext>
     </SetOpenOverlayIdsContext>
+  );
+}
+
+export function useIsOverlayOpen(): boolean {
+  return useContext(OpenOverlayIdsContext).length > 0;
+}
+
+type OverlayHostProps = { children: ReactNode };
+
+/**
+ * Hosts sheets and dialogs above `children`, which it hides from screen readers meanwhile. They are
+ * not native modals, because a native modal would also appear above the lock screen.
+ */
+export function OverlayHost({ children }: OverlayHostProps) {
+  const isOverlayOpen = useIsOverlayOpen();
+  return (
+    <PortalProvider>
+      <View aria-hidden={isOverlayOpen} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </PortalProvider>
   );
 }
 

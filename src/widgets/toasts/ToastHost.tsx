@@ -16,6 +16,7 @@ import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { FooterHeightContext } from '../../shared/ui/FooterHeightContext';
 import { Icon } from '../../shared/ui/Icon';
+import { useIsOverlayOpen } from '../../shared/ui/Overlay';
 import { PressableScale } from '../../shared/ui/PressableScale';
 import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -29,11 +30,16 @@ type ToastHostProps = { children: ReactNode };
 export function ToastHost({ children }: ToastHostProps) {
   const toast = useAppSelector(state => state.toast);
   const isLocked = useAppSelector(selectIsLocked);
+  const isOverlayOpen = useIsOverlayOpen();
   const [footerHeight, setFooterHeight] = useState(0);
+  // A confirmation would put Undo over an overlay's controls. An error may be about the overlay's form.
+  const isDeferred = isLocked || (isOverlayOpen && !toast?.isError);
   return (
     <FooterHeightContext value={setFooterHeight}>
       {children}
-      {toast && !isLocked && <ToastView key={toast.id} toast={toast} footerHeight={footerHeight} />}
+      {toast && !isDeferred && (
+        <ToastView key={toast.id} toast={toast} footerHeight={footerHeight} />
+      )}
     </FooterHeightContext>
   );
 }
