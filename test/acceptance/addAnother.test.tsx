@@ -29,6 +29,15 @@ describe('after a medication with a script', () => {
     await pressButton(/^Script details/);
     await fillField('Doctor', 'Dr Sample');
     await fillField('Script date', '1/12/26');
+    await fillField('Repeats left', '2');
+  });
+
+  it('"Save, add another" asks for blank repeats', async () => {
+    await fillField('Repeats left', '');
+
+    await pressButton('Save, add another');
+
+    expect(await screen.findByText(/^Enter the repeats left/)).toBeVisible();
   });
 
   it('"Save, add another" opens a blank form', async () => {

@@ -5,6 +5,7 @@ import { createSampleCode } from '../../../dev/samples/createSampleCode';
 import { getDay, TODAY } from '../../../test/dates';
 import { createSummary, type SummaryOptions } from '../../../test/factories';
 import type { ImportedFields } from '../../domain/importing/importedScript';
+import { toQuantity } from '../../domain/quantity/quantity';
 import { getDefaultExpiryDate } from '../../domain/scripts/script';
 
 function createEditContext(
@@ -50,10 +51,38 @@ describe('editing a medication', () => {
     expect(data?.script?.details.prescriber).toBe('Dr Sample');
   });
 
-  it('removes the code and repeats when every script field is cleared', () => {
-    const { data } = submitForm(createEditContext(), { script: createScriptValues({}) });
+  it('requires the repeats when every script field is cleared', () => {
+    const { error } = submitForm(createEditContext(), { script: createScriptValues({}) });
+
+    expect(error?.issues).toMatchObject([{ path: ['script', 'repeatsLeft'] }]);
+  });
+
+  it('removes a cleared code', () => {
+    const { data } = submitForm(createEditContext(), {
+      script: createScriptValues({ repeatsLeft: 0 }),
+    });
 
     expect(data?.script?.details).toMatchObject({ code: null, repeatsLeft: 0 });
+  });
+});
+
+describe('a typed script with blank repeats', () => {
+  const context = createEditContext({});
+
+  it.each([
+    { scriptDate: getDay(-5) },
+    { quantity: toQuantity(30) },
+    { isFirstSupplyPending: true },
+  ])('is rejected with only %j', fields => {
+    const { error } = submitForm(context, { script: createScriptValues(fields) });
+
+    expect(error?.issues).toMatchObject([{ path: ['script', 'repeatsLeft'] }]);
+  });
+
+  it('is accepted with a code', () => {
+    const script = createScriptValues({ code: createSampleCode(1) });
+
+    expect(submitForm(context, { script }).success).toBe(true);
   });
 });
 
@@ -99,7 +128,9 @@ describe('an imported script without an expiry date', () => {
   });
 
   it('takes neither the expiry date nor the repeats of a script with another script date', () => {
-    const { data } = submitForm(createImportContext({ scriptDate: getDay(-200) }));
+    const { data } = submitForm(
+      createImportContext({ code: createSampleCode(2), scriptDate: getDay(-200) }),
+    );
 
     expect(data?.script?.details).toMatchObject({
       expiryDate: getDefaultExpiryDate(getDay(-200)),

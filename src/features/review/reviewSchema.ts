@@ -129,7 +129,7 @@ export function createReviewSchema(values: ReviewValues, context: ReviewContext)
       count: createCountSchema(values.count, rules, today),
       script: ignoreUnless(
         hasScript(values, context),
-        createScriptSchema({
+        createScriptSchema(values.script, {
           baseScript: getBaseScript(context),
           rules,
           today,

@@ -80,6 +80,14 @@ export function hasScriptValues(values: ScriptValues): boolean {
   return hasText || values.isFirstSupplyPending;
 }
 
+/** Without a code, blank `repeatsLeft` would be saved as 0, which marks the script as exhausted. */
+export function areRepeatsMissing({
+  code,
+  repeatsLeft,
+}: Pick<ScriptValues, 'code' | 'repeatsLeft'>): boolean {
+  return repeatsLeft.trim() === '' && code.trim() === '';
+}
+
 /** Reads the Code field, into which the user may also paste a link or a whole message. */
 export function parseCodeField(text: string): ScriptLink {
   return (
@@ -126,21 +134,18 @@ function createCodeInput(findOtherScript: ScriptSchemaOptions['findOtherScript']
   });
 }
 
-export function createScriptSchema({
-  baseScript,
-  profileLocation,
-  rules,
-  today,
-  findOtherScript,
-}: ScriptSchemaOptions): z.ZodType<
-  Omit<ScriptDetails, 'prescriber'>,
-  Omit<ScriptValues, 'validityMonths' | 'saveMode'>
-> {
+export function createScriptSchema(
+  values: ScriptValues,
+  { baseScript, profileLocation, rules, today, findOtherScript }: ScriptSchemaOptions,
+): z.ZodType<Omit<ScriptDetails, 'prescriber'>, Omit<ScriptValues, 'validityMonths' | 'saveMode'>> {
   return z
     .object({
       code: createCodeInput(findOtherScript),
       quantity: allowBlank(createSupplyInput(positiveQuantityInput, rules)),
-      repeatsLeft: allowBlank(createIntegerInput(0, MAX_REPEATS)),
+      repeatsLeft: allowBlank(createIntegerInput(0, MAX_REPEATS)).refine(
+        () => !areRepeatsMissing(values),
+        t('repeatsRequired'),
+      ),
       isFirstSupplyPending: z.boolean(),
       scriptDate: allowBlank(createPastDateInput(today)),
       expiryDate: allowBlank(dateInput),

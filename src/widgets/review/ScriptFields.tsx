@@ -14,7 +14,7 @@ import { readScriptIdentity } from '../../features/review/readScriptIdentity';
 import { hasScript, type ReviewContext } from '../../features/review/reviewSchema';
 import { getBaseScript, getTypedCountingRules } from '../../features/review/reviewValues';
 import { changeFirstSupply } from '../../features/review/scriptEdits';
-import { getScriptLocation } from '../../features/review/scriptValues';
+import { areRepeatsMissing, getScriptLocation } from '../../features/review/scriptValues';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
 import { useScriptUpdate } from '../../features/review/useScriptUpdate';
 import { FormSwitch, FormTextField } from '../../shared/forms/FormField';
@@ -67,7 +67,7 @@ export function ScriptFields({ context }: ScriptFieldsProps) {
         optionsName={t('commonRepeatCounts')}
         label={t('repeatsLeft')}
         inputMode="numeric"
-        placeholder="0"
+        placeholder={areRepeatsMissing(script) ? undefined : '0'}
         status={useFieldStatus(imported, 'script.repeatsLeft', 'repeatsLeft')}
       />
       <FormSwitch
@@ -76,7 +76,7 @@ export function ScriptFields({ context }: ScriptFieldsProps) {
         title={t('isFirstSupplyPending')}
         onChange={isOn => updateScript(values => changeFirstSupply(values, isOn, context))}
       />
-      {hasScript({ isPrescription: true, script }, context) && (
+      {hasScript({ isPrescription: true, script }, context) && !areRepeatsMissing(script) && (
         <Banner
           tone={supplyCount > 0 ? 'accent' : 'warning'}
           icon={Repeat}

@@ -8,7 +8,7 @@ import { getDefaultLocation } from '../../domain/scripts/getDefaultLocation';
 import { readScriptIdentity } from '../../features/review/readScriptIdentity';
 import { hasScript, type ReviewContext } from '../../features/review/reviewSchema';
 import { getBaseScript } from '../../features/review/reviewValues';
-import { getScriptLocation } from '../../features/review/scriptValues';
+import { areRepeatsMissing, getScriptLocation } from '../../features/review/scriptValues';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
 import { joinDetails } from '../../shared/format/formatText';
 import { FormSwitch } from '../../shared/forms/FormField';
@@ -41,7 +41,11 @@ export function ScriptSection({ context }: ScriptSectionProps) {
     );
     return joinDetails(
       prescriber.trim(),
-      t('summary.repeats', { count: readScriptIdentity(script, baseScript, today).repeatsLeft }),
+      areRepeatsMissing(script)
+        ? t('summary.repeatsMissing')
+        : t('summary.repeats', {
+            count: readScriptIdentity(script, baseScript, today).repeatsLeft,
+          }),
       location !== 'phone' && t(`summary.locations.${location}`),
     );
   }
