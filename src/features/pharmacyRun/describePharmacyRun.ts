@@ -31,14 +31,17 @@ const SHARED_READINESS: readonly ScriptReadiness[] = [
   'newScriptNeeded',
 ];
 
-/** "2 to reorder · 1 owing" */
-export function formatItemCounts(items: readonly PharmacyRunItem[]): string {
-  const owingCount = items.filter(item => item.owing).length;
-  const reorderCount = items.length - owingCount;
+/** "2 to reorder · 1 owing · 1 for later", where the last counts the items deferred past `date`. */
+export function formatItemCounts(items: readonly PharmacyRunItem[], date: CalendarDate): string {
+  const currentItems = items.filter(item => (getDeferredDate(item) ?? date) <= date);
+  const deferredCount = items.length - currentItems.length;
+  const owingCount = currentItems.filter(item => item.owing).length;
+  const reorderCount = currentItems.length - owingCount;
   return (
     joinDetails(
       reorderCount > 0 && t('counts.reorder', { count: reorderCount }),
       owingCount > 0 && t('counts.owing', { count: owingCount }),
+      deferredCount > 0 && t('counts.deferred', { count: deferredCount }),
     ) || t('counts.none')
   );
 }

@@ -116,7 +116,7 @@ export const describePharmacyRun: ContentRule = ({ date, pharmacyRunItems }, bui
     title: getText('pharmacyRun.title'),
     value: isDue ? formatItemTotal(dueItems.length) : getText('pharmacyRun.none'),
     caption: isDue
-      ? formatItemCounts(dueItems)
+      ? formatItemCounts(dueItems, date)
       : getText('pharmacyRun.nextCaption', formatShortWidgetDate(nextItem.dueDate, date)),
     rows: buildRows(
       isDue ? dueItems : pharmacyRunItems,

@@ -40,7 +40,7 @@ export function PharmacyRunSummary({ dueItems }: PharmacyRunSummaryProps) {
         <AppText variant="title" color="onBrand">
           {formatVisitDate(dueItems, today)}
         </AppText>
-        <AppText color="onBrand">{formatItemCounts(dueItems)}</AppText>
+        <AppText color="onBrand">{formatItemCounts(dueItems, today)}</AppText>
       </View>
       {!isLargeText && <ShapeIcon icon={ShoppingBag} shape="flower" hue="blue" size={60} />}
     </View>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { formatItemCounts } from '../../features/pharmacyRun/describePharmacyRun';
 import { selectPharmacyRun } from '../../features/pharmacyRun/pharmacyRunSelectors';
 import { selectHasSeveralProfiles } from '../../features/profiles/profileSelectors';
+import { selectToday } from '../../features/session/sessionSelectors';
 import { joinDetails } from '../../shared/format/formatText';
 import { TaskRow } from '../../shared/ui/TaskRow';
 import { useAppSelector } from '../../store/hooks';
@@ -12,6 +13,7 @@ import { useAppSelector } from '../../store/hooks';
 export function PharmacyRunTask() {
   const { t } = useTranslation('pharmacyRun');
   const navigation = useNavigation();
+  const today = useAppSelector(selectToday);
   const { dueItems } = useAppSelector(selectPharmacyRun);
   const hasSeveralProfiles = useAppSelector(selectHasSeveralProfiles);
   return dueItems.length === 0 ? null : (
@@ -19,7 +21,7 @@ export function PharmacyRunTask() {
       tone="accent"
       icon={ShoppingBag}
       title={t('tileTitle')}
-      message={joinDetails(hasSeveralProfiles && t('everyone'), formatItemCounts(dueItems))}
+      message={joinDetails(hasSeveralProfiles && t('everyone'), formatItemCounts(dueItems, today))}
       onPress={() => navigation.navigate('PharmacyRun')}
     />
   );
