@@ -18,7 +18,7 @@ function describePlan(trip: Trip, options: SummaryOptions) {
   const items = planTrip([createSummary(options)], trip);
   return {
     status: describeTripStatus(items, trip, TODAY).title,
-    rows: describeTrip(items, TODAY).flatMap(({ title, rows }) =>
+    rows: describeTrip(items, trip, TODAY).flatMap(({ title, rows }) =>
       rows.map(row => `${title}: ${joinDetails(row.instruction, row.detail)}`),
     ),
   };
@@ -84,6 +84,13 @@ describe('describeTrip', () => {
     expect(describePlan(createTrip(10, 49), { extraRecords }).rows[0]).toMatch(
       /^Needs a new script first/,
     );
+  });
+
+  it.each<[string, SummaryOptions]>([
+    ['Collect while you’re away', { script: {} }],
+    ['Check now', {}],
+  ])('has the heading "%s" once the trip has started', (expectedTitle, options) => {
+    expect(describePlan(createTrip(-2, 40), options).rows[0]).toContain(`${expectedTitle}:`);
   });
 
   it('says when the script next allows a supply', () => {

@@ -68,11 +68,21 @@ function listRows(item: TripItem, today: CalendarDate): TripRow[] {
   ];
 }
 
+function formatSectionTitle(key: TripRow['sectionKey'], isAway: boolean): string {
+  return isAway && (key === 'collect' || key === 'unknown')
+    ? t(`awaySections.${key}`)
+    : t(`sections.${key}`);
+}
+
 /** The plan in words, for the screen and for sharing. Empty sections are left out. */
-export function describeTrip(items: readonly TripItem[], today: CalendarDate): TripSection[] {
+export function describeTrip(
+  items: readonly TripItem[],
+  { startDate }: TripDates,
+  today: CalendarDate,
+): TripSection[] {
   const rows = items.flatMap(item => listRows(item, today));
   return SECTION_ORDER.map(key => ({
-    title: t(`sections.${key}`),
+    title: formatSectionTitle(key, startDate < today),
     rows: rows.filter(row => row.sectionKey === key),
   })).filter(section => section.rows.length > 0);
 }

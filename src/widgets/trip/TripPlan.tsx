@@ -37,7 +37,7 @@ export function TripPlan({ trip }: TripPlanProps) {
     trip.profileIds.includes(id),
   );
   const items = useTripItems(trip);
-  const sections = describeTrip(items, today);
+  const sections = describeTrip(items, trip, today);
   const note = formatSpareDaysNote(trip);
 
   function sharePlan() {
