@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit/array';
+
 import { selectLinkDrafts, selectSavedCode } from './linkDraftSelectors';
 import { scriptLinksInput } from './scriptLinksInput';
 import { isSameScript, type LinkDraft, type ScriptLink } from '../../domain/importing/linkDraft';
@@ -5,39 +7,65 @@ import { planLinkDraftRemoval } from '../../domain/importing/planLinkDraftRemova
 import { planLinkDrafts } from '../../domain/importing/planLinkDrafts';
 import type { SavedCode } from '../../domain/medications/findSavedCode';
 import { putRecord } from '../../domain/records/recordChange';
+import { isUnusableStatus, type UnusableStatus } from '../../domain/scripts/codeCheck';
 import { formatMedicationName } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
 import { toastShown } from '../../store/toastSlice';
-import type { AppThunk } from '../../store/types';
+import type { AppThunk, RootState } from '../../store/types';
 import { logError } from '../errorLog/logError';
 import { selectActiveProfileId } from '../profiles/profileSelectors';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
+import { selectCodeCheck } from '../scripts/codeCheckSelectors';
 
-function describeSkippedCodes({ medication, state }: SavedCode, count: number): string {
-  return i18n.t('importing:drafts.skipped', {
-    count,
-    name: formatMedicationName(medication),
-    state: i18n.t(`scriptStates.${state}`).toLowerCase(),
-  });
+function describeSavedCodes(savedCodes: readonly SavedCode[]): string | undefined {
+  const [savedCode] = savedCodes;
+  return (
+    savedCode &&
+    i18n.t('importing:drafts.skipped', {
+      count: savedCodes.length,
+      name: formatMedicationName(savedCode.medication),
+      state: i18n.t(`scriptStates.${savedCode.state}`).toLowerCase(),
+    })
+  );
 }
 
-/** Saves a draft of each script that is not on a medication yet, and resolves with the drafts. */
+function selectUnusableStatus(state: RootState, { code }: ScriptLink): UnusableStatus | null {
+  const status = selectCodeCheck(state, code)?.status;
+  return isUnusableStatus(status) ? status : null;
+}
+
+function describeUnusableCodes(
+  statuses: readonly UnusableStatus[],
+  linkCount: number,
+): string | undefined {
+  const [status] = statuses;
+  if (!status) {
+    return undefined;
+  }
+  return linkCount === 1
+    ? i18n.t(`scripts:check.statuses.${status}`)
+    : i18n.t('importing:drafts.unusable', { count: statuses.length });
+}
+
+/** Saves a draft of each script whose code is neither saved nor unusable, and resolves with the drafts. */
 export function queueScriptLinks(
   scriptLinks: readonly ScriptLink[],
   profileId: string,
 ): AppThunk<Promise<LinkDraft[]>> {
   return async (dispatch, getState) => {
     const savedCodes = scriptLinks.map(({ code }) => selectSavedCode(getState(), code));
-    const newLinks = scriptLinks.filter((_, index) => savedCodes[index] === null);
+    const unsavedLinks = scriptLinks.filter((_, index) => savedCodes[index] === null);
+    const statuses = unsavedLinks.map(link => selectUnusableStatus(getState(), link));
+    const newLinks = unsavedLinks.filter((_, index) => statuses[index] === null);
     await dispatch(
       commitChanges('linkDraftsSaved', (state, context) =>
         planLinkDrafts(state.records, newLinks, { profileId }, context),
       ),
     );
-    const firstSavedCode = savedCodes.find(savedCode => savedCode !== null);
-    if (firstSavedCode) {
-      const skippedCount = scriptLinks.length - newLinks.length;
-      dispatch(toastShown({ message: describeSkippedCodes(firstSavedCode, skippedCount) }));
+    const unusableMessage = describeUnusableCodes(compact(statuses), scriptLinks.length);
+    const message = compact([describeSavedCodes(compact(savedCodes)), unusableMessage]).join(' ');
+    if (message) {
+      dispatch(toastShown({ message, isError: unusableMessage !== undefined }));
     }
     return selectLinkDrafts(getState()).filter(draft =>
       newLinks.some(link => isSameScript(draft, link)),

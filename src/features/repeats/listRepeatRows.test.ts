@@ -78,11 +78,11 @@ describe('a matched script', () => {
   });
 
   it('cannot be selected once its code is unusable', async () => {
+    const items = await queueItems(device, [{ answers: { isSelected: true } }]);
+
     await device.dispatch(recordCodeCheck(getItemCode(0), 'cancelled'));
 
-    expect(await buildRows({ answers: { isSelected: true } })).toMatchObject([
-      { kind: 'unusable' },
-    ]);
+    expect(listRows(device, items)).toMatchObject([{ kind: 'unusable' }]);
   });
 
   it('is skipped once another route has saved its code', async () => {
