@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { fillField, openPreview, pressButton } from './preview';
 import type { ScenarioName } from '../dev/scenarios/loadScenario';
 
-export async function openCard(
+export async function openMedicationDetail(
   page: Page,
   scenario: ScenarioName,
   name: string,

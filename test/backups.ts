@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import type { TestDevice } from './createTestDevice';
 import { parseBackup } from '../src/domain/backup/parseBackup';
 import type { PersonAnswer } from '../src/domain/household/peopleQuestions';
-import { exportAll } from '../src/features/data/exportAll';
-import { restoreBackup } from '../src/features/data/restoreThunks';
+import { exportAll } from '../src/features/backup/exportAll';
+import { restoreBackup } from '../src/features/restore/restoreThunks';
 import { Database } from '../src/storage/Database';
 
 /** An export in format version 1. Every later version of the app must restore it unedited. */

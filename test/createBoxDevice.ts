@@ -1,6 +1,6 @@
 import { getNextStep } from './boxFactories';
 import { createTestDevice } from './createTestDevice';
-import { fillSampleBox, type SessionAnswers, setUpSampleBox } from '../dev/samples/boxThunks';
+import { fillSampleBox, type FillSessionAnswers, setUpSampleBox } from '../dev/samples/boxThunks';
 import { createMedicationDraft, type MedicationOptions } from '../dev/samples/drafts';
 import { addSampleMedication } from '../dev/samples/sampleThunks';
 import type { BoxLayout } from '../src/domain/box/box';
@@ -27,7 +27,7 @@ export async function createBoxDevice(
     ...device,
     medicationId,
     getModel,
-    fillBox: (answers?: SessionAnswers) => dispatch(fillSampleBox(answers)),
+    fillBox: (answers?: FillSessionAnswers) => dispatch(fillSampleBox(answers)),
     confirmNextStep: () =>
       dispatch(confirmFillStep(chooseFill(getModel()), getNextStep(getModel()))),
     changeDoses: (doses: Dose[]) =>

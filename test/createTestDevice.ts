@@ -6,8 +6,8 @@ import { setToday } from '../dev/samples/sampleThunks';
 import { createStore } from '../src/app/createStore';
 import type { CalendarDate } from '../src/domain/calendar/calendarDate';
 import { requireSummary } from '../src/features/medications/medicationSelectors';
-import { openDatabase } from '../src/features/session/openDatabase';
-import { selectDatabaseStatus } from '../src/features/session/sessionSelectors';
+import { openDatabase } from '../src/features/runtime/openDatabase';
+import { selectDatabaseStatus } from '../src/features/runtime/runtimeSelectors';
 import type { Unsubscribe } from '../src/services/Unsubscribe';
 
 const sqlJsPromise = initSqlJs();

@@ -167,7 +167,7 @@ export type SummaryOptions = MedicationOptions & {
   date?: CalendarDate;
 };
 
-/** Summarizes a card entered on `TODAY`: by default 30 tablets at 1 each morning, with no script. */
+/** Summarizes a medication entered on `TODAY`: by default 30 tablets at 1 each morning, with no script. */
 export function createSummary({
   id = MEDICATION_ID,
   extraRecords = {},

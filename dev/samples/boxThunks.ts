@@ -8,7 +8,7 @@ import { saveBox } from '../../src/features/box/boxThunks';
 import { completeFill, confirmFillStep } from '../../src/features/box/fillThunks';
 import { selectActiveProfileId } from '../../src/features/profiles/profileSelectors';
 import type { CommitThunk } from '../../src/features/records/commitChanges';
-import { selectToday } from '../../src/features/session/sessionSelectors';
+import { selectToday } from '../../src/features/runtime/runtimeSelectors';
 import type { AppThunk } from '../../src/store/types';
 
 /** Saves the active profile's box: by default 7 days and four slots, starting today. */
@@ -25,10 +25,10 @@ export function setUpSampleBox(options: Partial<BoxLayout> = {}): CommitThunk {
     );
 }
 
-export type SessionAnswers = { takenSlots?: Slot[]; shouldMoveForward?: boolean };
+export type FillSessionAnswers = { takenSlots?: Slot[]; shouldMoveForward?: boolean };
 
 /** Confirms every remaining step that Guided Fill would show for the active profile. */
-export function fillSampleBox({ takenSlots, ...fields }: SessionAnswers = {}): AppThunk {
+export function fillSampleBox({ takenSlots, ...fields }: FillSessionAnswers = {}): AppThunk {
   return async (dispatch, getState) => {
     const model = requireBoxModel(getState(), selectActiveProfileId(getState()));
     const fill = editSession(chooseFill(model), {

@@ -2,7 +2,7 @@ import { createSampleCode } from './createSampleCode';
 
 export type SampleScript = { code: string; description: string; repeatsLeft: number };
 
-/** `atorvastatinRepeat` is the next repeat of a card in the `freeLimit` scenario. */
+/** `atorvastatinRepeat` is the next repeat of a medication in the `freeLimit` scenario. */
 export const SAMPLE_SCRIPTS = {
   atorvastatinRepeat: {
     code: createSampleCode(911),

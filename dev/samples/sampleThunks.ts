@@ -18,8 +18,8 @@ import { saveMedication } from '../../src/features/medications/medicationThunks'
 import { selectActiveProfileId } from '../../src/features/profiles/profileSelectors';
 import { addProfile } from '../../src/features/profiles/profileThunks';
 import type { CommitThunk } from '../../src/features/records/commitChanges';
-import { selectToday } from '../../src/features/session/sessionSelectors';
-import { refreshToday } from '../../src/features/session/watchLifecycle';
+import { selectToday } from '../../src/features/runtime/runtimeSelectors';
+import { refreshToday } from '../../src/features/runtime/watchLifecycle';
 import { updateDeviceSettings } from '../../src/features/settings/settingsThunks';
 import { recordPickup, recountStock } from '../../src/features/stock/stockThunks';
 import { createId } from '../../src/storage/createId';
@@ -42,7 +42,7 @@ export function addSampleMedication(options: MedicationOptions = {}): AppThunk<P
   };
 }
 
-/** Adds a script to an existing card and changes nothing else. */
+/** Adds a script to an existing medication and changes nothing else. */
 export function addSampleScript(
   medicationId: string,
   overrides: Partial<ScriptDetails>,

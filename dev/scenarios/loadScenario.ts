@@ -9,7 +9,7 @@ import { seedShortages } from './seedShortages';
 import { seedTrips } from './seedTrips';
 import { createStore } from '../../src/app/createStore';
 import { getLocalDate } from '../../src/domain/calendar/calendarDate';
-import { openDatabase } from '../../src/features/session/openDatabase';
+import { openDatabase } from '../../src/features/runtime/openDatabase';
 import { updateDeviceSettings } from '../../src/features/settings/settingsThunks';
 import type { FakeServices } from '../createFakeServices';
 

@@ -1,7 +1,7 @@
 import { pickBackupFile } from '../backupFiles';
 import { expectText, fillField, openPreview, openTab, pressButton, test } from '../preview';
 
-test('an exported backup restores the medicines after Delete all', async ({ page }) => {
+test('an exported backup restores the medications after Delete all', async ({ page }) => {
   await openPreview(page, { scenario: 'freeLimit' });
   await openTab(page, 'Settings');
   await pressButton(page, /^Export all/);

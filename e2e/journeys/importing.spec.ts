@@ -2,7 +2,9 @@ import { SAMPLE_TEXTS } from '../../dev/samples/sampleLinks';
 import { PAPER_REPEAT_CODE } from '../../dev/samples/sampleScans';
 import { expectText, fillField, openPreview, openTab, pressButton, test } from '../preview';
 
-test('a link pasted offline survives a restart and then updates its card', async ({ page }) => {
+test('a link pasted offline survives a restart and then updates its medication', async ({
+  page,
+}) => {
   await openPreview(page, { scenario: 'freeLimit', 'connectivity.isConnected': 'false' });
   await pressButton(page, 'Add medicine');
   await pressButton(page, /^Paste an eScript link/);
@@ -19,7 +21,7 @@ test('a link pasted offline survives a restart and then updates its card', async
   await expectText(page, 'Superseded');
 });
 
-test('a scanned repeat becomes a card with its code', async ({ page }) => {
+test('a scanned repeat becomes a medication with its code', async ({ page }) => {
   await openPreview(page, { scenario: 'empty' });
   await pressButton(page, /^Scan a paper repeat/);
   await pressButton(page, 'Continue');

@@ -7,16 +7,18 @@ import { fillField, openPreview, pressButton, test } from '../preview';
 
 const CODE = '2TEST0BCDFGHJKMNP2';
 
-test('a saved medicine counts down across a reload ten days later', async ({ page }) => {
-  const card = page.getByRole('button', { name: /^Metformin/ });
+test('a saved medication counts down across a reload ten days later', async ({ page }) => {
+  const medicationRow = page.getByRole('button', { name: /^Metformin/ });
   await openBlankReview(page);
   await fillTypicalMedication(page);
   await pressButton(page, 'Save');
-  await expect(card).toHaveAccessibleName(/ 18 days left, Runs out 28 Jan, Reorder 21 Jan/);
+  await expect(medicationRow).toHaveAccessibleName(
+    / 18 days left, Runs out 28 Jan, Reorder 21 Jan/,
+  );
 
   await openPreview(page, { today: '2027-01-20' });
 
-  await expect(card).toHaveAccessibleName(/ 8 days left, Runs out 28 Jan, Reorder 21 Jan/);
+  await expect(medicationRow).toHaveAccessibleName(/ 8 days left, Runs out 28 Jan, Reorder 21 Jan/);
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {

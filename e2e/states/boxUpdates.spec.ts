@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { openBoxTab } from '../boxSteps';
 import { defineState } from '../defineState';
-import { chooseOption, openCard } from '../medicationSteps';
+import { chooseOption, openMedicationDetail } from '../medicationSteps';
 import { expectText, fillField, openTab, pressButton } from '../preview';
 
 async function openUpdate(page: Page): Promise<void> {
@@ -18,7 +18,7 @@ async function submitStrength(page: Page): Promise<void> {
 }
 
 async function editStrength(page: Page): Promise<void> {
-  await openCard(page, 'boxDoseRaised', 'Perindopril');
+  await openMedicationDetail(page, 'boxDoseRaised', 'Perindopril');
   await submitStrength(page);
 }
 
@@ -35,7 +35,7 @@ async function saveNewStrength(page: Page): Promise<void> {
 }
 
 defineState('box-update-card', async page => {
-  await openCard(page, 'boxDoseRaised', 'Perindopril');
+  await openMedicationDetail(page, 'boxDoseRaised', 'Perindopril');
   await expectText(page, /^The box is missing some tablets, and/);
 });
 
@@ -76,7 +76,7 @@ defineState('strength-count', async page => {
 });
 
 defineState('strength-supplies', async page => {
-  await openCard(page, 'boxShortfall', 'Atorvastatin');
+  await openMedicationDetail(page, 'boxShortfall', 'Atorvastatin');
   await pressButton(page, 'More actions');
   await pressButton(page, 'Add owing');
   await fillField(page, 'The pharmacy owes you', '20');

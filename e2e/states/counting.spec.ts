@@ -5,7 +5,7 @@ import {
   chooseOption,
   fillTypicalMedication,
   openBlankReview,
-  openCard,
+  openMedicationDetail,
   scrollToHeading,
 } from '../medicationSteps';
 import { expectText, fillField, openPreview, openTab, pressButton } from '../preview';
@@ -40,7 +40,7 @@ defineState('count-in-review', async page => {
 });
 
 defineState('count-use-by', async page => {
-  await openCard(page, 'subscribedCarer', 'Insulin');
+  await openMedicationDetail(page, 'subscribedCarer', 'Insulin');
   await pressButton(page, /^In stock/);
   await fillField(page, 'Use by', '05/27');
 });
@@ -65,7 +65,7 @@ defineState('pickup-at-zero-counter', async page => {
 });
 
 defineState('pickup-recent-in-containers', async page => {
-  await openCard(page, 'subscribedCarer', 'Budesonide');
+  await openMedicationDetail(page, 'subscribedCarer', 'Budesonide');
   await pressButton(page, 'Record pickup');
   await pressButton(page, 'Save pickup');
   await pressButton(page, 'Dismiss');
@@ -75,7 +75,7 @@ defineState('pickup-recent-in-containers', async page => {
 });
 
 defineState('pickup-moved-before-count', async page => {
-  await openCard(page, 'freeLimit', 'Metformin');
+  await openMedicationDetail(page, 'freeLimit', 'Metformin');
   await openTab(page, 'History');
   await pressButton(page, /^Picked up/);
   await fillField(page, 'Date', '28/12/2026');

@@ -1,11 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { defineState } from '../defineState';
-import { chooseOption, openBlankReview, openCard, chooseFrequency } from '../medicationSteps';
+import {
+  chooseOption,
+  openBlankReview,
+  openMedicationDetail,
+  chooseFrequency,
+} from '../medicationSteps';
 import { expectText, openPreview, openTab, pressButton, fillField } from '../preview';
 
 async function openDose(page: Page) {
-  await openCard(page, 'freeLimit', 'Metformin');
+  await openMedicationDetail(page, 'freeLimit', 'Metformin');
   await pressButton(page, /^Dose/);
 }
 
@@ -52,7 +57,7 @@ defineState('dose-cycle-errors', async page => {
 });
 
 defineState('dose-months', async page => {
-  await openCard(page, 'freeLimit', 'Atorvastatin');
+  await openMedicationDetail(page, 'freeLimit', 'Atorvastatin');
   await pressButton(page, /^Dose/);
   await chooseFrequency(page, 'Every few months');
   await fillField(page, 'Every', '1');
@@ -71,7 +76,7 @@ defineState('dose-past-due', async page => {
 });
 
 defineState('dose-as-needed', async page => {
-  await openCard(page, 'subscribedCarer', 'Saline');
+  await openMedicationDetail(page, 'subscribedCarer', 'Saline');
   await pressButton(page, /^Dose/);
 });
 

@@ -42,7 +42,7 @@ defineState('damage-checklist', async page => {
   await expectText(page, 'What to check');
 });
 
-defineState('damage-card', async page => {
+defineState('damage-medication', async page => {
   await relaunchWithDamage(page, ['schedules']);
   await pressButton(page, /^Atorvastatin/);
   await expectText(page, 'Check this medicine');

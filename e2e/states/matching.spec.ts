@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { ScenarioName } from '../../dev/scenarios/loadScenario';
 import { defineState } from '../defineState';
-import { chooseOption, openCard, scrollToHeading } from '../medicationSteps';
+import { chooseOption, openMedicationDetail, scrollToHeading } from '../medicationSteps';
 import { expectText, fillField, openPreview, openTab, pressButton } from '../preview';
 
 async function pasteRepeat(page: Page, description: string): Promise<void> {
@@ -31,7 +31,7 @@ defineState('match-likely', async page => {
 });
 
 defineState('match-names-differ', async page => {
-  await openCard(page, 'freeLimit', 'Atorvastatin');
+  await openMedicationDetail(page, 'freeLimit', 'Atorvastatin');
   await openTab(page, 'Scripts');
   await pressButton(page, 'Add a script');
   await pasteRepeat(page, 'atenolol 50 mg tablet, 30');

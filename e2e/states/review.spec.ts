@@ -6,7 +6,7 @@ import {
   chooseOption,
   fillTypicalMedication,
   openBlankReview,
-  openCard,
+  openMedicationDetail,
   scrollToHeading,
 } from '../medicationSteps';
 import { expectText, fillField, openPreview, openTab, pressButton } from '../preview';
@@ -65,13 +65,13 @@ defineState('review-repeat-match', async page => {
 });
 
 defineState('review-script', async page => {
-  await openCard(page, 'freeLimit', 'Atorvastatin');
+  await openMedicationDetail(page, 'freeLimit', 'Atorvastatin');
   await openTab(page, 'Scripts');
   await pressButton(page, 'Edit script');
 });
 
 defineState('review-pickup-offer', async page => {
-  await openCard(page, 'freeLimit', 'Atorvastatin');
+  await openMedicationDetail(page, 'freeLimit', 'Atorvastatin');
   await openTab(page, 'Scripts');
   await pressButton(page, 'Add a script');
   await pressButton(page, /^Type it in/);

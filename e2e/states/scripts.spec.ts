@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { SAMPLE_TEXTS } from '../../dev/samples/sampleLinks';
 import { defineState } from '../defineState';
-import { openCard } from '../medicationSteps';
+import { openMedicationDetail } from '../medicationSteps';
 import { expectText, fillField, openTab, pressButton } from '../preview';
 
 const CHECK_STATES = [
@@ -22,7 +22,7 @@ function scrollToText(page: Page, text: string | RegExp): Promise<void> {
 }
 
 async function openScriptForm(page: Page, parameters: Record<string, string> = {}) {
-  await openCard(page, 'freeLimit', 'Atorvastatin', parameters);
+  await openMedicationDetail(page, 'freeLimit', 'Atorvastatin', parameters);
   await openTab(page, 'Scripts');
   await pressButton(page, 'Add a script');
   await pressButton(page, /^Type it in/);
@@ -30,7 +30,7 @@ async function openScriptForm(page: Page, parameters: Record<string, string> = {
 
 for (const [state, parameters, expectedText] of CHECK_STATES) {
   defineState(`script-check-${state}`, async page => {
-    await openCard(page, 'freeLimit', 'Atorvastatin', parameters);
+    await openMedicationDetail(page, 'freeLimit', 'Atorvastatin', parameters);
     await pressButton(page, 'Show code');
     await pressButton(page, 'Check with eRx');
     await scrollToText(page, expectedText);
@@ -38,21 +38,21 @@ for (const [state, parameters, expectedText] of CHECK_STATES) {
 }
 
 defineState('script-invalid', async page => {
-  await openCard(page, 'freeLimit', 'Atorvastatin', { 'scriptPages.page': 'ceased' });
+  await openMedicationDetail(page, 'freeLimit', 'Atorvastatin', { 'scriptPages.page': 'ceased' });
   await openTab(page, 'Scripts');
   await pressButton(page, 'Check with eRx');
   await expectText(page, 'No longer valid');
 });
 
 defineState('script-actions', async page => {
-  await openCard(page, 'freeLimit', 'Metformin');
+  await openMedicationDetail(page, 'freeLimit', 'Metformin');
   await openTab(page, 'Scripts');
   await pressButton(page, 'Move or delete');
   await expectText(page, 'Delete script');
 });
 
 defineState('script-move', async page => {
-  await openCard(page, 'subscribedCarer', 'Atorvastatin');
+  await openMedicationDetail(page, 'subscribedCarer', 'Atorvastatin');
   await openTab(page, 'Scripts');
   await pressButton(page, 'Move or delete');
   await pressButton(page, /^Move to another medicine/);
@@ -60,7 +60,7 @@ defineState('script-move', async page => {
 });
 
 defineState('script-move-pickups', async page => {
-  await openCard(page, 'freeLimit', 'Atorvastatin');
+  await openMedicationDetail(page, 'freeLimit', 'Atorvastatin');
   await pressButton(page, 'Record pickup');
   await pressButton(page, 'Save pickup');
   await pressButton(page, 'Dismiss');

@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { defineState } from '../defineState';
-import { chooseOption, openCard, scrollToHeading } from '../medicationSteps';
+import { chooseOption, openMedicationDetail, scrollToHeading } from '../medicationSteps';
 import { expectText, fillField, openPreview, openTab, pressButton } from '../preview';
 
 async function openDoseQuestion(page: Page): Promise<void> {
-  await openCard(page, 'shortages', 'Denosumab');
+  await openMedicationDetail(page, 'shortages', 'Denosumab');
   await pressButton(page, 'Confirm this dose');
   await expectText(page, 'When was it, or will it be, taken?');
 }
@@ -21,17 +21,17 @@ defineState('shortage-home-missed-dose', async page => {
 });
 
 defineState('shortage-dose-overdue', async page => {
-  await openCard(page, 'shortages', 'Adalimumab');
+  await openMedicationDetail(page, 'shortages', 'Adalimumab');
   await expectText(page, 'By our count, there wasn’t enough');
 });
 
 defineState('shortage-ran-out', async page => {
-  await openCard(page, 'shortages', 'Perindopril');
+  await openMedicationDetail(page, 'shortages', 'Perindopril');
   await expectText(page, 'If you have collected more since');
 });
 
 defineState('shortage-use-by', async page => {
-  await openCard(page, 'shortages', 'Adrenaline');
+  await openMedicationDetail(page, 'shortages', 'Adrenaline');
   await expectText(page, 'Use by Sun 31 Jan');
 });
 

@@ -1,5 +1,5 @@
 import { defineState } from '../defineState';
-import { openCard } from '../medicationSteps';
+import { openMedicationDetail } from '../medicationSteps';
 import { fillField, pressButton } from '../preview';
 
 const CODE_STATES = {
@@ -11,7 +11,7 @@ const CODE_STATES = {
 
 for (const [state, name] of Object.entries(CODE_STATES)) {
   defineState(`code-${state}`, async page => {
-    await openCard(page, 'subscribedCarer', name);
+    await openMedicationDetail(page, 'subscribedCarer', name);
     await pressButton(page, 'Show code');
   });
 }
@@ -24,13 +24,13 @@ const LOCATION_STATES = {
 
 for (const [state, name] of Object.entries(LOCATION_STATES)) {
   defineState(`code-location-${state}`, async page => {
-    await openCard(page, 'scriptLocations', name);
+    await openMedicationDetail(page, 'scriptLocations', name);
     await pressButton(page, 'Show code');
   });
 }
 
 defineState('code-expired', async page => {
-  await openCard(page, 'freeLimit', 'Atorvastatin');
+  await openMedicationDetail(page, 'freeLimit', 'Atorvastatin');
   await page.evaluate(() => {
     const { clock, lifecycle } = window.preview.services;
     clock.setNow(new Date('2027-08-05T09:00'));
@@ -40,17 +40,17 @@ defineState('code-expired', async page => {
 });
 
 defineState('pickup-with-owing', async page => {
-  await openCard(page, 'freeLimit', 'Atorvastatin');
+  await openMedicationDetail(page, 'freeLimit', 'Atorvastatin');
   await pressButton(page, 'Record pickup');
   await fillField(page, 'Still owed', '10');
 });
 
 defineState('pickup-last-repeat', async page => {
-  await openCard(page, 'subscribedCarer', 'Latanoprost');
+  await openMedicationDetail(page, 'subscribedCarer', 'Latanoprost');
   await pressButton(page, 'Record pickup');
 });
 
 defineState('pickup-no-script', async page => {
-  await openCard(page, 'subscribedCarer', 'Perindopril');
+  await openMedicationDetail(page, 'subscribedCarer', 'Perindopril');
   await pressButton(page, 'Record pickup');
 });

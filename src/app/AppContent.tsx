@@ -5,7 +5,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { LockGate } from './LockGate';
 import { RootNavigator } from './RootNavigator';
 import { logError } from '../features/errorLog/logError';
-import { selectToday } from '../features/session/sessionSelectors';
+import { selectToday } from '../features/runtime/runtimeSelectors';
 import type { Theme } from '../shared/theme/themes';
 import { useTheme } from '../shared/theme/useTheme';
 import { OverlayHost, OverlayProvider } from '../shared/ui/Overlay';

@@ -1,19 +1,19 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { TabNavigator } from './TabNavigator';
-import { selectDatabaseStatus } from '../features/session/sessionSelectors';
+import { selectDatabaseStatus } from '../features/runtime/runtimeSelectors';
 import { PaywallScreen } from '../screens/billing/PaywallScreen';
 import { TermsScreen } from '../screens/billing/TermsScreen';
 import { BoxReadinessScreen } from '../screens/box/BoxReadinessScreen';
 import { BoxSetupScreen } from '../screens/box/BoxSetupScreen';
 import { GuidedFillScreen } from '../screens/box/GuidedFillScreen';
-import { CardDetailScreen } from '../screens/cardDetail/CardDetailScreen';
 import { DoseScreen } from '../screens/doses/DoseScreen';
 import { ArchiveScreen } from '../screens/home/ArchiveScreen';
 import { AddScreen } from '../screens/importing/AddScreen';
 import { LinkScreen } from '../screens/importing/LinkScreen';
 import { NewRepeatsScreen } from '../screens/importing/NewRepeatsScreen';
 import { ScanScreen } from '../screens/importing/ScanScreen';
+import { MedicationDetailScreen } from '../screens/medicationDetail/MedicationDetailScreen';
 import { MedicationListScreen } from '../screens/medicationList/MedicationListScreen';
 import { PersonDetailsScreen } from '../screens/medicationList/PersonDetailsScreen';
 import { PauseReviewScreen } from '../screens/pauses/PauseReviewScreen';
@@ -55,7 +55,7 @@ export function RootNavigator() {
           <Stack.Screen name="Scan" component={ScanScreen} />
           <Stack.Screen name="NewRepeats" component={NewRepeatsScreen} />
           <Stack.Screen name="Review" component={ReviewScreen} />
-          <Stack.Screen name="CardDetail" component={CardDetailScreen} />
+          <Stack.Screen name="MedicationDetail" component={MedicationDetailScreen} />
           <Stack.Screen name="Dose" component={DoseScreen} />
           <Stack.Screen name="ShowCode" component={ShowCodeScreen} />
           <Stack.Screen name="RecordPickup" component={RecordPickupScreen} />

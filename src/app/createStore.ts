@@ -1,13 +1,13 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { startBillingListeners } from '../features/billing/startBillingListeners';
-import { startDataListeners } from '../features/data/startDataListeners';
 import { startFutureEntryListener } from '../features/futureEntries/startFutureEntryListener';
 import { startLockListeners } from '../features/lock/startLockListeners';
 import { startDoseQuestionListener } from '../features/missedDoses/startDoseQuestionListener';
 import { startReminderListeners } from '../features/reminders/startReminderListeners';
-import { openDatabase } from '../features/session/openDatabase';
-import { watchLifecycle } from '../features/session/watchLifecycle';
+import { openDatabase } from '../features/runtime/openDatabase';
+import { watchLifecycle } from '../features/runtime/watchLifecycle';
+import { startSharingListeners } from '../features/sharing/startSharingListeners';
 import { startSyncListeners } from '../features/sync/startSyncListeners';
 import { startSystemWidgetListeners } from '../features/systemWidgets/startSystemWidgetListeners';
 import type { Services } from '../services/Services';
@@ -38,7 +38,7 @@ export function createStore(services: Services) {
   /** Starts the background work and opens the database. The result stops the background work. */
   function startApp(): Unsubscribe {
     startBillingListeners(listeners.startListening);
-    startDataListeners(listeners.startListening);
+    startSharingListeners(listeners.startListening);
     startFutureEntryListener(listeners.startListening);
     startDoseQuestionListener(listeners.startListening);
     startLockListeners(listeners.startListening);

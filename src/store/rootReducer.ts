@@ -4,7 +4,7 @@ import { doseQuestionsSlice } from './doseQuestionsSlice';
 import { lockSlice } from './lockSlice';
 import { recordsSlice } from './recordsSlice';
 import { remindersSlice } from './remindersSlice';
-import { sessionSlice } from './sessionSlice';
+import { runtimeSlice } from './runtimeSlice';
 import { syncSlice } from './syncSlice';
 import { toastSlice } from './toastSlice';
 
@@ -13,7 +13,7 @@ export const rootReducer = combineSlices(
   lockSlice,
   recordsSlice,
   remindersSlice,
-  sessionSlice,
+  runtimeSlice,
   syncSlice,
   toastSlice,
 );

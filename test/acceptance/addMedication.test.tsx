@@ -19,7 +19,7 @@ async function chooseDosageForm(name: string) {
   await pressControl('radio', name);
 }
 
-async function expectSavedCard(name: RegExp) {
+async function expectSavedMedication(name: RegExp) {
   await pressButton('Save');
   expect(await screen.findByRole('button', { name: /^Metformin/ })).toHaveAccessibleName(name);
 }
@@ -39,7 +39,7 @@ describe('adding a medication by hand', () => {
   it('shows 18 days left, the run-out and the reorder date for 28 tablets at ½ + 1', async () => {
     await fillTypicalValues();
 
-    await expectSavedCard(/ 18 days left, Runs out 29 Jan, Reorder 22 Jan/);
+    await expectSavedMedication(/ 18 days left, Runs out 29 Jan, Reorder 22 Jan/);
   });
 
   it('shows the forecast before saving', async () => {
@@ -55,7 +55,7 @@ describe('adding a medication by hand', () => {
     await fillField('Unopened', '1');
     await fillField('Left in the open one', '40');
 
-    await expectSavedCard(/ 40 days left/);
+    await expectSavedMedication(/ 40 days left/);
   });
 
   it('marks the forecast of drops as approximate', async () => {
@@ -64,7 +64,7 @@ describe('adding a medication by hand', () => {
     await fillField('Each bottle holds', '50');
     await fillField('Unopened', '1');
 
-    await expectSavedCard(/about 50 days left/);
+    await expectSavedMedication(/about 50 days left/);
   });
 
   it('saves different doses on different weekdays', async () => {
@@ -76,7 +76,7 @@ describe('adding a medication by hand', () => {
     fireEvent.changeText(screen.getAllByLabelText('Evening')[1]!, '1');
     await fillField('Current stock', '6');
 
-    await expectSavedCard(
+    await expectSavedMedication(
       / 14 days left.*2 tablets on Monday evenings; 1 tablet on Thursday evenings/,
     );
   });
@@ -88,14 +88,14 @@ describe('adding a medication by hand', () => {
     await fillField('Morning', '2');
     await fillField('Current stock', '80');
 
-    await expectSavedCard(/ 120 days left/);
+    await expectSavedMedication(/ 120 days left/);
   });
 
   it('shows no forecast for an as-needed medication', async () => {
     await chooseFrequency('As needed');
     await fillField('Current stock', '20');
 
-    await expectSavedCard(/^Metformin, 20 tablets left, No script added, As needed$/);
+    await expectSavedMedication(/^Metformin, 20 tablets left, No script added, As needed$/);
   });
 
   it('saves a taper with its last day', async () => {
@@ -112,7 +112,7 @@ describe('adding a medication by hand', () => {
     }
     await fillField('Last day', '30/1/27');
 
-    await expectSavedCard(/Enough to finish, 10 spare/);
+    await expectSavedMedication(/Enough to finish, 10 spare/);
   });
 
   it('keeps the later dose change when an earlier one is removed', async () => {
@@ -125,7 +125,7 @@ describe('adding a medication by hand', () => {
 
     await pressButton('Remove dose change 1');
 
-    await expectSavedCard(/ 23 days left/);
+    await expectSavedMedication(/ 23 days left/);
   });
 
   it('saves once after a double tap', async () => {

@@ -168,7 +168,7 @@ describe('Guided Fill', () => {
   it.each([
     ['', 'Skip recount', '23 in packs + 7 in the box'],
     ['20 1/2', 'Save counts', '20½ in packs + 7 in the box'],
-  ])('updates the card after a recount of "%s"', async (countText, buttonName, expected) => {
+  ])('updates the medication after a recount of "%s"', async (countText, buttonName, expected) => {
     await startFill((await createBoxDevice()).services);
     await confirmStep();
 

@@ -10,7 +10,7 @@ import { formatDateInput } from '../../src/shared/format/formatDate';
 import { createBoxDevice } from '../createBoxDevice';
 import { createTestDevice, createTestServices } from '../createTestDevice';
 import { getDay } from '../dates';
-import { launchWithCard } from '../launchWithCard';
+import { launchMedicationDetail } from '../launchMedicationDetail';
 import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
 
 const doses = createDoses({ morning: 0.5, evening: 1 });
@@ -22,7 +22,7 @@ async function loadSummary(services: FakeServices, name = 'Metformin'): Promise<
 
 describe('the count form of a medication', () => {
   it('has an unticked chip for each of today’s doses', async () => {
-    await launchWithCard({ doses });
+    await launchMedicationDetail({ doses });
 
     await pressButton(/^In stock/);
 
@@ -30,7 +30,7 @@ describe('the count form of a medication', () => {
   });
 
   it('stores the taken slots and the use-by date', async () => {
-    const services = await launchWithCard({ doses });
+    const services = await launchMedicationDetail({ doses });
     await pressButton(/^In stock/);
     await pressControl('checkbox', 'Morning');
     await fillField('Use by', '05/27');
@@ -44,7 +44,7 @@ describe('the count form of a medication', () => {
   });
 
   it('says that a count past its discard date leaves no stock', async () => {
-    await launchWithCard({
+    await launchMedicationDetail({
       form: 'drops',
       unit: 'drop',
       usesPerUnit: toQuantity(50),
@@ -107,7 +107,7 @@ describe('the count in Review', () => {
 
 describe('the quantity per supply in Review', () => {
   it('converts 25 pens to 7,500 units', async () => {
-    const services = await launchWithCard({
+    const services = await launchMedicationDetail({
       form: 'pen',
       unit: 'unit',
       usesPerUnit: toQuantity(300),

@@ -4,7 +4,7 @@ import { PRIMARY_PROFILE_ID } from '../../src/domain/profiles/profile';
 import { savePause } from '../../src/features/pauses/pauseThunks';
 import { chooseFrequency } from '../chooseFrequency';
 import { getDay, TODAY } from '../dates';
-import { launchWithCard } from '../launchWithCard';
+import { launchMedicationDetail } from '../launchMedicationDetail';
 import { fillField, pressButton, pressControl } from '../renderApp';
 
 async function expectHomeSummary(name: RegExp) {
@@ -14,7 +14,7 @@ async function expectHomeSummary(name: RegExp) {
 
 describe('the Dose screen, with 20 of 30 tablets left after ten days', () => {
   beforeEach(async () => {
-    await launchWithCard({}, device => device.setDate(getDay(10)));
+    await launchMedicationDetail({}, device => device.setDate(getDay(10)));
     await pressButton(/^Dose/);
   });
 
@@ -74,7 +74,7 @@ describe('the Dose screen, with 20 of 30 tablets left after ten days', () => {
 
 describe('an edit of a medication', () => {
   it('is undone as a whole', async () => {
-    await launchWithCard({});
+    await launchMedicationDetail({});
     await pressButton('More actions');
     await pressButton('Edit medicine');
     await fillField('Name', 'Diabex');
@@ -89,7 +89,7 @@ describe('an edit of a medication', () => {
 
 describe('a finished course', () => {
   beforeEach(() =>
-    launchWithCard({ stockUnits: 5, endDate: getDay(4), script: {} }, device =>
+    launchMedicationDetail({ stockUnits: 5, endDate: getDay(4), script: {} }, device =>
       device.setDate(getDay(10)),
     ),
   );
@@ -116,7 +116,7 @@ describe('a finished course', () => {
 
 describe('a medication added during a pause', () => {
   it('previews the forecast that includes the pause', async () => {
-    await launchWithCard({}, device =>
+    await launchMedicationDetail({}, device =>
       device.dispatch(
         savePause({
           profileId: PRIMARY_PROFILE_ID,

@@ -3,12 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { toQuantity } from '../../src/domain/quantity/quantity';
 import { addOwing } from '../../src/features/stock/stockThunks';
 import { createTestServices } from '../createTestDevice';
-import { launchWithCard } from '../launchWithCard';
+import { launchMedicationDetail } from '../launchMedicationDetail';
 import { doubleTapButton, pressButton, pressControl, renderApp } from '../renderApp';
 
 describe('a double tap', () => {
   it('on "Mark collected" collects one of two owings', async () => {
-    await launchWithCard({}, async ({ dispatch }, id) => {
+    await launchMedicationDetail({}, async ({ dispatch }, id) => {
       await dispatch(addOwing(id, toQuantity(10)));
       await dispatch(addOwing(id, toQuantity(10)));
     });
@@ -29,7 +29,7 @@ describe('a double tap', () => {
   });
 
   it('on a stepper takes two steps', async () => {
-    await launchWithCard({ script: {} });
+    await launchMedicationDetail({ script: {} });
     await pressButton('Record pickup');
     await pressButton(/several supplies/);
 

@@ -60,15 +60,17 @@ describe('free tier, after archiving 3 medications and adding 3', () => {
   });
 });
 
-describe('lapsed subscription with 12 cards', () => {
+describe('lapsed subscription with 12 medications', () => {
   beforeEach(() => loadDevice('lapsedSubscription'));
 
-  it('keeps all 12 cards editable', async () => {
+  it('keeps all 12 medications editable', async () => {
     for (const { medication } of selectProfileSummaries(device.getState())) {
       await device.dispatch(recountStock(medication.id, STOCK_COUNT));
     }
 
-    const quantities = selectProfileSummaries(device.getState()).map(card => card.packQuantity);
+    const quantities = selectProfileSummaries(device.getState()).map(
+      summary => summary.packQuantity,
+    );
     expect(quantities).toEqual(Array(12).fill(STOCK_COUNT.packQuantity));
   });
 
@@ -82,7 +84,7 @@ describe('lapsed subscription with 12 cards', () => {
     expect(device.getSummary(medicationId).currentScript?.repeatsLeft).toBe(2);
   });
 
-  it('rejects a new card', async () => {
+  it('rejects a new medication', async () => {
     await expect(device.dispatch(addSampleMedication({ name: 'Aspirin' }))).rejects.toMatchObject({
       code: 'medicationLimit',
     });

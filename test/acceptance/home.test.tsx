@@ -14,15 +14,15 @@ beforeEach(async () => {
   await renderApp(services);
 });
 
-describe('Home with twelve cards', () => {
-  it('filters the cards by the search text', async () => {
+describe('Home with twelve medications', () => {
+  it('filters the medications by the search text', async () => {
     await pressButton('Search medicines');
     await fillField('Search medicines', ' METF');
 
     expect(screen.getByRole('button', { name: / left, / })).toHaveAccessibleName(/^Metformin/);
   });
 
-  it('renders only the edited card after a stock edit', async () => {
+  it('renders only the edited medication after a stock edit', async () => {
     const renderSpy = jest.spyOn(forecastText, 'getHeadline');
 
     await pressButton('Used one Saline nasal spray');

@@ -40,7 +40,7 @@ beforeEach(async () => {
 });
 
 describe('a link for the same medication and prescriber', () => {
-  it('supersedes the old script on the same card', async () => {
+  it('supersedes the old script on the same medication', async () => {
     await pasteText(SAMPLE_TEXTS.repeatMessage);
 
     await pressButton('Save repeat');
@@ -79,7 +79,7 @@ describe('the Link screen', () => {
     expect(await screen.findByText(/^Couldn’t paste/)).toBeOnTheScreen();
   });
 
-  it('names the card and the state of a code that is already saved', async () => {
+  it('names the medication and the state of a code that is already saved', async () => {
     await pasteText(createSampleMessage(SAVED_CODE));
 
     expect(await screen.findByRole('button', { name: 'Atorvastatin 40 mg' })).toHaveTextContent(

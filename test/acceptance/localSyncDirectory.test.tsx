@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { addSampleMedication } from '../../dev/samples/sampleThunks';
-import { selectShouldOfferBackup } from '../../src/features/data/backupSelectors';
+import { selectShouldOfferBackup } from '../../src/features/backup/backupSelectors';
 import { describeSyncSupport } from '../../src/widgets/sync/describeSync';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { getDay } from '../dates';

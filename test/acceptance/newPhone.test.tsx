@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { SAMPLE_SYNC_KEY } from '../../dev/samples/sampleSyncKey';
 import { addSampleMedication } from '../../dev/samples/sampleThunks';
-import { selectShouldOfferBackup } from '../../src/features/data/backupSelectors';
+import { selectShouldOfferBackup } from '../../src/features/backup/backupSelectors';
 import { selectIsLockEnabled } from '../../src/features/lock/lockSelectors';
 import { exportBackupText, VERSION_1_BACKUP } from '../backups';
 import { createTestDevice, createTestServices } from '../createTestDevice';

@@ -6,7 +6,7 @@ import { toQuantity } from '../../src/domain/quantity/quantity';
 import { addOwing } from '../../src/features/stock/stockThunks';
 import { formatDateInput } from '../../src/shared/format/formatDate';
 import { getDay } from '../dates';
-import { launchWithCard } from '../launchWithCard';
+import { launchMedicationDetail } from '../launchMedicationDetail';
 import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
 import { createSyncedPair, syncInOrder } from '../sync/syncDevices';
 
@@ -17,7 +17,7 @@ const expectText = (text: string | RegExp) => expect(screen.getByText(text)).toB
 
 describe('a pickup on day 24, when a stock of 10 ran out on day 10', () => {
   const launchAtZero = (owedUnits = 0) =>
-    launchWithCard({ stockUnits: 10, script: {} }, async ({ dispatch, setDate }, id) => {
+    launchMedicationDetail({ stockUnits: 10, script: {} }, async ({ dispatch, setDate }, id) => {
       if (owedUnits > 0) {
         await dispatch(addOwing(id, toQuantity(owedUnits)));
       }
@@ -100,7 +100,7 @@ describe('Record Pickup', () => {
   });
 
   it('takes a number of containers after the unit is switched', async () => {
-    await launchWithCard(INHALER);
+    await launchMedicationDetail(INHALER);
     await pressButton('Record pickup');
     await pressButton(/Enter Took home today in inhalers/);
     await fillField('Took home today', '2');
@@ -113,7 +113,7 @@ describe('Record Pickup', () => {
 
 describe('an owing', () => {
   it('rejects less than one inhaler', async () => {
-    await launchWithCard(INHALER);
+    await launchMedicationDetail(INHALER);
     await pressButton('More actions');
     await pressButton('Add owing');
     await fillField('The pharmacy owes you', '1');
@@ -124,7 +124,9 @@ describe('an owing', () => {
   });
 
   it('rejects collecting more than is owed', async () => {
-    await launchWithCard(INHALER, ({ dispatch }, id) => dispatch(addOwing(id, toQuantity(200))));
+    await launchMedicationDetail(INHALER, ({ dispatch }, id) =>
+      dispatch(addOwing(id, toQuantity(200))),
+    );
     await pressButton(/^Owing since/);
     await fillField('Collected today', '1,200');
 
@@ -136,7 +138,9 @@ describe('an owing', () => {
 
 describe('moving a pickup of 30 to before a recount of 3', () => {
   beforeEach(async () => {
-    await launchWithCard({ stockUnits: 3 }, ({ dispatch }, id) => dispatch(recordSamplePickup(id)));
+    await launchMedicationDetail({ stockUnits: 3 }, ({ dispatch }, id) =>
+      dispatch(recordSamplePickup(id)),
+    );
     await pressControl('tab', 'History');
     await pressButton(/^Picked up/);
     await fillField('Date', formatDateInput(getDay(-1)));

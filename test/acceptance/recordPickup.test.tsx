@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { fillSampleBox, setUpSampleBox } from '../../dev/samples/boxThunks';
 import { createSampleCode } from '../../dev/samples/createSampleCode';
 import { addSampleScript } from '../../dev/samples/sampleThunks';
-import { launchWithCard } from '../launchWithCard';
+import { launchMedicationDetail } from '../launchMedicationDetail';
 import { fillField, pressButton, pressControl } from '../renderApp';
 
 const script = { code: createSampleCode(1) };
@@ -16,7 +16,7 @@ function expectStock(text: string) {
 
 describe('a pickup of 30 with 10 owed', () => {
   beforeEach(async () => {
-    await launchWithCard({ script });
+    await launchMedicationDetail({ script });
     await pressButton('Record pickup');
     await fillField('Still owed', '10');
   });
@@ -81,7 +81,7 @@ describe('a pickup of 30 with 10 owed', () => {
 
 describe('a new code that arrives before the pickup is recorded', () => {
   it('offers the pickup of the old code and keeps the new code’s repeats', async () => {
-    await launchWithCard({ script });
+    await launchMedicationDetail({ script });
     await pressControl('tab', 'Scripts');
     await pressButton('Add a script');
     await pressButton(/^Type it in/);
@@ -98,7 +98,7 @@ describe('a new code that arrives before the pickup is recorded', () => {
   });
 
   it('makes the next Record Pickup ask which code was used', async () => {
-    await launchWithCard({ script }, ({ dispatch }, id) =>
+    await launchMedicationDetail({ script }, ({ dispatch }, id) =>
       dispatch(addSampleScript(id, { code: createSampleCode(2) })),
     );
     await pressButton('Record pickup');
@@ -111,7 +111,7 @@ describe('a new code that arrives before the pickup is recorded', () => {
 
 describe('a pickup of a boxed medication', () => {
   it('gives the stock as that of the packs', async () => {
-    await launchWithCard({ stockUnits: 7 }, async device => {
+    await launchMedicationDetail({ stockUnits: 7 }, async device => {
       await device.dispatch(setUpSampleBox());
       await device.dispatch(fillSampleBox());
     });

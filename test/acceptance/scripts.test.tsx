@@ -4,7 +4,7 @@ import { createSampleCode } from '../../dev/samples/createSampleCode';
 import { createSampleLink, SAMPLE_SCRIPTS, SAMPLE_TEXTS } from '../../dev/samples/sampleLinks';
 import { addSampleMedication, addSampleScript } from '../../dev/samples/sampleThunks';
 import { recordCodeCheck } from '../../src/features/scripts/scriptThunks';
-import { launchWithCard } from '../launchWithCard';
+import { launchMedicationDetail } from '../launchMedicationDetail';
 import { fillField, pressButton, pressControl } from '../renderApp';
 
 const code = createSampleCode(1);
@@ -18,7 +18,7 @@ async function openScriptForm() {
 
 describe('Check with eRx', () => {
   async function showCode() {
-    const services = await launchWithCard({ script: { code } });
+    const services = await launchMedicationDetail({ script: { code } });
     await pressButton('Show code');
     return services.scriptPages;
   }
@@ -60,7 +60,7 @@ describe('Check with eRx', () => {
 
 describe('the Code field', () => {
   it('reads a pasted message', async () => {
-    await launchWithCard({ script: {} });
+    await launchMedicationDetail({ script: {} });
     await pressControl('tab', 'Scripts');
     await pressButton('Edit script');
 
@@ -71,7 +71,9 @@ describe('the Code field', () => {
   });
 
   it('says that a typed code was cancelled', async () => {
-    await launchWithCard({}, ({ dispatch }) => dispatch(recordCodeCheck(REPEAT_CODE, 'cancelled')));
+    await launchMedicationDetail({}, ({ dispatch }) =>
+      dispatch(recordCodeCheck(REPEAT_CODE, 'cancelled')),
+    );
     await openScriptForm();
 
     await fillField('Code', REPEAT_CODE);
@@ -82,7 +84,7 @@ describe('the Code field', () => {
 
 describe('the Scripts segment', () => {
   it('reactivates a superseded script after a confirmation', async () => {
-    await launchWithCard({ script: { code } }, ({ dispatch }, id) =>
+    await launchMedicationDetail({ script: { code } }, ({ dispatch }, id) =>
       dispatch(addSampleScript(id, { code: REPEAT_CODE, repeatsLeft: 4 })),
     );
     await pressControl('tab', 'Scripts');
@@ -97,7 +99,7 @@ describe('the Scripts segment', () => {
 
 describe('the location of a new script', () => {
   it("defaults to the profile's last choice", async () => {
-    await launchWithCard({}, ({ dispatch }) =>
+    await launchMedicationDetail({}, ({ dispatch }) =>
       dispatch(addSampleMedication({ name: 'Sertraline', script: { location: 'pharmacy' } })),
     );
 

@@ -4,7 +4,7 @@ import { createDoses } from '../../dev/samples/drafts';
 import { toQuantity } from '../../src/domain/quantity/quantity';
 import { recordDoseOutcome } from '../../src/features/missedDoses/doseOutcomeThunks';
 import { getDay, TODAY } from '../dates';
-import { launchWithCard } from '../launchWithCard';
+import { launchMedicationDetail } from '../launchMedicationDetail';
 import { fillField, pressButton, pressControl } from '../renderApp';
 
 const FORTNIGHTLY = {
@@ -15,7 +15,7 @@ const FORTNIGHTLY = {
 
 describe('a fortnightly dose that was due on 25 Jan', () => {
   it('is asked about after a pickup, and its interval runs on from the answer', async () => {
-    await launchWithCard(FORTNIGHTLY, device => device.setDate(getDay(17)));
+    await launchMedicationDetail(FORTNIGHTLY, device => device.setDate(getDay(17)));
     await pressButton("I've collected it");
     await fillField('Pickup date', '28/1/2027');
     await pressButton('Save pickup');
@@ -27,7 +27,7 @@ describe('a fortnightly dose that was due on 25 Jan', () => {
   });
 
   it('is due again when the answer is undone', async () => {
-    await launchWithCard(FORTNIGHTLY, device => device.setDate(getDay(15)));
+    await launchMedicationDetail(FORTNIGHTLY, device => device.setDate(getDay(15)));
     await pressButton('Confirm this dose');
     await pressControl('radio', 'It was skipped');
     await pressButton('Save');
@@ -39,7 +39,7 @@ describe('a fortnightly dose that was due on 25 Jan', () => {
   });
 
   it('is due again when the answer is removed in History', async () => {
-    await launchWithCard(FORTNIGHTLY, (device, medicationId) => {
+    await launchMedicationDetail(FORTNIGHTLY, (device, medicationId) => {
       device.setDate(getDay(15));
       return device.dispatch(
         recordDoseOutcome({
@@ -61,7 +61,7 @@ describe('a fortnightly dose that was due on 25 Jan', () => {
 });
 
 it('clears a past run-out with a count', async () => {
-  await launchWithCard({ stockUnits: 10 }, device => device.setDate(getDay(24)));
+  await launchMedicationDetail({ stockUnits: 10 }, device => device.setDate(getDay(24)));
   expect(screen.getByText('Ran out 21 Jan, by our count')).toBeOnTheScreen();
 
   await pressButton('Count it');
@@ -72,7 +72,7 @@ it('clears a past run-out with a count', async () => {
 });
 
 it('asks for a missing pack size, and counts the repeat with it', async () => {
-  await launchWithCard({ stockUnits: 10, script: { repeatsLeft: 1, quantity: null } });
+  await launchMedicationDetail({ stockUnits: 10, script: { repeatsLeft: 1, quantity: null } });
 
   await pressButton(/^How much Metformin is in each repeat\?/);
   await fillField('Pack size', '30');

@@ -3,14 +3,14 @@ import { act, screen } from '@testing-library/react-native';
 import { createSampleCode } from '../../dev/samples/createSampleCode';
 import { recordSamplePickup } from '../../dev/samples/sampleThunks';
 import { getDay } from '../dates';
-import { launchWithCard } from '../launchWithCard';
+import { launchMedicationDetail } from '../launchMedicationDetail';
 import { pressButton } from '../renderApp';
 
 const code = createSampleCode(1);
 
 describe('Show Code', () => {
   it('shows the QR code and its text in airplane mode', async () => {
-    await launchWithCard({ script: { code } }, ({ services }) => {
+    await launchMedicationDetail({ script: { code } }, ({ services }) => {
       services.connectivity.isConnected = false;
     });
 
@@ -21,7 +21,7 @@ describe('Show Code', () => {
   });
 
   it('asks for a new script when the only script is dispensed', async () => {
-    await launchWithCard({ script: { code, repeatsLeft: 1 } }, ({ dispatch }, id) =>
+    await launchMedicationDetail({ script: { code, repeatsLeft: 1 } }, ({ dispatch }, id) =>
       dispatch(recordSamplePickup(id)),
     );
 
@@ -32,7 +32,7 @@ describe('Show Code', () => {
   });
 
   it('asks for the next link when repeats are left', async () => {
-    await launchWithCard({ script: { code } }, ({ dispatch }, id) =>
+    await launchMedicationDetail({ script: { code } }, ({ dispatch }, id) =>
       dispatch(recordSamplePickup(id)),
     );
 
@@ -51,7 +51,7 @@ describe('Show Code', () => {
   ] as const)(
     'explains a script with no code and the location %s',
     async (location, expectedText) => {
-      await launchWithCard({ script: { location } });
+      await launchMedicationDetail({ script: { location } });
 
       await pressButton('Show code');
 
@@ -61,7 +61,7 @@ describe('Show Code', () => {
   );
 
   it('removes a code that expires while it is displayed', async () => {
-    const services = await launchWithCard({ script: { code, expiryDate: getDay(0) } });
+    const services = await launchMedicationDetail({ script: { code, expiryDate: getDay(0) } });
     await pressButton('Show code');
 
     services.clock.setDate(getDay(1));
@@ -74,7 +74,7 @@ describe('Show Code', () => {
 
 describe('the brightness', () => {
   async function showCode() {
-    const services = await launchWithCard({ script: { code } });
+    const services = await launchMedicationDetail({ script: { code } });
     await pressButton('Show code');
     return services;
   }

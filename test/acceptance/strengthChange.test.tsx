@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillSampleBox, setUpSampleBox } from '../../dev/samples/boxThunks';
-import { launchWithCard } from '../launchWithCard';
+import { launchMedicationDetail } from '../launchMedicationDetail';
 import { fillField, pressButton, pressControl } from '../renderApp';
 
 async function editStrength(strength: string, isBoxed = false): Promise<void> {
-  await launchWithCard({ strength: '5 mg', script: {} }, async device => {
+  await launchMedicationDetail({ strength: '5 mg', script: {} }, async device => {
     if (isBoxed) {
       await device.dispatch(setUpSampleBox());
       await device.dispatch(fillSampleBox());

@@ -10,14 +10,14 @@ import type { TableName } from '../../src/domain/records/tables';
 import { disableSync } from '../../src/features/sync/syncConfigurationThunks';
 import { DRIVE_TIMEOUT_MS } from '../../src/features/sync/SyncDirectoryClient';
 import { createTestDevice } from '../createTestDevice';
-import { launchWithCard } from '../launchWithCard';
+import { launchMedicationDetail } from '../launchMedicationDetail';
 import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
 import { enableTestSync } from '../sync/syncDevices';
 
 const code = createSampleCode(1);
 
 function launchWithDamage(table: TableName) {
-  return launchWithCard({ script: { code } }, device => damageRows(device.services, table));
+  return launchMedicationDetail({ script: { code } }, device => damageRows(device.services, table));
 }
 
 describe('a medication with a damaged record', () => {
@@ -41,7 +41,7 @@ describe('a medication with a damaged record', () => {
 
 describe('Show Code', () => {
   async function showCodeWithDrive(driveState: FakeSyncService['driveState']) {
-    await launchWithCard({ script: { code } }, async device => {
+    await launchMedicationDetail({ script: { code } }, async device => {
       await enableTestSync(device);
       device.services.sync.driveState = driveState;
     });

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createSampleCode } from '../../dev/samples/createSampleCode';
 import * as history from '../../src/domain/stock/listHistory';
 import { SERVICE_TIMEOUT_MS } from '../../src/utils/withTimeout';
-import { launchWithCard } from '../launchWithCard';
+import { launchMedicationDetail } from '../launchMedicationDetail';
 import { pressButton, pressControl } from '../renderApp';
 
 const code = createSampleCode(1);
@@ -16,7 +16,7 @@ describe('the brightness service', () => {
   it.each(Object.entries(FAULTS))(
     'does not hide the code when it %s',
     async (_name, simulateFault) => {
-      const { brightness } = await launchWithCard({ script: { code } });
+      const { brightness } = await launchMedicationDetail({ script: { code } });
       brightness.maximizeBrightness = simulateFault;
 
       await pressButton('Show code');
@@ -29,7 +29,7 @@ describe('the brightness service', () => {
 
 describe('the SQL driver', () => {
   it('gives a message when a write hangs', async () => {
-    const { sql } = await launchWithCard({});
+    const { sql } = await launchMedicationDetail({});
     sql.executeTransaction = FAULTS.hangs;
     await pressButton('Add one');
 
@@ -41,7 +41,7 @@ describe('the SQL driver', () => {
 
 describe('an error while rendering', () => {
   async function crashWhileRendering() {
-    const services = await launchWithCard({});
+    const services = await launchMedicationDetail({});
     jest.spyOn(console, 'error').mockImplementation(() => {});
     jest.spyOn(history, 'listHistory').mockImplementation(() => {
       throw new RangeError('Metformin has no history');

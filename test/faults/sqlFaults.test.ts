@@ -15,7 +15,6 @@ import { listAllRecords } from '../../src/domain/records/recordIndex';
 import { TABLE_NAMES } from '../../src/domain/records/tables';
 import { mergeRecords } from '../../src/domain/sync/mergeRecords';
 import { removeBox } from '../../src/features/box/boxThunks';
-import { restoreBackup } from '../../src/features/data/restoreThunks';
 import { queueScriptLinks } from '../../src/features/importing/linkDraftThunks';
 import {
   archiveMedication,
@@ -25,6 +24,7 @@ import { savePause } from '../../src/features/pauses/pauseThunks';
 import { deleteProfile } from '../../src/features/profiles/profileThunks';
 import { importRecords } from '../../src/features/records/commitChanges';
 import { undoChanges } from '../../src/features/records/undoChanges';
+import { restoreBackup } from '../../src/features/restore/restoreThunks';
 import { updateSettings } from '../../src/features/settings/settingsThunks';
 import {
   adjustStock,
@@ -46,7 +46,7 @@ const smallBackup = {
   ),
 };
 
-/** A second profile with a box and one card, which has a pickup, an owing and an active code. */
+/** A second profile with a box and one medication, which has a pickup, an owing and an active code. */
 async function createFixture() {
   const device = await createTestDevice();
   await device.dispatch(setEntitlement(device.services, 'subscribed'));

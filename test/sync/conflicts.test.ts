@@ -18,7 +18,6 @@ import { serializeBackup } from '../../src/domain/backup/serializeBackup';
 import { PRIMARY_PROFILE_ID } from '../../src/domain/profiles/profile';
 import { toQuantity } from '../../src/domain/quantity/quantity';
 import { findActiveScript, findUsableScript } from '../../src/domain/scripts/scriptQueries';
-import { restoreBackup } from '../../src/features/data/restoreThunks';
 import { selectAllSummaries } from '../../src/features/medications/medicationSelectors';
 import {
   archiveMedication,
@@ -27,6 +26,7 @@ import {
 import { selectProfiles } from '../../src/features/profiles/profileSelectors';
 import { updateProfile } from '../../src/features/profiles/profileThunks';
 import { undoChanges } from '../../src/features/records/undoChanges';
+import { restoreBackup } from '../../src/features/restore/restoreThunks';
 import { reactivateScript } from '../../src/features/scripts/scriptThunks';
 import { selectEntitlement, selectLeadDays } from '../../src/features/settings/settingsSelectors';
 import { updateSettings } from '../../src/features/settings/settingsThunks';

@@ -22,7 +22,7 @@ function createDosesArbitrary(recurrence: fc.Arbitrary<Recurrence>): fc.Arbitrar
   return fc.array(dose, { minLength: 1, maxLength: 4 });
 }
 
-const cardArbitrary = fc.record({
+const medicationArbitrary = fc.record({
   stock: stockArbitrary,
   doses: createDosesArbitrary(recurrenceArbitrary),
   laterStep: fc.record({
@@ -39,10 +39,11 @@ const cardArbitrary = fc.record({
   ),
 });
 
-type Card = typeof cardArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type GeneratedMedication =
+  typeof medicationArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** The reference model: subtracts each day's doses until one day cannot be supplied. */
-function simulateRunOutDate({ stock, doses, laterStep, pauses }: Card) {
+function simulateRunOutDate({ stock, doses, laterStep, pauses }: GeneratedMedication) {
   let quantity = stock;
   for (let day = 0; day < FORECAST_HORIZON_DAYS; day++) {
     const date = getDay(day);
@@ -59,7 +60,7 @@ function simulateRunOutDate({ stock, doses, laterStep, pauses }: Card) {
   return null;
 }
 
-function toOptions({ stock, doses, laterStep, pauses }: Card) {
+function toOptions({ stock, doses, laterStep, pauses }: GeneratedMedication) {
   return { stockUnits: toUnits(stock), doses, laterSteps: [laterStep], extraRecords: { pauses } };
 }
 
@@ -83,27 +84,27 @@ describe('forecastMedication', () => {
 
   it('equals a day-by-day simulation for any recurrences, steps and pauses', () => {
     fc.assert(
-      fc.property(cardArbitrary, card => {
-        expect(getRunOutDate(createSummary(toOptions(card)).forecast)).toBe(
-          simulateRunOutDate(card),
+      fc.property(medicationArbitrary, medication => {
+        expect(getRunOutDate(createSummary(toOptions(medication)).forecast)).toBe(
+          simulateRunOutDate(medication),
         );
       }),
       PARAMETERS,
     );
   });
 
-  it('keeps the run-out date of an untouched card as days pass, with or without discards', () => {
+  it('keeps the run-out date of an untouched medication as days pass, with or without discards', () => {
     const containerArbitrary = fc.record({
       usesPerUnit: fc.integer({ min: 1000, max: 60_000 }),
       discardAfterDays: fc.option(fc.integer({ min: 1, max: 30 })),
     });
     fc.assert(
       fc.property(
-        cardArbitrary,
+        medicationArbitrary,
         containerArbitrary,
         dayArbitrary.map(getDay),
-        (card, container, date) => {
-          const options = { ...toOptions(card), ...container };
+        (medication, container, date) => {
+          const options = { ...toOptions(medication), ...container };
           const { runOutDate, nextMissedDoseDate } = createSummary(options);
           fc.pre(nextMissedDoseDate === null || date < nextMissedDoseDate);
           fc.pre(runOutDate !== null && date <= runOutDate);

@@ -49,7 +49,7 @@ describe('over generated scans', () => {
   it('returns the same fields whoever the patient is', () => {
     fc.assert(
       fc.property(scanArbitrary, scan => {
-        // The prescriber is absent when the patient is a doctor too, or is not identified.
+        // The prescriber is absent when the patient is titled "Dr" too, or is not identified.
         expect({ prescriber: 'Dr Alex Sample', ...parseScannedScript(scan) }).toEqual({
           name: 'Lipitor (atorvastatin)',
           strength: '40 mg',

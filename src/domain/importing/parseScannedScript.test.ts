@@ -130,7 +130,7 @@ describe('parseScannedScript', () => {
     expect(parseLines(texts).prescriber).toBe(prescriber);
   });
 
-  it('reads the doctor on the row of the repeats as the prescriber', () => {
+  it('reads the titled name on the row of the repeats as the prescriber', () => {
     const lines = [
       { text: 'Dr Margaret Citizen', frame: { left: 10, top: 50, width: 120, height: 10 } },
       { text: 'Dr Alex Sample', frame: { left: 10, top: 150, width: 80, height: 10 } },
@@ -213,7 +213,7 @@ describe('parseScannedScript', () => {
     expect(parseLines(texts)).not.toHaveProperty(field);
   });
 
-  it('omits a doctor who is printed beside the patient label', () => {
+  it('omits a titled name that is printed beside the patient label', () => {
     const lines = [
       { text: 'Patient’s name', frame: { left: 10, top: 50, width: 80, height: 10 } },
       { text: 'Dr Margaret Citizen', frame: { left: 100, top: 49, width: 120, height: 12 } },

@@ -4,7 +4,7 @@ import type { Quantity } from '../quantity/quantity';
 import { countSupplies } from '../scripts/script';
 import { listCollectableScripts } from '../scripts/scriptQueries';
 
-/** Returns what one pickup is expected to add, or null if nothing on the card says. */
+/** Returns what one pickup is expected to add, or null if no record of the medication states it. */
 export function getSupplyQuantity({
   medication,
   currentScript,

@@ -55,9 +55,9 @@ describe('matchMedication', () => {
   });
 
   it('prefers the medication with the whole name', () => {
-    const brandCard = createMedication({ ...fields, name: 'Formet (metformin)' });
+    const brandedMedication = createMedication({ ...fields, name: 'Formet (metformin)' });
 
-    expect(matchMedication([brandCard, medication], fields)?.medication).toBe(medication);
+    expect(matchMedication([brandedMedication, medication], fields)?.medication).toBe(medication);
   });
 
   it('reports a different prescriber', () => {

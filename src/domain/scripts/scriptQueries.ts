@@ -32,7 +32,7 @@ export function findUsableScript(scripts: readonly ResolvedScript[]): UsableScri
   return script?.code ? { ...script, code: script.code } : null;
 }
 
-/** Returns the script that a card describes: the active one, or else the last one to end. */
+/** Returns the current script: the active one, or else the last one to end. */
 export function findCurrentScript(scripts: readonly ResolvedScript[]): ResolvedScript | null {
   return (
     findActiveScript(scripts) ?? scripts.find(script => ENDED_STATES.includes(script.state)) ?? null

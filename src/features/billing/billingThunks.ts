@@ -6,7 +6,7 @@ import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
 import { withTimeout } from '../../utils/withTimeout';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
-import { selectDatabaseStatus } from '../session/sessionSelectors';
+import { selectDatabaseStatus } from '../runtime/runtimeSelectors';
 import { selectDeviceSettings, selectEntitlement } from '../settings/settingsSelectors';
 
 const STORE_TIMEOUT_MS = 20_000;

@@ -2,7 +2,7 @@ import { setImmediate as flushTasks } from 'node:timers/promises';
 
 import { setEntitlement } from '../../../dev/samples/sampleThunks';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
-import { databaseLoadStarted } from '../../store/sessionSlice';
+import { databaseLoadStarted } from '../../store/runtimeSlice';
 import { selectEntitlement } from '../settings/settingsSelectors';
 
 describe('startBillingListeners', () => {

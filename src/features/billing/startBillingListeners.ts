@@ -1,10 +1,10 @@
 import { applyEntitlementChange, refreshEntitlement } from './billingThunks';
 import { databaseLoaded } from '../../store/recordsSlice';
-import { databaseLoadStarted } from '../../store/sessionSlice';
+import { databaseLoadStarted } from '../../store/runtimeSlice';
 import type { StartListening } from '../../store/types';
 import { logError } from '../errorLog/logError';
-import { isAppForegrounded } from '../session/isAppForegrounded';
-import { selectDatabaseStatus } from '../session/sessionSelectors';
+import { isAppForegrounded } from '../runtime/isAppForegrounded';
+import { selectDatabaseStatus } from '../runtime/runtimeSelectors';
 
 /** A failed update needs no message: the app works offline, and the next foreground asks again. */
 export function startBillingListeners(startListening: StartListening): void {

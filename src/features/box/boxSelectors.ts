@@ -7,7 +7,7 @@ import { RuleError } from '../../domain/RuleError';
 import type { RootState } from '../../store/types';
 import { selectAllSummaries } from '../medications/medicationSelectors';
 import { selectActiveProfileId } from '../profiles/profileSelectors';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 
 export function selectBox(state: RootState, profileId: string): Box | null {
   return listOwnedRecords(state.records, 'boxes', profileId)[0] ?? null;

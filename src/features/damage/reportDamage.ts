@@ -7,7 +7,7 @@ import { isOwnerTable } from '../../domain/records/tables';
 import { i18n } from '../../shared/i18n/i18n';
 import type { AppThunk } from '../../store/types';
 import { logError } from '../errorLog/logError';
-import { createPrimaryProfile } from '../session/createPrimaryProfile';
+import { createPrimaryProfile } from '../runtime/createPrimaryProfile';
 
 /** Makes the next sync read every file again, because one of them may hold the damaged record. */
 function planFullSync(records: readonly StoredRecord[]): RecordChange[] {

@@ -12,7 +12,7 @@ export type Destination = {
   /** The screen above the tabs. */
   route?:
     | { name: 'PharmacyRun'; params?: undefined }
-    | { name: 'CardDetail'; params: RootStackParamList['CardDetail'] };
+    | { name: 'MedicationDetail'; params: RootStackParamList['MedicationDetail'] };
 };
 
 /** Returns null when the profile or medication that `link` names has been deleted. */
@@ -26,7 +26,7 @@ export function resolveDeepLink(state: RootState, link: DeepLink): Destination |
     }
     case 'medication': {
       const summary = selectSummary(state, link.id);
-      const route = { name: 'CardDetail', params: { medicationId: link.id } } as const;
+      const route = { name: 'MedicationDetail', params: { medicationId: link.id } } as const;
       return summary && { profileId: summary.medication.profileId, tab: 'Home', route };
     }
     case 'pharmacy-run':

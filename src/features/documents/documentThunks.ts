@@ -3,9 +3,9 @@ import { renderChartHtml } from './renderChartHtml';
 import { renderTablesHtml } from './renderTablesHtml';
 import type { AppThunk, RootState } from '../../store/types';
 import { withTimeout } from '../../utils/withTimeout';
-import { shareFiles } from '../data/shareFiles';
 import { selectProfiles } from '../profiles/profileSelectors';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
+import { shareFiles } from '../sharing/shareFiles';
 
 /** Uses the profile's position, because its name may not be unique or valid in a file name. */
 function selectPdfFileName(state: RootState, fileTitle: string, profileId: string): string {

@@ -5,7 +5,7 @@ import { isAwaitingCourseDates } from '../../domain/schedules/finishedCourse';
 import type { RootState } from '../../store/types';
 import { selectActiveSummaries } from '../medications/medicationSelectors';
 import { selectIsProfileReadOnly } from '../profiles/profileSelectors';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 
 const selectCandidates = createSelector([selectActiveSummaries, selectToday], (summaries, today) =>
   summaries

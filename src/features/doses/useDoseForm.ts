@@ -21,7 +21,7 @@ import { formatDateInput } from '../../shared/format/formatDate';
 import { formatQuantityInput } from '../../shared/format/formatQuantity';
 import { createDependentResolver, useRevalidation } from '../../shared/forms/dependentFields';
 import { useAppSelector } from '../../store/hooks';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 
 function chooseContext(
   summary: MedicationSummary,

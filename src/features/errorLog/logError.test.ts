@@ -3,8 +3,8 @@ import { addSampleMedication } from '../../../dev/samples/sampleThunks';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { enableTestSync, syncInOrder } from '../../../test/sync/syncDevices';
 import { getSyncFileName } from '../../domain/sync/syncFileNames';
-import { deleteAll } from '../data/deleteThunks';
-import { exportAll } from '../data/exportAll';
+import { exportAll } from '../backup/exportAll';
+import { deleteAll } from '../deletion/deleteThunks';
 import { unlockApp } from '../lock/lockThunks';
 
 const rejectCall = () => Promise.reject(new TypeError('service failed'));

@@ -9,7 +9,7 @@ import { type FutureEntry, listFutureEntries } from '../../domain/futureEntries/
 import { trackClockError } from '../../domain/futureEntries/trackClockError';
 import type { RootState } from '../../store/types';
 import { selectExternalDevices, selectProfiles } from '../profiles/profileSelectors';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 import { selectDeviceSettings, selectEntitlement } from '../settings/settingsSelectors';
 
 /** A read-only profile is left out, because its entries could not be corrected. */

@@ -3,10 +3,10 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import { selectExpectedClockError } from './futureEntrySelectors';
 import { databaseLoaded, transactionCommitted } from '../../store/recordsSlice';
-import { dateChanged } from '../../store/sessionSlice';
+import { dateChanged } from '../../store/runtimeSlice';
 import type { StartListening } from '../../store/types';
 import { logError } from '../errorLog/logError';
-import { selectDatabaseStatus } from '../session/sessionSelectors';
+import { selectDatabaseStatus } from '../runtime/runtimeSelectors';
 import { selectDeviceSettings } from '../settings/settingsSelectors';
 import { updateDeviceSettings } from '../settings/settingsThunks';
 

@@ -106,7 +106,7 @@ describe('importScriptLink', () => {
     },
   );
 
-  it('offers no Review for an unusable script whose medication has a card', async () => {
+  it('offers no Review for an unusable script whose medication is saved', async () => {
     await device.dispatch(addSampleMedication({ name: 'Atorvastatin', strength: '40 mg' }));
     device.services.scriptPages.page = 'dispensed';
 

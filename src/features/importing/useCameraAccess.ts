@@ -8,7 +8,7 @@ import { toastShown } from '../../store/toastSlice';
 import { withTimeout } from '../../utils/withTimeout';
 import { logError } from '../errorLog/logError';
 import { withFallback } from '../errorLog/withFallback';
-import { selectIsAppActive } from '../session/sessionSelectors';
+import { selectIsAppActive } from '../runtime/runtimeSelectors';
 
 type CameraAccess = CameraPermission | 'checking' | 'unavailable';
 

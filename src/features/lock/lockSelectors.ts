@@ -1,5 +1,5 @@
 import type { RootState } from '../../store/types';
-import { selectDatabaseStatus } from '../session/sessionSelectors';
+import { selectDatabaseStatus } from '../runtime/runtimeSelectors';
 import { selectDeviceSettings } from '../settings/settingsSelectors';
 
 export const selectIsLockEnabled = (state: RootState) => selectDeviceSettings(state).isLockEnabled;

@@ -2,7 +2,7 @@ import { selectIsLockEnabled, selectShouldPromptUnlock } from './lockSelectors';
 import { unlockApp, updateAppSwitcherPrivacy } from './lockThunks';
 import { appBackgrounded, appResumed } from '../../store/lockSlice';
 import { databaseLoaded } from '../../store/recordsSlice';
-import { lifecycleStateChanged } from '../../store/sessionSlice';
+import { lifecycleStateChanged } from '../../store/runtimeSlice';
 import type { StartListening } from '../../store/types';
 
 export function startLockListeners(startListening: StartListening): void {

@@ -10,7 +10,7 @@ import { listOwnedRecords } from '../../domain/records/recordIndex';
 import { RuleError } from '../../domain/RuleError';
 import type { RootState } from '../../store/types';
 import { selectActiveProfileId, selectProfiles } from '../profiles/profileSelectors';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 import { selectLeadDays } from '../settings/settingsSelectors';
 
 const isActiveSummary = (summary: MedicationSummary) => isActiveMedication(summary.medication);

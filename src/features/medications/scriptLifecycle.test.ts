@@ -25,8 +25,8 @@ import { reactivateScript } from '../scripts/scriptThunks';
 const FIRST_CODE = createSampleCode(0);
 const NEXT_CODE = createSampleCode(1);
 
-/** A card with 30 tablets and an active script of 5 repeats under `FIRST_CODE`. */
-async function createCard(overrides: Partial<ScriptDetails> = {}) {
+/** A medication with 30 tablets and an active script of 5 repeats under `FIRST_CODE`. */
+async function createMedicationFixture(overrides: Partial<ScriptDetails> = {}) {
   const device = await createTestDevice();
   const id = await device.dispatch(
     addSampleMedication({ script: { code: FIRST_CODE, ...overrides } }),
@@ -50,70 +50,70 @@ async function createCard(overrides: Partial<ScriptDetails> = {}) {
 
 describe('a pickup', () => {
   it('dispenses the script and leaves a successor with one repeat fewer and no code', async () => {
-    const card = await createCard();
+    const fixture = await createMedicationFixture();
 
-    await card.recordPickup();
+    await fixture.recordPickup();
 
-    expect(card.getSummary().scripts).toMatchObject([
+    expect(fixture.getSummary().scripts).toMatchObject([
       { state: 'active', code: null, repeatsLeft: 4, expiryDate: getDay(300) },
       { state: 'dispensed', code: FIRST_CODE },
     ]);
   });
 
   it('uses no repeat for the first supply of an original', async () => {
-    const card = await createCard({ isFirstSupplyPending: true });
+    const fixture = await createMedicationFixture({ isFirstSupplyPending: true });
 
-    await card.recordPickup();
+    await fixture.recordPickup();
 
-    expect(card.getSummary().currentScript).toMatchObject({
+    expect(fixture.getSummary().currentScript).toMatchObject({
       repeatsLeft: 5,
       isFirstSupplyPending: false,
     });
   });
 
   it.each([0, 1])('exhausts a script with a code and %i repeats', async repeatsLeft => {
-    const card = await createCard({ repeatsLeft });
+    const fixture = await createMedicationFixture({ repeatsLeft });
 
-    await card.recordPickup();
+    await fixture.recordPickup();
 
-    expect(card.getSummary().scripts).toMatchObject([{ state: 'exhausted' }]);
+    expect(fixture.getSummary().scripts).toMatchObject([{ state: 'exhausted' }]);
   });
 
   it('can use several supplies at once', async () => {
-    const card = await createCard();
+    const fixture = await createMedicationFixture();
 
-    await card.recordPickup({ supplyCount: 3 });
+    await fixture.recordPickup({ supplyCount: 3 });
 
-    expect(card.getSummary().currentScript?.repeatsLeft).toBe(2);
+    expect(fixture.getSummary().currentScript?.repeatsLeft).toBe(2);
   });
 
   it('is rejected for a script that is already dispensed', async () => {
-    const card = await createCard();
-    await card.recordPickup();
+    const fixture = await createMedicationFixture();
+    await fixture.recordPickup();
 
     await expect(
-      card.recordPickup({ scriptId: card.getScript(FIRST_CODE).id }),
+      fixture.recordPickup({ scriptId: fixture.getScript(FIRST_CODE).id }),
     ).rejects.toMatchObject({ code: 'scriptAlreadyDispensed' });
   });
 
   it('only adds stock when it names no script', async () => {
-    const card = await createCard();
+    const fixture = await createMedicationFixture();
 
-    await card.recordPickup({ scriptId: null });
+    await fixture.recordPickup({ scriptId: null });
 
-    expect(card.getSummary()).toMatchObject({
+    expect(fixture.getSummary()).toMatchObject({
       totalQuantity: toQuantity(60),
       currentScript: { code: FIRST_CODE, repeatsLeft: 5 },
     });
   });
 
   it('restores the stock, repeats and code when it is undone', async () => {
-    const card = await createCard();
-    const changes = await card.recordPickup({ owedQuantity: toQuantity(10) });
+    const fixture = await createMedicationFixture();
+    const changes = await fixture.recordPickup({ owedQuantity: toQuantity(10) });
 
-    await card.device.dispatch(undoChanges(changes));
+    await fixture.device.dispatch(undoChanges(changes));
 
-    expect(card.getSummary()).toMatchObject({
+    expect(fixture.getSummary()).toMatchObject({
       totalQuantity: toQuantity(30),
       openOwings: [],
       scripts: [{ state: 'active', code: FIRST_CODE, repeatsLeft: 5 }],
@@ -131,58 +131,62 @@ describe('the next code', () => {
   };
 
   it('fills the successor when it arrives after the pickup', async () => {
-    const card = await createCard();
+    const fixture = await createMedicationFixture();
 
-    await card.recordPickup();
-    await card.saveCode(NEXT_CODE);
+    await fixture.recordPickup();
+    await fixture.saveCode(NEXT_CODE);
 
-    expect(card.getSummary()).toMatchObject(expectedSummary);
+    expect(fixture.getSummary()).toMatchObject(expectedSummary);
   });
 
   it('gives the same result when it arrives before the pickup is recorded', async () => {
-    const card = await createCard();
+    const fixture = await createMedicationFixture();
 
-    await card.saveCode(NEXT_CODE);
-    await card.recordPickup({ scriptId: findUnrecordedScript(card.getSummary().scripts)!.id });
+    await fixture.saveCode(NEXT_CODE);
+    await fixture.recordPickup({
+      scriptId: findUnrecordedScript(fixture.getSummary().scripts)!.id,
+    });
 
-    expect(card.getSummary()).toMatchObject(expectedSummary);
+    expect(fixture.getSummary()).toMatchObject(expectedSummary);
   });
 
   it('leaves no pickup to record when it fills the successor', async () => {
-    const card = await createCard();
-    await card.recordPickup();
+    const fixture = await createMedicationFixture();
+    await fixture.recordPickup();
 
-    await card.saveCode(NEXT_CODE);
+    await fixture.saveCode(NEXT_CODE);
 
-    expect(findUnrecordedScript(card.getSummary().scripts)).toBeNull();
+    expect(findUnrecordedScript(fixture.getSummary().scripts)).toBeNull();
   });
 
   it('is unaffected by the pickup of an earlier supply whose code was never saved', async () => {
-    const card = await createCard();
-    await card.recordPickup();
-    await card.device.dispatch(addSampleScript(card.id, { code: NEXT_CODE, repeatsLeft: 3 }));
+    const fixture = await createMedicationFixture();
+    await fixture.recordPickup();
+    await fixture.device.dispatch(addSampleScript(fixture.id, { code: NEXT_CODE, repeatsLeft: 3 }));
 
-    await card.recordPickup({ scriptId: findUnrecordedScript(card.getSummary().scripts)!.id });
+    await fixture.recordPickup({
+      scriptId: findUnrecordedScript(fixture.getSummary().scripts)!.id,
+    });
 
-    expect(card.getSummary().currentScript).toMatchObject({ code: NEXT_CODE, repeatsLeft: 3 });
+    expect(fixture.getSummary().currentScript).toMatchObject({ code: NEXT_CODE, repeatsLeft: 3 });
   });
 
   it('is rejected when it was already dispensed', async () => {
-    const card = await createCard();
-    await card.recordPickup();
+    const fixture = await createMedicationFixture();
+    await fixture.recordPickup();
 
-    await expect(card.saveCode(FIRST_CODE.toLowerCase())).rejects.toMatchObject({
+    await expect(fixture.saveCode(FIRST_CODE.toLowerCase())).rejects.toMatchObject({
       code: 'codeAlreadySaved',
     });
   });
 
   it('is replaced when the user reactivates the superseded script', async () => {
-    const card = await createCard();
-    await card.saveCode(NEXT_CODE);
+    const fixture = await createMedicationFixture();
+    await fixture.saveCode(NEXT_CODE);
 
-    await card.device.dispatch(reactivateScript(card.id, card.getScript(FIRST_CODE).id));
+    await fixture.device.dispatch(reactivateScript(fixture.id, fixture.getScript(FIRST_CODE).id));
 
-    expect(card.getShownCode()).toBe(FIRST_CODE);
+    expect(fixture.getShownCode()).toBe(FIRST_CODE);
   });
 });
 
@@ -191,11 +195,11 @@ describe('expiry', () => {
     [5, FIRST_CODE],
     [6, null],
   ])('on day 5 leaves day %i with the code %s', async (day, expectedCode) => {
-    const card = await createCard({ expiryDate: getDay(5) });
+    const fixture = await createMedicationFixture({ expiryDate: getDay(5) });
 
-    card.device.setDate(getDay(day));
+    fixture.device.setDate(getDay(day));
 
-    expect(card.getShownCode()).toBe(expectedCode);
+    expect(fixture.getShownCode()).toBe(expectedCode);
   });
 });
 
@@ -206,54 +210,56 @@ describe('keeping both scripts', () => {
   ])(
     'queues the one that expires later when the new one expires on day %i',
     async (day, queuedCode) => {
-      const card = await createCard();
+      const fixture = await createMedicationFixture();
 
-      await card.keepBoth({ expiryDate: getDay(day) });
+      await fixture.keepBoth({ expiryDate: getDay(day) });
 
-      expect(card.getScript(queuedCode).state).toBe('queued');
+      expect(fixture.getScript(queuedCode).state).toBe('queued');
     },
   );
 
   it('shows the queued code once the first script is exhausted', async () => {
-    const card = await createCard({ repeatsLeft: 1 });
-    await card.keepBoth({ expiryDate: getDay(360) });
+    const fixture = await createMedicationFixture({ repeatsLeft: 1 });
+    await fixture.keepBoth({ expiryDate: getDay(360) });
 
-    await card.recordPickup();
+    await fixture.recordPickup();
 
-    expect(card.getShownCode()).toBe(NEXT_CODE);
+    expect(fixture.getShownCode()).toBe(NEXT_CODE);
   });
 
   it('supersedes a formerly queued script without a code when it is replaced', async () => {
-    const card = await createCard({ repeatsLeft: 1 });
-    await card.keepBoth({ code: null, expiryDate: getDay(330) });
-    await card.recordPickup();
+    const fixture = await createMedicationFixture({ repeatsLeft: 1 });
+    await fixture.keepBoth({ code: null, expiryDate: getDay(330) });
+    await fixture.recordPickup();
 
-    await card.device.dispatch(
-      addSampleScript(card.id, { code: NEXT_CODE, expiryDate: getDay(360) }),
+    await fixture.device.dispatch(
+      addSampleScript(fixture.id, { code: NEXT_CODE, expiryDate: getDay(360) }),
     );
 
-    expect(listCollectableScripts(card.getSummary().scripts)).toMatchObject([{ code: NEXT_CODE }]);
+    expect(listCollectableScripts(fixture.getSummary().scripts)).toMatchObject([
+      { code: NEXT_CODE },
+    ]);
   });
 
   it('supersedes the queued code when its own next repeat is saved', async () => {
-    const card = await createCard();
+    const fixture = await createMedicationFixture();
     const expiryDate = getDay(360);
-    await card.keepBoth({ expiryDate });
+    await fixture.keepBoth({ expiryDate });
 
-    await card.device.dispatch(
-      addSampleScript(card.id, { code: createSampleCode(2), expiryDate, repeatsLeft: 4 }),
+    await fixture.device.dispatch(
+      addSampleScript(fixture.id, { code: createSampleCode(2), expiryDate, repeatsLeft: 4 }),
     );
 
-    expect(card.getScript(NEXT_CODE).state).toBe('superseded');
+    expect(fixture.getScript(NEXT_CODE).state).toBe('superseded');
   });
 
   it('shows the queued code once the first script expires', async () => {
-    const card = await createCard();
-    await card.keepBoth({ expiryDate: getDay(360) });
+    const fixture = await createMedicationFixture();
+    await fixture.keepBoth({ expiryDate: getDay(360) });
 
-    card.device.setDate(getDay(301));
+    fixture.device.setDate(getDay(301));
 
-    expect(card.getShownCode()).toBe(NEXT_CODE);
+    expect(fixture.getShownCode()).toBe(NEXT_CODE);
   });
 });
 
@@ -272,28 +278,30 @@ describe('any order of saves and pickups', () => {
   it('never displays a dispensed code', async () => {
     await fc.assert(
       fc.asyncProperty(fc.array(stepArbitrary, { minLength: 8, maxLength: 25 }), async steps => {
-        const card = await createCard();
+        const fixture = await createMedicationFixture();
         const dispensedCodes: string[] = [];
         for (const { action, index } of steps) {
-          const { scripts } = card.getSummary();
+          const { scripts } = fixture.getSummary();
           const script =
             (action === 'pickUpActive' && findActiveScript(scripts)) ||
             scripts[index % scripts.length]!;
           if (action === 'save') {
-            await card.saveCode(createSampleCode(index)).catch(ignoreRuleError);
+            await fixture.saveCode(createSampleCode(index)).catch(ignoreRuleError);
           } else if (action === 'keepBoth') {
-            await card
+            await fixture
               .keepBoth({ code: createSampleCode(index), expiryDate: getDay(298 + index) })
               .catch(ignoreRuleError);
           } else if (action === 'reactivate') {
-            await card.device.dispatch(reactivateScript(card.id, script.id)).catch(ignoreRuleError);
+            await fixture.device
+              .dispatch(reactivateScript(fixture.id, script.id))
+              .catch(ignoreRuleError);
           } else {
-            await card
+            await fixture
               .recordPickup({ scriptId: script.id })
               .then(() => dispensedCodes.push(script.code ?? ''), ignoreRuleError);
           }
 
-          expect(dispensedCodes).not.toContain(card.getShownCode());
+          expect(dispensedCodes).not.toContain(fixture.getShownCode());
         }
       }),
       { seed: 20270110, numRuns: 100 },

@@ -4,7 +4,7 @@ import { listOwnedRecords } from '../../domain/records/recordIndex';
 import { hasPauseEnded } from '../../domain/schedules/pause';
 import type { RootState } from '../../store/types';
 import { selectActiveProfileId } from '../profiles/profileSelectors';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 
 /** The current and upcoming pauses of the active profile as a whole. */
 export const selectProfilePauses = createSelector(

@@ -10,7 +10,7 @@ import { findUsableScript } from '../../domain/scripts/scriptQueries';
 import type { RootState } from '../../store/types';
 import { selectIsCodeUnconfirmed } from '../damage/damageSelectors';
 import { selectActiveSummaries } from '../medications/medicationSelectors';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 
 export const selectPharmacyRunItems = createSelector([selectActiveSummaries], listPharmacyRunItems);
 

@@ -23,8 +23,8 @@ import { transactionCommitted } from '../../store/recordsSlice';
 import type { AppThunk, RootState } from '../../store/types';
 import { selectDamageReports } from '../damage/damageSelectors';
 import { logError } from '../errorLog/logError';
-import { selectToday } from '../session/sessionSelectors';
-import { refreshToday } from '../session/watchLifecycle';
+import { selectToday } from '../runtime/runtimeSelectors';
+import { refreshToday } from '../runtime/watchLifecycle';
 import { selectEntitlement } from '../settings/settingsSelectors';
 
 /** Resolves with what the transaction changed, which `undoChanges` can revert. */

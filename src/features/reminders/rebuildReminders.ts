@@ -14,7 +14,7 @@ import { withTimeout } from '../../utils/withTimeout';
 import { logError } from '../errorLog/logError';
 import { selectActiveSummaries } from '../medications/medicationSelectors';
 import { commitChanges } from '../records/commitChanges';
-import { selectDatabaseStatus } from '../session/sessionSelectors';
+import { selectDatabaseStatus } from '../runtime/runtimeSelectors';
 import { selectSettings } from '../settings/settingsSelectors';
 
 function buildPlan(state: RootState, now: Date): ReminderPlan {

@@ -3,12 +3,12 @@ import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import type { AppliedChange } from '../../domain/records/recordChange';
 import { isSyncedTable } from '../../domain/records/tables';
 import { databaseLoaded, transactionCommitted } from '../../store/recordsSlice';
-import { dateChanged, timeZoneChanged } from '../../store/sessionSlice';
+import { dateChanged, timeZoneChanged } from '../../store/runtimeSlice';
 import type { AppThunk, StartListening } from '../../store/types';
 import { createTaskQueue } from '../../utils/createTaskQueue';
-import { debounceWhileActive } from '../session/debounceWhileActive';
-import { isAppForegrounded } from '../session/isAppForegrounded';
-import { selectDatabaseStatus } from '../session/sessionSelectors';
+import { debounceWhileActive } from '../runtime/debounceWhileActive';
+import { isAppForegrounded } from '../runtime/isAppForegrounded';
+import { selectDatabaseStatus } from '../runtime/runtimeSelectors';
 
 /** Longer than a screen transition, so that a rebuild never competes with one. */
 export const REBUILD_DEBOUNCE_MS = 500;

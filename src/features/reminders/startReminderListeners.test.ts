@@ -11,11 +11,11 @@ import { listReminderDates, runRebuilds, startNotifyingDevice } from '../../../t
 import { toQuantity } from '../../domain/quantity/quantity';
 import { toastDismissed } from '../../store/toastSlice';
 import { SERVICE_TIMEOUT_MS } from '../../utils/withTimeout';
-import { deleteAll } from '../data/deleteThunks';
+import { deleteAll } from '../deletion/deleteThunks';
 import { archiveMedication } from '../medications/medicationThunks';
 import { deleteProfile } from '../profiles/profileThunks';
 import { undoChanges } from '../records/undoChanges';
-import { openDatabase } from '../session/openDatabase';
+import { openDatabase } from '../runtime/openDatabase';
 import { adjustStock } from '../stock/stockThunks';
 
 let device: TestDevice;

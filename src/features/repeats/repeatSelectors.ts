@@ -10,8 +10,8 @@ import type { RootState } from '../../store/types';
 import { selectLinkDrafts } from '../importing/linkDraftSelectors';
 import { selectAllSummaries } from '../medications/medicationSelectors';
 import { selectExternalDevices, selectProfiles } from '../profiles/profileSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 import { selectCodeChecks } from '../scripts/codeCheckSelectors';
-import { selectToday } from '../session/sessionSelectors';
 import { selectEntitlement, selectLeadDays } from '../settings/settingsSelectors';
 
 const selectReadOnlyProfileIds = createSelector(

@@ -13,7 +13,7 @@ import { useServices } from '../../services/useServices';
 import type { RepeatRequest } from '../../shared/navigation/routes';
 import { createId } from '../../storage/createId';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 
 /** Reads `requests` one at a time, until the screen closes, and holds the user's answers. */
 export function useRepeatRows(requests: readonly RepeatRequest[]) {

@@ -23,7 +23,7 @@ import { createId } from '../../storage/createId';
 import { useAppSelector } from '../../store/hooks';
 import { selectAllSummaries } from '../medications/medicationSelectors';
 import { selectActiveProfileId } from '../profiles/profileSelectors';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 
 function createInitialSources(
   params: ReviewParams,

@@ -5,7 +5,7 @@ import { useServices } from '../../services/useServices';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { logError } from '../errorLog/logError';
 import { selectIsLocked } from '../lock/lockSelectors';
-import { selectIsAppActive } from '../session/sessionSelectors';
+import { selectIsAppActive } from '../runtime/runtimeSelectors';
 
 /** Maximizes the brightness while `isEnabled` and the calling screen is visible. Returns whether it is. */
 export function useFullBrightness(isEnabled: boolean): boolean {

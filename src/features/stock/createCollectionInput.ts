@@ -14,7 +14,7 @@ import { i18n } from '../../shared/i18n/i18n';
 export function createCollectionInput(medication: Medication, owedQuantity: Quantity) {
   const createInput =
     owedQuantity < (medication.usesPerUnit ?? 0) ? allowContainers : createSupplyInput;
-  const message = i18n.t('cardDetail:owing.collectedTooMuch', {
+  const message = i18n.t('medicationDetail:owing.collectedTooMuch', {
     quantity: formatSupply(owedQuantity, medication),
   });
   return createInput(positiveQuantityInput, medication).pipe(z.number().max(owedQuantity, message));

@@ -17,7 +17,7 @@ import type { Slot } from '../../domain/schedules/schedule';
 import { listPackSlots } from '../../domain/stock/listPackSlots';
 import { createDependentResolver, useRevalidation } from '../../shared/forms/dependentFields';
 import { useAppSelector } from '../../store/hooks';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 
 export type BatchCountValues = { counts: CountValues[] };
 export type BatchCountRow = { summary: MedicationSummary; packSlots: Slot[] };

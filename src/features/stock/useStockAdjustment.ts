@@ -8,7 +8,7 @@ import { formatQuantity } from '../../shared/format/formatQuantity';
 
 /** Returns a function that adjusts the stock by `delta` and offers to undo it. */
 export function useStockAdjustment({ id, unit }: Medication) {
-  const { t } = useTranslation('cardDetail', { keyPrefix: 'stock' });
+  const { t } = useTranslation('medicationDetail', { keyPrefix: 'stock' });
   const { runStockAction } = useStockAction(id);
 
   return function applyAdjustment(delta: Quantity, onSuccess?: () => void) {

@@ -4,7 +4,7 @@ import { resetSyncDirectory } from './syncSetupThunks';
 import { FAKE_SYNC_DIRECTORY } from '../../../dev/sync.fake';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { enableTestSync, getOwnFileName } from '../../../test/sync/syncDevices';
-import { deleteAll } from '../data/deleteThunks';
+import { deleteAll } from '../deletion/deleteThunks';
 
 let device: TestDevice;
 

@@ -5,8 +5,8 @@ import { selectSyncConfiguration } from './syncSelectors';
 import { isSyncedTable } from '../../domain/records/tables';
 import { databaseLoaded, transactionCommitted } from '../../store/recordsSlice';
 import type { StartListening } from '../../store/types';
-import { debounceWhileActive } from '../session/debounceWhileActive';
-import { isAppForegrounded } from '../session/isAppForegrounded';
+import { debounceWhileActive } from '../runtime/debounceWhileActive';
+import { isAppForegrounded } from '../runtime/isAppForegrounded';
 
 export const EDIT_DEBOUNCE_MS = 3_000;
 

@@ -4,7 +4,7 @@ import { getLocalDate } from '../../domain/calendar/calendarDate';
 import { listOwnedRecords, ROOT_OWNER_ID } from '../../domain/records/recordIndex';
 import type { SyncDirectory } from '../../services/SyncService';
 import type { RootState } from '../../store/types';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 
 /** Null while sync is off. */
 export const selectSyncConfiguration = (state: RootState) =>

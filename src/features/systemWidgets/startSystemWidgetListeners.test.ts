@@ -9,7 +9,7 @@ import { createTestServices, type TestDevice } from '../../../test/createTestDev
 import { getDay } from '../../../test/dates';
 import { runRebuilds, startNotifyingDevice } from '../../../test/rebuilds';
 import { SERVICE_TIMEOUT_MS } from '../../utils/withTimeout';
-import { deleteAll } from '../data/deleteThunks';
+import { deleteAll } from '../deletion/deleteThunks';
 import { deleteProfile } from '../profiles/profileThunks';
 import { updateDeviceSettings } from '../settings/settingsThunks';
 

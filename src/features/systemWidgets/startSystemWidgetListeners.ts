@@ -7,7 +7,7 @@ import { logError } from '../errorLog/logError';
 import { selectActiveSummaries } from '../medications/medicationSelectors';
 import { selectProfiles } from '../profiles/profileSelectors';
 import { startRebuildListener } from '../reminders/startRebuildListener';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 import { selectDeviceSettings } from '../settings/settingsSelectors';
 
 function publishSnapshot(): AppThunk {

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { listTrips } from '../../domain/trip/tripQueries';
 import type { RootState } from '../../store/types';
 import { selectActiveProfileId } from '../profiles/profileSelectors';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 
 /** The saved trips of every profile, by start date. */
 export const selectTrips = createSelector([(state: RootState) => state.records.trips], listTrips);

@@ -4,7 +4,7 @@ import { listOwnedRecords } from '../../domain/records/recordIndex';
 import { prepareVisit } from '../../domain/visit/prepareVisit';
 import type { RootState } from '../../store/types';
 import { selectAllSummaries } from '../medications/medicationSelectors';
-import { selectToday } from '../session/sessionSelectors';
+import { selectToday } from '../runtime/runtimeSelectors';
 
 function selectSavedAppointmentDate(state: RootState, profileId: string) {
   return listOwnedRecords(state.records, 'appointments', profileId)[0]?.date ?? null;

@@ -14,7 +14,7 @@ import { selectBoxModel } from '../../features/box/boxSelectors';
 import { saveBox, updateBox } from '../../features/box/boxThunks';
 import { selectActiveProfileId } from '../../features/profiles/profileSelectors';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDateInput } from '../../shared/format/formatDate';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
 import type { StackScreenProps } from '../../shared/navigation/routes';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { selectArchivedSummaries } from '../../features/medications/medicationSelectors';
 import { selectActiveProfileId } from '../../features/profiles/profileSelectors';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDate } from '../../shared/format/formatDate';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { Banner } from '../../shared/ui/Banner';
@@ -35,7 +35,9 @@ export function ArchiveScreen({ navigation }: StackScreenProps<'Archive'>) {
                 subtitle={t('archivedOn', {
                   date: formatDate(medication.archivedDate ?? today, today),
                 })}
-                onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}
+                onPress={() =>
+                  navigation.navigate('MedicationDetail', { medicationId: medication.id })
+                }
               />
             ))}
           </RowGroup>

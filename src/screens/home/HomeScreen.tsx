@@ -8,13 +8,13 @@ import { spacing } from '../../shared/theme/scales';
 import { Headline } from '../../shared/ui/Headline';
 import { LightStatusBar } from '../../shared/ui/LightStatusBar';
 import { useAppSelector } from '../../store/hooks';
-import { NewPhoneRow } from '../../widgets/data/NewPhoneRow';
 import { NewCoursePrompt } from '../../widgets/doses/NewCoursePrompt';
 import { HomeHeader } from '../../widgets/home/HomeHeader';
 import { HomeToolRows } from '../../widgets/home/HomeToolRows';
 import { MedicationList } from '../../widgets/home/MedicationList';
 import { MedicationSearch } from '../../widgets/home/MedicationSearch';
 import { AddOptions } from '../../widgets/importing/AddOptions';
+import { NewPhoneRow } from '../../widgets/restore/NewPhoneRow';
 
 const MAX_MEDICATIONS_WITHOUT_SEARCH = 8;
 

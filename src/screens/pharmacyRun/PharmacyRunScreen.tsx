@@ -11,7 +11,7 @@ import { useShareText } from '../../features/actions/useShareText';
 import { formatSharedList } from '../../features/pharmacyRun/describePharmacyRun';
 import { selectPharmacyRun } from '../../features/pharmacyRun/pharmacyRunSelectors';
 import { selectProfiles } from '../../features/profiles/profileSelectors';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';

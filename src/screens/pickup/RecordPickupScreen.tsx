@@ -9,7 +9,7 @@ import { planPickup } from '../../domain/stock/planPickup';
 import { useRouteSummary } from '../../features/medications/useRouteSummary';
 import { usePickupForm } from '../../features/pickup/usePickupForm';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { describeStock } from '../../features/stock/describeStock';
 import { recordPickup } from '../../features/stock/stockThunks';
 import { useStockAction } from '../../features/stock/useStockAction';

@@ -4,10 +4,10 @@ import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
 import { SubscriptionSettingsSection } from '../../widgets/billing/SubscriptionSettingsSection';
-import { DataSettingsSection } from '../../widgets/data/DataSettingsSection';
 import { LockSettingsRow } from '../../widgets/lock/LockSettingsRow';
 import { ReminderSettingsSection } from '../../widgets/reminders/ReminderSettingsSection';
 import { AboutSection } from '../../widgets/settings/AboutSection';
+import { DataSettingsSection } from '../../widgets/settings/DataSettingsSection';
 import { LeadDaysRow } from '../../widgets/settings/LeadDaysRow';
 import { SyncSettingsRow } from '../../widgets/sync/SyncSettingsRow';
 

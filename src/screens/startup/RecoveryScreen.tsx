@@ -3,18 +3,18 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../features/actions/useAction';
-import { openDatabase } from '../../features/session/openDatabase';
+import { openDatabase } from '../../features/runtime/openDatabase';
 import {
   selectDatabaseStatus,
   selectIsDatabaseDeleted,
-} from '../../features/session/sessionSelectors';
+} from '../../features/runtime/runtimeSelectors';
 import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { Disclosure } from '../../shared/ui/Disclosure';
 import { HeroScreen } from '../../shared/ui/HeroScreen';
 import { useAppSelector } from '../../store/hooks';
-import { DatabaseResetButtons } from '../../widgets/data/DatabaseResetButtons';
+import { DatabaseResetButtons } from '../../widgets/restore/DatabaseResetButtons';
 
 export function RecoveryScreen() {
   const { t } = useTranslation(['recovery', 'common']);

@@ -9,7 +9,7 @@ import {
   selectProfileSummaries,
 } from '../../features/medications/medicationSelectors';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { getUnusableQuantity } from '../../features/stock/describeStock';
 import { type MedicationCount, recountMedications } from '../../features/stock/stockThunks';
 import { useBatchCountForm } from '../../features/stock/useBatchCountForm';

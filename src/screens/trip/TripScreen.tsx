@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../features/actions/useAction';
 import type { CommitThunk } from '../../features/records/commitChanges';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { deleteTrip, saveTrip } from '../../features/trip/tripThunks';
 import { useTripForm } from '../../features/trip/useTripForm';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';

@@ -3,7 +3,6 @@ import { initReactI18next } from 'react-i18next';
 
 import billing from './en/billing.json';
 import box from './en/box.json';
-import cardDetail from './en/cardDetail.json';
 import common from './en/common.json';
 import damage from './en/damage.json';
 import data from './en/data.json';
@@ -14,6 +13,7 @@ import errorLog from './en/errorLog.json';
 import home from './en/home.json';
 import importing from './en/importing.json';
 import lock from './en/lock.json';
+import medicationDetail from './en/medicationDetail.json';
 import medicationList from './en/medicationList.json';
 import pauses from './en/pauses.json';
 import pharmacyRun from './en/pharmacyRun.json';
@@ -37,7 +37,7 @@ import visit from './en/visit.json';
 const en = {
   billing,
   box,
-  cardDetail,
+  medicationDetail,
   common,
   damage,
   data,

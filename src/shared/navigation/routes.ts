@@ -48,7 +48,7 @@ export type RootStackParamList = {
   Scan: AddScriptParams | undefined;
   NewRepeats: Pick<AddScriptParams, 'earlierStepCount'> & { requests: RepeatRequest[] };
   Review: ReviewParams;
-  CardDetail: { medicationId: string };
+  MedicationDetail: { medicationId: string };
   /** With `scheduleId`, corrects that entry of History. */
   Dose: { medicationId: string; scheduleId?: string };
   ShowCode: { medicationId: string };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { compareByName } from '../../domain/box/boxModel';
 import { isAsNeeded } from '../../domain/schedules/regimen';
 import { selectProfileSummaries } from '../../features/medications/medicationSelectors';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatCurrentDoses } from '../../shared/format/formatDoses';
 import { formatMedicationName } from '../../shared/format/formatText';
 import { AppText } from '../../shared/ui/AppText';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BoxPicture } from './BoxPicture';
 import { SLOTS } from '../../domain/schedules/schedule';
 import { selectIsActiveProfileReadOnly } from '../../features/profiles/profileSelectors';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { spacing } from '../../shared/theme/scales';
 import { Button } from '../../shared/ui/Button';
 import { Headline } from '../../shared/ui/Headline';

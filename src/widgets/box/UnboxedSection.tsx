@@ -7,7 +7,7 @@ import {
 } from '../../domain/box/listUnboxedMedications';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { selectProfileSummaries } from '../../features/medications/medicationSelectors';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatCurrentDoses, formatDoses } from '../../shared/format/formatDoses';
 import { formatList, joinDetails } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';

@@ -10,7 +10,7 @@ import {
 import { Sheet } from '../../shared/ui/Sheet';
 import { TaskRow } from '../../shared/ui/TaskRow';
 import { useAppSelector } from '../../store/hooks';
-import { RestoreSheet } from '../data/RestoreSheet';
+import { RestoreSheet } from '../restore/RestoreSheet';
 
 /** Stays until the user has checked, or sync or a restore has repaired, every damaged record. */
 export function DamageTask() {
@@ -38,7 +38,9 @@ export function DamageTask() {
         onClose={closeSheet}
       >
         <DamageChecklist
-          onOpenMedication={medicationId => navigation.navigate('CardDetail', { medicationId })}
+          onOpenMedication={medicationId =>
+            navigation.navigate('MedicationDetail', { medicationId })
+          }
           onRestore={() => setOpenSheet('restore')}
         />
       </Sheet>

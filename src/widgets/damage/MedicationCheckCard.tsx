@@ -13,7 +13,7 @@ import { hasStrengthConflict, UNKNOWN_REGIMEN } from '../../domain/schedules/reg
 import { useAction } from '../../features/actions/useAction';
 import { selectDamageReports } from '../../features/damage/damageSelectors';
 import { confirmDose } from '../../features/damage/damageThunks';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatCurrentDoses } from '../../shared/format/formatDoses';
 import { spacing } from '../../shared/theme/scales';
 import { Banner } from '../../shared/ui/Banner';

@@ -9,7 +9,7 @@ import {
 } from '../../shared/format/formatDoses';
 import { formatQuantity } from '../../shared/format/formatQuantity';
 import { ListRow } from '../../shared/ui/ListRow';
-import type { SegmentProps } from '../cardDetail/SegmentProps';
+import type { SegmentProps } from '../medicationDetail/SegmentProps';
 
 /** The current dose and what is to come. Tapping opens the Dose screen. */
 export function DoseRow({ summary, today, isEditable }: SegmentProps) {

@@ -9,7 +9,7 @@ import { formatDate } from '../../shared/format/formatDate';
 import { formatCurrentDoses, formatDoses } from '../../shared/format/formatDoses';
 import { joinDetails } from '../../shared/format/formatText';
 import { ListRow } from '../../shared/ui/ListRow';
-import type { SegmentProps } from '../cardDetail/SegmentProps';
+import type { SegmentProps } from '../medicationDetail/SegmentProps';
 
 type DoseStepRowProps = SegmentProps & { step: AppliedStep };
 

@@ -22,7 +22,7 @@ type FinishedCourseCardProps = {
 };
 
 export function FinishedCourseCard({ medication, finishedDate, today }: FinishedCourseCardProps) {
-  const { t } = useTranslation(['doses', 'cardDetail']);
+  const { t } = useTranslation(['doses', 'medicationDetail']);
   const navigation = useNavigation();
   const { runUndoableAction } = useAction();
   const { id: medicationId, name } = medication;
@@ -30,7 +30,7 @@ export function FinishedCourseCard({ medication, finishedDate, today }: Finished
   function archiveCourse() {
     runUndoableAction(
       archiveMedication(medicationId),
-      t('cardDetail:actions.archived', { name }),
+      t('medicationDetail:actions.archived', { name }),
       navigation.goBack,
     );
   }

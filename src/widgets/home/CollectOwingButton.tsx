@@ -14,7 +14,7 @@ type CollectOwingButtonProps = { summary: MedicationSummary; owing: Owing; today
 
 /** Collects the only owing in full. Card Detail takes over if there are several, or a date must be asked for. */
 export function CollectOwingButton({ summary, owing, today }: CollectOwingButtonProps) {
-  const { t } = useTranslation(['home', 'cardDetail']);
+  const { t } = useTranslation(['home', 'medicationDetail']);
   const navigation = useNavigation();
   const { id: medicationId, name, unit } = summary.medication;
   const { runStockAction } = useStockAction(medicationId);
@@ -22,11 +22,11 @@ export function CollectOwingButton({ summary, owing, today }: CollectOwingButton
 
   function markCollected() {
     if (summary.openOwings.length > 1 || isPickupDateRequired(summary, today)) {
-      navigation.navigate('CardDetail', { medicationId });
+      navigation.navigate('MedicationDetail', { medicationId });
     } else {
       runStockAction(
         collectOwing(owing),
-        t('cardDetail:owing.collected', { quantity: formatQuantity(owing.quantity, unit) }),
+        t('medicationDetail:owing.collected', { quantity: formatQuantity(owing.quantity, unit) }),
       );
     }
   }

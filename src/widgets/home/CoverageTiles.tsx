@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { listCoverageTiles } from './listCoverageTiles';
 import { sumBy } from '../../domain/collections';
 import { selectProfileSummaries } from '../../features/medications/medicationSelectors';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { radius, spacing } from '../../shared/theme/scales';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { createThemedStyles } from '../../shared/theme/useTheme';

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MedicationSummaryRow } from './MedicationSummaryRow';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { spacing } from '../../shared/theme/scales';
 import { useTheme } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
@@ -37,7 +37,7 @@ export function MedicationList({ summaries, header, footer, onSearch }: Medicati
   const today = useAppSelector(selectToday);
   const [isScrolled, setIsScrolled] = useState(false);
   const openMedication = useCallback(
-    (medicationId: string) => navigation.navigate('CardDetail', { medicationId }),
+    (medicationId: string) => navigation.navigate('MedicationDetail', { medicationId }),
     [navigation],
   );
 

@@ -22,7 +22,7 @@ import { UsedOneButton } from '../stock/UsedOneButton';
 type MedicationRowActionsProps = { summary: MedicationSummary; today: CalendarDate };
 
 export function MedicationRowActions({ summary, today }: MedicationRowActionsProps) {
-  const { t } = useTranslation(['home', 'shortage', 'cardDetail', 'common']);
+  const { t } = useTranslation(['home', 'shortage', 'medicationDetail', 'common']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { runUndoableAction } = useAction();
@@ -62,7 +62,7 @@ export function MedicationRowActions({ summary, today }: MedicationRowActionsPro
         );
       case 'check':
         return renderButton(t('actions.check'), () =>
-          navigation.navigate('CardDetail', { medicationId }),
+          navigation.navigate('MedicationDetail', { medicationId }),
         );
       case 'showCode':
         return renderButton(
@@ -95,10 +95,10 @@ export function MedicationRowActions({ summary, today }: MedicationRowActionsPro
           navigation.navigate('Tabs', { screen: 'VisitPrep' }),
         );
       case 'archive':
-        return renderButton(t('cardDetail:actions.archive'), () =>
+        return renderButton(t('medicationDetail:actions.archive'), () =>
           runUndoableAction(
             archiveMedication(medicationId),
-            t('cardDetail:actions.archived', { name }),
+            t('medicationDetail:actions.archived', { name }),
           ),
         );
       case 'usedOne':

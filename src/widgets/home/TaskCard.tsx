@@ -4,10 +4,10 @@ import { radius, spacing } from '../../shared/theme/scales';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { HEADER_OVERLAP } from '../../shared/ui/BrandHeader';
 import { TASK_DIVIDER_WIDTH, TaskRow } from '../../shared/ui/TaskRow';
+import { ProtectionOfferTask } from '../backup/ProtectionOfferTask';
 import { BoxTasks } from '../box/BoxTasks';
 import { DamageTask } from '../damage/DamageTask';
-import { CloudCopyTask } from '../data/CloudCopyTask';
-import { DataOfferTask } from '../data/DataOfferTask';
+import { CloudCopyTask } from '../deletion/CloudCopyTask';
 import { LinkDraftTask } from '../importing/LinkDraftTask';
 import { PauseTasks } from '../pauses/PauseTasks';
 import { PharmacyRunTask } from '../pharmacyRun/PharmacyRunTask';
@@ -37,7 +37,7 @@ export function TaskCard() {
           <TripTasks />
           <CloudCopyTask />
           <ReminderOfferTask />
-          <DataOfferTask />
+          <ProtectionOfferTask />
         </View>
       </View>
     </View>

@@ -10,7 +10,7 @@ import { useAction } from '../../features/actions/useAction';
 import { assignLinkDraft } from '../../features/importing/linkDraftThunks';
 import { useImportTarget } from '../../features/importing/useImportTarget';
 import { selectHasSeveralProfiles } from '../../features/profiles/profileSelectors';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDate } from '../../shared/format/formatDate';
 import { joinDetails } from '../../shared/format/formatText';
 import { spacing } from '../../shared/theme/scales';

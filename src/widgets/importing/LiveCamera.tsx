@@ -9,7 +9,7 @@ import type { Scan } from '../../domain/importing/scan';
 import { useAction } from '../../features/actions/useAction';
 import { scanPhoto } from '../../features/importing/scanPhoto';
 import { selectIsLocked } from '../../features/lock/lockSelectors';
-import { selectIsAppActive } from '../../features/session/sessionSelectors';
+import { selectIsAppActive } from '../../features/runtime/runtimeSelectors';
 import type { ViewfinderHandle } from '../../services/CameraService';
 import { useServices } from '../../services/useServices';
 import { radius } from '../../shared/theme/scales';

@@ -50,7 +50,7 @@ export function SavedCodeNotice({
         leading={<MedicationAvatar medication={medication} />}
         title={formatMedicationName(medication)}
         subtitle={joinDetails(t(`common:scriptStates.${state}`), ownerLabel)}
-        onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}
+        onPress={() => navigation.navigate('MedicationDetail', { medicationId: medication.id })}
       />
       {children}
     </NoticeCard>

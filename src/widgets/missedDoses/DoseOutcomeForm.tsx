@@ -9,7 +9,7 @@ import { isUncountedDose, planDoseOutcome } from '../../domain/missedDoses/planD
 import { useAction } from '../../features/actions/useAction';
 import { recordDoseOutcome } from '../../features/missedDoses/doseOutcomeThunks';
 import { DOSE_ANSWERS, useDoseOutcomeForm } from '../../features/missedDoses/useDoseOutcomeForm';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDate } from '../../shared/format/formatDate';
 import { formatQuantity } from '../../shared/format/formatQuantity';
 import { explainMissedDose, formatFollowingDose } from '../../shared/format/formatShortage';

@@ -9,8 +9,8 @@ import { formatDate } from '../../shared/format/formatDate';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { ListRow } from '../../shared/ui/ListRow';
-import type { SegmentProps } from '../cardDetail/SegmentProps';
 import { MedicationSheet } from '../medication/MedicationSheet';
+import type { SegmentProps } from '../medicationDetail/SegmentProps';
 
 type DoseOutcomeRowProps = SegmentProps & { outcome: DoseOutcome };
 

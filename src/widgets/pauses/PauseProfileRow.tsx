@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PauseSheet } from './PauseSheet';
 import { selectActiveProfileId } from '../../features/profiles/profileSelectors';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { ListRow } from '../../shared/ui/ListRow';
 import { useAppSelector } from '../../store/hooks';
 

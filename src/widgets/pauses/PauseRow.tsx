@@ -9,7 +9,7 @@ import { useAction } from '../../features/actions/useAction';
 import { selectActiveSummaries } from '../../features/medications/medicationSelectors';
 import { describeResumption } from '../../features/pauses/describeResumption';
 import { endPause } from '../../features/pauses/pauseThunks';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatShortDate } from '../../shared/format/formatDate';
 import { Button } from '../../shared/ui/Button';
 import { ListRow } from '../../shared/ui/ListRow';

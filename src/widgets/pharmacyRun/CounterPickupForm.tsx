@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { CounterDraft } from '../../domain/pharmacyRun/counterDraft';
 import type { CounterLine } from '../../features/pharmacyRun/useCounterLines';
 import { usePickupForm } from '../../features/pickup/usePickupForm';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDateInput, formatUseByInput } from '../../shared/format/formatDate';
 import { formatQuantityInput } from '../../shared/format/formatQuantity';
 import { Button } from '../../shared/ui/Button';

@@ -12,7 +12,7 @@ import { useAction } from '../../features/actions/useAction';
 import { recordPharmacyRun } from '../../features/pharmacyRun/recordPharmacyRun';
 import type { CounterLine } from '../../features/pharmacyRun/useCounterLines';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatMedicationName } from '../../shared/format/formatText';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';

@@ -11,7 +11,7 @@ import {
 import { findLatestRecount } from '../../domain/stock/pickupQueries';
 import type { CounterLine } from '../../features/pharmacyRun/useCounterLines';
 import { selectIsProfileReadOnly } from '../../features/profiles/profileSelectors';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDate, formatDateWithYear } from '../../shared/format/formatDate';
 import { formatNumber, formatSupply } from '../../shared/format/formatQuantity';
 import { formatMedicationName, joinDetails } from '../../shared/format/formatText';

@@ -12,7 +12,7 @@ import {
   formatLastPickup,
 } from '../../features/pharmacyRun/describePharmacyRun';
 import { snoozeItems } from '../../features/pharmacyRun/snoozeItems';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDate, formatShortDate } from '../../shared/format/formatDate';
 import { formatMedicationName } from '../../shared/format/formatText';
 import { AppText } from '../../shared/ui/AppText';

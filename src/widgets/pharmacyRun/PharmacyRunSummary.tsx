@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PharmacyRunItem } from '../../domain/pharmacyRun/planPharmacyRun';
 import { formatItemCounts, formatVisitDate } from '../../features/pharmacyRun/describePharmacyRun';
 import { selectPharmacyRunItems } from '../../features/pharmacyRun/pharmacyRunSelectors';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDate } from '../../shared/format/formatDate';
 import { radius, spacing } from '../../shared/theme/scales';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addDays, type CalendarDate } from '../../domain/calendar/calendarDate';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDate, formatRelativeDate } from '../../shared/format/formatDate';
 import { Card } from '../../shared/ui/Card';
 import { ChipGroup } from '../../shared/ui/ChipGroup';

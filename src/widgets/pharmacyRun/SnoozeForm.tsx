@@ -11,7 +11,7 @@ import type { PharmacyRunItem } from '../../domain/pharmacyRun/planPharmacyRun';
 import { useAction } from '../../features/actions/useAction';
 import { formatItemDetails } from '../../features/pharmacyRun/describePharmacyRun';
 import { snoozeItems } from '../../features/pharmacyRun/snoozeItems';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDate, formatDateInput } from '../../shared/format/formatDate';
 import { FormDateField } from '../../shared/forms/FormField';
 import { dateInput } from '../../shared/forms/inputSchemas';

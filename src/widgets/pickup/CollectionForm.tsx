@@ -12,7 +12,7 @@ import type { Owing } from '../../domain/stock/owing';
 import { findLatestRecount, isPickupDateRequired } from '../../domain/stock/pickupQueries';
 import type { CollectionDraft } from '../../domain/stock/stockChanges';
 import { createPickupDateInput } from '../../features/pickup/createPickupDateInput';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { createCollectionInput } from '../../features/stock/createCollectionInput';
 import { formatDate, formatDateInput, formatUseByInput } from '../../shared/format/formatDate';
 import { formatQuantityInput } from '../../shared/format/formatQuantity';
@@ -40,7 +40,7 @@ export function CollectionForm({
   submitLabel,
   onSubmit,
 }: CollectionFormProps) {
-  const { t } = useTranslation(['cardDetail', 'pickup']);
+  const { t } = useTranslation(['medicationDetail', 'pickup']);
   const today = useAppSelector(selectToday);
   const { medication } = summary;
   const [isDateRequired] = useState(() => !initialDraft && isPickupDateRequired(summary, today));

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../features/actions/useAction';
 import { switchProfile } from '../../features/profiles/profileThunks';
 import type { ProfileOverview } from '../../features/profiles/selectProfileOverviews';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatMedicationName } from '../../shared/format/formatText';
 import { minHeight, spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';

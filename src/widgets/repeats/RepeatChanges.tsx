@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeRepeatCount, listRepeatChanges } from '../../features/repeats/listRepeatChanges';
 import type { UpdateRow } from '../../features/repeats/repeatRow';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
 import { useAppSelector } from '../../store/hooks';

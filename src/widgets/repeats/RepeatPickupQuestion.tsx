@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { RowButton } from './RowButton';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { PickupAnswers, RepeatPickup } from '../../features/repeats/repeatPickups';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDate } from '../../shared/format/formatDate';
 import { formatQuantity, formatUnit } from '../../shared/format/formatQuantity';
 import { formatMedicationName } from '../../shared/format/formatText';

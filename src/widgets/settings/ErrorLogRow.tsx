@@ -12,7 +12,7 @@ import { useAction } from '../../features/actions/useAction';
 import { useShareText } from '../../features/actions/useShareText';
 import { formatErrorChain, formatErrorLog } from '../../features/errorLog/formatErrorLog';
 import { loadErrorLog } from '../../features/errorLog/loadErrorLog';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDate } from '../../shared/format/formatDate';
 import { joinDetails } from '../../shared/format/formatText';
 import { Banner } from '../../shared/ui/Banner';

@@ -9,7 +9,7 @@ import { Ticket } from './Ticket';
 import type { Medication } from '../../domain/medications/medication';
 import type { UsableScript } from '../../domain/scripts/scriptQueries';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDateWithYear, formatShortDate } from '../../shared/format/formatDate';
 import { formatSupply } from '../../shared/format/formatQuantity';
 import { formatMedicationName, joinDetails } from '../../shared/format/formatText';

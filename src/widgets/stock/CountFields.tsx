@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TakenSlotChips } from './TakenSlotChips';
 import { isContainerForm } from '../../domain/medications/medication';
 import type { Slot } from '../../domain/schedules/schedule';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import {
   type CountingRules,
   type CountValues,

@@ -8,7 +8,7 @@ import type { MedicationSummary } from '../../domain/medications/summarizeMedica
 import type { Slot } from '../../domain/schedules/schedule';
 import { listPackSlots } from '../../domain/stock/listPackSlots';
 import type { StockCount } from '../../domain/stock/stockChanges';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import {
   type CountValues,
   createCountSchema,

@@ -11,7 +11,7 @@ import {
   selectTrueEntryDate,
 } from '../../features/futureEntries/futureEntrySelectors';
 import { redateFutureEntries } from '../../features/futureEntries/redateFutureEntries';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { updateDeviceSettings } from '../../features/settings/settingsThunks';
 import { formatDate, formatDateWithYear } from '../../shared/format/formatDate';
 import { joinDetails } from '../../shared/format/formatText';

@@ -17,7 +17,7 @@ const MODES = ['set', 'add', 'remove'] as const;
 type StockFormProps = { summary: MedicationSummary; onClose: () => void };
 
 export function StockSheet({ isOpen, summary, onClose }: StockFormProps & { isOpen: boolean }) {
-  const { t } = useTranslation('cardDetail');
+  const { t } = useTranslation('medicationDetail');
   return (
     <MedicationSheet
       isOpen={isOpen}
@@ -31,7 +31,7 @@ export function StockSheet({ isOpen, summary, onClose }: StockFormProps & { isOp
 }
 
 function StockForm({ summary, onClose }: StockFormProps) {
-  const { t } = useTranslation(['cardDetail', 'common']);
+  const { t } = useTranslation(['medicationDetail', 'common']);
   const { id } = summary.medication;
   const { runStockAction, isPending } = useStockAction(id);
   const applyAdjustment = useStockAdjustment(summary.medication);

@@ -12,7 +12,7 @@ type UsedOneButtonProps = { summary: MedicationSummary; isInline?: boolean };
 /** Removes one as-needed dose from the stock. Renders nothing for a regimen that has none. */
 export function UsedOneButton({ summary, isInline }: UsedOneButtonProps) {
   const { medication, regimen, packQuantity } = summary;
-  const { t } = useTranslation('cardDetail', { keyPrefix: 'stock' });
+  const { t } = useTranslation('medicationDetail', { keyPrefix: 'stock' });
   const applyAdjustment = useStockAdjustment(medication);
   const amount = findAsNeededAmount(regimen);
   if (amount === null) {

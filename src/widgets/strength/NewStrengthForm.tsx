@@ -10,7 +10,7 @@ import { previewChanges } from '../../domain/medications/previewChanges';
 import { applyStrengthChange, type StrengthEdit } from '../../domain/medications/strengthEdit';
 import type { StockCount } from '../../domain/stock/stockChanges';
 import { selectSummary } from '../../features/medications/medicationSelectors';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { createBlankCountValues } from '../../features/stock/countValues';
 import { Banner } from '../../shared/ui/Banner';
 import { useAppSelector } from '../../store/hooks';

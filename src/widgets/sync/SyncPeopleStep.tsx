@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import type { PeopleQuestions } from '../../domain/household/peopleQuestions';
 import type { JoinAnswers } from '../../domain/sync/planJoin';
-import { usePeopleForm } from '../../features/data/usePeopleForm';
+import { usePeopleForm } from '../../features/restore/usePeopleForm';
 import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { Screen } from '../../shared/ui/Screen';
-import { PeopleFields } from '../data/PeopleFields';
+import { PeopleFields } from '../restore/PeopleFields';
 
 type SyncPeopleStepProps = {
   questions: PeopleQuestions;

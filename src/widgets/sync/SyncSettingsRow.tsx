@@ -4,7 +4,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
 
 import { describeLastSync, describeProblem } from './describeSync';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { selectSyncConfiguration, selectSyncFailure } from '../../features/sync/syncSelectors';
 import { joinDetails } from '../../shared/format/formatText';
 import { ListRow } from '../../shared/ui/ListRow';

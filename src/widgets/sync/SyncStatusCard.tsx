@@ -8,7 +8,7 @@ import { SyncDeletionButton } from './SyncDeletionButton';
 import { SyncHeadline } from './SyncHeadline';
 import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
 import type { SyncProblem } from '../../domain/sync/SyncError';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { selectSyncFailure } from '../../features/sync/syncSelectors';
 import { deleteUnreadableFile } from '../../features/sync/syncSetupThunks';
 import { AppText } from '../../shared/ui/AppText';

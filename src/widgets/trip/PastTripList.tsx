@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../features/actions/useAction';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatTripDates } from '../../features/trip/formatTrip';
 import { selectPastTrips } from '../../features/trip/tripSelectors';
 import { deleteTrip } from '../../features/trip/tripThunks';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addDays, type CalendarDate } from '../../domain/calendar/calendarDate';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDate } from '../../shared/format/formatDate';
 import { DateSheet } from '../../shared/ui/DateSheet';
 import { ListRow } from '../../shared/ui/ListRow';

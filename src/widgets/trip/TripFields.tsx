@@ -10,7 +10,7 @@ import { TripDateRow } from './TripDateRow';
 import { getLaterDate } from '../../domain/calendar/calendarDate';
 import { MAX_SPARE_DAYS } from '../../domain/trip/trip';
 import { selectHasSeveralProfiles } from '../../features/profiles/profileSelectors';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import type { TripValues } from '../../features/trip/useTripForm';
 import { IconButton } from '../../shared/ui/IconButton';
 import { ListRow } from '../../shared/ui/ListRow';

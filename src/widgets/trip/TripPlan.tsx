@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
 import { useShareText } from '../../features/actions/useShareText';
 import { selectProfiles } from '../../features/profiles/profileSelectors';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { describeTrip, describeTripStatus } from '../../features/trip/describeTrip';
 import type { TripRow } from '../../features/trip/describeTripSteps';
 import {
@@ -58,7 +58,7 @@ export function TripPlan({ trip }: TripPlanProps) {
         label={formatMedicationName(medication)}
         title={instruction}
         subtitle={detail}
-        onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}
+        onPress={() => navigation.navigate('MedicationDetail', { medicationId: medication.id })}
       />
     );
   }

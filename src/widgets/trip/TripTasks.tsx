@@ -3,7 +3,7 @@ import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
 import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '../../domain/trip/trip';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { describeTripStatus } from '../../features/trip/describeTrip';
 import { formatTripDates } from '../../features/trip/formatTrip';
 import { selectCurrentTrips } from '../../features/trip/tripSelectors';

@@ -38,7 +38,7 @@ export function OtherMedicationList({ visit }: OtherMedicationListProps) {
           ...listDoseLines(summary, visit.today),
           formatShortage(summary, visit.today),
         )}
-        onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}
+        onPress={() => navigation.navigate('MedicationDetail', { medicationId: medication.id })}
       />
     );
   }

@@ -42,7 +42,7 @@ export function RenewalRow({ renewal, visit }: RenewalRowProps) {
       medication={medication}
       subtitle={[...doseLines, isLargeText ? details : reason].join('\n')}
       trailing={isLargeText ? undefined : <BookByLabel renewal={renewal} visit={visit} />}
-      onPress={() => navigation.navigate('CardDetail', { medicationId: medication.id })}
+      onPress={() => navigation.navigate('MedicationDetail', { medicationId: medication.id })}
     />
   );
 }

@@ -35,7 +35,7 @@ export class Pharmacy {
     return this.suppliesByMedication.get(medication)?.slice(0, -1) ?? [];
   }
 
-  /** Replaces the uncollected supply, as when the doctor writes a new script. */
+  /** Replaces the uncollected supply, as when the prescriber writes a new script. */
   renewPrescription(medication: Fact): Supply {
     this.suppliesByMedication.get(medication)?.pop();
     return this.issuePrescription(medication);

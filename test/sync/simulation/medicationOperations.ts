@@ -24,7 +24,7 @@ import {
   updateProfile,
 } from '../../../src/features/profiles/profileThunks';
 import { undoChanges } from '../../../src/features/records/undoChanges';
-import { selectToday } from '../../../src/features/session/sessionSelectors';
+import { selectToday } from '../../../src/features/runtime/runtimeSelectors';
 import {
   adjustStock,
   recountStock,

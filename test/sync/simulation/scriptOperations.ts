@@ -22,7 +22,7 @@ async function saveCode(
   return findScript()!.id;
 }
 
-/** A user can collect from the text message itself, and record that on a card that awaits the code. */
+/** A user can collect from the text message itself, and record that on a medication that awaits the code. */
 function findCodelessScriptId(
   { summary }: OperationContext,
   { script }: Supply,

@@ -21,7 +21,7 @@ export const LABELS = {
     /(?:patient|pt)(?:'?s)?(?: full)?(?: name| details)?|(?:full |given |first |family |last |sur)?names?(?: of patient)?|(?:prescription |script )?for/,
 };
 
-export const DOCTOR_TITLE = /(?:dr|prof)(?:\. ?| )/;
+export const PRESCRIBER_TITLE = /(?:dr|prof)(?:\. ?| )/;
 
 /** After a number, it makes that number a duration instead of a count. */
 export const DURATION_UNIT = /[ -](?:min(?:ute)?|hour|hr|day|week|month)s?\b/;

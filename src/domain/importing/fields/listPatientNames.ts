@@ -1,4 +1,4 @@
-import { DOCTOR_TITLE, LABELS } from './fieldLabels';
+import { PRESCRIBER_TITLE, LABELS } from './fieldLabels';
 import { isProductWord } from './productWords';
 import { findForm } from '../description/formKeywords';
 import { composePattern } from '../patterns';
@@ -11,12 +11,12 @@ const TITLE = /(?:mr|mrs|ms(?! contin\b| mono\b)|miss|master|mstr|mx)(?:\. ?| )/
 const LEADING_LABEL = composePattern`^[^a-z]*(?:${LABELS.patientName} ?: ?|(?=patient)${LABELS.patientName} (?!medicare|address)|(?=${TITLE}))`;
 /** Within a line, "Name:" may follow "Medicine", and MR, MS or MX may be part of a brand. */
 const EMBEDDED_LABEL = composePattern`\b(?:(?=patient)${LABELS.patientName} ?: ?|(?=mrs|miss|mstr)(?=${TITLE}))`;
-const LABELLED_NAME_PATTERN = composePattern`(?:${LEADING_LABEL}|${EMBEDDED_LABEL})(?:${TITLE}|${DOCTOR_TITLE})?(.*)`;
+const LABELLED_NAME_PATTERN = composePattern`(?:${LEADING_LABEL}|${EMBEDDED_LABEL})(?:${TITLE}|${PRESCRIBER_TITLE})?(.*)`;
 /** Captures the two words after a title anywhere in a line. */
 const TITLED_NAME_PATTERN = composePattern`\b${TITLE}(?!blister|bottle|film)([a-zà-ÿ'-]+\.? [a-zà-ÿ'-]+)`;
 
 /** A number, another field, or the rest of a label such as "Patient's or Agent's Signature". */
-const NAME_END_PATTERN = composePattern`\b\d|${PERSONAL_LABEL}|\b${DOCTOR_TITLE}|\b(?:or|and|name|date|details|agent|signature|pharmacist|copy|information|contribution)\b|$`;
+const NAME_END_PATTERN = composePattern`\b\d|${PERSONAL_LABEL}|\b${PRESCRIBER_TITLE}|\b(?:or|and|name|date|details|agent|signature|pharmacist|copy|information|contribution)\b|$`;
 const STRENGTH_PATTERN = /\d ?(mg|mcg|microgram|%)/i;
 
 /** Returns the text of `line` from the start of the patient's name, if the line has one. */

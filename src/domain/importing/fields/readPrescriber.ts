@@ -1,4 +1,4 @@
-import { DOCTOR_TITLE, LABELS } from './fieldLabels';
+import { PRESCRIBER_TITLE, LABELS } from './fieldLabels';
 import type { RedactedText } from './redactLines';
 import { normalizePrescriber } from '../../medications/matchMedication';
 import { findUniqueValue } from '../findUniqueValue';
@@ -6,9 +6,9 @@ import { composePattern, listCaptures } from '../patterns';
 
 const PRESCRIBER_DETAIL = /MBBS|MBChB|BMed|MD|FRAC\w+|rpts?|repeats?|deferred|prescriber|provider/;
 const PRESCRIBER_DETAIL_PATTERN = composePattern`\b${PRESCRIBER_DETAIL}\b`;
-const LABELLED_NAME_PATTERN = composePattern`^(?:${LABELS.prescriber}(?: ?: ?| (?=${DOCTOR_TITLE}))|prescribed by )(.+)`;
+const LABELLED_NAME_PATTERN = composePattern`^(?:${LABELS.prescriber}(?: ?: ?| (?=${PRESCRIBER_TITLE}))|prescribed by )(.+)`;
 // After other words "Dr" abbreviates "Drive", so the title must start the line or follow the repeats.
-const TITLED_NAME_PATTERN = composePattern`(?:^|${LABELS.repeatsLeft} |rpt no\.? ?\d+ )(${DOCTOR_TITLE}.+)`;
+const TITLED_NAME_PATTERN = composePattern`(?:^|${LABELS.repeatsLeft} |rpt no\.? ?\d+ )(${PRESCRIBER_TITLE}.+)`;
 const NAME_END_PATTERN = composePattern`[\d,(*|;]| - |\b(${PRESCRIBER_DETAIL}|(no|nil) repeats|ph|phone|tel|valid|qty|date|on|at|of|not|unknown)\b|$`;
 const NAME_WORD_PATTERN = /^[A-ZÀ-Þ][A-Za-zÀ-ž'-]{1,24}$/;
 const MINOR_WORD_PATTERN = /^([A-Z]\.?|D[Rr]\.?|Prof\.?|PROF\.?|van|von|der|de|di|da|al|el|bin)$/;
@@ -16,7 +16,7 @@ const MAX_WORD_COUNT = 7;
 
 /** More words than this suggest that recognition merged the name with other text. */
 const MAX_NAME_WORD_COUNT = 3;
-/** Three words may be a doctor's family name and the name of an unidentified patient. */
+/** Three words may be a prescriber's family name and the name of an unidentified patient. */
 const MAX_UNAMBIGUOUS_WORD_COUNT = 2;
 
 function parseName(text: string, maxNameWordCount: number): string | null {
@@ -53,8 +53,8 @@ function findUniqueName(names: readonly string[]): string | undefined {
 }
 
 /**
- * The patient may be a doctor too. An unlabelled doctor must therefore be the only one, and either
- * the patient is identified or the doctor's line has a detail that only a prescriber's has.
+ * A patient may be titled "Dr" too. An unlabelled titled name must be the only one, and either
+ * the patient is identified or the name's line has a detail that only a prescriber's has.
  */
 export function readPrescriber({ lines, isPatientIdentified }: RedactedText): string | undefined {
   const labelledNames = listNames(lines, LABELLED_NAME_PATTERN);

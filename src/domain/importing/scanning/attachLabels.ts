@@ -1,4 +1,4 @@
-import { createBareLabelPattern, DOCTOR_TITLE, LABELS } from '../fields/fieldLabels';
+import { createBareLabelPattern, PRESCRIBER_TITLE, LABELS } from '../fields/fieldLabels';
 import { DATE_PATTERN } from '../fields/readDates';
 import { composePattern } from '../patterns';
 import type { ScannedLine, TextFrame } from '../scan';
@@ -15,7 +15,7 @@ const NUMERIC_LABEL_PATTERN = createBareLabelPattern(
 );
 const NUMERIC_VALUE_PATTERN = composePattern`^(?:\d{1,3}|${DATE_PATTERN})$`;
 const PATIENT_LABEL_PATTERN = createBareLabelPattern(LABELS.patientName);
-const DOCTOR_PATTERN = composePattern`^${DOCTOR_TITLE}`;
+const PRESCRIBER_TITLE_PATTERN = composePattern`^${PRESCRIBER_TITLE}`;
 /** A paper repeat prints the prescriber on the row of the repeats. */
 const PRESCRIBER_ROW_PATTERN = composePattern`${LABELS.repeatsLeft}|deferred supply|^${LABELS.prescriber}`;
 
@@ -61,10 +61,10 @@ function listValues(label: FramedLine, lines: readonly FramedLine[]): FramedLine
 
 function labelPrescribers(lines: readonly FramedLine[]): string[] {
   const rowLines = lines
-    .filter(({ text }) => PRESCRIBER_ROW_PATTERN.test(text) && !DOCTOR_PATTERN.test(text))
+    .filter(({ text }) => PRESCRIBER_ROW_PATTERN.test(text) && !PRESCRIBER_TITLE_PATTERN.test(text))
     .slice(0, MAX_LABEL_COUNT);
   return lines
-    .filter(({ text }) => DOCTOR_PATTERN.test(text))
+    .filter(({ text }) => PRESCRIBER_TITLE_PATTERN.test(text))
     .filter(({ frame }) => rowLines.some(rowLine => isSameRow(frame, rowLine.frame)))
     .map(({ text }) => `Prescriber: ${text}`);
 }

@@ -8,7 +8,7 @@ import type { Slot } from '../../../domain/schedules/schedule';
 import type { StockCount } from '../../../domain/stock/stockChanges';
 import { useAction } from '../../../features/actions/useAction';
 import { selectSummary } from '../../../features/medications/medicationSelectors';
-import { selectToday } from '../../../features/session/sessionSelectors';
+import { selectToday } from '../../../features/runtime/runtimeSelectors';
 import { createBlankCountValues } from '../../../features/stock/countValues';
 import { recountStock } from '../../../features/stock/stockThunks';
 import { formatNumber } from '../../../shared/format/formatQuantity';

@@ -1,0 +1,15 @@
+import type { ListenerEffectAPI } from '@reduxjs/toolkit';
+
+import { selectIsAppActive } from './runtimeSelectors';
+import type { AppDispatch, RootState } from '../../store/types';
+
+/** Cancels the listener's earlier runs and waits `delayMs`, but not in the background, where timers stop. */
+export async function debounceWhileActive(
+  { cancelActiveListeners, condition, getState }: ListenerEffectAPI<RootState, AppDispatch>,
+  delayMs: number,
+): Promise<void> {
+  cancelActiveListeners();
+  if (selectIsAppActive(getState())) {
+    await condition((_action, state) => !selectIsAppActive(state), delayMs);
+  }
+}
