@@ -74,7 +74,6 @@ function findRenewalReason(
   return isExpiring ? { kind: 'expiring', expiryDate } : null;
 }
 
-/** Counts every supply that is left to collect, whether before or after the visit. */
 /** Returns why and by when a medication needs a new script as of `visitDate`, or null if it needs none. */
 export function assessRenewal(summary: MedicationSummary, visitDate: CalendarDate): Renewal | null {
   const { medication, renewalScript } = summary;
