@@ -8,5 +8,5 @@ export function decodeBackup(bytes: Uint8Array): string {
   if (!isUtf8(bytes)) {
     throw new BackupError('notUtf8');
   }
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength).toString();
+  return Buffer.from(bytes.buffer as ArrayBuffer, bytes.byteOffset, bytes.byteLength).toString();
 }
