@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { formatItemCounts } from '../../features/pharmacyRun/describePharmacyRun';
 import { selectPharmacyRun } from '../../features/pharmacyRun/pharmacyRunSelectors';
 import { selectHasSeveralProfiles } from '../../features/profiles/profileSelectors';
-import { selectToday } from '../../features/session/sessionSelectors';
+import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { joinDetails } from '../../shared/format/formatText';
 import { TaskRow } from '../../shared/ui/TaskRow';
 import { useAppSelector } from '../../store/hooks';
