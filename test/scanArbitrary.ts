@@ -9,6 +9,7 @@ const SCRIPT_TEXTS = [
   '2 Repeats Left',
   'Valid to 10/09/2027',
 ];
+const MISREAD_NAME_LABEL = 'Pat1ent ';
 const LABEL_TEXTS = ["Patient's name", 'Address', 'Medicare no.', 'Prescriber', 'Rpt No', 'Date'];
 
 // Some names and suburbs are also dose forms, which is what could pass for a medication.
@@ -16,7 +17,7 @@ const personArbitrary = fc.record({
   title: fc.constantFrom('', 'MR ', 'Mrs ', 'Ms. ', 'MISS ', 'MASTER ', 'Dr '),
   givenName: fc.constantFrom('Margaret', 'John', 'Zoë', 'Thi Mai', 'Pen', 'Tab'),
   familyName: fc.constantFrom('Citizen', 'Nguyen', "O'Brien", 'Patch', 'Cream-Jones'),
-  nameLabel: fc.constantFrom('', 'Name: ', "Patient's name ", 'Pat1ent '),
+  nameLabel: fc.constantFrom('', 'Name: ', "Patient's name ", MISREAD_NAME_LABEL),
   street: fc.constantFrom('12 Ocean Dr', 'Unit 3/12 Gel Street', '5G Wattle Rd', 'PO Box 40'),
   suburb: fc.constantFrom('Bondi Beach NSW 2026', 'The Patch VIC 3792', 'The Patch', 'Dubbo'),
   addressSeparator: fc.constantFrom(' ', ', ', '\n'),
@@ -41,19 +42,30 @@ function addRecognitionErrors(texts: string[]): fc.Arbitrary<string[]> {
 }
 
 /** Scans of one paper repeat for Lipitor 40 mg, each with another patient and other recognition errors. */
-export const scanArbitrary: fc.Arbitrary<Scan> = personArbitrary
-  .chain(person => {
-    const digits = [...person.medicareNumber].map(
-      (digit, index) => digit + person.digitSeparators[index],
-    );
-    const personalTexts = [
-      `${person.nameLabel}${person.title}${person.givenName} ${person.familyName}`,
-      ...`${person.street}${person.addressSeparator}${person.suburb}`.split('\n'),
-      person.medicareLabel + digits.join(''),
-      '8003 6012 3456 7890',
-      'NX901667',
-      '02/03/1948',
-    ].map(text => (person.isUpperCase ? text.toUpperCase() : text));
-    return addRecognitionErrors([...personalTexts, ...SCRIPT_TEXTS]);
-  })
-  .map(texts => ({ lines: texts.map(text => ({ text })), barcodes: [PAPER_REPEAT_CODE] }));
+function createScanArbitrary(patientArbitrary: typeof personArbitrary): fc.Arbitrary<Scan> {
+  return patientArbitrary
+    .chain(person => {
+      const digits = [...person.medicareNumber].map(
+        (digit, index) => digit + person.digitSeparators[index],
+      );
+      const personalTexts = [
+        `${person.nameLabel}${person.title}${person.givenName} ${person.familyName}`,
+        ...`${person.street}${person.addressSeparator}${person.suburb}`.split('\n'),
+        person.medicareLabel + digits.join(''),
+        '8003 6012 3456 7890',
+        'NX901667',
+        '02/03/1948',
+      ].map(text => (person.isUpperCase ? text.toUpperCase() : text));
+      return addRecognitionErrors([...personalTexts, ...SCRIPT_TEXTS]);
+    })
+    .map(texts => ({ lines: texts.map(text => ({ text })), barcodes: [PAPER_REPEAT_CODE] }));
+}
+
+export const scanArbitrary = createScanArbitrary(personArbitrary);
+
+/** The patient has a title that no prescriber has, and no misread label precedes it. */
+export const titledPatientScanArbitrary = createScanArbitrary(
+  personArbitrary.filter(
+    ({ title, nameLabel }) => title !== '' && title !== 'Dr ' && nameLabel !== MISREAD_NAME_LABEL,
+  ),
+);

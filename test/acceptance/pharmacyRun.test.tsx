@@ -44,6 +44,13 @@ async function openCounterStep(stepIndex: number): Promise<void> {
 
 const openReview = () => openCounterStep(3);
 
+async function recordRunAndReturnHome(): Promise<void> {
+  await openReview();
+  await pressButton('Record 3 pickups');
+  await pressButton('Not now');
+  await act(runRebuilds);
+}
+
 async function readStockUnits(): Promise<number[]> {
   const { getSummary } = await createTestDevice(device.services);
   return medicationIds.map(id => toUnits(getSummary(id).totalQuantity));
@@ -141,17 +148,30 @@ describe('a run of three medications for two profiles', () => {
     await pressButton('Record 3 pickups');
 
     expect(transactionSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('adds each pickup to the stock', async () => {
+    await openReview();
+    await pressButton('Record 3 pickups');
+
     expect(await readStockUnits()).toEqual([35, 38, 36]);
   });
 
-  it('is followed by Home, the reminders and the system widgets', async () => {
-    await openReview();
-    await pressButton('Record 3 pickups');
-    await pressButton('Not now');
-    await act(runRebuilds);
+  it('updates the forecast on Home', async () => {
+    await recordRunAndReturnHome();
 
     expect(screen.getByRole('button', { name: /^Atorvastatin, 35 days left/ })).toBeVisible();
+  });
+
+  it('reschedules the first reminder', async () => {
+    await recordRunAndReturnHome();
+
     expect(listReminderDates(device.services)[0]).toBe(getDay(28));
+  });
+
+  it('updates the system widgets', async () => {
+    await recordRunAndReturnHome();
+
     expect(device.services.systemWidgets.snapshot?.entries[0]?.contents).toMatchObject({
       nextRunOut: { value: 'In 35 days' },
       pharmacyRun: { value: 'Nothing due' },

@@ -66,13 +66,21 @@ describe('Restore from a backup', () => {
     expect(screen.getByText(/Adds 4 medicines/)).toBeOnTheScreen();
   });
 
-  it('deletes its temporary copy of a file that it rejects', async () => {
+  it('reports a truncated file', async () => {
     const { files } = await openSettings();
     files.fileToPick = { name: 'backup.json', text: VERSION_1_BACKUP.slice(0, 500) };
 
     await chooseFile();
 
     expect(screen.getByText(/cut short or damaged/)).toBeOnTheScreen();
+  });
+
+  it('deletes its temporary copy of a file that it rejects', async () => {
+    const { files } = await openSettings();
+    files.fileToPick = { name: 'backup.json', text: VERSION_1_BACKUP.slice(0, 500) };
+
+    await chooseFile();
+
     expect(files.deletedPaths).toEqual(['picked/backup.json']);
   });
 
@@ -123,16 +131,40 @@ describe('Delete all', () => {
     await pressButton('Delete everything');
   }
 
-  it('leaves the empty Home, no reminders and no widget data', async () => {
-    const { reminders, systemWidgets } = await openSettings();
-    await waitFor(() => expect(reminders.scheduledItems).not.toEqual([]));
-    await waitFor(() => expect(systemWidgets.snapshot).not.toBeNull());
+  it('opens the empty Home', async () => {
+    await openSettings();
 
     await confirmDeletion('DELETE');
 
     expect(await screen.findByText('Add your first medicine')).toBeOnTheScreen();
+  });
+
+  it('cancels the reminders', async () => {
+    const { reminders } = await openSettings();
+    await waitFor(() => expect(reminders.scheduledItems).not.toEqual([]));
+
+    await confirmDeletion('DELETE');
+    await screen.findByText('Add your first medicine');
+
     expect(reminders.scheduledItems).toEqual([]);
+  });
+
+  it('clears the snapshot of the system widgets', async () => {
+    const { systemWidgets } = await openSettings();
+    await waitFor(() => expect(systemWidgets.snapshot).not.toBeNull());
+
+    await confirmDeletion('DELETE');
+    await screen.findByText('Add your first medicine');
+
     expect(systemWidgets.snapshot).toBeNull();
+  });
+
+  it('asks for the keyword when another word is typed', async () => {
+    await openSettings();
+
+    await confirmDeletion('yes');
+
+    expect(screen.getByText('Type DELETE in capitals first.')).toBeOnTheScreen();
   });
 
   it('deletes nothing without the keyword', async () => {
@@ -141,7 +173,6 @@ describe('Delete all', () => {
 
     await confirmDeletion('yes');
 
-    expect(screen.getByText('Type DELETE in capitals first.')).toBeOnTheScreen();
     expect(deleteDatabase).not.toHaveBeenCalled();
   });
 });
