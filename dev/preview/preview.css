@@ -80,3 +80,9 @@ body {
 div:has(+ input[role='switch']:checked) {
   background-color: #fff !important;
 }
+
+/* `PillInput` draws its own focus outline, so the browser's would be a second one. */
+.phone input,
+.phone textarea {
+  outline: none;
+}

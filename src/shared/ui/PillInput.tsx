@@ -80,8 +80,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multilineInput: { minHeight: minHeight.input * 2, textAlignVertical: 'top' },
   inputBeforeTrailing: { paddingRight: 0 },
