@@ -16,7 +16,7 @@ export const UNUSABLE_STATUSES = [
 ] as const;
 export type UnusableStatus = (typeof UNUSABLE_STATUSES)[number];
 
-/** What eRx last said of a code. It has no owner, so that it outlives the code's draft and script. */
+/** The last eRx status of a code. It has no owner, so deleting its draft or script keeps it. */
 export const codeCheckSchema = z.object({
   id: idSchema,
   /** A hash, so that no code remains once its medication or profile is deleted. */

@@ -7,6 +7,7 @@ import {
   type ScriptState,
   type ScriptSupply,
 } from './script';
+import { listQueuedScripts } from './scriptQueries';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { compareStrings, groupBy } from '../collections';
 import type { StockEvent } from '../stock/stockEvent';
@@ -33,9 +34,7 @@ function activateQueuedScript(scripts: ResolvedScript[]): ResolvedScript[] {
   if (scripts.some(script => script.state === 'active')) {
     return scripts;
   }
-  const [nextScript] = scripts
-    .filter(script => script.state === 'queued')
-    .sort((left, right) => compareStrings(left.expiryDate, right.expiryDate));
+  const [nextScript] = listQueuedScripts(scripts);
   return scripts.map(script => (script === nextScript ? { ...script, state: 'active' } : script));
 }
 

@@ -9,6 +9,13 @@ export type UsableScript = ResolvedScript & { code: string };
 
 const ENDED_STATES: readonly ScriptState[] = ['expired', 'exhausted', 'invalid'];
 
+/** Returns the queued scripts in the order that they become active: earliest `expiryDate` first. */
+export function listQueuedScripts(scripts: readonly ResolvedScript[]): ResolvedScript[] {
+  return scripts
+    .filter(script => script.state === 'queued')
+    .sort((left, right) => compareStrings(left.expiryDate, right.expiryDate));
+}
+
 export function isCollectable({ state }: ResolvedScript): boolean {
   return state === 'active' || state === 'queued';
 }
@@ -52,10 +59,7 @@ export function getRepeatsLeft(script: ResolvedScript): number {
 /** Returns the scripts that still have supplies, in the order that they will be used. */
 export function listCollectableScripts(scripts: readonly ResolvedScript[]): ResolvedScript[] {
   const activeScript = findActiveScript(scripts);
-  const queuedScripts = scripts
-    .filter(script => script.state === 'queued')
-    .sort((left, right) => compareStrings(left.expiryDate, right.expiryDate));
-  return activeScript ? [activeScript, ...queuedScripts] : [];
+  return activeScript ? [activeScript, ...listQueuedScripts(scripts)] : [];
 }
 
 /** Returns the first unused supply after `earlier` and before `later`. `scripts` are latest first. */

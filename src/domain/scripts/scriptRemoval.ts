@@ -19,7 +19,7 @@ function isRemovableAlone(script: ResolvedScript): boolean {
   return hasOwnRecord(script) && script.pickupDate === null;
 }
 
-/** A derived supply has no record to remove, unless it is the latest and stands for its prescription. */
+/** A derived supply has no record to remove, unless it is the latest and represents its prescription. */
 export function isRemovable(scripts: readonly ResolvedScript[], script: ResolvedScript): boolean {
   const latestSupply = scripts.find(
     ({ prescriptionId }) => prescriptionId === script.prescriptionId,

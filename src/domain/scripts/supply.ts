@@ -9,7 +9,7 @@ export const supplySchema = z.object({
   prescriptionId: idSchema,
   /**
    * Falls by one from each supply to the next. It starts at the count of supplies left, so devices
-   * that first save different repeats number them alike. Correcting the repeats does not change it.
+   * that first save different repeats number them equally. Correcting the repeats does not change it.
    */
   supplyNumber: z.int().min(-MAX_SUPPLY_NUMBER).max(MAX_SUPPLY_NUMBER),
 });

@@ -68,9 +68,8 @@ export function FormQuantityField<Values extends FieldValues, Output>({
       hint={[(value || !hint) && formatSupplyHint(value, medication), hint]
         .filter(Boolean)
         .join('. ')}
-      inputMode="decimal"
       selectTextOnFocus
-      suffix={unitName}
+      doseUnit={medication.unit}
       trailing={
         containerSize ? (
           <Button

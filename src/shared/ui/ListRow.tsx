@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
 import { PressableScale } from './PressableScale';
+import { Subtitle } from './Subtitle';
 import { WholeWordText } from './WholeWordText';
 import { minHeight, spacing } from '../theme/scales';
 import type { Tone } from '../theme/themes';
@@ -60,11 +61,7 @@ export function ListRow({
     <>
       {!isLargeText && (leading ?? (icon && <IconCircle icon={icon} tone={tone} />))}
       <View style={styles.text} onLayout={event => setTextWidth(event.nativeEvent.layout.width)}>
-        {label ? (
-          <AppText variant="secondary" color="textSecondary">
-            {label}
-          </AppText>
-        ) : null}
+        <Subtitle text={label} />
         <WholeWordText
           variant="bodyStrong"
           color={tone === 'danger' ? 'danger' : 'text'}
@@ -72,11 +69,7 @@ export function ListRow({
         >
           {title}
         </WholeWordText>
-        {subtitle ? (
-          <AppText variant="secondary" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
+        <Subtitle text={subtitle} />
         {actionHint ? (
           <AppText variant="secondaryStrong" color="accent">
             {actionHint}

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { MedicationAvatar } from './MedicationAvatar';
+import { Subtitle } from './Subtitle';
 import { WholeWordText } from './WholeWordText';
 import type { Medication } from '../../domain/medications/medication';
 import { formatMedicationName } from '../format/formatText';
@@ -26,11 +26,7 @@ export function MedicationHeading({ medication, subtitle }: MedicationHeadingPro
         <WholeWordText role="heading" variant="heading" maxWidth={textWidth}>
           {formatMedicationName(medication)}
         </WholeWordText>
-        {subtitle ? (
-          <AppText variant="secondary" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
+        <Subtitle text={subtitle} />
       </View>
     </View>
   );

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { FooterHeightContext } from './FooterHeightContext';
 import { IconButton } from './IconButton';
+import { Subtitle } from './Subtitle';
 import { useBackOverride } from './useBackOverride';
 import { minHeight, spacing } from '../theme/scales';
 import { createThemedStyles } from '../theme/useTheme';
@@ -72,11 +73,7 @@ export function Screen({
               {title}
             </AppText>
           ) : null}
-          {subtitle ? (
-            <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
-              {subtitle}
-            </AppText>
-          ) : null}
+          <Subtitle text={subtitle} numberOfLines={1} />
         </View>
         {headerAction}
       </View>

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { Subtitle } from './Subtitle';
 import { radius, spacing } from '../theme/scales';
 import { createThemedStyles } from '../theme/useTheme';
 
@@ -24,7 +25,7 @@ type SheetProps = {
   title: string;
   subtitle?: string;
   onClose: () => void;
-  /** Mounted anew on each opening, outside the screen's contexts. Keep a form's state inside it. */
+  /** Remounted on each opening, outside the screen's contexts. Keep a form's state inside it. */
   children: ReactNode;
 };
 
@@ -118,11 +119,7 @@ function MountedSheet({
                 <AppText role="heading" variant="heading">
                   {title}
                 </AppText>
-                {subtitle ? (
-                  <AppText variant="secondary" color="textSecondary">
-                    {subtitle}
-                  </AppText>
-                ) : null}
+                <Subtitle text={subtitle} />
               </View>
               <IconButton icon={X} variant="surface" label={t('actions.close')} onPress={onClose} />
             </View>

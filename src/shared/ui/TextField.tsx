@@ -4,6 +4,8 @@ import { AppText } from './AppText';
 import { Columns } from './Columns';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { PillInput, type PillInputProps } from './PillInput';
+import type { DoseUnit } from '../../domain/medications/medication';
+import { formatUnit } from '../format/formatQuantity';
 import { minHeight, spacing } from '../theme/scales';
 import { useIsLargeText } from '../theme/useIsLargeText';
 
@@ -12,9 +14,11 @@ export type TextFieldProps = FieldFrameProps &
     label: string;
     value: string;
     onChangeText: (text: string) => void;
-    /** The unit after the value, such as "tablets". */
+    /** Makes this a quantity field, with the decimal keypad and the unit's name as `suffix`. */
+    doseUnit?: DoseUnit;
+    /** The text after the value, such as "days". */
     suffix?: string;
-    /** Puts the label and the hint beside the input, for a field that heads its card. */
+    /** Puts the label and the hint beside the input, for the first field of a card. */
     isInline?: boolean;
   };
 
@@ -23,7 +27,8 @@ export function TextField({
   status,
   hint,
   errorMessage,
-  suffix,
+  doseUnit,
+  suffix = doseUnit && formatUnit(doseUnit),
   trailing,
   isInline,
   ...inputProps
@@ -38,6 +43,7 @@ export function TextField({
     <PillInput
       aria-label={label}
       hasError={Boolean(errorMessage)}
+      inputMode={doseUnit ? 'decimal' : undefined}
       trailing={trailing ?? suffixText}
       {...inputProps}
     />

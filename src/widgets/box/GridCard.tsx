@@ -5,6 +5,7 @@ import { DAYS_PER_WEEK } from '../../domain/calendar/calendarDate';
 import { minHeight, spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
+import { Subtitle } from '../../shared/ui/Subtitle';
 import { WrapRow } from '../../shared/ui/WrapRow';
 
 export const MIN_TRANSPOSED_WIDTH = DAYS_PER_WEEK * minHeight.touchTarget;
@@ -28,11 +29,7 @@ export function GridCard({ isTransposed, title, caption, actions, children }: Gr
           <AppText role="heading" variant="subheading">
             {title}
           </AppText>
-          {caption ? (
-            <AppText variant="secondary" color="textSecondary">
-              {caption}
-            </AppText>
-          ) : null}
+          <Subtitle text={caption} />
         </View>
         <View style={styles.actions}>{actions}</View>
       </WrapRow>

@@ -62,7 +62,7 @@ function SlotLabel({ slot, isInline }: SlotLabelProps) {
 type WeekGridProps = {
   model: BoxModel;
   startDate: CalendarDate;
-  /** False when the grid stands for several weeks. */
+  /** False when the grid represents several weeks. */
   hasDates?: boolean;
   renderCell: (date: CalendarDate, slot: Slot) => ReactNode;
 };

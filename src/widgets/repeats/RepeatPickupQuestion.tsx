@@ -7,7 +7,7 @@ import type { MedicationSummary } from '../../domain/medications/summarizeMedica
 import type { PickupAnswers, RepeatPickup } from '../../features/repeats/repeatPickups';
 import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDate } from '../../shared/format/formatDate';
-import { formatQuantity, formatUnit } from '../../shared/format/formatQuantity';
+import { formatQuantity } from '../../shared/format/formatQuantity';
 import { formatMedicationName } from '../../shared/format/formatText';
 import { radius, spacing } from '../../shared/theme/scales';
 import { createThemedStyles } from '../../shared/theme/useTheme';
@@ -72,8 +72,7 @@ export function RepeatPickupQuestion({
         {!pickup.isQuantityKnown && (
           <TextField
             label={t('quantity')}
-            inputMode="decimal"
-            suffix={formatUnit(unit)}
+            doseUnit={unit}
             value={quantityText}
             errorMessage={isSubmitted ? pickup.quantityError : undefined}
             onChangeText={text => onAnswer({ date, quantityText: text, isInRecount })}

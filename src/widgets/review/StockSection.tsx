@@ -10,7 +10,7 @@ import { useReviewFormContext } from '../../features/review/useReviewForm';
 import { useReviewPreview } from '../../features/review/useReviewPreview';
 import { selectLeadDays } from '../../features/settings/settingsSelectors';
 import { type CountValues, createCountValues } from '../../features/stock/countValues';
-import { formatContainer, formatUnit } from '../../shared/format/formatQuantity';
+import { formatContainer } from '../../shared/format/formatQuantity';
 import { FormTextField } from '../../shared/forms/FormField';
 import { FormQuantityField } from '../../shared/forms/FormQuantityField';
 import { FormUseByField } from '../../shared/forms/FormUseByField';
@@ -41,7 +41,6 @@ export function StockSection({ context }: StockSectionProps) {
   const packSlots = preview ? listPackSlots(preview, context.today) : [];
   const rules = getTypedCountingRules({ dosageForm, usesPerUnit, discardAfterDays });
   const hasContainers = isContainerForm(rules.form);
-  const unit = formatUnit(rules.unit);
 
   const containerSizeField = (
     <FormTextField
@@ -51,8 +50,7 @@ export function StockSection({ context }: StockSectionProps) {
         container: formatContainer(rules.form, 1),
       })}
       hint={isApproximateForm(rules.form) ? t('stock.usesPerUnitEstimate') : undefined}
-      inputMode="decimal"
-      suffix={unit}
+      doseUnit={rules.unit}
     />
   );
 

@@ -12,7 +12,7 @@ import {
   isOpenedDateNeeded,
 } from '../../features/stock/countValues';
 import type { BatchCountValues } from '../../features/stock/useBatchCountForm';
-import { formatContainer, formatUnit } from '../../shared/format/formatQuantity';
+import { formatContainer } from '../../shared/format/formatQuantity';
 import { FormDateField, FormTextField } from '../../shared/forms/FormField';
 import { FormQuantityField } from '../../shared/forms/FormQuantityField';
 import { Columns } from '../../shared/ui/Columns';
@@ -73,8 +73,7 @@ export function CountFields({
               control={control}
               name={`${name}.openQuantity`}
               {...getLabelProps(t('open'))}
-              inputMode="decimal"
-              suffix={formatUnit(rules.unit)}
+              doseUnit={rules.unit}
             />
           </Columns>
         </FieldFrame>
