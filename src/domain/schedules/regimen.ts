@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit/predicate';
+
 import { type Dose, type Recurrence, type Regimen, regimenSchema, type Schedule } from './schedule';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { compareStrings, groupBy } from '../collections';
@@ -62,8 +64,8 @@ export function findAsNeededAmount(regimen: Regimen): Quantity | null {
 }
 
 export function isSameRegimen(left: Regimen, right: Regimen): boolean {
-  // Parsing puts the keys of both values in schema order.
-  return JSON.stringify(regimenSchema.parse(left)) === JSON.stringify(regimenSchema.parse(right));
+  // Either value may be a `Schedule`, whose other fields parsing removes.
+  return isEqual(regimenSchema.parse(left), regimenSchema.parse(right));
 }
 
 export type DoseGroup = { recurrence: Recurrence; doses: [Dose, ...Dose[]] };

@@ -1,7 +1,7 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
 import {
-  areValuesEqual,
   createReviewValues,
   getBaseScript,
   getTypedCountingRules,
@@ -57,7 +57,7 @@ function isAnyFieldEdited(
   sources: ReviewSources,
 ): boolean {
   const prefilledValues = createReviewValues(sources);
-  return names.some(name => !areValuesEqual(values[name], prefilledValues[name]));
+  return names.some(name => !isEqual(values[name], prefilledValues[name]));
 }
 
 function isRecountNeeded(values: ReviewValues, sources: ReviewSources): boolean {
@@ -91,7 +91,7 @@ export function hasScript(
   }
   // Typing a saved name prefills that medication's next repeat, which alone must not replace its script.
   const isOnlyPrefilled =
-    !isScriptExpected && areValuesEqual(script, createScriptValues(getBaseScript(sources)));
+    !isScriptExpected && isEqual(script, createScriptValues(getBaseScript(sources)));
   return isPrescription && hasScriptValues(script) && !isOnlyPrefilled;
 }
 

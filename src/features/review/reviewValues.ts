@@ -47,7 +47,7 @@ export type ReviewSources = {
   /** `edit` changes the medication's own name and `editedScript`; `add` gives it a new script. */
   mode: 'add' | 'edit';
   editedScript: ResolvedScript | null;
-  /** The user is adding a script, not merely typing a name that an existing medication has. */
+  /** The user is adding a script, not just typing a name that an existing medication has. */
   isScriptExpected: boolean;
   /** The medication of which the user is adding another strength. */
   template?: Medication;
@@ -131,8 +131,4 @@ export function getTypedCountingRules(
     usesPerUnit: parseQuantity(values.usesPerUnit),
     isDiscardedAfterOpening: values.discardAfterDays.trim() !== '',
   };
-}
-
-export function areValuesEqual<Value>(left: Value, right: Value): boolean {
-  return JSON.stringify(left) === JSON.stringify(right);
 }

@@ -1,19 +1,18 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ParseKeys } from 'i18next';
 
+import { type CalendarDate, countDaysBetween } from '../../domain/calendar/calendarDate';
 import {
-  addDays,
-  type CalendarDate,
-  countDaysBetween,
-  fromEpochDay,
-} from '../../domain/calendar/calendarDate';
-import { formatDate, formatRelativeDate, formatShortDate } from '../../shared/format/formatDate';
+  formatDayAndMonth,
+  formatDayOffset,
+  formatWeekdayAndDate,
+  isSameYear,
+} from '../../shared/format/formatDate';
 import { i18n } from '../../shared/i18n/i18n';
 
 // A snapshot repeats a few hundred strings thousands of times, so each is formatted once.
 
 const t = i18n.getFixedT(null, 'systemWidgets');
-const REFERENCE_DATE = fromEpochDay(0);
 
 /** `value` fills the text's `{{value}}`. */
 export const getText = weakMapMemoize(
@@ -22,21 +21,21 @@ export const getText = weakMapMemoize(
 
 export const formatItemTotal = weakMapMemoize((count: number) => t('pharmacyRun.count', { count }));
 
-const formatDaysAhead = weakMapMemoize((dayCount: number) =>
-  formatRelativeDate(addDays(REFERENCE_DATE, dayCount), REFERENCE_DATE),
-);
+const memoizedFormatDayOffset = weakMapMemoize(formatDayOffset);
+const memoizedFormatWeekdayAndDate = weakMapMemoize(formatWeekdayAndDate);
+const memoizedFormatDayAndMonth = weakMapMemoize(formatDayAndMonth);
 
 /** "Now", "Tomorrow" or "In 5 days". */
 export function formatCountdown(date: CalendarDate, entryDate: CalendarDate): string {
-  return date <= entryDate ? getText('now') : formatDaysAhead(countDaysBetween(entryDate, date));
+  return date <= entryDate
+    ? getText('now')
+    : memoizedFormatDayOffset(countDaysBetween(entryDate, date));
 }
 
-/** `formatText` reads only the year of its second argument. */
-function memoizeByYear(formatText: typeof formatDate): typeof formatDate {
-  const formatMemoized = weakMapMemoize(formatText);
-  return (date, entryDate) =>
-    formatMemoized(date, `${entryDate.slice(0, 4)}-01-01` as CalendarDate);
+export function formatWidgetDate(date: CalendarDate, entryDate: CalendarDate): string {
+  return memoizedFormatWeekdayAndDate(date, !isSameYear(date, entryDate));
 }
 
-export const formatWidgetDate = memoizeByYear(formatDate);
-export const formatShortWidgetDate = memoizeByYear(formatShortDate);
+export function formatShortWidgetDate(date: CalendarDate, entryDate: CalendarDate): string {
+  return memoizedFormatDayAndMonth(date, !isSameYear(date, entryDate));
+}

@@ -13,22 +13,26 @@ export function formatDatePattern(date: CalendarDate, pattern: string): string {
   return format(toLocalInstant(date), pattern);
 }
 
-function isSameYear(left: CalendarDate, right: CalendarDate): boolean {
+export function isSameYear(left: CalendarDate, right: CalendarDate): boolean {
   return left.slice(0, 4) === right.slice(0, 4);
 }
 
-function formatWithOptionalYear(date: CalendarDate, today: CalendarDate, pattern: string): string {
-  return formatDatePattern(date, isSameYear(date, today) ? pattern : `${pattern} yyyy`);
+export function formatWeekdayAndDate(date: CalendarDate, shouldShowYear: boolean): string {
+  return formatDatePattern(date, shouldShowYear ? 'EEE d MMM yyyy' : 'EEE d MMM');
+}
+
+export function formatDayAndMonth(date: CalendarDate, shouldShowYear: boolean): string {
+  return formatDatePattern(date, shouldShowYear ? 'd MMM yyyy' : 'd MMM');
 }
 
 /** "Thu 28 Jan", with the year when it is not this one. */
 export function formatDate(date: CalendarDate, today: CalendarDate): string {
-  return formatWithOptionalYear(date, today, 'EEE d MMM');
+  return formatWeekdayAndDate(date, !isSameYear(date, today));
 }
 
 /** "28 Jan", with the year when it is not this one. */
 export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
-  return formatWithOptionalYear(date, today, 'd MMM');
+  return formatDayAndMonth(date, !isSameYear(date, today));
 }
 
 /** "28 Jan 2027" */
@@ -60,8 +64,7 @@ export function formatUseByInput(date: CalendarDate | null): string {
 }
 
 /** "Today", "Tomorrow", "In 5 days" or "3 days ago". */
-export function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
-  const dayCount = countDaysBetween(today, date);
+export function formatDayOffset(dayCount: number): string {
   switch (dayCount) {
     case -1:
       return i18n.t('dates.yesterday');
@@ -72,4 +75,8 @@ export function formatRelativeDate(date: CalendarDate, today: CalendarDate): str
     default:
       return i18n.t(dayCount > 0 ? 'dates.inDays' : 'dates.daysAgo', { count: Math.abs(dayCount) });
   }
+}
+
+export function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
+  return formatDayOffset(countDaysBetween(today, date));
 }

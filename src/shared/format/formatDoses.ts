@@ -67,7 +67,7 @@ function formatIntervalDoses(
   unit: DoseUnit,
   isOnlyDose: boolean,
 ): string {
-  // Nobody names a time of day for a dose that is weeks from the next.
+  // The slot is omitted for doses that are weeks apart.
   const isSlotOmitted = isOnlyDose && getSpacingDays(doses) >= LONG_SPACING_DAYS;
   const text = isSlotOmitted ? formatQuantity(doses[0].amount, unit) : formatDay(doses, unit);
   const length = getIntervalLength(recurrence);

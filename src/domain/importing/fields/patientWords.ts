@@ -28,7 +28,7 @@ function matchesPatientWord(word: string, patientWord: string): boolean {
       : word.includes(patientWord) ||
         hasApproximatePrefix(word, patientWord, 1) ||
         hasApproximatePrefix(word.slice(1), patientWord, 1);
-  // "Candesartan" is no misreading of "Tan".
+  // "Candesartan" is not a misreading of "Tan".
   return word === patientWord || (isSimilar && !isProductWord(word));
 }
 

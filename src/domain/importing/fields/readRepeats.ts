@@ -19,16 +19,55 @@ const REPEATS_TOTAL_PATTERN = createCountPattern(
   composePattern`(?<!remaining )${LABELS.repeatsTotal}(?! ${OTHER_REPEAT_WORDS}\b)`,
 );
 
-/** Rewrites the other ways of stating a count as a label beside its digits. */
+/** The number in "Qty 30 repeats 5" would otherwise be a second candidate for the count. */
+function removeQuantityField(line: string): string {
+  return line.replace(QUANTITY_FIELD_PATTERN, ';');
+}
+
+/** "repeat(s)" becomes "repeats". */
+function expandOptionalPlurals(line: string): string {
+  return line.replace(/\(s\)/gi, 's');
+}
+
+/** "nil repeats" and "no repeats" become "0 repeats". */
+function replaceZeroWords(line: string): string {
+  return line.replace(/\b(nil|none|zero|no(?= repeats))\b/gi, '0');
+}
+
+/** "repeats: 2 of 5 left" becomes "repeats left: 2 of 5". */
+function joinSplitLabel(line: string): string {
+  return line.replace(/\brepeats ?: ?(\d+(?: of \d+)?) (?:left|remaining)/i, 'repeats left: $1');
+}
+
+/** "2 of 5 repeats left" becomes "repeats left: 2 of 5". */
+function moveLabelBeforeCount(line: string): string {
+  return line.replace(/\b(\d+ of \d+) (repeats|supplies) (?:left|remaining)/i, '$2 left: $1');
+}
+
+/** "supplies left: 2 of 6" becomes "supplies left: 2". */
+function removeSuppliesTotal(line: string): string {
+  return line.replace(/\b(supplies (?:left|remaining) ?:? ?\d+) of \d+/i, '$1');
+}
+
+/** "repeats left: 2 of 5" becomes "repeats left: 2; repeats: 5". */
+function labelRepeatsTotal(line: string): string {
+  return line.replace(/\b(repeats (?:left|remaining) ?:? ?\d+) of (\d+)/i, '$1; repeats: $2');
+}
+
+/** In order: each step matches the output of the steps before it. */
+const NORMALIZATION_STEPS = [
+  removeQuantityField,
+  expandOptionalPlurals,
+  replaceZeroWords,
+  joinSplitLabel,
+  moveLabelBeforeCount,
+  removeSuppliesTotal,
+  labelRepeatsTotal,
+];
+
+/** Rewrites each count in `line` as a label beside its digits. */
 function normalizeCounts(line: string): string {
-  return line
-    .replace(QUANTITY_FIELD_PATTERN, ';')
-    .replace(/\(s\)/gi, 's')
-    .replace(/\b(nil|none|zero|no(?= repeats))\b/gi, '0')
-    .replace(/\brepeats ?: ?(\d+(?: of \d+)?) (?:left|remaining)/i, 'repeats left: $1')
-    .replace(/\b(\d+ of \d+) (repeats|supplies) (?:left|remaining)/i, '$2 left: $1')
-    .replace(/\b(supplies (?:left|remaining) ?:? ?\d+) of \d+/i, '$1')
-    .replace(/\b(repeats (?:left|remaining) ?:? ?\d+) of (\d+)/i, '$1; repeats: $2');
+  return NORMALIZATION_STEPS.reduce((text, applyStep) => applyStep(text), line);
 }
 
 /** A count precedes or follows its label. With one on each side, only a colon says which it is. */
@@ -48,7 +87,7 @@ export function readRepeats(
   const countLines = lines.filter(line => /repeat|rpt|suppl/i.test(line)).map(normalizeCounts);
   const repeatsTotal = findCount(countLines, REPEATS_TOTAL_PATTERN);
 
-  // Only "supplies left" is sure to include the supply that the current code allows.
+  // Only "supplies left" is guaranteed to include the supply that the current code allows.
   const suppliesLeft = findCount(countLines, SUPPLIES_LEFT_PATTERN);
   if (suppliesLeft) {
     return isFirstSupplyPending

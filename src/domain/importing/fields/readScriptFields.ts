@@ -16,7 +16,7 @@ export function readScriptFields(
   const { description, hasSeveralItems } = readMedication(text);
   const fields = {
     ...description,
-    // Nothing says which item a count belongs to.
+    // A count cannot be attributed to one of several items.
     ...readRepeats(hasSeveralItems ? [] : text.lines, isFirstSupplyPending),
     ...readDates(text.lines, isFirstSupplyPending === false),
     prescriber: readPrescriber(text),
