@@ -16,7 +16,7 @@ export class FakeBillingService implements BillingService {
   purchaseOutcome: 'success' | BillingErrorCode = 'success';
   isStoreReachable = true;
   isTrialEligible = true;
-  /** The account has a subscription that this device learns of only through `restore`. */
+  /** The account has a subscription that is reported only by `restore`. */
   hasRestorablePurchase = false;
   managementOpenCount = 0;
   readonly purchasedPlanIds: PlanId[] = [];

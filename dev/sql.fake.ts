@@ -5,7 +5,7 @@ import type { SqlDriver, SqlRow, SqlStatement } from '../src/services/SqlDriver'
 
 const STORAGE_KEY = 'database';
 
-/** Real SQLite, compiled to WebAssembly. Without `storage` the file lives only in this object. */
+/** Real SQLite, compiled to WebAssembly. Without `storage` the database is in memory only. */
 export class FakeSqlDriver implements SqlDriver {
   isDiskFull = false;
   /** Called before each statement of a transaction, `COMMIT` included. Throw to fail it. */

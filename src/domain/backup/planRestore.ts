@@ -39,7 +39,7 @@ function restoreRecord(
     const merged = mergeVersions(local, { ...record, causalLengths: local.causalLengths });
     return isSameVersion(local, merged) ? null : merged;
   }
-  // An older tombstone is no correction of this version: another device created the record again.
+  // An older tombstone is not a correction of this version: another device created the record again.
   const isCorrection =
     !isOwnerTable(record.table) && !local.cascade && isNewerVersion(local, record);
   return isCorrection ? null : recreateRecord(record, local, deviceId);

@@ -46,7 +46,7 @@ export function findFillInProgress({ fills }: BoxModel): Fill | undefined {
 export function resolveFill(model: BoxModel, draft: Fill): Fill {
   const { kind, sequenceNumber } = draft.session;
   const fills = model.fills.filter(fill => fill.session.sequenceNumber >= sequenceNumber);
-  // An update outlasts its first cycle, which may end at midnight while it is open.
+  // An update continues after its first cycle, which may end at midnight while it is open.
   const laterFill = kind === 'update' ? fills[0] : undefined;
   return fills.find(({ id }) => id === draft.id) ?? laterFill ?? draft;
 }

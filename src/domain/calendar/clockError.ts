@@ -9,7 +9,7 @@ import {
 } from './calendarDate';
 import { idSchema } from '../records/fieldSchemas';
 
-/** What one device knows about the entries that it has seen dated after today. */
+/** One device's record of the entries that were dated after today when it loaded them. */
 export const clockErrorSchema = z.object({
   /** When it first saw them. They apply from this date. */
   foundDate: calendarDateSchema,

@@ -8,7 +8,7 @@ export type CheckKind = (typeof CHECK_KINDS)[number];
 
 const medicationCheckSchema = z.object({ medicationId: idSchema, kind: z.enum(CHECK_KINDS) });
 
-/** What the user must check because of one damaged row. Its tombstone marks the row as dealt with. */
+/** What the user must check because of one damaged row. Its tombstone marks the row as resolved. */
 export const damageReportSchema = z.object({
   id: idSchema,
   table: z.string(),

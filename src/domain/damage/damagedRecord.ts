@@ -1,7 +1,7 @@
 import type { CausalLengths } from '../records/causalLengths';
 import type { TableName } from '../records/tables';
 
-/** What the unencrypted columns of a damaged row say. Any may be wrong, and an invalid one is null. */
+/** The values of the unencrypted columns of a damaged row. Any may be wrong, and an invalid one is null. */
 export type DamagedRecord = {
   table: TableName;
   /** SQLite's `rowid`, which identifies the row even if `recordId` is damaged. */

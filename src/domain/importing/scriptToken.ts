@@ -19,7 +19,7 @@ export function isPrescriberToken(code: string): boolean {
   return code.startsWith(PRESCRIBER_ISSUER);
 }
 
-/** The formula is inferred from public specimens, so a mismatch warrants only a warning. */
+/** The formula is inferred from public specimens, so a mismatch is only a warning. */
 export function hasValidCheckCharacter(code: string): boolean {
   const values = [...code.slice(0, CHECK_CHARACTER_INDEX)].map(character =>
     /\d/.test(character) ? Number(character) : character.charCodeAt(0),

@@ -9,7 +9,7 @@ export const causalLengthsSchema = z.record(idSchema, z.int().min(1));
  * One counter for each device that has created a record. The creation makes it odd, and a deletion
  * that has seen that creation makes it even. An edit leaves it unchanged.
  *
- * The record exists while any counter is odd. Whatever the clocks say, a deletion therefore wins
+ * The record exists while any counter is odd. Regardless of timestamps, a deletion therefore wins
  * over a concurrent edit, and loses to a creation that it has not seen.
  */
 export type CausalLengths = z.infer<typeof causalLengthsSchema>;

@@ -30,7 +30,7 @@ type ReminderPlanInput = {
 
 export type ReminderPlan = { history: ReminderHistory | null; reminders: PlannedReminder[] };
 
-/** Drops the key of an item that is gone or in the future again, so that it is announced anew. */
+/** Removes the key of an item that is deleted or no longer due, so that it can notify again. */
 function summarizeHistory(
   { scheduledReminders, now }: ReminderPlanInput,
   items: readonly ReminderItem[],

@@ -31,7 +31,7 @@ function mapRecords<Input, Output>(
 
 /**
  * Upgrades and validates the records of a backup or sync file, and throws at the first invalid one.
- * It discards the output of `schema`, which would lack the fields that only a later release knows.
+ * It discards the output of `schema`, which would lack the fields that a later release added.
  */
 export function parseRecords(
   contents: readonly unknown[],

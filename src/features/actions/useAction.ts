@@ -54,7 +54,7 @@ export function useAction() {
     }
     isPendingRef.current = true;
     setIsPending(true);
-    // An earlier attempt's error would otherwise outlast a retry that succeeds.
+    // An earlier attempt's error would otherwise remain after a successful retry.
     dispatch(errorToastDismissed());
     void attemptAction(thunk, handlers).finally(() => {
       isPendingRef.current = false;

@@ -5,7 +5,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import { logError } from '../errorLog/logError';
 
-/** The share sheet stays open for as long as the user likes, so the call has no timeout or pending state. */
+/** The share sheet can stay open indefinitely, so the call has no timeout or pending state. */
 export function useShareText(): (title: string, text: string) => void {
   const { t } = useTranslation();
   const { shareSheet } = useServices();

@@ -21,7 +21,7 @@ export type ChartStyle = {
   fontSize: number;
   /** Above and below the text of a row. */
   cellPadding: number;
-  /** How many grids stand side by side. */
+  /** The number of grids in one row. */
   gridCount: 1 | 2;
   /** At least 3.9, which holds a tick box with "12.5", or with "1½" and a box mark. */
   dayWidthEm: number;

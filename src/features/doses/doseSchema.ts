@@ -86,7 +86,7 @@ export function createDoseSchema(
 ): z.ZodType<DoseChange> {
   const { frequency } = values.dose;
   const { today } = context;
-  // An unedited dose is not validated: a finished course's last day is rightly in the past.
+  // An unedited dose is not validated: a finished course's last day is a valid past date.
   const unchangedRegimen = findUnchangedRegimen(values.dose, values.dosageForm.unit, context);
   if (unchangedRegimen) {
     return z.transform(() => ({ ...unchangedRegimen, startDate: today }));

@@ -7,7 +7,7 @@ import type { AppThunk } from '../../store/types';
 /** These report the user's input or a remote service's answer, and each has its own message. */
 const EXPECTED_ERROR_TYPES = [RuleError, BackupError, BillingError, ScriptPageError];
 
-/** An error that passes through several layers is recorded by the innermost, which knows most. */
+/** An error that is rethrown through several layers is logged once, by the innermost. */
 const loggedErrors = new WeakSet<object>();
 
 /** Records `error` in the error log if it is unexpected. `operation` must be a constant. */

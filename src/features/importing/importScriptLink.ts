@@ -61,7 +61,7 @@ export function importScriptLink(request: LinkRequest): AppThunk<Promise<LinkImp
     }
     if (unusableStatus) {
       await dispatch(removeLinkDraft(request));
-      // An old link has nothing to add to a medication that is already saved.
+      // An old link provides no new fields for a medication that is already saved.
       const imported = isNewMedication(getState(), request, fields)
         ? createImportedScript(fields)
         : null;

@@ -20,7 +20,7 @@ export function scanPhoto(viewfinder: ViewfinderHandle): AppThunk<Promise<Scan>>
       }
     }
 
-    // The chain outlives the timeout, so a photo that arrives late is still deleted.
+    // The promise chain continues after the timeout, so a photo that arrives late is still deleted.
     return withTimeout(viewfinder.capturePhoto().then(recognizeAndDeletePhoto));
   };
 }

@@ -51,7 +51,7 @@ export function useIncomingShares(): void {
     }
 
     function collectShares() {
-      // The chain outlives the timeout, so texts that arrive late are still saved.
+      // The promise chain continues after the timeout, so texts that arrive late are still saved.
       withTimeout(dispatch(queueSharedTexts(unsavedTextsRef.current)).then(showDrafts)).catch(
         error => {
           dispatch(logError('queueSharedTexts', error));

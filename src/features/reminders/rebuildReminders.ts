@@ -55,7 +55,7 @@ export function rebuildReminders(): AppThunk {
     try {
       await dispatch(scheduleReminders());
     } catch (error) {
-      // Delete all closes the database under a rebuild, and another rebuild follows it.
+      // Delete all can close the database during a rebuild, and another rebuild follows it.
       const isDatabaseOpen = selectDatabaseStatus(getState()) === 'ready';
       if (isDatabaseOpen && !selectReminderStatus(getState()).hasSchedulingFailed) {
         dispatch(logError('scheduleReminders', error));

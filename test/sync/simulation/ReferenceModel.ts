@@ -53,7 +53,7 @@ export class ReferenceModel {
     this.removeOrphans();
   }
 
-  /** An undone deletion records `fact`, and the facts that it owns, anew. */
+  /** An undone deletion recreates `fact` and the facts that it owns. */
   recreateFact(fact: Fact): void {
     fact.wasRecreated = true;
     const ownedFacts = this.listHeldFacts().filter(({ owner }) => owner === fact);

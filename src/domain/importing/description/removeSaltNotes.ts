@@ -3,7 +3,7 @@ import { DISTINCT_SALTS } from '../../medications/matching/nameVocabulary';
 const SALT_NOTE_PATTERN = / ?\(as ([a-z ]+)\)/gi;
 
 /**
- * Removes notes such as "(as oxalate)", which can stand inside a strength. A salt that makes a
+ * Removes notes such as "(as oxalate)", which can occur inside a strength. A salt that makes a
  * different product moves behind its ingredient.
  */
 export function removeSaltNotes(description: string): string {

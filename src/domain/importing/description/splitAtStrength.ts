@@ -9,7 +9,7 @@ const AMOUNT = composePattern`(?:${NUMBER_PATTERN}(?: ?/ ?|-)){0,3}${NUMBER_PATT
 const RATIO = composePattern`${NUMBER_PATTERN}(?:/${NUMBER_PATTERN}){1,2}(?![\w/])`;
 const STRENGTH_PATTERN = toGlobalPattern(composePattern`(?<![\w./]|\d,)(?:${AMOUNT}|${RATIO})`);
 
-/** What stands between the strengths of a combination: a separator and the next ingredient. */
+/** The text between the strengths of a combination: a separator and the next ingredient. */
 const NEXT_INGREDIENT_PATTERN = /^ ?(?:[+;,/&]|-$|and |with )([a-z ()-]*)$/i;
 
 type StrengthSplit = {

@@ -12,7 +12,7 @@ const SPLIT_REPEATS_PATTERN = /^\d \d(?= repeats)/i;
 
 /** Recognition reads a wide gap or a ruled line as these. */
 const NOISE_PATTERN = /(?<!\S)[~|_«»]+(?!\S)/g;
-/** Unread, these labels would make the repeats left a total, and leave the script date unchecked. */
+/** If unrecognised, these labels would make the repeats left a total, and leave the script date unchecked. */
 const MISREAD_LEFT_PATTERN = /(?<=\brepeats )l\w{1,3}\b/gi;
 const MISREAD_VALID_TO_PATTERN = /\bva\w{1,2}d [t1][o0](?= \d+\/)/gi;
 /** "**Qty 30**" with misread asterisks. Captures the count, and what the last two were read as. */

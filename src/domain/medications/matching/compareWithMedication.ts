@@ -51,7 +51,7 @@ function parseAlias({ strength, form }: Medication, alias: string): Product {
 function parseSavedProducts(medication: Medication): [Product, ...Product[]] {
   const product = parseProduct(medication);
   const aliases = medication.aliases.map(alias => parseAlias(medication, alias));
-  // A confirmed script shows which variant a name without one stands for.
+  // A confirmed script shows which variant a name without one denotes.
   const { formVariant } = [product, ...aliases].find(saved => saved.formVariant) ?? product;
   return [{ ...product, formVariant }, ...aliases];
 }

@@ -39,7 +39,7 @@ function listNamesOfTerm(term: NameTerm): CatalogName[] {
   );
 }
 
-/** Returns what the catalog knows of a brand, or else of an ingredient, that is one of `terms`. */
+/** Returns the catalog data of a brand, or else of an ingredient, that is one of `terms`. */
 export function findCatalogProduct(terms: readonly NameTerm[]): KnownProduct | undefined {
   const names = terms.flatMap(listNamesOfTerm);
   const brands = names.filter(({ name, ingredient }) => name !== ingredient);
