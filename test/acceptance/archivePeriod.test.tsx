@@ -7,12 +7,12 @@ import {
   unarchiveMedication,
 } from '../../src/features/medications/medicationThunks';
 import { getDay } from '../dates';
-import { launchWithCard } from '../launchWithCard';
+import { launchMedicationDetail } from '../launchMedicationDetail';
 import { fillField, pressButton, pressControl } from '../renderApp';
 
 describe('the sheet of an archive period', () => {
   beforeEach(async () => {
-    await launchWithCard({}, async ({ dispatch, services }, medicationId) => {
+    await launchMedicationDetail({}, async ({ dispatch, services }, medicationId) => {
       await dispatch(archiveMedication(medicationId));
       dispatch(setToday(services, getDay(5)));
       await dispatch(unarchiveMedication(medicationId, createStockCount(30)));
