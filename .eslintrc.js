@@ -45,6 +45,7 @@ const NATIVE_ONLY_IMPORTS = {
     'react-native-keychain',
     'react-native-nitro-*',
     'react-native-notify-kit',
+    'react-native-quick-*',
     'react-native-share',
     'react-native-vision-camera',
   ],

@@ -4,6 +4,7 @@ import { FakeBillingService } from './billing.fake';
 import { FakeBiometricsService } from './biometrics.fake';
 import { FakeBrightnessService } from './brightness.fake';
 import { FakeCameraService } from './camera.fake';
+import { FakeCipherService } from './cipher.fake';
 import { FakeClipboardService } from './clipboard.fake';
 import { FakeClockService } from './clock.fake';
 import { FakeConnectivityService } from './connectivity.fake';
@@ -35,6 +36,7 @@ export function createFakeServices(sqlJs: SqlJsStatic, persistentStorage?: FakeS
     biometrics: new FakeBiometricsService(),
     brightness: new FakeBrightnessService(),
     camera: new FakeCameraService(),
+    cipher: new FakeCipherService(),
     clipboard: new FakeClipboardService(),
     clock,
     connectivity: new FakeConnectivityService(),

@@ -11,7 +11,8 @@ import { putRecord } from '../../src/domain/records/recordChange';
 import { DEFAULT_VERSION } from '../../src/domain/records/recordVersion';
 import { createStoredRecord } from '../../src/domain/records/storedRecord';
 import { getSyncFileName } from '../../src/domain/sync/syncFileNames';
-import { SyncFileCodec, VERSION_OFFSET } from '../../src/features/sync/SyncFileCodec';
+import { SyncFileCodec, VERSION_OFFSET } from '../../src/storage/sync/SyncFileCodec';
+import { FakeCipherService } from '../cipher.fake';
 
 const VERSION = { updatedAt: 1, deviceId: '5a3b1e00000000000000' };
 
@@ -39,7 +40,8 @@ export function createSampleSyncFile(state: SampleSyncFileState, today: Calendar
   ];
 
   const codec = new SyncFileCodec(SAMPLE_SYNC_KEY, {
-    getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
+    cipher: new FakeCipherService(),
+    random: { getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)) },
   });
   const bytes = codec.encodeFile(SAMPLE_SYNC_FILE_NAME, [codec.encodeChunk(records)]);
   if (state === 'newerVersion') {

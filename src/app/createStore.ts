@@ -14,12 +14,18 @@ import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { Database } from '../storage/Database';
 import { ErrorLog } from '../storage/ErrorLog';
+import { SyncCoordinator } from '../storage/sync/SyncCoordinator';
 import { rootReducer } from '../store/rootReducer';
 import type { AppDispatch, Dependencies, RootState } from '../store/types';
 
 export function createStore(services: Services) {
   const errorLog = new ErrorLog(services);
-  const extra: Dependencies = { ...services, database: new Database(services), errorLog };
+  const extra: Dependencies = {
+    ...services,
+    database: new Database(services),
+    errorLog,
+    syncCoordinator: new SyncCoordinator(),
+  };
   const listeners = createListenerMiddleware<RootState, AppDispatch, Dependencies>({
     extra,
     onError: error => errorLog.recordError('listener', error),

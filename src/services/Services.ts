@@ -2,6 +2,7 @@ import type { BillingService } from './BillingService';
 import type { BiometricsService } from './BiometricsService';
 import type { BrightnessService } from './BrightnessService';
 import type { CameraService } from './CameraService';
+import type { CipherService } from './CipherService';
 import type { ClipboardService } from './ClipboardService';
 import type { ClockService } from './ClockService';
 import type { ConnectivityService } from './ConnectivityService';
@@ -28,6 +29,7 @@ export type Services = {
   biometrics: BiometricsService;
   brightness: BrightnessService;
   camera: CameraService;
+  cipher: CipherService;
   clipboard: ClipboardService;
   clock: ClockService;
   connectivity: ConnectivityService;

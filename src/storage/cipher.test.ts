@@ -1,9 +1,13 @@
 import { randomBytes } from 'node:crypto';
 
 import { createCipher, KEY_BYTE_COUNT } from './cipher';
+import { FakeCipherService } from '../../dev/cipher.fake';
 
 const createRandomCipher = () =>
-  createCipher(randomBytes(KEY_BYTE_COUNT), { getRandomBytes: randomBytes });
+  createCipher(randomBytes(KEY_BYTE_COUNT), {
+    cipher: new FakeCipherService(),
+    random: { getRandomBytes: randomBytes },
+  });
 
 describe('createCipher', () => {
   const cipher = createRandomCipher();

@@ -1,11 +1,11 @@
-import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { concatBytes } from '@noble/ciphers/utils.js';
-import { Buffer } from 'buffer';
 
-import type { RandomService } from '../services/RandomService';
+import type { Services } from '../services/Services';
 
 export const KEY_BYTE_COUNT = 32;
 const NONCE_BYTE_COUNT = 24;
+
+export type CryptoServices = Pick<Services, 'cipher' | 'random'>;
 
 /** `associatedData` binds a ciphertext to its location, so that it cannot be moved to another. */
 export type Cipher = {
@@ -15,18 +15,15 @@ export type Cipher = {
   decryptText(bytes: Uint8Array, associatedData: string): string;
 };
 
-export function createCipher(key: Uint8Array, random: RandomService): Cipher {
+export function createCipher(key: Uint8Array, { cipher, random }: CryptoServices): Cipher {
   return {
     encryptText(text, associatedData) {
       const nonce = random.getRandomBytes(NONCE_BYTE_COUNT);
-      const cipher = xchacha20poly1305(key, nonce, Buffer.from(associatedData));
-      return concatBytes(nonce, cipher.encrypt(Buffer.from(text)));
+      return concatBytes(nonce, cipher.encryptText(text, { key, nonce, associatedData }));
     },
     decryptText(bytes, associatedData) {
       const nonce = bytes.subarray(0, NONCE_BYTE_COUNT);
-      const cipher = xchacha20poly1305(key, nonce, Buffer.from(associatedData));
-      const plaintext = cipher.decrypt(bytes.subarray(NONCE_BYTE_COUNT));
-      return Buffer.from(plaintext.buffer, plaintext.byteOffset, plaintext.byteLength).toString();
+      return cipher.decryptText(bytes.subarray(NONCE_BYTE_COUNT), { key, nonce, associatedData });
     },
   };
 }

@@ -12,7 +12,10 @@ import { RECORD_VERSION, upgradeRecord } from '../domain/upgrade/upgradeRecord';
 import type { Services } from '../services/Services';
 import { withTimeout } from '../utils/withTimeout';
 
-export type StorageServices = Pick<Services, 'clock' | 'keyStore' | 'random' | 'scheduler' | 'sql'>;
+export type StorageServices = Pick<
+  Services,
+  'cipher' | 'clock' | 'keyStore' | 'random' | 'scheduler' | 'sql'
+>;
 
 export type LoadedDatabase = {
   cipher: Cipher;
@@ -36,7 +39,7 @@ function obtainKey(
   }
   const encryptedRows = rows.filter(isEncryptedRow);
   return findDatabaseKey(services, key => {
-    const cipher = createCipher(key, services.random);
+    const cipher = createCipher(key, services);
     return encryptedRows.length === 0 || encryptedRows.some(row => decodeRow(cipher, row, version));
   });
 }
@@ -59,7 +62,7 @@ export async function loadDatabase(services: StorageServices): Promise<LoadedDat
     throw new DatabaseOpenError('newerVersion');
   }
   const { rows, isMalformed } = await selectAllRows(driver, schema.tables);
-  const cipher = createCipher(await obtainKey(services, schema.version, rows), random);
+  const cipher = createCipher(await obtainKey(services, schema.version, rows), services);
   const { records, damagedRows } = decodeRows(cipher, schema.version, rows);
   const storedDeviceId = schema.version === 0 ? null : await withTimeout(readDeviceId(driver));
   const deviceId = storedDeviceId ?? createId(random);

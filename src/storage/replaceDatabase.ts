@@ -15,7 +15,7 @@ export async function replaceDatabase(
   records: readonly StoredRecord[],
 ): Promise<LoadedDatabase> {
   const key = await obtainStagedKey(services);
-  const cipher = createCipher(key, services.random);
+  const cipher = createCipher(key, services);
   await services.sql.replaceDatabase([
     ...listMigrationStatements(EMPTY_SCHEMA, deviceId),
     ...(await createUpsertStatements(services.scheduler, cipher, records)),

@@ -9,9 +9,14 @@ import type { rootReducer } from './rootReducer';
 import type { Services } from '../services/Services';
 import type { Database } from '../storage/Database';
 import { type ErrorLog } from '../storage/ErrorLog';
+import type { SyncCoordinator } from '../storage/sync/SyncCoordinator';
 
 /** The extra argument of every thunk and listener. */
-export type Dependencies = Services & { database: Database; errorLog: ErrorLog };
+export type Dependencies = Services & {
+  database: Database;
+  errorLog: ErrorLog;
+  syncCoordinator: SyncCoordinator;
+};
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Dependencies, UnknownAction>;

@@ -8,7 +8,7 @@ import { addSampleMedication } from '../../dev/samples/sampleThunks';
 import { type FakeSyncService } from '../../dev/sync.fake';
 import type { TableName } from '../../src/domain/records/tables';
 import { disableSync } from '../../src/features/sync/syncConfigurationThunks';
-import { DRIVE_TIMEOUT_MS } from '../../src/features/sync/SyncDirectoryClient';
+import { DRIVE_TIMEOUT_MS } from '../../src/storage/sync/SyncDirectoryClient';
 import { createTestDevice } from '../createTestDevice';
 import { launchMedicationDetail } from '../launchMedicationDetail';
 import { fillField, pressButton, pressControl, renderApp } from '../renderApp';

@@ -8,7 +8,7 @@ import { TABLE_NAMES } from '../../src/domain/records/tables';
 import { RECORD_VERSION } from '../../src/domain/upgrade/upgradeRecord';
 import { selectSettings } from '../../src/features/settings/settingsSelectors';
 import { joinSync } from '../../src/features/sync/joinSync';
-import { SyncFileCodec } from '../../src/features/sync/SyncFileCodec';
+import { SyncFileCodec } from '../../src/storage/sync/SyncFileCodec';
 import { readDatabaseRecords, restoreBackupText } from '../backups';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { listSyncedRecords, syncInOrder } from '../sync/syncDevices';
@@ -118,7 +118,7 @@ describe.each(RELEASED_VERSIONS)('version %i', version => {
       await syncInOrder(device);
 
       const { syncFileName, syncKey } = manifest;
-      const chunks = new SyncFileCodec(syncKey, device.services.random).decodeFile(
+      const chunks = new SyncFileCodec(syncKey, device.services).decodeFile(
         syncFileName,
         device.services.sync.drive.readFile(syncFileName),
       );

@@ -13,7 +13,7 @@ import {
 import { undoChanges } from '../../src/features/records/undoChanges';
 import { setReminderTypeEnabled } from '../../src/features/reminders/reminderThunks';
 import { selectSettings } from '../../src/features/settings/settingsSelectors';
-import { SyncFileCodec } from '../../src/features/sync/SyncFileCodec';
+import { SyncFileCodec } from '../../src/storage/sync/SyncFileCodec';
 import { exportBackupText, restoreBackupText } from '../backups';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { TODAY } from '../dates';
@@ -45,7 +45,7 @@ let tablet: TestDevice;
 
 beforeEach(async () => {
   ({ phone, tablet } = await createSyncedPair());
-  const codec = new SyncFileCodec(getConfiguration(phone).syncKey, phone.services.random);
+  const codec = new SyncFileCodec(getConfiguration(phone).syncKey, phone.services);
   const records = LATER_CHANGES.map(change =>
     createStoredRecord(change, { updatedAt: 1, deviceId: '0f' }),
   );

@@ -11,9 +11,9 @@ import type { StoredRecord } from '../../src/domain/records/storedRecord';
 import type { SyncProblem } from '../../src/domain/sync/SyncError';
 import { selectAllSummaries } from '../../src/features/medications/medicationSelectors';
 import { runFullSync, runSync } from '../../src/features/sync/runSync';
-import { DRIVE_TIMEOUT_MS, MAX_SYNC_FILE_BYTES } from '../../src/features/sync/SyncDirectoryClient';
-import { SyncFileCodec, VERSION_OFFSET } from '../../src/features/sync/SyncFileCodec';
 import { selectSyncFailure } from '../../src/features/sync/syncSelectors';
+import { DRIVE_TIMEOUT_MS, MAX_SYNC_FILE_BYTES } from '../../src/storage/sync/SyncDirectoryClient';
+import { SyncFileCodec, VERSION_OFFSET } from '../../src/storage/sync/SyncFileCodec';
 import type { TestDevice } from '../createTestDevice';
 
 type FileCorruption = (bytes: Uint8Array, author: TestDevice) => Uint8Array;
@@ -27,7 +27,7 @@ function encodeDeviceFile(
   syncKey: string,
   overrides: Partial<Pick<StoredRecord, 'updatedAt'>> = {},
 ) {
-  const codec = new SyncFileCodec(syncKey, device.services.random);
+  const codec = new SyncFileCodec(syncKey, device.services);
   const records = listSyncedRecords(device).map(record => ({ ...record, ...overrides }));
   return codec.encodeFile(getOwnFileName(device), [codec.encodeChunk(records)]);
 }

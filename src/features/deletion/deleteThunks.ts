@@ -16,7 +16,6 @@ import { deleteSyncFiles } from '../sync/deleteSyncFiles';
 import { runFullSync } from '../sync/runSync';
 import { releaseUnusedDirectory } from '../sync/syncConfigurationThunks';
 import { selectCloudDirectories } from '../sync/syncSelectors';
-import { stopSyncSession } from '../sync/syncSession';
 
 type DeletionFailure = 'cloudCopyRemains' | 'deviceDataRemains';
 
@@ -72,9 +71,9 @@ function waitForAbort(signal: AbortSignal): Promise<null> {
 export function deleteAll(
   signal = new AbortController().signal,
 ): AppThunk<Promise<DeletionFailure[] | 'cancelled'>> {
-  return async (dispatch, getState, { database }) => {
+  return async (dispatch, getState, { syncCoordinator }) => {
     const directories = selectCloudDirectories(getState());
-    stopSyncSession(database);
+    syncCoordinator.stopScope();
     // The cloud copies go first, because the database holds the handles of their directories.
     const removals = Promise.allSettled(
       directories.map(directory => dispatch(deleteSyncFiles(directory, signal))),

@@ -1,14 +1,14 @@
-import type { SyncDirectoryClient } from './SyncDirectoryClient';
-import type { SyncFileCodec } from './SyncFileCodec';
-import type { SyncSession } from './syncSession';
 import type { SchedulerService } from '../../services/SchedulerService';
 import type { Database } from '../../storage/Database';
+import type { SyncScope } from '../../storage/sync/SyncCoordinator';
+import type { SyncDirectoryClient } from '../../storage/sync/SyncDirectoryClient';
+import type { SyncFileCodec } from '../../storage/sync/SyncFileCodec';
 
 /** What the download and the upload of one sync share. */
 export type SyncContext = {
   client: SyncDirectoryClient;
   codec: SyncFileCodec;
-  session: SyncSession;
+  scope: SyncScope;
   database: Database;
   scheduler: SchedulerService;
 };

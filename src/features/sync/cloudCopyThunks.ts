@@ -1,10 +1,10 @@
 import { deleteSyncFiles } from './deleteSyncFiles';
 import { releaseUnusedDirectory } from './syncConfigurationThunks';
-import { SyncDirectoryClient } from './SyncDirectoryClient';
 import { deleteRecord } from '../../domain/records/recordChange';
 import type { CloudCopy } from '../../domain/sync/cloudCopy';
 import { SyncError } from '../../domain/sync/SyncError';
 import { i18n } from '../../shared/i18n/i18n';
+import { SyncDirectoryClient } from '../../storage/sync/SyncDirectoryClient';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
 import { commitChanges } from '../records/commitChanges';

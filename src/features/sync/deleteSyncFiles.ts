@@ -1,6 +1,6 @@
-import { SyncDirectoryClient } from './SyncDirectoryClient';
 import { isSyncFileOrCopy } from '../../domain/sync/syncFileNames';
 import type { SyncDirectory } from '../../services/SyncService';
+import { SyncDirectoryClient } from '../../storage/sync/SyncDirectoryClient';
 import type { AppThunk } from '../../store/types';
 
 /** Deletes every device's sync file in `directory`. Once `signal` is aborted, it deletes no more. */

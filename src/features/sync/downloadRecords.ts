@@ -1,9 +1,9 @@
 import type { SyncContext } from './SyncContext';
-import { assertSessionActive } from './syncSession';
 import type { StoredRecord } from '../../domain/records/storedRecord';
 import { getSyncProblem } from '../../domain/sync/SyncError';
 import { RECORD_VERSION } from '../../domain/upgrade/upgradeRecord';
 import { mapWithYield } from '../../storage/mapWithYield';
+import { assertScopeActive } from '../../storage/sync/SyncCoordinator';
 import type { SyncFailure } from '../../store/syncSlice';
 
 type Download = {
@@ -20,10 +20,10 @@ type Download = {
 
 /** Reads the other devices' files. */
 export async function downloadRecords(
-  { client, codec, scheduler, session }: SyncContext,
+  { client, codec, scheduler, scope }: SyncContext,
   mergedChunkIds: ReadonlySet<string>,
 ): Promise<Download> {
-  assertSessionActive(session);
+  assertScopeActive(scope);
   const fileNames = await client.listOtherDeviceFileNames();
   const download: Download = {
     records: [],
@@ -34,7 +34,7 @@ export async function downloadRecords(
   };
 
   for (const fileName of fileNames) {
-    assertSessionActive(session);
+    assertScopeActive(scope);
     try {
       const chunks = codec.decodeFile(fileName, await client.readFile(fileName));
       const newChunks = chunks.filter(chunk => !mergedChunkIds.has(chunk.id));

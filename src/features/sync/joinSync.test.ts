@@ -1,6 +1,5 @@
 import { joinSync } from './joinSync';
 import { disableSync } from './syncConfigurationThunks';
-import { SyncFileCodec } from './SyncFileCodec';
 import { setUpSampleBox } from '../../../dev/samples/boxThunks';
 import { addSampleMedication } from '../../../dev/samples/sampleThunks';
 import { FAKE_SYNC_DIRECTORY } from '../../../dev/sync.fake';
@@ -28,6 +27,7 @@ import {
 } from '../../../test/sync/syncDevices';
 import type { PersonAnswer } from '../../domain/household/peopleQuestions';
 import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
+import { SyncFileCodec } from '../../storage/sync/SyncFileCodec';
 import { deleteMedication } from '../medications/medicationThunks';
 import { selectActiveProfile } from '../profiles/profileSelectors';
 import { deleteProfile, updateProfile } from '../profiles/profileThunks';
@@ -188,7 +188,7 @@ describe('joinSync with another household', () => {
 
   it('rejects until the other device has uploaded its records', async () => {
     const fileName = getOwnFileName(mum);
-    const codec = new SyncFileCodec(getConfiguration(mum).syncKey, mum.services.random);
+    const codec = new SyncFileCodec(getConfiguration(mum).syncKey, mum.services);
     mum.services.sync.drive.writeFile(fileName, codec.encodeFile(fileName, []));
 
     await expect(attemptJoin()).rejects.toMatchObject({ problem: 'unavailable' });

@@ -1,8 +1,5 @@
 import { downloadRecords } from './downloadRecords';
 import type { SyncContext } from './SyncContext';
-import { SyncDirectoryClient } from './SyncDirectoryClient';
-import { SyncFileCodec } from './SyncFileCodec';
-import { startSyncSession } from './syncSession';
 import { enableSync } from './syncSetupThunks';
 import { buildHousehold, type Household } from '../../domain/household/household';
 import { findAnswers, type PeopleQuestions } from '../../domain/household/peopleQuestions';
@@ -10,6 +7,8 @@ import { mergeRecords } from '../../domain/sync/mergeRecords';
 import { findJoinQuestions, type JoinAnswers, planJoin } from '../../domain/sync/planJoin';
 import { SyncError } from '../../domain/sync/SyncError';
 import type { SyncDirectory } from '../../services/SyncService';
+import { SyncDirectoryClient } from '../../storage/sync/SyncDirectoryClient';
+import { SyncFileCodec } from '../../storage/sync/SyncFileCodec';
 import type { AppThunk, Dependencies } from '../../store/types';
 import { readLocalHousehold } from '../records/readLocalHousehold';
 
@@ -19,11 +18,11 @@ async function downloadHousehold(
   directory: SyncDirectory,
   syncKey: string,
 ): Promise<Household> {
-  const { database, random, scheduler } = dependencies;
+  const { database, scheduler, syncCoordinator } = dependencies;
   const context: SyncContext = {
     client: new SyncDirectoryClient(dependencies, directory),
-    codec: new SyncFileCodec(syncKey, random),
-    session: startSyncSession(database),
+    codec: new SyncFileCodec(syncKey, dependencies),
+    scope: syncCoordinator.restartScope(),
     database,
     scheduler,
   };

@@ -1,11 +1,11 @@
 import { removeCloudCopy } from './removeCloudCopy';
 import { runFullSync, runSync } from './runSync';
-import { DRIVE_TIMEOUT_MS } from './SyncDirectoryClient';
 import { selectSyncFailure } from './syncSelectors';
 import { addSampleMedication } from '../../../dev/samples/sampleThunks';
 import type { FakeSyncService } from '../../../dev/sync.fake';
 import { createTestDevice } from '../../../test/createTestDevice';
 import { createSyncedPair, getOwnFileName, syncInOrder } from '../../../test/sync/syncDevices';
+import { DRIVE_TIMEOUT_MS } from '../../storage/sync/SyncDirectoryClient';
 import { selectAllSummaries } from '../medications/medicationSelectors';
 
 /** Delays the effect of the next call of one method. It needs fake timers. */

@@ -1,7 +1,6 @@
 import { deleteSyncFiles } from './deleteSyncFiles';
 import { disableSync } from './syncConfigurationThunks';
 import { selectSyncConfiguration } from './syncSelectors';
-import { stopSyncSession } from './syncSession';
 import { syncFinished } from '../../store/syncSlice';
 import type { AppThunk } from '../../store/types';
 import { logError } from '../errorLog/logError';
@@ -11,12 +10,12 @@ import { logError } from '../errorLog/logError';
  * failure sync stays configured but stopped, so that the removal can be tried again.
  */
 export function removeCloudCopy(): AppThunk<Promise<'removed' | 'syncOff' | 'failed'>> {
-  return async (dispatch, getState, { database }) => {
+  return async (dispatch, getState, { syncCoordinator }) => {
     const configuration = selectSyncConfiguration(getState());
     if (!configuration) {
       return 'syncOff';
     }
-    stopSyncSession(database);
+    syncCoordinator.stopScope();
     try {
       await dispatch(deleteSyncFiles(configuration.directory));
       await dispatch(disableSync({ hasCloudCopy: false }));

@@ -2,7 +2,6 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { SyncFileCodec } from './SyncFileCodec';
 import { FakeDrive } from '../../../dev/FakeDrive';
 import { createSampleCode } from '../../../dev/samples/createSampleCode';
 import { addSampleMedication } from '../../../dev/samples/sampleThunks';
@@ -20,6 +19,7 @@ import { PRIMARY_PROFILE_ID } from '../../domain/profiles/profile';
 import { toQuantity } from '../../domain/quantity/quantity';
 import { putRecord } from '../../domain/records/recordChange';
 import { BATCH_RECORD_COUNT } from '../../storage/splitIntoBatches';
+import { SyncFileCodec } from '../../storage/sync/SyncFileCodec';
 import { archiveMedication } from '../medications/medicationThunks';
 import { updateProfile } from '../profiles/profileThunks';
 import { commitChanges } from '../records/commitChanges';

@@ -1,20 +1,15 @@
 import { downloadOwnRecords } from './downloadOwnRecords';
 import { downloadRecords } from './downloadRecords';
 import { updateSyncConfiguration } from './syncConfigurationThunks';
-import { SyncDirectoryClient } from './SyncDirectoryClient';
-import { SyncFileCodec } from './SyncFileCodec';
 import { selectSyncConfiguration } from './syncSelectors';
-import {
-  assertSessionActive,
-  getSyncSession,
-  startSyncSession,
-  type SyncSession,
-} from './syncSession';
 import { uploadRecords } from './uploadRecords';
 import { mergeRecords } from '../../domain/sync/mergeRecords';
 import { reconcileRecords } from '../../domain/sync/reconcileRecords';
 import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
 import { getSyncProblem } from '../../domain/sync/SyncError';
+import { assertScopeActive, type SyncScope } from '../../storage/sync/SyncCoordinator';
+import { SyncDirectoryClient } from '../../storage/sync/SyncDirectoryClient';
+import { SyncFileCodec } from '../../storage/sync/SyncFileCodec';
 import { type SyncFailure, syncFinished, syncStarted } from '../../store/syncSlice';
 import type { AppThunk } from '../../store/types';
 import { logError } from '../errorLog/logError';
@@ -25,13 +20,13 @@ export const MERGE_TRANSACTION_NAME = 'recordsMerged';
 /** Resolves with the failure of the first unreadable file, if any. The other files are still merged. */
 function exchangeRecords(
   { directory, syncKey, lastSyncedAt, mergedChunkIds, uploadedFingerprint }: SyncConfiguration,
-  session: SyncSession,
+  scope: SyncScope,
 ): AppThunk<Promise<SyncFailure | null>> {
   return async (dispatch, _getState, dependencies) => {
-    const { clock, database, random, scheduler } = dependencies;
+    const { clock, database, scheduler } = dependencies;
     const client = new SyncDirectoryClient(dependencies, directory);
-    const codec = new SyncFileCodec(syncKey, random);
-    const context = { client, codec, session, database, scheduler };
+    const codec = new SyncFileCodec(syncKey, dependencies);
+    const context = { client, codec, scope, database, scheduler };
     await client.assertOwnFileExists();
 
     const download = await downloadRecords(context, new Set(mergedChunkIds));
@@ -42,7 +37,7 @@ function exchangeRecords(
     if (download.records.length > 0) {
       await dispatch(
         importRecords(MERGE_TRANSACTION_NAME, (_database, importContext) => {
-          assertSessionActive(session);
+          assertScopeActive(scope);
           const localRecords = database.listRecords();
           const mergedRecords = mergeRecords(localRecords, download.records);
           return reconcileRecords(mergedRecords, localRecords, importContext);
@@ -50,11 +45,11 @@ function exchangeRecords(
       );
     }
 
-    assertSessionActive(session);
+    assertScopeActive(scope);
     const fingerprint = await uploadRecords(context, uploadedFingerprint);
     const isDirectoryLocal = await client.isLocalDirectory();
 
-    assertSessionActive(session);
+    assertScopeActive(scope);
     const [failure = null] = download.failures;
     await dispatch(
       updateSyncConfiguration({
@@ -71,34 +66,34 @@ function exchangeRecords(
 
 /** Syncs once, after any sync in progress. It does nothing while sync is off, and never rejects. */
 export function runSync(): AppThunk {
-  return (dispatch, getState, { database, scheduler }) => {
-    const session = getSyncSession(database);
+  return (dispatch, getState, { scheduler, syncCoordinator }) => {
+    const scope = syncCoordinator.getScope();
 
     async function syncRecords() {
       const configuration = selectSyncConfiguration(getState());
-      if (!configuration || session.isStopped) {
+      if (!configuration || scope.isStopped) {
         return;
       }
       dispatch(syncStarted());
-      const failure = await dispatch(exchangeRecords(configuration, session)).catch(error => {
-        if (!session.isStopped) {
+      const failure = await dispatch(exchangeRecords(configuration, scope)).catch(error => {
+        if (!scope.isStopped) {
           dispatch(logError('sync', error));
         }
         return { problem: getSyncProblem(error) };
       });
-      if (!session.isStopped) {
+      if (!scope.isStopped) {
         dispatch(syncFinished(failure));
       }
     }
 
-    return scheduler.runBackgroundTask(() => session.enqueueSync(syncRecords));
+    return scheduler.runBackgroundTask(() => syncCoordinator.enqueueSync(syncRecords));
   };
 }
 
 /** Like `runSync`, but resumes a stopped sync and verifies every file from its first byte to its last. */
 export function runFullSync(): AppThunk {
-  return async (dispatch, _getState, { database }) => {
-    startSyncSession(database);
+  return async (dispatch, _getState, { syncCoordinator }) => {
+    syncCoordinator.restartScope();
     try {
       await dispatch(updateSyncConfiguration({ mergedChunkIds: [], uploadedFingerprint: null }));
     } catch (error) {

@@ -3,7 +3,6 @@ import {
   selectCloudDirectories,
   selectSyncConfiguration,
 } from './syncSelectors';
-import { stopSyncSession } from './syncSession';
 import { deleteRecord, putRecord } from '../../domain/records/recordChange';
 import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
 import type { SyncDirectory } from '../../services/SyncService';
@@ -34,7 +33,7 @@ export function releaseUnusedDirectory(directory: SyncDirectory): AppThunk<void>
 
 /** Forgets the key. With `hasCloudCopy` it keeps the directory, so that Delete all can empty it. */
 export function disableSync({ hasCloudCopy = true } = {}): AppThunk {
-  return async (dispatch, getState, { database }) => {
+  return async (dispatch, getState, { syncCoordinator }) => {
     const configuration = selectSyncConfiguration(getState());
     if (!configuration) {
       return;
@@ -53,7 +52,7 @@ export function disableSync({ hasCloudCopy = true } = {}): AppThunk {
         ];
       }),
     );
-    stopSyncSession(database);
+    syncCoordinator.stopScope();
     dispatch(syncFinished(null));
     dispatch(releaseUnusedDirectory(directory));
   };

@@ -1,7 +1,5 @@
 import { runFullSync } from './runSync';
 import { releaseUnusedDirectory, updateSyncConfiguration } from './syncConfigurationThunks';
-import { SyncDirectoryClient } from './SyncDirectoryClient';
-import { SyncFileCodec } from './SyncFileCodec';
 import { putRecord } from '../../domain/records/recordChange';
 import {
   createStoredRecord,
@@ -14,6 +12,8 @@ import { isSyncFileOrCopy } from '../../domain/sync/syncFileNames';
 import { createSyncKey, SYNC_KEY_RANDOM_LENGTH } from '../../domain/sync/syncKey';
 import type { SyncDirectory } from '../../services/SyncService';
 import { type Database } from '../../storage/Database';
+import { SyncDirectoryClient } from '../../storage/sync/SyncDirectoryClient';
+import { SyncFileCodec } from '../../storage/sync/SyncFileCodec';
 import type { AppThunk, Dependencies } from '../../store/types';
 import { importRecords } from '../records/commitChanges';
 
@@ -34,7 +34,7 @@ function createOwnFile(
   syncKey: string,
 ): Promise<void> {
   const client = new SyncDirectoryClient(dependencies, directory);
-  const codec = new SyncFileCodec(syncKey, dependencies.random);
+  const codec = new SyncFileCodec(syncKey, dependencies);
   return client.writeOwnFile(codec.encodeFile(client.ownFileName, []));
 }
 

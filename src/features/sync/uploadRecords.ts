@@ -1,5 +1,4 @@
 import type { SyncContext } from './SyncContext';
-import { assertSessionActive, type UploadedChunk } from './syncSession';
 import type { StoredRecord } from '../../domain/records/storedRecord';
 import { isSyncedTable } from '../../domain/records/tables';
 import { computeFingerprint } from '../../domain/sync/computeFingerprint';
@@ -8,6 +7,7 @@ import { RECORD_VERSION } from '../../domain/upgrade/upgradeRecord';
 import type { Database } from '../../storage/Database';
 import { mapWithYield } from '../../storage/mapWithYield';
 import { BATCH_RECORD_COUNT, splitIntoBatches } from '../../storage/splitIntoBatches';
+import { assertScopeActive, type UploadedChunk } from '../../storage/sync/SyncCoordinator';
 
 /** Returns the database's own object for an unchanged record, so that identity shows any change. */
 function internRecord(database: Database, record: StoredRecord): StoredRecord {
@@ -25,7 +25,7 @@ async function readOwnChunks(context: SyncContext): Promise<UploadedChunk[]> {
       records: codec.decodeChunks([chunk]).map(record => internRecord(database, record)),
     }));
   } catch {
-    // The database holds all that the file held, so an unreadable file is written anew.
+    // The database holds all that the file held, so an unreadable file is rewritten.
     return [];
   }
 }
@@ -38,13 +38,13 @@ async function updateOwnFile(
   context: SyncContext,
   records: ReadonlySet<StoredRecord>,
 ): Promise<void> {
-  const { client, codec, scheduler, session } = context;
-  const previousChunks = session.uploadedChunks ?? (await readOwnChunks(context));
+  const { client, codec, scheduler, scope } = context;
+  const previousChunks = scope.uploadedChunks ?? (await readOwnChunks(context));
   const unchangedChunks = previousChunks.filter(chunk =>
     chunk.records.every(record => records.has(record)),
   );
   if (unchangedChunks.flatMap(chunk => chunk.records).length === records.size) {
-    session.uploadedChunks = unchangedChunks;
+    scope.uploadedChunks = unchangedChunks;
     return;
   }
 
@@ -57,14 +57,14 @@ async function updateOwnFile(
   );
   const chunks = [...reusedChunks, ...newChunks];
 
-  assertSessionActive(session);
+  assertScopeActive(scope);
   // Another device may have removed the cloud copy since this sync began.
   await client.assertOwnFileExists();
-  assertSessionActive(session);
+  assertScopeActive(scope);
   // A failed write can leave the file with any contents.
-  session.uploadedChunks = null;
+  scope.uploadedChunks = null;
   await client.writeOwnFile(codec.encodeFile(client.ownFileName, chunks));
-  session.uploadedChunks = chunks;
+  scope.uploadedChunks = chunks;
 }
 
 /** Brings this device's file up to date with the database, and resolves with its new fingerprint. */

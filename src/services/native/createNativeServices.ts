@@ -4,6 +4,7 @@ import { createBillingService } from './createBillingService';
 import { createBiometricsService } from './createBiometricsService';
 import { createBrightnessService } from './createBrightnessService';
 import { createCameraService } from './createCameraService';
+import { createCipherService } from './createCipherService';
 import { createClockService } from './createClockService';
 import { createConnectivityService } from './createConnectivityService';
 import { createFileService } from './createFileService';
@@ -34,6 +35,7 @@ export function createNativeServices(): Services {
     biometrics: createBiometricsService(),
     brightness: createBrightnessService(),
     camera: createCameraService(),
+    cipher: createCipherService(),
     clipboard: { readText: () => Clipboard.getString() },
     clock: createClockService(lifecycle),
     connectivity: createConnectivityService(),

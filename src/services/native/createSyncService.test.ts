@@ -8,6 +8,10 @@ jest.mock('@react-native-documents/picker', () => ({
   pickDirectory: jest.fn(),
   releaseSecureAccess: jest.fn(),
 }));
+jest.mock('react-native-quick-base64', () => ({
+  fromByteArray: (bytes: Uint8Array) => Buffer.from(bytes).toString('base64'),
+  toByteArray: (base64: string) => new Uint8Array(Buffer.from(base64, 'base64')),
+}));
 jest.mock('daysworth-native', () => ({
   NativeSyncDirectory: {
     getDirectoryName: async () => 'Daysworth',

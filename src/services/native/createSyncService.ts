@@ -3,9 +3,9 @@ import {
   releaseLongTermAccess,
   releaseSecureAccess,
 } from '@react-native-documents/picker';
-import { Buffer } from 'buffer';
 import { NativeSyncDirectory } from 'daysworth-native';
 import { Platform } from 'react-native';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 
 import {
   type SyncDirectory,
@@ -50,11 +50,11 @@ export function createSyncService(): SyncService {
       NativeSyncDirectory.listFileNames(handle).catch(throwTransportError),
     readFile: ({ handle }, fileName, maxBytes) =>
       NativeSyncDirectory.readFile(handle, fileName, maxBytes).then(
-        base64 => new Uint8Array(Buffer.from(base64, 'base64')),
+        toByteArray,
         throwTransportError,
       ),
     writeFile({ handle }, fileName, bytes) {
-      const base64 = Buffer.from(bytes).toString('base64');
+      const base64 = fromByteArray(bytes);
       return NativeSyncDirectory.writeFile(handle, fileName, base64).catch(throwTransportError);
     },
     deleteFile: ({ handle }, fileName) =>

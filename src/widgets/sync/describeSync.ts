@@ -3,9 +3,9 @@ import { Platform } from 'react-native';
 
 import { type CalendarDate, getLocalDate } from '../../domain/calendar/calendarDate';
 import { getSyncProblem, type SyncProblem } from '../../domain/sync/SyncError';
-import { MAX_SYNC_FILE_MEGABYTES } from '../../features/sync/SyncDirectoryClient';
 import { formatDate } from '../../shared/format/formatDate';
 import { i18n } from '../../shared/i18n/i18n';
+import { MAX_SYNC_FILE_MEGABYTES } from '../../storage/sync/SyncDirectoryClient';
 
 const t = i18n.getFixedT(null, 'sync');
 const LIMITS = { maxMegabytes: MAX_SYNC_FILE_MEGABYTES };

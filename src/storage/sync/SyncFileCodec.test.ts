@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { SyncFileCodec } from './SyncFileCodec';
+import { FakeCipherService } from '../../../dev/cipher.fake';
 import { SAMPLE_SYNC_KEY } from '../../../dev/samples/sampleSyncKey';
 import { createOwing } from '../../../test/factories';
 import { putRecord } from '../../domain/records/recordChange';
@@ -13,7 +14,10 @@ const RECORDS = ['owing-1', 'owing-2'].map(id =>
 );
 
 describe('SyncFileCodec', () => {
-  const codec = new SyncFileCodec(SAMPLE_SYNC_KEY, { getRandomBytes: randomBytes });
+  const codec = new SyncFileCodec(SAMPLE_SYNC_KEY, {
+    cipher: new FakeCipherService(),
+    random: { getRandomBytes: randomBytes },
+  });
   const file = codec.encodeFile(
     FILE_NAME,
     RECORDS.map(record => codec.encodeChunk([record])),

@@ -6,9 +6,8 @@ import { type StoredRecord, syncedRecordSchema } from '../../domain/records/stor
 import { SyncError } from '../../domain/sync/SyncError';
 import { parseRecords } from '../../domain/upgrade/parseRecords';
 import { MIN_READER_VERSION, RECORD_VERSION } from '../../domain/upgrade/upgradeRecord';
-import type { RandomService } from '../../services/RandomService';
-import { type Cipher, createCipher } from '../../storage/cipher';
-import { createId } from '../../storage/createId';
+import { type Cipher, createCipher, type CryptoServices } from '../cipher';
+import { createId } from '../createId';
 
 // docs/sync.md describes the layout.
 const SIGNATURE = Buffer.from('DWSY');
@@ -37,13 +36,13 @@ export class SyncFileCodec {
 
   constructor(
     syncKey: string,
-    private readonly random: RandomService,
+    private readonly services: CryptoServices,
   ) {
-    this.cipher = createCipher(Buffer.from(syncKey), random);
+    this.cipher = createCipher(Buffer.from(syncKey), services);
   }
 
   encodeChunk(records: readonly StoredRecord[]): SyncChunk {
-    const id = createId(this.random);
+    const id = createId(this.services.random);
     const bytes = this.cipher.encryptText(JSON.stringify(records), id);
     return { id, recordVersion: RECORD_VERSION, bytes };
   }

@@ -1,4 +1,4 @@
-import { getSyncSession } from './syncSession';
+import type { SyncCoordinator } from './SyncCoordinator';
 import { SyncError } from '../../domain/sync/SyncError';
 import { getSyncFileName, listOtherDeviceFileNames } from '../../domain/sync/syncFileNames';
 import {
@@ -6,8 +6,14 @@ import {
   type SyncService,
   SyncTransportError,
 } from '../../services/SyncService';
-import type { Dependencies } from '../../store/types';
 import { withTimeout } from '../../utils/withTimeout';
+import type { Database } from '../Database';
+
+type ClientDependencies = {
+  sync: SyncService;
+  database: Database;
+  syncCoordinator: SyncCoordinator;
+};
 
 export const MAX_SYNC_FILE_MEGABYTES = 50;
 export const MAX_SYNC_FILE_BYTES = MAX_SYNC_FILE_MEGABYTES * 1024 * 1024;
@@ -30,12 +36,12 @@ export class SyncDirectoryClient {
   private readonly pendingWrites: Set<Promise<void>>;
 
   constructor(
-    { sync, database }: Dependencies,
+    { sync, database, syncCoordinator }: ClientDependencies,
     private readonly directory: SyncDirectory,
   ) {
     this.ownFileName = getSyncFileName(database.getDeviceId());
     this.service = sync;
-    this.pendingWrites = getSyncSession(database).pendingWrites;
+    this.pendingWrites = syncCoordinator.pendingWrites;
   }
 
   isLocalDirectory(): Promise<boolean> {
