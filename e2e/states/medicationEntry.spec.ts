@@ -63,6 +63,15 @@ defineState('entry-script', async page => {
   await scrollToButton(page, /^Script details/);
 });
 
+defineState('entry-repeats-required', async page => {
+  await openBlankReview(page);
+  await fillListedMedication(page);
+  await pressButton(page, /^Script details/);
+  await fillField(page, 'Quantity per supply', '30');
+  await pressButton(page, 'Save');
+  await expectText(page, 'Enter the repeats left, or 0 if there are none.');
+});
+
 defineState('entry-details', async page => {
   await openBlankReview(page);
   await fillListedMedication(page);
