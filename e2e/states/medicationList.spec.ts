@@ -113,3 +113,15 @@ defineState('pause-review', async page => {
   await pressButton(page, 'Back');
   await expectText(page, '2 of 3 checked');
 });
+
+defineState('archive-period-sheet', async page => {
+  await openPreview(page, { scenario: 'subscribedCarer' });
+  await openPreview(page, { today: '2027-01-12' });
+  await pressButton(page, /^Archived/);
+  await pressButton(page, /^Pantoprazole/);
+  await pressButton(page, 'Restore from archive');
+  await pressButton(page, 'Restore');
+  await openTab(page, 'History');
+  await pressButton(page, /^Archived.* to /);
+  await expectText(page, 'Last archived day');
+});
