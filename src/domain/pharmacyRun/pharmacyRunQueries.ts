@@ -2,6 +2,7 @@ import type { PharmacyRunItem } from './planPharmacyRun';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { getSupplyQuantity } from '../medications/getSupplyQuantity';
 import type { MedicationSummary } from '../medications/summarizeMedication';
+import type { Profile } from '../profiles/profile';
 import type { Quantity } from '../quantity/quantity';
 import { findResumeDate } from '../reminders/snooze';
 import { countSupplies, type ScriptLocation } from '../scripts/script';
@@ -89,4 +90,17 @@ export function isLikelyCollectable(item: PharmacyRunItem): boolean {
   }
   const isScriptMissing = readiness === 'newScriptNeeded' || readiness === 'noScript';
   return !isScriptMissing && item.summary.openOwings.length === 0;
+}
+
+/** Returns the non-empty groups in the order of `profiles`. */
+export function groupItemsByProfile<Item extends Pick<PharmacyRunItem, 'summary'>>(
+  items: readonly Item[],
+  profiles: readonly Profile[],
+) {
+  return profiles
+    .map(profile => ({
+      profile,
+      items: items.filter(item => item.summary.medication.profileId === profile.id),
+    }))
+    .filter(group => group.items.length > 0);
 }

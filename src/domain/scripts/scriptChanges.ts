@@ -1,5 +1,4 @@
 import { chooseSupply, type NewScriptDraft, type ScriptHistory } from './chooseSupply';
-import { getUnusedScript } from './getUnusedScript';
 import { isEditedToLaterRepeat, planScriptEdit } from './planScriptEdit';
 import {
   countSupplies,
@@ -9,7 +8,7 @@ import {
   type ScriptDetails,
   scriptDetailsSchema,
 } from './script';
-import { findActiveScript, getScript, isCollectable } from './scriptQueries';
+import { getUnusedScript, findActiveScript, getScript, isCollectable } from './scriptQueries';
 import { getSupplyId, type Supply } from './supply';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
 import { getTimestampAfter } from '../records/recordVersion';

@@ -3,9 +3,9 @@ import { pick } from 'es-toolkit/object';
 
 import { chooseSaveMode } from './chooseSaveMode';
 import { chooseSupply, type NewScriptDraft } from './chooseSupply';
-import { getUnusedScript } from './getUnusedScript';
 import { type ResolvedScript, type Script, scriptDetailsSchema } from './script';
 import { planNewScript, planScriptSave } from './scriptChanges';
+import { getUnusedScript } from './scriptQueries';
 import { planScriptRemoval } from './scriptRemoval';
 import { getNextSupply, type Supply } from './supply';
 import type { CalendarDate } from '../calendar/calendarDate';

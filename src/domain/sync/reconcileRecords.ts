@@ -9,8 +9,10 @@ import {
 } from '../records/storedRecord';
 import { getRecordKey } from '../records/tables';
 import { planMissedResumptions } from '../schedules/pauseChanges';
-import { planDuplicateCodeSupersession } from '../scripts/planDuplicateCodeSupersession';
-import { planStaleCodeSupersession } from '../scripts/planStaleCodeSupersession';
+import {
+  planDuplicateCodeSupersession,
+  planStaleCodeSupersession,
+} from '../scripts/codeSupersession';
 
 /** Returns the medications to which `importedRecords` bring back a deleted script. */
 function listRestoredMedicationIds(

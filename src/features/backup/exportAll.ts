@@ -35,7 +35,7 @@ function createSummaryPdfs(): AppThunk<Promise<string[]>> {
 function shareBackup(paths: string[], isRestorable: boolean): AppThunk {
   return async (dispatch, getState) => {
     const lastBackupDate = selectToday(getState());
-    const isShared = await dispatch(shareFiles(i18n.t('data:export.shareTitle'), paths));
+    const isShared = await dispatch(shareFiles(i18n.t('backup:export.shareTitle'), paths));
     if (isShared && isRestorable) {
       await dispatch(updateDeviceSettings({ lastBackupDate }));
     }

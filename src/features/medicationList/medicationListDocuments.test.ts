@@ -3,7 +3,6 @@ import { DomUtils, parseDocument } from 'htmlparser2';
 import { describeChangeList, describeMedicationList } from './describeMedicationList';
 import { describeWeekChart } from './describeWeekChart';
 import { selectMedicationList } from './selectMedicationList';
-import { setMedicationUsage } from './setMedicationUsage';
 import { fillSampleBox, setUpSampleBox } from '../../../dev/samples/boxThunks';
 import { createSampleCode } from '../../../dev/samples/createSampleCode';
 import { createDoses, createMedicationDraft, createStockCount } from '../../../dev/samples/drafts';
@@ -20,6 +19,7 @@ import { renderDocumentText } from '../documents/renderDocumentText';
 import { renderTablesHtml } from '../documents/renderTablesHtml';
 import { saveDose } from '../doses/doseThunks';
 import {
+  setMedicationUsage,
   archiveMedication,
   deleteMedication,
   saveMedication,

@@ -1,6 +1,6 @@
 import { requireSummary, selectAllSummaries } from './medicationSelectors';
 import { planLinkDraftRemoval } from '../../domain/importing/planLinkDraftRemoval';
-import type { Avatar } from '../../domain/medications/medication';
+import type { Avatar, Medication } from '../../domain/medications/medication';
 import {
   type MedicationDraft,
   planMedicationSave,
@@ -92,4 +92,21 @@ export function deferRenewal(medicationId: string): CommitThunk {
 
 export function deleteMedication(medicationId: string): CommitThunk {
   return commitChanges('medicationDeleted', () => [deleteRecord('medications', medicationId)]);
+}
+
+export function removeAlias(medicationId: string, alias: string): CommitThunk {
+  return commitChanges('aliasRemoved', state => {
+    const { medication } = requireSummary(state, medicationId);
+    const aliases = medication.aliases.filter(other => other !== alias);
+    return [putRecord('medications', { ...medication, aliases })];
+  });
+}
+
+export function setMedicationUsage(
+  medicationId: string,
+  fields: Partial<Pick<Medication, 'directions' | 'purpose'>>,
+): CommitThunk {
+  return commitChanges('medicationUsageSet', state => [
+    putRecord('medications', { ...requireSummary(state, medicationId).medication, ...fields }),
+  ]);
 }

@@ -3,8 +3,8 @@ import {
   getEarlierDate,
   getLaterDate,
 } from '../../domain/calendar/calendarDate';
-import { groupItemsByProfile } from '../../domain/pharmacyRun/groupItemsByProfile';
 import { isEarlySupply } from '../../domain/pharmacyRun/isEarlySupply';
+import { groupItemsByProfile } from '../../domain/pharmacyRun/pharmacyRunQueries';
 import {
   getDeferredDate,
   getExpectedQuantity,

@@ -1,6 +1,6 @@
 import type { TripSection } from './describeTrip';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
-import { groupItemsByProfile } from '../../domain/pharmacyRun/groupItemsByProfile';
+import { groupItemsByProfile } from '../../domain/pharmacyRun/pharmacyRunQueries';
 import type { Profile } from '../../domain/profiles/profile';
 import type { TripDates } from '../../domain/trip/trip';
 import type { TripTask } from '../../domain/trip/tripTask';

@@ -4,8 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { groupItemsByProfile } from '../../domain/pharmacyRun/groupItemsByProfile';
-import { isLikelyCollectable } from '../../domain/pharmacyRun/pharmacyRunQueries';
+import {
+  groupItemsByProfile,
+  isLikelyCollectable,
+} from '../../domain/pharmacyRun/pharmacyRunQueries';
 import type { PharmacyRunItem } from '../../domain/pharmacyRun/planPharmacyRun';
 import { useShareText } from '../../features/actions/useShareText';
 import { formatSharedList } from '../../features/pharmacyRun/describePharmacyRun';

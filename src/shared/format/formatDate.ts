@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 
+import { joinDetails } from './formatText';
 import {
   addDays,
   type CalendarDate,
@@ -79,4 +80,9 @@ export function formatDayOffset(dayCount: number): string {
 
 export function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
   return formatDayOffset(countDaysBetween(today, date));
+}
+
+/** "Sat 30 Jan · in 20 days" */
+export function formatDateWithDistance(date: CalendarDate, today: CalendarDate): string {
+  return joinDetails(formatDate(date, today), formatRelativeDate(date, today).toLowerCase());
 }

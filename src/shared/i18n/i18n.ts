@@ -1,11 +1,11 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import backup from './en/backup.json';
 import billing from './en/billing.json';
 import box from './en/box.json';
 import common from './en/common.json';
 import damage from './en/damage.json';
-import data from './en/data.json';
 import deletion from './en/deletion.json';
 import documents from './en/documents.json';
 import doses from './en/doses.json';
@@ -35,12 +35,11 @@ import trip from './en/trip.json';
 import visit from './en/visit.json';
 
 const en = {
+  backup,
   billing,
   box,
-  medicationDetail,
   common,
   damage,
-  data,
   deletion,
   documents,
   doses,
@@ -48,6 +47,7 @@ const en = {
   home,
   importing,
   lock,
+  medicationDetail,
   medicationList,
   pauses,
   pharmacyRun,

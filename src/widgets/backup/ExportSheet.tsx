@@ -17,7 +17,7 @@ import { Sheet } from '../../shared/ui/Sheet';
 type ExportSheetProps = { isOpen: boolean; onClose: () => void };
 
 export function ExportSheet({ isOpen, onClose }: ExportSheetProps) {
-  const { t } = useTranslation('data', { keyPrefix: 'export' });
+  const { t } = useTranslation('backup', { keyPrefix: 'export' });
   return (
     <Sheet isOpen={isOpen} title={t('title')} onClose={onClose}>
       <ExportForm onExported={onClose} />
@@ -28,7 +28,7 @@ export function ExportSheet({ isOpen, onClose }: ExportSheetProps) {
 type ExportFormProps = { onExported: () => void };
 
 function ExportForm({ onExported }: ExportFormProps) {
-  const { t } = useTranslation('data', { keyPrefix: 'export' });
+  const { t } = useTranslation('backup', { keyPrefix: 'export' });
   const { runAction, isPending } = useAction();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 

@@ -38,7 +38,7 @@ type DamageChecklistProps = {
 };
 
 export function DamageChecklist({ onOpenMedication, onRestore }: DamageChecklistProps) {
-  const { t } = useTranslation(['damage', 'data']);
+  const { t } = useTranslation(['damage', 'backup']);
   const uncheckedMedications = useAppSelector(selectUncheckedMedications);
   const noticeTables = useAppSelector(selectNoticeTables);
 
@@ -64,7 +64,7 @@ export function DamageChecklist({ onOpenMedication, onRestore }: DamageChecklist
       <Button
         variant="secondary"
         icon={ArchiveRestore}
-        label={t('data:restore.title')}
+        label={t('backup:restore.title')}
         onPress={onRestore}
       />
     </>

@@ -6,7 +6,7 @@ import { DayStrip } from './DayStrip';
 import type { MedicationListModel } from '../../domain/medicationList/buildMedicationList';
 import { type ChartRange, listChartDates } from '../../domain/medicationList/buildWeekChart';
 import { listChartPages } from '../../features/medicationList/describeWeekChart';
-import { formatDateWithDistance } from '../../shared/format/formatDateWithDistance';
+import { formatDateWithDistance } from '../../shared/format/formatDate';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
 
 type ChartSegmentProps = {

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { pickChangedFields } from '../../domain/collections';
 import type { Medication } from '../../domain/medications/medication';
 import { useAction } from '../../features/actions/useAction';
-import { setMedicationUsage } from '../../features/medicationList/setMedicationUsage';
+import { setMedicationUsage } from '../../features/medications/medicationThunks';
 import { FormTextField } from '../../shared/forms/FormField';
 import { createTextInput } from '../../shared/forms/inputSchemas';
 import { Button } from '../../shared/ui/Button';

@@ -3,8 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 
 import { PauseRow } from './PauseRow';
-import { selectIsPauseReviewDue } from '../../features/pauses/selectIsPauseReviewDue';
-import { selectProfilePauses } from '../../features/pauses/selectProfilePauses';
+import { selectIsPauseReviewDue, selectProfilePauses } from '../../features/pauses/pauseSelectors';
 import {
   selectActiveProfileId,
   selectIsActiveProfileReadOnly,

@@ -9,7 +9,7 @@ import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { type CounterDraft, findMissingInput } from '../../domain/pharmacyRun/counterDraft';
 import { isPickupDateRequired } from '../../domain/stock/pickupQueries';
 import { useAction } from '../../features/actions/useAction';
-import { recordPharmacyRun } from '../../features/pharmacyRun/recordPharmacyRun';
+import { recordPharmacyRun } from '../../features/pharmacyRun/pharmacyRunThunks';
 import type { CounterLine } from '../../features/pharmacyRun/useCounterLines';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { selectToday } from '../../features/runtime/runtimeSelectors';

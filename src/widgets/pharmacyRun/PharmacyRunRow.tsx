@@ -11,7 +11,7 @@ import {
   formatItemDetails,
   formatLastPickup,
 } from '../../features/pharmacyRun/describePharmacyRun';
-import { snoozeItems } from '../../features/pharmacyRun/snoozeItems';
+import { snoozeItems } from '../../features/pharmacyRun/pharmacyRunThunks';
 import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDate, formatShortDate } from '../../shared/format/formatDate';
 import { formatMedicationName } from '../../shared/format/formatText';

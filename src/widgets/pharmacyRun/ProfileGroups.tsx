@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
-import { groupItemsByProfile } from '../../domain/pharmacyRun/groupItemsByProfile';
+import { groupItemsByProfile } from '../../domain/pharmacyRun/pharmacyRunQueries';
 import { selectProfiles } from '../../features/profiles/profileSelectors';
 import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';

@@ -10,7 +10,7 @@ import { addDays } from '../../domain/calendar/calendarDate';
 import type { PharmacyRunItem } from '../../domain/pharmacyRun/planPharmacyRun';
 import { useAction } from '../../features/actions/useAction';
 import { formatItemDetails } from '../../features/pharmacyRun/describePharmacyRun';
-import { snoozeItems } from '../../features/pharmacyRun/snoozeItems';
+import { snoozeItems } from '../../features/pharmacyRun/pharmacyRunThunks';
 import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDate, formatDateInput } from '../../shared/format/formatDate';
 import { FormDateField } from '../../shared/forms/FormField';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Backup } from '../../domain/backup/backup';
 import { summarizeBackup } from '../../domain/backup/summarizeBackup';
 import { selectToday } from '../../features/runtime/runtimeSelectors';
-import { formatDateWithDistance } from '../../shared/format/formatDateWithDistance';
+import { formatDateWithDistance } from '../../shared/format/formatDate';
 import { joinDetails } from '../../shared/format/formatText';
 import { Banner } from '../../shared/ui/Banner';
 import { ListRow } from '../../shared/ui/ListRow';
@@ -17,7 +17,7 @@ type BackupContentsProps = { backup: Backup; isRecovery: boolean };
 
 /** What `backup` holds, and what restoring it will do. */
 export function BackupContents({ backup, isRecovery }: BackupContentsProps) {
-  const { t } = useTranslation('data', { keyPrefix: 'restore' });
+  const { t } = useTranslation('backup', { keyPrefix: 'restore' });
   const today = useAppSelector(selectToday);
   const store = useAppStore();
   // Computed once, so that the text does not change while the sheet closes after the restore.

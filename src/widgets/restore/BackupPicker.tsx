@@ -17,7 +17,7 @@ type BackupPickerProps = {
 };
 
 export function BackupPicker({ onPick }: BackupPickerProps) {
-  const { t } = useTranslation('data', { keyPrefix: 'restore' });
+  const { t } = useTranslation('backup', { keyPrefix: 'restore' });
   const { runAction, isPending } = useAction();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 

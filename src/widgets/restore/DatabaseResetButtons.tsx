@@ -14,7 +14,7 @@ type DatabaseResetButtonsProps = { restoreVariant: 'primary' | 'secondary' };
 
 /** The two ways to replace a database that cannot be opened. Each asks before it erases anything. */
 export function DatabaseResetButtons({ restoreVariant }: DatabaseResetButtonsProps) {
-  const { t } = useTranslation(['recovery', 'data']);
+  const { t } = useTranslation(['recovery', 'backup']);
   const { runAction, isPending } = useAction();
   const [openOverlay, setOpenOverlay] = useState<'restore' | 'erase' | null>(null);
   const closeOverlay = () => setOpenOverlay(null);
@@ -22,7 +22,7 @@ export function DatabaseResetButtons({ restoreVariant }: DatabaseResetButtonsPro
   return (
     <View style={styles.buttons}>
       <Button
-        label={t('data:restore.title')}
+        label={t('backup:restore.title')}
         icon={ArchiveRestore}
         variant={restoreVariant}
         onPress={() => setOpenOverlay('restore')}

@@ -15,7 +15,7 @@ import { useAppSelector } from '../../store/hooks';
 
 /** Leads to Restore and Join while no profile has a medication, as after a phone-to-phone transfer. */
 export function NewPhoneRow() {
-  const { t } = useTranslation(['transfer', 'data', 'sync']);
+  const { t } = useTranslation(['transfer', 'backup', 'sync']);
   const navigation = useNavigation();
   const hasAnyMedication = useAppSelector(selectHasAnyMedication);
   const [openSheet, setOpenSheet] = useState<'options' | 'restore' | null>(null);
@@ -46,7 +46,7 @@ export function NewPhoneRow() {
           <ListRow
             icon={ArchiveRestore}
             tone="success"
-            title={t('data:restore.title')}
+            title={t('backup:restore.title')}
             subtitle={t('newPhone.restoreSubtitle')}
             onPress={() => setOpenSheet('restore')}
           />

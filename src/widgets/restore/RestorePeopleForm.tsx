@@ -13,7 +13,7 @@ type RestorePeopleFormProps = {
 };
 
 export function RestorePeopleForm({ questions, isPending, onSubmit }: RestorePeopleFormProps) {
-  const { t } = useTranslation(['transfer', 'data']);
+  const { t } = useTranslation(['transfer', 'backup']);
   const form = usePeopleForm(questions, 'restore', answers => onSubmit(answers.people));
   return (
     <>
@@ -21,7 +21,7 @@ export function RestorePeopleForm({ questions, isPending, onSubmit }: RestorePeo
       <PeopleFields form={form} />
       {form.errorMessage ? <Banner tone="danger" message={form.errorMessage} /> : null}
       <Button
-        label={t('data:restore.confirm')}
+        label={t('backup:restore.confirm')}
         isLoading={isPending}
         onPress={form.submitAnswers}
       />

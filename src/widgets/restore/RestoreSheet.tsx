@@ -22,7 +22,7 @@ type RestoreSheetProps = {
 };
 
 export function RestoreSheet({ isOpen, isRecovery = false, onClose }: RestoreSheetProps) {
-  const { t } = useTranslation('data', { keyPrefix: 'restore' });
+  const { t } = useTranslation('backup', { keyPrefix: 'restore' });
   return (
     <Sheet isOpen={isOpen} title={t('title')} onClose={onClose}>
       <RestoreForm isRecovery={isRecovery} onRestored={onClose} />
@@ -33,7 +33,7 @@ export function RestoreSheet({ isOpen, isRecovery = false, onClose }: RestoreShe
 type RestoreFormProps = { isRecovery: boolean; onRestored: () => void };
 
 function RestoreForm({ isRecovery, onRestored }: RestoreFormProps) {
-  const { t } = useTranslation('data', { keyPrefix: 'restore' });
+  const { t } = useTranslation('backup', { keyPrefix: 'restore' });
   const dispatch = useAppDispatch();
   const { runAction, isPending } = useAction();
   const [backup, setBackup] = useState<Backup | null>(null);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Medication } from '../../domain/medications/medication';
 import { useAction } from '../../features/actions/useAction';
-import { removeAlias } from '../../features/medications/removeAlias';
+import { removeAlias } from '../../features/medications/medicationThunks';
 import { spacing } from '../../shared/theme/scales';
 import { AppText } from '../../shared/ui/AppText';
 import { FieldFrame } from '../../shared/ui/FieldFrame';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { selectLastBackupDate } from '../../features/backup/backupSelectors';
 import { selectToday } from '../../features/runtime/runtimeSelectors';
-import { formatDateWithDistance } from '../../shared/format/formatDateWithDistance';
+import { formatDateWithDistance } from '../../shared/format/formatDate';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionTitle } from '../../shared/ui/SectionTitle';
@@ -16,7 +16,7 @@ import { DeleteAllDialog } from '../deletion/DeleteAllDialog';
 import { RestoreSheet } from '../restore/RestoreSheet';
 
 export function DataSettingsSection() {
-  const { t } = useTranslation(['data', 'transfer', 'deletion']);
+  const { t } = useTranslation(['backup', 'transfer', 'deletion']);
   const [openOverlay, setOpenOverlay] = useState<'export' | 'restore' | 'delete' | null>(null);
   const closeOverlay = () => setOpenOverlay(null);
   const today = useAppSelector(selectToday);

@@ -7,7 +7,7 @@ import type { Visit } from '../../domain/visit/prepareVisit';
 import { useAction } from '../../features/actions/useAction';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { setAppointmentDate } from '../../features/visit/visitThunks';
-import { formatDateWithDistance } from '../../shared/format/formatDateWithDistance';
+import { formatDateWithDistance } from '../../shared/format/formatDate';
 import { Button } from '../../shared/ui/Button';
 import { Calendar } from '../../shared/ui/Calendar';
 import { ListRow } from '../../shared/ui/ListRow';

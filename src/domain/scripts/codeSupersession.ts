@@ -1,14 +1,37 @@
+import { sortBy } from 'es-toolkit/array';
+
 import { resolveScripts } from './resolveScripts';
-import type { ResolvedScript } from './script';
+import type { Script, ResolvedScript } from './script';
 import { planSupersession } from './scriptChanges';
 import { listCollectableScripts } from './scriptQueries';
 import { getSupplyId } from './supply';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { groupBy } from '../collections';
-import type { RecordChange } from '../records/recordChange';
-import { listOwnedRecords, type RecordIndex } from '../records/recordIndex';
+import { putRecord, type RecordChange } from '../records/recordChange';
+import { listAllRecords, listOwnedRecords, type RecordIndex } from '../records/recordIndex';
 import type { StoredRecord } from '../records/storedRecord';
 import { normalizeStock } from '../stock/normalizeStock';
+
+/**
+ * A medication that was entered on two devices is two records, and a pickup dispenses the code of
+ * only one. So a code stays with the medication that collected it, or else that saved it first.
+ */
+export function planDuplicateCodeSupersession(index: RecordIndex): RecordChange[] {
+  const scripts = listAllRecords(index, 'scripts').filter(
+    script => script.code !== null && script.savedState !== 'superseded',
+  );
+  const isUncollected = ({ medicationId, code }: Script) =>
+    !listOwnedRecords(index, 'stockEvents', medicationId).some(
+      event => event.kind === 'pickup' && event.code === code,
+    );
+  return [...groupBy(scripts, script => script.code).values()]
+    .filter(copies => copies.length > 1)
+    .flatMap(copies => {
+      const [keptScript] = sortBy(copies, [isUncollected, 'activatedAt', 'id']);
+      return copies.filter(script => script.medicationId !== keptScript?.medicationId);
+    })
+    .map(script => putRecord('scripts', { ...script, savedState: 'superseded' }));
+}
 
 function isStale(script: ResolvedScript, lostRecords: readonly StoredRecord[]): boolean {
   const isReplaced =
