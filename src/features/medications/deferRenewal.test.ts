@@ -10,7 +10,7 @@ let medicationId: string;
 
 const listReasons = () => device.getSummary(medicationId).attentionReasons;
 
-// The script expires on day 200, before the stock runs out, so the book-by date is day 193.
+// The script has no supply left, so its expiry is ignored: the run-out less the lead days is day 364.
 beforeEach(async () => {
   device = await createTestDevice();
   medicationId = await device.dispatch(
@@ -21,13 +21,13 @@ beforeEach(async () => {
 
 describe('deferRenewal', () => {
   it('hides the warning while the book-by date is more than 14 days away', () => {
-    device.dispatch(setToday(device.services, getDay(178)));
+    device.dispatch(setToday(device.services, getDay(349)));
 
     expect(listReasons()).toEqual([]);
   });
 
   it('ends 14 days before the book-by date', () => {
-    device.dispatch(setToday(device.services, getDay(179)));
+    device.dispatch(setToday(device.services, getDay(350)));
 
     expect(listReasons()).toEqual(['repeatsOut']);
   });
