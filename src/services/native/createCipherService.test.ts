@@ -3,13 +3,7 @@ import fc from 'fast-check';
 import { createCipherService } from './createCipherService';
 import { FakeCipherService } from '../../../dev/cipher.fake';
 
-// The library's Jest mock forwards to node:crypto, and lacks the conversion functions.
-jest.mock('react-native-quick-crypto', () => ({
-  ...jest.requireActual('react-native-quick-crypto/jest'),
-  stringToBuffer: (text: string) => new Uint8Array(Buffer.from(text)).buffer,
-  bufferToString: (buffer: ArrayBuffer) => Buffer.from(buffer).toString(),
-  toArrayBuffer: (bytes: Uint8Array) => new Uint8Array(bytes).buffer,
-}));
+jest.mock('react-native-quick-crypto', () => jest.requireActual('../../../test/nodeQuickCrypto'));
 
 const nativeCipher = createCipherService();
 /** The implementation that wrote version 1's databases and sync files. */
