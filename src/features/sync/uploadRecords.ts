@@ -1,4 +1,5 @@
 import type { SyncContext } from './SyncContext';
+import { sumBy } from '../../domain/collections';
 import type { StoredRecord } from '../../domain/records/storedRecord';
 import { isSyncedTable } from '../../domain/records/tables';
 import { computeFingerprint } from '../../domain/sync/computeFingerprint';
@@ -32,29 +33,30 @@ async function readOwnChunks(context: SyncContext): Promise<UploadedChunk[]> {
 
 /**
  * Writes `records` to this device's file, unless it already holds them. A full chunk whose records
- * are unchanged keeps its id and ciphertext, so neither side processes it again.
+ * are unchanged keeps its id and ciphertext, so neither side processes it again. Validating every
+ * record takes the receiver far longer than decrypting it: see `npm run bench -- startup`.
  */
 async function updateOwnFile(
   context: SyncContext,
-  records: ReadonlySet<StoredRecord>,
+  records: readonly StoredRecord[],
 ): Promise<void> {
   const { client, codec, scheduler, scope } = context;
   const previousChunks = scope.uploadedChunks ?? (await readOwnChunks(context));
+  const pendingRecords = new Set(records);
   const unchangedChunks = previousChunks.filter(chunk =>
-    chunk.records.every(record => records.has(record)),
+    chunk.records.every(record => pendingRecords.has(record)),
   );
-  if (unchangedChunks.flatMap(chunk => chunk.records).length === records.size) {
+  if (sumBy(unchangedChunks, chunk => chunk.records.length) === records.length) {
     scope.uploadedChunks = unchangedChunks;
     return;
   }
 
   const reusedChunks = unchangedChunks.filter(chunk => chunk.records.length === BATCH_RECORD_COUNT);
-  const reusedRecords = new Set(reusedChunks.flatMap(chunk => chunk.records));
-  const newChunks = await mapWithYield(
-    scheduler,
-    splitIntoBatches([...records].filter(record => !reusedRecords.has(record))),
-    batch => ({ ...codec.encodeChunk(batch), records: batch }),
-  );
+  reusedChunks.forEach(chunk => chunk.records.forEach(record => pendingRecords.delete(record)));
+  const newChunks = await mapWithYield(scheduler, splitIntoBatches([...pendingRecords]), batch => ({
+    ...codec.encodeChunk(batch),
+    records: batch,
+  }));
   const chunks = [...reusedChunks, ...newChunks];
 
   assertScopeActive(scope);
@@ -75,7 +77,7 @@ export async function uploadRecords(
   const records = context.database.listRecords().filter(record => isSyncedTable(record.table));
   const fingerprint = computeFingerprint(records);
   if (fingerprint !== uploadedFingerprint) {
-    await updateOwnFile(context, new Set(records));
+    await updateOwnFile(context, records);
   }
   return fingerprint;
 }
