@@ -136,6 +136,16 @@ describe('separate pickups', () => {
     await expectSummaries({ currentScript: { code: null, repeatsLeft: 1 } });
   });
 
+  it('dispense the latest code although the first pickup was removed before the sync', async () => {
+    await recordPickups(first, [0, 30, 60]);
+    const nextScript = predictNextScript(first.getSummary(id).currentScript);
+    await first.dispatch(addSampleScript(id, { ...nextScript, code: createSampleCode(4) }));
+    await first.dispatch(removeStockEvent(listPickups(first)[0]!));
+    await recordPickups(second, [90]);
+
+    await expectSummaries({ currentScript: { code: null } });
+  });
+
   it('number three when a device that missed the first records the other two as well', async () => {
     await recordPickups(first, [0, 30, 60]);
     await recordPickups(second, [31, 60]);

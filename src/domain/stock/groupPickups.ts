@@ -1,7 +1,12 @@
 import type { RefillPredicate } from './createRefillPredicate';
 import { orderStockEvents } from './orderStockEvents';
 import type { Pickup, StockEvent } from './stockEvent';
-import { addDays, type CalendarDate, getEarlierDate } from '../calendar/calendarDate';
+import {
+  addDays,
+  type CalendarDate,
+  countDaysBetween,
+  getEarlierDate,
+} from '../calendar/calendarDate';
 import { findLowerBound } from '../collections';
 import { getNextSupply, getSupplyId, type Supply } from '../scripts/supply';
 
@@ -61,8 +66,23 @@ export function countUsedSupplies({ copies }: PickupGroup): number {
 /** The supplies of one prescription that have a pickup, and the group that used the latest of them. */
 type UsedSupplies = { numbers: Set<number>; latestSupply: Supply; latestGroup: PickupGroup };
 
-function findUnusedSupply(supply: Supply, used: UsedSupplies | undefined): Supply {
-  return used?.numbers.has(supply.supplyNumber)
+/** True if a later supply was collected well before `pickup`, and its device did not know of that. */
+function hasMissedLaterSupply(pickup: Pickup, supply: Supply, used: UsedSupplies): boolean {
+  const { copies } = used.latestGroup;
+  return (
+    used.latestSupply.supplyNumber < supply.supplyNumber &&
+    countDaysBetween(copies[0].date, pickup.date) > SAME_PICKUP_MAX_DAYS &&
+    pickup.knownPickupIds !== null &&
+    !copies.some(copy => areKnownToDiffer(pickup, copy))
+  );
+}
+
+function findUnusedSupply(pickup: Pickup, used: UsedSupplies | undefined): Supply | null {
+  const { supply } = pickup;
+  if (!supply || !used) {
+    return supply;
+  }
+  return used.numbers.has(supply.supplyNumber) || hasMissedLaterSupply(pickup, supply, used)
     ? getNextSupply(used.latestSupply, countUsedSupplies(used.latestGroup))
     : supply;
 }
@@ -99,7 +119,7 @@ export function groupPickups(
           !copies.some(copy => areKnownToDiffer(pickup, copy)) && !isRefillDue(copies[0], pickup),
       );
     const used = usedByPrescriptionId.get(pickup.supply?.prescriptionId);
-    const supply = pickup.supply && findUnusedSupply(pickup.supply, used);
+    const supply = findUnusedSupply(pickup, used);
 
     let group = findGroup(candidates, pickup, supply !== pickup.supply);
     if (group) {
