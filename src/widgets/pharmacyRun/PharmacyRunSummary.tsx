@@ -42,7 +42,9 @@ export function PharmacyRunSummary({ dueItems }: PharmacyRunSummaryProps) {
         </AppText>
         <AppText color="onBrand">{formatItemCounts(dueItems, today)}</AppText>
       </View>
-      {!isLargeText && <ShapeIcon icon={ShoppingBag} shape="flower" hue="blue" size={60} />}
+      {!isLargeText && (
+        <ShapeIcon isOnBrand icon={ShoppingBag} shape="flower" hue="blue" size={60} />
+      )}
     </View>
   );
 }
