@@ -121,7 +121,14 @@ function MountedSheet({
                 </AppText>
                 <Subtitle text={subtitle} />
               </View>
-              <IconButton icon={X} variant="surface" label={t('actions.close')} onPress={onClose} />
+              <View style={styles.closeButton}>
+                <IconButton
+                  icon={X}
+                  variant="surface"
+                  label={t('actions.close')}
+                  onPress={onClose}
+                />
+              </View>
             </View>
             {children}
           </View>
@@ -177,4 +184,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginBottom: -spacing.xs,
   },
   titles: { flex: 1 },
+  closeButton: { alignSelf: 'flex-start' },
 }));
