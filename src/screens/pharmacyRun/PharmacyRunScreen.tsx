@@ -16,6 +16,7 @@ import { selectProfiles } from '../../features/profiles/profileSelectors';
 import { selectToday } from '../../features/runtime/runtimeSelectors';
 import type { StackScreenProps } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/scales';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { IconButton } from '../../shared/ui/IconButton';
@@ -31,6 +32,7 @@ import { SnoozeRow } from '../../widgets/pharmacyRun/SnoozeRow';
 
 export function PharmacyRunScreen({ navigation }: StackScreenProps<'PharmacyRun'>) {
   const { t } = useTranslation('pharmacyRun');
+  const isLargeText = useIsLargeText();
   const shareText = useShareText();
   const today = useAppSelector(selectToday);
   const { dueItems, upcomingItems } = useAppSelector(selectPharmacyRun);
@@ -59,6 +61,17 @@ export function PharmacyRunScreen({ navigation }: StackScreenProps<'PharmacyRun'
     />
   );
 
+  // With large text it scrolls with the content, because two pinned buttons would hide the list.
+  const alreadyCollectedButton = (
+    <Button
+      isSmall
+      variant="plain"
+      label={t('alreadyCollected')}
+      isDisabled={selectedItems.length === 0}
+      onPress={() => openCounter({ isAlreadyCollected: true })}
+    />
+  );
+
   return (
     <Screen
       title={t('title')}
@@ -82,13 +95,7 @@ export function PharmacyRunScreen({ navigation }: StackScreenProps<'PharmacyRun'
               isDisabled={selectedItems.length === 0}
               onPress={() => openCounter({ isAlreadyCollected: false })}
             />
-            <Button
-              isSmall
-              variant="plain"
-              label={t('alreadyCollected')}
-              isDisabled={selectedItems.length === 0}
-              onPress={() => openCounter({ isAlreadyCollected: true })}
-            />
+            {!isLargeText && alreadyCollectedButton}
           </>
         )
       }
@@ -118,6 +125,7 @@ export function PharmacyRunScreen({ navigation }: StackScreenProps<'PharmacyRun'
             ))}
             <SnoozeRow items={items} />
           </RowGroup>
+          {isLargeText && alreadyCollectedButton}
         </>
       )}
     </Screen>
