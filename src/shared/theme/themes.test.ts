@@ -32,6 +32,7 @@ function listTextPairs({ colors, tints, hues, gradients }: Theme): string[][] {
       .flat()
       .map(stopColor => [colors.onBrand, stopColor]),
     [colors.textSecondary, colors.controlTrack],
+    [colors.text, colors.controlThumb],
     [colors.toastAction, colors.text],
   ];
 }

@@ -108,7 +108,7 @@ export const darkTheme: Theme = {
     inputBackground: '#2A2752',
     divider: '#2A2752',
     controlTrack: '#353262',
-    controlThumb: '#1E1B40',
+    controlThumb: '#5A5694',
     controlOutline: '#7F7CAB',
     text: '#F3F2FC',
     textSecondary: '#ABA9CC',
