@@ -10,6 +10,7 @@ import { Button } from './Button';
 import { Headline } from './Headline';
 import { Overlay } from './Overlay';
 import { radius, spacing } from '../theme/scales';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { createThemedStyles } from '../theme/useTheme';
 
 type DialogProps = {
@@ -41,6 +42,7 @@ export function Dialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const isFocused = useIsFocused();
   if (!isOpen || !isFocused) {
     return null;
@@ -57,7 +59,7 @@ export function Dialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
           >
-            <View style={styles.dialog}>
+            <View style={[styles.dialog, isLargeText && styles.largeTextDialog]}>
               <Headline title={title} message={message} />
               {children}
               <View style={styles.buttons}>
@@ -98,5 +100,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  largeTextDialog: { paddingHorizontal: spacing.md },
   buttons: { gap: spacing.sm, marginTop: spacing.sm },
 }));

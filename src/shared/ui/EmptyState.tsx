@@ -6,6 +6,7 @@ import { Headline } from './Headline';
 import { ShapeIcon } from './ShapeIcon';
 import type { Hue } from '../../domain/records/fieldSchemas';
 import { spacing } from '../theme/scales';
+import { useIsLargeText } from '../theme/useIsLargeText';
 
 type EmptyStateProps = {
   icon: LucideIcon;
@@ -17,9 +18,10 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({ icon, hue = 'blue', title, message, children }: EmptyStateProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.container}>
-      <ShapeIcon icon={icon} shape="flower" hue={hue} size={96} />
+    <View style={[styles.container, isLargeText && styles.largeTextContainer]}>
+      <ShapeIcon icon={icon} shape="flower" hue={hue} size={isLargeText ? 64 : 96} />
       <Headline title={title} message={message} />
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
@@ -34,5 +36,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xxl,
   },
+  largeTextContainer: { paddingHorizontal: spacing.sm },
   actions: { minWidth: '70%', maxWidth: '100%', gap: spacing.sm },
 });
