@@ -23,7 +23,7 @@ defineState('settings-about', async page => {
 defineState('settings-lead-days', async page => {
   await openSettings(page);
   await pressButton(page, /^When to reorder/);
-  await expectText(page, 'from 1 to 30 days');
+  await expectText(page, 'Choose from 1 to 30');
 });
 
 defineState('settings-privacy', async page => {
