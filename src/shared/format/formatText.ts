@@ -21,3 +21,8 @@ export function formatMedicationName({
 }: Pick<Medication, 'name' | 'strength'>): string {
   return `${name} ${strength}`.trim();
 }
+
+/** A no-break space keeps each number on the line of its unit or month. */
+export function bindNumbers(text: string): string {
+  return text.replace(/\b(\d+) /g, '$1\u00A0');
+}

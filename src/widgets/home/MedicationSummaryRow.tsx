@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { bindNumbers, describeRow } from './describeRow';
+import { describeRow } from './describeRow';
 import { MedicationRowActions } from './MedicationRowActions';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { bindNumbers } from '../../shared/format/formatText';
 import { radius, spacing } from '../../shared/theme/scales';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { createThemedStyles } from '../../shared/theme/useTheme';

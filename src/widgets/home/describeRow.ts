@@ -5,7 +5,7 @@ import type { MedicationSummary } from '../../domain/medications/summarizeMedica
 import { getRepeatsLeft } from '../../domain/scripts/scriptQueries';
 import { formatShortDate } from '../../shared/format/formatDate';
 import { formatCurrentDoses, formatNextDose } from '../../shared/format/formatDoses';
-import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
+import { bindNumbers, formatMedicationName, joinDetails } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
 import type { StatProps } from '../../shared/ui/StatRow';
 import {
@@ -20,9 +20,6 @@ import { listBadges } from '../medication/listBadges';
 const t = i18n.getFixedT(null, 'home', 'forecast');
 
 const formatStat = ({ label, value }: StatProps) => `${label} ${value}`;
-
-/** A no-break space keeps each number on the line of its unit or month. */
-export const bindNumbers = (text: string) => text.replace(/(\d) /g, '$1\u00A0');
 
 /** "3 repeats · Script expires 4 Aug" */
 function formatScriptLine(

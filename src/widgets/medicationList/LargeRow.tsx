@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { bindNumbers } from '../../shared/format/formatText';
 import { spacing } from '../../shared/theme/scales';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { AppText } from '../../shared/ui/AppText';
@@ -19,13 +20,11 @@ type LargeRowProps = {
 /** A row in large type, for a phone that is handed to another reader. */
 export function LargeRow({ leading, title, lines, onPress, children }: LargeRowProps) {
   const isLargeText = useIsLargeText();
-  // A strength must not wrap between its number and its unit.
-  const unbrokenTitle = title.replace(/(\d) /g, '$1\u00A0');
   const content = (
     <>
       {!isLargeText && leading}
       <View style={styles.text}>
-        <AppText variant="heading">{unbrokenTitle}</AppText>
+        <AppText variant="heading">{bindNumbers(title)}</AppText>
         {lines
           .filter(line => line.text !== '')
           .map(({ text, isSecondary }, index) => (
