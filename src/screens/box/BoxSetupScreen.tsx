@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +17,7 @@ import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDateInput } from '../../shared/format/formatDate';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
-import type { StackScreenProps } from '../../shared/navigation/routes';
+import { useCloseOnSave } from '../../shared/forms/useCloseOnSave';
 import { Banner } from '../../shared/ui/Banner';
 import { Screen } from '../../shared/ui/Screen';
 import { StepProgress } from '../../shared/ui/StepProgress';
@@ -30,7 +30,7 @@ import { WizardButtons } from '../../widgets/box/WizardButtons';
 /** Each step is named after the field that it validates. */
 const STEPS = ['lengthDays', 'slots', 'startDate'] as const;
 
-export function BoxSetupScreen({ navigation }: StackScreenProps<'BoxSetup'>) {
+export function BoxSetupScreen() {
   const { t } = useTranslation('box', { keyPrefix: 'setup' });
   const today = useAppSelector(selectToday);
   // The form keeps the profile that it opened with, even if a deep link switches the active one.
@@ -39,7 +39,7 @@ export function BoxSetupScreen({ navigation }: StackScreenProps<'BoxSetup'>) {
   const ownerLabel = useOwnerLabel(profileId);
   const { runAction, isPending } = useAction();
   const [step, setStep] = useState<(typeof STEPS)[number]>('lengthDays');
-  const [isSaved, setIsSaved] = useState(false);
+  const { isSaved, closeAsSaved } = useCloseOnSave();
   const [isEdit] = useState(model !== null);
   const [initialLayout] = useState(() => getInitialLayout(model?.box ?? null, today));
   const { control, formState, handleSubmit, trigger, watch } = useForm({
@@ -47,13 +47,6 @@ export function BoxSetupScreen({ navigation }: StackScreenProps<'BoxSetup'>) {
     defaultValues: { ...initialLayout, startDate: formatDateInput(initialLayout.startDate) },
     mode: 'onChange',
   });
-
-  // The screen closes after the render that turns the discard guard off.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
 
   const values = watch();
   const stepIndex = STEPS.indexOf(step);
@@ -63,7 +56,7 @@ export function BoxSetupScreen({ navigation }: StackScreenProps<'BoxSetup'>) {
     const thunk = isEdit
       ? updateBox(profileId, pickEditedLayout(layout, initialLayout))
       : saveBox(profileId, layout);
-    runAction(thunk, { onSuccess: () => setIsSaved(true) });
+    runAction(thunk, { onSuccess: closeAsSaved });
   });
 
   async function submitStep() {

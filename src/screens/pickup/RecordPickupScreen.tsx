@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
@@ -15,6 +13,7 @@ import { recordPickup } from '../../features/stock/stockThunks';
 import { useStockAction } from '../../features/stock/useStockAction';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
 import { FormSwitch } from '../../shared/forms/FormField';
+import { useCloseOnSave } from '../../shared/forms/useCloseOnSave';
 import type { RootStackParamList, StackScreenProps } from '../../shared/navigation/routes';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
@@ -38,23 +37,15 @@ type RecordPickupProps = RootStackParamList['RecordPickup'] & { summary: Medicat
 
 function RecordPickup({ summary, scriptId, isAlreadyCounted = false }: RecordPickupProps) {
   const { t } = useTranslation('pickup');
-  const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const { runStockAction, isPending } = useStockAction(summary.medication.id);
-  const [isSaved, setIsSaved] = useState(false);
+  const { isSaved, closeAsSaved } = useCloseOnSave();
   const pickup = usePickupForm(summary, scriptId, today, { isAlreadyCounted });
   const { form, values, candidates, script, draft } = pickup;
   const { medication } = summary;
 
-  // The screen closes in an effect, after `DiscardEditsGuard` has rendered without unsaved edits.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
-
   const savePickup = form.handleSubmit(validDraft =>
-    runStockAction(recordPickup(validDraft), t('saved'), () => setIsSaved(true)),
+    runStockAction(recordPickup(validDraft), t('saved'), closeAsSaved),
   );
   const isBusy = isPending || isSaved;
   const preview =

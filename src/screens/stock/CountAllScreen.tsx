@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { compareByName } from '../../domain/box/boxModel';
@@ -15,7 +14,7 @@ import { type MedicationCount, recountMedications } from '../../features/stock/s
 import { useBatchCountForm } from '../../features/stock/useBatchCountForm';
 import { formatList, joinDetails } from '../../shared/format/formatText';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
-import type { StackScreenProps } from '../../shared/navigation/routes';
+import { useCloseOnSave } from '../../shared/forms/useCloseOnSave';
 import { Button } from '../../shared/ui/Button';
 import { Screen } from '../../shared/ui/Screen';
 import { useAppSelector, useAppStore } from '../../store/hooks';
@@ -23,12 +22,12 @@ import { toastShown } from '../../store/toastSlice';
 import { PageHeading } from '../../widgets/box/PageHeading';
 import { BatchCountFields } from '../../widgets/stock/BatchCountFields';
 
-export function CountAllScreen({ navigation }: StackScreenProps<'CountAll'>) {
+export function CountAllScreen() {
   const { t } = useTranslation('stock', { keyPrefix: 'countAll' });
   const store = useAppStore();
   const summaries = useAppSelector(selectProfileSummaries);
   const { runAction, isPending } = useAction();
-  const [isSaved, setIsSaved] = useState(false);
+  const { isSaved, closeAsSaved } = useCloseOnSave();
   const today = useAppSelector(selectToday);
   const batch = useBatchCountForm(
     [...summaries].sort(compareByName),
@@ -36,13 +35,6 @@ export function CountAllScreen({ navigation }: StackScreenProps<'CountAll'>) {
   );
   const { form, rows, countedRowCount } = batch;
   const ownerLabel = useOwnerLabel(rows[0]?.summary.medication.profileId ?? '');
-
-  // The screen closes in an effect, after `DiscardEditsGuard` has rendered without unsaved edits.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
 
   function describeResult(counts: readonly MedicationCount[]): string {
     const names = counts.flatMap(count => {
@@ -59,7 +51,7 @@ export function CountAllScreen({ navigation }: StackScreenProps<'CountAll'>) {
     runAction(recountMedications(counts), {
       onSuccess: undoableChanges => {
         store.dispatch(toastShown({ message: describeResult(counts), undoableChanges }));
-        setIsSaved(true);
+        closeAsSaved();
       },
     }),
   );
