@@ -2,7 +2,11 @@ import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((total, item) => total + getValue(item), 0);
+  let total = 0;
+  for (const item of items) {
+    total += getValue(item);
+  }
+  return total;
 }
 
 /** Equivalent to `Map.groupBy`, which Node 20 lacks. */
@@ -21,6 +25,31 @@ export function groupBy<Item, Key>(
     }
   }
   return groups;
+}
+
+/** Of several items with one key, the last is kept. */
+export function keyBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item> {
+  const itemsByKey = new Map<Key, Item>();
+  for (const item of items) {
+    itemsByKey.set(getKey(item), item);
+  }
+  return itemsByKey;
+}
+
+/** Like `Array.prototype.toSorted`, which Hermes lacks, but returns `items` itself if it is in order. */
+export function toSorted<Item>(
+  items: readonly Item[],
+  compare: (left: Item, right: Item) => number,
+): readonly Item[] {
+  for (let index = 1; index < items.length; index++) {
+    if (compare(items[index - 1] as Item, items[index] as Item) > 0) {
+      return [...items].sort(compare);
+    }
+  }
+  return items;
 }
 
 /** Ignores inherited properties, so that a `key` such as `constructor` is like any other. */

@@ -2,7 +2,7 @@ import type { Fill } from './box';
 import { buildBoxContents, findFillItem } from './boxContents';
 import { isReplacedItem } from './replacedItems';
 import { type EpochDay, getLocalDate, toEpochDay } from '../calendar/calendarDate';
-import { groupBy, sumBy } from '../collections';
+import { getOwnValue, sumBy } from '../collections';
 import type { Quantity } from '../quantity/quantity';
 import { type Slot, SLOTS } from '../schedules/schedule';
 import { listStrengthChanges } from '../stock/listStrengthChanges';
@@ -68,6 +68,9 @@ export function sumCells(cells: readonly FilledCell[]): Quantity {
 }
 
 export function toBoxedQuantities(cells: readonly FilledCell[]): BoxedQuantities {
-  const groups = [...groupBy(cells, cell => cell.fillId)];
-  return Object.fromEntries(groups.map(([fillId, fillCells]) => [fillId, sumCells(fillCells)]));
+  const quantities: BoxedQuantities = {};
+  for (const { fillId, amount } of cells) {
+    quantities[fillId] = (getOwnValue(quantities, fillId) ?? 0) + amount;
+  }
+  return quantities;
 }

@@ -40,7 +40,7 @@ export type MedicationSummary = ForecastResult &
     pauses: Pause[];
     currentPause: Pause | null;
     /** In the order that they apply. */
-    stockEvents: StockEvent[];
+    stockEvents: readonly StockEvent[];
     copyIds: NormalizedStock['copyIds'];
     scripts: ResolvedScript[];
     currentScript: ResolvedScript | null;
@@ -165,8 +165,25 @@ export function summarizeMedication(
       },
       today,
     ),
-    ...result,
-    ...boxStock,
-    ...reorderDates,
+    // A spread would be several times slower than naming each field.
+    leadDays,
+    usageModel,
+    balance,
+    timeline: result.timeline,
+    missedDose: result.missedDose,
+    shortFromDate: result.shortFromDate,
+    nextShortDate: result.nextShortDate,
+    pendingPauseDate: result.pendingPauseDate,
+    nextMissedDoseDate: result.nextMissedDoseDate,
+    boxedQuantity: boxStock.boxedQuantity,
+    boxedQuantities: boxStock.boxedQuantities,
+    packQuantity: boxStock.packQuantity,
+    totalQuantity: boxStock.totalQuantity,
+    takenPackSlots: boxStock.takenPackSlots,
+    takenPackQuantity: boxStock.takenPackQuantity,
+    forecast: reorderDates.forecast,
+    collectBy: reorderDates.collectBy,
+    stockStatus,
+    dueDate,
   };
 }

@@ -39,9 +39,8 @@ function countDosesBefore(series: DoseSeries, day: EpochDay): number {
   }
   const { lengthDays, doseDays } = period;
   const elapsedDays = day - firstDay;
-  return (
-    Math.floor(elapsedDays / lengthDays) * doseDays + Math.min(elapsedDays % lengthDays, doseDays)
-  );
+  const periodCount = Math.floor(elapsedDays / lengthDays);
+  return periodCount * doseDays + Math.min(elapsedDays - periodCount * lengthDays, doseDays);
 }
 
 /** Counts the doses on the days [startDay, endDay). */

@@ -19,7 +19,12 @@ export type DoseTimeline = readonly DoseSegment[];
 
 /** Returns the index of the first segment that ends after `day`. */
 function findSegmentIndex(timeline: DoseTimeline, day: EpochDay): number {
-  return findLowerBound(0, timeline.length, index => (timeline[index]?.endDay ?? Infinity) > day);
+  // Nearly every day of a forecast is in the last segment, which then needs no search.
+  const lastIndex = timeline.length - 1;
+  const lastSegment = timeline[lastIndex];
+  return lastSegment && lastSegment.startDay <= day && day < lastSegment.endDay
+    ? lastIndex
+    : findLowerBound(0, timeline.length, index => (timeline[index]?.endDay ?? Infinity) > day);
 }
 
 /** Returns the stock that the days [startDay, endDay) consume, priming included. */

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import { type Dose, type Recurrence, type Regimen, regimenSchema, type Schedule } from './schedule';
 import type { CalendarDate } from '../calendar/calendarDate';
-import { compareStrings, groupBy } from '../collections';
+import { compareStrings, toSorted } from '../collections';
 import { ONE_UNIT, type Quantity } from '../quantity/quantity';
 
 export const AS_NEEDED_REGIMEN: Regimen = {
@@ -19,9 +19,7 @@ export const UNKNOWN_REGIMEN: Regimen = { ...AS_NEEDED_REGIMEN };
 export function sortByStartDate<Item extends { startDate: CalendarDate }>(
   items: readonly Item[],
 ): readonly Item[] {
-  return items.length < 2
-    ? items
-    : [...items].sort((left, right) => compareStrings(left.startDate, right.startDate));
+  return toSorted(items, (left, right) => compareStrings(left.startDate, right.startDate));
 }
 
 export function findLatestSchedule(schedules: readonly Schedule[]): Schedule | null {
@@ -72,6 +70,14 @@ export type DoseGroup = { recurrence: Recurrence; doses: [Dose, ...Dose[]] };
 
 /** Groups the doses that fall on the same days, as the user enters and reads them. */
 export function groupDosesByRecurrence(doses: readonly Dose[]): DoseGroup[] {
-  const groups = groupBy(doses, dose => JSON.stringify(dose.recurrence));
-  return [...groups.values()].map(group => ({ recurrence: group[0].recurrence, doses: group }));
+  const groups: DoseGroup[] = [];
+  for (const dose of doses) {
+    const group = groups.find(({ recurrence }) => isEqual(recurrence, dose.recurrence));
+    if (group) {
+      group.doses.push(dose);
+    } else {
+      groups.push({ recurrence: dose.recurrence, doses: [dose] });
+    }
+  }
+  return groups;
 }

@@ -1,5 +1,3 @@
-import { orderBy, uniqBy } from 'es-toolkit/array';
-
 import {
   type CodeFacts,
   type DispensingFacts,
@@ -7,17 +5,21 @@ import {
   findScriptPickup,
   listUsedNumbers,
 } from './dispensingFacts';
-import { countRepeatsAfterPickup, type Script, type ScriptSupply } from './script';
+import { countRepeatsAfterPickup, type ResolvedScript, type Script } from './script';
 import { getSupplyId } from './supply';
+import { compareStrings, keyBy, toSorted } from '../collections';
 import type { Pickup } from '../stock/stockEvent';
 
 // Supply numbers count down: the lower the number, the later the supply.
 
 export type Prescription = {
-  /** The supplies that are saved or collected, and the one after the last collected. Latest first. */
-  supplies: ScriptSupply[];
+  /**
+   * The supplies that are saved or collected, and the one after the last collected, latest first.
+   * Each is `dispensed` or `superseded` until `resolveScripts` finds the current ones.
+   */
+  supplies: readonly ResolvedScript[];
   /** The supply to collect next, or the last one if none is left. */
-  currentSupply: ScriptSupply;
+  currentSupply: ResolvedScript;
 };
 
 type PrescriptionHistory = {
@@ -29,17 +31,25 @@ type PrescriptionHistory = {
   facts: DispensingFacts;
 };
 
+function compareLatestFirst(left: Script, right: Script): number {
+  return (
+    left.supplyNumber - right.supplyNumber ||
+    right.activatedAt - left.activatedAt ||
+    compareStrings(right.id, left.id)
+  );
+}
+
 function createHistory(
   scripts: readonly Script[],
   pickups: readonly Pickup[],
-  codeFacts: CodeFacts,
+  { pickupsByCode, codeChecks }: CodeFacts,
 ): PrescriptionHistory {
-  const pickupsByNumber = new Map(pickups.map(pickup => [pickup.supply?.supplyNumber, pickup]));
-  const facts = { pickupsByNumber, ...codeFacts };
+  const pickupsByNumber = keyBy(pickups, pickup => pickup.supply?.supplyNumber);
+  const facts = { pickupsByNumber, pickupsByCode, codeChecks };
   // Of two scripts for one supply, the one that was activated last counts.
-  const savedScripts = uniqBy(
-    orderBy(scripts, ['supplyNumber', 'activatedAt', 'id'], ['asc', 'desc', 'desc']),
-    script => script.supplyNumber,
+  const savedScripts = toSorted(scripts, compareLatestFirst).filter(
+    (script, index, sorted) =>
+      index === 0 || script.supplyNumber !== sorted[index - 1]?.supplyNumber,
   );
   const usedNumbers = listUsedNumbers(savedScripts, pickups, facts);
   return { savedScripts, usedNumbers, nextNumber: Math.min(...usedNumbers) - 1, facts };
@@ -47,32 +57,56 @@ function createHistory(
 
 /** Returns the first of `latestFirst` that the user has not abandoned by reactivating an earlier one. */
 function findLatestScript(latestFirst: readonly Script[]): Script | undefined {
-  const lastActivatedAt = Math.max(
-    ...latestFirst
-      .filter(script => script.savedState !== 'superseded')
-      .map(script => script.activatedAt),
+  const lastActivatedAt = latestFirst.reduce(
+    (latest, { savedState, activatedAt }) =>
+      savedState === 'superseded' ? latest : Math.max(latest, activatedAt),
+    -Infinity,
   );
   const isAbandoned = (script: Script) =>
     script.savedState === 'superseded' && script.activatedAt < lastActivatedAt;
   return latestFirst.find(script => !isAbandoned(script));
 }
 
+/** Names each field, because a spread is several times slower and a summary copies every script. */
 function createSupply(
   script: Script,
   savedScript: Script,
   { nextNumber, facts }: PrescriptionHistory,
-): ScriptSupply {
+): ResolvedScript {
+  const isUsed = script.supplyNumber > nextNumber;
   return {
+    state: isUsed ? 'dispensed' : 'superseded',
     savedScript,
-    isUsed: script.supplyNumber > nextNumber,
+    isUsed,
     pickupDate: findScriptPickup(script, facts)?.date ?? null,
     check: findScriptCheck(script, facts),
-    ...script,
+    id: script.id,
+    medicationId: script.medicationId,
+    prescriptionId: script.prescriptionId,
+    supplyNumber: script.supplyNumber,
+    source: script.source,
+    code: script.code,
+    link: script.link,
+    isPaperRepeat: script.isPaperRepeat,
+    prescriber: script.prescriber,
+    scriptDate: script.scriptDate,
+    expiryDate: script.expiryDate,
+    repeatsTotal: script.repeatsTotal,
+    repeatsLeft: script.repeatsLeft,
+    isFirstSupplyPending: script.isFirstSupplyPending,
+    quantity: script.quantity,
+    location: script.location,
+    supplyIntervalDays: script.supplyIntervalDays,
+    savedState: script.savedState,
+    savedDate: script.savedDate,
+    activatedAt: script.activatedAt,
+    supersededSupplyId: script.supersededSupplyId,
+    locationSavedAt: script.locationSavedAt,
   };
 }
 
 /** An abandoned script is dropped once the prescription reaches its supply. */
-function listSavedSupplies(latestScript: Script, history: PrescriptionHistory): ScriptSupply[] {
+function listSavedSupplies(latestScript: Script, history: PrescriptionHistory): ResolvedScript[] {
   const isAbandoned = (script: Script) => script.supplyNumber < latestScript.supplyNumber;
   const isReached = (script: Script) => script.supplyNumber >= history.nextNumber;
   return history.savedScripts
@@ -81,7 +115,7 @@ function listSavedSupplies(latestScript: Script, history: PrescriptionHistory): 
 }
 
 /** Copies the script saved before `supplyNumber`, without its code. Null if there is none. */
-function deriveSupply(supplyNumber: number, history: PrescriptionHistory): ScriptSupply | null {
+function deriveSupply(supplyNumber: number, history: PrescriptionHistory): ResolvedScript | null {
   const earlierScripts = history.savedScripts.filter(script => script.supplyNumber > supplyNumber);
   const savedScript = findLatestScript(earlierScripts);
   if (!savedScript) {
@@ -110,10 +144,13 @@ function deriveSupply(supplyNumber: number, history: PrescriptionHistory): Scrip
 
 /** Returns the supplies with no script of their own: each collected one, and the next if one is left. */
 function listDerivedSupplies(
-  savedSupplies: readonly ScriptSupply[],
+  savedSupplies: readonly ResolvedScript[],
   history: PrescriptionHistory,
-): ScriptSupply[] {
+): ResolvedScript[] {
   const { usedNumbers, nextNumber, facts } = history;
+  if (usedNumbers.length === 0) {
+    return [];
+  }
   const savedNumbers = new Set(savedSupplies.map(supply => supply.supplyNumber));
   const collectedNumbers = usedNumbers.filter(number => facts.pickupsByNumber.has(number));
   return [...collectedNumbers, nextNumber]
@@ -135,7 +172,7 @@ export function buildPrescription(
   const latestScript = findLatestScript(history.savedScripts) ?? scripts[0];
   const savedSupplies = listSavedSupplies(latestScript, history);
   const derivedSupplies = listDerivedSupplies(savedSupplies, history);
-  const supplies = orderBy([...savedSupplies, ...derivedSupplies], ['supplyNumber'], ['asc']);
+  const supplies = toSorted([...savedSupplies, ...derivedSupplies], compareLatestFirst);
 
   // The current supply is the later of the latest script's and the one after the last pickup.
   const currentNumber = Math.min(latestScript.supplyNumber, history.nextNumber);

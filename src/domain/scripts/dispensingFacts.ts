@@ -1,6 +1,3 @@
-import { uniq } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
-
 import { type CodeCheck, findCodeCheck } from './codeCheck';
 import type { Script } from './script';
 import type { Pickup } from '../stock/stockEvent';
@@ -35,18 +32,22 @@ function isDispensed(script: Script, facts: DispensingFacts): boolean {
   );
 }
 
-function listPickupNumbers({ supply, supplyCount }: Pickup): number[] {
-  return supply ? range(supplyCount).map(offset => supply.supplyNumber - offset) : [];
-}
-
 /** Returns the numbers of the supplies that a pickup used, or that eRx reported as dispensed. */
 export function listUsedNumbers(
   scripts: readonly Script[],
   pickups: readonly Pickup[],
   facts: DispensingFacts,
 ): number[] {
-  return uniq([
-    ...pickups.flatMap(listPickupNumbers),
-    ...scripts.filter(script => isDispensed(script, facts)).map(script => script.supplyNumber),
-  ]);
+  const usedNumbers = new Set<number>();
+  for (const { supply, supplyCount } of pickups) {
+    for (let offset = 0; supply && offset < supplyCount; offset++) {
+      usedNumbers.add(supply.supplyNumber - offset);
+    }
+  }
+  for (const script of scripts) {
+    if (isDispensed(script, facts)) {
+      usedNumbers.add(script.supplyNumber);
+    }
+  }
+  return [...usedNumbers];
 }

@@ -1,15 +1,9 @@
 import { buildPrescription, type Prescription } from './buildPrescription';
 import { type CodeCheck, isUnusableStatus } from './codeCheck';
-import {
-  countSupplies,
-  type ResolvedScript,
-  type Script,
-  type ScriptState,
-  type ScriptSupply,
-} from './script';
-import { listQueuedScripts } from './scriptQueries';
+import { countSupplies, type ResolvedScript, type Script, type ScriptState } from './script';
+import { findActiveScript, listQueuedScripts } from './scriptQueries';
 import type { CalendarDate } from '../calendar/calendarDate';
-import { compareStrings, groupBy } from '../collections';
+import { compareStrings, groupBy, keyBy, toSorted } from '../collections';
 import type { StockEvent } from '../stock/stockEvent';
 
 function compareNewestFirst(left: Prescription, right: Prescription): number {
@@ -19,7 +13,7 @@ function compareNewestFirst(left: Prescription, right: Prescription): number {
   );
 }
 
-function getCurrentSupplyState(supply: ScriptSupply, today: CalendarDate): ScriptState {
+function getCurrentSupplyState(supply: ResolvedScript, today: CalendarDate): ScriptState {
   if (supply.isUsed || countSupplies(supply) === 0) {
     return 'exhausted';
   }
@@ -29,13 +23,19 @@ function getCurrentSupplyState(supply: ScriptSupply, today: CalendarDate): Scrip
   return isUnusableStatus(supply.check?.status) ? 'invalid' : supply.savedState;
 }
 
-/** If no script is active, activates the queued one that expires first. */
-function activateQueuedScript(scripts: ResolvedScript[]): ResolvedScript[] {
-  if (scripts.some(script => script.state === 'active')) {
-    return scripts;
+/** Sets the states of the supplies that are not superseded, in place. `supplies` are newest first. */
+function resolveCurrentSupplies(supplies: readonly ResolvedScript[], today: CalendarDate): void {
+  // The newest supersedes all that are not queued, even once it is exhausted or expired.
+  const newestSupply = supplies.find(supply => supply.savedState === 'active');
+  for (const supply of supplies) {
+    if (supply === newestSupply || supply.savedState === 'queued') {
+      supply.state = getCurrentSupplyState(supply, today);
+    }
   }
-  const [nextScript] = listQueuedScripts(scripts);
-  return scripts.map(script => (script === nextScript ? { ...script, state: 'active' } : script));
+  const nextSupply = findActiveScript(supplies) ?? listQueuedScripts(supplies)[0];
+  if (nextSupply) {
+    nextSupply.state = 'active';
+  }
 }
 
 /**
@@ -52,33 +52,21 @@ export function resolveScripts(
 ): ResolvedScript[] {
   const pickups = stockEvents.filter(event => event.kind === 'pickup');
   const pickupsByPrescriptionId = groupBy(pickups, pickup => pickup.supply?.prescriptionId);
-  const codeFacts = {
-    pickupsByCode: new Map(pickups.map(pickup => [pickup.code, pickup])),
-    codeChecks,
-  };
-  const prescriptions = [...groupBy(scripts, script => script.prescriptionId)]
-    .map(([id, savedScripts]) =>
+  const codeFacts = { pickupsByCode: keyBy(pickups, pickup => pickup.code), codeChecks };
+  const prescriptions: Prescription[] = [];
+  for (const [id, savedScripts] of groupBy(scripts, script => script.prescriptionId)) {
+    prescriptions.push(
       buildPrescription(savedScripts, pickupsByPrescriptionId.get(id) ?? [], codeFacts),
-    )
-    .sort(compareNewestFirst);
-
-  // The newest supersedes all that are not queued, even once it is exhausted or expired.
-  const currentSupplies = prescriptions.map(prescription => prescription.currentSupply);
-  const retainedSupplies = new Set([
-    currentSupplies.find(supply => supply.savedState === 'active'),
-    ...currentSupplies.filter(supply => supply.savedState === 'queued'),
-  ]);
-
-  function getState(supply: ScriptSupply): ScriptState {
-    if (retainedSupplies.has(supply)) {
-      return getCurrentSupplyState(supply, today);
-    }
-    return supply.isUsed ? 'dispensed' : 'superseded';
+    );
   }
-
-  return activateQueuedScript(
-    prescriptions
-      .flatMap(prescription => prescription.supplies)
-      .map(supply => ({ state: getState(supply), ...supply })),
+  const newestFirst = toSorted(prescriptions, compareNewestFirst);
+  resolveCurrentSupplies(
+    newestFirst.map(prescription => prescription.currentSupply),
+    today,
   );
+  const supplies: ResolvedScript[] = [];
+  for (const prescription of newestFirst) {
+    supplies.push(...prescription.supplies);
+  }
+  return supplies;
 }

@@ -60,8 +60,12 @@ export const scriptSchema = scriptDetailsSchema.extend({
 export type ScriptDetails = z.infer<typeof scriptDetailsSchema>;
 export type Script = z.infer<typeof scriptSchema>;
 
+/** `invalid`: eRx reported that the code cannot be used, for a reason other than a supply. */
+export type ScriptState = Script['savedState'] | 'dispensed' | 'exhausted' | 'expired' | 'invalid';
+
 /** One supply of a prescription. Without a saved script of its own, it has no code. */
-export type ScriptSupply = Script & {
+export type ResolvedScript = Script & {
+  state: ScriptState;
   /** The record that holds its details: its own, or else that of an earlier supply. */
   savedScript: Script;
   /** True if this supply or a later one was dispensed, even if no pickup of it is recorded. */
@@ -70,10 +74,6 @@ export type ScriptSupply = Script & {
   /** The latest check of its code. Null once its pickup is recorded. */
   check: CodeCheck | null;
 };
-
-/** `invalid`: eRx reported that the code cannot be used, for a reason other than a supply. */
-export type ScriptState = Script['savedState'] | 'dispensed' | 'exhausted' | 'expired' | 'invalid';
-export type ResolvedScript = ScriptSupply & { state: ScriptState };
 
 type SupplyCounts = Pick<ScriptDetails, 'repeatsLeft' | 'isFirstSupplyPending'>;
 
@@ -99,6 +99,6 @@ export function countRepeatsAfterPickup(script: SupplyCounts, supplyCount: numbe
   return Math.max(0, script.repeatsLeft + (script.isFirstSupplyPending ? 1 : 0) - supplyCount);
 }
 
-export function hasOwnRecord(supply: ScriptSupply): boolean {
+export function hasOwnRecord(supply: ResolvedScript): boolean {
   return supply.savedScript.supplyNumber === supply.supplyNumber;
 }

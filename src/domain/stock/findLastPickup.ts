@@ -1,5 +1,6 @@
 import type { Pickup, StockEvent } from './stockEvent';
 import type { CalendarDate } from '../calendar/calendarDate';
+import { compareStrings, toSorted } from '../collections';
 
 /**
  * Returns the latest pickup up to `today`, with the date of its supply. `appliedEvents` omit the
@@ -10,13 +11,13 @@ export function findLastPickup(
   appliedEvents: readonly StockEvent[],
   today: CalendarDate,
 ): Pickup | null {
-  const appliedIds = new Set(appliedEvents.map(event => event.id));
-  return storedEvents
+  const pickups = storedEvents
     .filter(event => event.kind === 'pickup')
-    .filter(pickup => pickup.date <= today && appliedIds.has(pickup.id))
-    .reduce<Pickup | null>((last, pickup) => (last && isLater(last, pickup) ? last : pickup), null);
+    .filter(pickup => pickup.date <= today);
+  const isApplied = ({ id }: Pickup) => appliedEvents.some(event => event.id === id);
+  return [...toSorted(pickups, comparePickups)].reverse().find(isApplied) ?? null;
 }
 
-function isLater(left: Pickup, right: Pickup): boolean {
-  return left.date === right.date ? left.recordedAt > right.recordedAt : left.date > right.date;
+function comparePickups(left: Pickup, right: Pickup): number {
+  return compareStrings(left.date, right.date) || left.recordedAt - right.recordedAt;
 }

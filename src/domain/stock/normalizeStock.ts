@@ -1,9 +1,9 @@
 import { createRefillPredicate } from './createRefillPredicate';
-import { groupOwings } from './groupOwings';
+import { groupOwings, type OwingGroup } from './groupOwings';
 import { countUsedSupplies, groupPickups, type PickupGroup } from './groupPickups';
 import { deferExcludedEvents, orderStockEvents } from './orderStockEvents';
 import type { Owing } from './owing';
-import { type Collection, isPickupOrCollection, type Pickup, type StockEvent } from './stockEvent';
+import type { Collection, Pickup, StockEvent } from './stockEvent';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { compareStrings, groupBy } from '../collections';
 import type { Schedule } from '../schedules/schedule';
@@ -11,7 +11,7 @@ import type { Schedule } from '../schedules/schedule';
 /** One medication's history, in which each real event appears once. */
 export type NormalizedStock = {
   /** In the order that they apply, each with the date on which it applies. */
-  stockEvents: StockEvent[];
+  stockEvents: readonly StockEvent[];
   owings: Owing[];
   /** For each pickup, collection or owing that has several stored records, their ids. */
   copyIds: string[][];
@@ -26,14 +26,18 @@ function findEarliestUseByDate(copies: readonly (Pickup | Collection)[]): Calend
   return copies.flatMap(copy => copy.useByDate ?? []).sort(compareStrings)[0] ?? null;
 }
 
+/** `event` takes the position of the first of its `copies`. */
+type MergedEvent = { event: StockEvent; copies: readonly StockEvent[] };
+
+function hasUnmergedCopies({ copies, supply }: PickupGroup): boolean {
+  return copies.length > 1 || supply !== copies[0].supply;
+}
+
 /** The earliest record dates the pickup, so that a count between the two includes it. */
-function mergePickups(group: PickupGroup): Pickup {
+function mergePickups(group: PickupGroup): MergedEvent {
   const { copies, supply } = group;
   const [first] = copies;
-  if (copies.length === 1 && supply === first.supply) {
-    return first;
-  }
-  return {
+  const event = {
     ...first,
     quantity: getLowestQuantity(copies),
     useByDate: findEarliestUseByDate(copies),
@@ -42,6 +46,60 @@ function mergePickups(group: PickupGroup): Pickup {
     code: copies.find(copy => copy.code !== null)?.code ?? null,
     isAlreadyCounted: copies.some(copy => copy.isAlreadyCounted && copy.date === first.date),
   };
+  return { event, copies };
+}
+
+function mergeOwings(
+  owings: readonly Owing[],
+  collections: readonly Collection[],
+  pickupGroups: readonly PickupGroup[],
+): { owingGroups: OwingGroup[]; mergedCollections: MergedEvent[] } {
+  if (owings.length === 0 && collections.length === 0) {
+    return { owingGroups: [], mergedCollections: [] };
+  }
+  const firstPickupIds = new Map<string | null, string>(
+    pickupGroups.flatMap(({ copies }) => copies.map(copy => [copy.id, copies[0].id])),
+  );
+  const owingGroups = groupOwings(owings, firstPickupIds);
+  // A collection can outlive its owing, so the key is that of their pickup if they have one.
+  const getOwingKey = (pickupId: string | null, owingId: string) =>
+    firstPickupIds.get(pickupId) ?? owingId;
+  const owingsByKey = new Map(
+    owingGroups.flatMap(copies =>
+      copies.map(copy => [getOwingKey(copy.pickupId, copy.id), copies[0]]),
+    ),
+  );
+  const findOwing = ({ pickupId, owingId }: Collection) =>
+    owingsByKey.get(getOwingKey(pickupId, owingId)) ?? { pickupId, id: owingId };
+  const collectionsByKey = groupBy(collections, collection => {
+    const { pickupId, id } = findOwing(collection);
+    return `${getOwingKey(pickupId, id)}/${collection.sequenceNumber}`;
+  });
+  const mergedCollections = Array.from(collectionsByKey.values(), copies => ({
+    event: {
+      ...copies[0],
+      quantity: getLowestQuantity(copies),
+      useByDate: findEarliestUseByDate(copies),
+      owingId: findOwing(copies[0]).id,
+    },
+    copies,
+  }));
+  return { owingGroups, mergedCollections };
+}
+
+function replaceCopies(
+  events: readonly StockEvent[],
+  mergedEvents: readonly MergedEvent[],
+): readonly StockEvent[] {
+  if (mergedEvents.length === 0) {
+    return events;
+  }
+  const replacements = new Map(
+    mergedEvents.flatMap(({ event, copies }) =>
+      copies.map(({ id }) => [id, id === event.id ? [event] : []]),
+    ),
+  );
+  return events.flatMap(event => replacements.get(event.id) ?? event);
 }
 
 /** Merges the records that several devices made of one pickup, of its owing or of a collection. */
@@ -55,52 +113,20 @@ export function normalizeStock(
     events.filter(event => event.kind === 'pickup'),
     createRefillPredicate(schedules, storedOwings),
   );
-  const pickupCopies = pickupGroups.map(group => group.copies);
-  const firstPickupIds = new Map<string | null, string>(
-    pickupCopies.flatMap(copies => copies.map(copy => [copy.id, copies[0].id])),
-  );
-  const owingGroups = groupOwings(storedOwings, firstPickupIds);
-  // A collection can outlive its owing, so the key is that of their pickup if they have one.
-  const getOwingKey = (pickupId: string | null, owingId: string) =>
-    firstPickupIds.get(pickupId) ?? owingId;
-  const owingsByKey = new Map(
-    owingGroups.flatMap(copies =>
-      copies.map(copy => [getOwingKey(copy.pickupId, copy.id), copies[0]]),
-    ),
-  );
-  const findOwing = ({ pickupId, owingId }: Collection) =>
-    owingsByKey.get(getOwingKey(pickupId, owingId)) ?? { pickupId, id: owingId };
-  const collectionsByKey = groupBy(
+  const { owingGroups, mergedCollections } = mergeOwings(
+    storedOwings,
     events.filter(event => event.kind === 'collection'),
-    event => {
-      const { pickupId, id } = findOwing(event);
-      return `${getOwingKey(pickupId, id)}/${event.sequenceNumber}`;
-    },
+    pickupGroups,
   );
-
-  function mergeCollections(copies: [Collection, ...Collection[]]): Collection {
-    const [first] = copies;
-    return {
-      ...first,
-      quantity: getLowestQuantity(copies),
-      useByDate: findEarliestUseByDate(copies),
-      owingId: findOwing(first).id,
-    };
-  }
-
-  const mergedEvents = new Map<string, StockEvent>(
-    [
-      ...pickupGroups.map(mergePickups),
-      ...[...collectionsByKey.values()].map(mergeCollections),
-    ].map(event => [event.id, event]),
-  );
-  const stockEvents = events.flatMap(event =>
-    isPickupOrCollection(event) ? (mergedEvents.get(event.id) ?? []) : event,
-  );
-  const groups = [...pickupCopies, ...owingGroups, ...collectionsByKey.values()];
+  const mergedEvents = [
+    ...pickupGroups.filter(hasUnmergedCopies).map(mergePickups),
+    ...mergedCollections,
+  ];
   return {
-    stockEvents: deferExcludedEvents(stockEvents),
+    stockEvents: deferExcludedEvents(replaceCopies(events, mergedEvents)),
     owings: owingGroups.map(([owing]) => owing),
-    copyIds: groups.filter(copies => copies.length > 1).map(copies => copies.map(({ id }) => id)),
+    copyIds: [...mergedEvents.map(({ copies }) => copies), ...owingGroups]
+      .filter(copies => copies.length > 1)
+      .map(copies => copies.map(({ id }) => id)),
   };
 }

@@ -1,6 +1,6 @@
 import type { StockEvent } from './stockEvent';
 import type { CalendarDate } from '../calendar/calendarDate';
-import { compareStrings, groupBy } from '../collections';
+import { compareStrings, groupBy, toSorted } from '../collections';
 
 function compareStockEvents(left: StockEvent, right: StockEvent): number {
   return (
@@ -14,8 +14,8 @@ function compareStockEvents(left: StockEvent, right: StockEvent): number {
  * Returns `storedEvents` in the order that they happened. An event cannot have happened after one
  * that was entered later, so each of `precedingEventIds` takes the date of the event that names it.
  */
-export function orderStockEvents(storedEvents: readonly StockEvent[]): StockEvent[] {
-  const sortedEvents = [...storedEvents].sort(compareStockEvents);
+export function orderStockEvents(storedEvents: readonly StockEvent[]): readonly StockEvent[] {
+  const sortedEvents = toSorted(storedEvents, compareStockEvents);
   if (!sortedEvents.some(event => event.precedingEventIds)) {
     return sortedEvents;
   }
@@ -34,7 +34,7 @@ export function orderStockEvents(storedEvents: readonly StockEvent[]): StockEven
 }
 
 /** Moves each event that a later recount did not include to directly after that recount. */
-export function deferExcludedEvents(orderedEvents: StockEvent[]): StockEvent[] {
+export function deferExcludedEvents(orderedEvents: readonly StockEvent[]): readonly StockEvent[] {
   if (!orderedEvents.some(event => event.excludedFromRecountId)) {
     return orderedEvents;
   }

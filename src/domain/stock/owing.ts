@@ -25,6 +25,9 @@ export type OpenOwing = Owing & { nextSequenceNumber: number };
 
 /** Returns the owings that are not fully collected, oldest first. */
 export function listOpenOwings({ owings, stockEvents }: NormalizedStock): OpenOwing[] {
+  if (owings.length === 0) {
+    return [];
+  }
   const collectionsByOwingId = groupBy(
     stockEvents.filter(event => event.kind === 'collection'),
     collection => collection.owingId,

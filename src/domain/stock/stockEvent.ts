@@ -92,10 +92,6 @@ export type Pickup = z.infer<typeof pickupSchema>;
 export type Collection = z.infer<typeof collectionSchema>;
 export type BoxedQuantities = z.infer<typeof boxedQuantitiesSchema>;
 
-export function isPickupOrCollection(event: StockEvent): event is Pickup | Collection {
-  return event.kind === 'pickup' || event.kind === 'collection';
-}
-
 /** Returns null unless `event` is a pickup on a script. */
 export function getUsedSupplyId(event: StockEvent): string | null {
   return event.kind === 'pickup' && event.supply ? getSupplyId(event.supply) : null;

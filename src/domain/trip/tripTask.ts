@@ -27,6 +27,9 @@ export function listTripTasks(
   trips: readonly Trip[],
   today: CalendarDate,
 ): TripTask[] {
+  if (trips.length === 0) {
+    return [];
+  }
   const tasks = trips
     .filter(trip => trip.startDate >= today && isActiveMedication(state.medication))
     .flatMap(trip =>
