@@ -51,7 +51,8 @@ export function hasBoundedDepth(content: unknown, maxDepth = MAX_DEPTH): boolean
 
 /** Lowers, in place, each timestamp and counter that is too near its maximum for an edit to exceed it. */
 export function capIntegers(content: object): void {
-  for (const [key, child] of Object.entries(content)) {
+  for (const key of Object.keys(content)) {
+    const child: unknown = Reflect.get(content, key);
     if (typeof child === 'object' && child !== null) {
       capIntegers(child);
     } else if (typeof child === 'number' && child > MAX_INTEGER) {

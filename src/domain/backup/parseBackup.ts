@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function';
 import { z } from 'zod';
 
 import {
@@ -18,6 +19,9 @@ import { RECORD_VERSION } from '../upgrade/upgradeRecord';
 /** The fields that every version of the format has. */
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
 
+/** Compiling costs about as much as validating 3,000 records, so it waits for the first restore. */
+const getCompiledRecordSchema = once(() => z.compile(backupRecordSchema));
+
 function parseJson(json: string): unknown {
   try {
     return JSON.parse(json);
@@ -29,7 +33,7 @@ function parseJson(json: string): unknown {
 function parseBackupRecords(contents: readonly unknown[], version: number): StoredRecord[] {
   let records: StoredRecord[];
   try {
-    records = parseRecords(contents, version, backupRecordSchema);
+    records = parseRecords(contents, version, getCompiledRecordSchema());
   } catch (error) {
     throw new BackupError('invalidField', `records[${(error as InvalidRecordError).recordIndex}]`);
   }

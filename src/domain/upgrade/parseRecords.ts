@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { createUpgradeContext, type OutdatedRecord, outdatedRecordSchema } from './outdatedRecord';
-import { upgradeRecord } from './upgradeRecord';
+import { RECORD_VERSION, upgradeRecord } from './upgradeRecord';
 import type { StoredRecord } from '../records/storedRecord';
 
 export class InvalidRecordError extends Error {
@@ -29,6 +29,15 @@ function mapRecords<Input, Output>(
   });
 }
 
+function upgradeContents(contents: readonly unknown[], version: number): StoredRecord[] {
+  const outdatedRecords = mapRecords(contents, content => {
+    outdatedRecordSchema.parse(content);
+    return content as OutdatedRecord;
+  });
+  const context = createUpgradeContext(outdatedRecords);
+  return mapRecords(outdatedRecords, record => upgradeRecord(record, version, context));
+}
+
 /**
  * Upgrades and validates the records of a backup or sync file, and throws at the first invalid one.
  * It discards the output of `schema`, which would lack the fields that a later release added.
@@ -38,14 +47,9 @@ export function parseRecords(
   version: number,
   schema: z.ZodType,
 ): StoredRecord[] {
-  const outdatedRecords = mapRecords(contents, content => {
-    outdatedRecordSchema.parse(content);
-    return content as OutdatedRecord;
-  });
-  const context = createUpgradeContext(outdatedRecords);
-  return mapRecords(outdatedRecords, outdatedRecord => {
-    const record = upgradeRecord(outdatedRecord, version, context);
-    schema.parse(record);
-    return record;
+  const currentContents = version < RECORD_VERSION ? upgradeContents(contents, version) : contents;
+  return mapRecords(currentContents, content => {
+    schema.parse(content);
+    return content as StoredRecord;
   });
 }
