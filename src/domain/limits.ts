@@ -13,6 +13,8 @@ export const MAX_LEAD_DAYS = 30;
 export const MAX_SHARED_TEXT_LENGTH = 20_000;
 export const MAX_PAGE_MEGABYTES = 2;
 export const MAX_PAGE_BYTES = MAX_PAGE_MEGABYTES * 1024 ** 2;
-export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
+/** For a backup or sync file. It must hold a version 1 file of 50 MB, which an upgrade enlarges by a quarter. */
+export const MAX_DATA_FILE_MEGABYTES = 75;
+export const MAX_DATA_FILE_BYTES = MAX_DATA_FILE_MEGABYTES * 1024 ** 2;
 export const MAX_PROFILES = 5;
 export const MAX_FREE_MEDICATIONS = 3;

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { addSampleMedication } from '../../dev/samples/sampleThunks';
-import { MAX_BACKUP_BYTES } from '../../src/domain/limits';
+import { MAX_DATA_FILE_BYTES } from '../../src/domain/limits';
 import { VERSION_1_BACKUP } from '../backups';
 import { createTestDevice } from '../createTestDevice';
 import { fillField, pressButton, pressControl, renderApp } from '../renderApp';
@@ -105,13 +105,15 @@ describe('Restore from a backup', () => {
 
   it('names the limit for an oversized file', async () => {
     const { files } = await openSettings();
-    jest
-      .spyOn(files, 'pickFile')
-      .mockResolvedValue({ path: 'video.mp4', name: 'video.mp4', sizeBytes: MAX_BACKUP_BYTES + 1 });
+    jest.spyOn(files, 'pickFile').mockResolvedValue({
+      path: 'video.mp4',
+      name: 'video.mp4',
+      sizeBytes: MAX_DATA_FILE_BYTES + 1,
+    });
 
     await chooseFile();
 
-    expect(screen.getByText(/A backup can be up to 50 MB/)).toBeOnTheScreen();
+    expect(screen.getByText(/A backup can be up to 75 MB/)).toBeOnTheScreen();
   });
 
   it('reports a picker that fails', async () => {

@@ -7,12 +7,13 @@ import {
 } from './syncDevices';
 import { SAMPLE_SYNC_KEY } from '../../dev/samples/sampleSyncKey';
 import { addSampleMedication } from '../../dev/samples/sampleThunks';
+import { MAX_DATA_FILE_BYTES } from '../../src/domain/limits';
 import type { StoredRecord } from '../../src/domain/records/storedRecord';
 import type { SyncProblem } from '../../src/domain/sync/SyncError';
 import { selectAllSummaries } from '../../src/features/medications/medicationSelectors';
 import { runFullSync, runSync } from '../../src/features/sync/runSync';
 import { selectSyncFailure } from '../../src/features/sync/syncSelectors';
-import { DRIVE_TIMEOUT_MS, MAX_SYNC_FILE_BYTES } from '../../src/storage/sync/SyncDirectoryClient';
+import { DRIVE_TIMEOUT_MS } from '../../src/storage/sync/SyncDirectoryClient';
 import { SyncFileCodec, VERSION_OFFSET } from '../../src/storage/sync/SyncFileCodec';
 import type { TestDevice } from '../createTestDevice';
 
@@ -47,7 +48,7 @@ const UNREADABLE_FILES: [string, SyncProblem, FileCorruption][] = [
       }),
   ],
   ['has another key', 'wrongKey', (_bytes, author) => encodeDeviceFile(author, SAMPLE_SYNC_KEY)],
-  ['is oversized', 'fileTooLarge', () => new Uint8Array(MAX_SYNC_FILE_BYTES + 1)],
+  ['is oversized', 'fileTooLarge', () => new Uint8Array(MAX_DATA_FILE_BYTES + 1)],
   ['has a newer version', 'newerVersion', bytes => incrementByte(bytes, VERSION_OFFSET)],
 ];
 

@@ -1,13 +1,10 @@
 import { z } from 'zod';
 
 import { type CalendarDate, getLocalDate } from '../calendar/calendarDate';
-import { MAX_BACKUP_BYTES } from '../limits';
 import { createRecordSchema, type StoredRecord } from '../records/storedRecord';
 import { SYNCED_TABLE_NAMES, type TableName } from '../records/tables';
 
 export const BACKUP_FORMAT = 'daysworth-backup';
-
-export const MAX_BACKUP_MEGABYTES = MAX_BACKUP_BYTES / 1024 / 1024;
 
 /** A waiting link stays on its device under sync, but it may be the only copy of a script. */
 export const BACKUP_TABLE_NAMES: readonly TableName[] = [...SYNCED_TABLE_NAMES, 'linkDrafts'];

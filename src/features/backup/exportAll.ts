@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 
 import { serializeBackup } from '../../domain/backup/serializeBackup';
-import { MAX_BACKUP_BYTES } from '../../domain/limits';
+import { MAX_DATA_FILE_BYTES } from '../../domain/limits';
 import { i18n } from '../../shared/i18n/i18n';
 import type { AppThunk } from '../../store/types';
 import { withTimeout } from '../../utils/withTimeout';
@@ -52,7 +52,7 @@ export function exportAll(): AppThunk<Promise<ExportOutcome>> {
       withFallback('createSummaryPdfs', dispatch(createSummaryPdfs()), null),
     );
 
-    const isRestorable = Buffer.byteLength(json) <= MAX_BACKUP_BYTES;
+    const isRestorable = Buffer.byteLength(json) <= MAX_DATA_FILE_BYTES;
     dispatch(shareBackup([backupPath, ...(pdfPaths ?? [])], isRestorable)).catch(error =>
       dispatch(logError('shareBackup', error)),
     );

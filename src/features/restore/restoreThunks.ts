@@ -6,7 +6,7 @@ import { findRestoreQuestions, planBackupRestore } from '../../domain/backup/pla
 import { buildHousehold } from '../../domain/household/household';
 import { matchHouseholds } from '../../domain/household/matchHouseholds';
 import type { PeopleQuestions, PersonAnswer } from '../../domain/household/peopleQuestions';
-import { MAX_BACKUP_BYTES } from '../../domain/limits';
+import { MAX_DATA_FILE_BYTES } from '../../domain/limits';
 import { planImportSettings } from '../../domain/settings/planImportSettings';
 import type { AppThunk } from '../../store/types';
 import { withTimeout } from '../../utils/withTimeout';
@@ -22,7 +22,7 @@ export function pickBackup(): AppThunk<Promise<Backup | null>> {
       return null;
     }
     try {
-      if (file.sizeBytes > MAX_BACKUP_BYTES) {
+      if (file.sizeBytes > MAX_DATA_FILE_BYTES) {
         throw new BackupError('tooLarge');
       }
       return parseBackup(decodeBackup(await withTimeout(files.readFile(file.path))));

@@ -1,4 +1,5 @@
 import type { SyncCoordinator } from './SyncCoordinator';
+import { MAX_DATA_FILE_BYTES } from '../../domain/limits';
 import { SyncError } from '../../domain/sync/SyncError';
 import { getSyncFileName, listOtherDeviceFileNames } from '../../domain/sync/syncFileNames';
 import {
@@ -15,8 +16,6 @@ type ClientDependencies = {
   syncCoordinator: SyncCoordinator;
 };
 
-export const MAX_SYNC_FILE_MEGABYTES = 50;
-export const MAX_SYNC_FILE_BYTES = MAX_SYNC_FILE_MEGABYTES * 1024 * 1024;
 /** A drive may download a file before it responds. */
 export const DRIVE_TIMEOUT_MS = 60_000;
 
@@ -64,14 +63,14 @@ export class SyncDirectoryClient {
   }
 
   readFile(fileName: string): Promise<Uint8Array> {
-    return awaitDriveResult(this.service.readFile(this.directory, fileName, MAX_SYNC_FILE_BYTES));
+    return awaitDriveResult(this.service.readFile(this.directory, fileName, MAX_DATA_FILE_BYTES));
   }
 
   async writeOwnFile(bytes: Uint8Array): Promise<void> {
-    if (bytes.length > MAX_SYNC_FILE_BYTES) {
+    if (bytes.length > MAX_DATA_FILE_BYTES) {
       throw new SyncError(
         'fileTooLarge',
-        `bytes.length must be at most ${MAX_SYNC_FILE_BYTES}, received ${bytes.length}`,
+        `bytes.length must be at most ${MAX_DATA_FILE_BYTES}, received ${bytes.length}`,
       );
     }
     const write = this.service.writeFile(this.directory, this.ownFileName, bytes);

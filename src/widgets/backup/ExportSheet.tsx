@@ -4,8 +4,8 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_BACKUP_MEGABYTES } from '../../domain/backup/backup';
 import { isDiskFullError } from '../../domain/errors/isDiskFullError';
+import { MAX_DATA_FILE_MEGABYTES } from '../../domain/limits';
 import { useAction } from '../../features/actions/useAction';
 import { exportAll } from '../../features/backup/exportAll';
 import { Banner } from '../../shared/ui/Banner';
@@ -38,7 +38,7 @@ function ExportForm({ onExported }: ExportFormProps) {
       onSuccess: outcome =>
         outcome === 'complete'
           ? onExported()
-          : setErrorMessage(t(outcome, { maxMegabytes: MAX_BACKUP_MEGABYTES })),
+          : setErrorMessage(t(outcome, { maxMegabytes: MAX_DATA_FILE_MEGABYTES })),
       onError: error => setErrorMessage(t(isDiskFullError(error) ? 'diskFull' : 'failed')),
     });
   }

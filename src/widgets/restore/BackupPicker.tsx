@@ -3,8 +3,9 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Backup, MAX_BACKUP_MEGABYTES } from '../../domain/backup/backup';
+import type { Backup } from '../../domain/backup/backup';
 import { BackupError } from '../../domain/backup/BackupError';
+import { MAX_DATA_FILE_MEGABYTES } from '../../domain/limits';
 import { useAction } from '../../features/actions/useAction';
 import { pickBackup } from '../../features/restore/restoreThunks';
 import { Banner } from '../../shared/ui/Banner';
@@ -24,7 +25,7 @@ export function BackupPicker({ onPick }: BackupPickerProps) {
   function showError(error: unknown) {
     setErrorMessage(
       error instanceof BackupError
-        ? t(`errors.${error.code}`, { maxMegabytes: MAX_BACKUP_MEGABYTES })
+        ? t(`errors.${error.code}`, { maxMegabytes: MAX_DATA_FILE_MEGABYTES })
         : t('errors.unreadable'),
     );
   }

@@ -2,13 +2,13 @@ import { format } from 'date-fns/format';
 import { Platform } from 'react-native';
 
 import { type CalendarDate, getLocalDate } from '../../domain/calendar/calendarDate';
+import { MAX_DATA_FILE_MEGABYTES } from '../../domain/limits';
 import { getSyncProblem, type SyncProblem } from '../../domain/sync/SyncError';
 import { formatDate } from '../../shared/format/formatDate';
 import { i18n } from '../../shared/i18n/i18n';
-import { MAX_SYNC_FILE_MEGABYTES } from '../../storage/sync/SyncDirectoryClient';
 
 const t = i18n.getFixedT(null, 'sync');
-const LIMITS = { maxMegabytes: MAX_SYNC_FILE_MEGABYTES };
+const LIMITS = { maxMegabytes: MAX_DATA_FILE_MEGABYTES };
 
 /** Names the drives that let this platform's picker grant a directory, and the devices that they reach. */
 export function describeSyncSupport(): { drives: string; devices: string } {
