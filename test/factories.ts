@@ -55,6 +55,8 @@ export function createMedication(overrides: Partial<Medication> = {}): Medicatio
     purpose: '',
     snoozes: [],
     deferredPrescriptionId: null,
+    duplicateOfId: null,
+    separateMedicationIds: [],
     archivedDate: null,
     createdAt: 0,
     ...overrides,

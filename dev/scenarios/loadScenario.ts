@@ -2,6 +2,7 @@ import { seedBoxDoseRaised, seedBoxShortfall } from './boxScenarios';
 import { seedLapsedSubscription, seedSubscribedCarer } from './carerScenarios';
 import { createLongNamesScenario, seedMedicationList } from './medicationListScenarios';
 import type { Scenario } from './Scenario';
+import { seedDuplicates } from './seedDuplicates';
 import { seedFreeLimit } from './seedFreeLimit';
 import { seedRepeatsDue } from './seedRepeatsDue';
 import { seedScriptLocations } from './seedScriptLocations';
@@ -27,6 +28,7 @@ const SCENARIOS = {
   threeLongNames: createLongNamesScenario(3),
   fortyLongNames: createLongNamesScenario(40),
   trips: seedTrips,
+  duplicates: seedDuplicates,
 } satisfies Record<string, Scenario | null>;
 
 export type ScenarioName = keyof typeof SCENARIOS;

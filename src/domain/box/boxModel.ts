@@ -93,6 +93,8 @@ function createDeletedMedication(box: Box, id: string, { name, strength }: FillI
     purpose: '',
     snoozes: [],
     deferredPrescriptionId: null,
+    duplicateOfId: null,
+    separateMedicationIds: [],
     prescriber: '',
     isPrescription: false,
     isExcludedFromBox: true,

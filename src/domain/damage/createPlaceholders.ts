@@ -38,6 +38,8 @@ function createMedication(id: string, profileId: string, name: string): RecordCh
     purpose: '',
     snoozes: [],
     deferredPrescriptionId: null,
+    duplicateOfId: null,
+    separateMedicationIds: [],
     archivedDate: null,
     createdAt: 0,
   });

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import { addDays, addMonths, type CalendarDate, findEarliestDate } from '../calendar/calendarDate';
 import { compareStrings } from '../collections';
-import type { Medication } from '../medications/medication';
+import { isArchivedDuplicate, type Medication } from '../medications/medication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import { listAppliedSteps } from '../schedules/listAppliedSteps';
 import type { Pause, PauseRange } from '../schedules/pause';
@@ -183,7 +183,9 @@ export function listMedicationChanges(
   const profilePauses = listPauseChanges(summaries[0]?.pauses ?? [], null);
 
   return [
-    ...summaries.flatMap(summary => listOwnChanges(summary, setupEndDate, today).reverse()),
+    ...summaries
+      .filter(({ medication }) => !isArchivedDuplicate(medication))
+      .flatMap(summary => listOwnChanges(summary, setupEndDate, today).reverse()),
     ...profilePauses.map(change => ({ ...change, medication: null })),
   ]
     .filter(change => change.date <= today && getLastDate(change, today) >= windowStartDate)

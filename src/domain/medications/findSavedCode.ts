@@ -1,4 +1,5 @@
-import type { Medication } from './medication';
+import { filterByPreference } from './matching/filterByPreference';
+import { isActiveMedication, type Medication } from './medication';
 import type { MedicationSummary } from './summarizeMedication';
 import type { CodeCheck } from '../scripts/codeCheck';
 import { normalizeCode, type ScriptState } from '../scripts/script';
@@ -10,20 +11,31 @@ export type SavedCode = {
   check: CodeCheck | null;
 };
 
-/** Returns where `code` is already saved and in what state, or null if it is new. */
+function findOwnCode(
+  { medication, scripts, stockEvents }: MedicationSummary,
+  code: string,
+): SavedCode | null {
+  const script = scripts.find(candidate => candidate.code === code);
+  if (script) {
+    return { medication, scriptId: script.id, state: script.state, check: script.check };
+  }
+  return stockEvents.some(event => event.kind === 'pickup' && event.code === code)
+    ? { medication, scriptId: null, state: 'dispensed', check: null }
+    : null;
+}
+
+/**
+ * Returns where `code` is already saved and in what state, or null if it is new. A medication that
+ * was entered twice can also hold a superseded copy of it.
+ */
 export function findSavedCode(
   summaries: readonly MedicationSummary[],
   code: string,
 ): SavedCode | null {
   const normalizedCode = normalizeCode(code);
-  for (const { medication, scripts, stockEvents } of summaries) {
-    const script = scripts.find(candidate => candidate.code === normalizedCode);
-    if (script) {
-      return { medication, scriptId: script.id, state: script.state, check: script.check };
-    }
-    if (stockEvents.some(event => event.kind === 'pickup' && event.code === normalizedCode)) {
-      return { medication, scriptId: null, state: 'dispensed', check: null };
-    }
-  }
-  return null;
+  const [savedCode = null] = filterByPreference(
+    summaries.flatMap(summary => findOwnCode(summary, normalizedCode) ?? []),
+    [({ state }) => state !== 'superseded', ({ medication }) => isActiveMedication(medication)],
+  );
+  return savedCode;
 }

@@ -125,6 +125,10 @@ export const medicationSchema = medicationDetailsSchema.extend({
   deferredPrescriptionId: idSchema.nullable(),
   /** Null while the medication is active. No doses are counted from this date on. */
   archivedDate: calendarDateSchema.nullable(),
+  /** The medication that was kept when this one was last archived. Null if it was stopped. */
+  duplicateOfId: idSchema.nullable(),
+  /** Medications of the same product that the user keeps beside this one on purpose. */
+  separateMedicationIds: z.array(idSchema),
   createdAt: timestampSchema,
 });
 
@@ -135,6 +139,11 @@ export type Medication = z.infer<typeof medicationSchema>;
 
 export function isActiveMedication(medication: Medication): boolean {
   return medication.archivedDate === null;
+}
+
+/** The person still takes it, under the medication that was kept. */
+export function isArchivedDuplicate(medication: Medication): boolean {
+  return !isActiveMedication(medication) && medication.duplicateOfId !== null;
 }
 
 export function getPackSize({ unitsPerPack, usesPerUnit }: Medication): Quantity | null {

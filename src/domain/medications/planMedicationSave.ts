@@ -5,6 +5,7 @@ import { planSupplyReplacement } from './planSupplyReplacement';
 import type { MedicationSummary } from './summarizeMedication';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { pickChangedFields } from '../collections';
+import { areDuplicates } from '../duplicates/listDuplicatePairs';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
 import { RuleError } from '../RuleError';
 import { planArchivePeriod } from '../schedules/pauseChanges';
@@ -36,8 +37,13 @@ export type MedicationDraft = {
   retainedSupplyIds?: readonly string[];
 };
 
-function createMedication(draft: MedicationDraft, context: ChangeContext): Medication {
-  return {
+/** Review offers to update a medication of the same product, so saving a second one is deliberate. */
+function createMedication(
+  draft: MedicationDraft,
+  summaries: readonly MedicationSummary[],
+  context: ChangeContext,
+): Medication {
+  const medication: Medication = {
     ...draft.details,
     id: draft.medicationId,
     profileId: draft.profileId,
@@ -47,8 +53,14 @@ function createMedication(draft: MedicationDraft, context: ChangeContext): Medic
     snoozes: [],
     deferredPrescriptionId: null,
     archivedDate: null,
+    duplicateOfId: null,
+    separateMedicationIds: [],
     createdAt: context.timestamp,
   };
+  const separateMedicationIds = summaries
+    .filter(summary => areDuplicates(summary.medication, medication))
+    .map(summary => summary.medication.id);
+  return { ...medication, separateMedicationIds };
 }
 
 /** A count restores an archived medication. */
@@ -122,7 +134,7 @@ export function planMedicationSave(
   }
   const medication = existing
     ? editMedication(existing.medication, draft)
-    : createMedication(draft, context);
+    : createMedication(draft, summaries, context);
 
   const changes = [
     putRecord('medications', addAlias(medication, draft.alias)),

@@ -51,7 +51,10 @@ const SYNCED_TABLES = {
   medications: {
     schema: medicationSchema,
     owners: [PROFILE],
-    fieldMerge: { setFields: ['aliases'], coupledFields: ['form', 'unit', 'usesPerUnit'] },
+    fieldMerge: {
+      setFields: ['aliases', 'separateMedicationIds'],
+      coupledFields: ['form', 'unit', 'usesPerUnit'],
+    },
   },
   schedules: { schema: scheduleSchema, owners: [MEDICATION] },
   doseOutcomes: { schema: doseOutcomeSchema, owners: [MEDICATION] },

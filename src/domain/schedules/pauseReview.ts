@@ -40,6 +40,8 @@ export function planPauseReview(
     ...unreviewedPauses.map(pause => putRecord('pauses', { ...pause, isReviewed: true })),
     ...stoppedMedications
       .filter(isActiveMedication)
-      .map(medication => putRecord('medications', { ...medication, archivedDate })),
+      .map(medication =>
+        putRecord('medications', { ...medication, archivedDate, duplicateOfId: null }),
+      ),
   ];
 }

@@ -20,7 +20,7 @@ function isScriptPickup(event: StockEvent): event is ScriptPickup {
   return event.kind === 'pickup' && event.supply !== null;
 }
 
-function createMovedDraft(
+export function createMovedDraft(
   source: MedicationSummary,
   script: ResolvedScript,
   target: MedicationSummary,

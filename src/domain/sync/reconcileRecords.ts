@@ -1,5 +1,6 @@
 import { planStrengthConflicts } from './planStrengthConflicts';
 import { planRecountCorrections } from '../box/planRecountCorrections';
+import { planDuplicateRestoration } from '../duplicates/planDuplicateRestoration';
 import { buildRecordIndex } from '../records/recordIndex';
 import {
   createStoredRecord,
@@ -54,6 +55,7 @@ export function reconcileRecords(
     ...planRecountCorrections(index, tombstones),
     ...planDuplicateCodeSupersession(index),
     ...planMissedResumptions(index),
+    ...planDuplicateRestoration(importedRecords, localByKey, recordsByKey),
     ...planStrengthConflicts(index, importedByKey, localByKey, version.updatedAt),
   ].map(change => createStoredRecord(change, version, recordsByKey.get(getRecordKey(change))));
   return [...indexByKey([...importedRecords, ...corrections]).values()];

@@ -37,6 +37,8 @@ const ADDED_FIELDS: Partial<Record<TableName, OutdatedValue>> = {
     snoozes: [],
     avatar: null,
     deferredPrescriptionId: null,
+    duplicateOfId: null,
+    separateMedicationIds: [],
   },
   deviceSettings: {
     shouldOfferLock: false,

@@ -53,6 +53,7 @@ export function archiveMedication(medicationId: string): CommitThunk {
     putRecord('medications', {
       ...requireSummary(state, medicationId).medication,
       archivedDate: today,
+      duplicateOfId: null,
     }),
   ]);
 }

@@ -22,6 +22,7 @@ import { NoBoxState } from '../../widgets/box/NoBoxState';
 import { NothingToBoxState } from '../../widgets/box/NothingToBoxState';
 import { SkippedFillBanner } from '../../widgets/box/SkippedFillBanner';
 import { UnboxedSection } from '../../widgets/box/UnboxedSection';
+import { DuplicateNotice } from '../../widgets/duplicates/DuplicateNotice';
 import { ProfileSwitcher } from '../../widgets/profiles/ProfileSwitcher';
 import { ReadOnlyBanner } from '../../widgets/profiles/ReadOnlyBanner';
 
@@ -80,6 +81,7 @@ export function BoxScreen() {
       footer={action && <GuidedFillButton action={action} />}
     >
       <ReadOnlyBanner />
+      <DuplicateNotice />
       {model ? (
         <>
           <BoxOverview model={model} isReadOnly={isReadOnly} actions={actions} />

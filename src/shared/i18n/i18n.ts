@@ -9,6 +9,7 @@ import damage from './en/damage.json';
 import deletion from './en/deletion.json';
 import documents from './en/documents.json';
 import doses from './en/doses.json';
+import duplicates from './en/duplicates.json';
 import errorLog from './en/errorLog.json';
 import home from './en/home.json';
 import importing from './en/importing.json';
@@ -43,6 +44,7 @@ const en = {
   deletion,
   documents,
   doses,
+  duplicates,
   errorLog,
   home,
   importing,

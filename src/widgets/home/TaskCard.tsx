@@ -8,6 +8,7 @@ import { ProtectionOfferTask } from '../backup/ProtectionOfferTask';
 import { BoxTasks } from '../box/BoxTasks';
 import { DamageTask } from '../damage/DamageTask';
 import { CloudCopyTask } from '../deletion/CloudCopyTask';
+import { DuplicateNotice } from '../duplicates/DuplicateNotice';
 import { LinkDraftTask } from '../importing/LinkDraftTask';
 import { PauseTasks } from '../pauses/PauseTasks';
 import { PharmacyRunTask } from '../pharmacyRun/PharmacyRunTask';
@@ -27,6 +28,7 @@ export function TaskCard() {
         <View style={styles.rows}>
           <FutureEntriesTask />
           <DamageTask />
+          <DuplicateNotice as={TaskRow} />
           <SyncProblemTask />
           <ReminderFailureBanner as={TaskRow} />
           <ReadOnlyBanner as={TaskRow} />

@@ -56,7 +56,7 @@ function parseSavedProducts(medication: Medication): [Product, ...Product[]] {
   return [{ ...product, formVariant }, ...aliases];
 }
 
-function listSavedProducts(medication: Medication): [Product, ...Product[]] {
+export function listSavedProducts(medication: Medication): [Product, ...Product[]] {
   const products = productCache.get(medication) ?? parseSavedProducts(medication);
   productCache.set(medication, products);
   return products;

@@ -39,7 +39,7 @@ function findSharedTerm(left: Product, right: Product): [NameTerm, NameTerm] | u
   return isIdentified(left) || isIdentified(right) ? pairs[0] : undefined;
 }
 
-function listAllTerms({ terms, ingredient }: Product): NameTerm[] {
+export function listAllTerms({ terms, ingredient }: Product): NameTerm[] {
   return ingredient ? [...terms, ingredient] : terms;
 }
 
