@@ -92,6 +92,13 @@ defineState('strength-history', async page => {
   await expectText(page, 'Strength changed');
 });
 
+defineState('strength-count-removal', async page => {
+  await saveNewStrength(page);
+  await pressButton(page, 'Dismiss');
+  await pressButton(page, /^Counted.*60/);
+  await page.getByText(/^Removing this count goes back to/).scrollIntoViewIfNeeded();
+});
+
 defineState('strength-cell', async page => {
   await saveNewStrength(page);
   await openBoxTab(page, {});

@@ -25,5 +25,5 @@ defineState('strength-conflict', async page => {
   await expectText(page, 'Backup restored');
   await openPreview(page);
   await pressButton(page, /^Atorvastatin/);
-  await expectText(page, 'Check that this dose is for the new strength');
+  await expectText(page, 'Check that this dose is for 40 mg');
 });

@@ -12,6 +12,7 @@ export type RuleErrorCode =
   | 'stockAboveLimit'
   | 'collectionAboveOwing'
   | 'openContainerFull'
+  | 'strengthInUse'
   | 'onlyRecount';
 
 /** A change that a domain rule rejects. `code` selects the message that the user sees. */

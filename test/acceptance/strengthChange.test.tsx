@@ -77,6 +77,18 @@ describe('editing a strength', () => {
     expect(screen.getByText(/5 repeats left/)).toBeOnTheScreen();
   });
 
+  it('shows the previous repeats again once the count of a new strength is removed', async () => {
+    await editStrength('10 mg');
+    await saveNewStrength('12');
+    await pressControl('tab', 'History');
+    await pressButton('12');
+
+    await pressButton('Remove this entry');
+    await pressControl('tab', 'Scripts');
+
+    expect(screen.getByText(/5 repeats left/)).toBeOnTheScreen();
+  });
+
   it('leaves the boxed tablets out of the count of a new strength', async () => {
     await editStrength('10 mg', true);
 

@@ -1,7 +1,7 @@
 import { findSavedCode } from './findSavedCode';
 import { hasName } from './matchMedication';
 import type { Medication, MedicationDetails } from './medication';
-import { planSupplyReplacement } from './planSupplyReplacement';
+import { listPreviousSupplies, planSupplyReplacement } from './planSupplyReplacement';
 import type { MedicationSummary } from './summarizeMedication';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { pickChangedFields } from '../collections';
@@ -141,16 +141,22 @@ export function planMedicationSave(
     ...planRegimenChange(draft, existing, context),
     ...(existing && count ? planArchivePeriod(existing.medication, context) : []),
   ];
+  const previousSupplies =
+    existing && count?.strengthChange
+      ? listPreviousSupplies(existing, retainedSupplyIds)
+      : undefined;
   if (count) {
     changes.push(
       existing
-        ? planRecount(existing, count, context)
+        ? planRecount(existing, { ...count, previousSupplies }, context)
         : planFirstRecount(medication, draft.regimen, count, context),
     );
   }
   const validScript = script && validateScriptCode(script, summaries);
-  if (existing && count?.strengthChange) {
-    changes.push(...planSupplyReplacement(existing, retainedSupplyIds, validScript, context));
+  if (existing && previousSupplies) {
+    changes.push(
+      ...planSupplyReplacement(existing, previousSupplies.retainedIds, validScript, context),
+    );
   } else if (validScript) {
     const history = existing ?? { scripts: [], stockEvents: [] };
     changes.push(...planScriptSave(medicationId, history, validScript, context));

@@ -65,7 +65,7 @@ export const scheduleSchema = regimenSchema.extend({
   startDate: calendarDateSchema,
   /** The scripts and pickups after `endDate` that, by the user's answer, started no new course. */
   standbyIds: z.array(idSchema),
-  /** Another device changed the strength concurrently, and the user has not yet confirmed the doses. */
+  /** The doses may be for another strength, after a concurrent or removed change, until the user confirms them. */
   hasStrengthConflict: z.literal(true).optional(),
 });
 

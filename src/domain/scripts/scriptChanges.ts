@@ -24,7 +24,10 @@ export function planSupersession({ savedScript }: ResolvedScript): RecordChange 
   return putScript(savedScript, { savedState: 'superseded' });
 }
 
-function getActivationTimestamp(scripts: readonly Script[], { timestamp }: ChangeContext): number {
+export function getActivationTimestamp(
+  scripts: readonly Script[],
+  { timestamp }: ChangeContext,
+): number {
   const earlierTimestamps = scripts.map(script => script.activatedAt);
   return getTimestampAfter(timestamp, earlierTimestamps);
 }

@@ -14,7 +14,12 @@ import { RuleError } from '../RuleError';
 /** What the user counted: what is in the packs now, without the box. */
 export type StockCount = Pick<
   Recount,
-  'takenSlots' | 'openedDate' | 'useByDate' | 'strengthChange' | 'untakenDoseDate'
+  | 'takenSlots'
+  | 'openedDate'
+  | 'useByDate'
+  | 'strengthChange'
+  | 'previousSupplies'
+  | 'untakenDoseDate'
 > & {
   packQuantity: Quantity;
 };
@@ -68,7 +73,7 @@ export function planRecount(
   count: StockCount,
   context: ChangeContext,
 ): RecordChange {
-  const { strengthChange, untakenDoseDate } = count;
+  const { strengthChange, previousSupplies, untakenDoseDate } = count;
   const boxedQuantities = strengthChange ? {} : stock.boxedQuantities;
   const quantity = count.packQuantity + sumBoxedQuantities(boxedQuantities);
   assertStockWithinLimit(quantity);
@@ -81,6 +86,7 @@ export function planRecount(
     useByDate: count.useByDate,
     boxedQuantities,
     ...(strengthChange && { strengthChange }),
+    ...(previousSupplies && { previousSupplies }),
     ...(untakenDoseDate && { untakenDoseDate }),
   });
 }

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { owingSchema } from './owing';
 import { calendarDateSchema } from '../calendar/calendarDate';
 import { MAX_REPEATS } from '../limits';
 import { MAX_QUANTITY, quantitySchema } from '../quantity/quantity';
 import { idSchema, optionalNameSchema, timestampSchema } from '../records/fieldSchemas';
 import { slotSchema } from '../schedules/schedule';
-import { codeSchema } from '../scripts/script';
+import { codeSchema, scriptSchema } from '../scripts/script';
 import { getSupplyId, supplySchema } from '../scripts/supply';
 
 const baseEventSchema = z.object({
@@ -34,6 +35,15 @@ const strengthChangeSchema = z.object({
   strength: optionalNameSchema,
 });
 
+const previousSuppliesSchema = z.object({
+  /** The current and queued scripts that the change superseded, as they were saved before it. */
+  scripts: z.array(scriptSchema.pick({ id: true, code: true, savedState: true })),
+  /** The open owings that it removed. */
+  owings: z.array(owingSchema),
+  /** The prescriptions and owings that the user kept for the new strength. */
+  retainedIds: z.array(idSchema),
+});
+
 /** `quantity` is what was in the packs at the time of the count, plus the box. */
 const recountSchema = datedStockSchema.extend({
   kind: z.literal('recount'),
@@ -45,6 +55,8 @@ const recountSchema = datedStockSchema.extend({
   boxedQuantities: boxedQuantitiesSchema.nullable(),
   /** Present on the first count of a new strength. No earlier stock carries over. */
   strengthChange: strengthChangeSchema.optional(),
+  /** Present with `strengthChange`: what returns if this count is removed. */
+  previousSupplies: previousSuppliesSchema.optional(),
   /** Present on a medication's first count if, by the user's answer, an earlier dose was still due. */
   untakenDoseDate: calendarDateSchema.optional(),
 });
@@ -90,6 +102,7 @@ export type StockEvent = z.infer<typeof stockEventSchema>;
 export type Recount = z.infer<typeof recountSchema>;
 export type Pickup = z.infer<typeof pickupSchema>;
 export type Collection = z.infer<typeof collectionSchema>;
+export type PreviousSupplies = z.infer<typeof previousSuppliesSchema>;
 export type BoxedQuantities = z.infer<typeof boxedQuantitiesSchema>;
 
 /** Returns null unless `event` is a pickup on a script. */

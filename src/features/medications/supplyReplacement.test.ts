@@ -1,4 +1,5 @@
 import { saveMedication } from './medicationThunks';
+import { fillSampleBox, setUpSampleBox } from '../../../dev/samples/boxThunks';
 import { createSampleCode } from '../../../dev/samples/createSampleCode';
 import {
   createMedicationDraft,
@@ -15,8 +16,10 @@ import { getDay, TODAY } from '../../../test/dates';
 import type { MedicationDraft } from '../../domain/medications/planMedicationSave';
 import { applyStrengthChange } from '../../domain/medications/strengthEdit';
 import { toQuantity } from '../../domain/quantity/quantity';
+import { hasStrengthConflict } from '../../domain/schedules/regimen';
 import { SAVE_MODES } from '../../domain/scripts/chooseSaveMode';
 import { findUnrecordedScript, findUsableScript } from '../../domain/scripts/scriptQueries';
+import { removeStockEvent } from '../stock/stockThunks';
 
 const STRENGTH_EDIT = { previousStrength: '5 mg', strength: '10 mg' };
 const PREVIOUS_CODE = createSampleCode(1);
@@ -121,6 +124,110 @@ describe('a new strength of a medication with a script and an owing', () => {
 
     it('implies no pickup of the previous script', () => {
       expect(findUnrecordedScript(getSummary().scripts)).toBeNull();
+    });
+  });
+
+  describe('whose count is removed', () => {
+    function removeCount() {
+      const recount = getSummary().stockEvents.find(
+        event => event.kind === 'recount' && event.strengthChange,
+      );
+      return device.dispatch(removeStockEvent(recount!));
+    }
+
+    it('returns to the previous strength', async () => {
+      await changeStrength();
+
+      await removeCount();
+
+      expect(getSummary().medication.strength).toBe('5 mg');
+    });
+
+    it('shows the previous code again', async () => {
+      await changeStrength();
+
+      await removeCount();
+
+      expect(getUsableCode()).toBe(PREVIOUS_CODE);
+    });
+
+    it('has the previous owing again', async () => {
+      const { openOwings } = getSummary();
+      await changeStrength();
+
+      await removeCount();
+
+      expect(getSummary().openOwings).toEqual(openOwings);
+    });
+
+    it('is covered as before by the repeats that follow a pickup and by a queued script', async () => {
+      await device.dispatch(recordSamplePickup(medicationId));
+      await device.dispatch(addSampleScript(medicationId, { expiryDate: getDay(360) }, 'keepBoth'));
+      const { coveredUntilDate, currentScript } = getSummary();
+      await changeStrength();
+
+      await removeCount();
+
+      expect(getSummary()).toMatchObject({
+        coveredUntilDate,
+        currentScript: { id: currentScript?.id },
+      });
+    });
+
+    it('supersedes the script of the new strength', async () => {
+      await changeStrength();
+      await device.dispatch(
+        addSampleScript(medicationId, { code: NEW_CODE, expiryDate: getDay(360) }, 'replace'),
+      );
+
+      await removeCount();
+
+      expect(getSummary().scripts.map(({ code, state }) => [code, state])).toEqual([
+        [PREVIOUS_CODE, 'active'],
+        [NEW_CODE, 'superseded'],
+      ]);
+    });
+
+    it('shows the previous code if the script of the new strength has the same expiry date', async () => {
+      const details = createScriptDetails(TODAY, { code: NEW_CODE });
+      await changeStrength({ script: { mode: 'replace', details } });
+
+      await removeCount();
+
+      expect(getUsableCode()).toBe(PREVIOUS_CODE);
+    });
+
+    it('keeps the script and the owing that the change retained', async () => {
+      const { scripts, openOwings } = getSummary();
+      await changeStrength({ retainedSupplyIds: [...scripts, ...openOwings].map(({ id }) => id) });
+
+      await removeCount();
+
+      expect(getSummary()).toMatchObject({ scripts, openOwings });
+    });
+
+    it('asks for a check of a dose that was entered for the new strength', async () => {
+      const doses = [{ ...getSummary().regimen.doses[0]!, amount: toQuantity(0.5) }];
+      await changeStrength({ regimen: { ...getSummary().regimen, doses } });
+
+      await removeCount();
+
+      expect(hasStrengthConflict(getSummary().records.schedules)).toBe(true);
+    });
+
+    it('rejects the removal after a pickup of the new strength', async () => {
+      await changeStrength();
+      await device.dispatch(recordSamplePickup(medicationId, { scriptId: null }));
+
+      await expect(removeCount()).rejects.toMatchObject({ code: 'strengthInUse' });
+    });
+
+    it('rejects the removal once the new strength is in the box', async () => {
+      await changeStrength();
+      await device.dispatch(setUpSampleBox());
+      await device.dispatch(fillSampleBox());
+
+      await expect(removeCount()).rejects.toMatchObject({ code: 'strengthInUse' });
     });
   });
 });

@@ -1,3 +1,4 @@
+import { planStrengthReversal } from '../../domain/medications/planStrengthReversal';
 import type { Quantity } from '../../domain/quantity/quantity';
 import {
   planOwingRemoval,
@@ -83,7 +84,8 @@ export function correctStockEvent(
 }
 
 export function removeStockEvent({ id, medicationId }: StockEvent): CommitThunk {
-  return commitChanges('stockEventRemoved', state =>
-    planStockEventRemoval(requireSummary(state, medicationId), id),
-  );
+  return commitChanges('stockEventRemoved', (state, context) => {
+    const summary = requireSummary(state, medicationId);
+    return [...planStockEventRemoval(summary, id), ...planStrengthReversal(summary, id, context)];
+  });
 }

@@ -40,7 +40,9 @@ export function MedicationCheckCard({ summary }: MedicationCheckCardProps) {
   const isConflictShown =
     damageChecks.length === 0 && hasStrengthConflict(summary.records.schedules);
   const checkKinds = isConflictShown ? (['dose'] as const) : damageChecks;
-  const message = t(isConflictShown ? 'sync:strengthConflict' : 'card.message');
+  const message = isConflictShown
+    ? t('sync:strengthConflict', { strength: medication.strength })
+    : t('card.message');
   const pressHandlers = {
     details: () => navigation.navigate('Review', { mode: 'edit', medicationId: medication.id }),
     dose: () => navigation.navigate('Dose', { medicationId: medication.id }),

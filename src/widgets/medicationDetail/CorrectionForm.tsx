@@ -85,6 +85,11 @@ export function CorrectionForm({ summary, event, today, onClose }: CorrectionFor
         label={t('history.remove')}
         onPress={() => runStockAction(removeStockEvent(event), t('history.removed'), onClose)}
       />
+      {isRecount && event.strengthChange && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('history.removeStrengthHint', event.strengthChange)}
+        </AppText>
+      )}
       {event.kind === 'pickup' && event.supply !== null && (
         <AppText variant="caption" color="textSecondary" align="center">
           {t('history.removePickupHint')}
