@@ -77,6 +77,16 @@ defineState('script-form-link', async page => {
   await scrollToText(page, /^This link is for/);
 });
 
+defineState('script-form-other-link', async page => {
+  await openMedicationDetail(page, 'freeLimit', 'Atorvastatin', {
+    'scriptPages.description': 'atorvastatin 80 mg tablet, 30',
+  });
+  await openTab(page, 'Scripts');
+  await pressButton(page, 'Edit script');
+  await fillField(page, 'Code', SAMPLE_TEXTS.repeatMessage);
+  await scrollToText(page, /^That link is for/);
+});
+
 defineState('script-form-dispensed', async page => {
   await openScriptForm(page, { 'scriptPages.page': 'dispensed' });
   await fillField(page, 'Code', SAMPLE_TEXTS.repeatMessage);

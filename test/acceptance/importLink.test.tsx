@@ -127,6 +127,7 @@ describe('a link that is pasted offline', () => {
     await fillField('Name', 'Sertraline');
     await fillField('Morning', '1');
     await fillField('Current stock', '10');
+    await fillField('Repeats left', '2');
 
     await pressButton('Save');
 

@@ -59,15 +59,75 @@ describe('Check with eRx', () => {
 });
 
 describe('the Code field', () => {
-  it('reads a pasted message', async () => {
-    await launchMedicationDetail({ script: {} });
+  async function editScript(pageDescription = 'atorvastatin 40 mg tablet, 30') {
+    const services = await launchMedicationDetail({ script: { code } });
+    services.scriptPages.description = pageDescription;
     await pressControl('tab', 'Scripts');
     await pressButton('Edit script');
+    return services;
+  }
+
+  it('reads a pasted message', async () => {
+    await editScript('metformin hydrochloride 500 mg tablet, 30');
 
     await fillField('Code', SAMPLE_TEXTS.repeatMessage);
 
-    await screen.findByText(/^This link is for Atorvastatin 40 mg, not Metformin/);
+    await screen.findByText(/^This link is for Metformin/);
     expect(screen.getByLabelText('Repeats left')).toHaveDisplayValue('2');
+  });
+
+  it.each([
+    ['atorvastatin 40 mg tablet, 30', SAMPLE_TEXTS.repeatMessage],
+    ['sertraline 50 mg tablet, 30', SAMPLE_TEXTS.originalMessage],
+    ['metformin 850 mg tablet, 30', SAMPLE_TEXTS.repeatMessage],
+  ])('keeps the saved script after a link for %s', async (description, text) => {
+    await editScript(description);
+    await fillField('Code', text);
+    await screen.findByText(/^That link is for/);
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/5 repeats left/)).toBeVisible();
+    await pressButton('Show code');
+    expect(screen.getByText(code)).toBeVisible();
+  });
+
+  it('does not offer to accept the link of another ingredient', async () => {
+    await editScript();
+
+    await fillField('Code', SAMPLE_TEXTS.repeatMessage);
+
+    await screen.findByText(/^That link is for/);
+    expect(screen.queryByRole('button', { name: 'It’s for this medicine' })).toBeNull();
+  });
+
+  it('accepts a link that the user confirms for an unknown brand', async () => {
+    await editScript('GLUCOZET TABLETS 500MG');
+    await fillField('Code', SAMPLE_TEXTS.repeatMessage);
+
+    await pressButton('It’s for this medicine');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/2 repeats left/)).toBeOnTheScreen();
+  });
+
+  it('queues another product’s link on request', async () => {
+    await editScript();
+    await fillField('Code', SAMPLE_TEXTS.repeatMessage);
+
+    await pressButton('Keep it to add from Home');
+
+    expect(await screen.findByText(/Atorvastatin 40 mg is waiting on Home/)).toBeVisible();
+  });
+
+  it('does not save a link whose page is still being read', async () => {
+    const { scriptPages } = await editScript();
+    jest.spyOn(scriptPages, 'fetchPage').mockReturnValue(new Promise(() => {}));
+    await fillField('Code', SAMPLE_TEXTS.repeatMessage);
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/^Still reading this link/)).toBeVisible();
   });
 
   it('says that a typed code was cancelled', async () => {

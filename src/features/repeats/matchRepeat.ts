@@ -19,10 +19,10 @@ function isInterchangeable({ differences }: RepeatCandidate): boolean {
   return !differences.includes('strength') && !differences.includes('form');
 }
 
-/** Review would save blank repeats as 0 and a blank date as today. */
-function hasRepeatsAndDate(summary: MedicationSummary, { fields }: ImportedScript): boolean {
+/** Review would save a blank date as today. */
+function hasScriptDate(summary: MedicationSummary, { fields }: ImportedScript): boolean {
   const script = { ...predictNextScript(summary.currentScript, fields), ...fields };
-  return script.repeatsLeft !== undefined && (script.expiryDate ?? script.scriptDate) !== undefined;
+  return (script.expiryDate ?? script.scriptDate) !== undefined;
 }
 
 /** Finds the medication of a script that was read, or says what stops it from being confirmed. */
@@ -67,7 +67,7 @@ export function matchRepeat(
     return { item, imported, kind: 'incomplete', missingInput: 'count' };
   }
   const draft = createRepeatDraft(summary, imported, { today, allSummaries: summaries });
-  return draft?.script && hasRepeatsAndDate(summary, imported)
+  return draft?.script && hasScriptDate(summary, imported)
     ? { ...candidate, item, imported, kind: 'update', draft, details: draft.script.details }
     : { item, imported, kind: 'incomplete', missingInput: 'details' };
 }

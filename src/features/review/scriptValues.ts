@@ -38,6 +38,8 @@ const t = i18n.getFixedT(null, 'review', 'script');
 /** The Script section of Review, as typed. */
 export type ScriptValues = {
   code: string;
+  /** The page of the link in `code`, which may name another medication, is still being read. */
+  isLinkPending: boolean;
   quantity: string;
   repeatsLeft: string;
   isFirstSupplyPending: boolean;
@@ -61,6 +63,7 @@ function findValidityMonths({ scriptDate, expiryDate }: Partial<ScriptDetails>):
 export function createScriptValues(script: Partial<ScriptDetails>): ScriptValues {
   return {
     code: script.code ?? '',
+    isLinkPending: false,
     quantity: formatQuantityInput(script.quantity),
     repeatsLeft: String(script.repeatsLeft ?? ''),
     isFirstSupplyPending: script.isFirstSupplyPending ?? false,
@@ -80,12 +83,8 @@ export function hasScriptValues(values: ScriptValues): boolean {
   return hasText || values.isFirstSupplyPending;
 }
 
-/** Without a code, blank `repeatsLeft` would be saved as 0, which marks the script as exhausted. */
-export function areRepeatsMissing({
-  code,
-  repeatsLeft,
-}: Pick<ScriptValues, 'code' | 'repeatsLeft'>): boolean {
-  return repeatsLeft.trim() === '' && code.trim() === '';
+export function areRepeatsMissing({ repeatsLeft }: Pick<ScriptValues, 'repeatsLeft'>): boolean {
+  return repeatsLeft.trim() === '';
 }
 
 /** Reads the Code field, into which the user may also paste a link or a whole message. */
@@ -137,15 +136,19 @@ function createCodeInput(findOtherScript: ScriptSchemaOptions['findOtherScript']
 export function createScriptSchema(
   values: ScriptValues,
   { baseScript, profileLocation, rules, today, findOtherScript }: ScriptSchemaOptions,
-): z.ZodType<Omit<ScriptDetails, 'prescriber'>, Omit<ScriptValues, 'validityMonths' | 'saveMode'>> {
+): z.ZodType<
+  Omit<ScriptDetails, 'prescriber'>,
+  Omit<ScriptValues, 'isLinkPending' | 'validityMonths' | 'saveMode'>
+> {
   return z
     .object({
-      code: createCodeInput(findOtherScript),
+      code: createCodeInput(findOtherScript).refine(() => !values.isLinkPending, t('linkPending')),
       quantity: allowBlank(createSupplyInput(positiveQuantityInput, rules)),
-      repeatsLeft: allowBlank(createIntegerInput(0, MAX_REPEATS)).refine(
-        () => !areRepeatsMissing(values),
-        t('repeatsRequired'),
-      ),
+      repeatsLeft: z
+        .string()
+        .trim()
+        .min(1, t('repeatsRequired'))
+        .pipe(createIntegerInput(0, MAX_REPEATS)),
       isFirstSupplyPending: z.boolean(),
       scriptDate: allowBlank(createPastDateInput(today)),
       expiryDate: allowBlank(dateInput),
@@ -155,7 +158,7 @@ export function createScriptSchema(
     .transform((fields, context) => {
       const scriptDate = fields.scriptDate ?? today;
       const expiryDate = fields.expiryDate ?? getDefaultExpiryDate(scriptDate);
-      const repeatsLeft = fields.repeatsLeft ?? 0;
+      const { repeatsLeft } = fields;
       if (fields.scriptDate && expiryDate < fields.scriptDate) {
         context.addIssue({ code: 'custom', path: ['expiryDate'], message: t('expiryTooEarly') });
       }
@@ -166,7 +169,6 @@ export function createScriptSchema(
         code,
         scriptDate: getEarlierDate(scriptDate, expiryDate),
         expiryDate,
-        repeatsLeft,
         repeatsTotal: fields.isFirstSupplyPending
           ? repeatsLeft
           : Math.max(repeatsLeft, baseScript.repeatsTotal ?? 0),

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
+import { findLinkMismatch, type LinkMismatch } from './findLinkMismatch';
 import type { ReviewContext } from './reviewSchema';
 import { createReviewValues } from './reviewValues';
 import { applyPageFields, changeCode } from './scriptEdits';
@@ -18,6 +19,9 @@ import { type LinkReading, readScriptLink } from '../importing/readScriptLink';
 const PRODUCT_FIELDS = ['name', 'ingredient', 'strength'] as const;
 const NEW_MEDICATION_FIELDS = [...PRODUCT_FIELDS, 'dosageForm', 'usesPerUnit'] as const;
 
+/** A link that was taken out of the Code field, because its page names another product. */
+export type RejectedLink = LinkMismatch & { text: string; reading: LinkReading };
+
 /** A link that is typed by hand is read only once its token is complete, and not at every keystroke. */
 function isNewLink(text: string, previousText: string): boolean {
   const { link, code } = parseCodeField(text);
@@ -35,6 +39,13 @@ export function useCodeInput(context: ReviewContext) {
   const { getValues, setValue } = useReviewFormContext();
   const updateScript = useScriptUpdate();
   const [reading, setReading] = useState<LinkReading | 'pending' | null>(null);
+  const [rejectedLink, setRejectedLink] = useState<RejectedLink | null>(null);
+  const valuesBeforeLink = useRef(getValues('script'));
+
+  function changeReading(nextReading: typeof reading) {
+    setReading(nextReading);
+    updateScript(values => ({ ...values, isLinkPending: nextReading === 'pending' }));
+  }
 
   /** A repeat takes the page's name, so that matching can object to it. A name that the user chose stays. */
   function listFillableFields() {
@@ -56,33 +67,72 @@ export function useCodeInput(context: ReviewContext) {
     }
   }
 
-  async function readLink(scriptLink: ScriptLink) {
-    setReading('pending');
-    const result = await dispatch(readScriptLink(scriptLink));
-    // The user may have changed the field during the request.
-    if (isSameScript(scriptLink, parseCodeField(getValues('script.code')))) {
-      setReading(result);
-      if (!result.unusableStatus) {
-        fillForm(result.fields);
-      }
+  function applyReading(result: LinkReading) {
+    changeReading(result);
+    if (!result.unusableStatus) {
+      fillForm(result.fields);
     }
   }
 
+  /** A code that was cleared for the link, or is only the start of it, gives way to the prefilled one. */
+  function restoreValuesBeforeLink() {
+    const values = valuesBeforeLink.current;
+    const isCodeComplete = hasValidCheckCharacter(parseCodeField(values.code).code ?? '');
+    const code = isCodeComplete ? values.code : createReviewValues(context).script.code;
+    updateScript(() => ({ ...values, code }));
+    changeReading(null);
+  }
+
+  async function readLink(scriptLink: ScriptLink) {
+    changeReading('pending');
+    const result = await dispatch(readScriptLink(scriptLink));
+    const text = getValues('script.code');
+    // The user may have changed the field during the request.
+    if (!isSameScript(scriptLink, parseCodeField(text))) {
+      return;
+    }
+    const mismatch =
+      listFillableFields().length === 0 &&
+      findLinkMismatch(result.fields, getValues(), context.summary?.medication);
+    if (mismatch) {
+      restoreValuesBeforeLink();
+      setRejectedLink({ ...mismatch, text, reading: result });
+    } else {
+      applyReading(result);
+    }
+  }
+
+  function acceptLink({ text, reading: result }: RejectedLink) {
+    setRejectedLink(null);
+    updateScript(values => changeCode(values, text, context));
+    applyReading(result);
+  }
+
   function showError(error: unknown) {
-    setReading(null);
+    changeReading(null);
     dispatch(logError('userAction', error));
     dispatch(toastShown({ message: getErrorMessage(error), isError: true }));
   }
 
   function changeText(text: string) {
     const previousText = getValues('script.code');
+    if (!getValues('script.isLinkPending')) {
+      valuesBeforeLink.current = { ...getValues('script') };
+    }
+    setRejectedLink(null);
     updateScript(values => changeCode(values, text, context));
     if (isNewLink(text, previousText)) {
       readLink(parseCodeField(text)).catch(showError);
     } else if (!isSameScript(parseCodeField(text), parseCodeField(previousText))) {
-      setReading(null);
+      changeReading(null);
     }
   }
 
-  return { changeText, reading };
+  return {
+    changeText,
+    reading,
+    rejectedLink,
+    acceptLink,
+    dismissLink: () => setRejectedLink(null),
+  };
 }

@@ -2,15 +2,17 @@ import Link from 'lucide-react-native/icons/link';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { LinkMedicationBanner } from './LinkMedicationBanner';
+import { RejectedLinkNotice } from './RejectedLinkNotice';
 import { useFieldStatus } from './useFieldStatus';
 import { hasValidCheckCharacter } from '../../domain/importing/scriptToken';
+import { toIncomingScript } from '../../domain/importing/toIncomingScript';
 import { isConfirmedStatus, isUnusableStatus } from '../../domain/scripts/codeCheck';
 import type { ReviewContext } from '../../features/review/reviewSchema';
 import { parseCodeField } from '../../features/review/scriptValues';
 import { useCodeInput } from '../../features/review/useCodeInput';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
 import { selectCodeCheck } from '../../features/scripts/codeCheckSelectors';
+import { formatMedicationName } from '../../shared/format/formatText';
 import { Banner } from '../../shared/ui/Banner';
 import { TextField } from '../../shared/ui/TextField';
 import { useAppSelector } from '../../store/hooks';
@@ -24,7 +26,7 @@ export function CodeField({ context }: CodeFieldProps) {
     control: useReviewFormContext().control,
     name: 'script.code',
   });
-  const { changeText, reading } = useCodeInput(context);
+  const { changeText, reading, rejectedLink, acceptLink, dismissLink } = useCodeInput(context);
   const { code } = parseCodeField(field.value);
   const check = useAppSelector(state => selectCodeCheck(state, code));
   const { fields, errorCode } = (reading !== 'pending' && reading) || {};
@@ -49,7 +51,21 @@ export function CodeField({ context }: CodeFieldProps) {
         isInDoubt && <CodeCheckBanner check={check} errorCode={errorCode} />
       )}
       {fields?.name && !isUnusableStatus(check?.status) && (
-        <LinkMedicationBanner fields={fields} medication={context.summary?.medication} />
+        <Banner
+          tone="accent"
+          icon={Link}
+          message={t('scripts:codeField.read', {
+            name: formatMedicationName(toIncomingScript(fields)),
+          })}
+        />
+      )}
+      {rejectedLink && (
+        <RejectedLinkNotice
+          link={rejectedLink}
+          profileId={context.profileId}
+          onAccept={acceptLink}
+          onQueued={dismissLink}
+        />
       )}
       {code !== null && !hasValidCheckCharacter(code) && (
         <Banner tone="warning" message={t('script.codeSuspect')} />

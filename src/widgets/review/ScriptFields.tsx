@@ -67,7 +67,6 @@ export function ScriptFields({ context }: ScriptFieldsProps) {
         optionsName={t('commonRepeatCounts')}
         label={t('repeatsLeft')}
         inputMode="numeric"
-        placeholder={areRepeatsMissing(script) ? undefined : '0'}
         status={useFieldStatus(imported, 'script.repeatsLeft', 'repeatsLeft')}
       />
       <FormSwitch

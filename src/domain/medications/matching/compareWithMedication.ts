@@ -4,7 +4,7 @@ import { inferIngredient } from './inferIngredient';
 import { type Difference, listDifferences } from './listDifferences';
 import { BRAND_SPECIFIC_INGREDIENTS } from './nameVocabulary';
 import { isSameTerm, type NameTerm } from './parseNameTerms';
-import { parseProduct, type Product } from './parseProduct';
+import { parseProduct, type Product, type ProductFields } from './parseProduct';
 import { splitAtStrength } from '../../importing/description/splitAtStrength';
 import type { Medication } from '../medication';
 
@@ -19,8 +19,10 @@ export type MedicationComparison = {
   isBrandChanged: boolean;
 };
 
+type SavedProductFields = ProductFields & Pick<Medication, 'aliases'>;
+
 /** Review compares every medication on each keystroke. */
-const productCache = new WeakMap<Medication, [Product, ...Product[]]>();
+const productCache = new WeakMap<SavedProductFields, [Product, ...Product[]]>();
 
 /** Without `ingredient`, only a manufacturer marks a term as a brand. */
 function findBrand(terms: readonly NameTerm[], ingredient: NameTerm | null): NameTerm | null {
@@ -38,7 +40,7 @@ function areUnrelated(left: NameTerm | null, right: NameTerm | null): boolean {
 }
 
 /** An alias states a strength only if its script wrote that in other units than the medication. */
-function parseAlias({ strength, form }: Medication, alias: string): Product {
+function parseAlias({ strength, form }: ProductFields, alias: string): Product {
   return parseProduct({
     name: alias,
     ingredient: inferIngredient(alias),
@@ -48,7 +50,7 @@ function parseAlias({ strength, form }: Medication, alias: string): Product {
 }
 
 /** Returns the product of the medication's name, then that of each alias. */
-function parseSavedProducts(medication: Medication): [Product, ...Product[]] {
+function parseSavedProducts(medication: SavedProductFields): [Product, ...Product[]] {
   const product = parseProduct(medication);
   const aliases = medication.aliases.map(alias => parseAlias(medication, alias));
   // A confirmed script shows which variant a name without one denotes.
@@ -56,7 +58,7 @@ function parseSavedProducts(medication: Medication): [Product, ...Product[]] {
   return [{ ...product, formVariant }, ...aliases];
 }
 
-export function listSavedProducts(medication: Medication): [Product, ...Product[]] {
+export function listSavedProducts(medication: SavedProductFields): [Product, ...Product[]] {
   const products = productCache.get(medication) ?? parseSavedProducts(medication);
   productCache.set(medication, products);
   return products;
@@ -64,7 +66,7 @@ export function listSavedProducts(medication: Medication): [Product, ...Product[
 
 /** Compares `product` with the closest of the medication's name and aliases. */
 export function compareWithMedication(
-  medication: Medication,
+  medication: SavedProductFields,
   product: Product,
 ): MedicationComparison {
   const savedProducts = listSavedProducts(medication);
