@@ -1,4 +1,4 @@
-import { darkTheme, lightTheme, type Theme, type Tone } from './themes';
+import { darkTheme, HUES, lightTheme, type Theme, type Tone } from './themes';
 
 const MIN_CONTRAST = 4.5;
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
@@ -18,7 +18,7 @@ function getContrast(colorPair: string[]): number {
   return Math.max(...luminances) / Math.min(...luminances);
 }
 
-function listTextPairs({ colors, tints, hues, gradients }: Theme): string[][] {
+function listTextPairs({ colors, tints, gradients }: Theme): string[][] {
   const tones = Object.keys(tints) as Tone[];
   return [
     ...tones.flatMap(tone =>
@@ -27,7 +27,7 @@ function listTextPairs({ colors, tints, hues, gradients }: Theme): string[][] {
         other,
       ]),
     ),
-    ...Object.values(hues).map(hue => [hue.icon, hue.tint]),
+    ...Object.values(HUES).map(hue => [hue.icon, hue.tint]),
     ...Object.values(gradients)
       .flat()
       .map(stopColor => [colors.onBrand, stopColor]),

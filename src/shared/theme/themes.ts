@@ -31,13 +31,24 @@ export type Theme = {
   colors: Record<ColorName, string>;
   /** The background that each tone's colour sits on. */
   tints: Record<Tone, string>;
-  hues: Record<Hue, HueColors>;
   gradients: Record<'brand' | 'button', readonly string[]>;
   shadows: Record<'raised' | 'floating', string>;
 };
 
 /** Scanners need black on white in both themes. */
 export const QR_COLORS = { foreground: '#000000', background: '#FFFFFF' };
+
+/** Artwork and avatars keep these in both themes, because a darkened yellow or orange is brown. */
+export const HUES: Record<Hue, HueColors> = {
+  violet: { icon: '#5430C4', tint: '#EFEBFF', shade: '#C5BAFB' },
+  blue: { icon: '#0C5AA6', tint: '#E4F1FD', shade: '#A6D0F8' },
+  teal: { icon: '#006655', tint: '#DFF6F1', shade: '#93DFD0' },
+  green: { icon: '#2F6A14', tint: '#EBF7DF', shade: '#B5E095' },
+  amber: { icon: '#7A5600', tint: '#FFF6D6', shade: '#F9DB7A' },
+  orange: { icon: '#964400', tint: '#FFF0DE', shade: '#FFC592' },
+  red: { icon: '#B01625', tint: '#FEE9E9', shade: '#FCA9A9' },
+  pink: { icon: '#A31C72', tint: '#FDE9F5', shade: '#F6B0DB' },
+};
 
 const BUTTON_GRADIENT = ['#7F4FD1', '#1F6FD0', '#7F4FD1'];
 
@@ -73,16 +84,6 @@ export const lightTheme: Theme = {
     owing: '#F0E8FD',
     neutral: '#F1F0F9',
   },
-  hues: {
-    violet: { icon: '#5430C4', tint: '#EFEBFF', shade: '#C5BAFB' },
-    blue: { icon: '#0C5AA6', tint: '#E4F1FD', shade: '#A6D0F8' },
-    teal: { icon: '#006655', tint: '#DFF6F1', shade: '#93DFD0' },
-    green: { icon: '#2F6A14', tint: '#EBF7DF', shade: '#B5E095' },
-    amber: { icon: '#7A5600', tint: '#FFF6D6', shade: '#F9DB7A' },
-    orange: { icon: '#964400', tint: '#FFF0DE', shade: '#FFC592' },
-    red: { icon: '#B01625', tint: '#FEE9E9', shade: '#FCA9A9' },
-    pink: { icon: '#A31C72', tint: '#FDE9F5', shade: '#F6B0DB' },
-  },
   gradients: { brand: ['#7A3FD8', '#1F6FD0', '#8A5CDB'], button: BUTTON_GRADIENT },
   shadows: {
     raised: '0 1px 4px rgba(29, 26, 73, 0.1)',
@@ -90,9 +91,9 @@ export const lightTheme: Theme = {
   },
 };
 
-/** A tablet's colour does not change with the theme, and dark yellow, orange and brown look alike. */
+/** The colours that a tablet can have. */
 export const AVATAR_COLORS: Record<AvatarHue, HueColors> = {
-  ...lightTheme.hues,
+  ...HUES,
   white: { icon: '#4A4770', tint: '#FFFFFF', shade: '#FAFAFD' },
   cream: { icon: '#6B5626', tint: '#FFFCF0', shade: '#F3E8C6' },
   brown: { icon: '#4A2A10', tint: '#E6CFB8', shade: '#BE9068' },
@@ -131,16 +132,6 @@ export const darkTheme: Theme = {
     success: '#153C47',
     owing: '#372868',
     neutral: '#2A2752',
-  },
-  hues: {
-    violet: { icon: '#D2C4FF', tint: '#322869', shade: '#4F38A8' },
-    blue: { icon: '#9CCFFF', tint: '#1B3158', shade: '#1A5190' },
-    teal: { icon: '#7FE6D1', tint: '#153C47', shade: '#12625C' },
-    green: { icon: '#B7E893', tint: '#253D35', shade: '#35612A' },
-    amber: { icon: '#FBDD85', tint: '#3F382F', shade: '#6B561B' },
-    orange: { icon: '#FFC68C', tint: '#43302E', shade: '#7A441C' },
-    red: { icon: '#FFB0B0', tint: '#47203A', shade: '#7E2238' },
-    pink: { icon: '#FBB5E0', tint: '#44214F', shade: '#7A2766' },
   },
   gradients: { brand: ['#4B2596', '#164C96', '#53379B'], button: BUTTON_GRADIENT },
   shadows: { raised: '0 1px 4px rgba(0, 0, 0, 0.3)', floating: '0 6px 18px rgba(0, 0, 0, 0.45)' },

@@ -7,6 +7,7 @@ import { DAYS_PER_WEEK } from '../../domain/calendar/calendarDate';
 import type { Hue } from '../../domain/records/fieldSchemas';
 import { type Slot, SLOTS } from '../../domain/schedules/schedule';
 import { radius, spacing } from '../../shared/theme/scales';
+import { HUES } from '../../shared/theme/themes';
 import { createThemedStyles, useTheme } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { GradientFill } from '../../shared/ui/GradientFill';
@@ -23,7 +24,7 @@ type BoxPictureProps = { layout: BoxLayout };
 /** A decorative miniature of the box: one line of compartments per weekday, grouped by week. */
 export function BoxPicture({ layout }: BoxPictureProps) {
   const styles = useStyles();
-  const { hues, gradients } = useTheme();
+  const { gradients } = useTheme();
   const slots = SLOTS.filter(slot => layout.slots.includes(slot));
   const dayDirection = layout.isTransposed ? styles.vertical : styles.horizontal;
 
@@ -32,7 +33,7 @@ export function BoxPicture({ layout }: BoxPictureProps) {
       {slots.map(slot => (
         <View
           key={slot}
-          style={[styles.compartment, { backgroundColor: hues[SLOT_HUES[slot]].shade }]}
+          style={[styles.compartment, { backgroundColor: HUES[SLOT_HUES[slot]].shade }]}
         />
       ))}
     </View>

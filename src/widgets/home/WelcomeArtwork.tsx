@@ -8,11 +8,11 @@ export function WelcomeArtwork() {
   return (
     <View style={styles.artwork}>
       <View style={styles.left}>
-        <ShapeIcon isOnBrand icon={FORM_ICONS.tablet} shape="diamond" hue="red" size={68} />
+        <ShapeIcon icon={FORM_ICONS.tablet} shape="diamond" hue="red" size={68} />
       </View>
-      <ShapeIcon isOnBrand icon={FORM_ICONS.drops} shape="hexagon" hue="blue" size={94} />
+      <ShapeIcon icon={FORM_ICONS.drops} shape="hexagon" hue="blue" size={94} />
       <View style={styles.right}>
-        <ShapeIcon isOnBrand icon={FORM_ICONS.pen} shape="flower" hue="teal" size={64} />
+        <ShapeIcon icon={FORM_ICONS.pen} shape="flower" hue="teal" size={64} />
       </View>
     </View>
   );

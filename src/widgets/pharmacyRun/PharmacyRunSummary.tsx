@@ -42,9 +42,7 @@ export function PharmacyRunSummary({ dueItems }: PharmacyRunSummaryProps) {
         </AppText>
         <AppText color="onBrand">{formatItemCounts(dueItems, today)}</AppText>
       </View>
-      {!isLargeText && (
-        <ShapeIcon isOnBrand icon={ShoppingBag} shape="flower" hue="blue" size={60} />
-      )}
+      {!isLargeText && <ShapeIcon icon={ShoppingBag} shape="flower" hue="blue" size={60} />}
     </View>
   );
 }

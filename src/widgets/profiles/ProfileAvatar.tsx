@@ -5,7 +5,7 @@ import { getInitials } from '../../domain/profiles/getInitials';
 import type { Profile } from '../../domain/profiles/profile';
 import { selectProfiles } from '../../features/profiles/profileSelectors';
 import { radius } from '../../shared/theme/scales';
-import { lightTheme } from '../../shared/theme/themes';
+import { HUES, lightTheme } from '../../shared/theme/themes';
 import { AppText } from '../../shared/ui/AppText';
 import { useAppSelector } from '../../store/hooks';
 
@@ -22,8 +22,7 @@ export function ProfileAvatar({ profile, peers, size = 44 }: ProfileAvatarProps)
   const earlierNames = takeWhile(peers ?? savedProfiles, ({ id }) => id !== profile.id).map(
     ({ name }) => name,
   );
-  // The light hues are further apart than the dark ones, and stand out on the gradient.
-  const { shade } = lightTheme.hues[profile.hue];
+  const { shade } = HUES[profile.hue];
   return (
     <View
       aria-hidden

@@ -25,11 +25,11 @@ export function SyncArtwork() {
   return (
     <View aria-hidden style={styles.artwork}>
       <GradientFill colors={gradients.brand} direction="diagonal" />
-      <ShapeIcon isOnBrand icon={Smartphone} shape="squircle" hue="teal" size={60} />
+      <ShapeIcon icon={Smartphone} shape="squircle" hue="teal" size={60} />
       <DottedLine />
-      <ShapeIcon isOnBrand icon={LockKeyhole} shape="flower" hue="blue" size={84} />
+      <ShapeIcon icon={LockKeyhole} shape="flower" hue="blue" size={84} />
       <DottedLine />
-      <ShapeIcon isOnBrand icon={Tablet} shape="hexagon" hue="pink" size={60} />
+      <ShapeIcon icon={Tablet} shape="hexagon" hue="pink" size={60} />
     </View>
   );
 }
