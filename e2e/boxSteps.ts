@@ -17,7 +17,7 @@ export async function startGuidedFill(page: Page): Promise<void> {
 
 export async function confirmSteps(page: Page, stepCount: number): Promise<void> {
   for (let stepNumber = 1; stepNumber <= stepCount; stepNumber++) {
-    await expectText(page, new RegExp(`^${stepNumber} of \\d+$`));
+    await expectText(page, new RegExp(`^${stepNumber}\\sof \\d+$`));
     await pressButton(page, /^(Next|Finish)$/);
   }
 }

@@ -32,7 +32,7 @@ export async function joinSampleDevice(page: Page): Promise<void> {
   await openPeopleStep(page);
   await page.getByRole('radio', { name: /The same person/ }).click();
   await pressButton(page, 'Join');
-  await expectText(page, /^1 other device$/);
+  await expectText(page, /^1\sother device$/);
 }
 
 /** Does what another device's "Remove the cloud copy" does, then syncs. */
@@ -43,4 +43,17 @@ export async function simulateCloudCopyRemoval(page: Page): Promise<void> {
   });
   await pressButton(page, 'Sync now');
   await expectText(page, 'Upload again');
+}
+
+export async function relaunchWithSync(
+  page: Page,
+  parameters: Record<string, string>,
+): Promise<void> {
+  await openSyncScreen(page);
+  await pressButton(page, 'Choose a folder');
+  await page.waitForFunction(async () => {
+    const rows = await window.preview.services.sql.selectRows('SELECT id FROM syncConfigurations');
+    return rows.length > 0;
+  });
+  await openPreview(page, parameters);
 }

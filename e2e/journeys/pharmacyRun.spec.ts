@@ -38,5 +38,5 @@ test('each ticket opens scrolled to its top', async ({ page }) => {
 
   await pressButton(page, 'Next');
 
-  await expect(page.getByText(/^2 of \d$/)).toBeInViewport();
+  await expect(page.getByText(/^2\sof \d$/)).toBeInViewport();
 });

@@ -8,7 +8,7 @@ test('a device joins another, and still syncs with it after a relaunch', async (
 
   await expectText(page, 'Rosuvastatin');
   await openTab(page, 'Settings');
-  await expectText(page, /^Last synced today at .* · 1 other device$/);
+  await expectText(page, /^Last synced today at .* · 1\sother device$/);
 });
 
 test('a device that finds the cloud copy gone asks before it uploads again', async ({ page }) => {

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { defineState } from '../defineState';
 import { expectText, fillField, openPreview, openTab, pressButton } from '../preview';
-import { openSyncScreen } from '../sync';
+import { relaunchWithSync } from '../sync';
 
 /** Overwrites the payload of the first live row of each of `tables`, then relaunches the app. */
 async function relaunchWithDamage(page: Page, tables: string[]) {
@@ -12,16 +12,6 @@ async function relaunchWithDamage(page: Page, tables: string[]) {
   }));
   await page.evaluate(items => window.preview.services.sql.executeTransaction(items), statements);
   await openPreview(page);
-}
-
-async function relaunchWithSync(page: Page, parameters: Record<string, string>) {
-  await openSyncScreen(page);
-  await pressButton(page, 'Choose a folder');
-  await page.waitForFunction(async () => {
-    const rows = await window.preview.services.sql.selectRows('SELECT id FROM syncConfigurations');
-    return rows.length > 0;
-  });
-  await openPreview(page, parameters);
 }
 
 async function confirmDeleteAll(page: Page) {

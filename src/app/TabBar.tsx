@@ -9,8 +9,10 @@ import { View } from 'react-native';
 
 import type { TabParamList } from '../shared/navigation/routes';
 import { radius, spacing } from '../shared/theme/scales';
+import { useMaxFontScales } from '../shared/theme/useMaxFontScales';
 import { createThemedStyles } from '../shared/theme/useTheme';
 import { AppText } from '../shared/ui/AppText';
+import { FontScaleLimit } from '../shared/ui/FontScaleLimit';
 import { Icon } from '../shared/ui/Icon';
 import { PressableScale } from '../shared/ui/PressableScale';
 import { ADD_BUTTON_SIZE, AddMedicationButton } from '../widgets/home/AddMedicationButton';
@@ -26,6 +28,7 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const maxScales = useMaxFontScales();
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
@@ -34,6 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const name = route.name as keyof TabParamList;
           const isSelected = index === state.index;
           const color = isSelected ? 'accent' : 'textSecondary';
+          const label = t(`tabs.${name}`);
           const openTab = () => {
             navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
             navigation.navigate(name);
@@ -47,6 +51,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 current: index + 1,
                 total: state.routes.length,
               })}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               aria-selected={isSelected}
               onPress={openTab}
               style={[styles.tab, index === state.routes.length / 2 && styles.tabAfterGap]}
@@ -54,9 +60,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
                 <Icon icon={TAB_ICONS[name]} color={color} size={24} />
               </View>
-              <AppText variant="gridLabel" color={color} align="center" style={styles.label}>
-                {t(`tabs.${name}`)}
-              </AppText>
+              <FontScaleLimit maxScale={maxScales.columnLabel}>
+                <AppText variant="gridLabel" color={color} align="center">
+                  {label}
+                </AppText>
+              </FontScaleLimit>
             </PressableScale>
           );
         })}
@@ -74,8 +82,6 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
   },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 6 },
-  // Keeps the longest label on one line at the largest text size.
-  label: { alignSelf: 'stretch', marginHorizontal: -spacing.xs },
   tabAfterGap: { marginLeft: ADD_BUTTON_SIZE },
   addButton: { position: 'absolute', top: spacing.xs, alignSelf: 'center' },
   indicator: {

@@ -22,7 +22,13 @@ export function formatMedicationName({
   return `${name} ${strength}`.trim();
 }
 
-/** A no-break space keeps each number on the line of its unit or month. */
+/** A longer word, joined to its number, could exceed a line of large text and break in the middle. */
+const NUMBER_BEFORE_SHORT_WORD = /(\b\d+|[½¼¾]) (?=[a-z]{1,9}\b)/gi;
+const WEEKDAY_BEFORE_SHORT_DATE = /\b(Mon|Tue|Wed|Thu|Fri|Sat|Sun) (?=\d+ [A-Z][a-z]{2}\b)/g;
+
+/** No-break spaces keep a number on the line of its unit, and "Thu 28 Jan" on one line. */
 export function bindNumbers(text: string): string {
-  return text.replace(/\b(\d+) /g, '$1\u00A0');
+  return text
+    .replace(WEEKDAY_BEFORE_SHORT_DATE, '$1\u00A0')
+    .replace(NUMBER_BEFORE_SHORT_WORD, '$1\u00A0');
 }

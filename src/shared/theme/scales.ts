@@ -53,3 +53,10 @@ export function getMaxFontScale(variant: TextVariant): number {
   }
   return fontSize >= typography.heading.fontSize ? 1.7 : 2;
 }
+
+/** The size of `variant` at `fontScale`, for text that does not leave its scaling to the system. */
+export function getScaledSize(variant: TextVariant, fontScale: number) {
+  const { fontSize, lineHeight } = typography[variant];
+  const scale = Math.min(fontScale, getMaxFontScale(variant));
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}

@@ -1,6 +1,9 @@
+import { useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { getMaxFontScale, type TextVariant, typography } from '../theme/scales';
+import { LimitedFontScaleContext } from './FontScaleLimit';
+import { bindNumbers } from '../format/formatText';
+import { getMaxFontScale, getScaledSize, type TextVariant, typography } from '../theme/scales';
 import type { ColorName } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 
@@ -15,15 +18,26 @@ export function AppText({
   color = 'text',
   align,
   style,
+  children,
   ...props
 }: AppTextProps) {
   const { colors } = useTheme();
+  const limitedScale = useContext(LimitedFontScaleContext);
   return (
     <Text
+      allowFontScaling={limitedScale === null}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        styles[variant],
+        limitedScale !== null && getScaledSize(variant, limitedScale),
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...props}
-    />
+    >
+      {/* Text that can be copied keeps its ordinary spaces. */}
+      {typeof children === 'string' && !props.selectable ? bindNumbers(children) : children}
+    </Text>
   );
 }
 

@@ -8,11 +8,13 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { FontScaleLimit } from './FontScaleLimit';
 import { FooterHeightContext } from './FooterHeightContext';
 import { IconButton } from './IconButton';
 import { Subtitle } from './Subtitle';
 import { useBackOverride } from './useBackOverride';
 import { minHeight, spacing } from '../theme/scales';
+import { useMaxFontScales } from '../theme/useMaxFontScales';
 import { createThemedStyles } from '../theme/useTheme';
 
 type ScreenProps = {
@@ -43,6 +45,7 @@ export function Screen({
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const maxScales = useMaxFontScales();
   const [footerHeight, setFooterHeight] = useState(0);
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -59,24 +62,26 @@ export function Screen({
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <View style={[styles.header, isTab && styles.tabHeader]}>
-        {!isTab && (
-          <IconButton
-            icon={ChevronLeft}
-            label={t('actions.back')}
-            onPress={onBack ?? navigation.goBack}
-          />
-        )}
-        <View style={styles.titles}>
-          {title ? (
-            <AppText role="heading" variant={isTab ? 'tabTitle' : 'heading'} numberOfLines={2}>
-              {title}
-            </AppText>
-          ) : null}
-          <Subtitle text={subtitle} numberOfLines={1} />
+      <FontScaleLimit maxScale={maxScales.bar}>
+        <View style={[styles.header, isTab && styles.tabHeader]}>
+          {!isTab && (
+            <IconButton
+              icon={ChevronLeft}
+              label={t('actions.back')}
+              onPress={onBack ?? navigation.goBack}
+            />
+          )}
+          <View style={styles.titles}>
+            {title ? (
+              <AppText role="heading" variant={isTab ? 'tabTitle' : 'heading'} numberOfLines={2}>
+                {title}
+              </AppText>
+            ) : null}
+            <Subtitle text={subtitle} numberOfLines={1} />
+          </View>
+          {headerAction}
         </View>
-        {headerAction}
-      </View>
+      </FontScaleLimit>
       <KeyboardAwareScrollView
         key={contentKey}
         // Leaves room for the focused field's error message above the footer.
@@ -95,7 +100,7 @@ export function Screen({
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}
           >
-            {footer}
+            <FontScaleLimit maxScale={maxScales.bar}>{footer}</FontScaleLimit>
           </View>
         </KeyboardStickyView>
       ) : null}

@@ -1,20 +1,10 @@
 import { type TextProps, useWindowDimensions } from 'react-native';
 
 import { AppText } from './AppText';
-import { sumBy } from '../../domain/collections';
-import { getMaxFontScale, type TextVariant, typography } from '../theme/scales';
+import { bindNumbers } from '../format/formatText';
+import { estimateTextWidth } from '../theme/estimateTextWidth';
+import { getMaxFontScale, getScaledSize, type TextVariant, typography } from '../theme/scales';
 import type { ColorName } from '../theme/themes';
-
-// Upper estimates of a bold glyph's width, in ems.
-const WIDE_GLYPH_PATTERN = /[A-Zmw%]/;
-const WIDE_GLYPH_WIDTH = 0.86;
-const GLYPH_WIDTH = 0.56;
-
-function estimateWordWidth(word: string): number {
-  return sumBy([...word], glyph =>
-    WIDE_GLYPH_PATTERN.test(glyph) ? WIDE_GLYPH_WIDTH : GLYPH_WIDTH,
-  );
-}
 
 type WholeWordTextProps = Pick<TextProps, 'role' | 'numberOfLines' | 'style'> & {
   variant: TextVariant;
@@ -33,8 +23,9 @@ export function WholeWordText({
   ...textProps
 }: WholeWordTextProps) {
   const { fontScale } = useWindowDimensions();
-  const { fontSize, lineHeight } = typography[variant];
-  const wordWidth = fontSize * Math.max(...children.split(/[ -]/).map(estimateWordWidth));
+  const { fontSize } = typography[variant];
+  const words = bindNumbers(children).split(/[ -]/);
+  const wordWidth = Math.max(...words.map(word => estimateTextWidth(word, variant)));
   const fittingScale = Math.max(maxWidth / wordWidth, typography.caption.fontSize / fontSize);
   const scale = Math.min(fontScale, getMaxFontScale(variant), fittingScale);
 
@@ -44,11 +35,8 @@ export function WholeWordText({
       variant={variant}
       allowFontScaling={false}
       style={[
-        {
-          minWidth: Math.min(wordWidth * scale, maxWidth),
-          fontSize: fontSize * scale,
-          lineHeight: lineHeight * scale,
-        },
+        { minWidth: Math.min(wordWidth * scale, maxWidth) },
+        getScaledSize(variant, scale),
         style,
       ]}
     >

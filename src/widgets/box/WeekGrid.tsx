@@ -12,9 +12,11 @@ import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { Slot } from '../../domain/schedules/schedule';
 import { formatDatePattern } from '../../shared/format/formatDate';
 import { radius, spacing } from '../../shared/theme/scales';
+import { useMaxFontScales } from '../../shared/theme/useMaxFontScales';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { SLOT_APPEARANCES } from '../../shared/ui/domainIcons';
+import { FontScaleLimit } from '../../shared/ui/FontScaleLimit';
 import { Icon } from '../../shared/ui/Icon';
 
 const CELL_GAP = 2 * CELL_INSET;
@@ -48,13 +50,16 @@ type SlotLabelProps = { slot: Slot; isInline?: boolean };
 function SlotLabel({ slot, isInline }: SlotLabelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const maxScales = useMaxFontScales();
   const { icon, tone } = SLOT_APPEARANCES[slot];
   return (
     <View aria-hidden style={[styles.slotLabel, isInline && styles.inlineSlotLabel]}>
       <Icon icon={icon} color={tone} size={20} />
-      <AppText variant="gridLabel" color="textSecondary" style={styles.lightText}>
-        {t(`slots.${slot}`)}
-      </AppText>
+      <FontScaleLimit maxScale={maxScales.columnLabel}>
+        <AppText variant="gridLabel" color="textSecondary" style={styles.lightText}>
+          {t(`slots.${slot}`)}
+        </AppText>
+      </FontScaleLimit>
     </View>
   );
 }
@@ -131,8 +136,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.cell,
   },
   todayLabel: { backgroundColor: colors.text },
-  // The negative margin lets enlarged slot names use the gaps in a 320-point window.
-  slotLabel: { alignItems: 'center', gap: 2, marginHorizontal: -CELL_INSET },
+  slotLabel: { alignItems: 'center', gap: 2 },
   inlineSlotLabel: {
     flexDirection: 'row',
     gap: spacing.xs,

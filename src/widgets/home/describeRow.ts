@@ -5,7 +5,7 @@ import type { MedicationSummary } from '../../domain/medications/summarizeMedica
 import { getRepeatsLeft } from '../../domain/scripts/scriptQueries';
 import { formatShortDate } from '../../shared/format/formatDate';
 import { formatCurrentDoses, formatNextDose } from '../../shared/format/formatDoses';
-import { bindNumbers, formatMedicationName, joinDetails } from '../../shared/format/formatText';
+import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
 import { i18n } from '../../shared/i18n/i18n';
 import type { StatProps } from '../../shared/ui/StatRow';
 import {
@@ -42,7 +42,6 @@ function formatScriptLine(
 /** The text of a medication's row on Home. `sentence` is its accessible name. */
 export function describeRow(summary: MedicationSummary, today: CalendarDate) {
   const { medication, regimen, timeline, missedDose, forecast } = summary;
-  const strength = bindNumbers(medication.strength);
   const headline = getHeadline(summary);
   const badges = listBadges(summary, today);
   const dates = listDateStats(summary, today).map(formatStat);
@@ -53,7 +52,7 @@ export function describeRow(summary: MedicationSummary, today: CalendarDate) {
   const useBy = formatUseBy(summary, today);
 
   return {
-    title: formatMedicationName({ name: medication.name, strength }),
+    title: formatMedicationName(medication),
     headline,
     badges: badges.filter(badge => !badge.isAdvanceNotice || summary.attentionReasons.length === 0),
     lines: [

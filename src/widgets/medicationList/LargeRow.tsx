@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { bindNumbers } from '../../shared/format/formatText';
 import { spacing } from '../../shared/theme/scales';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { AppText } from '../../shared/ui/AppText';
@@ -24,7 +23,7 @@ export function LargeRow({ leading, title, lines, onPress, children }: LargeRowP
     <>
       {!isLargeText && leading}
       <View style={styles.text}>
-        <AppText variant="heading">{bindNumbers(title)}</AppText>
+        <AppText variant="heading">{title}</AppText>
         {lines
           .filter(line => line.text !== '')
           .map(({ text, isSecondary }, index) => (

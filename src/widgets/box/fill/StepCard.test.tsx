@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { getDefaultNormalizer, render, screen } from '@testing-library/react-native';
 
 import { StepCard } from './StepCard';
 import { createDoses } from '../../../../dev/samples/drafts';
@@ -20,7 +20,10 @@ function getTextContent(node: ReturnType<typeof screen.getByText> | string): str
 }
 
 function listInstructionTexts(): string[] {
-  return screen.getAllByText(/^(In |(Put|Add|Take) [\d½¼])/).map(getTextContent);
+  return screen
+    .getAllByText(/^(In |(Put|Add|Take) [\d½¼])/)
+    .map(getTextContent)
+    .map(getDefaultNormalizer());
 }
 
 function createWeekdayDoses(units: number, ...weekdays: Weekday[]): Dose[] {
