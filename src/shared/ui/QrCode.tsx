@@ -6,13 +6,16 @@ import { QR_COLORS } from '../theme/themes';
 
 const MAX_SIZE = 320;
 const HORIZONTAL_MARGIN = 64;
+/** Leaves room for the header, the footer, two brief warnings and the medication's name. */
+const MAX_HEIGHT_SHARE = 0.38;
 // The standard asks for 4 blank modules on each side. The smallest symbol is 21 modules wide.
 const SYMBOL_SHARE = 21 / (21 + 2 * 4);
 
 type QrCodeProps = { value: string; label: string };
 
 export function QrCode({ value, label }: QrCodeProps) {
-  const size = Math.min(MAX_SIZE, useWindowDimensions().width - HORIZONTAL_MARGIN);
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(MAX_SIZE, width - HORIZONTAL_MARGIN, Math.floor(height * MAX_HEIGHT_SHARE));
   return (
     <View
       accessible

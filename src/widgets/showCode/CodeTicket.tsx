@@ -1,11 +1,11 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CodeGate } from './CodeGate';
 import { CodeText } from './CodeText';
+import { CodeWarnings } from './CodeWarnings';
 import { Ticket } from './Ticket';
+import { useCodeGate } from './useCodeGate';
 import type { Medication } from '../../domain/medications/medication';
 import type { UsableScript } from '../../domain/scripts/scriptQueries';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
@@ -14,24 +14,30 @@ import { formatDateWithYear, formatShortDate } from '../../shared/format/formatD
 import { formatSupply } from '../../shared/format/formatQuantity';
 import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
 import { radius, spacing } from '../../shared/theme/scales';
+import { useIsShortWindow } from '../../shared/theme/useIsShortWindow';
 import { createThemedStyles } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
+import { Button } from '../../shared/ui/Button';
 import { Icon } from '../../shared/ui/Icon';
 import { QrCode } from '../../shared/ui/QrCode';
 import { StatRow } from '../../shared/ui/StatRow';
 import { useAppSelector } from '../../store/hooks';
 import { CodeCheckRow } from '../codeCheck/CodeCheckRow';
-import { CodeSyncWarning } from '../sync/CodeSyncWarning';
 
 type CodeTicketProps = { medication: Medication; script: UsableScript; isBrightened: boolean };
 
-/** A code ready to scan. */
+/** A code ready to scan. In a short window it comes first, so that it needs no scrolling. */
 export function CodeTicket({ medication, script, isBrightened }: CodeTicketProps) {
-  const { t } = useTranslation('showCode');
+  const { t } = useTranslation(['showCode', 'damage']);
   const styles = useStyles();
   const today = useAppSelector(selectToday);
   const ownerLabel = useOwnerLabel(medication.profileId);
+  const { isWithheld, revealCode } = useCodeGate(medication.id);
+  const isCodeFirst = useIsShortWindow() && !isWithheld;
+  const qrCode = (
+    <QrCode value={script.code} label={t('qrLabel', { name: formatMedicationName(medication) })} />
+  );
 
   return (
     <>
@@ -41,18 +47,31 @@ export function CodeTicket({ medication, script, isBrightened }: CodeTicketProps
           script.quantity !== null && formatSupply(script.quantity, medication),
           ownerLabel,
         )}
+        leading={
+          isCodeFirst && (
+            <View style={styles.leadingCode}>
+              <CodeWarnings script={script} isBrief />
+              {qrCode}
+            </View>
+          )
+        }
       >
-        {script.isPaperRepeat && script.location !== 'pharmacy' && (
-          <Banner tone="warning" icon={FileText} message={t('paperRepeat')} />
+        <CodeWarnings script={script} />
+        {isWithheld ? (
+          <>
+            <Banner
+              tone="warning"
+              title={t('damage:code.title')}
+              message={t('damage:code.message')}
+            />
+            <Button variant="secondary" label={t('damage:code.confirm')} onPress={revealCode} />
+          </>
+        ) : (
+          <>
+            {!isCodeFirst && qrCode}
+            <CodeText code={script.code} />
+          </>
         )}
-        <CodeSyncWarning />
-        <CodeGate medicationId={medication.id}>
-          <QrCode
-            value={script.code}
-            label={t('qrLabel', { name: formatMedicationName(medication) })}
-          />
-          <CodeText code={script.code} />
-        </CodeGate>
         <View style={styles.stats}>
           <StatRow
             stats={[
@@ -77,6 +96,12 @@ export function CodeTicket({ medication, script, isBrightened }: CodeTicketProps
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  leadingCode: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.xs,
+  },
   stats: {
     marginTop: spacing.xs,
     paddingHorizontal: spacing.lg,

@@ -10,14 +10,21 @@ import { MedicationHeading } from '../../shared/ui/MedicationHeading';
 
 const NOTCH_SIZE = 24;
 
-type TicketProps = { medication: Medication; subtitle?: string; children: ReactNode };
+type TicketProps = {
+  medication: Medication;
+  subtitle?: string;
+  /** Content above the medication's name. */
+  leading?: ReactNode;
+  children: ReactNode;
+};
 
 /** A card with the medication on a perforated stub. */
-export function Ticket({ medication, subtitle, children }: TicketProps) {
+export function Ticket({ medication, subtitle, leading, children }: TicketProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <Card style={styles.ticket}>
+      {leading}
       <MedicationHeading medication={medication} subtitle={subtitle} />
       <View aria-hidden style={styles.perforation}>
         <View style={styles.notch} />
