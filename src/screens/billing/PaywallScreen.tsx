@@ -57,6 +57,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
     <HeroScreen
       title={t('paywall.title')}
       message={describePaywallReason(route.params?.reason, overviews)}
+      isCompact={problem !== null}
       headerAction={
         <IconButton
           icon={X}

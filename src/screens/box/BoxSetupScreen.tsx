@@ -18,6 +18,7 @@ import { selectToday } from '../../features/runtime/runtimeSelectors';
 import { formatDateInput } from '../../shared/format/formatDate';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
 import { useCloseOnSave } from '../../shared/forms/useCloseOnSave';
+import { useIsShortWindow } from '../../shared/theme/useIsShortWindow';
 import { Banner } from '../../shared/ui/Banner';
 import { Screen } from '../../shared/ui/Screen';
 import { StepProgress } from '../../shared/ui/StepProgress';
@@ -37,6 +38,7 @@ export function BoxSetupScreen() {
   const [profileId] = useState(useAppSelector(selectActiveProfileId));
   const model = useAppSelector(state => selectBoxModel(state, profileId));
   const ownerLabel = useOwnerLabel(profileId);
+  const isShortWindow = useIsShortWindow();
   const { runAction, isPending } = useAction();
   const [step, setStep] = useState<(typeof STEPS)[number]>('lengthDays');
   const { isSaved, closeAsSaved } = useCloseOnSave();
@@ -49,6 +51,9 @@ export function BoxSetupScreen() {
   });
 
   const values = watch();
+  const picture = (
+    <BoxPicture layout={{ ...values, startDate: parseCalendarDate(values.startDate) ?? today }} />
+  );
   const stepIndex = STEPS.indexOf(step);
   const previousStep = STEPS[stepIndex - 1];
   const nextStep = STEPS[stepIndex + 1];
@@ -82,7 +87,7 @@ export function BoxSetupScreen() {
       }
     >
       <StepProgress stepIndex={stepIndex} stepCount={STEPS.length} />
-      <BoxPicture layout={{ ...values, startDate: parseCalendarDate(values.startDate) ?? today }} />
+      {!isShortWindow && picture}
       <PageHeading title={t(`${step}.question`)} />
       {step === 'lengthDays' && <LengthFields control={control} />}
       {step === 'slots' && <SlotFields control={control} />}
@@ -90,6 +95,7 @@ export function BoxSetupScreen() {
       {!nextStep && model && model.fills.length > 0 && (
         <Banner tone="accent" message={t('keepsContents')} />
       )}
+      {isShortWindow && picture}
       <DiscardEditsGuard hasUnsavedEdits={formState.isDirty && !isSaved} />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -8,9 +8,8 @@ import { GradientFill } from './GradientFill';
 import { LightStatusBar } from './LightStatusBar';
 import { minHeight, radius, spacing } from '../theme/scales';
 import { useIsLargeText } from '../theme/useIsLargeText';
+import { useIsShortWindow } from '../theme/useIsShortWindow';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 type HeroScreenProps = {
   title: string;
@@ -19,17 +18,26 @@ type HeroScreenProps = {
   headerAction?: ReactNode;
   /** Pinned to the bottom of the panel. With large text it scrolls, or it would fill the screen. */
   footer?: ReactNode;
+  /** Moves the mark into the header, which makes room for a banner in `footer`. */
+  isCompact?: boolean;
   children: ReactNode;
 };
 
 /** The app's mark on the brand gradient, above a raised panel that holds `children`. */
-export function HeroScreen({ title, message, headerAction, footer, children }: HeroScreenProps) {
+export function HeroScreen({
+  title,
+  message,
+  headerAction,
+  footer,
+  isCompact,
+  children,
+}: HeroScreenProps) {
   const styles = useStyles();
   const { gradients } = useTheme();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-  const isMarkInHeader = isShortWindow && (isLargeText || Boolean(headerAction));
+  const isShortWindow = useIsShortWindow();
+  const isMarkInHeader = isCompact || (isShortWindow && (isLargeText || Boolean(headerAction)));
   const footerView = (
     <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
   );

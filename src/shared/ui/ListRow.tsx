@@ -57,6 +57,19 @@ export function ListRow({
   // 0 until the first layout.
   const [textWidth, setTextWidth] = useState(0);
   const valueText = value ? <AppText color="textSecondary">{value}</AppText> : null;
+  // With large text, a control beside the details would leave them two words a line.
+  const isTrailingBesideTitle = isLargeText && Boolean(trailing);
+  const details = (
+    <>
+      <Subtitle text={subtitle} />
+      {actionHint ? (
+        <AppText variant="secondaryStrong" color="accent">
+          {actionHint}
+        </AppText>
+      ) : null}
+      {isLargeText && valueText}
+    </>
+  );
   const content = (
     <>
       {!isLargeText && (leading ?? (icon && <IconCircle icon={icon} tone={tone} />))}
@@ -69,20 +82,19 @@ export function ListRow({
         >
           {title}
         </WholeWordText>
-        <Subtitle text={subtitle} />
-        {actionHint ? (
-          <AppText variant="secondaryStrong" color="accent">
-            {actionHint}
-          </AppText>
-        ) : null}
-        {isLargeText && valueText}
+        {!isTrailingBesideTitle && details}
       </View>
       {!isLargeText && valueText}
       {trailing ??
         (onPress && !actions && <Icon icon={ChevronRight} color="textSecondary" size={20} />)}
+      {isTrailingBesideTitle && <View style={styles.fullWidthDetails}>{details}</View>}
     </>
   );
-  const rowStyle = [styles.row, !isLargeText && styles.growingRow];
+  const rowStyle = [
+    styles.row,
+    !isLargeText && styles.growingRow,
+    isTrailingBesideTitle && styles.wrappedRow,
+  ];
 
   return (
     <View style={!isLargeText && styles.container}>
@@ -117,7 +129,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   growingRow: { flex: 1 },
+  wrappedRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
   text: { flex: 1 },
+  fullWidthDetails: { width: '100%' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedActions: { flexWrap: 'wrap', paddingBottom: spacing.md },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Columns } from './Columns';
@@ -6,8 +6,12 @@ import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { PillInput, type PillInputProps } from './PillInput';
 import type { DoseUnit } from '../../domain/medications/medication';
 import { formatUnit } from '../format/formatQuantity';
+import { estimateTextWidth } from '../theme/estimateTextWidth';
 import { minHeight, spacing } from '../theme/scales';
 import { useIsLargeText } from '../theme/useIsLargeText';
+
+/** The padding of the screen, a card and the input, on both sides. */
+const HORIZONTAL_PADDING = 2 * (spacing.md + spacing.xl + spacing.lg);
 
 export type TextFieldProps = FieldFrameProps &
   Omit<PillInputProps, 'hasError'> & {
@@ -31,9 +35,15 @@ export function TextField({
   suffix = doseUnit && formatUnit(doseUnit),
   trailing,
   isInline,
+  placeholder = '',
   ...inputProps
 }: TextFieldProps) {
   const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  // A placeholder cannot make its input grow, so one that would be clipped joins the hint instead.
+  const isPlaceholderClipped =
+    isLargeText && estimateTextWidth(placeholder, 'body') * fontScale > width - HORIZONTAL_PADDING;
+  const fullHint = isPlaceholderClipped ? [placeholder, hint].filter(Boolean).join('. ') : hint;
   const suffixText = suffix ? (
     <AppText variant="secondary" color="textSecondary" style={styles.suffix}>
       {suffix}
@@ -44,6 +54,7 @@ export function TextField({
       aria-label={label}
       hasError={Boolean(errorMessage)}
       inputMode={doseUnit ? 'decimal' : undefined}
+      placeholder={isPlaceholderClipped ? undefined : placeholder}
       trailing={trailing ?? suffixText}
       {...inputProps}
     />
@@ -65,7 +76,7 @@ export function TextField({
     );
   }
   return (
-    <FieldFrame label={label} status={status} hint={hint} errorMessage={errorMessage}>
+    <FieldFrame label={label} status={status} hint={fullHint} errorMessage={errorMessage}>
       {input}
     </FieldFrame>
   );

@@ -5,7 +5,6 @@ import { describeRow } from './describeRow';
 import { MedicationRowActions } from './MedicationRowActions';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
-import { bindNumbers } from '../../shared/format/formatText';
 import { radius, spacing } from '../../shared/theme/scales';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { createThemedStyles } from '../../shared/theme/useTheme';
@@ -14,12 +13,12 @@ import { Divider } from '../../shared/ui/Divider';
 import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
 import { PressableScale } from '../../shared/ui/PressableScale';
 import { WholeWordText } from '../../shared/ui/WholeWordText';
-import { StatusLine } from '../medication/StatusLine';
+import { STATUS_ICON_COLUMN_WIDTH, StatusLine } from '../medication/StatusLine';
 
 const AVATAR_SIZE = 40;
 const AVATAR_COLUMN_WIDTH = AVATAR_SIZE + spacing.md;
 /** With less room beside them, the actions move below the statuses. */
-const MIN_STATUS_WIDTH = 106;
+const MIN_STATUS_WIDTH = 120;
 const MIN_INDENTED_WINDOW_WIDTH = 360;
 
 type MedicationSummaryRowProps = {
@@ -83,12 +82,17 @@ function MedicationSummaryRowView({
           </View>
           {lines.map(line => (
             <AppText key={line} variant="secondary" color="textSecondary">
-              {bindNumbers(line)}
+              {line}
             </AppText>
           ))}
         </View>
       </PressableScale>
-      <View style={[styles.footer, width >= MIN_INDENTED_WINDOW_WIDTH && { paddingLeft: indent }]}>
+      <View
+        style={[
+          styles.footer,
+          width >= MIN_INDENTED_WINDOW_WIDTH && hasAvatar && styles.indentedFooter,
+        ]}
+      >
         <View style={[styles.statuses, { minWidth: MIN_STATUS_WIDTH * Math.min(fontScale, 2) }]}>
           {badges.map(badge => (
             <StatusLine key={badge.label} {...badge} />
@@ -137,6 +141,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.xs,
+    columnGap: spacing.md,
   },
+  // A status's icon sits in the avatar's column, so its text aligns with the lines above.
+  indentedFooter: { paddingLeft: AVATAR_COLUMN_WIDTH - STATUS_ICON_COLUMN_WIDTH },
 }));

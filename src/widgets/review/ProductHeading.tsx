@@ -46,7 +46,7 @@ export function ProductHeading({ context: { summary }, onChange }: ProductHeadin
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: -spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stack: { alignItems: 'flex-start' },
   text: { flex: 1 },
   stackedText: { alignSelf: 'stretch' },
