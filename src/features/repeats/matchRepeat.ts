@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { uniq } from 'es-toolkit/array';
 
 import type { ProblemRow, RepeatItem, RepeatMatch, RepeatSources, UnmatchedRow } from './repeatRow';
@@ -13,6 +14,16 @@ import { predictNextScript } from '../../domain/scripts/predictNextScript';
 import { createRepeatDraft } from '../review/createRepeatDraft';
 
 const MAX_OFFERED_CANDIDATES = 3;
+
+/** Every answer on New Repeats matches every row again, and a draft is most of that cost. */
+const getRepeatDraft = weakMapMemoize(
+  (
+    summary: MedicationSummary,
+    imported: ImportedScript,
+    allSummaries: readonly MedicationSummary[],
+    today: CalendarDate,
+  ) => createRepeatDraft(summary, imported, { today, allSummaries }),
+);
 
 /** Another strength or form changes what the dose and the count mean, which only Review asks about. */
 function isInterchangeable({ differences }: RepeatCandidate): boolean {
@@ -66,7 +77,7 @@ export function matchRepeat(
   if (!isActiveMedication(summary.medication)) {
     return { item, imported, kind: 'incomplete', missingInput: 'count' };
   }
-  const draft = createRepeatDraft(summary, imported, { today, allSummaries: summaries });
+  const draft = getRepeatDraft(summary, imported, summaries, today);
   return draft?.script && hasScriptDate(summary, imported)
     ? { ...candidate, item, imported, kind: 'update', draft, details: draft.script.details }
     : { item, imported, kind: 'incomplete', missingInput: 'details' };
