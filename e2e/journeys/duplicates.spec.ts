@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { expectText, openPreview, pressButton, test } from '../preview';
+import { expectText, openPreview, openTab, pressButton, test } from '../preview';
 
 test('Home asks about each duplicate once', async ({ page }) => {
   await openPreview(page, { scenario: 'duplicates' });
@@ -18,4 +18,13 @@ test('Home asks about each duplicate once', async ({ page }) => {
   await openPreview(page);
   await expectText(page, 'Atorvastatin');
   await expect(page.getByText(/listed twice|Lipitor/)).toHaveCount(0);
+});
+
+test('a fill asks about a duplicate before it starts', async ({ page }) => {
+  await openPreview(page, { scenario: 'duplicates' });
+  await openTab(page, 'Box');
+
+  await pressButton(page, 'Update the box');
+
+  await expectText(page, 'Which one is right?');
 });
