@@ -20,6 +20,19 @@ defineState('sync-intro', async page => {
   await expectText(page, 'Choose a folder');
 });
 
+defineState('sync-old-copy-confirmation', async page => {
+  await openSyncScreen(page);
+  await pressButton(page, 'Remove an old cloud copy');
+  await expectText(page, 'Choose the folder that you used');
+});
+
+defineState('sync-old-copy-removed', async page => {
+  await openSyncScreen(page, { 'sync.otherDeviceFile': 'valid' });
+  await pressButton(page, 'Remove an old cloud copy');
+  await pressButton(page, 'Choose folder and remove');
+  await expectText(page, 'The cloud copy in “Daysworth” is removed');
+});
+
 defineState('sync-directory-empty', async page => {
   await openSyncScreen(page);
   await pressButton(page, 'Join my other device');

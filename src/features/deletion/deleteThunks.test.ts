@@ -1,8 +1,9 @@
 import { deleteAll } from './deleteThunks';
 import { addSampleMedication, setEntitlement } from '../../../dev/samples/sampleThunks';
+import { FAKE_SYNC_DIRECTORY } from '../../../dev/sync.fake';
 import { readDatabaseRecords } from '../../../test/backups';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
-import { enableTestSync, syncInOrder } from '../../../test/sync/syncDevices';
+import { enableTestSync, getConfiguration, syncInOrder } from '../../../test/sync/syncDevices';
 import { getRecordKey } from '../../domain/records/tables';
 import { SERVICE_TIMEOUT_MS } from '../../utils/withTimeout';
 import { exportAll } from '../backup/exportAll';
@@ -11,6 +12,7 @@ import { logError } from '../errorLog/logError';
 import { selectAllSummaries } from '../medications/medicationSelectors';
 import { selectEntitlement } from '../settings/settingsSelectors';
 import { disableSync } from '../sync/syncConfigurationThunks';
+import { reauthorizeDirectory } from '../sync/syncSetupThunks';
 
 let device: TestDevice;
 
@@ -67,6 +69,18 @@ describe('deleteAll', () => {
     await (await createTestDevice(device.services)).dispatch(deleteAll());
 
     expect(await device.services.sync.listFileNames()).toEqual([]);
+  });
+
+  it('empties a directory that sync left for another', async () => {
+    const { sync } = device.services;
+    await enableTestSync(device);
+    jest.spyOn(sync, 'pickDirectory').mockResolvedValue({ handle: 'other', name: 'Health' });
+    await device.dispatch(reauthorizeDirectory(getConfiguration(device)));
+    const listFileNames = jest.spyOn(sync, 'listFileNames');
+
+    await device.dispatch(deleteAll());
+
+    expect(listFileNames).toHaveBeenCalledWith(FAKE_SYNC_DIRECTORY);
   });
 
   it('releases the directory of a kept cloud copy only after emptying it', async () => {

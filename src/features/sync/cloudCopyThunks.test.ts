@@ -1,4 +1,8 @@
-import { reauthorizeCloudCopyRemoval, retryCloudCopyRemoval } from './cloudCopyThunks';
+import {
+  reauthorizeCloudCopyRemoval,
+  removePickedCloudCopy,
+  retryCloudCopyRemoval,
+} from './cloudCopyThunks';
 import { selectUnremovedCloudCopy } from './syncSelectors';
 import { resetSyncDirectory } from './syncSetupThunks';
 import { FAKE_SYNC_DIRECTORY } from '../../../dev/sync.fake';
@@ -63,5 +67,47 @@ describe('reauthorizeCloudCopyRemoval', () => {
     ).rejects.toMatchObject({
       problem: 'accessRevoked',
     });
+  });
+});
+
+describe('removePickedCloudCopy', () => {
+  beforeEach(async () => {
+    const previousInstall = await createTestDevice();
+    await enableTestSync(previousInstall);
+    device = await createTestDevice();
+    device.services.sync.drive = previousInstall.services.sync.drive;
+  });
+
+  it('removes a copy that the database has no record of, and no other file', async () => {
+    device.services.sync.drive.writeFile('notes.txt', new Uint8Array(1));
+
+    await device.dispatch(removePickedCloudCopy());
+
+    expect(device.services.sync.drive.listFileNames()).toEqual(['notes.txt']);
+  });
+
+  it('does not report a removal in a directory without sync files', async () => {
+    jest.spyOn(device.services.sync, 'listFileNames').mockResolvedValue(['notes.txt']);
+
+    await device.dispatch(removePickedCloudCopy());
+
+    expect(device.getState().toast?.message).toContain('nothing was deleted');
+  });
+
+  it('deletes nothing when the picker is cancelled', async () => {
+    device.services.sync.pickOutcome = 'cancelled';
+
+    await device.dispatch(removePickedCloudCopy());
+
+    expect(device.services.sync.drive.listFileNames()).toHaveLength(1);
+  });
+
+  it('releases the directory when the drive fails', async () => {
+    const releaseDirectory = jest.spyOn(device.services.sync, 'releaseDirectory');
+    device.services.sync.driveState = 'unavailable';
+
+    await expect(device.dispatch(removePickedCloudCopy())).rejects.toThrow();
+
+    expect(releaseDirectory).toHaveBeenCalledWith(FAKE_SYNC_DIRECTORY);
   });
 });

@@ -1,5 +1,6 @@
 import { deleteSyncFiles } from './deleteSyncFiles';
 import { releaseUnusedDirectory } from './syncConfigurationThunks';
+import { pickDirectory } from './syncSetupThunks';
 import { deleteRecord } from '../../domain/records/recordChange';
 import type { CloudCopy } from '../../domain/sync/cloudCopy';
 import { SyncError } from '../../domain/sync/SyncError';
@@ -52,6 +53,28 @@ export function reauthorizeCloudCopyRemoval(cloudCopy: CloudCopy): AppThunk {
         );
       }
       await dispatch(retryCloudCopyRemoval(cloudCopy, directory));
+    } finally {
+      dispatch(releaseUnusedDirectory(directory));
+    }
+  };
+}
+
+/**
+ * Asks for a directory and removes the cloud copy in it. This reaches one that the database has no
+ * record of: kept under version 1, or left by a recovery, a reinstall or another phone.
+ */
+export function removePickedCloudCopy(): AppThunk {
+  return async (dispatch, _getState, dependencies) => {
+    const directory = await pickDirectory(dependencies);
+    if (!directory) {
+      return;
+    }
+    try {
+      const hadFiles = await dispatch(deleteSyncFiles(directory));
+      const message = i18n.t(`sync:oldCopy.${hadFiles ? 'removed' : 'notFound'}`, {
+        directoryName: directory.name,
+      });
+      dispatch(toastShown({ message, isError: !hadFiles }));
     } finally {
       dispatch(releaseUnusedDirectory(directory));
     }

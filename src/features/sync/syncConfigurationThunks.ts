@@ -7,7 +7,7 @@ import { deleteRecord, putRecord } from '../../domain/records/recordChange';
 import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
 import type { SyncDirectory } from '../../services/SyncService';
 import { syncFinished } from '../../store/syncSlice';
-import type { AppThunk } from '../../store/types';
+import type { AppThunk, RootState } from '../../store/types';
 import { logError } from '../errorLog/logError';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 
@@ -31,6 +31,17 @@ export function releaseUnusedDirectory(directory: SyncDirectory): AppThunk<void>
   };
 }
 
+function findCloudCopyId(state: RootState, { handle }: SyncDirectory): string | undefined {
+  return selectCloudCopies(state).find(({ directory }) => directory.handle === handle)?.id;
+}
+
+export function rememberCloudCopy(directory: SyncDirectory): CommitThunk {
+  return commitChanges('cloudCopyRemembered', (state, { createId }) => {
+    const id = findCloudCopyId(state, directory) ?? createId();
+    return [putRecord('cloudCopies', { id, directory, isRemovalPending: false })];
+  });
+}
+
 /** Forgets the key. With `hasCloudCopy` it keeps the directory, so that Delete all can empty it. */
 export function disableSync({ hasCloudCopy = true } = {}): AppThunk {
   return async (dispatch, getState, { syncCoordinator }) => {
@@ -41,9 +52,7 @@ export function disableSync({ hasCloudCopy = true } = {}): AppThunk {
     const { directory } = configuration;
     await dispatch(
       commitChanges('syncDisabled', (state, { createId }) => {
-        const id =
-          selectCloudCopies(state).find(copy => copy.directory.handle === directory.handle)?.id ??
-          createId();
+        const id = findCloudCopyId(state, directory) ?? createId();
         return [
           deleteRecord('syncConfigurations', configuration.id),
           hasCloudCopy

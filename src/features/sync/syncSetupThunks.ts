@@ -1,5 +1,9 @@
 import { runFullSync } from './runSync';
-import { releaseUnusedDirectory, updateSyncConfiguration } from './syncConfigurationThunks';
+import {
+  releaseUnusedDirectory,
+  rememberCloudCopy,
+  updateSyncConfiguration,
+} from './syncConfigurationThunks';
 import { putRecord } from '../../domain/records/recordChange';
 import {
   createStoredRecord,
@@ -22,7 +26,7 @@ export type SyncSetupResult =
   | { status: 'keyRequired' | 'directoryLocal'; directory: SyncDirectory };
 
 /** It has no timeout, because it waits for the user. */
-function pickDirectory({ sync }: Dependencies): Promise<SyncDirectory | null> {
+export function pickDirectory({ sync }: Dependencies): Promise<SyncDirectory | null> {
   return sync.pickDirectory().catch(cause => {
     throw new SyncError('unavailable', 'directory picker failed', { cause });
   });
@@ -118,11 +122,18 @@ export function resetSyncDirectory(directory: SyncDirectory): AppThunk {
   };
 }
 
-/** Asks for the directory again after access to it was revoked, and keeps the key. */
+/**
+ * Asks for the directory again after access to it was revoked, and keeps the key. If the user picks
+ * another, the previous one is remembered, so that Delete all reports the files that remain there.
+ */
 export function reauthorizeDirectory(configuration: SyncConfiguration): AppThunk {
   return async (dispatch, _getState, dependencies) => {
     const directory = await pickDirectory(dependencies);
     if (directory) {
+      // An iOS bookmark differs each time, so only the name shows that it is the same directory.
+      if (directory.name !== configuration.directory.name) {
+        await dispatch(rememberCloudCopy(configuration.directory));
+      }
       await dispatch(updateSyncConfiguration({ directory }));
       dispatch(releaseUnusedDirectory(configuration.directory));
       await dispatch(runFullSync());

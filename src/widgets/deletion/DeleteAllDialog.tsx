@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { uniq } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,8 @@ import { z } from 'zod';
 import { useAction } from '../../features/actions/useAction';
 import { deleteAll } from '../../features/deletion/deleteThunks';
 import { selectEntitlement } from '../../features/settings/settingsSelectors';
+import { selectCloudDirectories } from '../../features/sync/syncSelectors';
+import { formatList } from '../../shared/format/formatText';
 import { FormTextField } from '../../shared/forms/FormField';
 import { i18n } from '../../shared/i18n/i18n';
 import { AppText } from '../../shared/ui/AppText';
@@ -30,6 +33,9 @@ export function DeleteAllDialog({ onClose }: DeleteAllDialogProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const hasSubscription = useAppSelector(selectEntitlement) !== 'free';
+  const directoryNames = useAppSelector(state =>
+    formatList(uniq(selectCloudDirectories(state).map(({ name }) => t('directoryName', { name })))),
+  );
   const { runAction, isPending } = useAction();
   const [abortController] = useState(() => new AbortController());
   const { control, handleSubmit } = useForm({
@@ -44,7 +50,9 @@ export function DeleteAllDialog({ onClose }: DeleteAllDialogProps) {
           return;
         }
         const isError = failures.length > 0;
-        const message = isError ? failures.map(failure => t(failure)).join(' ') : t('deleted');
+        const message = isError
+          ? failures.map(failure => t(failure)).join(' ')
+          : t(directoryNames ? 'deletedWithCloudCopies' : 'deleted', { directoryNames });
         dispatch(toastShown({ message, isError }));
         onClose();
         navigation.navigate('Tabs', { screen: 'Home' });
@@ -69,6 +77,9 @@ export function DeleteAllDialog({ onClose }: DeleteAllDialogProps) {
       onConfirm={confirmDeletion}
       onClose={cancelDeletion}
     >
+      <AppText variant="secondaryStrong" align="center">
+        {t(directoryNames ? 'knownCloudCopies' : 'unknownCloudCopies', { directoryNames })}
+      </AppText>
       {hasSubscription && (
         <AppText variant="secondaryStrong" align="center">
           {t('subscriptionNote')}

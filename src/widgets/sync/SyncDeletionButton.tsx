@@ -7,7 +7,7 @@ import { Dialog } from '../../shared/ui/Dialog';
 import type { AppThunk } from '../../store/types';
 
 type SyncDeletionButtonProps = {
-  textKey: 'join.reset' | 'recovery.deleteFile';
+  textKey: 'join.reset' | 'oldCopy' | 'recovery.deleteFile';
   thunk: AppThunk;
   onSuccess?: () => void;
 };

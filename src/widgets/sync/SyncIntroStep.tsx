@@ -9,7 +9,9 @@ import { StyleSheet } from 'react-native';
 import { describeSetupError, describeSyncSupport } from './describeSync';
 import { LocalDirectorySheet } from './LocalDirectorySheet';
 import { SyncArtwork } from './SyncArtwork';
+import { SyncDeletionButton } from './SyncDeletionButton';
 import { useAction } from '../../features/actions/useAction';
+import { removePickedCloudCopy } from '../../features/sync/cloudCopyThunks';
 import { beginSyncSetup, type SyncSetupResult } from '../../features/sync/syncSetupThunks';
 import type { SyncDirectory } from '../../services/SyncService';
 import { spacing } from '../../shared/theme/scales';
@@ -112,6 +114,7 @@ export function SyncIntroStep({ isJoining, onEnabled, onKeyRequired }: SyncIntro
         ))}
       </RowGroup>
       {isLargeText && !isJoining && joinButton}
+      {!isJoining && <SyncDeletionButton textKey="oldCopy" thunk={removePickedCloudCopy()} />}
       <LocalDirectorySheet
         directory={localDirectory}
         onChooseAgain={() => beginSetup('create')}
