@@ -12,6 +12,12 @@ function encodeFile({ name, text, encoding }: TextFile): BinaryFile {
   return { name, bytes: Buffer.from(text, encoding) };
 }
 
+/** `path` is an object URL whose fragment is the file name. */
+export function downloadFile(path: string): void {
+  const [href, download] = path.split('#');
+  Object.assign(document.createElement('a'), { href, download }).click();
+}
+
 function openFileChooser(): Promise<BinaryFile | null> {
   return new Promise(resolve => {
     const input = document.createElement('input');
@@ -27,6 +33,8 @@ function openFileChooser(): Promise<BinaryFile | null> {
 
 export class FakeFileService implements FileService {
   deletedPaths: string[] = [];
+  savedPaths: string[] = [];
+  saveOutcome: 'saved' | 'cancelled' = 'saved';
   /** The text of each exported file, by path. */
   readonly exportedFiles = new Map<string, string>();
   /** What the user picks outside a browser. Null cancels the picker. */
@@ -38,6 +46,17 @@ export class FakeFileService implements FileService {
     const path = IS_BROWSER ? `${URL.createObjectURL(new Blob([text]))}#${fileName}` : fileName;
     this.exportedFiles.set(path, text);
     return path;
+  }
+
+  async saveJsonFile(path: string) {
+    if (this.saveOutcome === 'cancelled') {
+      return false;
+    }
+    this.savedPaths.push(path);
+    if (IS_BROWSER) {
+      downloadFile(path);
+    }
+    return true;
   }
 
   async deleteExportFiles() {

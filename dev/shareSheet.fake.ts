@@ -1,14 +1,9 @@
-import { IS_BROWSER } from './file.fake';
+import { downloadFile, IS_BROWSER } from './file.fake';
 import type { ShareSheetService } from '../src/services/ShareSheetService';
-
-/** `path` is an object URL whose fragment is the file name. */
-function downloadFile(path: string): void {
-  const [href, download] = path.split('#');
-  Object.assign(document.createElement('a'), { href, download }).click();
-}
 
 /** Records what was shared. In a browser it also downloads it. */
 export class FakeShareSheetService implements ShareSheetService {
+  isDeliveryReported = true;
   sharedTexts: string[] = [];
   sharedPaths: string[] = [];
 

@@ -26,6 +26,7 @@ export const PANEL_OPTIONS = {
   'biometrics.result': ['success', 'cancelled', 'failed'],
   'reminders.permissionState': ['undetermined', 'granted', 'denied'],
   'sql.isDiskFull': BOOLEANS,
+  'shareSheet.isDeliveryReported': BOOLEANS,
   'sync.isDirectoryLocal': BOOLEANS,
   'sync.driveState': ['available', 'unavailable', 'accessRevoked', 'driveFull'],
 };

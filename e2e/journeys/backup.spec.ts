@@ -8,7 +8,7 @@ test('an exported backup restores the medications after Delete all', async ({ pa
   const downloadPromise = page.waitForEvent('download', download =>
     download.suggestedFilename().endsWith('.json'),
   );
-  await pressButton(page, 'Export');
+  await pressButton(page, 'Save backup file');
   const backupPath = await (await downloadPromise).path();
 
   await pressButton(page, /^Delete all/);

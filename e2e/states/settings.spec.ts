@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import type { ScenarioName } from '../../dev/scenarios/loadScenario';
 import { FIXTURE_BACKUP_PATH, pickBackupFile } from '../backupFiles';
 import { defineState } from '../defineState';
-import { expectText, openPreview, openTab, pressButton } from '../preview';
+import { expectText, fillField, openPreview, openTab, pressButton } from '../preview';
+import { joinSampleDevice } from '../sync';
 
 async function openSettings(page: Page, scenario: ScenarioName = 'freeLimit') {
   await openPreview(page, { scenario });
@@ -38,6 +39,13 @@ defineState('settings-export', async page => {
   await expectText(page, 'use its eScript codes');
 });
 
+defineState('settings-export-android', async page => {
+  await openPreview(page, { scenario: 'freeLimit', 'shareSheet.isDeliveryReported': 'false' });
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Export all/);
+  await expectText(page, 'only saving counts');
+});
+
 defineState('settings-restore', async page => {
   await openSettings(page);
   await pressButton(page, /^Restore from a backup/);
@@ -61,4 +69,15 @@ defineState('settings-delete-confirmation', async page => {
   await pressButton(page, /^Delete all/);
   await pressButton(page, 'Delete everything');
   await expectText(page, 'Type DELETE in capitals');
+});
+
+defineState('settings-deleted-with-cloud-copy', async page => {
+  await joinSampleDevice(page);
+  await openPreview(page);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Delete all/);
+  await expectText(page, 'It also removes the cloud copy in “Daysworth”.');
+  await fillField(page, 'Type DELETE to confirm', 'DELETE');
+  await pressButton(page, 'Delete everything');
+  await expectText(page, 'has been deleted, and the cloud copy in “Daysworth”.');
 });

@@ -11,7 +11,7 @@ defineState('strength-conflict', async page => {
   const download = page.waitForEvent('download', file =>
     file.suggestedFilename().endsWith('.json'),
   );
-  await pressButton(page, 'Export');
+  await pressButton(page, 'Save backup file');
   const path = await (await download).path();
   // Only a schedule has `standbyIds`.
   writeFileSync(

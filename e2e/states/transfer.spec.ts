@@ -53,7 +53,7 @@ defineState('transfer-last-backup', async page => {
   await openPreview(page, { scenario: 'freeLimit' });
   await openTab(page, 'Settings');
   await pressButton(page, /^Export all/);
-  await pressButton(page, 'Export');
+  await pressButton(page, 'Save backup file');
   await expectText(page, 'Last backup: Sun 10 Jan');
 });
 

@@ -43,7 +43,7 @@ describe('Export all', () => {
     jest.spyOn(files, 'writeExportFile').mockRejectedValue(new Error('disk is full'));
 
     await pressButton(/^Export all/);
-    await pressButton('Export');
+    await pressButton('Save backup file');
 
     expect(screen.getByText(/Couldn’t write the backup/)).toBeOnTheScreen();
   });
@@ -139,6 +139,15 @@ describe('Delete all', () => {
     await confirmDeletion('DELETE');
 
     expect(await screen.findByText('Add your first medicine')).toBeOnTheScreen();
+  });
+
+  it('claims only this phone when it has no record of the cloud copy', async () => {
+    const { sync } = await openSettings();
+    sync.drive.writeFile('daysworth-1f.sync', new Uint8Array(1));
+
+    await confirmDeletion('DELETE');
+
+    expect(await screen.findByText('Everything on this phone has been deleted.')).toBeOnTheScreen();
   });
 
   it('cancels the reminders', async () => {

@@ -3,7 +3,7 @@ import {
   selectShouldOfferBackup,
   selectShouldOfferLock,
 } from './backupSelectors';
-import { exportAll } from './exportAll';
+import { exportAll, saveBackup } from './exportAll';
 import { addSampleMedication } from '../../../dev/samples/sampleThunks';
 import { exportBackupText, restoreBackupText, VERSION_1_BACKUP } from '../../../test/backups';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
@@ -43,6 +43,37 @@ describe('selectLastBackupDate', () => {
     jest.spyOn(device.services.shareSheet, 'shareFiles').mockResolvedValue(false);
 
     await exportAndWait();
+
+    expect(selectLastBackupDate(device.getState())).toBeNull();
+  });
+
+  it('ignores a share whose delivery the platform does not report', async () => {
+    device.services.shareSheet.isDeliveryReported = false;
+
+    await exportAndWait();
+
+    expect(selectLastBackupDate(device.getState())).toBeNull();
+  });
+
+  it('is the date of the last saved backup', async () => {
+    await device.dispatch(saveBackup());
+
+    expect(device.services.files.savedPaths).toEqual([`Daysworth-backup-${TODAY}.json`]);
+    expect(selectLastBackupDate(device.getState())).toBe(TODAY);
+  });
+
+  it('ignores a save that was cancelled', async () => {
+    device.services.files.saveOutcome = 'cancelled';
+
+    await device.dispatch(saveBackup());
+
+    expect(selectLastBackupDate(device.getState())).toBeNull();
+  });
+
+  it('ignores a save that failed', async () => {
+    jest.spyOn(device.services.files, 'saveJsonFile').mockRejectedValue(new Error('no bytes'));
+
+    await expect(device.dispatch(saveBackup())).rejects.toThrow();
 
     expect(selectLastBackupDate(device.getState())).toBeNull();
   });

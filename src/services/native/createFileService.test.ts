@@ -4,6 +4,7 @@ jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   keepLocalCopy: jest.fn(),
   pick: jest.fn(),
+  saveDocuments: jest.fn(),
 }));
 jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
@@ -85,5 +86,35 @@ describe('pickFile', () => {
     picker.pick.mockRejectedValue({ code: 'NULL_PRESENTER' });
 
     await expect(files.pickFile()).rejects.toEqual({ code: 'NULL_PRESENTER' });
+  });
+});
+
+describe('saveJsonFile', () => {
+  const saveBackup = () => files.saveJsonFile('/cache/exports/a b.json', 'a b.json');
+
+  it('resolves with true once the picker has copied the file', async () => {
+    picker.saveDocuments.mockResolvedValue([{ uri: 'content://a', name: 'a b.json', error: null }]);
+
+    await expect(saveBackup()).resolves.toBe(true);
+    expect(picker.saveDocuments).toHaveBeenCalledWith({
+      sourceUris: ['file:///cache/exports/a%20b.json'],
+      fileName: 'a b.json',
+      mimeType: 'application/json',
+      copy: true,
+    });
+  });
+
+  it('resolves with false when the user cancels', async () => {
+    picker.saveDocuments.mockRejectedValue(
+      Object.assign(new Error('cancelled'), { code: 'OPERATION_CANCELED' }),
+    );
+
+    await expect(saveBackup()).resolves.toBe(false);
+  });
+
+  it('rejects when the picker resolves with an error', async () => {
+    picker.saveDocuments.mockResolvedValue([{ uri: 'content://a', name: null, error: 'No data' }]);
+
+    await expect(saveBackup()).rejects.toThrow('No data');
   });
 });

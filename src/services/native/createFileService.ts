@@ -1,10 +1,11 @@
-import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import { Buffer } from 'buffer';
 import { moveFile, readFile, stat, writeFile } from 'react-native-fs';
 
 import type { FileService, PickedFile } from '../FileService';
 import { catchPickerCancellation } from './catchPickerCancellation';
 import { deleteIfExists, EXPORT_DIRECTORY, prepareExportPath } from './exportDirectory';
+import { toFileUrl } from './toFileUrl';
 
 const COPY_FILE_NAME = 'picked-file';
 
@@ -28,6 +29,23 @@ async function pickFile(): Promise<PickedFile | null> {
   return { path, name: name ?? COPY_FILE_NAME, sizeBytes: (await stat(path)).size };
 }
 
+async function saveJsonFile(path: string, fileName: string): Promise<boolean> {
+  // Without `copy` iOS moves the file. Android cannot infer the MIME type of a file URL.
+  const results = await catchPickerCancellation(
+    saveDocuments({
+      sourceUris: [toFileUrl(path)],
+      fileName,
+      mimeType: 'application/json',
+      copy: true,
+    }),
+  );
+  // Android resolves with `error` if it could not open the destination or wrote no bytes.
+  if (results?.[0].error) {
+    throw new Error(`saveDocuments failed: ${results[0].error}`);
+  }
+  return results !== null;
+}
+
 // Text crosses as base64: the UTF-8 codec of react-native-fs throws on a lone surrogate.
 export function createFileService(): FileService {
   return {
@@ -36,6 +54,7 @@ export function createFileService(): FileService {
       await writeFile(path, Buffer.from(text).toString('base64'), 'base64');
       return path;
     },
+    saveJsonFile,
     deleteExportFiles: () => deleteIfExists(EXPORT_DIRECTORY),
     pickFile,
     readFile: async path => Buffer.from(await readFile(path, 'base64'), 'base64'),

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
 import { createShareSheetService } from './createShareSheetService';
@@ -37,4 +38,13 @@ it('resolves shareFiles with false when the user cancels', async () => {
   jest.mocked(Share.open).mockResolvedValueOnce({ success: false, message: '' });
 
   await expect(shareSheet.shareFiles('Title', ['/a.json'])).resolves.toBe(false);
+});
+
+it.each([
+  ['ios', true],
+  ['android', false],
+] as const)('on %s has isDeliveryReported %s', (platform, expected) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  expect(createShareSheetService().isDeliveryReported).toBe(expected);
 });

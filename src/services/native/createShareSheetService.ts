@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Share, { type ShareOptions } from 'react-native-share';
 
 import type { ShareSheetService } from '../ShareSheetService';
@@ -10,6 +11,7 @@ async function openShareSheet(title: string, content: ShareOptions): Promise<boo
 
 export function createShareSheetService(): ShareSheetService {
   return {
+    isDeliveryReported: Platform.OS === 'ios',
     async shareText(title, text) {
       await openShareSheet(title, { message: text });
     },
