@@ -53,3 +53,8 @@ defineState('visit-overdue', async page => {
   await openVisitPrep(page, { today: '2027-02-05' });
   await expectText(page, 'Book now');
 });
+
+defineState('visit-trip', async page => {
+  await openVisitPrep(page, { scenario: 'trips' });
+  await expectText(page, /New script needed for the 17 Jan trip/);
+});

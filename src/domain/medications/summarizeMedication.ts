@@ -131,7 +131,7 @@ export function summarizeMedication(
   const coveredUntilDate = finalPickup ? finalPickup.runOutDate : getRunOutDate(forecast);
   const isRenewalDeferred =
     renewalScript?.prescriptionId === medication.deferredPrescriptionId &&
-    !isBookByDateNear({ regimen, renewalScript, coveredUntilDate, dueDate, leadDays }, today);
+    !isBookByDateNear({ records, balance, regimen, renewalScript, coveredUntilDate, dueDate, leadDays, tripTasks }, today);
 
   return {
     medication,

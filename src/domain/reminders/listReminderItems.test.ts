@@ -111,6 +111,35 @@ describe('repeatsOut items', () => {
   });
 });
 
+describe('the items of a deferred renewal', () => {
+  function listDeferredOffsets(type: ReminderType, options: SummaryOptions): number[] {
+    const summary = createSummary(options);
+    const deferredPrescriptionId = summary.renewalScript!.prescriptionId;
+    const medication = { ...summary.medication, deferredPrescriptionId };
+    return listReminderItems([{ ...summary, medication }], TODAY)
+      .filter(item => item.type === type)
+      .map(item => countDaysBetween(TODAY, item.date));
+  }
+
+  it('start when the warning returns, 14 days before the book-by date', () => {
+    const options = { script: { repeatsLeft: 0 }, leadDays: 2 };
+
+    expect(listDeferredOffsets('repeatsOut', options)).toEqual([14, 28]);
+  });
+
+  it('ignore the expiry of an exhausted script, as the warning does', () => {
+    const options = { stockUnits: 100, script: { repeatsLeft: 0, expiryDate: getDay(10) } };
+
+    expect(listDeferredOffsets('repeatsOut', options)).toEqual([79, 93]);
+  });
+
+  it('announce an expiry only once the warning has returned', () => {
+    const options = { stockUnits: 100, script: { expiryDate: getDay(28) } };
+
+    expect(listDeferredOffsets('expiry', options)).toEqual([7, 21]);
+  });
+});
+
 describe('fill items', () => {
   const box = WEEKLY_BOX;
 

@@ -11,6 +11,7 @@ import { EXPIRY_WARNING_DAYS } from '../medications/attention';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import { hasEndedEarly } from '../scripts/scriptQueries';
 import { assessRenewal } from '../visit/assessRenewal';
+import { BOOK_BY_NOTICE_DAYS, getDeferredBookByDate } from '../visit/bookByDate';
 
 const OWING_DELAY_DAYS = 3;
 const EXPIRY_NOTICE_DAYS = [EXPIRY_WARNING_DAYS, 7];
@@ -103,7 +104,7 @@ function listExpiries({ renewalScript }: MedicationSummary): Occurrence[] {
 
 function listRepeatsOut(summary: MedicationSummary, today: CalendarDate): Occurrence[] {
   const renewal = assessRenewal(summary, today);
-  if (renewal?.reason.kind !== 'noRepeats') {
+  if (renewal?.reason?.kind !== 'noRepeats') {
     return [];
   }
   const runOutDate = getRunOutDate(summary.forecast);
@@ -116,6 +117,23 @@ function listRepeatsOut(summary: MedicationSummary, today: CalendarDate): Occurr
   );
 }
 
+/** After "Not now", no renewal reminder precedes the return of Home's warning. */
+function listRenewals(summary: MedicationSummary, today: CalendarDate): Occurrence[] {
+  const occurrences = [...listExpiries(summary), ...listRepeatsOut(summary, today)];
+  if (summary.renewalScript?.prescriptionId !== summary.medication.deferredPrescriptionId) {
+    return occurrences;
+  }
+  const bookByDate = getDeferredBookByDate(summary);
+  if (!bookByDate) {
+    return [];
+  }
+  const returnDate = addDays(bookByDate, -BOOK_BY_NOTICE_DAYS);
+  return occurrences.map(occurrence => ({
+    ...occurrence,
+    date: occurrence.key === 'bookBy' ? bookByDate : getLaterDate(occurrence.date, returnDate),
+  }));
+}
+
 function listMedicationItems(summary: MedicationSummary, today: CalendarDate): ReminderItem[] {
   const { id: medicationId, profileId } = summary.medication;
   return [
@@ -125,8 +143,7 @@ function listMedicationItems(summary: MedicationSummary, today: CalendarDate): R
     listChecks,
     listOwings,
     listTripNotices,
-    listExpiries,
-    listRepeatsOut,
+    listRenewals,
   ]
     .flatMap(listOccurrences => listOccurrences(summary, today))
     .map(occurrence => ({

@@ -125,7 +125,7 @@ describe('2 as-needed injectors to be used by 31 May', () => {
       script: { expiryDate: getDay(100) },
     });
 
-    expect(assessRenewal(summary, TODAY)?.reason.kind).toBe('expiring');
+    expect(assessRenewal(summary, TODAY)?.reason?.kind).toBe('expiring');
   });
 });
 

@@ -58,14 +58,15 @@ export function findDueTripTask({
     : null;
 }
 
+/** Returns the first task that the saved scripts cannot meet. */
+export function findPrescriberTask(tasks: readonly TripTask[]): TripTask | null {
+  return tasks.find(({ source }) => source === 'newScript' || source === 'earlySupply') ?? null;
+}
+
 /** Returns the task that a badge names. One that needs a prescriber takes the longest to arrange. */
 export function findUrgentTripTask(
   tasks: readonly TripTask[],
   today: CalendarDate,
 ): TripTask | null {
-  const prescriberTask = tasks.find(
-    ({ source, noticeDate }) =>
-      noticeDate <= today && (source === 'newScript' || source === 'earlySupply'),
-  );
-  return prescriberTask ?? tasks[0] ?? null;
+  return findPrescriberTask(tasks.filter(task => task.noticeDate <= today)) ?? tasks[0] ?? null;
 }

@@ -7,6 +7,7 @@ import {
   createSummary,
   type SummaryOptions,
 } from '../../../test/factories';
+import { createTrip } from '../../../test/tripFactories';
 import { toQuantity } from '../quantity/quantity';
 
 function assessOnDay20(options: SummaryOptions) {
@@ -67,7 +68,7 @@ describe('assessRenewal for a visit on day 20', () => {
   it('lists a script without a quantity that expires before the visit', () => {
     const script = { quantity: null, expiryDate: getDay(15) };
 
-    expect(assessOnDay20({ stockUnits: 10, script })?.reason.kind).toBe('expiring');
+    expect(assessOnDay20({ stockUnits: 10, script })?.reason?.kind).toBe('expiring');
   });
 
   it('prefers the prescriber of the script to that of the medication', () => {
@@ -168,4 +169,46 @@ it.each([0, 20])('counts an uncollected first supply for a visit on day %i', vis
   const renewal = assessRenewal(createSummary({ stockUnits: 25, script }), getDay(visitDay));
 
   expect(renewal?.bookByDate).toBe(getDay(218));
+});
+
+describe('assessRenewal with a saved trip', () => {
+  function assessWithTrip(startDay: number, endDay: number, options: SummaryOptions) {
+    return assessOnDay20({ ...options, extraRecords: { trips: [createTrip(startDay, endDay)] } });
+  }
+
+  it('lists a script whose repeats end while away, the lead days before leaving', () => {
+    expect(assessWithTrip(40, 130, { stockUnits: 50, script: { repeatsLeft: 2 } })).toMatchObject({
+      reason: null,
+      tripTask: { source: 'newScript' },
+      bookByDate: getDay(33),
+    });
+  });
+
+  it('lists a script whose days between supplies are too long for the trip', () => {
+    const script = { repeatsLeft: 5, supplyIntervalDays: 25 };
+
+    expect(assessWithTrip(25, 100, { script })?.tripTask?.source).toBe('earlySupply');
+  });
+
+  it('omits a script whose repeats cover the trip', () => {
+    expect(assessWithTrip(40, 70, { stockUnits: 50, script: { repeatsLeft: 5 } })).toBeNull();
+  });
+
+  it('books before leaving if the last supply runs out while away', () => {
+    const renewal = assessWithTrip(40, 70, { stockUnits: 60, script: { repeatsLeft: 0 } });
+
+    expect(renewal?.bookByDate).toBe(getDay(33));
+  });
+
+  it('moves a book-by date that falls while away to the day before leaving', () => {
+    const renewal = assessWithTrip(40, 55, { stockUnits: 60, script: { repeatsLeft: 0 } });
+
+    expect(renewal?.bookByDate).toBe(getDay(39));
+  });
+
+  it('keeps a book-by date that falls after the trip', () => {
+    const renewal = assessWithTrip(30, 40, { stockUnits: 60, script: { repeatsLeft: 0 } });
+
+    expect(renewal?.bookByDate).toBe(getDay(53));
+  });
 });

@@ -5,6 +5,7 @@ import { EXPIRY_WARNING_DAYS } from '../medications/attention';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import { countRepeatsAfterPickup, type ResolvedScript } from '../scripts/script';
 import { getRepeatsLeft } from '../scripts/scriptQueries';
+import { findPrescriberTask, type TripTask } from '../trip/tripTask';
 
 export type RenewalReason =
   /** `lastRepeat`: repeats remain today, but the last one is collected by the visit. */
@@ -14,8 +15,11 @@ export type RenewalReason =
 export type Renewal = {
   summary: MedicationSummary;
   prescriber: string;
-  reason: RenewalReason;
-  /** It may have passed. Null when there is neither a run-out nor an expiry to count back from. */
+  /** Null if only `tripTask` calls for the prescriber. */
+  reason: RenewalReason | null;
+  /** What a saved trip needs beyond the saved scripts. */
+  tripTask: TripTask | null;
+  /** It may have passed. Null when there is no run-out, expiry or trip to count back from. */
   bookByDate: CalendarDate | null;
 };
 
@@ -77,17 +81,21 @@ function findRenewalReason(
 /** Returns why and by when a medication needs a new script as of `visitDate`, or null if it needs none. */
 export function assessRenewal(summary: MedicationSummary, visitDate: CalendarDate): Renewal | null {
   const { medication, renewalScript } = summary;
-  if (!medication.isPrescription || isCourseCovered(summary)) {
+  if (!medication.isPrescription) {
     return null;
   }
-  const runOutDate = projectRunOutDate(summary, visitDate);
-  const reason = findRenewalReason(summary, visitDate, runOutDate);
-  return (
-    reason && {
-      summary,
-      prescriber: renewalScript?.prescriber || medication.prescriber,
-      reason,
-      bookByDate: getBookByDate(summary, reason.kind === 'expiring'),
-    }
-  );
+  const reason = isCourseCovered(summary)
+    ? null
+    : findRenewalReason(summary, visitDate, projectRunOutDate(summary, visitDate));
+  const tripTask = findPrescriberTask(summary.tripTasks);
+  if (!reason && !tripTask) {
+    return null;
+  }
+  return {
+    summary,
+    prescriber: renewalScript?.prescriber || medication.prescriber,
+    reason,
+    tripTask,
+    bookByDate: getBookByDate(summary, !reason || reason.kind === 'expiring'),
+  };
 }

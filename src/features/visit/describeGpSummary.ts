@@ -1,4 +1,4 @@
-import { formatBookBy, formatPrescriber, formatRenewalReason } from './formatRenewal';
+import { formatBookBy, formatPrescriber, formatRenewalReason, listRenewalReasons } from './formatRenewal';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Profile } from '../../domain/profiles/profile';
@@ -54,9 +54,9 @@ function describeCurrentMedication(summary: MedicationSummary, today: CalendarDa
 
 function describeRenewal(renewal: Renewal, visit: Visit): DocumentEntry {
   const { title, brands } = describeMedication(renewal.summary.medication);
-  const reason = formatRenewalReason(renewal.reason, visit.today);
+  const reasons = listRenewalReasons(renewal, visit.today);
   const doseLines = listDoseLines(renewal.summary, visit.today);
-  return { rows: [[[title, brands], doseLines, [reason, formatBookBy(renewal, visit)]]] };
+  return { rows: [[[title, brands], doseLines, [...reasons, formatBookBy(renewal, visit)]]] };
 }
 
 export function describeGpSummary(profile: Profile, visit: Visit): TableDocument {

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit/array';
+
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { Renewal, RenewalReason } from '../../domain/visit/assessRenewal';
 import { isBookingOverdue, type Visit } from '../../domain/visit/prepareVisit';
@@ -11,6 +13,16 @@ export function formatRenewalReason(reason: RenewalReason, today: CalendarDate):
   return 'expiryDate' in reason
     ? t(`reasons.${reason.kind}`, { date: formatShortDate(reason.expiryDate, today) })
     : t(`reasons.${reason.kind}`);
+}
+
+/** The script's own reason, then what a trip needs: "New script needed for the 25 Jan trip". */
+export function listRenewalReasons({ reason, tripTask }: Renewal, today: CalendarDate): string[] {
+  const tripReason =
+    tripTask &&
+    t(tripTask.source === 'earlySupply' ? 'reasons.tripEarlySupply' : 'reasons.tripScript', {
+      date: formatShortDate(tripTask.trip.startDate, today),
+    });
+  return compact([reason && formatRenewalReason(reason, today), tripReason]);
 }
 
 export function formatPrescriber(prescriber: string): string {

@@ -11,7 +11,7 @@ import {
   type Visit,
 } from '../../domain/visit/prepareVisit';
 import { listDoseLines } from '../../features/documents/listDoseLines';
-import { formatBookBy, formatRenewalReason } from '../../features/visit/formatRenewal';
+import { formatBookBy, listRenewalReasons } from '../../features/visit/formatRenewal';
 import { formatShortDate } from '../../shared/format/formatDate';
 import { formatMedicationName, joinDetails } from '../../shared/format/formatText';
 import { spacing } from '../../shared/theme/scales';
@@ -29,9 +29,9 @@ export function RenewalRow({ renewal, visit }: RenewalRowProps) {
   const { medication } = renewal.summary;
   const doseLines = listDoseLines(renewal.summary, visit.today);
   const name = formatMedicationName(medication);
-  const reason = formatRenewalReason(renewal.reason, visit.today);
+  const reasons = listRenewalReasons(renewal, visit.today);
   const details = joinDetails(
-    reason,
+    ...reasons,
     formatBookBy(renewal, visit),
     isDueBeforeAppointment(renewal, visit) && t('beforeAppointment'),
   );
@@ -40,7 +40,7 @@ export function RenewalRow({ renewal, visit }: RenewalRowProps) {
     <MedicationRow
       aria-label={joinDetails(name, details, ...doseLines)}
       medication={medication}
-      subtitle={[...doseLines, isLargeText ? details : reason].join('\n')}
+      subtitle={[...doseLines, ...(isLargeText ? [details] : reasons)].join('\n')}
       trailing={isLargeText ? undefined : <BookByLabel renewal={renewal} visit={visit} />}
       onPress={() => navigation.navigate('MedicationDetail', { medicationId: medication.id })}
     />
