@@ -17,7 +17,7 @@ const MEDICATION_ID_PATTERN = /(?:script|schedule):([^:]+):/;
 const PICKUP_ID_PATTERN = /^pickup:(script:.+)$/;
 const OWING_ID_PATTERN = /^owing:(pickup:.+)$/;
 
-function parseSupply(scriptId: string): Supply {
+function parseScriptId(scriptId: string): Supply {
   const [prescriptionId = scriptId, sequenceNumber = 0] = scriptId.split('.');
   const firstNumber = EXPIRY_DATE_PATTERN.test(prescriptionId) ? FIRST_SEQUENCE_NUMBER : 0;
   return { prescriptionId, supplyNumber: firstNumber - Number(sequenceNumber) };
@@ -64,8 +64,9 @@ const CONVERSIONS: Partial<
   scripts: ({ supersededScriptId, ...script }, { id }) => ({
     location: script.isPaperRepeat ? 'paper' : 'phone',
     ...script,
-    ...parseSupply(id),
-    supersededSupplyId: supersededScriptId && getSupplyId(parseSupply(String(supersededScriptId))),
+    ...parseScriptId(id),
+    supersededSupplyId:
+      supersededScriptId && getSupplyId(parseScriptId(String(supersededScriptId))),
   }),
   owings: (owing, { id }) => ({ ...owing, pickupId: parsePickupId(id) }),
   stockEvents({ scriptId, ...event }, { id }) {
@@ -76,7 +77,7 @@ const CONVERSIONS: Partial<
         return {
           useByDate: null,
           ...event,
-          supply: scriptId && parseSupply(String(scriptId)),
+          supply: scriptId && parseScriptId(String(scriptId)),
           knownPickupIds: null,
         };
       case 'collection':
@@ -113,7 +114,7 @@ function findCascade({ id, updatedAt }: OutdatedRecord, context: UpgradeContext)
   const scriptId = PICKUP_ID_PATTERN.exec(id)?.[1];
   return {
     ownerId: MEDICATION_ID_PATTERN.exec(id)?.[1] ?? ownerId,
-    supplyId: scriptId ? getSupplyId(parseSupply(scriptId)) : null,
+    supplyId: scriptId ? getSupplyId(parseScriptId(scriptId)) : null,
   };
 }
 

@@ -12,9 +12,9 @@ import type { MedicationSummary } from '../../domain/medications/summarizeMedica
 import type { Profile } from '../../domain/profiles/profile';
 import type { Pause } from '../../domain/schedules/pause';
 import {
-  formatDatePattern,
   formatDateWithYear,
   formatShortDate,
+  formatWeekdayAndDate,
 } from '../../shared/format/formatDate';
 import { listCourseLines } from '../../shared/format/formatDoses';
 import { formatNumber, formatQuantity, formatUnit } from '../../shared/format/formatQuantity';
@@ -97,7 +97,7 @@ function describePage({ dates, slots, remainder }: ChartWeek, today: CalendarDat
     heading: endDate
       ? t('range', { start: formatShortDate(startDate, endDate), end: formatDateWithYear(endDate) })
       : formatDateWithYear(startDate),
-    dayHeadings: dates.map(date => formatDatePattern(date, 'EEE d MMM')),
+    dayHeadings: dates.map(date => formatWeekdayAndDate(date, false)),
     slots: slots.map(({ slot, rows }) => ({
       slot,
       heading: i18n.t(`slots.${slot}`),

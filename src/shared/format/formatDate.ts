@@ -38,7 +38,7 @@ export function formatShortDate(date: CalendarDate, today: CalendarDate): string
 
 /** "28 Jan 2027" */
 export function formatDateWithYear(date: CalendarDate): string {
-  return formatDatePattern(date, 'd MMM yyyy');
+  return formatDayAndMonth(date, true);
 }
 
 /** Names the year whenever `endDate` will, because "20 Jan to 1 Mar 2028" reads as six weeks. */

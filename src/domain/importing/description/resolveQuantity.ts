@@ -29,7 +29,7 @@ const PACK_SIZE_PATTERN = toGlobalPattern(
 
 type Supply = { amount: Quantity; unit: 'doseUnit' | 'other' | 'none' };
 
-function parseSupply(text: string, form: MedicationForm): Supply | null {
+function parsePrintedSupply(text: string, form: MedicationForm): Supply | null {
   const [, multiplier = '1', numberText = '', unitText] = SUPPLY_PATTERN.exec(text) ?? [];
   const amount = Number(multiplier) * (parseQuantity(numberText) ?? 0);
   if (amount === 0) {
@@ -48,7 +48,7 @@ function isCountedForm(form: MedicationForm): boolean {
 
 function findPackSize(tail: string, form: MedicationForm): Quantity | undefined {
   const sizes = (tail.match(PACK_SIZE_PATTERN) ?? [])
-    .flatMap(text => parseSupply(text, form) ?? [])
+    .flatMap(text => parsePrintedSupply(text, form) ?? [])
     .filter(
       ({ amount, unit }) =>
         amount > ONE_UNIT && (unit === 'doseUnit' || (unit === 'none' && isCountedForm(form))),
@@ -83,7 +83,7 @@ export function resolveQuantity(
   prescribedText: string | undefined,
 ): Quantity | undefined {
   const packSize = findPackSize(tail, form);
-  const supply = parseSupply(prescribedText ?? '1', form);
+  const supply = parsePrintedSupply(prescribedText ?? '1', form);
   const quantity = supply ? convertToDoseUnits(supply, form, packSize) : undefined;
   return quantity && quantity <= MAX_QUANTITY ? quantity : undefined;
 }
