@@ -93,7 +93,7 @@ const medicationDetailsSchema = z.object({
   strength: optionalNameSchema,
   form: z.enum(MEDICATION_FORMS),
   unit: z.enum(DOSE_UNITS),
-  /** Dose units in one container: an inhaler, pen, bottle or tube. */
+  /** Dose units in one container. Null for loose stock, such as a liquid that keeps once opened. */
   usesPerUnit: positiveQuantitySchema.nullable(),
   /** Null means the current script's quantity per supply. */
   unitsPerPack: positiveQuantitySchema.nullable(),

@@ -25,6 +25,12 @@ describe('planTrip', () => {
     ).toBe(toQuantity(10));
   });
 
+  it('gives the shortage of a liquid that keeps in mL, not in whole bottles', () => {
+    const liquid: SummaryOptions = { form: 'liquid', unit: 'mL', unitsPerPack: toQuantity(200) };
+
+    expect(planFortyDayTrip(liquid).shortQuantity).toBe(toQuantity(20));
+  });
+
   it('packs nothing after the end of a course', () => {
     expect(planFortyDayTrip({ endDate: getDay(14) }).packQuantity).toBe(toQuantity(5));
   });

@@ -46,7 +46,7 @@ export function findShortDay(
     : findExpiryDay(usageModel, level, lowStockLevel, endDay);
 }
 
-/** Returns the least extra stock, in whole units or containers, that lasts until `endDay`. */
+/** Returns the least extra stock that lasts until `endDay`: whole containers, or whole units of loose stock. */
 export function findShortQuantity(
   state: SupplyState,
   level: StockLevel,

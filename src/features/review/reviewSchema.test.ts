@@ -136,3 +136,16 @@ describe('an imported script without an expiry date', () => {
     expect(error?.issues).toMatchObject([{ path: ['script', 'repeatsLeft'] }]);
   });
 });
+
+describe('a liquid that was first entered as an inhaler', () => {
+  it('does not count bottles by the inhaler’s size', () => {
+    const context = createEditContext({});
+    const { error } = submitForm(context, {
+      dosageForm: { form: 'liquid', unit: 'mL' },
+      usesPerUnit: '200',
+      count: { ...createReviewValues(context).count, total: '2 bottles' },
+    });
+
+    expect(error?.issues).toMatchObject([{ path: ['count', 'total'] }]);
+  });
+});

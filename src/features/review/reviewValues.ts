@@ -6,6 +6,7 @@ import { inferIngredient } from '../../domain/medications/matching/inferIngredie
 import {
   type DoseUnit,
   isActiveMedication,
+  isContainerForm,
   type Medication,
   type MedicationForm,
   UNITS_BY_FORM,
@@ -126,9 +127,12 @@ export function createReviewValues(sources: ReviewSources): ReviewValues {
 export function getTypedCountingRules(
   values: Pick<ReviewValues, 'dosageForm' | 'usesPerUnit' | 'discardAfterDays'>,
 ): CountingRules {
+  const isDiscardedAfterOpening = values.discardAfterDays.trim() !== '';
+  // The hidden field may still hold the container size of another form.
+  const hasContainerSize = isContainerForm(values.dosageForm.form) || isDiscardedAfterOpening;
   return {
     ...values.dosageForm,
-    usesPerUnit: parseQuantity(values.usesPerUnit),
-    isDiscardedAfterOpening: values.discardAfterDays.trim() !== '',
+    usesPerUnit: hasContainerSize ? parseQuantity(values.usesPerUnit) : null,
+    isDiscardedAfterOpening,
   };
 }

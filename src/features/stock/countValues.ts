@@ -29,7 +29,7 @@ import {
 } from '../../shared/forms/inputSchemas';
 import { i18n } from '../../shared/i18n/i18n';
 
-/** A stock count as typed: a total, or unopened containers plus what is left in the open one. */
+/** A stock count as typed: `total` for tablets and liquids, or containers of `usesPerUnit` and a remainder. */
 export type CountValues = {
   total: string;
   unopenedCount: string;

@@ -6,6 +6,7 @@ import { formatSupply } from '../../shared/format/formatQuantity';
 import {
   allowContainers,
   createSupplyInput,
+  getMinSupplyQuantity,
   positiveQuantityInput,
 } from '../../shared/forms/inputSchemas';
 import { i18n } from '../../shared/i18n/i18n';
@@ -13,7 +14,7 @@ import { i18n } from '../../shared/i18n/i18n';
 /** The checks of a pickup, up to `owedQuantity`, which may itself be less than one container. */
 export function createCollectionInput(medication: Medication, owedQuantity: Quantity) {
   const createInput =
-    owedQuantity < (medication.usesPerUnit ?? 0) ? allowContainers : createSupplyInput;
+    owedQuantity < getMinSupplyQuantity(medication) ? allowContainers : createSupplyInput;
   const message = i18n.t('medicationDetail:owing.collectedTooMuch', {
     quantity: formatSupply(owedQuantity, medication),
   });

@@ -41,7 +41,10 @@ export function formatQuantity(quantity: Quantity, unit: DoseUnit): string {
 export type SupplyUnits = Pick<Medication, 'form' | 'unit' | 'usesPerUnit'> &
   Partial<Pick<Medication, 'unitsPerPack'>>;
 
-/** Returns the dose units in one pen, inhaler, bottle or tube. A liquid's pack is its bottle. */
+/**
+ * Returns what "1 pen" or "1 bottle" means in text. A liquid's pack is its bottle. Stock rules read
+ * `usesPerUnit` instead, because a liquid that is not discarded after opening is counted as loose mL.
+ */
 export function getContainerSize({
   form,
   usesPerUnit,

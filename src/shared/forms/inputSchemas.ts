@@ -109,9 +109,14 @@ export function allowContainers(input: z.ZodType<Quantity, string>, medication: 
     .pipe(input);
 }
 
+/** A pen, inhaler, bottle of drops or tube is supplied whole. A liquid can be measured out, so it has 0. */
+export function getMinSupplyQuantity({ form, usesPerUnit }: SupplyUnits): Quantity {
+  return isContainerForm(form) ? (usesPerUnit ?? 0) : 0;
+}
+
 /** Rejects less than one container: a script's "quantity 1" means one inhaler, not one puff. */
 export function createSupplyInput(input: z.ZodType<Quantity, string>, medication: SupplyUnits) {
-  const containerSize = (isContainerForm(medication.form) && medication.usesPerUnit) || 0;
+  const containerSize = getMinSupplyQuantity(medication);
   const message = i18n.t('validation.partialContainer', {
     unit: formatUnit(medication.unit),
     supply: formatSupply(containerSize, medication),
