@@ -93,6 +93,12 @@ defineState('script-form-dispensed', async page => {
   await scrollToText(page, /has already been dispensed/);
 });
 
+defineState('script-form-date-without-year', async page => {
+  await openScriptForm(page);
+  await fillField(page, 'Script date', '14 Dec');
+  await scrollToText(page, 'Mon 14 Dec 2026');
+});
+
 defineState('script-form-codeless', async page => {
   await openScriptForm(page);
   await scrollToText(page, 'Days between supplies');

@@ -142,6 +142,28 @@ describe('the Code field', () => {
   });
 });
 
+describe('script dates typed without a year', () => {
+  beforeEach(async () => {
+    await launchMedicationDetail({});
+    await openScriptForm();
+    await fillField('Script date', '14 Dec');
+  });
+
+  it('reads back a script date in the past', () => {
+    expect(screen.getByText('Mon 14 Dec 2026')).toBeVisible();
+  });
+
+  it('saves an expiry date that follows the script date', async () => {
+    await fillField('Repeats left', '2');
+    await fillField('Script expires', '14/12');
+
+    await pressButton('Save');
+    await pressButton('Edit script');
+
+    expect(screen.getByLabelText('Script expires')).toHaveDisplayValue('14/12/2027');
+  });
+});
+
 describe('the Scripts segment', () => {
   it('reactivates a superseded script after a confirmation', async () => {
     await launchMedicationDetail({ script: { code } }, ({ dispatch }, id) =>

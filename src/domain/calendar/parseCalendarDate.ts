@@ -1,8 +1,9 @@
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { toDate } from 'date-fns/toDate';
+import { sortBy } from 'es-toolkit/array';
 
-import { type CalendarDate, getLocalDate } from './calendarDate';
+import { type CalendarDate, countDaysBetween, getLocalDate } from './calendarDate';
 
 const DAY_FIRST_FORMATS = ['d M yy', 'd M yyyy', 'd MMMM yy', 'd MMMM yyyy'];
 const YEAR_FIRST_FORMATS = ['yyyy M d'];
@@ -35,4 +36,37 @@ export function parseCalendarDate(text: string): CalendarDate | null {
     .map(format => parse(normalizedText, format, REFERENCE_DATE, PARSE_OPTIONS))
     .find(isValid);
   return date ? getLocalDate(date) : null;
+}
+
+export type DateRange = { minDate?: CalendarDate; maxDate?: CalendarDate };
+
+/**
+ * Parses a day and month, such as `14 Jan` or `14/1`, as the date in the range that is nearest to
+ * `today`. If none is in the range, it returns the nearest outside it. Returns null for any other text.
+ */
+export function parseDayAndMonth(
+  text: string,
+  today: CalendarDate,
+  { minDate, maxDate }: DateRange = {},
+): CalendarDate | null {
+  function clampDate(date: CalendarDate): CalendarDate {
+    if (minDate && date < minDate) {
+      return minDate;
+    }
+    return maxDate && date > maxDate ? maxDate : date;
+  }
+
+  const referenceDate = clampDate(today);
+  const year = Number(referenceDate.slice(0, 4));
+  const candidates = [year - 1, year, year + 1].flatMap(
+    candidateYear => parseCalendarDate(`${text} ${candidateYear}`) ?? [],
+  );
+  const [nearest] = sortBy(
+    candidates.map(date => ({ date })),
+    [
+      ({ date }) => clampDate(date) !== date,
+      ({ date }) => Math.abs(countDaysBetween(referenceDate, date)),
+    ],
+  );
+  return nearest?.date ?? null;
 }

@@ -131,7 +131,10 @@ export function summarizeMedication(
   const coveredUntilDate = finalPickup ? finalPickup.runOutDate : getRunOutDate(forecast);
   const isRenewalDeferred =
     renewalScript?.prescriptionId === medication.deferredPrescriptionId &&
-    !isBookByDateNear({ records, balance, regimen, renewalScript, coveredUntilDate, dueDate, leadDays, tripTasks }, today);
+    !isBookByDateNear(
+      { records, balance, regimen, renewalScript, coveredUntilDate, dueDate, leadDays, tripTasks },
+      today,
+    );
 
   return {
     medication,

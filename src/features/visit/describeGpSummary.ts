@@ -1,4 +1,9 @@
-import { formatBookBy, formatPrescriber, formatRenewalReason, listRenewalReasons } from './formatRenewal';
+import {
+  formatBookBy,
+  formatPrescriber,
+  formatRenewalReason,
+  listRenewalReasons,
+} from './formatRenewal';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Profile } from '../../domain/profiles/profile';

@@ -1,21 +1,47 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CalendarProps } from './Calendar';
 import { DateSheet } from './DateSheet';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
-import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
-import { formatDateInput } from '../format/formatDate';
+import { TodayContext } from './TodayContext';
+import {
+  type DateRange,
+  parseCalendarDate,
+  parseDayAndMonth,
+} from '../../domain/calendar/parseCalendarDate';
+import { formatDateInput, formatWeekdayAndDate } from '../format/formatDate';
 
-export type DateFieldProps = TextFieldProps & Pick<CalendarProps, 'minDate' | 'maxDate'>;
+export type DateFieldProps = TextFieldProps &
+  DateRange & {
+    /** The range that gives a typed day and month its year, if narrower than the allowed one. */
+    expectedRange?: DateRange;
+  };
 
-/** A date that can be typed, day first, or chosen from a calendar. Its value is the text. */
-export function DateField({ minDate, maxDate, ...fieldProps }: DateFieldProps) {
+/**
+ * A date that can be typed, day first, or chosen from a calendar. Its value is the text. A day and
+ * month stay on screen as typed, while the value and the hint get the whole date.
+ */
+export function DateField({
+  minDate,
+  maxDate,
+  expectedRange = { minDate, maxDate },
+  ...fieldProps
+}: DateFieldProps) {
   const { t } = useTranslation();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const { label, value, onChangeText } = fieldProps;
+  const [completion, setCompletion] = useState<{ typedText: string; value: string } | null>(null);
+  const today = useContext(TodayContext);
+  const { label, value, hint, onChangeText } = fieldProps;
+  const date = parseCalendarDate(value);
+  const isCompleted = completion?.value === value;
+
+  function changeText(typedText: string) {
+    const completedText = formatDateInput(parseDayAndMonth(typedText, today, expectedRange));
+    setCompletion(completedText ? { typedText, value: completedText } : null);
+    onChangeText(completedText || typedText);
+  }
 
   return (
     <>
@@ -30,14 +56,17 @@ export function DateField({ minDate, maxDate, ...fieldProps }: DateFieldProps) {
           />
         }
         {...fieldProps}
+        value={isCompleted ? completion.typedText : value}
+        hint={isCompleted && date ? formatWeekdayAndDate(date, true) : hint}
+        onChangeText={changeText}
       />
       <DateSheet
         isOpen={isCalendarOpen}
         title={label}
-        value={parseCalendarDate(value)}
+        value={date}
         minDate={minDate}
         maxDate={maxDate}
-        onSelect={date => onChangeText(formatDateInput(date))}
+        onSelect={selectedDate => changeText(formatDateInput(selectedDate))}
         onClose={() => setIsCalendarOpen(false)}
       />
     </>

@@ -1,9 +1,11 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Frequency, isIntervalFrequency } from '../../features/doses/doseValues';
 import { useDoseFormContext } from '../../features/doses/useDoseForm';
 import { FormDateField, FormTextField } from '../../shared/forms/FormField';
 import { Columns } from '../../shared/ui/Columns';
+import { TodayContext } from '../../shared/ui/TodayContext';
 
 type RecurrenceFieldsProps = { frequency: Frequency; hasLastDose: boolean };
 
@@ -11,6 +13,7 @@ type RecurrenceFieldsProps = { frequency: Frequency; hasLastDose: boolean };
 export function RecurrenceFields({ frequency, hasLastDose }: RecurrenceFieldsProps) {
   const { t } = useTranslation('doses', { keyPrefix: 'form' });
   const { control } = useDoseFormContext();
+  const today = useContext(TodayContext);
 
   if (frequency === 'cycle') {
     return (
@@ -57,6 +60,7 @@ export function RecurrenceFields({ frequency, hasLastDose }: RecurrenceFieldsPro
         name={`dose.${dateName}`}
         label={t(dateName)}
         hint={t(`${dateName}Hint`)}
+        maxDate={hasLastDose ? today : undefined}
       />
     </>
   );

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
 import { useAction } from '../../features/actions/useAction';
 import { selectSummary } from '../../features/medications/medicationSelectors';
 import { type PauseDraft, removePause, savePause } from '../../features/pauses/pauseThunks';
@@ -62,6 +63,7 @@ function PauseForm({ pause, onClose }: PauseFormProps) {
   const saveRange = handleSubmit(range =>
     runUndoableAction(savePause({ ...pause, ...range }), t('saved'), onClose),
   );
+  const startDate = parseCalendarDate(useWatch({ control, name: 'startDate' }));
   const pauseId = pause.id;
 
   return (
@@ -73,6 +75,7 @@ function PauseForm({ pause, onClose }: PauseFormProps) {
         name="endDate"
         label={t('endDate')}
         hint={t('endDateHint')}
+        minDate={startDate ?? undefined}
       />
       <Button label={t('save')} isLoading={isPending} onPress={saveRange} />
       {pauseId ? (

@@ -2,6 +2,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFieldStatus } from './useFieldStatus';
+import { addDays } from '../../domain/calendar/calendarDate';
 import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
 import {
   DEFAULT_VALIDITY_MONTHS,
@@ -27,7 +28,8 @@ export function ScriptDateFields({ context }: ScriptDateFieldsProps) {
   const expiryDate = useController({ control, name: 'script.expiryDate' });
   const script = useWatch({ control, name: 'script' });
   const isExpiryBlank = script.expiryDate.trim() === '';
-  const defaultExpiryDate = getDefaultExpiryDate(parseCalendarDate(script.scriptDate) ?? today);
+  const writtenDate = parseCalendarDate(script.scriptDate) ?? today;
+  const defaultExpiryDate = getDefaultExpiryDate(writtenDate);
 
   return (
     <>
@@ -58,6 +60,7 @@ export function ScriptDateFields({ context }: ScriptDateFieldsProps) {
         }
         errorMessage={expiryDate.fieldState.error?.message}
         label={t('script.expiryDate')}
+        expectedRange={{ minDate: addDays(writtenDate, 1), maxDate: defaultExpiryDate }}
         hint={
           isExpiryBlank
             ? t('script.expiryHint', { date: formatDateWithYear(defaultExpiryDate) })
