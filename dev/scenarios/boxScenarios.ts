@@ -2,9 +2,10 @@ import type { Scenario } from './Scenario';
 import { addDays } from '../../src/domain/calendar/calendarDate';
 import { toQuantity } from '../../src/domain/quantity/quantity';
 import { saveMedication } from '../../src/features/medications/medicationThunks';
+import { recountStock } from '../../src/features/stock/stockThunks';
 import { fillSampleBox, setUpSampleBox } from '../samples/boxThunks';
 import { createSampleCode } from '../samples/createSampleCode';
-import { createDoses, createMedicationDraft, type MedicationOptions } from '../samples/drafts';
+import { createDoses, createMedicationDraft, createStockCount, type MedicationOptions } from '../samples/drafts';
 import { addSampleMedication, setToday } from '../samples/sampleThunks';
 
 const SHORTFALL_MEDICATIONS: MedicationOptions[] = [
@@ -60,4 +61,16 @@ export const seedBoxDoseRaised: Scenario = async ({ dispatch, services, today })
   const changedOptions = { ...options, stockUnits: null, doses: createDoses({ morning: 2 }) };
   dispatch(setToday(services, changeDate));
   await dispatch(saveMedication(createMedicationDraft(medicationId, changeDate, changedOptions)));
+};
+
+/** A 7-day box was filled yesterday, and today's count found a use-by date two days away. */
+export const seedBoxUseBy: Scenario = async ({ dispatch, services, today }) => {
+  dispatch(setToday(services, addDays(today, -1)));
+  const medicationId = await dispatch(addSampleMedication({ name: 'Perindopril', strength: '5 mg' }));
+  await dispatch(setUpSampleBox());
+  await dispatch(fillSampleBox());
+
+  dispatch(setToday(services, today));
+  const count = { ...createStockCount(23), useByDate: addDays(today, 2) };
+  await dispatch(recountStock(medicationId, count));
 };

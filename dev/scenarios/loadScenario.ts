@@ -1,4 +1,4 @@
-import { seedBoxDoseRaised, seedBoxShortfall } from './boxScenarios';
+import { seedBoxDoseRaised, seedBoxShortfall, seedBoxUseBy } from './boxScenarios';
 import { seedLapsedSubscription, seedSubscribedCarer } from './carerScenarios';
 import { createLongNamesScenario, seedMedicationList } from './medicationListScenarios';
 import type { Scenario } from './Scenario';
@@ -21,6 +21,7 @@ const SCENARIOS = {
   boxDoseRaised: seedBoxDoseRaised,
   scriptLocations: seedScriptLocations,
   boxShortfall: seedBoxShortfall,
+  boxUseBy: seedBoxUseBy,
   repeatsDue: seedRepeatsDue,
   shortages: seedShortages,
   lapsedSubscription: seedLapsedSubscription,

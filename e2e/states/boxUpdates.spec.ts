@@ -105,3 +105,21 @@ defineState('strength-cell', async page => {
   await pressButton(page, /^Monday 11 January, Morning/);
   await expectText(page, 'The old strength');
 });
+
+defineState('box-use-by-grid', async page => {
+  await openBoxTab(page, { scenario: 'boxUseBy' });
+  await expectText(page, /is past its use-by date from Wed 13 Jan/);
+});
+
+defineState('box-use-by-cell', async page => {
+  await openBoxTab(page, { scenario: 'boxUseBy' });
+  await pressButton(page, /^Wednesday 13 January, Morning/);
+  await expectText(page, 'Past its use-by date on this day');
+});
+
+defineState('box-use-by-step', async page => {
+  await openBoxTab(page, { scenario: 'boxUseBy' });
+  await pressButton(page, 'Update the box');
+  await pressButton(page, 'Start');
+  await expectText(page, /^These would be past their use-by date/);
+});

@@ -1,6 +1,7 @@
 import type { Fill } from './box';
 import { buildBoxContents, getFilledAmount } from './boxContents';
 import { type BoxEntry, type BoxModel, getPackAmount, getScheduledAmount } from './boxModel';
+import { isExpiredCell } from './useByLimits';
 import { type EpochDay, toEpochDay } from '../calendar/calendarDate';
 import { sumBy } from '../collections';
 import type { Quantity } from '../quantity/quantity';
@@ -19,6 +20,8 @@ export type StepCell = {
   scheduledAmount: Quantity;
   /** Its dose was taken earlier today, so no instruction names it. */
   isTaken: boolean;
+  /** `previousAmount` passes its use-by date before `day`. */
+  isExpired: boolean;
 };
 
 export function isChanged(cell: StepCell): boolean {
@@ -27,7 +30,7 @@ export function isChanged(cell: StepCell): boolean {
 
 /** Returns what the cell already holds of its own dose. */
 function getKeptAmount(cell: StepCell): Quantity {
-  return Math.min(cell.previousAmount, cell.scheduledAmount);
+  return cell.isExpired ? 0 : Math.min(cell.previousAmount, cell.scheduledAmount);
 }
 
 /** Returns what `cells` give up to earlier doses. */
@@ -41,7 +44,7 @@ export function listCurrentCells(
   entry: BoxEntry,
   fills: readonly Fill[],
 ): StepCell[] {
-  const { medication, takenDoses } = entry;
+  const { medication, takenDoses, useByLimits } = entry;
   return [...buildBoxContents(fills, model.today)]
     .sort(([leftDay], [rightDay]) => leftDay - rightDay)
     .flatMap(([day, { fill, dayIndex }]) =>
@@ -58,6 +61,7 @@ export function listCurrentCells(
           amount,
           scheduledAmount,
           isTaken,
+          isExpired: !isTaken && isExpiredCell(useByLimits, day, slot),
         };
       }),
     );
@@ -81,7 +85,8 @@ export function sumPackDoses(
  * Brings the cells of `fills` to the schedule as far as the stock allows. Doses are supplied in
  * chronological order, including those taken from the packs, so a short fill never boxes a tablet
  * that an earlier dose needs. Tablets are added to a cell only to complete its dose. With
- * `shouldMoveForward`, the last cells give up their tablets once the packs are used.
+ * `shouldMoveForward`, the last cells give up their tablets once the packs are used. Tablets
+ * that expire before their day are taken out, and none are put in.
  */
 export function allocateCells(
   model: BoxModel,
@@ -93,7 +98,7 @@ export function allocateCells(
   const getFixedAmount = (cell: StepCell) =>
     shouldMoveForward && !cell.isTaken ? 0 : getKeptAmount(cell);
   let availableQuantity =
-    entry.packQuantity + sumBy(cells, cell => cell.previousAmount - getFixedAmount(cell));
+    entry.packQuantity + sumBy(cells, cell => (cell.isExpired ? 0 : cell.previousAmount - getFixedAmount(cell)));
   let nextDay = toEpochDay(model.today);
   let isSupplied = true;
 
@@ -102,7 +107,8 @@ export function allocateCells(
     nextDay = cell.day + 1;
     const fixedAmount = getFixedAmount(cell);
     const requiredQuantity = getDoseAmount(entry.timeline, cell.day, cell.slot) - fixedAmount;
-    isSupplied &&= requiredQuantity <= availableQuantity;
+    const isInDate = !cell.isExpired && cell.day < entry.useByLimits.expiryRunOutDay;
+    isSupplied &&= isInDate && requiredQuantity <= availableQuantity;
     cell.amount = isSupplied
       ? cell.scheduledAmount
       : Math.min(getKeptAmount(cell), fixedAmount + Math.max(0, availableQuantity));

@@ -21,6 +21,8 @@ export type ReadinessItem = {
   reservedPeriod: ReservedPeriod;
   /** What the fill would leave out. Doses taken from the packs can make it exceed `shortfall`. */
   unsuppliedQuantity: Quantity;
+  /** A use-by date, and not only the quantity, leaves cells empty. */
+  isLimitedByExpiry: boolean;
   /** Null when the pack size is unknown. */
   packCount: number | null;
 };
@@ -58,6 +60,7 @@ function assessStep(
     shortfall: Math.max(0, requiredQuantity - packQuantity),
     ...assessReservedDoses(model, entry),
     unsuppliedQuantity: sumBy(shortCells, cell => cell.scheduledAmount - cell.amount),
+    isLimitedByExpiry: shortCells.some(cell => cell.day >= entry.useByLimits.expiryRunOutDay),
     packCount: entry.unitsPerPack ? Math.ceil(requiredQuantity / entry.unitsPerPack) : null,
   };
 }

@@ -2,6 +2,7 @@ import { getFilledAmount } from './boxContents';
 import { getLastDate, getWeekStartDate } from './boxCycle';
 import { type BoxEntry, type BoxModel, getScheduledAmount } from './boxModel';
 import { isFillInProgress } from './fillSession';
+import { isExpiredCell } from './useByLimits';
 import {
   addDays,
   type CalendarDate,
@@ -20,6 +21,7 @@ type DayStatus = 'past' | 'unused' | 'planned' | 'filling' | 'filled';
 export type CellItem = Pick<BoxEntry, 'medication' | 'removal'> & {
   amount: Quantity;
   scheduledAmount: Quantity;
+  isExpired: boolean;
 };
 
 export type BoxCell = {
@@ -29,6 +31,7 @@ export type BoxCell = {
   /** What is in the cell, or on a planned day what will be. */
   items: CellItem[];
   quantity: Quantity;
+  /** It does not match the doses, or holds tablets that expire before its date. */
   isDifferent: boolean;
 };
 
@@ -55,9 +58,13 @@ function listCellItems(model: BoxModel, date: CalendarDate, slot: Slot): CellIte
       const amount = model.contents.has(day)
         ? getFilledAmount(model.contents, medication.id, day, slot)
         : scheduledAmount;
-      return { medication, removal, amount, scheduledAmount };
+      return { medication, removal, amount, scheduledAmount, isExpired: isExpiredCell(entry.useByLimits, day, slot) };
     })
     .filter(item => item.amount > 0 || item.scheduledAmount > 0);
+}
+
+export function isDifferentItem({ amount, scheduledAmount, isExpired }: CellItem): boolean {
+  return isExpired || amount !== scheduledAmount;
 }
 
 export function getBoxCell(model: BoxModel, date: CalendarDate, slot: Slot): BoxCell {
@@ -69,7 +76,7 @@ export function getBoxCell(model: BoxModel, date: CalendarDate, slot: Slot): Box
     status,
     items,
     quantity: sumBy(items, item => item.amount),
-    isDifferent: items.some(item => item.amount !== item.scheduledAmount),
+    isDifferent: items.some(isDifferentItem),
   };
 }
 

@@ -5,6 +5,7 @@ import type { BoxDay } from './boxDay';
 import { listBoxedSlots } from './listBoxedSlots';
 import type { HeldDay } from './listHeldDays';
 import { separateReplacedItems } from './replacedItems';
+import { findUseByLimits, NO_USE_BY_LIMITS, type UseByLimits } from './useByLimits';
 import {
   addDays,
   type CalendarDate,
@@ -40,6 +41,7 @@ export type BoxEntry = {
   shortHeldDays: readonly HeldDay[];
   shortFromDate: CalendarDate | null;
   unitsPerPack: Quantity | null;
+  useByLimits: UseByLimits;
 };
 
 /** One profile's box on one date: the input of every box rule. */
@@ -73,6 +75,7 @@ function toEntry(box: Box, summary: MedicationSummary): BoxEntry {
     shortHeldDays: balance.shortHeldDays,
     shortFromDate: summary.shortFromDate,
     unitsPerPack: medication.unitsPerPack ?? currentScript?.quantity ?? null,
+    useByLimits: findUseByLimits(summary),
   };
 }
 
@@ -120,6 +123,7 @@ function createRemovedEntry(medication: Medication, item: FillItem, today: Calen
     shortHeldDays: [],
     shortFromDate: null,
     unitsPerPack: null,
+    useByLimits: NO_USE_BY_LIMITS,
   };
 }
 

@@ -10,7 +10,7 @@ type BoxDifference = {
   medication: Medication;
   firstDate: CalendarDate;
   /** With `missing`, the cells only lack tablets. `replaced` is a surplus of a previous strength. */
-  kind: 'missing' | 'surplus' | 'replaced';
+  kind: 'missing' | 'surplus' | 'replaced' | 'expired';
 };
 
 /** True unless an unfinished fill has yet to put `medicationId` in. */
@@ -25,18 +25,22 @@ function hasBeenFilled(fill: Fill, medicationId: string): boolean {
 
 export function listDifferentCells(model: BoxModel, entry: BoxEntry): StepCell[] {
   return listCurrentCells(model, entry, model.fills).filter(
-    cell => cell.amount !== cell.scheduledAmount && hasBeenFilled(cell.fill, entry.medication.id),
+    cell => (cell.isExpired || cell.amount !== cell.scheduledAmount) && hasBeenFilled(cell.fill, entry.medication.id),
   );
 }
 
-/** Returns the medications whose filled cells differ from their schedule. */
+/** Returns the medications whose filled cells differ from their schedule, or expire before their day. */
 export function listBoxDifferences(model: BoxModel): BoxDifference[] {
-  return model.entries.flatMap(entry => {
+  return model.entries.flatMap((entry): BoxDifference | [] => {
     const { medication, removal, shortFromDate } = entry;
     const cells = listDifferentCells(model, entry);
     const [firstCell] = cells;
     if (!firstCell) {
       return [];
+    }
+    const expiredCell = cells.find(cell => cell.isExpired);
+    if (expiredCell) {
+      return { medication, firstDate: fromEpochDay(expiredCell.day), kind: 'expired' };
     }
     const surplusKind = removal === 'replaced' ? 'replaced' : 'surplus';
     return {

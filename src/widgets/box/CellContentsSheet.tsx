@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { BoxCell, CellItem } from '../../domain/box/boxGrid';
+import { type BoxCell, type CellItem, isDifferentItem } from '../../domain/box/boxGrid';
 import { type CalendarDate, getWeekday } from '../../domain/calendar/calendarDate';
 import { formatShortDate } from '../../shared/format/formatDate';
 import { formatNumber, formatQuantity } from '../../shared/format/formatQuantity';
@@ -19,7 +19,10 @@ function formatCellTitle({ date, slot }: BoxCell): string {
   });
 }
 
-function formatDifference({ medication, removal, amount, scheduledAmount }: CellItem): string {
+function formatDifference({ medication, removal, amount, scheduledAmount, isExpired }: CellItem): string {
+  if (isExpired) {
+    return i18n.t('cell.expired', { ns: 'box' });
+  }
   if (scheduledAmount === 0) {
     return i18n.t(removal === 'replaced' ? 'cell.replaced' : 'cell.unscheduled', { ns: 'box' });
   }
@@ -32,7 +35,7 @@ function formatDifference({ medication, removal, amount, scheduledAmount }: Cell
 type CellItemRowProps = { item: CellItem };
 
 function CellItemRow({ item }: CellItemRowProps) {
-  const isDifferent = item.amount !== item.scheduledAmount;
+  const isDifferent = isDifferentItem(item);
   const tone = isDifferent ? 'danger' : undefined;
   return (
     <MedicationRow

@@ -21,7 +21,7 @@ export function ContentsCell({ cell, today, onPress }: ContentsCellProps) {
   const isEmpty = quantity === 0;
   const contents = joinDetails(
     isEmpty ? t('grid.emptyCell') : formatQuantity(quantity, 'tablet'),
-    isDifferent && t('grid.different'),
+    isDifferent && t(cell.items.some(item => item.isExpired) ? 'cell.expired' : 'grid.different'),
   );
   return (
     <GridCell

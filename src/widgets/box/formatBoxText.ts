@@ -139,7 +139,8 @@ export function formatRequiredStock({ packQuantity, requiredQuantity }: Readines
 
 /** "After tonight’s dose, you will be 3 short.", or undefined if the fill lacks no more than `item.shortfall`. */
 export function formatTotalShortfall(item: ReadinessItem): string | undefined {
-  const cause = item.reservedQuantity > 0 ? item.reservedPeriod : 'other';
+  const packCause = item.reservedQuantity > 0 ? item.reservedPeriod : 'other';
+  const cause = item.isLimitedByExpiry ? 'useBy' : packCause;
   return item.unsuppliedQuantity > item.shortfall
     ? t(`readiness.totalShortfall.${cause}`, { quantity: formatNumber(item.unsuppliedQuantity) })
     : undefined;

@@ -21,9 +21,18 @@ import { formatMovedQuantity, formatWeekHeading } from '../formatBoxText';
 
 const t = i18n.getFixedT(null, 'box', 'step');
 
-type ShortStockBannerProps = { step: FillStep; today: CalendarDate };
+type StepCardProps = { step: FillStep; today: CalendarDate };
 
-function ShortStockBanner({ step, today }: ShortStockBannerProps) {
+/** Shown if the step reaches a day after the stock's earliest use-by date. */
+function UseByBanner({ step, today }: StepCardProps) {
+  const { useByDate } = step.entry.useByLimits;
+  const cells = [...step.changedCells, ...step.shortCells];
+  return useByDate && cells.some(cell => fromEpochDay(cell.day) > useByDate) ? (
+    <Banner tone="warning" message={t('useBy', { date: formatDate(useByDate, today) })} />
+  ) : null;
+}
+
+function ShortStockBanner({ step, today }: StepCardProps) {
   const { entry, shortCells, movedQuantity, packQuantity, isConfirmed } = step;
   const [firstCell] = shortCells;
   if (!firstCell) {
@@ -45,8 +54,6 @@ function ShortStockBanner({ step, today }: ShortStockBannerProps) {
     />
   );
 }
-
-type StepCardProps = { step: FillStep; today: CalendarDate };
 
 /** One step in words. */
 export function StepCard({ step, today }: StepCardProps) {
@@ -87,7 +94,14 @@ export function StepCard({ step, today }: StepCardProps) {
           {t(step.shortCells.length > 0 ? 'none' : 'alreadyTaken')}
         </AppText>
       )}
-      <ShortStockBanner step={step} today={today} />
+      {step.changedCells.some(cell => cell.isExpired) ? (
+        <Banner tone="warning" message={t('expired')} />
+      ) : (
+        <>
+          <UseByBanner step={step} today={today} />
+          <ShortStockBanner step={step} today={today} />
+        </>
+      )}
     </Card>
   );
 }
