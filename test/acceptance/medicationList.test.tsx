@@ -101,4 +101,20 @@ describe('the review after a pause of every medication', () => {
     expect(device.getSummary(stoppedId).medication.archivedDate).toBe(getDay(5));
     expect(screen.queryByText('Review medicines')).toBeNull();
   });
+
+  it('keeps its answers when the app is closed part-way', async () => {
+    const { dispatch, services } = await createTestDevice();
+    await dispatch(addSampleMedication());
+    await dispatch(savePause(createPause()));
+    dispatch(setToday(services, getDay(5)));
+    await renderApp(services);
+    await pressButton('Resume');
+    await pressControl('radio', 'Stopped, Metformin 500 mg');
+
+    screen.unmount();
+    await renderApp(services);
+    await pressButton(/^Review medicines/);
+
+    expect(screen.getByRole('radio', { name: 'Stopped, Metformin 500 mg' })).toBeChecked();
+  });
 });

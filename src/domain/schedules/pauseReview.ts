@@ -1,4 +1,6 @@
-import { hasPauseEnded, isPausedOn, type Pause } from './pause';
+import { sortBy } from 'es-toolkit/array';
+
+import { hasPauseEnded, isPausedOn, type Pause, type PauseReviewAnswers } from './pause';
 import { addDays, type CalendarDate } from '../calendar/calendarDate';
 import { isActiveMedication, type Medication } from '../medications/medication';
 import { putRecord, type RecordChange } from '../records/recordChange';
@@ -16,12 +18,34 @@ function listUnreviewedPauses(pauses: readonly Pause[], today: CalendarDate): Pa
   );
 }
 
+function findLastUnreviewedPause(pauses: readonly Pause[], today: CalendarDate): Pause | undefined {
+  return sortBy(listUnreviewedPauses(pauses, today), ['endDate']).at(-1);
+}
+
 /** True if a pause of every medication has ended lately, by Resume or by its date. */
 export function isPauseReviewDue(pauses: readonly Pause[], today: CalendarDate): boolean {
   const isStillPaused = pauses.some(
     pause => pause.medicationId === null && isPausedOn(pause, today),
   );
   return !isStillPaused && listUnreviewedPauses(pauses, today).length > 0;
+}
+
+/** Returns the answers of the unfinished review. */
+export function getPauseReviewAnswers(
+  pauses: readonly Pause[],
+  today: CalendarDate,
+): PauseReviewAnswers {
+  // After a further pause, the answers that followed an earlier one are out of date.
+  return findLastUnreviewedPause(pauses, today)?.reviewAnswers ?? {};
+}
+
+export function planPauseReviewAnswers(
+  pauses: readonly Pause[],
+  reviewAnswers: PauseReviewAnswers,
+  today: CalendarDate,
+): RecordChange[] {
+  const pause = findLastUnreviewedPause(pauses, today);
+  return pause ? [putRecord('pauses', { ...pause, reviewAnswers })] : [];
 }
 
 /** A stopped medication was never resumed, so it is archived from the day after the pause. */
@@ -31,10 +55,7 @@ export function planPauseReview(
   today: CalendarDate,
 ): RecordChange[] {
   const unreviewedPauses = listUnreviewedPauses(pauses, today);
-  const lastPausedDate = unreviewedPauses
-    .map(pause => pause.endDate)
-    .sort()
-    .at(-1);
+  const lastPausedDate = findLastUnreviewedPause(pauses, today)?.endDate;
   const archivedDate = lastPausedDate ? addDays(lastPausedDate, 1) : today;
   return [
     ...unreviewedPauses.map(pause => putRecord('pauses', { ...pause, isReviewed: true })),

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { listOwnedRecords } from '../../domain/records/recordIndex';
 import { hasPauseEnded } from '../../domain/schedules/pause';
-import { isPauseReviewDue } from '../../domain/schedules/pauseReview';
+import { getPauseReviewAnswers, isPauseReviewDue } from '../../domain/schedules/pauseReview';
 import type { RootState } from '../../store/types';
 import { selectActiveProfileId, selectIsActiveProfileReadOnly } from '../profiles/profileSelectors';
 import { selectToday } from '../runtime/runtimeSelectors';
@@ -21,3 +21,11 @@ export function selectIsPauseReviewDue(state: RootState): boolean {
   const pauses = listOwnedRecords(state.records, 'pauses', selectActiveProfileId(state));
   return !selectIsActiveProfileReadOnly(state) && isPauseReviewDue(pauses, selectToday(state));
 }
+
+export const selectPauseReviewAnswers = createSelector(
+  [
+    (state: RootState, profileId: string) => listOwnedRecords(state.records, 'pauses', profileId),
+    selectToday,
+  ],
+  getPauseReviewAnswers,
+);

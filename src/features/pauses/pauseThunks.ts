@@ -1,8 +1,10 @@
+import { omit } from 'es-toolkit/object';
+
 import { deleteRecord, putRecord } from '../../domain/records/recordChange';
 import { listOwnedRecords } from '../../domain/records/recordIndex';
-import type { Pause } from '../../domain/schedules/pause';
+import type { Pause, PauseReviewAnswers } from '../../domain/schedules/pause';
 import { planResumption } from '../../domain/schedules/pauseChanges';
-import { planPauseReview } from '../../domain/schedules/pauseReview';
+import { planPauseReview, planPauseReviewAnswers } from '../../domain/schedules/pauseReview';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 
 /** A pause without an id is a new one. */
@@ -13,7 +15,7 @@ export type PauseDraft = Omit<Pause, 'id' | 'recordedAt' | 'resumedAt' | 'isRevi
 export function savePause(draft: PauseDraft): CommitThunk {
   return commitChanges('pauseSaved', (_state, { createId, timestamp }) => [
     putRecord('pauses', {
-      ...draft,
+      ...omit(draft, ['reviewAnswers']),
       id: draft.id ?? createId(),
       recordedAt: timestamp,
       resumedAt: null,
@@ -29,6 +31,15 @@ export function removePause(pauseId: string): CommitThunk {
 export function endPause(pause: Pause): CommitThunk {
   return commitChanges('pauseEnded', (state, context) =>
     planResumption(state.records, pause, context),
+  );
+}
+
+export function savePauseReviewAnswers(
+  profileId: string,
+  answers: PauseReviewAnswers,
+): CommitThunk {
+  return commitChanges('pauseReviewAnswered', ({ records }, { today }) =>
+    planPauseReviewAnswers(listOwnedRecords(records, 'pauses', profileId), answers, today),
   );
 }
 

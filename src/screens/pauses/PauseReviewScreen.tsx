@@ -3,9 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PauseReviewAnswer } from '../../domain/schedules/pause';
 import { useAction } from '../../features/actions/useAction';
 import { selectMedicationList } from '../../features/medicationList/selectMedicationList';
-import { completePauseReview } from '../../features/pauses/pauseThunks';
+import { selectPauseReviewAnswers } from '../../features/pauses/pauseSelectors';
+import { completePauseReview, savePauseReviewAnswers } from '../../features/pauses/pauseThunks';
 import { useOwnerLabel } from '../../features/profiles/useOwnerLabel';
 import { DiscardEditsGuard } from '../../shared/forms/DiscardEditsGuard';
 import { useCloseOnSave } from '../../shared/forms/useCloseOnSave';
@@ -15,7 +17,7 @@ import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { Screen } from '../../shared/ui/Screen';
 import { useAppSelector } from '../../store/hooks';
-import { type PauseReviewAnswer, PauseReviewCard } from '../../widgets/pauses/PauseReviewCard';
+import { PauseReviewCard } from '../../widgets/pauses/PauseReviewCard';
 
 export function PauseReviewScreen({ route }: StackScreenProps<'PauseReview'>) {
   const { profileId } = route.params;
@@ -23,13 +25,22 @@ export function PauseReviewScreen({ route }: StackScreenProps<'PauseReview'>) {
   const navigation = useNavigation();
   const { productGroups, today } = useAppSelector(state => selectMedicationList(state, profileId));
   const { runUndoableAction, isPending } = useAction();
-  const [answers, setAnswers] = useState(new Map<string, PauseReviewAnswer>());
+  const { runAction } = useAction();
+  const savedAnswers = useAppSelector(state => selectPauseReviewAnswers(state, profileId));
+  const [answers, setAnswers] = useState(savedAnswers);
   const summaries = productGroups.flat();
   const answeredIds = summaries
     .map(({ medication }) => medication.id)
-    .filter(id => answers.has(id));
-  const stoppedIds = answeredIds.filter(id => answers.get(id) === 'stopped');
+    .filter(id => answers[id]);
+  const stoppedIds = answeredIds.filter(id => answers[id] === 'stopped');
+  const hasUnsavedStop = stoppedIds.some(id => savedAnswers[id] !== 'stopped');
   const { isSaved, closeAsSaved } = useCloseOnSave();
+
+  function saveAnswer(medicationId: string, answer: PauseReviewAnswer) {
+    const nextAnswers = { ...answers, [medicationId]: answer };
+    setAnswers(nextAnswers);
+    runAction(savePauseReviewAnswers(profileId, nextAnswers));
+  }
 
   function saveReview() {
     const message = t('pauseReview.saved', { count: stoppedIds.length });
@@ -53,10 +64,8 @@ export function PauseReviewScreen({ route }: StackScreenProps<'PauseReview'>) {
           key={summary.medication.id}
           summary={summary}
           today={today}
-          answer={answers.get(summary.medication.id)}
-          onAnswer={answer =>
-            setAnswers(current => new Map(current).set(summary.medication.id, answer))
-          }
+          answer={answers[summary.medication.id]}
+          onAnswer={answer => saveAnswer(summary.medication.id, answer)}
         />
       ))}
       <Button
@@ -65,7 +74,7 @@ export function PauseReviewScreen({ route }: StackScreenProps<'PauseReview'>) {
         label={t('pauseReview.add')}
         onPress={() => navigation.navigate('Add')}
       />
-      <DiscardEditsGuard hasUnsavedEdits={stoppedIds.length > 0 && !isSaved} />
+      <DiscardEditsGuard hasUnsavedEdits={hasUnsavedStop && !isSaved} />
     </Screen>
   );
 }

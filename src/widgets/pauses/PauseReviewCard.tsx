@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { PAUSE_REVIEW_ANSWERS, type PauseReviewAnswer } from '../../domain/schedules/pause';
 import { describeMedication } from '../../features/documents/describeMedication';
 import { listDoseLines } from '../../features/documents/listDoseLines';
 import { formatMedicationName } from '../../shared/format/formatText';
@@ -15,9 +16,6 @@ import { Chip } from '../../shared/ui/Chip';
 import { Columns } from '../../shared/ui/Columns';
 import { MedicationHeading } from '../../shared/ui/MedicationHeading';
 import { WrapRow } from '../../shared/ui/WrapRow';
-
-const ANSWERS = ['same', 'changed', 'stopped'] as const;
-export type PauseReviewAnswer = (typeof ANSWERS)[number];
 
 type PauseReviewCardProps = {
   summary: MedicationSummary;
@@ -48,7 +46,7 @@ export function PauseReviewCard({ summary, today, answer, onAnswer }: PauseRevie
     <Card style={styles.card}>
       <MedicationHeading medication={medication} subtitle={lines.join('\n')} />
       <WrapRow role="radiogroup" aria-label={name}>
-        {ANSWERS.map(value => (
+        {PAUSE_REVIEW_ANSWERS.map(value => (
           <Chip
             key={value}
             role="radio"
