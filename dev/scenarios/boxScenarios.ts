@@ -5,7 +5,12 @@ import { saveMedication } from '../../src/features/medications/medicationThunks'
 import { recountStock } from '../../src/features/stock/stockThunks';
 import { fillSampleBox, setUpSampleBox } from '../samples/boxThunks';
 import { createSampleCode } from '../samples/createSampleCode';
-import { createDoses, createMedicationDraft, createStockCount, type MedicationOptions } from '../samples/drafts';
+import {
+  createDoses,
+  createMedicationDraft,
+  createStockCount,
+  type MedicationOptions,
+} from '../samples/drafts';
 import { addSampleMedication, setToday } from '../samples/sampleThunks';
 
 const SHORTFALL_MEDICATIONS: MedicationOptions[] = [
@@ -66,7 +71,9 @@ export const seedBoxDoseRaised: Scenario = async ({ dispatch, services, today })
 /** A 7-day box was filled yesterday, and today's count found a use-by date two days away. */
 export const seedBoxUseBy: Scenario = async ({ dispatch, services, today }) => {
   dispatch(setToday(services, addDays(today, -1)));
-  const medicationId = await dispatch(addSampleMedication({ name: 'Perindopril', strength: '5 mg' }));
+  const medicationId = await dispatch(
+    addSampleMedication({ name: 'Perindopril', strength: '5 mg' }),
+  );
   await dispatch(setUpSampleBox());
   await dispatch(fillSampleBox());
 

@@ -98,7 +98,8 @@ export function allocateCells(
   const getFixedAmount = (cell: StepCell) =>
     shouldMoveForward && !cell.isTaken ? 0 : getKeptAmount(cell);
   let availableQuantity =
-    entry.packQuantity + sumBy(cells, cell => (cell.isExpired ? 0 : cell.previousAmount - getFixedAmount(cell)));
+    entry.packQuantity +
+    sumBy(cells, cell => (cell.isExpired ? 0 : cell.previousAmount - getFixedAmount(cell)));
   let nextDay = toEpochDay(model.today);
   let isSupplied = true;
 

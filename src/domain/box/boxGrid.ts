@@ -58,7 +58,13 @@ function listCellItems(model: BoxModel, date: CalendarDate, slot: Slot): CellIte
       const amount = model.contents.has(day)
         ? getFilledAmount(model.contents, medication.id, day, slot)
         : scheduledAmount;
-      return { medication, removal, amount, scheduledAmount, isExpired: isExpiredCell(entry.useByLimits, day, slot) };
+      return {
+        medication,
+        removal,
+        amount,
+        scheduledAmount,
+        isExpired: isExpiredCell(entry.useByLimits, day, slot),
+      };
     })
     .filter(item => item.amount > 0 || item.scheduledAmount > 0);
 }

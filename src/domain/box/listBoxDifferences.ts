@@ -25,7 +25,9 @@ function hasBeenFilled(fill: Fill, medicationId: string): boolean {
 
 export function listDifferentCells(model: BoxModel, entry: BoxEntry): StepCell[] {
   return listCurrentCells(model, entry, model.fills).filter(
-    cell => (cell.isExpired || cell.amount !== cell.scheduledAmount) && hasBeenFilled(cell.fill, entry.medication.id),
+    cell =>
+      (cell.isExpired || cell.amount !== cell.scheduledAmount) &&
+      hasBeenFilled(cell.fill, entry.medication.id),
   );
 }
 

@@ -2,7 +2,12 @@ import { sortBy, uniq } from 'es-toolkit/array';
 
 import { findFillItem } from './boxContents';
 import { type FilledCell, listFilledCells, listRemainingCells } from './filledCells';
-import { type CalendarDate, type EpochDay, fromEpochDay, toEpochDay } from '../calendar/calendarDate';
+import {
+  type CalendarDate,
+  type EpochDay,
+  fromEpochDay,
+  toEpochDay,
+} from '../calendar/calendarDate';
 import { sumBy } from '../collections';
 import { type MedicationSummary, summarizeMedication } from '../medications/summarizeMedication';
 import { type Slot, SLOTS } from '../schedules/schedule';
@@ -62,7 +67,9 @@ function listRestockTimestamps(
   { medication, records, stockEvents }: MedicationSummary,
   cells: readonly FilledCell[],
 ): number[] {
-  const restockTimestamps = stockEvents.filter(event => isRestock(event, stockEvents)).map(event => event.recordedAt);
+  const restockTimestamps = stockEvents
+    .filter(event => isRestock(event, stockEvents))
+    .map(event => event.recordedAt);
   const timestamps = records.fills
     .filter(fill => cells.some(cell => cell.fillId === fill.id))
     .flatMap(fill => findFillItem(fill, medication.id) ?? [])
@@ -96,7 +103,9 @@ function listExpiredCells(summary: MedicationSummary): FilledCell[] {
   const expiredCells: FilledCell[] = [];
   for (const stock of [...earlierSummaries, summary]) {
     const fillIds = new Set(stock.records.fills.map(fill => fill.id));
-    const candidates = cells.filter(cell => fillIds.has(cell.fillId) && !expiredCells.includes(cell));
+    const candidates = cells.filter(
+      cell => fillIds.has(cell.fillId) && !expiredCells.includes(cell),
+    );
     expiredCells.push(...listUnmatchedCells(stock, candidates));
   }
   return expiredCells;

@@ -31,7 +31,9 @@ describe('a fill from 30 tablets that must be used by day 3', () => {
   });
 
   it('is short of the later days', () => {
-    expect(assessReadiness(device.getModel())).toMatchObject([{ unsuppliedQuantity: toQuantity(3) }]);
+    expect(assessReadiness(device.getModel())).toMatchObject([
+      { unsuppliedQuantity: toQuantity(3) },
+    ]);
   });
 
   it('leaves the later days empty', async () => {

@@ -29,9 +29,7 @@ export function PauseReviewScreen({ route }: StackScreenProps<'PauseReview'>) {
   const savedAnswers = useAppSelector(state => selectPauseReviewAnswers(state, profileId));
   const [answers, setAnswers] = useState(savedAnswers);
   const summaries = productGroups.flat();
-  const answeredIds = summaries
-    .map(({ medication }) => medication.id)
-    .filter(id => answers[id]);
+  const answeredIds = summaries.map(({ medication }) => medication.id).filter(id => answers[id]);
   const stoppedIds = answeredIds.filter(id => answers[id] === 'stopped');
   const hasUnsavedStop = stoppedIds.some(id => savedAnswers[id] !== 'stopped');
   const { isSaved, closeAsSaved } = useCloseOnSave();

@@ -19,7 +19,13 @@ function formatCellTitle({ date, slot }: BoxCell): string {
   });
 }
 
-function formatDifference({ medication, removal, amount, scheduledAmount, isExpired }: CellItem): string {
+function formatDifference({
+  medication,
+  removal,
+  amount,
+  scheduledAmount,
+  isExpired,
+}: CellItem): string {
   if (isExpired) {
     return i18n.t('cell.expired', { ns: 'box' });
   }
