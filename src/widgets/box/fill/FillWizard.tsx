@@ -13,6 +13,7 @@ import type { Fill } from '../../../domain/box/box';
 import type { BoxModel } from '../../../domain/box/boxModel';
 import { isFillInProgress, listTickedSlots, resolveFill } from '../../../domain/box/fillSession';
 import { listFillSteps } from '../../../domain/box/listFillSteps';
+import { isActiveMedication } from '../../../domain/medications/medication';
 import { useAction } from '../../../features/actions/useAction';
 import { completeFill, confirmFillStep } from '../../../features/box/fillThunks';
 import { Banner } from '../../../shared/ui/Banner';
@@ -94,7 +95,9 @@ export function FillWizard({ model, initialFill }: FillWizardProps) {
     );
   }
 
-  const countableEntries = steps.map(({ entry }) => entry).filter(entry => !entry.removal);
+  const countableEntries = steps
+    .map(({ entry }) => entry)
+    .filter(entry => !entry.removal && isActiveMedication(entry.medication));
   return isRecountDone || countableEntries.length === 0 ? (
     <FillSummary model={model} fill={fill} steps={steps} />
   ) : (
