@@ -79,4 +79,13 @@ test.describe('on a small phone at font scale 2', () => {
     await expectText(page, 'Paste one text message, or several');
     await expect(page.getByRole('textbox')).not.toHaveAttribute('placeholder');
   });
+
+  test('a placeholder leaves the hint once its field has a value', async ({ page }) => {
+    await openPreview(page, { scenario: 'empty', fontScale: '2' });
+    await pressButton(page, /^Paste an eScript link/);
+
+    await page.getByRole('textbox').fill('https://');
+
+    await expect(page.getByText('Paste one text message, or several')).toBeHidden();
+  });
 });

@@ -40,10 +40,16 @@ export function TextField({
 }: TextFieldProps) {
   const isLargeText = useIsLargeText();
   const { width, fontScale } = useWindowDimensions();
+  const trailingWidth = trailing
+    ? minHeight.touchTarget
+    : estimateTextWidth(suffix ?? '', 'secondary') * fontScale;
+  const inputWidth = width - HORIZONTAL_PADDING - trailingWidth;
   // A placeholder cannot make its input grow, so one that would be clipped joins the hint instead.
-  const isPlaceholderClipped =
-    isLargeText && estimateTextWidth(placeholder, 'body') * fontScale > width - HORIZONTAL_PADDING;
-  const fullHint = isPlaceholderClipped ? [placeholder, hint].filter(Boolean).join('. ') : hint;
+  const isPlaceholderInHint =
+    isLargeText &&
+    !inputProps.value &&
+    estimateTextWidth(placeholder, 'body') * fontScale > inputWidth;
+  const fullHint = isPlaceholderInHint ? [placeholder, hint].filter(Boolean).join('. ') : hint;
   const suffixText = suffix ? (
     <AppText variant="secondary" color="textSecondary" style={styles.suffix}>
       {suffix}
@@ -54,7 +60,7 @@ export function TextField({
       aria-label={label}
       hasError={Boolean(errorMessage)}
       inputMode={doseUnit ? 'decimal' : undefined}
-      placeholder={isPlaceholderClipped ? undefined : placeholder}
+      placeholder={isPlaceholderInHint ? undefined : placeholder}
       trailing={trailing ?? suffixText}
       {...inputProps}
     />

@@ -21,7 +21,7 @@ export function MedicationSearchField({ query, onChange, onClose }: MedicationSe
     <PillInput
       autoFocus
       aria-label={t('search.label')}
-      placeholder={t('search.label')}
+      placeholder={t('search.open')}
       returnKeyType="search"
       value={query}
       onChangeText={onChange}
