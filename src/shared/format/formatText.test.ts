@@ -13,6 +13,10 @@ describe('bindNumbers', () => {
     expect(bindNumbers('Thu 16 September')).toBe('Thu 16\u00A0September');
   });
 
+  it('joins a sign to its number', () => {
+    expect(bindNumbers('Counted 23, + 20')).toBe('Counted 23, +\u00A020');
+  });
+
   it('joins a fraction to its unit', () => {
     expect(bindNumbers('10½ tablets')).toBe('10½\u00A0tablets');
   });

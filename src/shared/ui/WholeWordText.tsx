@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { type TextProps, useWindowDimensions } from 'react-native';
 
 import { AppText } from './AppText';
+import { LimitedFontScaleContext } from './FontScaleLimit';
 import { bindNumbers } from '../format/formatText';
 import { estimateTextWidth } from '../theme/estimateTextWidth';
 import { getMaxFontScale, getScaledSize, type TextVariant, typography } from '../theme/scales';
@@ -22,7 +24,8 @@ export function WholeWordText({
   children,
   ...textProps
 }: WholeWordTextProps) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale: systemScale } = useWindowDimensions();
+  const fontScale = useContext(LimitedFontScaleContext) ?? systemScale;
   const { fontSize } = typography[variant];
   const words = bindNumbers(children).split(/[ -]/);
   const wordWidth = Math.max(...words.map(word => estimateTextWidth(word, variant)));

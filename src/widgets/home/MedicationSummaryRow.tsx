@@ -41,6 +41,7 @@ function MedicationSummaryRowView({
   const { width, fontScale } = useWindowDimensions();
   const hasAvatar = !useIsLargeText();
   const indent = hasAvatar ? AVATAR_COLUMN_WIDTH : 0;
+  const isIndented = hasAvatar && width >= MIN_INDENTED_WINDOW_WIDTH;
   const { medication, attentionReasons } = summary;
   const { title, headline, lines, badges, sentence } = describeRow(summary, today);
   const isShort = attentionReasons.includes('reorder') || attentionReasons.includes('unsupplied');
@@ -66,7 +67,7 @@ function MedicationSummaryRowView({
             >
               {title}
             </WholeWordText>
-            <View style={styles.headline}>
+            <View style={[styles.headline, { columnGap: spacing.xs * fontScale }]}>
               {headline.qualifier ? (
                 <AppText variant="caption" color="textSecondary">
                   {headline.qualifier}
@@ -87,13 +88,14 @@ function MedicationSummaryRowView({
           ))}
         </View>
       </PressableScale>
-      <View
-        style={[
-          styles.footer,
-          width >= MIN_INDENTED_WINDOW_WIDTH && hasAvatar && styles.indentedFooter,
-        ]}
-      >
-        <View style={[styles.statuses, { minWidth: MIN_STATUS_WIDTH * Math.min(fontScale, 2) }]}>
+      <View style={[styles.footer, isIndented && styles.indentedFooter]}>
+        <View
+          style={[
+            styles.statuses,
+            isIndented && styles.indentedStatuses,
+            { minWidth: MIN_STATUS_WIDTH * Math.min(fontScale, 2) },
+          ]}
+        >
           {badges.map(badge => (
             <StatusLine key={badge.label} {...badge} />
           ))}
@@ -134,7 +136,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: spacing.xs,
     maxWidth: '100%',
   },
   footer: {
@@ -143,6 +144,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     columnGap: spacing.md,
   },
+  indentedFooter: { paddingLeft: AVATAR_COLUMN_WIDTH },
   // A status's icon sits in the avatar's column, so its text aligns with the lines above.
-  indentedFooter: { paddingLeft: AVATAR_COLUMN_WIDTH - STATUS_ICON_COLUMN_WIDTH },
+  indentedStatuses: { marginLeft: -STATUS_ICON_COLUMN_WIDTH },
 }));

@@ -66,6 +66,7 @@ export function ScriptCard({ summary, script, isEditable }: ScriptCardProps) {
             <Button
               isSmall
               variant="secondary"
+              style={styles.action}
               label={t('edit')}
               onPress={() =>
                 navigation.navigate('Review', { mode: 'edit', medicationId, scriptId })
