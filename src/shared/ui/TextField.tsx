@@ -35,7 +35,7 @@ export function TextField({
   suffix = doseUnit && formatUnit(doseUnit),
   trailing,
   isInline,
-  placeholder = '',
+  placeholder,
   ...inputProps
 }: TextFieldProps) {
   const isLargeText = useIsLargeText();
@@ -48,7 +48,7 @@ export function TextField({
   const isPlaceholderInHint =
     isLargeText &&
     !inputProps.value &&
-    estimateTextWidth(placeholder, 'body') * fontScale > inputWidth;
+    estimateTextWidth(placeholder ?? '', 'body') * fontScale > inputWidth;
   const fullHint = isPlaceholderInHint ? [placeholder, hint].filter(Boolean).join('. ') : hint;
   const suffixText = suffix ? (
     <AppText variant="secondary" color="textSecondary" style={styles.suffix}>
