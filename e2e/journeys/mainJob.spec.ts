@@ -28,6 +28,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await fillTypicalMedication(page);
     await pressButton(page, /^Script details/);
     await fillField(page, 'Code', CODE);
+    await fillField(page, 'Repeats left', '5');
     await pressButton(page, 'Save');
     await pressButton(page, /^Metformin/);
     await pressButton(page, 'Show code');
