@@ -108,7 +108,7 @@ defineState('strength-cell', async page => {
 
 defineState('box-use-by-grid', async page => {
   await openBoxTab(page, { scenario: 'boxUseBy' });
-  await expectText(page, /is past its use-by date from Wed 13 Jan/);
+  await expectText(page, /is past its use-by date from Wed\s13\sJan/);
 });
 
 defineState('box-use-by-cell', async page => {

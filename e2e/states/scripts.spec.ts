@@ -79,7 +79,7 @@ defineState('script-form-link', async page => {
 
 defineState('script-form-other-link', async page => {
   await openMedicationDetail(page, 'freeLimit', 'Atorvastatin', {
-    'scriptPages.description': 'atorvastatin 80 mg tablet, 30',
+    'scriptPages.description': 'CHOLEXA TABLETS 40MG',
   });
   await openTab(page, 'Scripts');
   await pressButton(page, 'Edit script');

@@ -56,5 +56,5 @@ defineState('visit-overdue', async page => {
 
 defineState('visit-trip', async page => {
   await openVisitPrep(page, { scenario: 'trips' });
-  await expectText(page, /New script needed for the 17 Jan trip/);
+  await expectText(page, /New script needed for the 17\sJan trip/);
 });

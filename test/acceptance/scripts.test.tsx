@@ -92,14 +92,17 @@ describe('the Code field', () => {
     expect(screen.getByText(code)).toBeVisible();
   });
 
-  it('does not offer to accept the link of another ingredient', async () => {
-    await editScript();
+  it.each(['atorvastatin 500 mg tablet, 30', 'metformin 850 mg tablet, 30'])(
+    'does not offer to accept a link for %s',
+    async description => {
+      await editScript(description);
 
-    await fillField('Code', SAMPLE_TEXTS.repeatMessage);
+      await fillField('Code', SAMPLE_TEXTS.repeatMessage);
 
-    await screen.findByText(/^That link is for/);
-    expect(screen.queryByRole('button', { name: 'It’s for this medicine' })).toBeNull();
-  });
+      await screen.findByText(/^That link is for/);
+      expect(screen.queryByRole('button', { name: 'It’s for this medicine' })).toBeNull();
+    },
+  );
 
   it('accepts a link that the user confirms for an unknown brand', async () => {
     await editScript('GLUCOZET TABLETS 500MG');

@@ -9,8 +9,8 @@ import { formatMedicationName } from '../../shared/format/formatText';
 export type LinkMismatch = {
   linkName: string;
   formName: string;
-  /** The ingredients are unrelated, so the two cannot be one product under other names. */
-  hasOtherIngredient: boolean;
+  /** False for another ingredient, strength or form. Otherwise only the user can tell. */
+  canBeSameProduct: boolean;
 };
 
 /** Compares a link's page with the product in Review. Returns null if they agree, or the page names none. */
@@ -35,6 +35,7 @@ export function findLinkMismatch(
     : {
         linkName: formatMedicationName(script),
         formName: formatMedicationName(values),
-        hasOtherIngredient,
+        canBeSameProduct:
+          !hasOtherIngredient && !differences.includes('strength') && !differences.includes('form'),
       };
 }

@@ -48,7 +48,7 @@ export function RejectedLinkNotice({
         isLoading={isPending}
         onPress={queueLink}
       />
-      {!link.hasOtherIngredient && (
+      {link.canBeSameProduct && (
         <Button isSmall variant="neutral" label={t('accept')} onPress={() => onAccept(link)} />
       )}
     </>
