@@ -111,3 +111,30 @@ describe('removePickedCloudCopy', () => {
     expect(releaseDirectory).toHaveBeenCalledWith(FAKE_SYNC_DIRECTORY);
   });
 });
+
+describe('removePickedCloudCopy with a recorded copy', () => {
+  const PICKED_DIRECTORY = { ...FAKE_SYNC_DIRECTORY, handle: 'other' };
+
+  beforeEach(() => {
+    device.services.sync.driveState = 'available';
+    jest.spyOn(device.services.sync, 'pickDirectory').mockResolvedValue(PICKED_DIRECTORY);
+  });
+
+  it('forgets the copy that it removed through another handle', async () => {
+    await device.dispatch(removePickedCloudCopy());
+
+    expect(getCloudCopy()).toBeNull();
+  });
+
+  it('keeps the copy in another directory of the same name', async () => {
+    const { sync } = device.services;
+    jest
+      .spyOn(sync, 'listFileNames')
+      .mockResolvedValueOnce([])
+      .mockResolvedValue(sync.drive.listFileNames());
+
+    await device.dispatch(removePickedCloudCopy());
+
+    expect(getCloudCopy()).toMatchObject({ directory: FAKE_SYNC_DIRECTORY });
+  });
+});

@@ -1,13 +1,17 @@
 import { deleteSyncFiles } from './deleteSyncFiles';
 import { releaseUnusedDirectory } from './syncConfigurationThunks';
+import { selectCloudCopies } from './syncSelectors';
 import { pickDirectory } from './syncSetupThunks';
 import { deleteRecord } from '../../domain/records/recordChange';
 import type { CloudCopy } from '../../domain/sync/cloudCopy';
 import { SyncError } from '../../domain/sync/SyncError';
+import { isSyncFileOrCopy } from '../../domain/sync/syncFileNames';
+import type { SyncDirectory } from '../../services/SyncService';
 import { i18n } from '../../shared/i18n/i18n';
 import { SyncDirectoryClient } from '../../storage/sync/SyncDirectoryClient';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
+import { logError } from '../errorLog/logError';
 import { commitChanges } from '../records/commitChanges';
 
 /** Drops the record of `cloudCopy` and the access to its directory. It deletes no file. */
@@ -59,6 +63,21 @@ export function reauthorizeCloudCopyRemoval(cloudCopy: CloudCopy): AppThunk {
   };
 }
 
+/** Forgets the copies named like `directory` that hold no files. One directory can have many handles. */
+function forgetRemovedCloudCopies({ name }: SyncDirectory): AppThunk {
+  return async (dispatch, getState, dependencies) => {
+    for (const cloudCopy of selectCloudCopies(getState())) {
+      if (cloudCopy.directory.name !== name) {
+        continue;
+      }
+      const client = new SyncDirectoryClient(dependencies, cloudCopy.directory);
+      if (!(await client.listFileNames()).some(isSyncFileOrCopy)) {
+        await dispatch(forgetCloudCopy(cloudCopy));
+      }
+    }
+  };
+}
+
 /**
  * Asks for a directory and removes the cloud copy in it. This reaches one that the database has no
  * record of: kept under version 1, or left by a recovery, a reinstall or another phone.
@@ -75,6 +94,9 @@ export function removePickedCloudCopy(): AppThunk {
         directoryName: directory.name,
       });
       dispatch(toastShown({ message, isError: !hadFiles }));
+      await dispatch(forgetRemovedCloudCopies(directory)).catch(error =>
+        dispatch(logError('forgetRemovedCloudCopies', error)),
+      );
     } finally {
       dispatch(releaseUnusedDirectory(directory));
     }
