@@ -1,5 +1,6 @@
 import { damageRows, getChecksByName } from './damageRows';
 import { addSampleMedication } from '../../dev/samples/sampleThunks';
+import { parseBackup } from '../../src/domain/backup/parseBackup';
 import { PRIMARY_PROFILE_ID } from '../../src/domain/profiles/profile';
 import { selectDamageReports } from '../../src/features/damage/damageSelectors';
 import { selectAllSummaries } from '../../src/features/medications/medicationSelectors';
@@ -8,12 +9,14 @@ import {
   deleteMedication,
 } from '../../src/features/medications/medicationThunks';
 import { updateProfile } from '../../src/features/profiles/profileThunks';
+import { recoverFromBackup } from '../../src/features/restore/recoveryThunks';
 import { exportBackupText, restoreBackupText } from '../backups';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { listMedicationFigures, readFrozenFormat } from '../formats/frozenFormat';
 import {
   createSyncedPair,
   enableTestSync,
+  joinTestSync,
   listSyncedRecords,
   syncInOrder,
 } from '../sync/syncDevices';
@@ -138,6 +141,52 @@ describe('a restore', () => {
     await restoreBackupText(restarted, backupText);
 
     expect(listReports(restarted)).toHaveLength(1);
+  });
+});
+
+describe('a medication that has lost its schedule', () => {
+  const EXPECTED_CHECKS = { Metformin: ['dose', 'count', 'code'] };
+  let oldPhone: TestDevice;
+  let newPhone: TestDevice;
+  let medicationId: string;
+
+  beforeEach(async () => {
+    const device = await createTestDevice();
+    medicationId = await addRecords(device);
+    oldPhone = await damageRows(device.services, 'schedules');
+    newPhone = await createTestDevice();
+  });
+
+  it('needs attention on the phone that restores it, also after a restart', async () => {
+    await restoreBackupText(newPhone, await exportBackupText(oldPhone));
+
+    const restarted = await createTestDevice(newPhone.services);
+
+    expect(restarted.getSummary(medicationId).attentionReasons).toEqual(['damage']);
+  });
+
+  it('asks for its checks after a recovery', async () => {
+    await newPhone.dispatch(recoverFromBackup(parseBackup(await exportBackupText(oldPhone))));
+
+    expect(getChecksByName(newPhone)).toEqual(EXPECTED_CHECKS);
+  });
+
+  it('asks for its checks on a phone that joins sync', async () => {
+    await enableTestSync(oldPhone);
+
+    await joinTestSync(newPhone, oldPhone);
+
+    expect(getChecksByName(newPhone)).toEqual(EXPECTED_CHECKS);
+  });
+
+  it('is not reported again by a second restore', async () => {
+    const backupText = await exportBackupText(oldPhone);
+    await restoreBackupText(newPhone, backupText);
+    newPhone.services.clock.advanceTime(1000);
+
+    await restoreBackupText(newPhone, backupText);
+
+    expect(listReports(newPhone)).toHaveLength(1);
   });
 });
 

@@ -7,13 +7,15 @@ import { DEFAULT_VERSION, isNewerVersion } from '../records/recordVersion';
 import type { StoredRecord } from '../records/storedRecord';
 import { type TableName, TABLES } from '../records/tables';
 
+export const SCHEDULE_CHECK_KINDS: readonly CheckKind[] = ['dose', 'count', 'code'];
+
 /** Returns null for a table whose records affect no medication's figures or code. */
-function listCheckKinds(table: TableName): CheckKind[] | null {
+function listCheckKinds(table: TableName): readonly CheckKind[] | null {
   if (table === 'medications') {
     return ['details', 'count', 'code'];
   }
   if (table === 'schedules') {
-    return ['dose', 'count', 'code'];
+    return SCHEDULE_CHECK_KINDS;
   }
   if (table === 'codeChecks') {
     return ['code'];

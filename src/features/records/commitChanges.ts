@@ -6,6 +6,7 @@ import {
   planCheckCompletion,
   planRepairedReportDeletion,
 } from '../../domain/damage/damageChanges';
+import { planMissingScheduleReport } from '../../domain/damage/planMissingScheduleReport';
 import { assertChangesAllowed } from '../../domain/entitlement/assertChangesAllowed';
 import { isOwnerTombstone, listCascadeTombstones } from '../../domain/records/cascadeDeletions';
 import { keepUnknownFields } from '../../domain/records/keepUnknownFields';
@@ -124,6 +125,7 @@ export function importRecords(
         selectDamageReports(getState()),
         records,
       ).map(change => createStoredRecord(change, version, database.findRecord(change)));
-      return dispatch(writeTransaction(name, [...records, ...reportTombstones]));
+      const newReports = planMissingScheduleReport(records, getState().records, version);
+      return dispatch(writeTransaction(name, [...records, ...reportTombstones, ...newReports]));
     }, IMPORT_TIMEOUT_MS);
 }

@@ -1,7 +1,8 @@
 import { type Backup, getExportDate } from '../../domain/backup/backup';
 import { planRestore } from '../../domain/backup/planRestore';
+import { planMissingScheduleReport } from '../../domain/damage/planMissingScheduleReport';
 import { buildHousehold } from '../../domain/household/household';
-import { buildRecordIndex } from '../../domain/records/recordIndex';
+import { buildRecordIndex, EMPTY_RECORD_INDEX } from '../../domain/records/recordIndex';
 import type { ImportContext, StoredRecord } from '../../domain/records/storedRecord';
 import { planImportSettings } from '../../domain/settings/planImportSettings';
 import { createId } from '../../storage/createId';
@@ -27,6 +28,7 @@ function resetDatabase(planRecords: PlanRecords): CommitThunk {
 export function recoverFromBackup(backup: Backup): CommitThunk {
   return resetDatabase((initialRecords, context) => [
     ...planRestore(backup.records, initialRecords, context),
+    ...planMissingScheduleReport(backup.records, EMPTY_RECORD_INDEX, context.version),
     planImportSettings(buildHousehold(initialRecords), context, {
       exportDate: getExportDate(backup),
     }),
