@@ -1,7 +1,7 @@
 import { sortBy, uniq } from 'es-toolkit/array';
 
 import { findFillItem } from './boxContents';
-import { type FilledCell, listFilledCells, listRemainingCells } from './filledCells';
+import { type FilledCell, listFilledCells, listRemainingCells, sumCells } from './filledCells';
 import {
   type CalendarDate,
   type EpochDay,
@@ -10,9 +10,10 @@ import {
 } from '../calendar/calendarDate';
 import { sumBy } from '../collections';
 import { type MedicationSummary, summarizeMedication } from '../medications/summarizeMedication';
+import type { Quantity } from '../quantity/quantity';
 import { type Slot, SLOTS } from '../schedules/schedule';
 import { listCountedSlots } from '../stock/deriveStock';
-import { listUseByDates, removeQuantity } from '../stock/stockBatch';
+import { listUseByDates, removeQuantity, toUseByDay } from '../stock/stockBatch';
 import type { StockEvent } from '../stock/stockEvent';
 import { advanceStock } from '../stock/stockLevel';
 
@@ -129,4 +130,10 @@ export function findUseByLimits(summary: MedicationSummary): UseByLimits {
     expiryRunOutDay: findExpiryRunOutDay(summary),
     expiredCells: listExpiredCells(summary),
   };
+}
+
+/** Sums the cells whose tablets have already expired: no use-by date of the present stock explains them. */
+export function sumOutdatedCells(summary: MedicationSummary): Quantity {
+  const { useByDate, expiredCells } = findUseByLimits(summary);
+  return sumCells(expiredCells.filter(cell => cell.day <= toUseByDay(useByDate)));
 }

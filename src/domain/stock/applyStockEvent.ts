@@ -15,6 +15,7 @@ import {
   type StockLevel,
   type UsageModel,
 } from './stockLevel';
+import { sumBoxedQuantities } from '../box/boxContents';
 import { type EpochDay, toEpochDay } from '../calendar/calendarDate';
 import { sumBy } from '../collections';
 import type { Quantity } from '../quantity/quantity';
@@ -29,16 +30,20 @@ function getLatestUseByDay(batches: readonly StockBatch[]): EpochDay {
  * A recount has one use-by date, the earliest. Unless it names a new one, the known dates stay, and
  * a lower quantity means that the earliest stock was used.
  */
-function listCountedBatches(level: StockLevel, recount: Recount): readonly StockBatch[] {
+function listCountedBatches(
+  level: StockLevel,
+  recount: Recount,
+  quantity: Quantity,
+): readonly StockBatch[] {
   const knownBatches = level.batches.reduce<readonly StockBatch[]>(
     (batches, batch) => addBatch(batches, { ...batch, isOpen: false }),
     [],
   );
   const useByDay = toUseByDay(recount.useByDate);
   if (recount.useByDate && useByDay !== knownBatches[0]?.useByDay) {
-    return addBatch([], { quantity: recount.quantity, useByDay, isOpen: false });
+    return addBatch([], { quantity, useByDay, isOpen: false });
   }
-  const surplus = recount.quantity - level.quantity;
+  const surplus = quantity - level.quantity;
   return surplus < 0
     ? removeQuantity(knownBatches, -surplus)
     : addBatch(knownBatches, {
@@ -48,14 +53,24 @@ function listCountedBatches(level: StockLevel, recount: Recount): readonly Stock
       });
 }
 
+/** A sync can lower `boxedQuantities`, if another device had already emptied those cells. */
+function getExpiredQuantity({ expiredQuantity, boxedQuantities, quantity }: Recount): Quantity {
+  return expiredQuantity
+    ? Math.min(expiredQuantity, sumBoxedQuantities(boxedQuantities ?? {}), quantity)
+    : 0;
+}
+
 function applyRecount(
   { timeline, discardRule }: UsageModel,
   level: StockLevel,
   recount: Recount,
 ): StockLevel {
-  const openQuantity = discardRule ? recount.quantity % discardRule.containerSize : 0;
-  const batches = openContainer(listCountedBatches(level, recount), openQuantity);
+  const expiredQuantity = getExpiredQuantity(recount);
+  const quantity = recount.quantity - expiredQuantity;
+  const openQuantity = discardRule ? quantity % discardRule.containerSize : 0;
+  const batches = openContainer(listCountedBatches(level, recount, quantity), openQuantity);
   const countedLevel = createStockLevel(level.day, batches);
+  countedLevel.expiredQuantity = expiredQuantity;
   countedLevel.takenQuantity = sumBy(recount.takenSlots, slot =>
     getSlotUsage(timeline, level.day, slot),
   );

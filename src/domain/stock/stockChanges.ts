@@ -4,6 +4,7 @@ import type { OpenOwing, Owing } from './owing';
 import { getOpenQuantity } from './stockBatch';
 import type { Collection, Recount, StockEvent } from './stockEvent';
 import { sumBoxedQuantities } from '../box/boxContents';
+import { sumOutdatedCells } from '../box/useByLimits';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import { MAX_QUANTITY, type Quantity } from '../quantity/quantity';
@@ -69,13 +70,14 @@ export function createEventFields(
 }
 
 export function planRecount(
-  stock: StockState,
+  stock: StockState | MedicationSummary,
   count: StockCount,
   context: ChangeContext,
 ): RecordChange {
   const { strengthChange, previousSupplies, untakenDoseDate } = count;
   const boxedQuantities = strengthChange ? {} : stock.boxedQuantities;
   const quantity = count.packQuantity + sumBoxedQuantities(boxedQuantities);
+  const expiredQuantity = 'balance' in stock && !strengthChange ? sumOutdatedCells(stock) : 0;
   assertStockWithinLimit(quantity);
   return putRecord('stockEvents', {
     ...createEventFields(stock, context),
@@ -85,6 +87,7 @@ export function planRecount(
     openedDate: count.openedDate,
     useByDate: count.useByDate,
     boxedQuantities,
+    ...(expiredQuantity > 0 && { expiredQuantity }),
     ...(strengthChange && { strengthChange }),
     ...(previousSupplies && { previousSupplies }),
     ...(untakenDoseDate && { untakenDoseDate }),

@@ -53,6 +53,8 @@ const recountSchema = datedStockSchema.extend({
   openedDate: calendarDateSchema.nullable(),
   /** The part of `quantity` that was in the box, or null if it was not stored. */
   boxedQuantities: boxedQuantitiesSchema.nullable(),
+  /** The part of `boxedQuantities` that had already passed its use-by date. */
+  expiredQuantity: quantitySchema.optional(),
   /** Present on the first count of a new strength. No earlier stock carries over. */
   strengthChange: strengthChangeSchema.optional(),
   /** Present with `strengthChange`: what returns if this count is removed. */

@@ -88,6 +88,33 @@ describe('a filled box whose tablets turn out to have a use-by date of day 3', (
     expect(listMarkedDays(device)).toEqual([4, 5, 6]);
   });
 
+  it.each([0, 30])('leaves the expired cells out of a later recount of %i', async units => {
+    device.setDate(getDay(4));
+
+    await device.dispatch(recountStock(device.medicationId, createStockCount(units)));
+
+    expect(device.getSummary(device.medicationId).totalQuantity).toBe(toQuantity(units));
+  });
+
+  it('leaves them out of a second recount too', async () => {
+    await collectNewPack(4);
+    await device.dispatch(recountStock(device.medicationId, createStockCount(30)));
+    device.setDate(getDay(5));
+
+    await device.dispatch(recountStock(device.medicationId, createStockCount(29)));
+
+    expect(device.getSummary(device.medicationId).totalQuantity).toBe(toQuantity(29));
+  });
+
+  it('has the counted packs once an update has emptied the expired cells', async () => {
+    device.setDate(getDay(4));
+    await device.dispatch(recountStock(device.medicationId, createStockCount(30)));
+
+    await device.fillBox();
+
+    expect(device.getStock()).toEqual({ packs: 30, box: 0 });
+  });
+
   it('clears the marks when a recount corrects the date', async () => {
     await countPacks(device, 23, 300);
 
