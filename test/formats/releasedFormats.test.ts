@@ -13,7 +13,7 @@ import { readDatabaseRecords, restoreBackupText } from '../backups';
 import { createTestDevice, type TestDevice } from '../createTestDevice';
 import { listSyncedRecords, syncInOrder } from '../sync/syncDevices';
 
-const RELEASED_VERSIONS = [1];
+const RELEASED_VERSIONS = [1, 2];
 
 describe.each(RELEASED_VERSIONS)('version %i', version => {
   const { manifest, backupText, earlierBackupText, createServices } = readFrozenFormat(version);
@@ -44,6 +44,15 @@ describe.each(RELEASED_VERSIONS)('version %i', version => {
 
       const schema = createRecordSchema(TABLE_NAMES);
       expect(records.map(record => schema.parse(record))).toEqual(records);
+    });
+
+    it('has a row in every table that its release had', async () => {
+      const statement = "SELECT name FROM sqlite_master WHERE type = 'table' AND name != 'device'";
+      const tables = await (await createServices()).sql.selectRows(statement);
+
+      expect(Object.keys(manifest.recordCounts).sort()).toEqual(
+        tables.map(({ name }) => name).sort(),
+      );
     });
 
     it('keeps the reminder type that was off', async () => {

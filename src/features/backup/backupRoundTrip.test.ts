@@ -1,4 +1,3 @@
-import { without } from 'es-toolkit/array';
 import fc from 'fast-check';
 
 import { fillSampleBox, setUpSampleBox } from '../../../dev/samples/boxThunks';
@@ -11,18 +10,14 @@ import {
   recordSamplePickup,
   setEntitlement,
 } from '../../../dev/samples/sampleThunks';
-import {
-  exportBackupText,
-  readDatabaseRecords,
-  restoreBackupText,
-  VERSION_1_BACKUP,
-} from '../../../test/backups';
+import { exportBackupText, readDatabaseRecords, restoreBackupText } from '../../../test/backups';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { getDay } from '../../../test/dates';
+import { readFrozenFormat } from '../../../test/formats/frozenFormat';
+import { BACKUP_TABLE_NAMES } from '../../domain/backup/backup';
 import type { StoredRecord } from '../../domain/records/storedRecord';
-import { getRecordKey, isSyncedTable, SYNCED_TABLE_NAMES } from '../../domain/records/tables';
+import { getRecordKey, isSyncedTable } from '../../domain/records/tables';
 import { deleteAll } from '../deletion/deleteThunks';
-import { recordCodeCheck } from '../scripts/scriptThunks';
 import { setAppointmentDate } from '../visit/visitThunks';
 
 const nameArbitrary = fc.string({ unit: 'grapheme', minLength: 1, maxLength: 10 });
@@ -103,21 +98,11 @@ describe('a backup', () => {
     );
   });
 
-  it('holds every synced table and no local one', async () => {
-    const device = await createTestDevice();
-    await device.dispatch(setEntitlement(device.services, 'subscribed'));
-    await restoreBackupText(device, VERSION_1_BACKUP);
-    await device.dispatch(recordCodeCheck(createSampleCode(1), 'dispensed'));
+  it('holds every table of BACKUP_TABLE_NAMES and no other', async () => {
+    const device = await createTestDevice(await readFrozenFormat(2).createServices());
 
     const records: StoredRecord[] = JSON.parse(await exportBackupText(device)).records;
 
-    const version1Tables = without(
-      SYNCED_TABLE_NAMES,
-      'externalDevices',
-      'boxDays',
-      'doseOutcomes',
-      'trips',
-    );
-    expect(new Set(records.map(record => record.table))).toEqual(new Set(version1Tables));
+    expect(new Set(records.map(record => record.table))).toEqual(new Set(BACKUP_TABLE_NAMES));
   });
 });
