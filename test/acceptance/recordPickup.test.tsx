@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { fillSampleBox, setUpSampleBox } from '../../dev/samples/boxThunks';
 import { createSampleCode } from '../../dev/samples/createSampleCode';
 import { addSampleScript } from '../../dev/samples/sampleThunks';
+import { getDay } from '../dates';
 import { launchMedicationDetail } from '../launchMedicationDetail';
 import { fillField, pressButton, pressControl } from '../renderApp';
 
@@ -119,5 +120,28 @@ describe('a pickup of a boxed medication', () => {
     await pressButton('Record pickup');
 
     expect(screen.getByText('0 tablets in the packs')).toBeOnTheScreen();
+  });
+});
+
+describe('the last supply of a script', () => {
+  const lastScript = { ...script, repeatsLeft: 1 };
+
+  it('warns that a new script is needed', async () => {
+    await launchMedicationDetail({ script: lastScript });
+
+    await pressButton('Record pickup');
+
+    expect(await screen.findByText(/You will need a new script/)).toBeVisible();
+  });
+
+  it('says that another script is saved when one is queued', async () => {
+    const queuedScript = { code: createSampleCode(2), expiryDate: getDay(360) };
+    await launchMedicationDetail({ script: lastScript }, ({ dispatch }, id) =>
+      dispatch(addSampleScript(id, queuedScript, 'keepBoth')),
+    );
+
+    await pressButton('Record pickup');
+
+    expect(await screen.findByText(/You have another script saved/)).toBeVisible();
   });
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { parseCalendarDate } from '../../domain/calendar/parseCalendarDate';
 import { previewChanges } from '../../domain/medications/previewChanges';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
+import { listCollectableScripts } from '../../domain/scripts/scriptQueries';
 import { planPickup } from '../../domain/stock/planPickup';
 import { useRouteSummary } from '../../features/medications/useRouteSummary';
 import { usePickupForm } from '../../features/pickup/usePickupForm';
@@ -80,7 +81,15 @@ function RecordPickup({ summary, scriptId, isAlreadyCounted = false }: RecordPic
         {candidates.length > 1 && !values.isWithoutScript && (
           <ScriptChoice pickup={pickup} today={today} />
         )}
-        {script && <RepeatsBanner script={script} supplyCount={draft?.supplyCount ?? 1} />}
+        {script && (
+          <RepeatsBanner
+            script={script}
+            supplyCount={draft?.supplyCount ?? 1}
+            hasOtherScript={listCollectableScripts(summary.scripts).some(
+              ({ prescriptionId }) => prescriptionId !== script.prescriptionId,
+            )}
+          />
+        )}
         {candidates.length === 0 && medication.isPrescription && (
           <Banner tone="accent" message={t('noScript')} />
         )}
