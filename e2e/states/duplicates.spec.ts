@@ -31,3 +31,10 @@ defineState('duplicates-chosen', async page => {
   await page.getByRole('radio', { name: /^Atorvastatin/ }).click();
   await expectText(page, 'Its script moves to the one you keep.');
 });
+
+defineState('duplicates-fill', async page => {
+  await openPreview(page, { scenario: 'duplicates' });
+  await openTab(page, 'Box');
+  await pressButton(page, 'Update the box');
+  await expectText(page, 'Which one is right?');
+});
