@@ -6,6 +6,7 @@ export type RuleErrorCode =
   | 'recordMissing'
   | 'recordChanged'
   | 'codeAlreadySaved'
+  | 'codeCollectedElsewhere'
   | 'codeUnusable'
   | 'scriptAlreadyDispensed'
   | 'stockBelowZero'

@@ -1,17 +1,20 @@
 import { selectCodeChecks } from './codeCheckSelectors';
+import { assertCodeReusable } from '../../domain/medications/assertCodeReusable';
 import type { CodeStatus } from '../../domain/scripts/codeCheck';
 import { planCodeCheck } from '../../domain/scripts/planCodeCheck';
 import type { Script } from '../../domain/scripts/script';
 import { planScriptReactivation } from '../../domain/scripts/scriptChanges';
 import { planScriptMove, planScriptMoveWithPickups } from '../../domain/scripts/scriptMove';
 import { planScriptRemoval } from '../../domain/scripts/scriptRemoval';
-import { requireSummary } from '../medications/medicationSelectors';
+import { requireSummary, selectAllSummaries } from '../medications/medicationSelectors';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 
 export function reactivateScript(medicationId: string, scriptId: string): CommitThunk {
-  return commitChanges('scriptReactivated', (state, context) =>
-    planScriptReactivation(requireSummary(state, medicationId).scripts, scriptId, context),
-  );
+  return commitChanges('scriptReactivated', (state, context) => {
+    const summary = requireSummary(state, medicationId);
+    assertCodeReusable(selectAllSummaries(state), summary, scriptId);
+    return planScriptReactivation(summary.scripts, scriptId, context);
+  });
 }
 
 export function deleteScript({ id, medicationId }: Script): CommitThunk {
@@ -27,8 +30,9 @@ export function moveScript(
 ): CommitThunk {
   const planMove = shouldMovePickups ? planScriptMoveWithPickups : planScriptMove;
   return commitChanges('scriptMoved', (state, context) => {
-    const target = requireSummary(state, targetMedicationId);
-    return planMove(requireSummary(state, medicationId), id, target, context);
+    const source = requireSummary(state, medicationId);
+    assertCodeReusable(selectAllSummaries(state), source, id);
+    return planMove(source, id, requireSummary(state, targetMedicationId), context);
   });
 }
 
