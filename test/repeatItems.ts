@@ -4,8 +4,11 @@ import { createSampleCode } from '../dev/samples/createSampleCode';
 import type { MedicationOptions } from '../dev/samples/drafts';
 import { createSampleLink } from '../dev/samples/sampleLinks';
 import { addSampleMedication } from '../dev/samples/sampleThunks';
-import type { ImportedFields, ImportedScript } from '../src/domain/importing/importedScript';
-import { omitAbsentFields } from '../src/domain/importing/omitAbsentFields';
+import {
+  type ImportedFields,
+  type ImportedScript,
+  omitAbsentFields,
+} from '../src/domain/importing/importedScript';
 import { PRIMARY_PROFILE_ID } from '../src/domain/profiles/profile';
 import { queueScriptLinks } from '../src/features/importing/linkDraftThunks';
 import { listRepeatRows } from '../src/features/repeats/listRepeatRows';

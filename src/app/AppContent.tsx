@@ -4,7 +4,7 @@ import { StatusBar } from 'react-native';
 import { ErrorBoundary } from './ErrorBoundary';
 import { LockGate } from './LockGate';
 import { RootNavigator } from './RootNavigator';
-import { logError } from '../features/errorLog/logError';
+import { logError } from '../features/errorLog/errorLogThunks';
 import { selectToday } from '../features/runtime/runtimeSelectors';
 import type { Theme } from '../shared/theme/themes';
 import { useTheme } from '../shared/theme/useTheme';

@@ -1,7 +1,7 @@
+import { BATCH_RECORD_COUNT } from './batches';
 import { KEY_BYTE_COUNT } from './cipher';
 import { Database } from './Database';
 import { readSchema } from './migrations';
-import { BATCH_RECORD_COUNT } from './splitIntoBatches';
 import type { FakeServices } from '../../dev/createFakeServices';
 import { createTestServices } from '../../test/createTestDevice';
 import { createMedication } from '../../test/factories';

@@ -1,7 +1,6 @@
+import { mapWithYield, splitIntoBatches } from './batches';
 import type { Cipher } from './cipher';
-import { mapWithYield } from './mapWithYield';
 import { encodeRow, type RecordRow, type SelectedRow } from './recordRow';
-import { splitIntoBatches } from './splitIntoBatches';
 import type { DamagedRecord } from '../domain/damage/damagedRecord';
 import type { StoredRecord } from '../domain/records/storedRecord';
 import type { TableName } from '../domain/records/tables';

@@ -5,7 +5,7 @@ import { addSampleMedication } from '../../dev/samples/sampleThunks';
 import { toQuantity } from '../../src/domain/quantity/quantity';
 import { adjustStock } from '../../src/features/stock/stockThunks';
 import { runSync } from '../../src/features/sync/runSync';
-import { BATCH_RECORD_COUNT } from '../../src/storage/splitIntoBatches';
+import { BATCH_RECORD_COUNT } from '../../src/storage/batches';
 import type { TestDevice } from '../createTestDevice';
 
 let phone: TestDevice;

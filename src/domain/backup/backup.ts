@@ -2,7 +2,13 @@ import { z } from 'zod';
 
 import { type CalendarDate, getLocalDate } from '../calendar/calendarDate';
 import { createRecordSchema, type StoredRecord } from '../records/storedRecord';
-import { SYNCED_TABLE_NAMES, type TableName } from '../records/tables';
+import {
+  getRecordKey,
+  isOwnerTable,
+  listOwners,
+  SYNCED_TABLE_NAMES,
+  type TableName,
+} from '../records/tables';
 
 export const BACKUP_FORMAT = 'daysworth-backup';
 
@@ -24,4 +30,14 @@ export type Backup = Omit<z.infer<typeof backupSchema>, 'records'> & { records: 
 
 export function getExportDate({ exportedAt }: Pick<Backup, 'exportedAt'>): CalendarDate {
   return getLocalDate(new Date(exportedAt));
+}
+
+/** Returns the live `records` whose direct and indirect owners are all among them. */
+export function omitOrphans(records: readonly StoredRecord[]): StoredRecord[] {
+  const ownerKeys = new Set(records.filter(({ table }) => isOwnerTable(table)).map(getRecordKey));
+  const ownedRecords = records.filter(
+    ({ table, value }) =>
+      value && listOwners(table, value).every(owner => ownerKeys.has(getRecordKey(owner))),
+  );
+  return ownedRecords.length < records.length ? omitOrphans(ownedRecords) : ownedRecords;
 }

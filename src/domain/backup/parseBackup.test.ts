@@ -1,7 +1,8 @@
+import { Buffer } from 'buffer';
 import fc from 'fast-check';
 
 import { BackupError } from './BackupError';
-import { parseBackup } from './parseBackup';
+import { decodeBackup, parseBackup } from './parseBackup';
 import { serializeBackup } from './serializeBackup';
 import { VERSION_1_BACKUP } from '../../../test/backups';
 import { RECORD_VERSION } from '../upgrade/upgradeRecord';
@@ -110,5 +111,18 @@ describe('parseBackup', () => {
     const records = [CONTENT.records[0], CONTENT.records[0]];
 
     expectRejection(JSON.stringify({ ...CONTENT, records }), { fieldPath: 'records' });
+  });
+});
+
+describe('decodeBackup', () => {
+  it('decodes UTF-8', () => {
+    expect(decodeBackup(Buffer.from('Renée ½ 💊'))).toBe('Renée ½ 💊');
+  });
+
+  it.each([
+    ['Latin-1', Buffer.from('Renée', 'latin1')],
+    ['UTF-16', Buffer.from('\ufeff{}', 'utf16le')],
+  ])('rejects %s', (_encoding, bytes) => {
+    expect(() => decodeBackup(bytes)).toThrow(expect.objectContaining({ code: 'notUtf8' }));
   });
 });

@@ -1,4 +1,6 @@
+import { Buffer } from 'buffer';
 import { once } from 'es-toolkit/function';
+import isUtf8 from 'isutf8';
 import { z } from 'zod';
 
 import {
@@ -7,10 +9,10 @@ import {
   backupRecordSchema,
   backupSchema,
   getExportDate,
+  omitOrphans,
 } from './backup';
 import { BackupError } from './BackupError';
 import { capIntegers, hasBoundedDepth, hasBoundedIds } from './backupLimits';
-import { omitOrphans } from './omitOrphans';
 import { calendarDateSchema } from '../calendar/calendarDate';
 import { indexByKey, type StoredRecord } from '../records/storedRecord';
 import { type InvalidRecordError, parseRecords } from '../upgrade/parseRecords';
@@ -79,4 +81,12 @@ export function parseBackup(text: string): Backup {
     throw new BackupError('invalidField', 'exportedAt');
   }
   return { ...backup.data, records: parseBackupRecords(backup.data.records, backup.data.version) };
+}
+
+/** `Buffer` alone would put U+FFFD in place of each malformed byte, and so alter a name. */
+export function decodeBackup(bytes: Uint8Array): string {
+  if (!isUtf8(bytes)) {
+    throw new BackupError('notUtf8');
+  }
+  return Buffer.from(bytes.buffer as ArrayBuffer, bytes.byteOffset, bytes.byteLength).toString();
 }

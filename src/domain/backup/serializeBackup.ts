@@ -1,5 +1,4 @@
-import { type Backup, BACKUP_FORMAT, BACKUP_TABLE_NAMES } from './backup';
-import { omitOrphans } from './omitOrphans';
+import { type Backup, BACKUP_FORMAT, BACKUP_TABLE_NAMES, omitOrphans } from './backup';
 import type { StoredRecord } from '../records/storedRecord';
 import { RECORD_VERSION } from '../upgrade/upgradeRecord';
 

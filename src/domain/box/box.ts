@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../calendar/calendarDate';
+import type { Medication } from '../medications/medication';
 import { quantitySchema } from '../quantity/quantity';
 import { idSchema, nameSchema, optionalNameSchema, timestampSchema } from '../records/fieldSchemas';
-import { slotSchema } from '../schedules/schedule';
+import { type Slot, slotSchema } from '../schedules/schedule';
 
 export const BOX_LENGTHS = [7, 14, 28] as const;
 
@@ -77,3 +78,8 @@ export type CellAmounts = z.infer<typeof cellAmountsSchema>;
 export type FillItem = z.infer<typeof fillItemSchema>;
 export type FillSession = z.infer<typeof fillSessionSchema>;
 export type Fill = z.infer<typeof fillSchema>;
+
+/** Returns the slots whose doses of `medication` belong in `box`. */
+export function listBoxedSlots(box: Pick<Box, 'slots'>, medication: Medication): readonly Slot[] {
+  return medication.form === 'tablet' && !medication.isExcludedFromBox ? box.slots : [];
+}

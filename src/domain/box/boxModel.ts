@@ -1,8 +1,7 @@
-import type { Box, Fill, FillItem } from './box';
+import { type Box, type Fill, type FillItem, listBoxedSlots } from './box';
 import { type BoxContents, buildBoxContents, getFilledAmount } from './boxContents';
 import { getLastDate, getNextFill, type NextFill } from './boxCycle';
 import type { BoxDay } from './boxDay';
-import { listBoxedSlots } from './listBoxedSlots';
 import type { HeldDay } from './listHeldDays';
 import { separateReplacedItems } from './replacedItems';
 import { findUseByLimits, NO_USE_BY_LIMITS, type UseByLimits } from './useByLimits';
@@ -23,7 +22,7 @@ import type { SlotAmounts } from '../schedules/overrideDoses';
 import { sortByStartDate } from '../schedules/regimen';
 import { type Slot, SLOTS } from '../schedules/schedule';
 import { listCountedSlots } from '../stock/deriveStock';
-import { listStrengthChanges } from '../stock/listStrengthChanges';
+import { listStrengthChanges } from '../stock/stockEvent';
 
 /** A medication that belongs in the box or has tablets in it. It may be archived or deleted. */
 export type BoxEntry = {

@@ -5,8 +5,7 @@ import { type EpochDay, getLocalDate, toEpochDay } from '../calendar/calendarDat
 import { getOwnValue, sumBy } from '../collections';
 import type { Quantity } from '../quantity/quantity';
 import { type Slot, SLOTS } from '../schedules/schedule';
-import { listStrengthChanges } from '../stock/listStrengthChanges';
-import type { BoxedQuantities, StockEvent } from '../stock/stockEvent';
+import { type BoxedQuantities, listStrengthChanges, type StockEvent } from '../stock/stockEvent';
 
 /** One medication's tablets in one cell. They are there from `recordedDay` to the end of `day`. */
 export type FilledCell = {

@@ -1,6 +1,5 @@
-import type { Box } from './box';
+import { type Box, listBoxedSlots } from './box';
 import { listRemainingDays, type NextFill } from './boxCycle';
-import { listBoxedSlots } from './listBoxedSlots';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import { getDoseAmount } from '../schedules/doseTimeline';

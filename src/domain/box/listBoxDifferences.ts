@@ -1,10 +1,11 @@
 import { listCurrentCells, type StepCell } from './allocateCells';
-import type { Fill } from './box';
+import type { Box, Fill } from './box';
 import { findFillItem } from './boxContents';
-import type { BoxEntry, BoxModel } from './boxModel';
+import { type BoxEntry, type BoxModel, buildBoxModel } from './boxModel';
 import { findConfirmedStep } from './listFillSteps';
 import { type CalendarDate, fromEpochDay } from '../calendar/calendarDate';
 import type { Medication } from '../medications/medication';
+import type { MedicationSummary } from '../medications/summarizeMedication';
 
 type BoxDifference = {
   medication: Medication;
@@ -51,4 +52,21 @@ export function listBoxDifferences(model: BoxModel): BoxDifference[] {
       kind: cells.some(cell => cell.amount > cell.scheduledAmount) ? surplusKind : 'missing',
     };
   });
+}
+
+export type DifferenceDates = { firstDate: CalendarDate; lastDate: CalendarDate };
+
+/** Returns the dates that span the marked cells from `today` on. `summaries` are of the box's profile. */
+export function findDifferenceDates(
+  box: Box,
+  summaries: readonly MedicationSummary[],
+  today: CalendarDate,
+): DifferenceDates | null {
+  const model = buildBoxModel(box, summaries[0]?.records.fills ?? [], summaries, today);
+  const days = model.entries
+    .flatMap(entry => listDifferentCells(model, entry))
+    .map(({ day }) => day);
+  return days.length > 0
+    ? { firstDate: fromEpochDay(Math.min(...days)), lastDate: fromEpochDay(Math.max(...days)) }
+    : null;
 }

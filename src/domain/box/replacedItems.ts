@@ -1,6 +1,6 @@
 import type { Fill, FillItem } from './box';
 import { getReplacedItemId } from '../records/derivedIds';
-import type { StrengthChange } from '../stock/listStrengthChanges';
+import type { StrengthChange } from '../stock/stockEvent';
 
 /** True if `item` was put in before the last of `strengthChanges`. */
 export function isReplacedItem(

@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit/array';
 
-import type { Box, Fill } from './box';
+import { type Box, type Fill, listBoxedSlots } from './box';
 import { findFillItem } from './boxContents';
 import { getFillForDate, getNextFill, listRemainingDays } from './boxCycle';
 import {
@@ -11,7 +11,6 @@ import {
   toBoxedQuantities,
 } from './filledCells';
 import { listTickedSlots } from './fillSession';
-import { listBoxedSlots } from './listBoxedSlots';
 import { addDays, type CalendarDate, getLaterDate } from '../calendar/calendarDate';
 import { sumBy } from '../collections';
 import { type ForecastResult, getRunOutDate } from '../forecast/forecastMedication';

@@ -81,3 +81,14 @@ export function searchCatalog(query: string): CatalogEntry[] {
     .slice(0, MAX_RESULT_COUNT)
     .map(({ entry }) => entry);
 }
+
+/** Returns the entry that fills exactly this name, form and unit. */
+export function findCatalogEntry({
+  name,
+  form,
+  unit,
+}: Pick<CatalogEntry, 'name' | 'form' | 'unit'>): CatalogEntry | undefined {
+  return searchCatalog(name).find(
+    entry => entry.name === name && entry.form === form && entry.unit === unit,
+  );
+}

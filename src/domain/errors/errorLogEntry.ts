@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { isDiskFullError } from './isDiskFullError';
-import { type ErrorFields, listCauses } from './listCauses';
+import { type ErrorFields, isDiskFullError, listCauses } from './errorCauses';
 import { timestampSchema } from '../records/fieldSchemas';
 
 const MAX_FRAME_COUNT = 3;

@@ -1,7 +1,6 @@
 import { partition } from 'es-toolkit/array';
 
-import { findNextShortDate } from '../box/findNextShortDate';
-import { findShortFromDate } from '../box/findShortFromDate';
+import { findNextShortDate, findShortFromDate } from '../box/shortDates';
 import {
   type CalendarDate,
   type EpochDay,

@@ -3,8 +3,9 @@ import { type CalendarDate, getLocalDate } from '../calendar/calendarDate';
 import { getLastPlausibleDate, isMisdated } from '../calendar/clockError';
 import type { Medication } from '../medications/medication';
 import { collectMedicationRecords, type MedicationRecords } from '../medications/medicationRecords';
-import { listOwnedRecords, type RecordIndex } from '../records/recordIndex';
+import { listAllRecords, listOwnedRecords, type RecordIndex } from '../records/recordIndex';
 import type { Pause } from '../schedules/pause';
+import type { CodeCheck } from '../scripts/codeCheck';
 import type { StockEvent } from '../stock/stockEvent';
 
 export type FutureEntryKind =
@@ -78,4 +79,10 @@ export function listFutureEntries(
       .filter(box => isFutureBox(box, fills, today))
       .map(box => createEntry('box', box.nextFillDate)),
   ];
+}
+
+/** A code check belongs to no profile, so `listFutureEntries` does not report it. */
+export function listFutureCodeChecks(index: RecordIndex, today: CalendarDate): CodeCheck[] {
+  const lastDate = getLastPlausibleDate(today);
+  return listAllRecords(index, 'codeChecks').filter(check => check.date > lastDate);
 }

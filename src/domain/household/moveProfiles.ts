@@ -1,8 +1,7 @@
 import { omit, pick } from 'es-toolkit/object';
 
 import type { HouseholdMove } from './HouseholdMove';
-import { chooseProfileHue } from '../profiles/chooseProfileHue';
-import type { Profile } from '../profiles/profile';
+import { chooseProfileHue, type Profile } from '../profiles/profile';
 import { getTimestampAfter } from '../records/recordVersion';
 import { createStoredRecord, type StoredRecord } from '../records/storedRecord';
 import { getRecordKey } from '../records/tables';

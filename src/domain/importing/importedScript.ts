@@ -1,4 +1,6 @@
 import type { CalendarDate } from '../calendar/calendarDate';
+import type { IncomingScript } from '../medications/findRepeatTarget';
+import { inferIngredient } from '../medications/matching/inferIngredient';
 import type { MedicationForm } from '../medications/medication';
 import type { Quantity } from '../quantity/quantity';
 
@@ -29,3 +31,14 @@ export type ImportedScript = {
   /** The page could not be read, so `fields` holds only what the link itself gives. */
   hasParseFailed: boolean;
 };
+
+/** Returns what matching needs to know about an imported script. */
+export function toIncomingScript(fields: ImportedFields): IncomingScript {
+  const { name = '', strength = '', prescriber = '' } = fields;
+  return { ...fields, name, strength, prescriber, ingredient: inferIngredient(name) };
+}
+
+/** Removes the undefined fields, so that spreading the result overwrites nothing with them. */
+export function omitAbsentFields(fields: ImportedFields): ImportedFields {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+}

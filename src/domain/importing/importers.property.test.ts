@@ -1,8 +1,8 @@
 import { omit } from 'es-toolkit/object';
 import fc from 'fast-check';
 
+import { isAllowedLink } from './allowedLinks';
 import type { ImportedFields } from './importedScript';
-import { isAllowedLink } from './isAllowedLink';
 import { parseMedicationDescription } from './parseMedicationDescription';
 import { parseScannedScript } from './parseScannedScript';
 import { parseScriptLinks } from './parseScriptLinks';

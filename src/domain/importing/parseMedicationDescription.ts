@@ -1,11 +1,11 @@
 import { abbreviateReleaseForm, buildMedicationName } from './description/buildMedicationName';
 import { findForm } from './description/formKeywords';
-import { removeSaltNotes } from './description/removeSaltNotes';
 import { resolveQuantity } from './description/resolveQuantity';
 import { splitAtStrength } from './description/splitAtStrength';
 import { MAX_LINE_LENGTH, QUANTITY_FIELD_PATTERN } from './fields/fieldLabels';
 import type { ImportedFields } from './importedScript';
 import { normalizeText } from './normalizeText';
+import { DISTINCT_SALTS } from '../medications/matching/nameVocabulary';
 
 export type MedicationDescription = Pick<ImportedFields, 'name' | 'strength' | 'form' | 'quantity'>;
 
@@ -41,4 +41,19 @@ export function parseMedicationDescription(text: string): MedicationDescription 
     form,
     quantity: form && resolveQuantity(form, tail, quantityField?.[1]),
   };
+}
+
+const SALT_NOTE_PATTERN = / ?\(as ([a-z ]+)\)/gi;
+
+/**
+ * Removes notes such as "(as oxalate)", which can occur inside a strength. A salt that makes a
+ * different product moves behind its ingredient.
+ */
+export function removeSaltNotes(description: string): string {
+  const salts = [...description.matchAll(SALT_NOTE_PATTERN)].map(([, salt = '']) => salt);
+  return description.replace(SALT_NOTE_PATTERN, '').replace(/[a-z]+/gi, word => {
+    const distinctSalts = DISTINCT_SALTS.get(word.toLowerCase());
+    const salt = salts.find(candidate => distinctSalts?.includes(candidate.toLowerCase()));
+    return salt ? `${word} ${salt}` : word;
+  });
 }

@@ -1,9 +1,7 @@
-import { readPrintedCode } from './fields/readPrintedCode';
-import { readScriptFields } from './fields/readScriptFields';
+import { readPrintedCode, readScriptFields } from './fields/readScriptFields';
 import { redactLines } from './fields/redactLines';
 import { findUniqueValue } from './findUniqueValue';
-import type { ImportedFields } from './importedScript';
-import { omitAbsentFields } from './omitAbsentFields';
+import { type ImportedFields, omitAbsentFields } from './importedScript';
 import { parseScriptLinks } from './parseScriptLinks';
 import type { Scan } from './scan';
 import { attachLabels } from './scanning/attachLabels';

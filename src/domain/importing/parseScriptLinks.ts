@@ -1,4 +1,4 @@
-import { isAllowedLink } from './isAllowedLink';
+import { isAllowedLink } from './allowedLinks';
 import type { ScriptLink } from './linkDraft';
 import { normalizeText } from './normalizeText';
 import { hasValidCheckCharacter, parseScriptToken } from './scriptToken';

@@ -1,8 +1,6 @@
-import { readPrintedCode } from './fields/readPrintedCode';
-import { readScriptFields } from './fields/readScriptFields';
+import { readPrintedCode, readScriptFields } from './fields/readScriptFields';
 import { redactLines } from './fields/redactLines';
-import type { ImportedFields } from './importedScript';
-import { omitAbsentFields } from './omitAbsentFields';
+import { type ImportedFields, omitAbsentFields } from './importedScript';
 import { findUnusableStatus, readAvailability } from './page/findUnusableStatus';
 import { listPageLines } from './page/listPageLines';
 import { isPrescriberToken } from './scriptToken';

@@ -3,9 +3,9 @@ import { chunk, uniqBy } from 'es-toolkit/array';
 import { groupByProduct } from './groupByProduct';
 import { isCurrentOn } from './isCurrentOn';
 import { splitByStrength, type StrengthPeriod } from './splitByStrength';
+import { listBoxedSlots } from '../box/box';
 import { getFilledAmount } from '../box/boxContents';
 import { type BoxModel, buildBoxModel } from '../box/boxModel';
-import { listBoxedSlots } from '../box/listBoxedSlots';
 import {
   addDays,
   type CalendarDate,

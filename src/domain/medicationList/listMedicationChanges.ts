@@ -8,7 +8,7 @@ import { listAppliedSteps } from '../schedules/listAppliedSteps';
 import type { Pause, PauseRange } from '../schedules/pause';
 import { AS_NEEDED_REGIMEN, findAsNeededAmount, sortByStartDate } from '../schedules/regimen';
 import type { Regimen, Schedule } from '../schedules/schedule';
-import { listStrengthChanges } from '../stock/listStrengthChanges';
+import { listStrengthChanges } from '../stock/stockEvent';
 
 const CHANGE_WINDOW_MONTHS = 3;
 

@@ -1,7 +1,7 @@
 import { toEpochDay } from '../calendar/calendarDate';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 import { getReplacedItemId } from '../records/derivedIds';
-import { listStrengthChanges } from '../stock/listStrengthChanges';
+import { listStrengthChanges } from '../stock/stockEvent';
 
 export type StrengthPeriod = Pick<MedicationSummary, 'medication' | 'timeline'>;
 

@@ -5,10 +5,9 @@ import type { MedicationSummary } from './summarizeMedication';
 import { createSampleCode } from '../../../dev/samples/createSampleCode';
 import { getDay, TODAY } from '../../../test/dates';
 import { createSummary, type SummaryOptions } from '../../../test/factories';
-import type { ImportedFields } from '../importing/importedScript';
+import { type ImportedFields, toIncomingScript } from '../importing/importedScript';
 import type { DraftTarget } from '../importing/linkDraft';
 import { parseMedicationDescription } from '../importing/parseMedicationDescription';
-import { toIncomingScript } from '../importing/toIncomingScript';
 import { PRIMARY_PROFILE_ID } from '../profiles/profile';
 
 const ATORVASTATIN = { name: 'Atorvastatin', strength: '40 mg' };

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 
+import { filterByPreference } from '../collections';
 import { compareWithMedication, type MedicationComparison } from './matching/compareWithMedication';
-import { filterByPreference } from './matching/filterByPreference';
 import type { Difference } from './matching/listDifferences';
 import { parseProduct } from './matching/parseProduct';
 import { type MatchFields, matchMedication } from './matchMedication';

@@ -1,4 +1,4 @@
-import { filterByPreference } from './matching/filterByPreference';
+import { filterByPreference } from '../collections';
 import { isActiveMedication, type Medication } from './medication';
 import type { MedicationSummary } from './summarizeMedication';
 import type { CodeCheck } from '../scripts/codeCheck';

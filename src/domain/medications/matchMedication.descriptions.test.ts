@@ -1,8 +1,8 @@
 import { matchMedication } from './matchMedication';
 import type { MedicationForm } from './medication';
 import { createMedication } from '../../../test/factories';
+import { toIncomingScript } from '../importing/importedScript';
 import { parseMedicationDescription } from '../importing/parseMedicationDescription';
-import { toIncomingScript } from '../importing/toIncomingScript';
 
 type Case = [name: string, strength: string, description: string, form?: MedicationForm];
 

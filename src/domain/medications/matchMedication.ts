@@ -1,5 +1,5 @@
+import { filterByPreference } from '../collections';
 import { compareWithMedication } from './matching/compareWithMedication';
-import { filterByPreference } from './matching/filterByPreference';
 import { inferIngredient } from './matching/inferIngredient';
 import { listWords } from './matching/parseNameTerms';
 import { parseProduct, type ProductFields } from './matching/parseProduct';

@@ -3,8 +3,8 @@ import type { Difference } from './matching/listDifferences';
 import { parseProduct } from './matching/parseProduct';
 import type { Medication } from './medication';
 import { createMedication } from '../../../test/factories';
+import { toIncomingScript } from '../importing/importedScript';
 import { parseMedicationDescription } from '../importing/parseMedicationDescription';
-import { toIncomingScript } from '../importing/toIncomingScript';
 
 // The descriptions are made up, and the expected results are model-labelled.
 const BUDESONIDE = 'budesonide 200 microgram/actuation + formoterol 6 microgram/actuation';

@@ -1,7 +1,7 @@
 import { compareStrengths, parseStrength } from './matching/compareStrengths';
 import type { MedicationDraft } from './planMedicationSave';
-import type { StrengthChange } from '../stock/listStrengthChanges';
 import type { StockCount } from '../stock/stockChanges';
+import type { StrengthChange } from '../stock/stockEvent';
 
 export type StrengthEdit = Pick<StrengthChange, 'previousStrength' | 'strength'>;
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { calendarDateSchema } from '../calendar/calendarDate';
 import { MAX_CONTACTS, MAX_NOTE_LENGTH, MAX_PHONE_LENGTH } from '../limits';
 import {
+  type Hue,
   hueSchema,
   idSchema,
   nameSchema,
@@ -55,3 +56,13 @@ export const EMPTY_PERSON_DETAILS: PersonDetails = {
   pharmacyName: '',
   pharmacyPhone: '',
 };
+
+/** One for each profile, far apart on the colour wheel. */
+const DISTINCT_HUES = ['violet', 'orange', 'teal', 'pink', 'green'] as const;
+
+/** Returns a hue that none of `profiles` has, so that people are easy to tell apart. */
+export function chooseProfileHue(profiles: readonly Profile[]): Hue {
+  return (
+    DISTINCT_HUES.find(hue => profiles.every(profile => profile.hue !== hue)) ?? DISTINCT_HUES[0]
+  );
+}

@@ -1,7 +1,6 @@
 import { uniqBy } from 'es-toolkit/array';
 
-import { listBoxDifferenceItems } from './listBoxDifferenceItems';
-import { listFillItems } from './listFillItems';
+import { listBoxDifferenceItems, listFillItems } from './boxReminderItems';
 import type { ReminderItem } from './reminderItem';
 import { findResumeDate } from './snooze';
 import { addDays, type CalendarDate, getLaterDate } from '../calendar/calendarDate';

@@ -1,5 +1,4 @@
-import { listStrengthChanges, type StrengthChange } from './listStrengthChanges';
-import type { StockEvent } from './stockEvent';
+import { listStrengthChanges, type StockEvent, type StrengthChange } from './stockEvent';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { compareStrings } from '../collections';
 import type { MedicationSummary } from '../medications/summarizeMedication';

@@ -1,12 +1,13 @@
 import { inRange } from 'es-toolkit/math';
 
-import type { Pickup, Recount } from './stockEvent';
+import type { Pickup, Recount, StockEvent } from './stockEvent';
 import {
   addDays,
   type CalendarDate,
   getEarlierDate,
   toLocalInstant,
 } from '../calendar/calendarDate';
+import { compareStrings, toSorted } from '../collections';
 import { getRunOutDate } from '../forecast/forecastMedication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 
@@ -46,4 +47,24 @@ export function findLatestRecount(
   today: CalendarDate,
 ): Recount | null {
   return recount && { ...recount, date: getEarlierDate(recount.date, today) };
+}
+
+/**
+ * Returns the latest pickup up to `today`, with the date of its supply. `appliedEvents` omit the
+ * copies among `storedEvents`, but may have the date of a later recount.
+ */
+export function findLastPickup(
+  storedEvents: readonly StockEvent[],
+  appliedEvents: readonly StockEvent[],
+  today: CalendarDate,
+): Pickup | null {
+  const pickups = storedEvents
+    .filter(event => event.kind === 'pickup')
+    .filter(pickup => pickup.date <= today);
+  const isApplied = ({ id }: Pickup) => appliedEvents.some(event => event.id === id);
+  return [...toSorted(pickups, comparePickups)].reverse().find(isApplied) ?? null;
+}
+
+function comparePickups(left: Pickup, right: Pickup): number {
+  return compareStrings(left.date, right.date) || left.recordedAt - right.recordedAt;
 }

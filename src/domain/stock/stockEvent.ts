@@ -111,3 +111,15 @@ export type BoxedQuantities = z.infer<typeof boxedQuantitiesSchema>;
 export function getUsedSupplyId(event: StockEvent): string | null {
   return event.kind === 'pickup' && event.supply ? getSupplyId(event.supply) : null;
 }
+
+/** `id` and `date` are those of the first count of the new strength. */
+export type StrengthChange = Pick<Recount, 'id' | 'date'> & NonNullable<Recount['strengthChange']>;
+
+/** Returns the changes in the order of `stockEvents`. A corrected mistake is not a change. */
+export function listStrengthChanges(stockEvents: readonly StockEvent[]): StrengthChange[] {
+  return stockEvents
+    .filter(event => event.kind === 'recount')
+    .flatMap(({ id, date, strengthChange }) =>
+      strengthChange ? { id, date, ...strengthChange } : [],
+    );
+}

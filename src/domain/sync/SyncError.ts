@@ -1,4 +1,4 @@
-import { isDiskFullError } from '../errors/isDiskFullError';
+import { isDiskFullError } from '../errors/errorCauses';
 
 export type SyncProblem =
   | 'accessRevoked'

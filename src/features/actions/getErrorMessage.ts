@@ -1,4 +1,4 @@
-import { isDiskFullError } from '../../domain/errors/isDiskFullError';
+import { isDiskFullError } from '../../domain/errors/errorCauses';
 import { MAX_FREE_MEDICATIONS, MAX_PROFILES } from '../../domain/limits';
 import { MAX_QUANTITY } from '../../domain/quantity/quantity';
 import { RuleError } from '../../domain/RuleError';

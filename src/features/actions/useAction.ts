@@ -5,7 +5,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { errorToastDismissed, toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
 import { getPaywallReason, usePaywall } from '../billing/usePaywall';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 import type { CommitThunk } from '../records/commitChanges';
 
 type ActionHandlers<Result> = {

@@ -2,8 +2,8 @@ import { applyEntitlementChange, refreshEntitlement } from './billingThunks';
 import { databaseLoaded } from '../../store/recordsSlice';
 import { databaseLoadStarted } from '../../store/runtimeSlice';
 import type { StartListening } from '../../store/types';
-import { logError } from '../errorLog/logError';
-import { isAppForegrounded } from '../runtime/isAppForegrounded';
+import { logError } from '../errorLog/errorLogThunks';
+import { isAppForegrounded } from '../runtime/lifecycleConditions';
 import { selectDatabaseStatus } from '../runtime/runtimeSelectors';
 
 /** A failed update needs no message: the app works offline, and the next foreground asks again. */

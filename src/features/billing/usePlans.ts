@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { loadPlans } from './billingThunks';
 import type { Plan } from '../../services/BillingService';
 import { useAppDispatch } from '../../store/hooks';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 
 type PlansRequest = { status: 'loading' | 'loaded' | 'failed'; plans: Plan[] };
 

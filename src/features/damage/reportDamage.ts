@@ -6,7 +6,7 @@ import { createStoredRecord, type StoredRecord } from '../../domain/records/stor
 import { isOwnerTable } from '../../domain/records/tables';
 import { i18n } from '../../shared/i18n/i18n';
 import type { AppThunk } from '../../store/types';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 import { createPrimaryProfile } from '../runtime/createPrimaryProfile';
 
 /** Makes the next sync read every file again, because one of them may hold the damaged record. */

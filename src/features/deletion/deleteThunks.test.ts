@@ -7,8 +7,7 @@ import { enableTestSync, getConfiguration, syncInOrder } from '../../../test/syn
 import { getRecordKey } from '../../domain/records/tables';
 import { SERVICE_TIMEOUT_MS } from '../../utils/withTimeout';
 import { exportAll } from '../backup/exportAll';
-import { loadErrorLog } from '../errorLog/loadErrorLog';
-import { logError } from '../errorLog/logError';
+import { loadErrorLog, logError } from '../errorLog/errorLogThunks';
 import { selectAllSummaries } from '../medications/medicationSelectors';
 import { selectEntitlement } from '../settings/settingsSelectors';
 import { disableSync } from '../sync/syncConfigurationThunks';

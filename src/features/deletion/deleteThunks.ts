@@ -9,7 +9,7 @@ import { createId } from '../../storage/createId';
 import { databaseDeletionStarted } from '../../store/runtimeSlice';
 import type { AppThunk } from '../../store/types';
 import { withTimeout } from '../../utils/withTimeout';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 import { openDatabase } from '../runtime/openDatabase';
 import { selectEntitlement } from '../settings/settingsSelectors';
 import { deleteSyncFiles } from '../sync/deleteSyncFiles';

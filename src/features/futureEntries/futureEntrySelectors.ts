@@ -4,8 +4,11 @@ import { shallowEqual } from 'react-redux';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { type ClockError, getTrueEntryDate } from '../../domain/calendar/clockError';
 import { isProfileReadOnly } from '../../domain/entitlement/entitlement';
-import { listFutureCodeChecks } from '../../domain/futureEntries/listFutureCodeChecks';
-import { type FutureEntry, listFutureEntries } from '../../domain/futureEntries/listFutureEntries';
+import {
+  type FutureEntry,
+  listFutureCodeChecks,
+  listFutureEntries,
+} from '../../domain/futureEntries/listFutureEntries';
 import { trackClockError } from '../../domain/futureEntries/trackClockError';
 import type { RootState } from '../../store/types';
 import { selectExternalDevices, selectProfiles } from '../profiles/profileSelectors';

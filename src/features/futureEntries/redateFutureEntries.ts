@@ -1,5 +1,5 @@
 import { selectTrueEntryDate, selectWritableProfileIds } from './futureEntrySelectors';
-import { listFutureCodeChecks } from '../../domain/futureEntries/listFutureCodeChecks';
+import { listFutureCodeChecks } from '../../domain/futureEntries/listFutureEntries';
 import { planRedating } from '../../domain/futureEntries/planRedating';
 import { putRecord } from '../../domain/records/recordChange';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';

@@ -5,7 +5,7 @@ import { selectExpectedClockError } from './futureEntrySelectors';
 import { databaseLoaded, transactionCommitted } from '../../store/recordsSlice';
 import { dateChanged } from '../../store/runtimeSlice';
 import type { StartListening } from '../../store/types';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 import { selectDatabaseStatus } from '../runtime/runtimeSelectors';
 import { selectDeviceSettings } from '../settings/settingsSelectors';
 import { updateDeviceSettings } from '../settings/settingsThunks';

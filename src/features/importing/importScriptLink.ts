@@ -1,12 +1,15 @@
 import { selectSavedCode } from './linkDraftSelectors';
 import { removeLinkDraft } from './linkDraftThunks';
 import { readScriptLink } from './readScriptLink';
-import type { ImportedFields, ImportedScript } from '../../domain/importing/importedScript';
+import {
+  type ImportedFields,
+  type ImportedScript,
+  omitAbsentFields,
+  toIncomingScript,
+} from '../../domain/importing/importedScript';
 import type { DraftTarget, LinkRequest } from '../../domain/importing/linkDraft';
-import { omitAbsentFields } from '../../domain/importing/omitAbsentFields';
-import { planLinkDrafts } from '../../domain/importing/planLinkDrafts';
+import { planLinkDrafts } from '../../domain/importing/linkDraftChanges';
 import { isPrescriberToken } from '../../domain/importing/scriptToken';
-import { toIncomingScript } from '../../domain/importing/toIncomingScript';
 import { findRepeatTarget } from '../../domain/medications/findRepeatTarget';
 import type { SavedCode } from '../../domain/medications/findSavedCode';
 import type { UnusableStatus } from '../../domain/scripts/codeCheck';

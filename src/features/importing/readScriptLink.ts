@@ -8,8 +8,7 @@ import { isUnusableStatus } from '../../domain/scripts/codeCheck';
 import { ScriptPageError, type ScriptPageErrorCode } from '../../services/ScriptPageService';
 import type { AppThunk } from '../../store/types';
 import { TimeoutError, withTimeout } from '../../utils/withTimeout';
-import { logError } from '../errorLog/logError';
-import { withFallback } from '../errorLog/withFallback';
+import { logError, withFallback } from '../errorLog/errorLogThunks';
 import { selectCodeCheck } from '../scripts/codeCheckSelectors';
 import { recordCodeCheck } from '../scripts/scriptThunks';
 

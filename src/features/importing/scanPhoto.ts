@@ -4,7 +4,7 @@ import { i18n } from '../../shared/i18n/i18n';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
 import { withTimeout } from '../../utils/withTimeout';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 
 /** Takes a photo, reads it on the device and deletes it. */
 export function scanPhoto(viewfinder: ViewfinderHandle): AppThunk<Promise<Scan>> {

@@ -6,8 +6,7 @@ import { useServices } from '../../services/useServices';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import { withTimeout } from '../../utils/withTimeout';
-import { logError } from '../errorLog/logError';
-import { withFallback } from '../errorLog/withFallback';
+import { logError, withFallback } from '../errorLog/errorLogThunks';
 import { selectIsAppActive } from '../runtime/runtimeSelectors';
 
 type CameraAccess = CameraPermission | 'checking' | 'unavailable';

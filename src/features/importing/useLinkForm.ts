@@ -7,7 +7,7 @@ import { scriptLinksInput } from './scriptLinksInput';
 import type { ScriptLink } from '../../domain/importing/linkDraft';
 import { useServices } from '../../services/useServices';
 import { useAppDispatch } from '../../store/hooks';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 
 const linkFormSchema = z.object({ links: scriptLinksInput });
 

@@ -10,8 +10,7 @@ import {
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
 import { withTimeout } from '../../utils/withTimeout';
-import { logError } from '../errorLog/logError';
-import { withFallback } from '../errorLog/withFallback';
+import { logError, withFallback } from '../errorLog/errorLogThunks';
 import { updateDeviceSettings } from '../settings/settingsThunks';
 
 /** The lock switch ignores taps while its prompt is pending, so that prompt must settle. */

@@ -1,5 +1,5 @@
 import { requireSummary, selectAllSummaries } from './medicationSelectors';
-import { planLinkDraftRemoval } from '../../domain/importing/planLinkDraftRemoval';
+import { planLinkDraftRemoval } from '../../domain/importing/linkDraftChanges';
 import type { Avatar, Medication } from '../../domain/medications/medication';
 import {
   type MedicationDraft,

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { findCheckLink } from '../../domain/importing/findCheckLink';
+import { findCheckLink } from '../../domain/importing/allowedLinks';
 import {
   listPharmacyRunItems,
   type PharmacyRunItem,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/useServices';
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 
 /** Opens the phone's own apps. The user still places the call or sends the message. */
 export function usePhoneActions(phoneNumber: string) {

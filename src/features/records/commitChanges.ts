@@ -23,7 +23,7 @@ import type { Database } from '../../storage/Database';
 import { transactionCommitted } from '../../store/recordsSlice';
 import type { AppThunk, RootState } from '../../store/types';
 import { selectDamageReports } from '../damage/damageSelectors';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 import { selectToday } from '../runtime/runtimeSelectors';
 import { refreshToday } from '../runtime/watchLifecycle';
 import { selectEntitlement } from '../settings/settingsSelectors';

@@ -11,7 +11,7 @@ import {
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk, RootState } from '../../store/types';
 import { withTimeout } from '../../utils/withTimeout';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 import { selectActiveSummaries } from '../medications/medicationSelectors';
 import { commitChanges } from '../records/commitChanges';
 import { selectDatabaseStatus } from '../runtime/runtimeSelectors';

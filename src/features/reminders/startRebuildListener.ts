@@ -6,8 +6,7 @@ import { databaseLoaded, transactionCommitted } from '../../store/recordsSlice';
 import { dateChanged, timeZoneChanged } from '../../store/runtimeSlice';
 import type { AppThunk, StartListening } from '../../store/types';
 import { createTaskQueue } from '../../utils/createTaskQueue';
-import { debounceWhileActive } from '../runtime/debounceWhileActive';
-import { isAppForegrounded } from '../runtime/isAppForegrounded';
+import { debounceWhileActive, isAppForegrounded } from '../runtime/lifecycleConditions';
 import { selectDatabaseStatus } from '../runtime/runtimeSelectors';
 
 /** Longer than a screen transition, so that a rebuild never competes with one. */

@@ -3,8 +3,7 @@ import { uniq } from 'es-toolkit/array';
 
 import type { ProblemRow, RepeatItem, RepeatMatch, RepeatSources, UnmatchedRow } from './repeatRow';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
-import type { ImportedScript } from '../../domain/importing/importedScript';
-import { toIncomingScript } from '../../domain/importing/toIncomingScript';
+import { type ImportedScript, toIncomingScript } from '../../domain/importing/importedScript';
 import { findRepeatTarget, type RepeatCandidate } from '../../domain/medications/findRepeatTarget';
 import { findSavedCode } from '../../domain/medications/findSavedCode';
 import { isActiveMedication } from '../../domain/medications/medication';

@@ -3,9 +3,9 @@ import { planRepeatPickups } from './repeatPickups';
 import { listSelectedRows, type RepeatItem, type RepeatReading } from './repeatRow';
 import { selectRepeatSources } from './repeatSelectors';
 import type { LinkRequest } from '../../domain/importing/linkDraft';
-import { planLinkDraftRemoval } from '../../domain/importing/planLinkDraftRemoval';
+import { planLinkDraftRemoval } from '../../domain/importing/linkDraftChanges';
 import type { AppThunk } from '../../store/types';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 import { importScriptLink } from '../importing/importScriptLink';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 

@@ -1,7 +1,6 @@
 import { type Backup, getExportDate } from '../../domain/backup/backup';
 import { BackupError } from '../../domain/backup/BackupError';
-import { decodeBackup } from '../../domain/backup/decodeBackup';
-import { parseBackup } from '../../domain/backup/parseBackup';
+import { decodeBackup, parseBackup } from '../../domain/backup/parseBackup';
 import { findRestoreQuestions, planBackupRestore } from '../../domain/backup/planBackupRestore';
 import { buildHousehold } from '../../domain/household/household';
 import { matchHouseholds } from '../../domain/household/matchHouseholds';
@@ -10,7 +9,7 @@ import { MAX_DATA_FILE_BYTES } from '../../domain/limits';
 import { planImportSettings } from '../../domain/settings/planImportSettings';
 import type { AppThunk } from '../../store/types';
 import { withTimeout } from '../../utils/withTimeout';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 import { type CommitThunk, importRecords } from '../records/commitChanges';
 import { readLocalHousehold } from '../records/readLocalHousehold';
 

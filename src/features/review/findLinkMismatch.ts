@@ -1,6 +1,5 @@
 import type { ReviewValues } from './reviewValues';
-import type { ImportedFields } from '../../domain/importing/importedScript';
-import { toIncomingScript } from '../../domain/importing/toIncomingScript';
+import { type ImportedFields, toIncomingScript } from '../../domain/importing/importedScript';
 import { compareWithMedication } from '../../domain/medications/matching/compareWithMedication';
 import { parseProduct } from '../../domain/medications/matching/parseProduct';
 import type { Medication } from '../../domain/medications/medication';

@@ -13,7 +13,7 @@ import { hasValidCheckCharacter } from '../../domain/importing/scriptToken';
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toastSlice';
 import { getErrorMessage } from '../actions/getErrorMessage';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 import { type LinkReading, readScriptLink } from '../importing/readScriptLink';
 
 const PRODUCT_FIELDS = ['name', 'ingredient', 'strength'] as const;

@@ -1,6 +1,6 @@
 import { createPrimaryProfile } from './createPrimaryProfile';
 import { refreshToday } from './watchLifecycle';
-import { isDiskFullError } from '../../domain/errors/isDiskFullError';
+import { isDiskFullError } from '../../domain/errors/errorCauses';
 import { buildRecordIndex } from '../../domain/records/recordIndex';
 import type { StoredRecord } from '../../domain/records/storedRecord';
 import { DatabaseOpenError, type DatabaseOpenFailure } from '../../storage/DatabaseOpenError';
@@ -9,7 +9,7 @@ import { databaseLoadFailed, databaseLoadStarted } from '../../store/runtimeSlic
 import type { AppThunk } from '../../store/types';
 import { withTimeout } from '../../utils/withTimeout';
 import { reportDamage } from '../damage/reportDamage';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 
 function getOpenFailure(error: unknown): DatabaseOpenFailure {
   if (isDiskFullError(error)) {

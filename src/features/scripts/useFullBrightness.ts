@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../../services/useServices';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 import { selectIsLocked } from '../lock/lockSelectors';
 import { selectIsAppActive } from '../runtime/runtimeSelectors';
 

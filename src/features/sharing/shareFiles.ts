@@ -1,7 +1,7 @@
 import { i18n } from '../../shared/i18n/i18n';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 
 /**
  * Resolves, once the share sheet closes, with whether the user chose a destination. It never rejects.

@@ -1,6 +1,6 @@
 import { databaseLoadStarted } from '../../store/runtimeSlice';
 import type { StartListening } from '../../store/types';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 
 /**
  * Deletes the previous run's exported files at launch. They cannot be deleted when the share sheet

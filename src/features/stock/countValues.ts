@@ -7,7 +7,7 @@ import { isContainerForm, type Medication } from '../../domain/medications/medic
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import { MAX_QUANTITY } from '../../domain/quantity/quantity';
 import { type Slot, slotSchema } from '../../domain/schedules/schedule';
-import { listPackSlots } from '../../domain/stock/listPackSlots';
+import { listPackSlots } from '../../domain/stock/countQueries';
 import { getOpenQuantity, listUseByDates } from '../../domain/stock/stockBatch';
 import type { StockCount } from '../../domain/stock/stockChanges';
 import { formatDateInput, formatUseByInput } from '../../shared/format/formatDate';

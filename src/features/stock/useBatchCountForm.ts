@@ -14,7 +14,7 @@ import type { MedicationCount } from './stockThunks';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Slot } from '../../domain/schedules/schedule';
-import { listPackSlots } from '../../domain/stock/listPackSlots';
+import { listPackSlots } from '../../domain/stock/countQueries';
 import { createDependentResolver, useRevalidation } from '../../shared/forms/dependentFields';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../runtime/runtimeSelectors';

@@ -11,7 +11,7 @@ import { i18n } from '../../shared/i18n/i18n';
 import { SyncDirectoryClient } from '../../storage/sync/SyncDirectoryClient';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk } from '../../store/types';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 import { commitChanges } from '../records/commitChanges';
 
 /** Drops the record of `cloudCopy` and the access to its directory. It deletes no file. */

@@ -2,7 +2,7 @@ import type { SyncContext } from './SyncContext';
 import type { StoredRecord } from '../../domain/records/storedRecord';
 import { getSyncProblem } from '../../domain/sync/SyncError';
 import { RECORD_VERSION } from '../../domain/upgrade/upgradeRecord';
-import { mapWithYield } from '../../storage/mapWithYield';
+import { mapWithYield } from '../../storage/batches';
 import { assertScopeActive } from '../../storage/sync/SyncCoordinator';
 import type { SyncFailure } from '../../store/syncSlice';
 
@@ -50,4 +50,18 @@ export async function downloadRecords(
     }
   }
   return download;
+}
+
+/**
+ * Reads this device's own file, which may hold the only other copy of a damaged record. It rejects
+ * if the drive fails, so that the upload does not overwrite that copy unread.
+ */
+export async function downloadOwnRecords({ client, codec }: SyncContext): Promise<StoredRecord[]> {
+  const bytes = await client.readFile(client.ownFileName);
+  try {
+    return codec.decodeChunks(codec.decodeFile(client.ownFileName, bytes));
+  } catch {
+    // The upload replaces a damaged file.
+    return [];
+  }
 }

@@ -3,7 +3,7 @@ import { disableSync } from './syncConfigurationThunks';
 import { selectSyncConfiguration } from './syncSelectors';
 import { syncFinished } from '../../store/syncSlice';
 import type { AppThunk } from '../../store/types';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 
 /**
  * Stops syncing, deletes every device's sync file and turns sync off. It never rejects. After a

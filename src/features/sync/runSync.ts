@@ -1,5 +1,4 @@
-import { downloadOwnRecords } from './downloadOwnRecords';
-import { downloadRecords } from './downloadRecords';
+import { downloadOwnRecords, downloadRecords } from './downloadRecords';
 import { updateSyncConfiguration } from './syncConfigurationThunks';
 import { selectSyncConfiguration } from './syncSelectors';
 import { uploadRecords } from './uploadRecords';
@@ -12,7 +11,7 @@ import { SyncDirectoryClient } from '../../storage/sync/SyncDirectoryClient';
 import { SyncFileCodec } from '../../storage/sync/SyncFileCodec';
 import { type SyncFailure, syncFinished, syncStarted } from '../../store/syncSlice';
 import type { AppThunk } from '../../store/types';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 import { importRecords } from '../records/commitChanges';
 
 export const MERGE_TRANSACTION_NAME = 'recordsMerged';

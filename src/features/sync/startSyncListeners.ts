@@ -5,8 +5,7 @@ import { selectSyncConfiguration } from './syncSelectors';
 import { isSyncedTable } from '../../domain/records/tables';
 import { databaseLoaded, transactionCommitted } from '../../store/recordsSlice';
 import type { StartListening } from '../../store/types';
-import { debounceWhileActive } from '../runtime/debounceWhileActive';
-import { isAppForegrounded } from '../runtime/isAppForegrounded';
+import { debounceWhileActive, isAppForegrounded } from '../runtime/lifecycleConditions';
 
 export const EDIT_DEBOUNCE_MS = 3_000;
 

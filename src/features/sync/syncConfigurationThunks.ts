@@ -8,7 +8,7 @@ import type { SyncConfiguration } from '../../domain/sync/syncConfiguration';
 import type { SyncDirectory } from '../../services/SyncService';
 import { syncFinished } from '../../store/syncSlice';
 import type { AppThunk, RootState } from '../../store/types';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 import { commitChanges, type CommitThunk } from '../records/commitChanges';
 
 /** Does nothing if sync has been turned off in the meantime. */

@@ -5,9 +5,8 @@ import { isSyncedTable } from '../../domain/records/tables';
 import { computeFingerprint } from '../../domain/sync/computeFingerprint';
 import { isSameVersion } from '../../domain/sync/mergeRecords';
 import { RECORD_VERSION } from '../../domain/upgrade/upgradeRecord';
+import { BATCH_RECORD_COUNT, mapWithYield, splitIntoBatches } from '../../storage/batches';
 import type { Database } from '../../storage/Database';
-import { mapWithYield } from '../../storage/mapWithYield';
-import { BATCH_RECORD_COUNT, splitIntoBatches } from '../../storage/splitIntoBatches';
 import { assertScopeActive, type UploadedChunk } from '../../storage/sync/SyncCoordinator';
 
 /** Returns the database's own object for an unchanged record, so that identity shows any change. */

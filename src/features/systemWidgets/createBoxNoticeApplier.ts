@@ -3,7 +3,7 @@ import { unionBy } from 'es-toolkit/array';
 import { MAX_ROW_COUNT, type RowBuilder } from './createRowBuilder';
 import { getText } from './widgetText';
 import type { Box } from '../../domain/box/box';
-import { findDifferenceDates } from '../../domain/box/findDifferenceDates';
+import { findDifferenceDates } from '../../domain/box/listBoxDifferences';
 import { addDays, type CalendarDate } from '../../domain/calendar/calendarDate';
 import { groupBy } from '../../domain/collections';
 import { formatDeepLink } from '../../domain/deepLinks/deepLink';

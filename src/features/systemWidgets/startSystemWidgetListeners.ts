@@ -3,7 +3,7 @@ import { i18n } from '../../shared/i18n/i18n';
 import { toastShown } from '../../store/toastSlice';
 import type { AppThunk, StartListening } from '../../store/types';
 import { withTimeout } from '../../utils/withTimeout';
-import { logError } from '../errorLog/logError';
+import { logError } from '../errorLog/errorLogThunks';
 import { selectActiveSummaries } from '../medications/medicationSelectors';
 import { selectProfiles } from '../profiles/profileSelectors';
 import { startRebuildListener } from '../reminders/startRebuildListener';

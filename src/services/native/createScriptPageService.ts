@@ -1,6 +1,6 @@
 import { Buffer } from 'buffer';
 
-import { isAllowedLink } from '../../domain/importing/isAllowedLink';
+import { isAllowedLink } from '../../domain/importing/allowedLinks';
 import { MAX_PAGE_BYTES } from '../../domain/limits';
 import { ScriptPageError, type ScriptPageService } from '../ScriptPageService';
 

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isDiskFullError } from '../../domain/errors/isDiskFullError';
+import { isDiskFullError } from '../../domain/errors/errorCauses';
 import { MAX_DATA_FILE_MEGABYTES } from '../../domain/limits';
 import { useAction } from '../../features/actions/useAction';
 import {

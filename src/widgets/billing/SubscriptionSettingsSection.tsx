@@ -10,7 +10,7 @@ import { ActivityIndicator } from 'react-native';
 import { MAX_FREE_MEDICATIONS } from '../../domain/limits';
 import type { BillingProblem } from '../../features/billing/getBillingProblem';
 import { useRestorePurchases } from '../../features/billing/useRestorePurchases';
-import { logError } from '../../features/errorLog/logError';
+import { logError } from '../../features/errorLog/errorLogThunks';
 import { selectActiveSummaries } from '../../features/medications/medicationSelectors';
 import { selectProfiles } from '../../features/profiles/profileSelectors';
 import { selectEntitlement } from '../../features/settings/settingsSelectors';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { CodeCheckBanner } from './CodeCheckBanner';
 import { formatCodeCheck } from './formatCodeCheck';
-import { findCheckLink } from '../../domain/importing/findCheckLink';
+import { findCheckLink } from '../../domain/importing/allowedLinks';
 import { isConfirmedStatus } from '../../domain/scripts/codeCheck';
 import type { ResolvedScript } from '../../domain/scripts/script';
 import { useAction } from '../../features/actions/useAction';

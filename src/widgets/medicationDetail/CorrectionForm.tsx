@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { SegmentProps } from './SegmentProps';
 import { previewChanges } from '../../domain/medications/previewChanges';
+import { listPackSlots } from '../../domain/stock/countQueries';
 import { planStockEventCorrection } from '../../domain/stock/historyChanges';
-import { listPackSlots } from '../../domain/stock/listPackSlots';
 import type { StockEvent } from '../../domain/stock/stockEvent';
 import { describeStock } from '../../features/stock/describeStock';
 import { correctStockEvent, removeStockEvent } from '../../features/stock/stockThunks';

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProfileAvatar } from './ProfileAvatar';
 import { pickChangedFields } from '../../domain/collections';
-import { chooseProfileHue } from '../../domain/profiles/chooseProfileHue';
-import { PRIMARY_PROFILE_ID, type Profile } from '../../domain/profiles/profile';
+import { chooseProfileHue, PRIMARY_PROFILE_ID, type Profile } from '../../domain/profiles/profile';
 import { HUES } from '../../domain/records/fieldSchemas';
 import { getErrorMessage } from '../../features/actions/getErrorMessage';
 import { useAction } from '../../features/actions/useAction';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RejectedLinkNotice } from './RejectedLinkNotice';
 import { useFieldStatus } from './useFieldStatus';
+import { toIncomingScript } from '../../domain/importing/importedScript';
 import { hasValidCheckCharacter } from '../../domain/importing/scriptToken';
-import { toIncomingScript } from '../../domain/importing/toIncomingScript';
 import { isConfirmedStatus, isUnusableStatus } from '../../domain/scripts/codeCheck';
 import type { ReviewContext } from '../../features/review/reviewSchema';
 import { parseCodeField } from '../../features/review/scriptValues';

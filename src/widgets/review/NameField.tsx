@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFieldStatus } from './useFieldStatus';
-import { findCatalogEntry } from '../../domain/catalog/findCatalogEntry';
 import { loadCatalogIndex } from '../../domain/catalog/loadCatalogIndex';
+import { findCatalogEntry } from '../../domain/catalog/searchCatalog';
 import type { ImportedScript } from '../../domain/importing/importedScript';
 import { inferIngredient } from '../../domain/medications/matching/inferIngredient';
 import { useReviewFormContext } from '../../features/review/useReviewForm';

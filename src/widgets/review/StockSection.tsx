@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { isApproximateForm, isContainerForm } from '../../domain/medications/medication';
-import { listPackSlots } from '../../domain/stock/listPackSlots';
+import { listPackSlots } from '../../domain/stock/countQueries';
 import type { ReviewContext } from '../../features/review/reviewSchema';
 import { getTypedCountingRules } from '../../features/review/reviewValues';
 import { useReviewFormContext } from '../../features/review/useReviewForm';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StrengthField } from './StrengthField';
 import { ValueChips } from './ValueChips';
-import { findCatalogEntry } from '../../domain/catalog/findCatalogEntry';
+import { findCatalogEntry } from '../../domain/catalog/searchCatalog';
 import type { ImportedScript } from '../../domain/importing/importedScript';
 import { useReviewFormContext } from '../../features/review/useReviewForm';
 import { Button } from '../../shared/ui/Button';

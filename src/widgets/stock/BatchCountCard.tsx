@@ -3,7 +3,7 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CountFields } from './CountFields';
-import { getExpectedCount } from '../../domain/stock/getExpectedCount';
+import { getExpectedCount } from '../../domain/stock/countQueries';
 import { getCountingRules, hasCountedQuantity } from '../../features/stock/countValues';
 import type { BatchCountRow, BatchCountValues } from '../../features/stock/useBatchCountForm';
 import { formatQuantity } from '../../shared/format/formatQuantity';

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { CountFields, type CountFieldsProps } from './CountFields';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Slot } from '../../domain/schedules/schedule';
-import { listPackSlots } from '../../domain/stock/listPackSlots';
+import { listPackSlots } from '../../domain/stock/countQueries';
 import type { StockCount } from '../../domain/stock/stockChanges';
 import { selectToday } from '../../features/runtime/runtimeSelectors';
 import {

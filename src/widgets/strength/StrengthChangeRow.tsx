@@ -2,7 +2,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { useTranslation } from 'react-i18next';
 
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
-import type { StrengthChange } from '../../domain/stock/listStrengthChanges';
+import type { StrengthChange } from '../../domain/stock/stockEvent';
 import { formatDate } from '../../shared/format/formatDate';
 import { joinDetails } from '../../shared/format/formatText';
 import { ListRow } from '../../shared/ui/ListRow';

@@ -1,11 +1,10 @@
 import { isSubset, maxBy } from 'es-toolkit/array';
 
-import { filterByPreference } from './filterByPreference';
 import { isSameTerm, listWords, type NameTerm, parseNameTerm } from './parseNameTerms';
 import catalog from '../../catalog/catalog.json';
 import type { CatalogIngredient } from '../../catalog/catalogSchema';
 import { splitWords } from '../../catalog/splitWords';
-import { groupBy } from '../../collections';
+import { filterByPreference, groupBy } from '../../collections';
 import { RELEASE_FORM_PATTERN } from '../../importing/description/buildMedicationName';
 import { findUniqueValue } from '../../importing/findUniqueValue';
 

@@ -1,4 +1,5 @@
 import { BackupError } from '../../domain/backup/BackupError';
+import type { ErrorLogEntry } from '../../domain/errors/errorLogEntry';
 import { RuleError } from '../../domain/RuleError';
 import { BillingError } from '../../services/BillingService';
 import { ScriptPageError } from '../../services/ScriptPageService';
@@ -19,4 +20,21 @@ export function logError(operation: string, error: unknown): AppThunk<void> {
       errorLog.recordError(operation, error);
     }
   };
+}
+
+/** Resolves with `fallback` if `promise` rejects, and logs that error under `operation`. */
+export function withFallback<Result, const Fallback>(
+  operation: string,
+  promise: Promise<Result>,
+  fallback: Fallback,
+): AppThunk<Promise<Result | Fallback>> {
+  return dispatch =>
+    promise.catch(error => {
+      dispatch(logError(operation, error));
+      return fallback;
+    });
+}
+
+export function loadErrorLog(): AppThunk<Promise<ErrorLogEntry[]>> {
+  return (_dispatch, _getState, { errorLog }) => errorLog.listEntries();
 }

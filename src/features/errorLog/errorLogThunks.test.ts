@@ -1,4 +1,4 @@
-import { loadErrorLog } from './loadErrorLog';
+import { loadErrorLog } from './errorLogThunks';
 import { addSampleMedication } from '../../../dev/samples/sampleThunks';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { enableTestSync, syncInOrder } from '../../../test/sync/syncDevices';

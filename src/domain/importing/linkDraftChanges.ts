@@ -1,5 +1,10 @@
 import { type DraftTarget, isSameScript, type ScriptLink } from './linkDraft';
-import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
+import {
+  type ChangeContext,
+  deleteRecord,
+  putRecord,
+  type RecordChange,
+} from '../records/recordChange';
 import { listAllRecords, type RecordIndex } from '../records/recordIndex';
 
 /**
@@ -28,4 +33,11 @@ export function planLinkDrafts(
       createdAt: existingDraft?.createdAt ?? context.timestamp + linkIndex,
     });
   });
+}
+
+/** Deletes the drafts that have the code or the link of `script`. */
+export function planLinkDraftRemoval(index: RecordIndex, script: ScriptLink): RecordChange[] {
+  return listAllRecords(index, 'linkDrafts')
+    .filter(draft => isSameScript(draft, script))
+    .map(draft => deleteRecord('linkDrafts', draft.id));
 }

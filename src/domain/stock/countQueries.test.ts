@@ -1,4 +1,4 @@
-import { listPackSlots } from './listPackSlots';
+import { listPackSlots } from './countQueries';
 import { createDoses } from '../../../dev/samples/drafts';
 import { addSampleMedication } from '../../../dev/samples/sampleThunks';
 import { createFilledBoxDevice } from '../../../test/createBoxDevice';

@@ -1,4 +1,4 @@
-import { isAllowedLink } from './isAllowedLink';
+import { isAllowedLink } from './allowedLinks';
 
 describe('isAllowedLink', () => {
   it.each(['https://erx.com.au/a', 'https://ausscripts.erx.com.au/a', 'HTTPS://A.B.ERX.COM.AU'])(
