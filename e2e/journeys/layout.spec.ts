@@ -29,6 +29,19 @@ test('a purchase problem leaves Restore in view', async ({ page }) => {
   });
 });
 
+test('a toast leaves the footer of a tab uncovered', async ({ page }) => {
+  await emulatePhone(page, STANDARD_PHONE);
+  await openBoxTab(page, { scenario: 'duplicates' });
+  await pressButton(page, /^2 medicines are listed twice/);
+  await page.getByRole('radio', { name: /^Keep both/ }).click();
+
+  await pressButton(page, 'Confirm');
+
+  const toast = await page.getByRole('status').filter({ hasText: 'Undo' }).boundingBox();
+  const button = await page.getByRole('button', { name: 'Update the box' }).boundingBox();
+  expect(toast!.y + toast!.height).toBeLessThanOrEqual(button!.y);
+});
+
 test.describe('on a small phone at font scale 2', () => {
   test.beforeEach(({ page }) => emulatePhone(page, SMALL_PHONE));
 

@@ -47,12 +47,13 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const maxScales = useMaxFontScales();
   const [footerHeight, setFooterHeight] = useState(0);
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const isTab = tabBarHeight !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
   useBackOverride(onBack);
 
   const reportFooterHeight = useContext(FooterHeightContext);
-  const visibleFooterHeight = footer ? footerHeight : 0;
+  const visibleFooterHeight = footer ? footerHeight + (tabBarHeight ?? 0) : 0;
   useFocusEffect(
     useCallback(() => {
       reportFooterHeight(visibleFooterHeight);
