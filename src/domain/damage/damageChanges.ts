@@ -9,7 +9,19 @@ import {
   type RecordChange,
 } from '../records/recordChange';
 import { indexByKey, type StoredRecord } from '../records/storedRecord';
-import { getRecordKey, type RecordReference } from '../records/tables';
+import { getRecordKey, isSyncedTable, type RecordReference } from '../records/tables';
+
+/** A report travels with its table's records, because a backup or sync file lacks the damaged one too. */
+export function getReportTable(damagedTable: string) {
+  return isSyncedTable(damagedTable) ? 'damageReports' : 'localDamageReports';
+}
+
+export function planReportDeletion({
+  id,
+  table,
+}: Pick<DamageReport, 'id' | 'table'>): RecordChange {
+  return deleteRecord(getReportTable(table), id);
+}
 
 /** Returns the check that `change` answers, on whichever screen the user made it. */
 export function findCompletedCheck(change: AppliedChange): MedicationCheck | null {
@@ -38,7 +50,7 @@ export function planCheckCompletion(
     }
     return pendingChecks.length > 0
       ? putRecord('damageReports', { ...report, pendingChecks })
-      : deleteRecord('damageReports', report.id);
+      : planReportDeletion(report);
   });
 }
 
@@ -56,5 +68,5 @@ export function planRepairedReportDeletion(
       const record = recordsByKey.get(getRecordKey({ table, id: recordId } as RecordReference));
       return record && updatedAt !== null && record.updatedAt >= updatedAt;
     })
-    .map(report => deleteRecord('damageReports', report.id));
+    .map(planReportDeletion);
 }

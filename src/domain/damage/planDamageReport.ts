@@ -1,8 +1,9 @@
+import { getReportTable, planReportDeletion } from './damageChanges';
 import type { DamagedRecord } from './damagedRecord';
 import type { CheckKind } from './damageReport';
 import type { Medication } from '../medications/medication';
 import { hasLiveCreation } from '../records/causalLengths';
-import { deleteRecord, putRecord, type RecordChange } from '../records/recordChange';
+import { putRecord, type RecordChange } from '../records/recordChange';
 import { DEFAULT_VERSION, isNewerVersion } from '../records/recordVersion';
 import type { StoredRecord } from '../records/storedRecord';
 import { type TableName, TABLES } from '../records/tables';
@@ -48,7 +49,12 @@ function listAffectedMedications(
 /** A tombstone holds nothing that the user entered, and the app rewrites these tables by itself. */
 function isHarmless({ table, hasPayload, causalLengths }: DamagedRecord): boolean {
   const isTombstone = !hasPayload && causalLengths !== null && !hasLiveCreation(causalLengths);
-  return isTombstone || table === 'scheduledReminders' || table === 'damageReports';
+  return (
+    isTombstone ||
+    table === 'scheduledReminders' ||
+    table === 'damageReports' ||
+    table === 'localDamageReports'
+  );
 }
 
 /**
@@ -58,15 +64,16 @@ function isHarmless({ table, hasPayload, causalLengths }: DamagedRecord): boolea
 export function planDamageReport(
   damaged: DamagedRecord,
   owners: readonly StoredRecord[],
+  deviceId: string,
 ): RecordChange {
   const { table, rowId, recordId, updatedAt } = damaged;
-  const id = `damage:${table}:${rowId}`;
+  const id = `damage:${deviceId}:${table}:${rowId}`;
   const kinds = listCheckKinds(table);
   const pendingChecks = listAffectedMedications(damaged, owners).flatMap(medication =>
     (kinds ?? []).map(kind => ({ medicationId: medication.id, kind })),
   );
   const isOwnerDeleted = kinds !== null && table !== 'medications' && pendingChecks.length === 0;
   return isHarmless(damaged) || isOwnerDeleted
-    ? deleteRecord('damageReports', id)
-    : putRecord('damageReports', { id, table, recordId, updatedAt, pendingChecks });
+    ? planReportDeletion({ id, table })
+    : putRecord(getReportTable(table), { id, table, recordId, updatedAt, pendingChecks });
 }

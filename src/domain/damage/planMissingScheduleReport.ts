@@ -5,8 +5,8 @@ import type { RecordVersion } from '../records/recordVersion';
 import { createStoredRecord, type StoredRecord } from '../records/storedRecord';
 
 /**
- * Returns one report on the medications that `importedRecords` add without a schedule, or none. The
- * device that lost a schedule exports the medication without its report, and it would never run out.
+ * Returns one report on the medications that `importedRecords` add with neither a schedule nor a report,
+ * or none. Such a medication, as from an edited backup, would never run out.
  */
 export function planMissingScheduleReport(
   importedRecords: readonly StoredRecord[],
@@ -19,6 +19,8 @@ export function planMissingScheduleReport(
   for (const { table, value } of importedRecords) {
     if (table === 'schedules' && value) {
       medicationIds.delete(value.medicationId);
+    } else if (table === 'damageReports' && value?.table === 'schedules') {
+      value.pendingChecks.forEach(check => medicationIds.delete(check.medicationId));
     }
   }
   for (const { id } of listAllRecords(localIndex, 'medications')) {
@@ -28,7 +30,7 @@ export function planMissingScheduleReport(
     return [];
   }
   const report = putRecord('damageReports', {
-    id: `damage:import:${version.updatedAt}`,
+    id: `damage:${version.deviceId}:import:${version.updatedAt}`,
     table: 'schedules',
     recordId: null,
     updatedAt: null,

@@ -49,6 +49,11 @@ function isBoxRecord({ table }: RecordReference): boolean {
   return table === 'boxes' || table === 'fills';
 }
 
+/** These describe medications and codes without having an owner, and name no profile. */
+function isUnownedFact({ table, value }: StoredRecord): boolean {
+  return value !== null && (table === 'codeChecks' || table === 'damageReports');
+}
+
 /** Returns the target profiles that have, or have removed, a box other than their source's. */
 export function listBoxConflicts({ source, target, profileIds }: HouseholdMove): string[] {
   const findBox = ({ recordsByKey }: Household, profileId: string) =>
@@ -88,6 +93,9 @@ export function moveOwnedRecords(
   }
 
   return source.records.flatMap(record => {
+    if (isUnownedFact(record)) {
+      return record;
+    }
     const [owner] = record.value ? listOwners(record.table, record.value) : [];
     const profileId = owner && profileIdsByOwnerKey.get(getRecordKey(owner));
     if (

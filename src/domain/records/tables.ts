@@ -82,12 +82,13 @@ const SYNCED_TABLES = {
     fieldMerge: { setFields: ['disabledReminderTypes'], defaultValue: DEFAULT_SETTINGS },
   },
   externalDevices: { schema: externalDeviceSchema, owners: [] },
+  damageReports: { schema: damageReportSchema, owners: [] },
 } satisfies Record<string, TableDefinition>;
 
 /** The tables that sync does not carry. */
 const LOCAL_TABLES = {
   cloudCopies: { schema: cloudCopySchema, owners: [] },
-  damageReports: { schema: damageReportSchema, owners: [] },
+  localDamageReports: { schema: damageReportSchema, owners: [] },
   deviceSettings: { schema: deviceSettingsSchema, owners: [] },
   linkDrafts: { schema: linkDraftSchema, owners: [PROFILE] },
   scheduledReminders: { schema: scheduledReminderSchema, owners: [] },
@@ -109,7 +110,7 @@ const OWNER_TABLE_NAMES = new Set<TableName>(
   TABLE_NAMES.flatMap(table => TABLES[table].owners.map(owner => owner.table)),
 );
 
-export function isSyncedTable(table: TableName): table is SyncedTableName {
+export function isSyncedTable(table: string): table is SyncedTableName {
   return table in SYNCED_TABLES;
 }
 

@@ -6,8 +6,13 @@ import { listOwnedRecords, ROOT_OWNER_ID } from '../../domain/records/recordInde
 import type { RootState } from '../../store/types';
 import { selectActiveSummaries } from '../medications/medicationSelectors';
 
-export const selectDamageReports = (state: RootState) =>
-  listOwnedRecords(state.records, 'damageReports', ROOT_OWNER_ID);
+export const selectDamageReports = createSelector(
+  [
+    (state: RootState) => listOwnedRecords(state.records, 'damageReports', ROOT_OWNER_ID),
+    (state: RootState) => listOwnedRecords(state.records, 'localDamageReports', ROOT_OWNER_ID),
+  ],
+  (syncedReports, localReports) => [...syncedReports, ...localReports],
+);
 
 /** The tables of the damaged rows that concern no medication. */
 export const selectNoticeTables = createSelector([selectDamageReports], reports =>

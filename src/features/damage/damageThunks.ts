@@ -1,8 +1,8 @@
 import { omit } from 'es-toolkit/object';
 
 import { selectDamageReports } from './damageSelectors';
-import { planCheckCompletion } from '../../domain/damage/damageChanges';
-import { deleteRecord, putRecord } from '../../domain/records/recordChange';
+import { planCheckCompletion, planReportDeletion } from '../../domain/damage/damageChanges';
+import { putRecord } from '../../domain/records/recordChange';
 import { AS_NEEDED_REGIMEN, findLatestSchedule } from '../../domain/schedules/regimen';
 import { planDoseChange } from '../../domain/schedules/scheduleChanges';
 import { requireSummary } from '../medications/medicationSelectors';
@@ -33,6 +33,6 @@ export function dismissDamageNotice(table: string): CommitThunk {
   return commitChanges('damageNoticeDismissed', state =>
     selectDamageReports(state)
       .filter(report => report.table === table && report.pendingChecks.length === 0)
-      .map(report => deleteRecord('damageReports', report.id)),
+      .map(planReportDeletion),
   );
 }

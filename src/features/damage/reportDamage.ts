@@ -32,7 +32,7 @@ export function reportDamage(): AppThunk {
     const records = database.listRecords();
     const owners = records.filter(record => isOwnerTable(record.table));
     const newReports = damagedRecords
-      .map(damaged => planDamageReport(damaged, owners))
+      .map(damaged => planDamageReport(damaged, owners, database.getDeviceId()))
       .filter(report => !database.findRecord(report));
     if (newReports.length === 0) {
       return;

@@ -14,7 +14,7 @@ export const REBUILD_DEBOUNCE_MS = 500;
 
 /** Excludes `scheduledReminders`, which a rebuild writes itself. */
 function isInputChange({ table }: AppliedChange): boolean {
-  return isSyncedTable(table) || table === 'deviceSettings' || table === 'damageReports';
+  return isSyncedTable(table) || table === 'deviceSettings';
 }
 
 function isRebuildTrigger(action: UnknownAction): boolean {
