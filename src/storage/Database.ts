@@ -7,7 +7,7 @@ import {
 import { createRenameStatement, createUpsertStatements } from './recordRepository';
 import { replaceDatabase } from './replaceDatabase';
 import type { DamagedRecord } from '../domain/damage/damagedRecord';
-import { indexByKey, type StoredRecord } from '../domain/records/storedRecord';
+import { indexByKey, type RecordsByKey, type StoredRecord } from '../domain/records/storedRecord';
 import { getRecordKey, type RecordReference } from '../domain/records/tables';
 import { createTaskQueue } from '../utils/createTaskQueue';
 import { withTimeout } from '../utils/withTimeout';
@@ -30,6 +30,10 @@ export class Database {
 
   listRecords(): StoredRecord[] {
     return [...this.getLoaded().recordsByKey.values()];
+  }
+
+  getRecordsByKey(): RecordsByKey {
+    return this.getLoaded().recordsByKey;
   }
 
   findRecord(reference: RecordReference): StoredRecord | undefined {

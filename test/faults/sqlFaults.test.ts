@@ -95,7 +95,7 @@ const WRITES: Record<string, (fixture: Fixture) => AppThunk<Promise<unknown>>> =
     ),
   'merging synced records': () =>
     importRecords('recordsMerged', database =>
-      mergeRecords(database.listRecords(), smallBackup.records),
+      mergeRecords(database.getRecordsByKey(), smallBackup.records),
     ),
 };
 

@@ -92,5 +92,9 @@ export function planRestore(
       record => restoreRecord(record, localRecordsByKey.get(getRecordKey(record)), deviceId) ?? [],
     ),
   ];
-  return reconcileRecords(restoredRecords, localRecords, context);
+  return reconcileRecords(
+    restoredRecords,
+    { recordsByKey: localRecordsByKey, index: buildRecordIndex(localRecords) },
+    context,
+  );
 }

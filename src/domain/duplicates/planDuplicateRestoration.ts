@@ -1,17 +1,17 @@
 import { isActiveMedication, isArchivedDuplicate } from '../medications/medication';
 import { putRecord, type RecordChange } from '../records/recordChange';
-import type { StoredRecord } from '../records/storedRecord';
+import type { RecordsByKey, StoredRecord } from '../records/storedRecord';
 import { getRecordKey } from '../records/tables';
 
-type RecordsByKey = ReadonlyMap<string, StoredRecord>;
+type RecordLookup = Pick<RecordsByKey, 'get'>;
 
 /** Returns null for a deleted medication, and undefined for one that `recordsByKey` never had. */
-function findMedication(recordsByKey: RecordsByKey, id: string) {
+function findMedication(recordsByKey: RecordLookup, id: string) {
   const record = recordsByKey.get(getRecordKey({ table: 'medications', id }));
   return record?.table === 'medications' ? record.value : undefined;
 }
 
-function isArchivedOrDeleted(recordsByKey: RecordsByKey, id: string): boolean {
+function isArchivedOrDeleted(recordsByKey: RecordLookup, id: string): boolean {
   const medication = findMedication(recordsByKey, id);
   return medication === null || (medication !== undefined && !isActiveMedication(medication));
 }
@@ -23,8 +23,8 @@ function isArchivedOrDeleted(recordsByKey: RecordsByKey, id: string): boolean {
  */
 export function planDuplicateRestoration(
   importedRecords: readonly StoredRecord[],
-  localByKey: RecordsByKey,
-  mergedByKey: RecordsByKey,
+  localByKey: RecordLookup,
+  mergedByKey: RecordLookup,
 ): RecordChange[] {
   return importedRecords.flatMap(({ table, value: duplicate }) => {
     if (table !== 'medications' || !duplicate?.duplicateOfId || isActiveMedication(duplicate)) {

@@ -14,8 +14,11 @@ function copyUnknownFields(next: unknown, stored: unknown, known: unknown): unkn
     return stored;
   }
   if (Array.isArray(next) && Array.isArray(stored) && Array.isArray(known)) {
-    return next.map(
-      element => stored[known.findIndex(other => isEqual(other, element))] ?? element,
+    // A string or a number has no fields, and a list of them can be long.
+    return next.map(element =>
+      typeof element === 'object'
+        ? (stored[known.findIndex(other => isEqual(other, element))] ?? element)
+        : element,
     );
   }
   if (isObject(next) && isObject(stored) && isObject(known)) {

@@ -31,6 +31,9 @@ export type RecordMetadata = z.infer<typeof recordMetadataSchema>;
 /** One version of a record, as the database, backups and sync hold it. A null value is a tombstone. */
 export type StoredRecord = RecordChange & RecordMetadata;
 
+/** Keyed by `getRecordKey`. */
+export type RecordsByKey = ReadonlyMap<string, StoredRecord>;
+
 /** The clock and the device of a sync or a restore. */
 export type ImportContext = { version: RecordVersion; today: CalendarDate };
 

@@ -1,4 +1,4 @@
-import { sumBy } from '../collections';
+import type { RecordVersion } from '../records/recordVersion';
 import type { StoredRecord } from '../records/storedRecord';
 import { RECORD_VERSION } from '../upgrade/upgradeRecord';
 
@@ -12,10 +12,17 @@ const TIMESTAMP_MODULUS = 2 ** 52;
 export function computeFingerprint(records: readonly StoredRecord[]): string {
   let lengthSum = 0;
   let timestampSum = 0;
+  const addTimestamp = ({ updatedAt }: RecordVersion) => {
+    timestampSum = (timestampSum + updatedAt) % TIMESTAMP_MODULUS;
+  };
+  // Every sync reads every record here, so the loop allocates nothing for most of them.
   for (const record of records) {
-    lengthSum += sumBy(Object.values(record.causalLengths), length => length);
-    for (const { updatedAt } of [record, ...Object.values(record.fieldVersions ?? {})]) {
-      timestampSum = (timestampSum + updatedAt) % TIMESTAMP_MODULUS;
+    for (const deviceId in record.causalLengths) {
+      lengthSum += record.causalLengths[deviceId] ?? 0;
+    }
+    addTimestamp(record);
+    if (record.fieldVersions) {
+      Object.values(record.fieldVersions).forEach(addTimestamp);
     }
   }
   return `${RECORD_VERSION}:${lengthSum}:${timestampSum}`;

@@ -7,7 +7,7 @@ import {
 } from '../../../test/factories';
 import { deleteRecord, putRecord, type RecordChange } from '../records/recordChange';
 import { isNewerVersion } from '../records/recordVersion';
-import { createStoredRecord, type StoredRecord } from '../records/storedRecord';
+import { createStoredRecord, indexByKey, type StoredRecord } from '../records/storedRecord';
 import { getRecordKey } from '../records/tables';
 
 function createVersion(
@@ -51,11 +51,11 @@ describe('isNewerVersion', () => {
 
 describe('mergeRecords', () => {
   it('returns a record that is not stored locally', () => {
-    expect(mergeRecords([], [MEDICATION])).toEqual([MEDICATION]);
+    expect(mergeRecords(indexByKey([]), [MEDICATION])).toEqual([MEDICATION]);
   });
 
   it('returns nothing for a version that is already stored', () => {
-    expect(mergeRecords([MEDICATION], [{ ...MEDICATION }])).toEqual([]);
+    expect(mergeRecords(indexByKey([MEDICATION]), [{ ...MEDICATION }])).toEqual([]);
   });
 
   it('returns only the latest of several remote edits', () => {
@@ -63,44 +63,46 @@ describe('mergeRecords', () => {
       createVersion(NOTE_EDIT, 'tablet', updatedAt, MEDICATION),
     );
 
-    expect(mergeRecords([MEDICATION], edits)).toEqual([edits[1]]);
+    expect(mergeRecords(indexByKey([MEDICATION]), edits)).toEqual([edits[1]]);
   });
 
   it('keeps a local edit that is later than the remote one', () => {
-    expect(mergeRecords([createVersion(NOTE_EDIT, 'phone', 2, MEDICATION)], [MEDICATION])).toEqual(
-      [],
-    );
+    expect(
+      mergeRecords(indexByKey([createVersion(NOTE_EDIT, 'phone', 2, MEDICATION)]), [MEDICATION]),
+    ).toEqual([]);
   });
 
   it('applies a deletion over a later edit that had not seen it', () => {
     const edit = createVersion(NOTE_EDIT, 'tablet', 9, MEDICATION);
 
-    expect(mergeRecords([edit], [createTombstone(MEDICATION, 'phone', 2)])).toMatchObject([
-      { value: null },
-    ]);
+    expect(
+      mergeRecords(indexByKey([edit]), [createTombstone(MEDICATION, 'phone', 2)]),
+    ).toMatchObject([{ value: null }]);
   });
 
   it('applies a re-creation that had seen the deletion', () => {
     const tombstone = createTombstone(MEDICATION, 'phone', 2);
     const recreation = createVersion(MEDICATION, 'tablet', 3, tombstone);
 
-    expect(mergeRecords([tombstone], [recreation])).toEqual([recreation]);
+    expect(mergeRecords(indexByKey([tombstone]), [recreation])).toEqual([recreation]);
   });
 
   it('keeps a pickup that another device recorded too and then undid', () => {
     const undonePickup = createTombstone(createVersion(PICKUP, 'phone', 8), 'phone', 9);
 
-    expect(mergeRecords([undonePickup], [createVersion(PICKUP, 'tablet', 2)])).toMatchObject([
-      { value: PICKUP.value },
-    ]);
+    expect(
+      mergeRecords(indexByKey([undonePickup]), [createVersion(PICKUP, 'tablet', 2)]),
+    ).toMatchObject([{ value: PICKUP.value }]);
   });
 
   it('applies the deletion of a pickup by a device that had seen both recordings', () => {
     const tabletPickup = createVersion(PICKUP, 'tablet', 2);
-    const [mergedPickup] = mergeRecords([createVersion(PICKUP, 'phone', 3)], [tabletPickup]);
+    const [mergedPickup] = mergeRecords(indexByKey([createVersion(PICKUP, 'phone', 3)]), [
+      tabletPickup,
+    ]);
 
     expect(
-      mergeRecords([tabletPickup], [createTombstone(mergedPickup!, 'phone', 4)]),
+      mergeRecords(indexByKey([tabletPickup]), [createTombstone(mergedPickup!, 'phone', 4)]),
     ).toMatchObject([{ value: null }]);
   });
 
@@ -108,7 +110,7 @@ describe('mergeRecords', () => {
     const pause = putRecord('pauses', createPause({ medicationId: MEDICATION.id }));
     const additions = [PICKUP, pause].map(change => createVersion(change, 'tablet', 9));
 
-    const merged = mergeRecords([createTombstone(MEDICATION, 'phone', 2)], additions);
+    const merged = mergeRecords(indexByKey([createTombstone(MEDICATION, 'phone', 2)]), additions);
 
     expect(listDeletedKeys(merged)).toEqual(['stockEvents/pickup-1', 'pauses/pause-1']);
   });
@@ -116,7 +118,9 @@ describe('mergeRecords', () => {
   it('keeps a pause of the whole profile when a medication is deleted', () => {
     const pause = createVersion(putRecord('pauses', createPause()), 'tablet', 9);
 
-    expect(mergeRecords([createTombstone(MEDICATION, 'phone', 2)], [pause])).toEqual([pause]);
+    expect(mergeRecords(indexByKey([createTombstone(MEDICATION, 'phone', 2)]), [pause])).toEqual([
+      pause,
+    ]);
   });
 
   it('deletes a medication that was added to a deleted profile, with its records', () => {
@@ -128,7 +132,9 @@ describe('mergeRecords', () => {
     const medication = putRecord('medications', createMedication({ profileId: profile.id }));
     const additions = [medication, PICKUP].map(change => createVersion(change, 'tablet', 9));
 
-    const merged = mergeRecords([profile, ...additions], [createTombstone(profile, 'phone', 2)]);
+    const merged = mergeRecords(indexByKey([profile, ...additions]), [
+      createTombstone(profile, 'phone', 2),
+    ]);
 
     expect(listDeletedKeys(merged)).toEqual([
       'profiles/mum',

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 
-import { listCascadeTombstones } from '../records/cascadeDeletions';
+import { isOwnerTombstone, listCascadeTombstones } from '../records/cascadeDeletions';
 import {
   hasLiveCreation,
   includesCausalLengths,
@@ -8,8 +8,8 @@ import {
 } from '../records/causalLengths';
 import { mergeFields } from '../records/fieldVersions';
 import { isNewerVersion } from '../records/recordVersion';
-import { indexByKey, type StoredRecord } from '../records/storedRecord';
-import { getRecordKey, TABLES } from '../records/tables';
+import type { RecordsByKey, StoredRecord } from '../records/storedRecord';
+import { getRecordKey, listOwners, TABLES } from '../records/tables';
 
 /** `left` and `right` must be versions of one record. Equal versions have equal values. */
 export function isSameVersion(left: StoredRecord, right: StoredRecord): boolean {
@@ -39,32 +39,39 @@ export function mergeVersions(local: StoredRecord, remote: StoredRecord): Stored
 }
 
 /**
- * Returns the records to write so that `localRecords` include `remoteRecords`, at most one per id.
+ * Returns the records to write so that `localByKey` includes `remoteRecords`, at most one per id.
  * A record that was added to a profile or medication that another device deleted is deleted too.
  */
 export function mergeRecords(
-  localRecords: readonly StoredRecord[],
+  localByKey: RecordsByKey,
   remoteRecords: readonly StoredRecord[],
 ): StoredRecord[] {
-  const recordsByKey = indexByKey(localRecords);
   const changesByKey = new Map<string, StoredRecord>();
+  const findRecord = (key: string) => changesByKey.get(key) ?? localByKey.get(key);
 
   for (const remote of remoteRecords) {
     const key = getRecordKey(remote);
-    const local = recordsByKey.get(key);
+    const local = findRecord(key);
     if (local && isSameVersion(local, remote)) {
       continue;
     }
     const merged = local ? mergeVersions(local, remote) : remote;
     if (!local || !isSameVersion(local, merged)) {
-      recordsByKey.set(key, merged);
       changesByKey.set(key, merged);
     }
   }
 
-  const records = [...recordsByKey.values()];
-  for (const tombstone of listCascadeTombstones(records, records)) {
-    changesByKey.set(getRecordKey(tombstone), tombstone);
+  // A cascade reads every record, so it runs only if the changes involve a deleted owner.
+  const hasDeletedOwner = ({ table, value }: StoredRecord) =>
+    value !== null &&
+    listOwners(table, value).some(owner => findRecord(getRecordKey(owner))?.value === null);
+  if (
+    [...changesByKey.values()].some(change => isOwnerTombstone(change) || hasDeletedOwner(change))
+  ) {
+    const records = [...new Map([...localByKey, ...changesByKey]).values()];
+    for (const tombstone of listCascadeTombstones(records, records)) {
+      changesByKey.set(getRecordKey(tombstone), tombstone);
+    }
   }
   return [...changesByKey.values()];
 }

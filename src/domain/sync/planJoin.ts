@@ -2,7 +2,7 @@ import { mergeRecords } from './mergeRecords';
 import { reconcileRecords } from './reconcileRecords';
 import { planRestore } from '../backup/planRestore';
 import { sumBoxedQuantities } from '../box/boxContents';
-import { getPortableProfileId, type Household } from '../household/household';
+import { buildHousehold, getPortableProfileId, type Household } from '../household/household';
 import type { HouseholdMove } from '../household/HouseholdMove';
 import {
   getProfileLimit,
@@ -53,9 +53,10 @@ function planMerge(remote: Household, local: Household, context: ImportContext):
     ? local.records.filter(record => !isReplacedBy(remote, record))
     : local.records;
   const adoptionRecords = isAdopted ? planAdoption(remote, local, context.version) : [];
+  const keptLocal = buildHousehold(localRecords);
   const records = reconcileRecords(
-    mergeRecords(localRecords, [...remote.records, ...adoptionRecords]),
-    localRecords,
+    mergeRecords(keptLocal.recordsByKey, [...remote.records, ...adoptionRecords]),
+    keptLocal,
     context,
   );
 
@@ -127,7 +128,7 @@ function planMove(
   }
 
   const movedRecords = [...moveProfiles(move), ...moveOwnedRecords(move)];
-  putRecords(mergeRecords(target.records, source.records.filter(isCorrection)));
+  putRecords(mergeRecords(target.recordsByKey, source.records.filter(isCorrection)));
   planBoxReplacements(move, movedRecords).forEach(applyEdit);
   putRecords(planRestore(movedRecords, [...recordsByKey.values()], context));
 

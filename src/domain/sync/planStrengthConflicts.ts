@@ -1,12 +1,10 @@
 import { putRecord, type RecordChange } from '../records/recordChange';
 import { listAllRecords, listOwnedRecords, type RecordIndex } from '../records/recordIndex';
-import type { StoredRecord } from '../records/storedRecord';
+import type { RecordsByKey } from '../records/storedRecord';
 import { getRecordKey } from '../records/tables';
 import { findLatestSchedule } from '../schedules/regimen';
 import type { Schedule } from '../schedules/schedule';
 import type { Recount } from '../stock/stockEvent';
-
-type RecordsByKey = ReadonlyMap<string, StoredRecord>;
 
 /**
  * Marks each current schedule that may have been entered for a previous strength. A file holds all that its

@@ -1,11 +1,13 @@
 import { planStrengthConflicts } from './planStrengthConflicts';
 import { planRecountCorrections } from '../box/planRecountCorrections';
 import { planDuplicateRestoration } from '../duplicates/planDuplicateRestoration';
-import { buildRecordIndex } from '../records/recordIndex';
+import type { AppliedChange } from '../records/recordChange';
+import { applyChanges, type RecordIndex } from '../records/recordIndex';
 import {
   createStoredRecord,
   type ImportContext,
   indexByKey,
+  type RecordsByKey,
   type StoredRecord,
 } from '../records/storedRecord';
 import { getRecordKey } from '../records/tables';
@@ -15,10 +17,13 @@ import {
   planStaleCodeSupersession,
 } from '../scripts/codeSupersession';
 
+/** This device's records before the import. */
+type LocalRecords = { recordsByKey: RecordsByKey; index: RecordIndex };
+
 /** Returns the medications to which `importedRecords` bring back a deleted script. */
 function listRestoredMedicationIds(
   importedRecords: readonly StoredRecord[],
-  localRecords: ReadonlyMap<string, StoredRecord>,
+  localRecords: RecordsByKey,
 ): string[] {
   const medicationIds = importedRecords.flatMap(record =>
     record.table === 'scripts' &&
@@ -36,27 +41,33 @@ function listRestoredMedicationIds(
  */
 export function reconcileRecords(
   importedRecords: readonly StoredRecord[],
-  localRecords: readonly StoredRecord[],
+  { recordsByKey: localByKey, index: localIndex }: LocalRecords,
   { version, today }: ImportContext,
 ): StoredRecord[] {
   if (importedRecords.length === 0) {
     return [];
   }
-  const localByKey = indexByKey(localRecords);
   const importedByKey = indexByKey(importedRecords);
-  const recordsByKey = new Map([...localByKey, ...importedByKey]);
+  const findRecord = (key: string) => importedByKey.get(key) ?? localByKey.get(key);
   const restoredMedicationIds = listRestoredMedicationIds(importedRecords, localByKey);
 
-  const records = [...recordsByKey.values()];
-  const index = buildRecordIndex(records);
-  const tombstones = records.filter(record => !record.value);
+  const changes = Array.from(importedByKey, ([key, { table, id, value }]) => ({
+    table,
+    id,
+    value,
+    previousValue: localByKey.get(key)?.value ?? null,
+  }));
+  const index = applyChanges(localIndex, changes as AppliedChange[]);
+  const tombstones = [...localByKey.values(), ...importedByKey.values()].filter(
+    record => !record.value && findRecord(getRecordKey(record)) === record,
+  );
   const corrections = [
     ...planStaleCodeSupersession(index, tombstones, restoredMedicationIds, today),
     ...planRecountCorrections(index, tombstones),
     ...planDuplicateCodeSupersession(index),
     ...planMissedResumptions(index),
-    ...planDuplicateRestoration(importedRecords, localByKey, recordsByKey),
+    ...planDuplicateRestoration(importedRecords, localByKey, { get: findRecord }),
     ...planStrengthConflicts(index, importedByKey, localByKey, version.updatedAt),
-  ].map(change => createStoredRecord(change, version, recordsByKey.get(getRecordKey(change))));
+  ].map(change => createStoredRecord(change, version, findRecord(getRecordKey(change))));
   return [...indexByKey([...importedRecords, ...corrections]).values()];
 }

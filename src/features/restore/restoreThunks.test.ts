@@ -19,6 +19,7 @@ import { createPause } from '../../../test/factories';
 import { parseBackup } from '../../domain/backup/parseBackup';
 import { toQuantity } from '../../domain/quantity/quantity';
 import { putRecord } from '../../domain/records/recordChange';
+import { indexByKey } from '../../domain/records/storedRecord';
 import { findUsableScript } from '../../domain/scripts/scriptQueries';
 import { mergeRecords } from '../../domain/sync/mergeRecords';
 import { selectAllSummaries } from '../medications/medicationSelectors';
@@ -232,6 +233,6 @@ describe('restoreBackup of a deleted medication', () => {
 
     await restoreBackupText(device, backupText);
 
-    expect(mergeRecords(await readDatabaseRecords(device), remoteRecords)).toEqual([]);
+    expect(mergeRecords(indexByKey(await readDatabaseRecords(device)), remoteRecords)).toEqual([]);
   });
 });

@@ -34,7 +34,7 @@ async function downloadHousehold(
       'directory has no readable record of another device',
     );
   }
-  return buildHousehold(mergeRecords([], records));
+  return buildHousehold(mergeRecords(new Map(), records));
 }
 
 /**

@@ -21,7 +21,7 @@ function exchangeRecords(
   { directory, syncKey, lastSyncedAt, mergedChunkIds, uploadedFingerprint }: SyncConfiguration,
   scope: SyncScope,
 ): AppThunk<Promise<SyncFailure | null>> {
-  return async (dispatch, _getState, dependencies) => {
+  return async (dispatch, getState, dependencies) => {
     const { clock, database, scheduler } = dependencies;
     const client = new SyncDirectoryClient(dependencies, directory);
     const codec = new SyncFileCodec(syncKey, dependencies);
@@ -37,9 +37,9 @@ function exchangeRecords(
       await dispatch(
         importRecords(MERGE_TRANSACTION_NAME, (_database, importContext) => {
           assertScopeActive(scope);
-          const localRecords = database.listRecords();
-          const mergedRecords = mergeRecords(localRecords, download.records);
-          return reconcileRecords(mergedRecords, localRecords, importContext);
+          const local = { recordsByKey: database.getRecordsByKey(), index: getState().records };
+          const mergedRecords = mergeRecords(local.recordsByKey, download.records);
+          return reconcileRecords(mergedRecords, local, importContext);
         }),
       );
     }
