@@ -4,16 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import type { CatalogEntry } from '../../domain/catalog/listCatalogEntries';
 import { searchCatalog } from '../../domain/catalog/searchCatalog';
-import { HUES } from '../../domain/records/fieldSchemas';
 import { formatProductDetails } from '../../shared/format/formatProduct';
 import { minHeight, spacing } from '../../shared/theme/scales';
 import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { AppText } from '../../shared/ui/AppText';
-import { FORM_ICONS } from '../../shared/ui/domainIcons';
 import { ListRow } from '../../shared/ui/ListRow';
+import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
 import { PressableScale } from '../../shared/ui/PressableScale';
 import { RowGroup } from '../../shared/ui/RowGroup';
-import { ShapeIcon } from '../../shared/ui/ShapeIcon';
 
 const MAX_SUGGESTION_COUNT = 4;
 
@@ -30,19 +28,12 @@ export function NameSuggestions({ query, onSelect, onDismiss }: NameSuggestionsP
 
   return (
     <RowGroup isPlain>
-      {entries.map((entry, index) => (
+      {entries.map(entry => (
         <ListRow
           key={`${entry.name} ${entry.form} ${entry.unit}`}
           title={entry.name}
           subtitle={formatProductDetails(entry)}
-          leading={
-            <ShapeIcon
-              icon={FORM_ICONS[entry.form]}
-              shape="squircle"
-              hue={HUES[index] ?? HUES[0]}
-              size={40}
-            />
-          }
+          leading={<MedicationAvatar medication={{ form: entry.form, avatar: null }} size={40} />}
           trailing={false}
           onPress={() => onSelect(entry)}
         />
