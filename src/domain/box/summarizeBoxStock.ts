@@ -3,6 +3,7 @@ import { difference } from 'es-toolkit/array';
 import { type Box, type Fill, listBoxedSlots } from './box';
 import { findFillItem } from './boxContents';
 import { getFillForDate, getNextFill, listRemainingDays } from './boxCycle';
+import { sumOutdatedCells } from './expiredCells';
 import {
   type FilledCell,
   isCellFilled,
@@ -77,6 +78,7 @@ function listUncountedTicks(
 export function summarizeBoxStock(
   input: BoxStockInput,
   allCells: readonly FilledCell[],
+  expiredCells: readonly FilledCell[],
   result: ForecastResult,
   today: CalendarDate,
 ): BoxStock {
@@ -86,7 +88,8 @@ export function summarizeBoxStock(
   const countedSlots = listCountedSlots(result.balance);
   const remainingCells = listRemainingCells(cells, level.day, countedSlots);
   // Tablets past their use-by date are not stock, even in a cell.
-  const boxedQuantity = Math.min(level.quantity, sumCells(remainingCells));
+  const outdatedQuantity = sumOutdatedCells(expiredCells, result.balance);
+  const boxedQuantity = Math.min(level.quantity, sumCells(remainingCells) - outdatedQuantity);
   const isFromPacks = (slot: Slot) => !isCellFilled(cells, level.day, slot);
   const sumDoses = (slots: readonly Slot[]) =>
     sumBy(slots, slot => getSlotUsage(result.usageModel.timeline, level.day, slot));

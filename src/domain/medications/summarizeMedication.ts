@@ -2,7 +2,8 @@ import { type AttentionReason, listAttentionReasons } from './attention';
 import { getPackSize, type Medication } from './medication';
 import type { MedicationRecords } from './medicationRecords';
 import { type ReorderDates, resolveReorderDates } from './resolveReorderDates';
-import { listFilledCells } from '../box/filledCells';
+import { listExpiredCells } from '../box/expiredCells';
+import { type FilledCell, listFilledCells } from '../box/filledCells';
 import { type BoxStock, summarizeBoxStock } from '../box/summarizeBoxStock';
 import type { CalendarDate } from '../calendar/calendarDate';
 import {
@@ -42,6 +43,8 @@ export type MedicationSummary = ForecastResult &
     /** In the order that they apply. */
     stockEvents: readonly StockEvent[];
     copyIds: NormalizedStock['copyIds'];
+    /** The cells whose tablets pass their use-by date before the cell's day. */
+    expiredCells: readonly FilledCell[];
     scripts: ResolvedScript[];
     currentScript: ResolvedScript | null;
     /** The script whose expiry or last repeat calls for a new one. Null if none will be needed. */
@@ -80,13 +83,11 @@ export function summarizeMedication(
   const stock = normalizeStock(events, records.owings, schedules);
   const { stockEvents, copyIds } = stock;
   const cells = listFilledCells(records.fills, medication.id, stockEvents);
-  const result = forecastMedication(
-    { medication, schedules, pauses, stockEvents, doseOutcomes, cells, boxDays },
-    today,
-    defaultLeadDays,
-  );
+  const input = { medication, schedules, pauses, stockEvents, doseOutcomes, cells, boxDays };
+  const result = forecastMedication(input, today, defaultLeadDays);
   const { usageModel, balance, forecast, leadDays } = result;
-  const boxStock = summarizeBoxStock(records, cells, result, today);
+  const expiredCells = listExpiredCells(input, records.fills, result);
+  const boxStock = summarizeBoxStock(records, cells, expiredCells, result, today);
 
   const scripts = resolveScripts(records.scripts, stockEvents, today, records.codeChecks);
   const currentScript = findCurrentScript(scripts);
@@ -144,6 +145,7 @@ export function summarizeMedication(
     currentPause: pauses.find(pause => isPausedOn(pause, today)) ?? null,
     stockEvents,
     copyIds,
+    expiredCells,
     scripts,
     currentScript,
     renewalScript,

@@ -4,9 +4,10 @@ import type { OpenOwing, Owing } from './owing';
 import { getOpenQuantity } from './stockBatch';
 import type { Collection, Recount, StockEvent } from './stockEvent';
 import { sumBoxedQuantities } from '../box/boxContents';
-import { sumOutdatedCells } from '../box/useByLimits';
+import { sumOutdatedCells } from '../box/expiredCells';
+import { isCellFilled } from '../box/filledCells';
 import type { CalendarDate } from '../calendar/calendarDate';
-import type { MedicationSummary } from '../medications/summarizeMedication';
+import { type MedicationSummary, summarizeMedication } from '../medications/summarizeMedication';
 import { MAX_QUANTITY, type Quantity } from '../quantity/quantity';
 import { type ChangeContext, putRecord, type RecordChange } from '../records/recordChange';
 import { getTimestampAfter } from '../records/recordVersion';
@@ -69,6 +70,31 @@ export function createEventFields(
   };
 }
 
+/**
+ * Returns the part of the box that `recount` must leave out: the tablets that have expired, and those
+ * that will, if the recount drops their use-by date for that of a newer pack.
+ */
+function sumExcludedCells(
+  { records, expiredCells, balance, leadDays, packQuantity }: MedicationSummary,
+  recount: Recount,
+  countedPackQuantity: Quantity,
+): Quantity {
+  if (expiredCells.length === 0) {
+    return 0;
+  }
+  const stockEvents = [...records.stockEvents, recount];
+  const counted = summarizeMedication({ ...records, stockEvents }, recount.date, leadDays);
+  // The same quantity with another date may be a correction of the date, which clears the marks.
+  const markedCells =
+    countedPackQuantity === packQuantity
+      ? expiredCells.filter(cell => isCellFilled(counted.expiredCells, cell.day, cell.slot))
+      : expiredCells;
+  return Math.max(
+    sumOutdatedCells(expiredCells, balance),
+    sumOutdatedCells(markedCells, counted.balance),
+  );
+}
+
 export function planRecount(
   stock: StockState | MedicationSummary,
   count: StockCount,
@@ -77,9 +103,8 @@ export function planRecount(
   const { strengthChange, previousSupplies, untakenDoseDate } = count;
   const boxedQuantities = strengthChange ? {} : stock.boxedQuantities;
   const quantity = count.packQuantity + sumBoxedQuantities(boxedQuantities);
-  const expiredQuantity = 'balance' in stock && !strengthChange ? sumOutdatedCells(stock) : 0;
   assertStockWithinLimit(quantity);
-  return putRecord('stockEvents', {
+  const recount: Recount = {
     ...createEventFields(stock, context),
     kind: 'recount',
     quantity,
@@ -87,11 +112,15 @@ export function planRecount(
     openedDate: count.openedDate,
     useByDate: count.useByDate,
     boxedQuantities,
-    ...(expiredQuantity > 0 && { expiredQuantity }),
     ...(strengthChange && { strengthChange }),
     ...(previousSupplies && { previousSupplies }),
     ...(untakenDoseDate && { untakenDoseDate }),
-  });
+  };
+  const expiredQuantity =
+    'balance' in stock && !strengthChange
+      ? sumExcludedCells(stock, recount, count.packQuantity)
+      : 0;
+  return putRecord('stockEvents', expiredQuantity > 0 ? { ...recount, expiredQuantity } : recount);
 }
 
 /** A recount takes a full container as unopened, so filling the open one would lose its discard date. */

@@ -96,6 +96,37 @@ describe('a filled box whose tablets turn out to have a use-by date of day 3', (
     expect(device.getSummary(device.medicationId).totalQuantity).toBe(toQuantity(units));
   });
 
+  it('shows a recount after the date as all in the packs', async () => {
+    device.setDate(getDay(4));
+
+    await device.dispatch(recountStock(device.medicationId, createStockCount(30)));
+
+    expect(device.getStock()).toEqual({ packs: 30, box: 0 });
+  });
+
+  it('shows a pickup after the date as all in the packs', async () => {
+    await collectNewPack(4);
+
+    expect(device.getStock()).toEqual({ packs: 30, box: 0 });
+  });
+
+  it('leaves the marked cells out of a recount of only a newer pack, before the date', async () => {
+    await collectNewPack(1);
+
+    await countPacks(device, 30, 300);
+
+    expect(device.getStock()).toEqual({ packs: 30, box: 3 });
+  });
+
+  it('does not return those cells to the packs in an update', async () => {
+    await collectNewPack(1);
+    await countPacks(device, 30, 300);
+
+    await device.fillBox();
+
+    expect(device.getStock()).toEqual({ packs: 30, box: 3 });
+  });
+
   it('leaves them out of a second recount too', async () => {
     await collectNewPack(4);
     await device.dispatch(recountStock(device.medicationId, createStockCount(30)));
@@ -119,6 +150,24 @@ describe('a filled box whose tablets turn out to have a use-by date of day 3', (
     await countPacks(device, 23, 300);
 
     expect(listMarkedDays(device)).toEqual([]);
+  });
+
+  it('keeps the marks when a recount has another quantity and a later date', async () => {
+    await countPacks(device, 30, 300);
+
+    expect(listMarkedDays(device)).toEqual([4, 5, 6]);
+  });
+
+  it('leaves the marked cells out of that recount', async () => {
+    await countPacks(device, 30, 300);
+
+    expect(device.getStock()).toEqual({ packs: 30, box: 4 });
+  });
+
+  it('keeps the marked cells in a recount with the same date', async () => {
+    await countPacks(device, 20, 3);
+
+    expect(device.getStock()).toEqual({ packs: 20, box: 7 });
   });
 
   it('empties those cells in an update', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { CountFields, type CountFieldsProps } from './CountFields';
+import { sumBoxedQuantities } from '../../domain/box/boxContents';
 import type { MedicationSummary } from '../../domain/medications/summarizeMedication';
 import type { Slot } from '../../domain/schedules/schedule';
 import { listPackSlots } from '../../domain/stock/countQueries';
@@ -59,7 +60,7 @@ export function CountForm({
       <CountFields
         rules={rules}
         packSlots={packSlots}
-        hint={t(summary.boxedQuantity > 0 ? 'hintWithBox' : 'hint')}
+        hint={t(sumBoxedQuantities(summary.boxedQuantities) > 0 ? 'hintWithBox' : 'hint')}
         {...fieldProps}
       />
       <FormUseByField control={form.control} name="count.useByDate" />
