@@ -39,4 +39,8 @@ describe('parseUseByDate', () => {
       expect(parseUseByDate(text)).toBeNull();
     },
   );
+
+  it.each(['12/01', '3/12', '0105'])('returns null for %s, which may be a day and month', text => {
+    expect(parseUseByDate(text)).toBeNull();
+  });
 });

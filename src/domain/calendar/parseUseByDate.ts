@@ -1,3 +1,5 @@
+import { monthsInYear } from 'date-fns/constants';
+
 import { addDays, addMonths, type CalendarDate } from './calendarDate';
 import { parseCalendarDate } from './parseCalendarDate';
 
@@ -28,6 +30,10 @@ export function parseUseByDate(text: string): CalendarDate | null {
   }
   const isYearFirst = /^\d{4}$/.test(parts[0] ?? '');
   const [month, year] = isYearFirst ? parts.reverse() : parts;
+  // `12/01` is more likely 12 January without its year than December 2001.
+  if (Number(year) <= monthsInYear) {
+    return null;
+  }
   const firstDate = parseCalendarDate(`1 ${month} ${year}`);
   return firstDate && addDays(addMonths(firstDate, 1), -1);
 }
