@@ -1,4 +1,4 @@
-import { darkTheme, HUES, lightTheme, type Theme, type Tone } from './themes';
+import { darkTheme, HUE_COLORS, lightTheme, type Theme, type Tone } from './themes';
 
 const MIN_CONTRAST = 4.5;
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
@@ -27,7 +27,7 @@ function listTextPairs({ colors, tints, gradients }: Theme): string[][] {
         other,
       ]),
     ),
-    ...Object.values(HUES).map(hue => [hue.icon, hue.tint]),
+    ...Object.values(HUE_COLORS).map(hue => [hue.icon, hue.tint]),
     ...Object.values(gradients)
       .flat()
       .map(stopColor => [colors.onBrand, stopColor]),

@@ -39,7 +39,7 @@ export type Theme = {
 export const QR_COLORS = { foreground: '#000000', background: '#FFFFFF' };
 
 /** Artwork and avatars keep these in both themes, because a darkened yellow or orange is brown. */
-export const HUES: Record<Hue, HueColors> = {
+export const HUE_COLORS: Record<Hue, HueColors> = {
   violet: { icon: '#5430C4', tint: '#EFEBFF', shade: '#C5BAFB' },
   blue: { icon: '#0C5AA6', tint: '#E4F1FD', shade: '#A6D0F8' },
   teal: { icon: '#006655', tint: '#DFF6F1', shade: '#93DFD0' },
@@ -93,7 +93,7 @@ export const lightTheme: Theme = {
 
 /** The colours that a tablet can have. */
 export const AVATAR_COLORS: Record<AvatarHue, HueColors> = {
-  ...HUES,
+  ...HUE_COLORS,
   white: { icon: '#4A4770', tint: '#FFFFFF', shade: '#FAFAFD' },
   cream: { icon: '#6B5626', tint: '#FFFCF0', shade: '#F3E8C6' },
   brown: { icon: '#4A2A10', tint: '#E6CFB8', shade: '#BE9068' },

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 
 import { GradientShape, type Shape } from './GradientShape';
 import type { Hue } from '../../domain/records/fieldSchemas';
-import { HUES } from '../theme/themes';
+import { HUE_COLORS } from '../theme/themes';
 
 type ShapeIconProps = {
   icon: LucideIcon;
@@ -13,5 +13,5 @@ type ShapeIconProps = {
 
 /** An icon on a soft gradient shape: the artwork of empty states. */
 export function ShapeIcon({ hue, ...shapeProps }: ShapeIconProps) {
-  return <GradientShape colors={HUES[hue]} {...shapeProps} />;
+  return <GradientShape colors={HUE_COLORS[hue]} {...shapeProps} />;
 }

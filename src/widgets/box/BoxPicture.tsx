@@ -7,7 +7,7 @@ import { DAYS_PER_WEEK } from '../../domain/calendar/calendarDate';
 import type { Hue } from '../../domain/records/fieldSchemas';
 import { type Slot, SLOTS } from '../../domain/schedules/schedule';
 import { radius, spacing } from '../../shared/theme/scales';
-import { HUES } from '../../shared/theme/themes';
+import { HUE_COLORS } from '../../shared/theme/themes';
 import { createThemedStyles, useTheme } from '../../shared/theme/useTheme';
 import { AppText } from '../../shared/ui/AppText';
 import { GradientFill } from '../../shared/ui/GradientFill';
@@ -33,7 +33,7 @@ export function BoxPicture({ layout }: BoxPictureProps) {
       {slots.map(slot => (
         <View
           key={slot}
-          style={[styles.compartment, { backgroundColor: HUES[SLOT_HUES[slot]].shade }]}
+          style={[styles.compartment, { backgroundColor: HUE_COLORS[SLOT_HUES[slot]].shade }]}
         />
       ))}
     </View>

@@ -5,7 +5,7 @@ import { getInitials } from '../../domain/profiles/getInitials';
 import type { Profile } from '../../domain/profiles/profile';
 import { selectProfiles } from '../../features/profiles/profileSelectors';
 import { radius } from '../../shared/theme/scales';
-import { HUES, lightTheme } from '../../shared/theme/themes';
+import { HUE_COLORS, lightTheme } from '../../shared/theme/themes';
 import { AppText } from '../../shared/ui/AppText';
 import { useAppSelector } from '../../store/hooks';
 
@@ -22,7 +22,7 @@ export function ProfileAvatar({ profile, peers, size = 44 }: ProfileAvatarProps)
   const earlierNames = takeWhile(peers ?? savedProfiles, ({ id }) => id !== profile.id).map(
     ({ name }) => name,
   );
-  const { shade } = HUES[profile.hue];
+  const { shade } = HUE_COLORS[profile.hue];
   return (
     <View
       aria-hidden
