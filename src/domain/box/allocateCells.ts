@@ -1,7 +1,7 @@
 import type { Fill } from './box';
 import { buildBoxContents, getFilledAmount } from './boxContents';
 import { type BoxEntry, type BoxModel, getPackAmount, getScheduledAmount } from './boxModel';
-import { isExpiredCell } from './useByLimits';
+import { isCellFilled } from './filledCells';
 import { type EpochDay, toEpochDay } from '../calendar/calendarDate';
 import { sumBy } from '../collections';
 import type { Quantity } from '../quantity/quantity';
@@ -61,7 +61,7 @@ export function listCurrentCells(
           amount,
           scheduledAmount,
           isTaken,
-          isExpired: !isTaken && isExpiredCell(useByLimits, day, slot),
+          isExpired: !isTaken && isCellFilled(useByLimits.expiredCells, day, slot),
         };
       }),
     );

@@ -1,8 +1,8 @@
 import { getFilledAmount } from './boxContents';
 import { getLastDate, getWeekStartDate } from './boxCycle';
 import { type BoxEntry, type BoxModel, getScheduledAmount } from './boxModel';
+import { isCellFilled } from './filledCells';
 import { isFillInProgress } from './fillSession';
-import { isExpiredCell } from './useByLimits';
 import {
   addDays,
   type CalendarDate,
@@ -63,13 +63,17 @@ function listCellItems(model: BoxModel, date: CalendarDate, slot: Slot): CellIte
         removal,
         amount,
         scheduledAmount,
-        isExpired: isExpiredCell(entry.useByLimits, day, slot),
+        isExpired: isCellFilled(entry.useByLimits.expiredCells, day, slot),
       };
     })
     .filter(item => item.amount > 0 || item.scheduledAmount > 0);
 }
 
-export function isDifferentItem({ amount, scheduledAmount, isExpired }: CellItem): boolean {
+export function isDifferentItem({
+  amount,
+  scheduledAmount,
+  isExpired,
+}: Pick<CellItem, 'amount' | 'scheduledAmount' | 'isExpired'>): boolean {
   return isExpired || amount !== scheduledAmount;
 }
 

@@ -14,11 +14,7 @@ import type { Quantity } from '../quantity/quantity';
 import { SLOTS } from '../schedules/schedule';
 import { listCountedSlots, type StockBalance } from '../stock/deriveStock';
 import { listUseByDates, removeQuantity, toUseByDay } from '../stock/stockBatch';
-import type { StockEvent } from '../stock/stockEvent';
-
-export function hasUseByDate(stockEvents: readonly StockEvent[]): boolean {
-  return stockEvents.some(event => event.kind !== 'adjust' && event.useByDate !== null);
-}
+import { hasUseByDate, type StockEvent } from '../stock/stockEvent';
 
 /** Gives each of `cells`, in order, the earliest stock that is usable on its day, and returns those left without. */
 function listUnmatchedCells({ level }: StockBalance, cells: readonly FilledCell[]): FilledCell[] {
@@ -37,11 +33,11 @@ function listUnmatchedCells({ level }: StockBalance, cells: readonly FilledCell[
 }
 
 /** True for a supply, and for a recount that follows a use-by date or left cells out: none describes the tablets in the box. */
-function isRestock(event: StockEvent, stockEvents: readonly StockEvent[]): boolean {
+function isRestock(event: StockEvent, datedEvents: readonly StockEvent[]): boolean {
   const hasPassed = (other: StockEvent) =>
     other !== event && other.kind !== 'adjust' && (other.useByDate ?? event.date) < event.date;
   return event.kind === 'recount'
-    ? Boolean(event.expiredQuantity) || stockEvents.some(hasPassed)
+    ? Boolean(event.expiredQuantity) || datedEvents.some(hasPassed)
     : event.kind !== 'adjust';
 }
 
@@ -51,8 +47,13 @@ function listRestockTimestamps(
   fills: readonly Fill[],
   cells: readonly FilledCell[],
 ): number[] {
+  // Only the earliest use-by date matters, or the next if the earliest is the recount's own.
+  const earliestDatedEvents = sortBy(
+    stockEvents.flatMap(event => (event.kind !== 'adjust' && event.useByDate ? event : [])),
+    ['useByDate'],
+  ).slice(0, 2);
   const restockTimestamps = stockEvents
-    .filter(event => isRestock(event, stockEvents))
+    .filter(event => isRestock(event, earliestDatedEvents))
     .map(event => event.recordedAt);
   const timestamps = fills
     .filter(fill => cells.some(cell => cell.fillId === fill.id))

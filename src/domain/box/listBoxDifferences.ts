@@ -1,6 +1,7 @@
 import { listCurrentCells, type StepCell } from './allocateCells';
 import type { Box, Fill } from './box';
 import { findFillItem } from './boxContents';
+import { isDifferentItem } from './boxGrid';
 import { type BoxEntry, type BoxModel, buildBoxModel } from './boxModel';
 import { findConfirmedStep } from './listFillSteps';
 import { type CalendarDate, fromEpochDay } from '../calendar/calendarDate';
@@ -26,9 +27,7 @@ function hasBeenFilled(fill: Fill, medicationId: string): boolean {
 
 export function listDifferentCells(model: BoxModel, entry: BoxEntry): StepCell[] {
   return listCurrentCells(model, entry, model.fills).filter(
-    cell =>
-      (cell.isExpired || cell.amount !== cell.scheduledAmount) &&
-      hasBeenFilled(cell.fill, entry.medication.id),
+    cell => isDifferentItem(cell) && hasBeenFilled(cell.fill, entry.medication.id),
   );
 }
 

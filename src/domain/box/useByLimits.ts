@@ -1,9 +1,8 @@
-import { hasUseByDate } from './expiredCells';
 import type { FilledCell } from './filledCells';
 import { type CalendarDate, type EpochDay, toEpochDay } from '../calendar/calendarDate';
 import type { MedicationSummary } from '../medications/summarizeMedication';
-import type { Slot } from '../schedules/schedule';
 import { listUseByDates } from '../stock/stockBatch';
+import { hasUseByDate } from '../stock/stockEvent';
 import { advanceStock } from '../stock/stockLevel';
 
 /** How use-by dates limit one medication's cells. */
@@ -21,10 +20,6 @@ export const NO_USE_BY_LIMITS: UseByLimits = {
   expiryRunOutDay: Infinity,
   expiredCells: [],
 };
-
-export function isExpiredCell({ expiredCells }: UseByLimits, day: EpochDay, slot: Slot): boolean {
-  return expiredCells.some(cell => cell.day === day && cell.slot === slot);
-}
 
 function findExpiryRunOutDay({ usageModel, balance, runOutDate }: MedicationSummary): EpochDay {
   if (!runOutDate) {

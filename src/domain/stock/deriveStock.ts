@@ -1,5 +1,5 @@
 import { applyStockEvent } from './applyStockEvent';
-import type { Recount, StockEvent } from './stockEvent';
+import { hasUseByDate, type Recount, type StockEvent } from './stockEvent';
 import {
   addSupply,
   advanceStock,
@@ -192,7 +192,7 @@ function listRelevantEvents(
   const isHistoryNeeded =
     !recount ||
     recountIndex === 0 ||
-    events.some(event => event.kind !== 'adjust' && event.useByDate !== null) ||
+    hasUseByDate(events) ||
     findUnsettledDoseDay(timeline, getEventDay(recount, today)) !== null;
   return isHistoryNeeded ? events : events.slice(recountIndex);
 }

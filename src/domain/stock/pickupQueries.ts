@@ -7,7 +7,7 @@ import {
   getEarlierDate,
   toLocalInstant,
 } from '../calendar/calendarDate';
-import { compareStrings, toSorted } from '../collections';
+import { compareStrings } from '../collections';
 import { getRunOutDate } from '../forecast/forecastMedication';
 import type { MedicationSummary } from '../medications/summarizeMedication';
 
@@ -62,7 +62,7 @@ export function findLastPickup(
     .filter(event => event.kind === 'pickup')
     .filter(pickup => pickup.date <= today);
   const isApplied = ({ id }: Pickup) => appliedEvents.some(event => event.id === id);
-  return [...toSorted(pickups, comparePickups)].reverse().find(isApplied) ?? null;
+  return pickups.sort(comparePickups).reverse().find(isApplied) ?? null;
 }
 
 function comparePickups(left: Pickup, right: Pickup): number {

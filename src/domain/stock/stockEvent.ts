@@ -53,7 +53,7 @@ const recountSchema = datedStockSchema.extend({
   openedDate: calendarDateSchema.nullable(),
   /** The part of `quantity` that was in the box, or null if it was not stored. */
   boxedQuantities: boxedQuantitiesSchema.nullable(),
-  /** The part of `boxedQuantities` that had already passed its use-by date. */
+  /** The part of `boxedQuantities` that is not stock, because it passes its use-by date unused. */
   expiredQuantity: quantitySchema.optional(),
   /** Present on the first count of a new strength. No earlier stock carries over. */
   strengthChange: strengthChangeSchema.optional(),
@@ -106,6 +106,10 @@ export type Pickup = z.infer<typeof pickupSchema>;
 export type Collection = z.infer<typeof collectionSchema>;
 export type PreviousSupplies = z.infer<typeof previousSuppliesSchema>;
 export type BoxedQuantities = z.infer<typeof boxedQuantitiesSchema>;
+
+export function hasUseByDate(stockEvents: readonly StockEvent[]): boolean {
+  return stockEvents.some(event => event.kind !== 'adjust' && event.useByDate !== null);
+}
 
 /** Returns null unless `event` is a pickup on a script. */
 export function getUsedSupplyId(event: StockEvent): string | null {
